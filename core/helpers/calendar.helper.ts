@@ -1,0 +1,33 @@
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+
+/** Monday is 1. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+const DATE_FORMAT = 'yyyy-MM-dd';
+
+/** The calendar date that an instant falls on in a time zone. */
+export function dateIn(timeZone: string, instant: number): string {
+  return lightFormat(toZonedTime(instant, timeZone), DATE_FORMAT);
+}
+
+export function shiftDate(date: string, days: number): string {
+  return lightFormat(addDays(parseISO(date), days), DATE_FORMAT);
+}
+
+export function weekdayOf(date: string): Weekday {
+  return getISODay(parseISO(date)) as Weekday;
+}
+
+export function isRealDate(date: string): boolean {
+  return isValid(parseISO(date));
+}
+
+export function isTimeZone(name: string): boolean {
+  return name !== '' && isValid(toZonedTime(0, name));
+}

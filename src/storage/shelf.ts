@@ -1,0 +1,79 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+
+/** JSON values under one prefix of the device's storage, written in the order given. */
+export class Shelf {
+  private readonly storage: AsyncStorage;
+  private readonly prefix: string;
+  private unwritten = new Map<string, unknown>();
+  private lastTurn: Promise<unknown> = Promise.resolve();
+
+  constructor(storage: AsyncStorage, prefix: string) {
+    this.storage = storage;
+    this.prefix = prefix;
+  }
+
+  /** The type is taken on trust: only Denk writes here, in the format that `upgradeStorage` ensures. */
+  read<Value>(key: string): Promise<Value | null> {
+    return this.inTurn(async () =>
+      JSON.parse((await this.storage.getItem(this.prefix + key)) ?? 'null'),
+    );
+  }
+
+  /** Every value whose key starts with `folder/`. */
+  readFolder<Value>(folder: string): Promise<Value[]> {
+    return this.inTurn(async () => {
+      const texts = await this.storage.getMany(
+        await this.keysUnder(`${folder}/`),
+      );
+      return Object.values(texts).flatMap(text =>
+        text === null ? [] : [JSON.parse(text)],
+      );
+    });
+  }
+
+  /** Null removes a key. What fails to be written is tried again with the next write. */
+  write(entries: Record<string, unknown>): Promise<void> {
+    Object.entries(entries).forEach(([key, value]) =>
+      this.unwritten.set(this.prefix + key, value),
+    );
+    return this.inTurn(() => this.flush());
+  }
+
+  wipe(): Promise<void> {
+    return this.inTurn(async () => {
+      this.unwritten.clear();
+      await this.storage.removeMany(await this.keysUnder(''));
+    });
+  }
+
+  private async flush(): Promise<void> {
+    const batch = [...this.unwritten];
+    const kept = batch.filter(([, value]) => value !== null);
+    const removed = batch.filter(([, value]) => value === null);
+    // Removals come second: after a crash between the two, an edit is replayed, not lost.
+    if (kept.length > 0) {
+      await this.storage.setMany(
+        Object.fromEntries(
+          kept.map(([key, value]) => [key, JSON.stringify(value)]),
+        ),
+      );
+    }
+    if (removed.length > 0)
+      await this.storage.removeMany(removed.map(([key]) => key));
+    for (const [key, value] of batch) {
+      if (this.unwritten.get(key) === value) this.unwritten.delete(key);
+    }
+  }
+
+  private async keysUnder(path: string): Promise<string[]> {
+    return (await this.storage.getAllKeys()).filter(key =>
+      key.startsWith(this.prefix + path),
+    );
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = this.lastTurn.then(work, work);
+    this.lastTurn = turn;
+    return turn;
+  }
+}

@@ -1,0 +1,56 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { accountClosed } from './session.slice';
+import type { LiveStatus } from './sync/keepLive';
+
+type ConnectionState = {
+  sending: 'idle' | 'busy' | 'failed';
+  listening: LiveStatus | 'off';
+  hasNetwork: boolean;
+  /** The device's storage refused the last write, so a restart would lose unsent edits. */
+  diskFailed: boolean;
+};
+
+const initialState: ConnectionState = {
+  sending: 'idle',
+  listening: 'off',
+  hasNetwork: true,
+  diskFailed: false,
+};
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    connectionChanged: (
+      draft,
+      { payload }: PayloadAction<Partial<ConnectionState>>,
+    ) => {
+      Object.assign(draft, payload);
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(accountClosed, ({ hasNetwork }) => ({
+      ...initialState,
+      hasNetwork,
+    }));
+  },
+  selectors: {
+    selectIsOffline: ({ hasNetwork, sending, listening }) =>
+      sending === 'failed' ||
+      listening === 'unreachable' ||
+      (listening === 'off' && !hasNetwork),
+    selectIsWaiting: ({ sending, listening }) =>
+      sending === 'busy' || listening === 'connecting',
+    selectListening: connection => connection.listening,
+    selectDiskFailed: connection => connection.diskFailed,
+  },
+});
+
+export const { connectionChanged } = connectionSlice.actions;
+export const {
+  selectIsOffline,
+  selectIsWaiting,
+  selectListening,
+  selectDiskFailed,
+} = connectionSlice.selectors;

@@ -1,0 +1,57 @@
+import type { Middleware, UnknownAction } from '@reduxjs/toolkit';
+
+import { saveLocalCopy } from '../storage/localCopy';
+
+import { connectionChanged } from './connection.slice';
+import { copySlice } from './copy.slice';
+import { PREFERENCES_KEY, preferencesSlice } from './preferences.slice';
+import type { RootState, Tools } from './root';
+import { selectUserId } from './session.slice';
+import { tellTabs } from './tabMessages';
+
+/** Marks an action whose change came from storage, or was put there by another tab. */
+export function alreadyStored(action: UnknownAction): UnknownAction {
+  return { ...action, stored: true };
+}
+
+/** Writes each change of the copy or the preferences to the device, then tells the other tabs. */
+export function persist({ disk, tabs }: Tools): Middleware<object, RootState> {
+  function save(
+    { type }: UnknownAction,
+    before: RootState,
+    after: RootState,
+  ): Promise<void> | undefined {
+    const userId = selectUserId(after);
+    if (type.startsWith(`${preferencesSlice.name}/`)) {
+      return disk.device.write({ [PREFERENCES_KEY]: after.preferences });
+    }
+    return userId && type.startsWith(`${copySlice.name}/`)
+      ? saveLocalCopy(disk.account(userId), before.copy, after.copy)
+      : undefined;
+  }
+
+  return ({ dispatch, getState }) =>
+    next =>
+    dispatched => {
+      const action = dispatched as UnknownAction;
+      const before = getState();
+      const result = next(action);
+      const saving = action.stored
+        ? undefined
+        : save(action, before, getState());
+      saving
+        ?.then(
+          () => false,
+          () => true,
+        )
+        .then(diskFailed => {
+          dispatch(connectionChanged({ diskFailed }));
+          tellTabs(tabs, {
+            about: 'action',
+            action,
+            userId: selectUserId(before),
+          });
+        });
+      return result;
+    };
+}

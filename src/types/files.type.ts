@@ -1,0 +1,8 @@
+/** Hands files to the user and takes one back. No temporary copy outlives a call. */
+export interface Files {
+  /** `name` comes without its extension. */
+  saveJson(name: string, json: string): Promise<void>;
+  savePdf(name: string, html: string): Promise<void>;
+  /** Null if the user backs out. The size comes first, so that a huge file is never read. */
+  pickJson(): Promise<{ bytes: number; text: () => Promise<string> } | null>;
+}

@@ -1,0 +1,43 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { ComponentType } from 'react';
+
+import type { AppleSignIn } from './apple.type';
+import type { Backend } from './backend.type';
+import type { Device, Tabs, TokenVault } from './device.type';
+import type { Files } from './files.type';
+import type { Reading } from './reading.type';
+import type { LiveCountdown, Reminders } from './reminders.type';
+
+export type StoreServices = {
+  backend: Backend;
+  device: Device;
+  storage: AsyncStorage;
+  tabs: Tabs;
+  tokens: TokenVault;
+};
+
+export type TimeFieldProps = {
+  /** For screen readers; the field shows only a clock and the time. */
+  label: string;
+  /** "HH:mm", or whatever has been typed so far. */
+  value: string;
+  invalid?: boolean;
+  onChange: (time: string) => void;
+};
+
+/** All that differs between platforms. Each entry point hands in its own. */
+export type Services = StoreServices & {
+  apple: AppleSignIn;
+  /** Null where there is no lock screen. */
+  countdown: LiveCountdown | null;
+  files: Files;
+  reading: Reading;
+  reminders: Reminders;
+  /** Offers a message to the user's other apps. */
+  sendText: (text: string) => Promise<void>;
+  TimeField: ComponentType<TimeFieldProps>;
+  /** The user's text size, where the system does not apply it by itself. */
+  textScale: number;
+  /** Where the web app lives, with no slash at the end. */
+  webAddress: string;
+};

@@ -1,0 +1,114 @@
+import { type ReactNode, type Ref, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SIZE, SPACE } from '../constants/theme';
+import { useTheme } from '../context/theme';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useAppSelector } from '../hooks/useStore';
+import { selectDiskFailed } from '../store/connection.slice';
+
+import { Notice } from './Notice';
+import { SyncBadge } from './SyncBadge';
+import { TitleBar } from './TitleBar';
+
+export type PageProps = {
+  /** Names the browser's tab, and heads the page unless `header` is given. */
+  title: string;
+  /** Buttons at the end of the usual header. */
+  actions?: ReactNode;
+  header?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** Room for two columns. */
+  wide?: boolean;
+  /** The content is a list that scrolls by itself. */
+  ownScroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+};
+
+/** Every screen's frame: safe areas, the keyboard, the header and the state of the connection. */
+export function Page({
+  title,
+  actions,
+  header,
+  footer,
+  wide,
+  ownScroll,
+  scrollRef,
+  children,
+}: PageProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigation = useAppNavigation();
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const column = [styles.column, wide && styles.wide];
+  const diskWarning = useAppSelector(selectDiskFailed) && (
+    <Notice urgent text={t('common.diskFailed')} />
+  );
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: theme.background }]}
+    >
+      <SafeAreaView style={styles.fill}>
+        <View style={[column, styles.header]}>
+          {header ?? <TitleBar title={title}>{actions}</TitleBar>}
+          <SyncBadge />
+        </View>
+        {ownScroll ? (
+          <View style={[column, styles.content, styles.fill]}>
+            {diskWarning}
+            {children}
+          </View>
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            // A page of plain text must scroll by keyboard too.
+            tabIndex={0}
+            contentContainerStyle={[column, styles.content, styles.scrolled]}
+            keyboardShouldPersistTaps="handled"
+          >
+            {diskWarning}
+            {children}
+          </ScrollView>
+        )}
+        {footer ? (
+          <View
+            style={[
+              styles.foot,
+              { backgroundColor: theme.card, borderColor: theme.rule },
+            ]}
+          >
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        ) : null}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.column,
+    paddingHorizontal: SPACE.m,
+  },
+  wide: { maxWidth: SIZE.wideColumn },
+  header: { paddingTop: SPACE.m },
+  content: { gap: 12, paddingTop: 12 },
+  scrolled: { flexGrow: 1, paddingBottom: SPACE.xl },
+  foot: { borderTopWidth: 1 },
+  footer: { gap: SPACE.xs, paddingVertical: SPACE.s },
+});

@@ -1,0 +1,144 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SIZE, SPACE } from '../constants/theme';
+import { useTheme } from '../context/theme';
+import { glide } from '../helpers/motion.helper';
+import { useLayout } from '../hooks/useLayout';
+
+import { AppText } from './AppText';
+import { Box } from './Box';
+import { IconButton } from './Button';
+import { Overlay } from './Overlay';
+
+const RISE = 60;
+const CLOSING_DRAG = 100;
+const CLOSING_SPEED = 900;
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** Keeps its height while a search shortens its content. */
+  tall?: boolean;
+  footer?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A bottom sheet that a drag closes, or a dialog on a wide screen. Open for as long as it is mounted. */
+export function Sheet({
+  title,
+  subtitle,
+  tall,
+  footer,
+  onClose,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { isWide, isCramped } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(isWide ? 0 : RISE));
+  useEffect(() => {
+    glide(translateY, 0);
+  }, [translateY]);
+
+  const drag = usePanGesture({
+    enabled: !isWide,
+    disableReanimated: true,
+    activeOffsetY: SPACE.s,
+    onUpdate: ({ translationY }) =>
+      translateY.setValue(Math.max(0, translationY)),
+    onDeactivate: ({ translationY, velocityY }) => {
+      if (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED) onClose();
+      else glide(translateY, 0);
+    },
+  });
+
+  const subtitleText = subtitle ? (
+    <AppText tone="muted">{subtitle}</AppText>
+  ) : null;
+  return (
+    <Overlay label={title} centered={isWide} onClose={onClose}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          isWide && styles.dialog,
+          tall && (isCramped ? styles.whole : styles.tall),
+          {
+            backgroundColor: theme.card,
+            paddingBottom: bottom,
+            transform: [{ translateY }],
+          },
+        ]}
+      >
+        {/* A modal is a window of its own on Android, and needs its own gesture root. */}
+        <GestureHandlerRootView style={styles.root}>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.head}>
+              {!isWide && (
+                <View
+                  style={[
+                    styles.handle,
+                    { backgroundColor: theme.inputBorder },
+                  ]}
+                />
+              )}
+              <Box horizontal gap="s" align="flex-start">
+                <Box fills>
+                  <AppText variant={isCramped ? 'strong' : 'title'} level={2}>
+                    {title}
+                  </AppText>
+                  {!isCramped && subtitleText}
+                </Box>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </Box>
+            </View>
+          </GestureDetector>
+          {/* With large text, only the title stays put, or nothing would be left to scroll in. */}
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            {isCramped && subtitleText}
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.content}>{footer}</View> : null}
+        </GestureHandlerRootView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: SIZE.column,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  dialog: { borderRadius: RADIUS.sheet, paddingTop: SPACE.xs },
+  tall: { height: '85%' },
+  whole: { height: '100%' },
+  root: { flexGrow: 1, flexShrink: 1 },
+  head: { gap: SPACE.s, paddingHorizontal: SPACE.m, paddingTop: SPACE.s },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: RADIUS.pill,
+  },
+  content: { gap: SPACE.s, padding: SPACE.m, paddingTop: SPACE.s },
+});

@@ -1,0 +1,31 @@
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+
+/**
+ * A component whose code is fetched when it is first shown. React.lazy would
+ * do, but Suspense holds its fallback for 300 ms however soon the code comes.
+ */
+export function onNeed<Props extends object>(
+  load: () => Promise<{ default: ComponentType<Props> }>,
+  meanwhile: ReactNode = null,
+): ComponentType<Props> {
+  let Loaded: ComponentType<Props> | undefined;
+
+  return function OnNeed(props: Props): ReactNode {
+    const [outcome, setOutcome] = useState<{ failure?: unknown } | null>(
+      Loaded ? {} : null,
+    );
+    useEffect(() => {
+      if (outcome) return;
+      load().then(
+        module => {
+          Loaded = module.default;
+          setOutcome({});
+        },
+        (failure: unknown) => setOutcome({ failure }),
+      );
+    }, [outcome]);
+
+    if (outcome?.failure) throw outcome.failure;
+    return Loaded ? <Loaded {...props} /> : meanwhile;
+  };
+}

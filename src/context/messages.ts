@@ -1,0 +1,22 @@
+import { createContext, useContext } from 'react';
+
+export type Toast = {
+  text: string;
+  action?: { label: string; onPress: () => void };
+};
+
+export type Messages = {
+  /** Shows a short message at the foot of the screen, and reads it out. */
+  toast: (toast: Toast) => void;
+  /** Tells a screen reader what others can see has changed. */
+  announce: (text: string) => void;
+};
+
+export const MessagesContext = createContext<Messages | null>(null);
+
+export function useMessages(): Messages {
+  const messages = useContext(MessagesContext);
+  if (!messages)
+    throw new Error('No MessageHost is mounted above this component');
+  return messages;
+}

@@ -1,0 +1,55 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Geri',
+  cancel: 'Vazgeç',
+  close: 'Kapat',
+  continue: 'Devam et',
+  delete: 'Sil',
+  dismiss: 'Anladım',
+  retry: 'Yeniden dene',
+  save: 'Kaydet',
+  undo: 'Geri al',
+  clearSearch: 'Aramayı temizle',
+  less: 'Azalt: {{name}}',
+  more: 'Artır: {{name}}',
+  loading: 'Yükleniyor',
+  offline: 'Çevrimdışı',
+  syncing: 'Eşitleniyor',
+  step: 'Adım {{step}} / {{steps}}',
+  unreachable: 'Denk’e ulaşılamadı. Bağlantınızı kontrol edip yeniden deneyin.',
+  diskFailed:
+    'Son değişiklikleriniz bu cihaza kaydedilemedi. Biraz yer açın ve internete bağlanana kadar Denk’i kapatmayın.',
+  screenFailed: {
+    title: 'Bu ekran açılamadı',
+    text: 'Kaydettikleriniz yerinde duruyor. Bağlantınızı kontrol edip yeniden deneyin.',
+  },
+  disclaimer:
+    'Denk tıbbi cihaz değildir. Tanı koymaz, tedavi etmez, diyet hazırlamaz. Tablolar ve kurallar genel bilgidir; diyetisyeninizin verdiği miktarlar geçerlidir.',
+  group: {
+    meat: 'Et',
+    milk: 'Süt',
+    vegetable: 'Sebze',
+    fruit: 'Meyve',
+    bread: 'Ekmek',
+    fat: 'Yağ',
+  },
+  weekday: {
+    1: 'Pazartesi',
+    2: 'Salı',
+    3: 'Çarşamba',
+    4: 'Perşembe',
+    5: 'Cuma',
+    6: 'Cumartesi',
+    7: 'Pazar',
+  },
+  weekdayShort: {
+    1: 'Pzt',
+    2: 'Sal',
+    3: 'Çar',
+    4: 'Per',
+    5: 'Cum',
+    6: 'Cmt',
+    7: 'Paz',
+  },
+};

@@ -1,0 +1,3 @@
+import type { AppleSignIn } from '../../types/apple.type';
+
+export const browserApple = {} as AppleSignIn;

@@ -1,0 +1,3 @@
+import type { Files } from '../../types/files.type';
+
+export const browserFiles = {} as Files;

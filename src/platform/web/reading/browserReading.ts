@@ -1,0 +1,3 @@
+import type { Reading } from '../../../types/reading.type';
+
+export const browserReading = {} as Reading;

@@ -1,0 +1,3 @@
+import type { Reminders } from '../../types/reminders.type';
+
+export const browserReminders = {} as Reminders;

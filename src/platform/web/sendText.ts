@@ -1,0 +1,3 @@
+export function sendText(text: string): Promise<void> {
+  return navigator.share({ text });
+}

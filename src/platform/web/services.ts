@@ -1,0 +1,37 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import { createBackend } from '../../services/backend';
+import type { Services } from '../../types/services.type';
+
+import { TypedTimeField } from './TypedTimeField';
+import { browserApple } from './apple';
+import { browserDevice, browserTabs } from './device';
+import { fetchStream } from './fetchStream';
+import { browserFiles } from './files';
+import { browserReading } from './reading/browserReading';
+import { browserReminders } from './reminders';
+import { sendText } from './sendText';
+import { browserTokens } from './tokenVault';
+
+const USUAL_FONT_SIZE = 16;
+
+export function webServices(): Services {
+  return {
+    backend: createBackend(location.origin, fetchStream),
+    device: browserDevice,
+    storage: createAsyncStorage('denk'),
+    tabs: browserTabs(),
+    tokens: browserTokens,
+    apple: browserApple,
+    countdown: null,
+    files: browserFiles,
+    reading: browserReading,
+    reminders: browserReminders,
+    sendText,
+    TimeField: TypedTimeField,
+    textScale:
+      parseFloat(getComputedStyle(document.documentElement).fontSize) /
+      USUAL_FONT_SIZE,
+    webAddress: location.origin,
+  };
+}

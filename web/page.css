@@ -1,0 +1,40 @@
+@font-face {
+  font-family: Literata-Regular;
+  src: url('./fonts/Literata-Regular.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Literata-Medium;
+  src: url('./fonts/Literata-Medium.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Literata-SemiBold;
+  src: url('./fonts/Literata-SemiBold.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Literata-Bold;
+  src: url('./fonts/Literata-Bold.woff2') format('woff2');
+  font-display: swap;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+html {
+  color-scheme: light dark;
+  background: light-dark(#f7faf8, #0f172a);
+}
+
+#root {
+  display: flex;
+  overflow: hidden;
+}

@@ -24,4 +24,12 @@ export type ParsedMeal = Pick<Meal, 'name' | 'weekdays' | 'notes'> & {
 export type ParsedList = {
   meals: ParsedMeal[];
   dayLimits: DayLimits;
+  /** The headings of the menus that one week cannot hold: "8. gün", "2. hafta". */
+  leftOut: string[];
 };
+
+/** What one row's amount and food come to. */
+export type RowReading = Pick<
+  ParsedItem,
+  'group' | 'count' | 'countSource' | 'foodId' | 'flagReason'
+>;

@@ -80,7 +80,7 @@ module.exports = typescript.config(
       ],
       '@typescript-eslint/no-unused-vars': [
         'error',
-        { ignoreRestSiblings: true },
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_$' },
       ],
     },
   },

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions } from './test/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/browser/support/setup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: { launchOptions: chromiumOptions(), actionTimeout: 15_000 },
+});

@@ -1,0 +1,5 @@
+import { buildWeb } from '../../buildWeb';
+
+export default function setup(): void {
+  process.env.TEST_WEB_ROOT = buildWeb();
+}

@@ -1,5 +1,3 @@
-import type { Group } from '../../core/schemas/basics.schema';
-
 export const SPACE = { xs: 6, s: 10, m: 16, l: 24, xl: 32 } as const;
 export type Space = keyof typeof SPACE;
 
@@ -26,16 +24,6 @@ export const FONT = {
   semibold: 'Literata-SemiBold',
   bold: 'Literata-Bold',
 } as const;
-
-/** The groups' colours on a dark ground: the summary card, and the dark theme. */
-export const GROUP_ON_DARK: Record<Group, string> = {
-  meat: '#fca5a5',
-  milk: '#93c5fd',
-  vegetable: '#4ade80',
-  fruit: '#c4b5fd',
-  bread: '#fbbf24',
-  fat: '#5eead4',
-};
 
 export const LIGHT = {
   isDark: false,
@@ -82,7 +70,6 @@ export type Tone = Exclude<keyof Theme, 'isDark'>;
 
 export const DARK: Theme = {
   ...LIGHT,
-  ...GROUP_ON_DARK,
   isDark: true,
   background: '#0f172a',
   card: '#1e293b',
@@ -103,4 +90,10 @@ export const DARK: Theme = {
   danger: '#fca5a5',
   warning: '#fed7aa',
   warningSurface: '#431407',
+  meat: '#fca5a5',
+  milk: '#93c5fd',
+  vegetable: '#4ade80',
+  fruit: '#c4b5fd',
+  bread: '#fbbf24',
+  fat: '#5eead4',
 };

@@ -25,6 +25,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+/** For a card that is dark in both themes. */
+export function OnDark({ children }: PropsWithChildren): ReactNode {
+  return <ThemeContext value={DARK}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }

@@ -33,8 +33,8 @@ export type Services = StoreServices & {
   files: Files;
   reading: Reading;
   reminders: Reminders;
-  /** Offers a message to the user's other apps. */
-  sendText: (text: string) => Promise<void>;
+  /** Offers a message to the user's other apps; null where there is no share sheet. */
+  sendText: ((text: string) => Promise<void>) | null;
   TimeField: ComponentType<TimeFieldProps>;
   /** The user's text size, where the system does not apply it by itself. */
   textScale: number;

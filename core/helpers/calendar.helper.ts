@@ -28,6 +28,12 @@ export function isRealDate(date: string): boolean {
   return isValid(parseISO(date));
 }
 
+/** A zone's name, as opposed to an offset, which would not follow daylight saving. */
 export function isTimeZone(name: string): boolean {
-  return name !== '' && isValid(toZonedTime(0, name));
+  try {
+    Intl.DateTimeFormat('en', { timeZone: name });
+    return /^[a-z]/i.test(name);
+  } catch {
+    return false;
+  }
 }

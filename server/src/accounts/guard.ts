@@ -1,0 +1,37 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { Context } from '../context';
+import { Failure } from '../failures';
+import { sha256 } from '../secrets';
+
+import { findSession, type Session } from './sessions';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on routes behind `guard`. */
+    session: Session;
+  }
+}
+
+export function signedOut(): Failure {
+  return new Failure(401, 'signedOut', 'Sign in first.', {
+    'www-authenticate': 'Bearer',
+  });
+}
+
+export function tokenHashOf(request: FastifyRequest): Buffer {
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  if (!token) throw signedOut();
+  return sha256(token);
+}
+
+/** An `onRequest` hook that lets only a live session through. */
+export function guard(
+  context: Context,
+): (request: FastifyRequest) => Promise<void> {
+  return async request => {
+    const session = await findSession(context, tokenHashOf(request));
+    if (!session) throw signedOut();
+    request.session = session;
+  };
+}

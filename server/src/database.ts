@@ -1,0 +1,38 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { Kysely, PostgresDialect } from 'kysely';
+import { Pool } from 'pg';
+
+import type { Context } from './context';
+import type { Settings } from './settings';
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+export function openDatabase(
+  settings: Settings,
+  log: FastifyBaseLogger,
+): Pick<Context, 'pool' | 'db'> {
+  const pool = new Pool({
+    connectionString: settings.databaseUrl,
+    max: settings.poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An unheard error event ends the process. The pool hears only its idle clients.
+  pool.on('connect', client =>
+    client.on('error', err => log.warn({ err }, 'Lost a database connection')),
+  );
+  pool.on('error', () => undefined);
+  return { pool, db: new Kysely({ dialect: new PostgresDialect({ pool }) }) };
+}
+
+// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), and the socket's own errors.
+const OUTAGE_CODE = /^(08|53|57|55000$|E(?!RR_)[A-Z_]+$)/;
+// pg gives these no code.
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+export function isOutage(error: Error & { code?: string }): boolean {
+  return (
+    OUTAGE_CODE.test(error.code ?? '') || OUTAGE_MESSAGE.test(error.message)
+  );
+}

@@ -1,0 +1,33 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { useServices } from '../context/services';
+import type { Permission } from '../types/reminders.type';
+
+type ReminderPermission = {
+  /** Null until the system has answered. */
+  permission: Permission | null;
+  /** Asks if need be. True if reminders can be shown. Call it during the tap. */
+  allow: () => Promise<boolean>;
+};
+
+/** Follows the notification permission, also when it is changed in system settings. */
+export function useReminderPermission(): ReminderPermission {
+  const { reminders } = useServices();
+  const [permission, setPermission] = useState<Permission | null>(null);
+
+  useEffect(() => {
+    function read(): void {
+      reminders.permission().then(setPermission);
+    }
+    read();
+    return reminders.onPermission(read);
+  }, [reminders]);
+
+  const allow = useCallback(async () => {
+    if (permission === 'granted') return true;
+    await reminders.askPermission();
+    return (await reminders.permission()) === 'granted';
+  }, [permission, reminders]);
+
+  return { permission, allow };
+}

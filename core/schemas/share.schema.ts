@@ -47,6 +47,8 @@ export const FollowSchema = v.object({
 });
 export type Follow = v.InferOutput<typeof FollowSchema>;
 
+export const FollowChangeSchema = v.pick(FollowSchema, ['notify']);
+
 /** All that a follower ever receives of the owner. */
 export const FollowedViewSchema = v.object({
   ownerName: v.string(),

@@ -3,6 +3,7 @@ import type { Kysely } from 'kysely';
 import type { Pool } from 'pg';
 
 import type { AccountTables } from './accounts/tables';
+import type { Signals } from './live/signals';
 import type { Settings } from './settings';
 
 /** What every route works with. */
@@ -13,4 +14,5 @@ export type Context = {
   pool: Pool;
   db: Kysely<AccountTables>;
   log: FastifyBaseLogger;
+  signals: Signals;
 };

@@ -6,8 +6,14 @@ import { accountRoutes } from './accounts/accountRoutes';
 import type { Context } from './context';
 import { openDatabase } from './database';
 import { Failure, sendFailure } from './failures';
+import { startRelay } from './live/relay';
+import { Signals } from './live/signals';
 import { migrate } from './migrations';
+import { postgresBacking } from './postgresBacking';
+import { keepPurging } from './purge';
 import type { Settings } from './settings';
+import { sharingRoutes } from './sharing/sharingRoutes';
+import { syncRoutes } from './sync/syncRoutes';
 import { webRoutes } from './webRoutes';
 
 export type ServerOptions = {
@@ -35,10 +41,18 @@ export async function createServer({
     settings,
     now,
     log,
+    signals: new Signals(),
     ...openDatabase(settings, log),
   };
   app.addHook('onClose', () => context.pool.end());
   await migrate(context.db);
+
+  const stopRelay = startRelay(context);
+  const stopPurging = keepPurging(context);
+  app.addHook('onClose', () => {
+    stopPurging();
+    return stopRelay();
+  });
 
   app.decorateRequest('session');
   app.setErrorHandler(sendFailure);
@@ -46,7 +60,10 @@ export async function createServer({
     throw new Failure(404, 'notFound', 'There is no such route.');
   });
 
+  const backing = postgresBacking(context);
   await app.register(accountRoutes, context);
+  await app.register(syncRoutes, backing);
+  await app.register(sharingRoutes, backing);
   if (webRoot) {
     app.get('/', (_, reply) => reply.redirect('/app/'));
     await app.register(webRoutes, { prefix: '/app', root: webRoot });

@@ -10,6 +10,7 @@ import {
 } from '../../../core/schemas/account.schema';
 import type { Context } from '../context';
 import { Failure } from '../failures';
+import { createOwner } from '../sync/createOwner';
 import { countAddressTry } from '../tries';
 
 import { guard } from './guard';
@@ -22,7 +23,10 @@ export async function accountRoutes(
   const { now } = context;
 
   app.post('/auth/register', async (request, reply) => {
-    const { email, password } = v.parse(RegistrationSchema, request.body);
+    const { email, password, timeZone } = v.parse(
+      RegistrationSchema,
+      request.body,
+    );
     await countAddressTry(context, 'register', request);
     const password_hash = await hash(password);
     reply.code(201);
@@ -40,6 +44,7 @@ export async function accountRoutes(
         .executeTakeFirst();
       if (!user)
         throw new Failure(409, 'emailTaken', 'This address has an account.');
+      await createOwner(db, user.id, timeZone, now());
       return openSession({ db, now }, user);
     });
   });
@@ -67,6 +72,7 @@ export async function accountRoutes(
     { onRequest: guard(context) },
     async (request, reply) => {
       await endSession(context, request.session);
+      context.signals.send('signedOut', request.session.userId);
       return reply.code(204).send();
     },
   );

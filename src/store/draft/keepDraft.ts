@@ -1,0 +1,3 @@
+import type { Task } from '../root';
+
+export const keepDraft: Task = () => () => undefined;

@@ -9,4 +9,18 @@ export type Word = {
 };
 
 /** All that a recogniser returns, on any platform. */
-export type RecognizedPage = { width: number; height: number; words: Word[] };
+export type RecognizedPage = {
+  width: number;
+  height: number;
+  words: Word[];
+  /** The ruled lines of tables, where the recogniser finds them. */
+  rules?: Box[];
+};
+
+/** A photo, which is one page, or a PDF. */
+export type OpenedFile = {
+  pages: number;
+  /** `index` counts from 0. */
+  recognize(index: number): Promise<RecognizedPage>;
+  close?(): Promise<void>;
+};

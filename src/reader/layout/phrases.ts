@@ -1,0 +1,84 @@
+import type { Box, Word } from '../../types/recognition.type';
+
+import {
+  areLevel,
+  around,
+  boundsOf,
+  centreX,
+  centreY,
+  heightOf,
+  median,
+  overlapY,
+  runsOf,
+} from './geometry';
+
+/** Words that follow one another on a line. */
+export type Phrase = { words: Word[]; box: Box };
+
+/** In text heights: a wider gap than this is no mere space. */
+const WIDEST_SPACE = 1.1;
+
+export function textOf({ words }: Pick<Phrase, 'words'>): string {
+  return words.map(word => word.text).join(' ');
+}
+
+/** Joins words into phrases, which end at a wide gap or an upright rule. */
+export function findPhrases(
+  words: Word[],
+  uprights: Box[],
+  textHeight: number,
+): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const word of [...words].sort((a, b) => a.box.left - b.box.left)) {
+    const offset = ({ box }: Phrase): number =>
+      Math.abs(centreY(box) - centreY(word.box));
+    const reach = WIDEST_SPACE * Math.max(textHeight, heightOf(word.box));
+    const [phrase] = phrases
+      .filter(
+        ({ box }) =>
+          word.box.left - box.right < reach &&
+          areLevel(box, word.box) &&
+          !uprights.some(rule => separates(rule, box, word.box)),
+      )
+      .sort((a, b) => offset(a) - offset(b));
+    if (phrase) {
+      phrase.words.push(word);
+      phrase.box = around([phrase.box, word.box]);
+    } else {
+      phrases.push({ words: [word], box: word.box });
+    }
+  }
+  return phrases;
+}
+
+function separates(rule: Box, before: Box, after: Box): boolean {
+  const x = centreX(rule);
+  return overlapY(rule, after) > 0 && x > centreX(before) && x < centreX(after);
+}
+
+/** The phrases that share a line, from the top down and from the left. */
+export function inRows(phrases: Phrase[]): Phrase[][] {
+  const downwards = [...phrases].sort(
+    (a, b) => centreY(a.box) - centreY(b.box),
+  );
+  return runsOf(downwards, ({ box }, row) => {
+    const middle = median(row.map(phrase => centreY(phrase.box)));
+    const height = Math.max(
+      heightOf(box),
+      ...row.map(phrase => heightOf(phrase.box)),
+    );
+    return centreY(box) - middle < height / 2;
+  }).map(row => row.sort((a, b) => a.box.left - b.box.left));
+}
+
+export function joined(phrases: Phrase[]): Phrase {
+  return {
+    words: phrases.flatMap(({ words }) => words),
+    box: boundsOf(phrases),
+  };
+}
+
+/** A whole cell as one phrase, however many lines it takes. */
+export function asOne(cell: Phrase[]): Phrase {
+  return joined(inRows(cell).flat());
+}

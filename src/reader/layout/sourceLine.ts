@@ -1,0 +1,26 @@
+import type { SourceLine } from '../../types/parsedList.type';
+import type { Word } from '../../types/recognition.type';
+
+// A slip in a word is caught by the vocabulary. Nothing catches one in a number.
+const SURE_OF_WORD = 0.45;
+const SURE_OF_NUMBER = 0.75;
+
+export function isDoubtful({ text, confidence }: Word): boolean {
+  const needed = /\d/.test(text) ? SURE_OF_NUMBER : SURE_OF_WORD;
+  return confidence !== null && confidence < needed;
+}
+
+/** One line of text from the words of each of its cells. */
+export function toSourceLine(cells: Word[][]): SourceLine {
+  const line: SourceLine = { text: '', doubts: [] };
+  cells.forEach((words, cell) => {
+    if (cell > 0) line.text += '\t';
+    words.forEach((word, index) => {
+      if (index > 0) line.text += ' ';
+      const start = line.text.length;
+      line.text += word.text;
+      if (isDoubtful(word)) line.doubts.push({ start, end: line.text.length });
+    });
+  });
+  return line;
+}

@@ -1,3 +1,55 @@
 import type { Files } from '../../types/files.type';
 
-export const browserFiles = {} as Files;
+/** Safari reads a download's address only once the user has agreed to it. */
+const DOWNLOAD_MS = 60_000;
+
+function next(target: EventTarget, event: string): Promise<unknown> {
+  return new Promise(resolve =>
+    target.addEventListener(event, resolve, { once: true }),
+  );
+}
+
+export const browserFiles: Files = {
+  async saveJson(name, json) {
+    const link = document.createElement('a');
+    link.download = `${name}.json`;
+    link.href = URL.createObjectURL(
+      new Blob([json], { type: 'application/json' }),
+    );
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
+  },
+
+  async savePdf(name, html) {
+    const frame = document.createElement('iframe');
+    frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
+    // Firefox prints a blank page from a frame that is not laid out.
+    frame.style.cssText = 'position:fixed;width:0;height:0;visibility:hidden';
+    frame.srcdoc = html;
+    document.body.append(frame);
+    await next(frame, 'load');
+
+    // The print dialog names the file after the tab.
+    const { title } = document;
+    document.title = name;
+    frame.contentWindow?.addEventListener('afterprint', () => {
+      document.title = title;
+      setTimeout(() => frame.remove());
+    });
+    frame.contentWindow?.print();
+  },
+
+  async pickJson() {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = '.json,application/json';
+    input.hidden = true;
+    // Safari on iOS drops the choice of an input that is not in the page.
+    document.body.append(input);
+    input.click();
+    await Promise.race([next(input, 'change'), next(input, 'cancel')]);
+    input.remove();
+    const file = input.files?.[0];
+    return file ? { bytes: file.size, text: () => file.text() } : null;
+  },
+};

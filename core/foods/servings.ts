@@ -62,3 +62,10 @@ export function servingsOf(
   }));
   return (swapped ?? [row]).map(part => servingOf(part, size, language));
 }
+
+/** On one line: "Pirinç pilavı · 3 yemek kaşığı + Simit · ¼ adet (25 g)". */
+export function wordServings(servings: Serving[]): string {
+  return servings
+    .map(({ name, amount }) => (amount ? `${name} · ${amount}` : name))
+    .join(' + ');
+}

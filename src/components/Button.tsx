@@ -24,6 +24,7 @@ const KINDS = {
   plain: { ink: 'action' },
   muted: { ink: 'muted' },
   danger: { ink: 'onFill', ground: 'dangerFill' },
+  inverse: { ink: 'card', ground: 'text' },
   warning: { ink: 'warning', border: 'warning' },
   onSummary: { ink: 'onSummary', border: 'onSummary' },
 } satisfies Record<string, Look>;

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import {
@@ -28,6 +28,7 @@ type Props = {
   /** Keeps its height while a search shortens its content. */
   tall?: boolean;
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   onClose: () => void;
   children: ReactNode;
 };
@@ -38,6 +39,7 @@ export function Sheet({
   subtitle,
   tall,
   footer,
+  scrollRef,
   onClose,
   children,
 }: Props): ReactNode {
@@ -108,6 +110,7 @@ export function Sheet({
           </GestureDetector>
           {/* With large text, only the title stays put, or nothing would be left to scroll in. */}
           <ScrollView
+            ref={scrollRef}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >

@@ -39,10 +39,14 @@ export class Shelf {
     return this.inTurn(() => this.flush());
   }
 
-  wipe(): Promise<void> {
+  wipe(spared?: RegExp): Promise<void> {
     return this.inTurn(async () => {
-      this.unwritten.clear();
-      await this.storage.removeMany(await this.keysUnder(''));
+      const keys = [
+        ...this.unwritten.keys(),
+        ...(await this.keysUnder('')),
+      ].filter(key => !spared?.test(key.slice(this.prefix.length)));
+      keys.forEach(key => this.unwritten.delete(key));
+      await this.storage.removeMany(keys);
     });
   }
 

@@ -5,11 +5,17 @@ import type { LocalCopy } from '../storage/localCopy';
 
 type SessionState = {
   user: User | null;
-  /** Whose sign-in the server ended, so that the screen can say why and offer their address. */
+  /** Whose sign-in the server ended, so that the screen can say why. */
   expired: User | null;
+  /** Carries the address between the sign-in screens, and keeps it out of the URL. */
+  typedEmail: string;
 };
 
-const initialState: SessionState = { user: null, expired: null };
+const initialState: SessionState = {
+  user: null,
+  expired: null,
+  typedEmail: '',
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -18,26 +24,28 @@ export const sessionSlice = createSlice({
     accountOpened: (
       _,
       { payload }: PayloadAction<{ user: User; copy: LocalCopy }>,
-    ) => ({
-      user: payload.user,
-      expired: null,
-    }),
+    ) => ({ ...initialState, user: payload.user }),
     /** Every slice that holds an account's data empties itself on this. */
     accountClosed: (
       { user },
       { payload }: PayloadAction<{ expired: boolean }>,
-    ) => ({
-      user: null,
-      expired: payload.expired ? user : null,
-    }),
+    ) =>
+      payload.expired
+        ? { user: null, expired: user, typedEmail: user?.email ?? '' }
+        : initialState,
+    emailTyped: (draft, { payload }: PayloadAction<string>) => {
+      draft.typedEmail = payload;
+    },
   },
   selectors: {
     selectUser: session => session.user,
     selectUserId: session => session.user?.id,
     selectExpiredUser: session => session.expired,
+    selectTypedEmail: session => session.typedEmail,
   },
 });
 
-export const { accountOpened, accountClosed } = sessionSlice.actions;
-export const { selectUser, selectUserId, selectExpiredUser } =
+export const { accountOpened, accountClosed, emailTyped } =
+  sessionSlice.actions;
+export const { selectUser, selectUserId, selectExpiredUser, selectTypedEmail } =
   sessionSlice.selectors;

@@ -7,6 +7,9 @@ import { tellTabs } from './tabMessages';
 
 const USER_KEY = 'user';
 
+/** The keys of an account's shelf that the server could not give back. */
+const ONLY_HERE = /^(queue|refused|draft)\b/;
+
 /** Opens the account that the device's storage names, or none: at launch, and when another tab changes it. */
 export function openStoredAccount(): Thunk<Promise<void>> {
   return async (dispatch, getState, { backend, disk, tokens }) => {
@@ -45,7 +48,7 @@ function closeAccount(
   return async (dispatch, getState, { backend, disk, tabs, tokens }) => {
     if (selectUserId(getState()) !== userId) return;
     dispatch(accountClosed({ expired }));
-    if (!expired) await disk.account(userId).wipe();
+    await disk.account(userId).wipe(expired ? ONLY_HERE : undefined);
     backend.actFor(null);
     await disk.device.write({ [USER_KEY]: null });
     tellTabs(tabs, { about: 'session' });

@@ -6,7 +6,7 @@ export type Routes = {
   Register: undefined;
   ForgotPassword: undefined;
 
-  Tables: undefined;
+  Tables: { size?: string } | undefined;
   Rules: undefined;
   Privacy: undefined;
   Code: { code?: string } | undefined;

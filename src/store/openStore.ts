@@ -6,6 +6,7 @@ import type { Unsubscribe } from '../types/device.type';
 import type { StoreServices } from '../types/services.type';
 
 import { connectionChanged } from './connection.slice';
+import { keepDraft } from './draft/keepDraft';
 import { keepClock } from './keepClock';
 import { keepTabs } from './keepTabs';
 import { observe, stopAll } from './observe';
@@ -29,6 +30,7 @@ const ACCOUNT_TASKS: Task[] = [
   keepSending,
   keepTimeZone,
   keepFollows,
+  keepDraft,
 ];
 
 const keepAccountTasks: Task = (store, tools) => {

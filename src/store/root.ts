@@ -13,6 +13,7 @@ import type { StoreServices } from '../types/services.type';
 import { clockSlice } from './clock.slice';
 import { connectionSlice } from './connection.slice';
 import { copySlice } from './copy.slice';
+import { draftSlice } from './draft/draft.slice';
 import { followsSlice } from './follows.slice';
 import { preferencesSlice } from './preferences.slice';
 import { sessionSlice } from './session.slice';
@@ -21,6 +22,7 @@ export const rootReducer = combineSlices(
   clockSlice,
   connectionSlice,
   copySlice,
+  draftSlice,
   followsSlice,
   preferencesSlice,
   sessionSlice,

@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
@@ -10,9 +11,7 @@ import {
   type ReactNode,
   useMemo,
 } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 
-import { ScreenFailure } from '../components/ScreenFailure';
 import { useServices } from '../context/services';
 import { useTheme } from '../context/theme';
 import { useAppSelector } from '../hooks/useStore';
@@ -20,15 +19,15 @@ import { selectUserId } from '../store/session.slice';
 import type { Routes } from '../types/routes.type';
 
 import { ReminderKeeper } from './ReminderKeeper';
+import { ScreenFrame } from './ScreenFrame';
 import { linksFor } from './links';
 import { OPEN_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
+import { useLanding } from './useLanding';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-function guarded({ children }: { children: ReactElement }): ReactElement {
-  return (
-    <ErrorBoundary FallbackComponent={ScreenFailure}>{children}</ErrorBoundary>
-  );
+function framed({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenFrame>{children}</ScreenFrame>;
 }
 
 function tabTitle(options?: { title?: string }): string {
@@ -41,7 +40,12 @@ export function RootStack(): ReactNode {
   const { webAddress } = useServices();
   const { isDark, background } = useTheme();
   const userId = useAppSelector(selectUserId);
-  const linking = useMemo(() => linksFor(webAddress), [webAddress]);
+  const linking = useMemo(
+    () => linksFor(webAddress, userId !== undefined),
+    [webAddress, userId],
+  );
+  const navigation = useNavigationContainerRef<Routes>();
+  const onScreenChange = useLanding(navigation);
   const base = isDark ? DarkTheme : DefaultTheme;
   const screens = {
     ...(userId ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS),
@@ -50,13 +54,16 @@ export function RootStack(): ReactNode {
 
   return (
     <NavigationContainer
+      ref={navigation}
       linking={linking}
+      onReady={onScreenChange}
+      onStateChange={onScreenChange}
       theme={{ ...base, colors: { ...base.colors, background } }}
       documentTitle={{ formatter: tabTitle }}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={guarded}
+        screenLayout={framed}
       >
         {/* The key closes every screen when the account changes, the open ones too. */}
         <Stack.Group navigationKey={userId ?? 'guest'}>

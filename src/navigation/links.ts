@@ -1,6 +1,13 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { Platform } from 'react-native';
 
 import type { Routes } from '../types/routes.type';
+
+import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 
 const PATHS: Record<keyof Routes, string> = {
   Welcome: 'welcome',
@@ -30,9 +37,49 @@ const PATHS: Record<keyof Routes, string> = {
 };
 
 /** Screens live under /app/, since paths such as /share and /list are the server's. */
-export function linksFor(webAddress: string): LinkingOptions<Routes> {
+const CONFIG = { path: 'app', screens: PATHS };
+const CODE_PATH = `/${CONFIG.path}/${PATHS.Code}`;
+
+export type Destination = { name: string; params?: object };
+
+/** The screen at an address, with or without its /app: denk://today has none. */
+function screenAt(address: string): Destination | undefined {
+  const path = address.replace(/^\/*(app(\/|$))?/, '/app/');
+  const route = getStateFromPath<Routes>(path, CONFIG)?.routes[0];
+  return route && { name: route.name, params: route.params };
+}
+
+/** Where an address leads this user. One that needs an account waits in `next` for sign-in. */
+export function destinationOf(link: string, signedIn: boolean): Destination {
+  const [address = '', code] = link.split('#');
+  const home = { name: signedIn ? 'Today' : 'Welcome' };
+  const asked = screenAt(address) ?? home;
+
+  if (asked.name === 'Code')
+    return { name: 'Code', params: code ? { code } : undefined };
+  if (signedIn) return asked.name in SIGNED_OUT_SCREENS ? home : asked;
+  if (asked.name === 'Today') return home;
+  return asked.name in SIGNED_IN_SCREENS
+    ? { name: 'SignIn', params: { next: address } }
+    : asked;
+}
+
+export function linksFor(
+  webAddress: string,
+  signedIn: boolean,
+): LinkingOptions<Routes> {
   return {
     prefixes: ['denk://', webAddress],
-    config: { path: 'app', screens: PATHS },
+    config: CONFIG,
+    getStateFromPath: path => {
+      // In a browser the path comes without its fragment.
+      const link = Platform.OS === 'web' ? path + location.hash : path;
+      return { routes: [destinationOf(link, signedIn)] };
+    },
+    // A code lives only in the fragment, which reaches no server.
+    getPathFromState: (state, config) =>
+      state.routes.at(-1)?.name === 'Code'
+        ? CODE_PATH
+        : getPathFromState(state, config),
   };
 }

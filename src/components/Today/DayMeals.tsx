@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Menu, rowsOf } from '../../../core/rules/menu';
+import { starredCount } from '../../../core/rules/starred';
+import type { PortionSize } from '../../../core/schemas/basics.schema';
+import type { Blocked } from '../../context/dayActions';
+import { platesOf } from '../../helpers/plates.helper';
+import type { NextMeal } from '../../hooks/useNextMeal';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
+import { EmptyState } from '../EmptyState';
+
+import { MealCard } from './MealCard';
+import { MealRows } from './MealRows';
+
+/** Past this many rows, only one meal starts open. */
+const CROWDED_ROWS = 60;
+
+export type DayMealsProps = {
+  menu: Menu;
+  portionSize: PortionSize;
+  next?: NextMeal;
+  blocked?: Blocked;
+};
+
+export function DayMeals({
+  menu,
+  portionSize,
+  next,
+  blocked,
+}: DayMealsProps): ReactNode {
+  const { t } = useTranslation();
+  const rows = rowsOf(menu);
+  const openId = next?.mealId ?? menu.meals[0]?.meal.id;
+  const earlier = platesOf(menu.earlier.map(record => ({ record })));
+
+  return (
+    <>
+      {menu.meals.length === 0 && (
+        <EmptyState icon="calendar" title={t('today.noMeals')} />
+      )}
+      {menu.meals.map(served => {
+        const { id } = served.meal;
+        const start = id === openId ? 'open' : 'folded';
+        return (
+          <MealCard
+            key={id}
+            served={served}
+            size={portionSize}
+            next={next?.mealId === id ? next : undefined}
+            crowded={rows.length > CROWDED_ROWS ? start : undefined}
+            blocked={blocked}
+          />
+        );
+      })}
+      {earlier.length > 0 && (
+        <Box card gap="xs">
+          <AppText variant="strong" level={2}>
+            {t('today.earlier.title')}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {t('today.earlier.text')}
+          </AppText>
+          <Box>
+            <MealRows
+              courses={earlier.map(plate => ({
+                id: plate.id,
+                plates: [plate],
+              }))}
+              size={portionSize}
+              swappable={false}
+            />
+          </Box>
+        </Box>
+      )}
+      {rows.some(row => starredCount(row.record) > 0) && (
+        <AppText variant="caption" tone="muted">
+          {t('today.starNote')}
+        </AppText>
+      )}
+    </>
+  );
+}

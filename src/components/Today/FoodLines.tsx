@@ -1,0 +1,61 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDecimal } from '../../../core/helpers/decimal.helper';
+import type { Language } from '../../../core/schemas/basics.schema';
+import type { Exchanges, FoodLine } from '../../helpers/foodLines.helper';
+import { useLanguage } from '../../hooks/useLanguage';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
+
+function wordExchanges(
+  { group, count }: Exchanges,
+  t: TFunction,
+  language: Language,
+): string {
+  return `${t(`common.group.${group}`)} ×${formatDecimal(count, language)}`;
+}
+
+/** "Bread ×2 · 2 ince dilim" */
+export function wordMeasure(
+  { exchanges, amount }: FoodLine,
+  t: TFunction,
+  language: Language,
+): string {
+  const counts = exchanges.map(part => wordExchanges(part, t, language));
+  return [counts.join(' + '), amount].filter(Boolean).join(' · ');
+}
+
+type Props = { lines: FoodLine[]; muted?: boolean };
+
+export function FoodLines({ lines, muted }: Props): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return lines.map(({ name, starred, exchanges, amount }, position) => (
+    <Box key={position}>
+      <AppText variant={muted ? 'body' : 'strong'}>
+        {name}
+        {starred && (
+          <AppText weight="bold" tone="bread">
+            {'\u00a0*'}
+          </AppText>
+        )}
+      </AppText>
+      <AppText variant="caption" tone="muted">
+        {exchanges.map((part, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            weight="bold"
+            tone={part.group}
+          >
+            {index > 0 && ' + '}
+            {wordExchanges(part, t, language)}
+          </AppText>
+        ))}
+        {amount && ` · ${amount}`}
+      </AppText>
+    </Box>
+  ));
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayActionsContext } from '../../context/dayActions';
+import { formatDate } from '../../helpers/format.helper';
+import { type Swapping, useDayEditing } from '../../hooks/useDayEditing';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useNextMeal } from '../../hooks/useNextMeal';
+import { useShownDay } from '../../hooks/useShownDay';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectTimeZone, selectToday } from '../../store/clock.slice';
+import { selectCopy, selectMenu, selectPlan } from '../../store/selectors';
+import { Notice } from '../Notice';
+
+import { DayPage } from './DayPage';
+import { DayStrip } from './DayStrip';
+import { EditListButton } from './EditListButton';
+import { HomeHeader } from './HomeHeader';
+import { ListSwitcher } from './ListSwitcher';
+import { RefusedEdits } from './RefusedEdits';
+
+const DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+export function OwnDay(): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useAppSelector(selectToday);
+  const { day, date, show } = useShownDay(today);
+  const plan = useAppSelector(state => selectPlan(state, date));
+  const menu = useAppSelector(state => selectMenu(state, date));
+  const [, setSwapping] = useState<Swapping>();
+  const { actions, blocked } = useDayEditing(date, setSwapping);
+
+  const list = useAppSelector(state => selectPlan(state, today));
+  const days = useAppSelector(state => selectCopy(state).days);
+  const timeZone = useAppSelector(selectTimeZone);
+  const next = useNextMeal(
+    useMemo(() => ({ list, days, timeZone }), [list, days, timeZone]),
+    date,
+  );
+
+  return (
+    <DayActionsContext value={actions}>
+      <DayPage
+        title={t(`today.days.${day}`)}
+        header={
+          <HomeHeader
+            caption={t(`today.days.${day}`)}
+            title={formatDate(date, 'long', language)}
+          />
+        }
+        date={date}
+        menu={menu}
+        portionSize={plan?.portionSize ?? 'classic'}
+        recorded={actions.canTick}
+        next={next}
+        blocked={blocked}
+        after={
+          list?.locked === false && (
+            <EditListButton kind="secondary" label={t('today.editList')} />
+          )
+        }
+      >
+        <ListSwitcher />
+        <RefusedEdits />
+        <DayStrip today={today} days={DAYS} shown={day} onShow={show} />
+        {day !== 'today' && (
+          <Notice
+            tone="accent"
+            icon="calendar"
+            text={t(`today.otherDay.${day}`)}
+          />
+        )}
+      </DayPage>
+    </DayActionsContext>
+  );
+}

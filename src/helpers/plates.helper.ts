@@ -1,0 +1,63 @@
+import type { Menu, MenuChoice, MenuMeal } from '../../core/rules/menu';
+import type { RowRecord } from '../../core/schemas/day.schema';
+
+/** What one tick stands for: a row, or all the rows of a mixed dish. */
+export type Plate = {
+  id: string;
+  records: [RowRecord, ...RowRecord[]];
+  notes: string[];
+  flagged: boolean;
+};
+
+/** A plate on its own, or the chosen option's plates with their alternatives. */
+export type Course = { id: string; plates: Plate[]; choice?: MenuChoice };
+
+type Row = { record: RowRecord; item?: { note: string; flagged: boolean } };
+
+export function platesOf(rows: Row[]): Plate[] {
+  const plates = new Map<string, Plate>();
+  for (const { record, item } of rows) {
+    const id = record.dishId ? `dish ${record.dishId}` : `row ${record.itemId}`;
+    const held = plates.get(id);
+    const notes = [...(held?.notes ?? []), ...(item?.note ? [item.note] : [])];
+    plates.set(id, {
+      id,
+      records: held ? [...held.records, record] : [record],
+      notes: [...new Set(notes)],
+      flagged: Boolean(held?.flagged || item?.flagged),
+    });
+  }
+  return [...plates.values()];
+}
+
+export function coursesOf({ rows, choices }: MenuMeal): Course[] {
+  const choicesById = new Map<string | null, MenuChoice>(
+    choices.map(choice => [choice.id, choice]),
+  );
+  const choiceOfRow = new Map(
+    rows.map(({ item }) => [item.id, choicesById.get(item.choiceId)]),
+  );
+  const courses = new Map<string, Course>();
+  for (const plate of platesOf(rows)) {
+    const choice = choiceOfRow.get(plate.records[0].itemId);
+    const id = choice ? `choice ${choice.id}` : plate.id;
+    const course = courses.get(id) ?? { id, plates: [], choice };
+    course.plates.push(plate);
+    courses.set(id, course);
+  }
+  return [...courses.values()];
+}
+
+export function isEaten(plate: Plate): boolean {
+  return plate.records.every(record => record.eaten);
+}
+
+/** The dietitian's remarks on a row, on its dish and on its meal. */
+export function notesFor(menu: Menu, { itemId }: RowRecord): string[] {
+  return menu.meals.flatMap(({ meal, rows }) => {
+    const plate = platesOf(rows).find(({ records }) =>
+      records.some(record => record.itemId === itemId),
+    );
+    return plate ? [...plate.notes, ...meal.notes] : [];
+  });
+}

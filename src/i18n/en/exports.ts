@@ -1,1 +1,46 @@
-export const exports = {};
+export const exports = {
+  pdf: { title: 'Export as PDF', text: 'Your list on A4, for the fridge door' },
+  json: {
+    title: 'Export as JSON',
+    text: 'Your list and history, in a file to keep',
+  },
+  failed: 'The file could not be made. Please try again.',
+  list: {
+    file: 'denk-list-{{date}}',
+    title: 'My exchange list',
+    totals: 'Daily exchanges',
+    firstOptions: 'Where there is a choice, the totals go by its first option.',
+    example: 'Your choice, such as {{name}}',
+    flagged: 'Not checked against the dietitian’s list yet',
+    or: 'or',
+    option: 'Option {{number}}',
+    orOption: 'Or option {{number}}',
+  },
+  visit: {
+    file: 'denk-visit-{{date}}',
+    title: 'My last {{days}} days',
+    counted: 'Days counted: {{counted}} of {{days}}',
+    basis:
+      'Denk knows only what was ticked: food eaten without a tick, or outside the list, is not here. Days with no tick, and today, which is not over, are left out of the averages and counts.',
+    averages: 'Exchanges ticked / allowed',
+    average: 'Daily average',
+    under: 'Days under',
+    even: 'Days equal',
+    over: 'Days over',
+    missed: 'Meals most often missed (no tick)',
+    missedOn: 'Days: {{missed}} of {{served}}',
+    swaps: 'Usual swaps',
+    once: 'once',
+    times: '{{times}} times',
+    none: 'None.',
+    dayByDay: 'Day by day, ticked / allowed',
+    group: {
+      meat: 'Meat',
+      milk: 'Milk',
+      vegetable: 'Veg.',
+      fruit: 'Fruit',
+      bread: 'Bread',
+      fat: 'Fat',
+    },
+  },
+};

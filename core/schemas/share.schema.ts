@@ -10,7 +10,14 @@ import {
 import { DaySchema } from './day.schema';
 import { DietListSchema } from './list.schema';
 
-export const DisplayNameSchema = v.pipe(TextSchema, v.trim(), v.nonEmpty());
+export const DISPLAY_NAME_LENGTH = 40;
+
+export const DisplayNameSchema = v.pipe(
+  TextSchema,
+  v.trim(),
+  v.nonEmpty(),
+  v.maxLength(DISPLAY_NAME_LENGTH),
+);
 
 /** The owner's side. Code and name are null until sharing is first started. */
 export const ShareSchema = v.object({

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
+import { CODE_ENTRY_PATH } from '../helpers/invitation.helper';
 import type { Routes } from '../types/routes.type';
 
 import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
@@ -38,7 +39,6 @@ const PATHS: Record<keyof Routes, string> = {
 
 /** Screens live under /app/, since paths such as /share and /list are the server's. */
 const CONFIG = { path: 'app', screens: PATHS };
-const CODE_PATH = `/${CONFIG.path}/${PATHS.Code}`;
 
 export type Destination = { name: string; params?: object };
 
@@ -79,7 +79,7 @@ export function linksFor(
     // A code lives only in the fragment, which reaches no server.
     getPathFromState: (state, config) =>
       state.routes.at(-1)?.name === 'Code'
-        ? CODE_PATH
+        ? CODE_ENTRY_PATH
         : getPathFromState(state, config),
   };
 }

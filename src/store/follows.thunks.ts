@@ -41,7 +41,7 @@ export function askAfresh<Reply>(
   };
 }
 
-function refreshView(id: string): Thunk<Promise<void>> {
+export function refreshView(id: string): Thunk<Promise<void>> {
   return (dispatch, _, { backend, device }) =>
     dispatch(
       askAfresh(

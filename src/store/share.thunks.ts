@@ -1,19 +1,44 @@
 import type { Share, ShareChange } from '../../core/schemas/share.schema';
 import type { Backend } from '../types/backend.type';
+import type { Unsubscribe } from '../types/device.type';
 
 import { shareChanged, shareReceived } from './follows.slice';
 import { askAfresh, ignoreNotShared } from './follows.thunks';
 import type { Thunk } from './root';
 import { selectUserId } from './session.slice';
 
-export function refreshShare(): Thunk<Promise<void>> {
-  return (dispatch, _, { backend }) =>
-    dispatch(
-      askAfresh(
-        () => backend.share.get(),
-        share => dispatch(shareReceived(share)),
-      ),
-    );
+/** The owner is often watching for someone beside them to join. */
+const POLL_MS = 4000;
+
+/** Keeps the code and the followers fresh until the returned function is called. */
+export function watchShare(
+  onReached: (reached: boolean) => void,
+): Thunk<Unsubscribe> {
+  return (dispatch, _, { backend }) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let stopped = false;
+
+    async function poll(): Promise<void> {
+      const reached = await dispatch(
+        askAfresh(
+          () => backend.share.get(),
+          share => dispatch(shareReceived(share)),
+        ),
+      ).then(
+        () => true,
+        () => false,
+      );
+      if (stopped) return;
+      onReached(reached);
+      timer = setTimeout(poll, POLL_MS);
+    }
+
+    poll();
+    return () => {
+      stopped = true;
+      clearTimeout(timer);
+    };
+  };
 }
 
 /** These are never queued: an owner must not believe that access has ended while it has not. */

@@ -36,7 +36,11 @@ export function DayPage({
   const summary = (
     <>
       {children}
-      <DaySummary totals={day.menu.totals} recorded={recorded} />
+      <DaySummary
+        totals={day.menu.totals}
+        size={day.portionSize}
+        recorded={recorded}
+      />
     </>
   );
   const meals = (

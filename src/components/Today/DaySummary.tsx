@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Menu } from '../../../core/rules/menu';
-import { GROUPS } from '../../../core/schemas/basics.schema';
+import { GROUPS, type PortionSize } from '../../../core/schemas/basics.schema';
 import { RADIUS } from '../../constants/theme';
 import { OnDark, useTheme } from '../../context/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -23,7 +23,11 @@ function boxesAcross(room: number): number {
   return room >= 240 ? 2 : 1;
 }
 
-const Heading = memo(function Heading(): ReactNode {
+type Props = { totals: Menu['totals']; size: PortionSize; recorded: boolean };
+
+const Heading = memo(function Heading({
+  size,
+}: Pick<Props, 'size'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -35,15 +39,13 @@ const Heading = memo(function Heading(): ReactNode {
         pill
         kind="onSummary"
         label={t('today.tables')}
-        onPress={() => navigation.navigate('Tables')}
+        onPress={() => navigation.navigate('Tables', { size })}
       />
     </Box>
   );
 });
 
-type Props = { totals: Menu['totals']; recorded: boolean };
-
-export function DaySummary({ totals, recorded }: Props): ReactNode {
+export function DaySummary({ totals, size, recorded }: Props): ReactNode {
   const { isWide, room, textScale } = useLayout();
   const across = boxesAcross(isWide ? SUMMARY_WIDTH / textScale : room);
   const lines = Array.from({ length: GROUPS.length / across }, (_, line) =>
@@ -52,7 +54,7 @@ export function DaySummary({ totals, recorded }: Props): ReactNode {
   return (
     <Box style={[styles.card, { backgroundColor: useTheme().summary }]}>
       <OnDark>
-        <Heading />
+        <Heading size={size} />
         {lines.map(groups => (
           <Box key={groups[0]} horizontal align="stretch" style={styles.line}>
             {groups.map(group => (

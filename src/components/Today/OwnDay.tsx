@@ -11,6 +11,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectTimeZone, selectToday } from '../../store/clock.slice';
 import { selectCopy, selectMenu, selectPlan } from '../../store/selectors';
 import { Notice } from '../Notice';
+import { onNeed } from '../onNeed';
 
 import { DayPage } from './DayPage';
 import { DayStrip } from './DayStrip';
@@ -18,6 +19,8 @@ import { EditListButton } from './EditListButton';
 import { HomeHeader } from './HomeHeader';
 import { ListSwitcher } from './ListSwitcher';
 import { RefusedEdits } from './RefusedEdits';
+
+const SwapSheet = onNeed(() => import('../Swap/SwapSheet'));
 
 const DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
@@ -28,7 +31,7 @@ export function OwnDay(): ReactNode {
   const { day, date, show } = useShownDay(today);
   const plan = useAppSelector(state => selectPlan(state, date));
   const menu = useAppSelector(state => selectMenu(state, date));
-  const [, setSwapping] = useState<Swapping>();
+  const [swapping, setSwapping] = useState<Swapping>();
   const { actions, blocked } = useDayEditing(date, setSwapping);
 
   const list = useAppSelector(state => selectPlan(state, today));
@@ -72,6 +75,9 @@ export function OwnDay(): ReactNode {
           />
         )}
       </DayPage>
+      {swapping && (
+        <SwapSheet {...swapping} onClose={() => setSwapping(undefined)} />
+      )}
     </DayActionsContext>
   );
 }

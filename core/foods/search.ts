@@ -43,14 +43,15 @@ function wordsOf(text: string): string[] {
     .filter(Boolean);
 }
 
-type Entry = { food: Food; own: string[]; all: string[] };
+/** A food with the words of its name in the app's language, and in the other. */
+type Entry = { food: Food; own: string[]; other: string[] };
 
 function indexIn(language: Language): Entry[] {
   return FOODS.map(food => ({
     food,
     key: sortKey(food.name[language], language),
     own: wordsOf(food.name[language]),
-    all: wordsOf(`${food.name.tr} ${food.name.en}`),
+    other: wordsOf(food.name[language === 'tr' ? 'en' : 'tr']),
   })).sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));
 }
 
@@ -81,16 +82,19 @@ function matchersFor(typed: string[]): ((entry: Entry) => boolean)[] {
     holds(words, (word, form) => word.startsWith(form));
   const joined = typed.join('');
   const leads = (words: string[]): boolean => words.join('').startsWith(joined);
+  const same = (words: string[]): boolean =>
+    words.length === typed.length && whole(words);
+  const within = (words: string[]): boolean =>
+    typed.every(part => words.some(word => word.includes(part)));
   return [
+    ({ own, other }) => same(own) || same(other),
     ({ own }) => leads(own) && whole(own),
     ({ own }) => whole(own),
     ({ own }) => leads(own),
     ({ own }) => begun(own),
-    ({ all }) => leads(all) && whole(all),
-    ({ all }) => whole(all),
-    ({ all }) => begun(all),
-    ({ all }) =>
-      leads(all) || typed.every(part => all.some(word => word.includes(part))),
+    ({ other }) => leads(other),
+    ({ other }) => begun(other),
+    ({ own, other }) => within([...own, ...other]),
   ];
 }
 

@@ -80,6 +80,10 @@ const STYLE = html`<style>
     break-inside: avoid;
     break-before: avoid;
   }
+  .weekdays {
+    font-size: 16pt;
+    color: ${LIGHT.action};
+  }
   .day + .day {
     break-before: page;
   }

@@ -24,9 +24,8 @@ function daySection(
     meal.items.some(item => findFood(item.foodId)?.fastSugar),
   );
   return html`<section class="day">
-    <h2>
-      ${weekdays.length < WEEKDAYS.length && `${days} · `}${t('exports.list.totals')}
-    </h2>
+    ${weekdays.length < WEEKDAYS.length && html`<h2 class="weekdays">${days}</h2>`}
+    <h2>${t('exports.list.totals')}</h2>
     <table class="figures">
       <thead>
         <tr>

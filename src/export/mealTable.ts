@@ -1,7 +1,7 @@
-import { servingsOf } from '../../core/foods/servings';
 import { formatDecimal } from '../../core/helpers/decimal.helper';
 import type { PortionSize } from '../../core/schemas/basics.schema';
 import type { Meal, MealItem } from '../../core/schemas/list.schema';
+import { foodLinesOf } from '../helpers/foodLines.helper';
 
 import type { Wording } from './document';
 import { gather } from './gather';
@@ -12,36 +12,34 @@ const KEPT_TOGETHER = 10;
 
 type Setting = Wording & { size: PortionSize };
 
-function distinct(texts: string[]): string[] {
-  return [...new Set(texts)].filter(Boolean);
-}
-
 /** One food, or the items of one dish. `joiner` ties it to the line above. */
 function line(
   items: MealItem[],
   joiner: string,
   { t, language, size }: Setting,
 ): Html {
-  const servings = items.flatMap(item => servingsOf(item, size, language));
-  const names = servings.map(({ name, starred, example }) =>
+  const foods = foodLinesOf(items, size, language);
+  const names = foods.map(({ name, starred, example }) =>
     example
       ? t('exports.list.example', { name })
       : `${name}${starred ? ' *' : ''}`,
   );
-  const counts = items.map(
-    ({ group, count }) =>
-      `${t(`common.group.${group}`)}\u00a0×${formatDecimal(count, language)}`,
-  );
+  const counts = foods
+    .flatMap(food => food.exchanges)
+    .map(
+      ({ group, count }) =>
+        `${t(`common.group.${group}`)}\u00a0×${formatDecimal(count, language)}`,
+    );
   const notes = items.flatMap(({ note, flagged }) => [
     note,
     flagged ? t('exports.list.flagged') : '',
   ]);
   return html`<tr class="${joiner && 'joined'}">
     <th>
-      ${joiner && html`<i>${joiner}</i>`} ${distinct(names).join(' + ')}
-      ${distinct(notes).map(note => html`<small>${note}</small>`)}
+      ${joiner && html`<i>${joiner}</i>`} ${names.join(' + ')}
+      ${[...new Set(notes)].map(note => note && html`<small>${note}</small>`)}
     </th>
-    <td>${distinct(servings.map(({ amount }) => amount)).join(' + ')}</td>
+    <td>${foods.flatMap(food => food.amount || []).join(' + ')}</td>
     <td class="end">${counts.join(', ')}</td>
   </tr>`;
 }

@@ -42,14 +42,14 @@ export default function SwapSheet({
     state => selectPlan(state, date)?.portionSize ?? 'classic',
   );
   const draft = useSwapDraft(record);
-  const { problem, save } = useSwapSaving(date, record, draft);
+  const { refusal, save } = useSwapSaving(date, record, draft);
   const { mode, parts } = draft;
   const split = mode === 'split' ? parts : [];
   const most = mostParts(record.count);
 
   // A new part and a refusal both appear above the foods, which may be scrolled far down.
   const scroll = useRef<ScrollView>(null);
-  const refused = problem && parts;
+  const refused = refusal && parts;
   useEffect(() => {
     if (refused || split.length > 0)
       scroll.current?.scrollTo({ y: 0, animated: false });
@@ -72,22 +72,22 @@ export default function SwapSheet({
       footer={
         <>
           {mode === 'split' && <SplitSum draft={draft} total={record.count} />}
-          {mode === 'one' && draft.isComplete && !problem && (
+          {mode === 'one' && draft.isComplete && !refusal && (
             <AppText variant="caption" weight="semibold" centered>
               {chosen}
             </AppText>
           )}
           <Button
             label={t('swap.save')}
-            disabled={!draft.isComplete || problem !== null}
+            disabled={!draft.isComplete || refusal !== null}
             onPress={() => save(t('swap.saved', { food: chosen })) && onClose()}
           />
         </>
       }
     >
-      {problem && (
+      {refusal && (
         <SwapRefusal
-          problem={problem}
+          refusal={refusal}
           parts={parts}
           ownFoodId={record.foodId}
           onAccept={draft.setParts}

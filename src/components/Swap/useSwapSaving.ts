@@ -9,20 +9,14 @@ import type {
 } from '../../../core/schemas/day.schema';
 import type { Intent, Refusal } from '../../../core/schemas/edit.schema';
 import { useMessages } from '../../context/messages';
+import { whyRefused } from '../../helpers/refusal.helper';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useAppDispatch } from '../../hooks/useStore';
 import { previewEdit, submitEdit } from '../../store/edit.thunks';
 import type { Thunk } from '../../store/root';
 import { selectDay } from '../../store/selectors';
 
 import type { SwapDraft } from './useSwapDraft';
-
-export type SwapProblem = 'starred' | 'dayClosed' | 'changed';
-
-function problemOf(refusal: Refusal | null): SwapProblem | null {
-  if (!refusal) return null;
-  const { reason } = refusal;
-  return reason === 'starred' || reason === 'dayClosed' ? reason : 'changed';
-}
 
 // The toast outlives the sheet, so the swap is looked up when Undo is pressed.
 function undoSwap(date: string, row: RowFacts): Thunk<Refusal | null> {
@@ -40,7 +34,7 @@ function undoSwap(date: string, row: RowFacts): Thunk<Refusal | null> {
 
 type SwapSaving = {
   /** Why the draft cannot be saved, known as soon as it is complete. */
-  problem: SwapProblem | null;
+  refusal: Refusal | null;
   /** True if saved; `news` is then shown, with Undo. */
   save: (news: string) => boolean;
 };
@@ -51,12 +45,13 @@ export function useSwapSaving(
   { parts, isComplete }: SwapDraft,
 ): SwapSaving {
   const { t } = useTranslation();
+  const language = useLanguage();
   const dispatch = useAppDispatch();
   const { toast } = useMessages();
   // Another device, or midnight, can change the answer between the preview and Save.
   const [late, setLate] = useState<{
     parts: SwapPart[];
-    problem: SwapProblem;
+    refusal: Refusal;
   }>();
 
   const intent = useMemo(
@@ -65,24 +60,26 @@ export function useSwapSaving(
     [date, record, parts],
   );
   const foreseen = useMemo(
-    () => (isComplete ? problemOf(dispatch(previewEdit(intent))) : null),
+    () => (isComplete ? dispatch(previewEdit(intent)) : null),
     [dispatch, intent, isComplete],
   );
 
   function undo(): void {
-    const problem = problemOf(dispatch(undoSwap(date, intent.row)));
+    const refusal = dispatch(undoSwap(date, intent.row));
     toast({
-      text: problem ? t(`swap.notUndone.${problem}`) : t('swap.undone'),
+      text: refusal
+        ? t('swap.notUndone', { why: whyRefused(refusal, t, language) })
+        : t('swap.undone'),
     });
   }
 
   function save(news: string): boolean {
-    const problem = problemOf(dispatch(submitEdit(intent)));
-    if (problem) setLate({ parts, problem });
+    const refusal = dispatch(submitEdit(intent));
+    if (refusal) setLate({ parts, refusal });
     else
       toast({ text: news, action: { label: t('common.undo'), onPress: undo } });
-    return !problem;
+    return !refusal;
   }
 
-  return { problem: late?.parts === parts ? late.problem : foreseen, save };
+  return { refusal: late?.parts === parts ? late.refusal : foreseen, save };
 }

@@ -15,17 +15,6 @@ export const swap = {
   saved: 'Swapped to {{food}}',
   undone: 'Swap undone. The food on your list is back.',
   offer: 'Choose {{name}} instead',
-  refused: {
-    starred:
-      'Starred fruit raises blood sugar fast, so it is limited to 1 portion a day. This choice would take the day’s menu over that.',
-    dayClosed: 'This day can no longer be changed.',
-    changed:
-      'This item has changed meanwhile. Close this window and try again.',
-  },
-  notUndone: {
-    starred:
-      'Not undone: it would make more than 1 portion of starred fruit for the day. Untick this item first.',
-    dayClosed: 'Not undone: this day can no longer be changed.',
-    changed: 'Not undone: this item has changed meanwhile.',
-  },
+  tooManyStars: 'Too much starred fruit for the day’s menu',
+  notUndone: 'The swap was not undone. {{why}}',
 };

@@ -17,16 +17,6 @@ export const swap: typeof english = {
   saved: 'Değiştirildi: {{food}}',
   undone: 'Geri alındı. Listenizdeki besine dönüldü.',
   offer: 'Yerine {{name}} seç',
-  refused: {
-    starred:
-      'Yıldızlı meyveler kan şekerini hızlı yükselttiği için günde 1 porsiyonla sınırlıdır. Bu seçimle günün menüsü sınırı aşıyor.',
-    dayClosed: 'Bu gün için artık değişiklik yapılamıyor.',
-    changed: 'Bu besin az önce değişti. Pencereyi kapatıp yeniden deneyin.',
-  },
-  notUndone: {
-    starred:
-      'Geri alınamadı: günün yıldızlı meyvesi 1 porsiyonu aşardı. Önce bu besinin işaretini kaldırın.',
-    dayClosed: 'Geri alınamadı: bu gün için artık değişiklik yapılamıyor.',
-    changed: 'Geri alınamadı: bu besin az önce değişti.',
-  },
+  tooManyStars: 'Günün menüsünde yıldızlı meyve sınırı aşılıyor',
+  notUndone: 'Geri alınamadı. {{why}}',
 };

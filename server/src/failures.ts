@@ -16,9 +16,12 @@ export class Failure extends Error {
     status: number,
     code: string,
     message: string,
-    headers: Record<string, string> = {},
+    {
+      headers = {},
+      cause,
+    }: ErrorOptions & { headers?: Record<string, string> } = {},
   ) {
-    super(message);
+    super(message, { cause });
     this.status = status;
     this.code = code;
     this.headers = headers;
@@ -50,7 +53,7 @@ export function sendFailure(
   reply: FastifyReply,
 ): FastifyReply {
   const { status, code, message, headers } = asFailure(error);
-  if (status >= 500) request.log.error({ err: error }, message);
+  if (status >= 500) request.log.error({ err: error.cause ?? error }, message);
   return reply
     .code(status)
     .headers(headers)

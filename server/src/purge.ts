@@ -1,5 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import { purgeAccounts } from './accounts/purgeAccounts';
 import type { Context } from './context';
 import { purgeLists } from './sync/purgeLists';
 
@@ -8,6 +9,7 @@ const FIRST_RUN_MS = 10 * millisecondsInMinute;
 
 /** Deletes all that has outlived its use. */
 export async function purge(context: Context): Promise<void> {
+  await purgeAccounts(context);
   await purgeLists(context);
 }
 

@@ -5,12 +5,16 @@ import { LIMITS } from '../../core/limits';
 import { accountRoutes } from './accounts/accountRoutes';
 import type { Context } from './context';
 import { openDatabase } from './database';
+import { drain } from './drain';
 import { Failure, sendFailure } from './failures';
+import { healthRoutes } from './healthRoutes';
 import { startRelay } from './live/relay';
 import { Signals } from './live/signals';
+import { logOptions, logRequest } from './logging';
 import { migrate } from './migrations';
 import { postgresBacking } from './postgresBacking';
 import { keepPurging } from './purge';
+import { securityHeaders } from './securityHeaders';
 import type { Settings } from './settings';
 import { sharingRoutes } from './sharing/sharingRoutes';
 import { syncRoutes } from './sync/syncRoutes';
@@ -25,6 +29,8 @@ export type ServerOptions = {
 
 export type Server = { app: FastifyInstance; context: Context };
 
+const UPLOAD_TIMEOUT_MS = 60_000;
+
 /** Migrates the database and returns a server that is ready to listen. */
 export async function createServer({
   settings,
@@ -32,7 +38,10 @@ export async function createServer({
   webRoot,
 }: ServerOptions): Promise<Server> {
   const app = Fastify({
-    logger: { level: settings.logLevel },
+    ...logOptions(settings.logLevel),
+    trustProxy: settings.trustedProxies ?? false,
+    frameworkErrors: sendFailure,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
     bodyLimit: LIMITS.requestBytes,
     forceCloseConnections: true,
   });
@@ -55,18 +64,24 @@ export async function createServer({
   });
 
   app.decorateRequest('session');
+  app.addHook('onRequest', securityHeaders);
+  app.addHook('onResponse', logRequest);
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler(() => {
     throw new Failure(404, 'notFound', 'There is no such route.');
   });
 
   const backing = postgresBacking(context);
+  await app.register(healthRoutes, context);
   await app.register(accountRoutes, context);
   await app.register(syncRoutes, backing);
   await app.register(sharingRoutes, backing);
   if (webRoot) {
-    app.get('/', (_, reply) => reply.redirect('/app/'));
+    for (const path of ['/', '/app'])
+      app.get(path, (_, reply) => reply.redirect('/app/'));
     await app.register(webRoutes, { prefix: '/app', root: webRoot });
   }
+  // Last, so that the streams have been ended by the time it waits.
+  await app.register(drain);
   return { app, context };
 }

@@ -1,62 +1,110 @@
+import type { KeyObject } from 'node:crypto';
+
 import * as v from 'valibot';
 
-function wholeNumber(
-  fallback: number,
-  least: number,
-  most: number,
-): v.GenericSchema<string | undefined, number> {
-  const message = `must be a whole number from ${least} to ${most}`;
-  return v.optional(
-    v.pipe(
-      v.string(),
-      v.digits(message),
-      v.transform(Number),
-      v.minValue(least, message),
-      v.maxValue(most, message),
-    ),
-    String(fallback),
-  );
-}
+import * as kind from './settingKinds';
 
-const LOG_LEVELS = ['silent', 'error', 'warn', 'info'] as const;
+type Environment = Record<string, string | undefined>;
 
-const EnvironmentSchema = v.object(
-  {
-    DATABASE_URL: v.pipe(
-      v.string(),
-      v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-    ),
-    DATABASE_POOL_SIZE: wholeNumber(10, 1, 1000),
-    HOST: v.optional(v.string(), 'localhost'),
-    PORT: wholeNumber(3000, 0, 65_535),
-    LOG_LEVEL: v.optional(
-      v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
-      'info',
-    ),
-    TRIES_PER_ADDRESS: wholeNumber(100, 1, 1_000_000),
-  },
-  'is missing',
-);
+export type MailSettings = { smtpUrl: string; from: string };
+
+export type AppleSettings = {
+  url: string;
+  teamId: string;
+  keyId: string;
+  privateKey: KeyObject;
+  /** Encrypts the refresh tokens that the database keeps. */
+  tokenKey: Uint8Array;
+  bundleId: string;
+  /** For the web and Android. */
+  web: { clientId: string; redirectUri: string } | null;
+};
 
 export type Settings = {
   databaseUrl: string;
   poolSize: number;
   host: string;
   port: number;
-  logLevel: (typeof LOG_LEVELS)[number];
+  logLevel: string;
+  trustedProxies: string[] | null;
   triesPerAddress: number;
+  contactEmail: string | null;
+  mail: MailSettings | null;
+  apple: AppleSettings | null;
 };
 
-export function readSettings(
-  environment: Record<string, string | undefined>,
-): Settings {
-  const given = v.parse(EnvironmentSchema, environment);
+export const APPLE_RETURN_PATH = '/auth/apple/return';
+
+/** A blank counts as not set. The error names the setting but never its value, which may be secret. */
+function read<Value>(
+  env: Environment,
+  name: string,
+  { schema, expected }: kind.Kind<Value>,
+  fallback?: string,
+): Value {
+  const text = env[name]?.trim() || fallback;
+  try {
+    return v.parse(schema, text);
+  } catch {
+    throw new Error(
+      `${name} is ${text ? 'wrong' : 'missing'}: it must be ${expected}.`,
+    );
+  }
+}
+
+function readMail(env: Environment): MailSettings | null {
+  if (!env.SMTP_URL && !env.MAIL_FROM) return null;
   return {
-    databaseUrl: given.DATABASE_URL,
-    poolSize: given.DATABASE_POOL_SIZE,
-    host: given.HOST,
-    port: given.PORT,
-    logLevel: given.LOG_LEVEL,
-    triesPerAddress: given.TRIES_PER_ADDRESS,
+    smtpUrl: read(env, 'SMTP_URL', kind.SMTP),
+    from: read(env, 'MAIL_FROM', kind.SENDER),
+  };
+}
+
+function readApple(env: Environment): AppleSettings | null {
+  const switches = [
+    'TEAM_ID',
+    'KEY_ID',
+    'PRIVATE_KEY',
+    'TOKEN_KEY',
+    'SERVICES_ID',
+  ];
+  if (!switches.some(name => env[`APPLE_${name}`])) return null;
+  return {
+    url: read(env, 'APPLE_URL', kind.ORIGIN, 'https://appleid.apple.com'),
+    teamId: read(env, 'APPLE_TEAM_ID', kind.APPLE_ID),
+    keyId: read(env, 'APPLE_KEY_ID', kind.APPLE_ID),
+    privateKey: read(env, 'APPLE_PRIVATE_KEY', kind.SIGNING_KEY),
+    tokenKey: read(env, 'APPLE_TOKEN_KEY', kind.CIPHER_KEY),
+    bundleId: read(env, 'APPLE_BUNDLE_ID', kind.APP_ID, 'app.denk'),
+    web: env.APPLE_SERVICES_ID
+      ? {
+          clientId: read(env, 'APPLE_SERVICES_ID', kind.APP_ID),
+          redirectUri: read(env, 'PUBLIC_URL', kind.ORIGIN) + APPLE_RETURN_PATH,
+        }
+      : null,
+  };
+}
+
+export function readSettings(env: Environment): Settings {
+  return {
+    databaseUrl: read(env, 'DATABASE_URL', kind.DATABASE),
+    poolSize: read(env, 'DATABASE_POOL_SIZE', kind.wholeNumber(1, 1000), '10'),
+    host: read(env, 'HOST', kind.HOST, '127.0.0.1'),
+    port: read(env, 'PORT', kind.wholeNumber(0, 65_535), '3000'),
+    logLevel: read(env, 'LOG_LEVEL', kind.LOG_LEVEL, 'info'),
+    trustedProxies: env.TRUST_PROXY
+      ? read(env, 'TRUST_PROXY', kind.PROXIES)
+      : null,
+    triesPerAddress: read(
+      env,
+      'TRIES_PER_ADDRESS',
+      kind.wholeNumber(1, 1_000_000),
+      '100',
+    ),
+    contactEmail: env.CONTACT_EMAIL
+      ? read(env, 'CONTACT_EMAIL', kind.EMAIL)
+      : null,
+    mail: readMail(env),
+    apple: readApple(env),
   };
 }

@@ -1,6 +1,9 @@
 import { normalizeIP } from '@fastify/rate-limit';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
+
+import { TRY_WINDOW_MINUTES } from '../../core/schemas/account.schema';
 
 import type { Context } from './context';
 import { Failure } from './failures';
@@ -8,7 +11,7 @@ import { sha256 } from './secrets';
 
 export type Allowance = { scope: string; limit: number; windowMs: number };
 
-export const TRY_WINDOW_MS = 15 * 60 * 1000;
+export const TRY_WINDOW_MS = TRY_WINDOW_MINUTES * millisecondsInMinute;
 
 /** Counts a try before it is made, across all processes, and refuses one past the allowance. */
 export async function countTry(
@@ -37,7 +40,7 @@ export async function countTry(
 
   const seconds = Math.ceil((expires_at.getTime() - now()) / 1000);
   throw new Failure(429, 'tooManyTries', 'Too many tries. Try again later.', {
-    'retry-after': String(seconds),
+    headers: { 'retry-after': String(seconds) },
   });
 }
 

@@ -1,79 +1,64 @@
-import { randomUUID } from 'node:crypto';
-
-import { hash, verify } from '@node-rs/argon2';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 
 import {
+  type AuthOptions,
   CredentialsSchema,
+  PasswordChangeSchema,
   RegistrationSchema,
 } from '../../../core/schemas/account.schema';
 import type { Context } from '../context';
-import { Failure } from '../failures';
-import { createOwner } from '../sync/createOwner';
 import { countAddressTry } from '../tries';
 
+import { appleRoutes } from './apple/appleRoutes';
+import { grantsOf, revokeGrants } from './apple/grants';
 import { guard } from './guard';
-import { endSession, openSession } from './sessions';
+import { changePassword, login, register } from './passwords';
+import { resetRoutes } from './resetRoutes';
+import { endSession } from './sessions';
+import { deleteUser } from './users';
 
 export async function accountRoutes(
   app: FastifyInstance,
   context: Context,
 ): Promise<void> {
-  const { now } = context;
+  const { mail, apple, contactEmail } = context.settings;
+  const guarded = { onRequest: guard(context) };
+  await app.register(resetRoutes, context);
+  await app.register(appleRoutes, context);
+
+  app.get('/auth/options', async (): Promise<AuthOptions> => ({
+    passwordReset: Boolean(mail),
+    apple: { native: Boolean(apple), web: Boolean(apple?.web) },
+    contactEmail,
+  }));
 
   app.post('/auth/register', async (request, reply) => {
-    const { email, password, timeZone } = v.parse(
-      RegistrationSchema,
-      request.body,
-    );
+    const registration = v.parse(RegistrationSchema, request.body);
     await countAddressTry(context, 'register', request);
-    const password_hash = await hash(password);
-    reply.code(201);
-    return context.db.transaction().execute(async db => {
-      const user = await db
-        .insertInto('users')
-        .values({
-          id: randomUUID(),
-          email,
-          password_hash,
-          created_at: new Date(now()),
-        })
-        .onConflict(conflict => conflict.doNothing())
-        .returningAll()
-        .executeTakeFirst();
-      if (!user)
-        throw new Failure(409, 'emailTaken', 'This address has an account.');
-      await createOwner(db, user.id, timeZone, now());
-      return openSession({ db, now }, user);
-    });
+    return reply.code(201).send(await register(context, registration));
   });
 
   app.post('/auth/login', async request => {
-    const { email, password } = v.parse(CredentialsSchema, request.body);
+    const credentials = v.parse(CredentialsSchema, request.body);
     await countAddressTry(context, 'signIn', request);
-    const user = await context.db
-      .selectFrom('users')
-      .selectAll()
-      .where('email', '=', email)
-      .where('apple_sub', 'is', null)
-      .executeTakeFirst();
-    if (!user?.password_hash || !(await verify(user.password_hash, password)))
-      throw new Failure(
-        401,
-        'wrongCredentials',
-        'The e-mail address or password is wrong.',
-      );
-    return openSession(context, user);
+    return login(context, credentials);
   });
 
-  app.post(
-    '/auth/logout',
-    { onRequest: guard(context) },
-    async (request, reply) => {
-      await endSession(context, request.session);
-      context.signals.send('signedOut', request.session.userId);
-      return reply.code(204).send();
-    },
-  );
+  app.post('/auth/logout', guarded, async ({ session }, reply) => {
+    await endSession(context, session);
+    return reply.code(204).send();
+  });
+
+  app.put('/account/password', guarded, async ({ session, body }, reply) => {
+    await changePassword(context, session, v.parse(PasswordChangeSchema, body));
+    return reply.code(204).send();
+  });
+
+  app.delete('/account', guarded, async ({ session }, reply) => {
+    const grants = await grantsOf(context, session.userId);
+    await deleteUser(context, session.userId);
+    await revokeGrants(context, grants);
+    return reply.code(204).send();
+  });
 }

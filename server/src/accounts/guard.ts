@@ -15,7 +15,7 @@ declare module 'fastify' {
 
 export function signedOut(): Failure {
   return new Failure(401, 'signedOut', 'Sign in first.', {
-    'www-authenticate': 'Bearer',
+    headers: { 'www-authenticate': 'Bearer' },
   });
 }
 

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { SignIn } from '../../../core/schemas/account.schema';
 import type { Context } from '../context';
 import { randomSecret, sha256 } from '../secrets';
@@ -6,8 +8,7 @@ import type { UserRow } from './tables';
 
 export type Session = { userId: string; tokenHash: Buffer };
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const DISUSE_MS = 180 * DAY_MS;
+const DISUSE_MS = 180 * millisecondsInDay;
 
 /** A session is live while its `last_used_at` is later than this. */
 export function oldestLiveUse(now: number): Date {
@@ -40,18 +41,19 @@ export async function openSession(
 
 /** Notes the use at most once a day, so that a request usually costs one read. */
 export async function findSession(
-  { db, now }: Context,
+  { db, pool, now }: Context,
   tokenHash: Buffer,
 ): Promise<Session | null> {
-  const session = await db
-    .selectFrom('sessions')
-    .select(['user_id', 'last_used_at'])
-    .where('token_hash', '=', tokenHash)
-    .where('last_used_at', '>', oldestLiveUse(now()))
-    .executeTakeFirst();
-  if (!session) return null;
+  // A prepared statement, since every tick passes here.
+  const { rows } = await pool.query<{ user_id: string; last_used_at: Date }>({
+    name: 'find session',
+    text: 'select user_id, last_used_at from sessions where token_hash = $1',
+    values: [tokenHash],
+  });
+  const [session] = rows;
+  if (!session || session.last_used_at <= oldestLiveUse(now())) return null;
 
-  if (now() - session.last_used_at.getTime() > DAY_MS) {
+  if (now() - session.last_used_at.getTime() > millisecondsInDay) {
     await db
       .updateTable('sessions')
       .set({ last_used_at: new Date(now()) })
@@ -62,8 +64,9 @@ export async function findSession(
 }
 
 export async function endSession(
-  { db }: Context,
-  { tokenHash }: Session,
+  { db, signals }: Context,
+  { userId, tokenHash }: Session,
 ): Promise<void> {
   await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+  signals.send('signedOut', userId);
 }

@@ -1,7 +1,62 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { CredentialsSchema } from '../../core/schemas/account.schema';
+import { AppleButton } from '../components/Account/AppleButton';
+import { EmailField } from '../components/Account/EmailField';
+import { ExpiredNotice } from '../components/Account/ExpiredNotice';
+import { FormCard } from '../components/Account/FormCard';
+import { OtherWay } from '../components/Account/OtherWay';
+import { PasswordField } from '../components/Account/PasswordField';
+import { useAccountForm } from '../components/Account/useAccountForm';
+import { Button } from '../components/Button';
 import { Page } from '../components/Page';
+import { useServices } from '../context/services';
+import { useAuthOptions } from '../hooks/useAuthOptions';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { selectTypedEmail } from '../store/session.slice';
+import { completeSignIn } from '../store/session.thunks';
+import type { ScreenProps } from '../types/routes.type';
 
-export default function SignInScreen(): ReactNode {
-  return <Page title="SignIn">{null}</Page>;
+export default function SignInScreen({
+  navigation,
+}: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { backend } = useServices();
+  const options = useAuthOptions();
+  const form = useAccountForm({
+    schema: CredentialsSchema,
+    initial: { email: useAppSelector(selectTypedEmail), password: '' },
+    refusals: { wrongCredentials: 'password' },
+    send: async credentials =>
+      dispatch(completeSignIn(await backend.account.login(credentials))),
+  });
+
+  return (
+    <Page title={t('account.signIn.title')}>
+      <ExpiredNotice />
+      <FormCard form={form} action={t('account.signIn.title')}>
+        <EmailField form={form} name="email" next="password" />
+        <PasswordField
+          form={form}
+          name="password"
+          label={t('account.password')}
+        />
+      </FormCard>
+      {options?.passwordReset && (
+        <Button
+          kind="plain"
+          label={t('account.signIn.forgot')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
+      )}
+      <AppleButton options={options} />
+      <OtherWay
+        question={t('account.signIn.noAccount')}
+        action={t('account.register.title')}
+        screen="Register"
+      />
+    </Page>
+  );
 }

@@ -1,7 +1,89 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Page } from '../components/Page';
+import { ExpiredNotice } from '../components/Account/ExpiredNotice';
+import { AppText } from '../components/AppText';
+import { Box } from '../components/Box';
+import { Button } from '../components/Button';
+import { SyncBadge } from '../components/SyncBadge';
+import { Hero } from '../components/Welcome/Hero';
+import { SIZE } from '../constants/theme';
+import { useLayout } from '../hooks/useLayout';
+import type { ScreenProps } from '../types/routes.type';
 
-export default function WelcomeScreen(): ReactNode {
-  return <Page title="Welcome">{null}</Page>;
+export default function WelcomeScreen({
+  navigation,
+}: ScreenProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation();
+  const { isWide, isCramped } = useLayout();
+  return (
+    <ScrollView
+      role="main"
+      contentContainerStyle={[styles.page, isWide && styles.sideBySide]}
+    >
+      <Hero />
+      <SafeAreaView
+        edges={['bottom', 'left', 'right']}
+        style={isWide && styles.half}
+      >
+        <Box gap="s" padding="m" style={styles.column}>
+          <Box>
+            <AppText
+              variant={isCramped ? 'strong' : isWide ? 'display' : 'title'}
+              weight="bold"
+              centered
+            >
+              {t('account.welcome.promise')}
+            </AppText>
+            <SyncBadge />
+          </Box>
+          <ExpiredNotice />
+          <Button
+            label={t('account.register.title')}
+            onPress={() => navigation.navigate('Register')}
+          />
+          <Button
+            kind="secondary"
+            label={t('account.signIn.title')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Button
+            kind="secondary"
+            label={t('settings.follow.title')}
+            onPress={() => navigation.navigate('Code')}
+          />
+          <Box>
+            <Button
+              kind="plain"
+              label={t('account.welcome.tables')}
+              onPress={() => navigation.navigate('Tables')}
+            />
+            <AppText variant="caption" tone="muted" centered>
+              {t('account.welcome.smallPrint')}
+            </AppText>
+            <Button
+              pill
+              kind="plain"
+              label={t('settings.privacy.title')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          </Box>
+        </Box>
+      </SafeAreaView>
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1, justifyContent: 'center' },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.dialog,
+    paddingBottom: 0,
+  },
+});

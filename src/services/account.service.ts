@@ -1,16 +1,31 @@
 import type { AxiosInstance } from 'axios';
 
-import { SignInSchema } from '../../core/schemas/account.schema';
+import {
+  AppleChallengeSchema,
+  AuthOptionsSchema,
+  SignInSchema,
+} from '../../core/schemas/account.schema';
 import type { AccountService } from '../types/account.type';
 
 import { replyAs } from './http';
 
 export function accountService(http: AxiosInstance): AccountService {
+  const signedIn = replyAs(SignInSchema);
   return {
+    options: () => http.get('/auth/options').then(replyAs(AuthOptionsSchema)),
     register: registration =>
-      http.post('/auth/register', registration).then(replyAs(SignInSchema)),
-    login: credentials =>
-      http.post('/auth/login', credentials).then(replyAs(SignInSchema)),
+      http.post('/auth/register', registration).then(signedIn),
+    login: credentials => http.post('/auth/login', credentials).then(signedIn),
     logout: () => http.post('/auth/logout', {}),
+    appleChallenge: () =>
+      http
+        .post('/auth/apple/challenge', {})
+        .then(replyAs(AppleChallengeSchema)),
+    loginWithApple: proof => http.post('/auth/apple', proof).then(signedIn),
+    requestReset: request => http.post('/auth/password/forgot', request),
+    resetPassword: reset =>
+      http.post('/auth/password/reset', reset).then(signedIn),
+    changePassword: change => http.put('/account/password', change),
+    delete: () => http.delete('/account'),
   };
 }

@@ -1,11 +1,8 @@
-/** What the server hands out for one try at signing in with Apple. */
-export type AppleChallenge = {
-  /** Raw. The identity token carries its SHA-256, in hex. */
-  nonce: string;
-  state: string;
-  /** For the web and Android; null where the server has no Services ID. */
-  web: { authorizeUrl: string; clientId: string; redirectUri: string } | null;
-};
+import type { InferOutput } from 'valibot';
+
+import type { AppleChallengeSchema } from '../../core/schemas/account.schema';
+
+export type AppleChallenge = InferOutput<typeof AppleChallengeSchema>;
 
 export type AppleCredential = {
   identityToken: string;

@@ -1,3 +1,90 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  title: 'Hesap',
+  email: 'E-posta',
+  password: 'Şifre',
+  newPassword: 'Yeni şifre',
+  passwordRule: 'En az {{least}} karakter.',
+  showTyped: 'Yazdığımı göster',
+  hideTyped: 'Yazdığımı gizle',
+  or: 'ya da',
+  withApple: 'Apple ile Devam Et',
+  appleAccount: 'Apple hesabı',
+  since: {
+    password: '{{date}} tarihinde açıldı',
+    apple: '{{date}} tarihinde Apple ile açıldı',
+  },
+  welcome: {
+    promise: 'Liste diyetisyeninizden,\nseçim sizden',
+    tables: 'Tablolara göz at',
+    smallPrint: 'Reklam yok, izleme yok. Tıbbi cihaz değildir.',
+  },
+  expired: {
+    title: 'Lütfen yeniden giriş yapın',
+    text: 'Oturumunuz kapandı; şifreniz değişmiş olabilir. Henüz gönderilmeyen değişiklikleriniz duruyor, aynı hesaba girdiğinizde gönderilecek.',
+  },
+  signIn: {
+    title: 'Giriş yap',
+    forgot: 'Şifremi unuttum',
+    noAccount: 'Hesabınız yok mu?',
+  },
+  register: {
+    title: 'Hesap oluştur',
+    text: 'Hesabınız olunca kendi listeniz de takip ettiğiniz listeler de bütün cihazlarınızda görünür.',
+    haveAccount: 'Hesabınız var mı?',
+  },
+  forgot: {
+    title: 'Şifre yenileme',
+    text: 'Hesabınızın e-posta adresini yazın. Yeni şifre belirlemeniz için size bir kod gönderelim.',
+    send: 'Kod gönder',
+    haveCode: 'Kodum zaten var',
+    sentTitle: 'E-postanıza bakın',
+    sent: '{{email}} adresiyle açılmış şifreli bir hesap varsa kod birazdan gelir. Kod {{minutes}} dakika geçerlidir. Gereksiz (spam) klasörüne de bakın.',
+    code: 'E-postadaki kod',
+    save: 'Kaydet ve giriş yap',
+    askAgain: 'Yeni kod iste',
+  },
+  change: {
+    title: 'Şifreyi değiştir',
+    text: 'Bu cihazda oturumunuz açık kalır. Diğer cihazlarınız yeni şifreyi sorar.',
+    current: 'Şu anki şifre',
+    save: 'Yeni şifreyi kaydet',
+    done: 'Şifreniz değiştirildi.',
+    none: 'Apple ile giriş yaptığınız için bu hesabın şifresi yok.',
+  },
+  deletion: {
+    title: 'Hesabımı sil',
+    summary: 'Hesabınızı ve bütün verilerinizi siler',
+    final: 'Bu işlem geri alınamaz',
+    text: 'Denk hesabınız, listeleriniz, geçmişiniz, paylaşım kodunuz ve takipleriniz hemen silinir. Sizi takip edenler listenizi artık göremez.',
+    exportFirst:
+      'Listenizin bir kopyası sizde kalsın isterseniz önce Ayarlar’dan dışa aktarın.',
+    signInFirst:
+      'Hesabın sizin olduğunu anlayabilmemiz için önce giriş yapın. Ardından doğrudan bu sayfaya döneceksiniz.',
+    word: 'SİL',
+    type: 'Onaylamak için {{word}} yazın',
+    action: 'Kalıcı olarak sil',
+    done: 'Hesabınız ve bütün verileriniz silindi.',
+  },
+  problem: {
+    emailMissing: 'E-posta adresinizi yazın.',
+    emailInvalid: 'Adresi kontrol edin. Şuna benzemeli: ad@example.com',
+    emailLetters: 'E-posta adresinde ç, ğ, ı, ö, ş, ü harfleri olamaz.',
+    emailTaken: 'Bu adresle açılmış bir hesap zaten var. Giriş yapabilirsiniz.',
+    passwordMissing: 'Şifrenizi yazın.',
+    passwordShort: 'Şifre en az {{least}} karakter olmalı.',
+    passwordLong: 'Şifre en fazla {{most}} karakter olabilir.',
+    wrongCredentials: 'E-posta adresi ya da şifre yanlış.',
+    wrongPassword: 'Şu anki şifreniz bu değil.',
+    codeLength: 'Kod {{digits}} rakamdan oluşur.',
+    wrongCode:
+      'Kod yanlış ya da süresi dolmuş. Kontrol edin veya yeni kod isteyin.',
+    wrongWord: 'Yukarıdaki kelimeyi yazın.',
+    tooManyTries:
+      'Çok fazla deneme yapıldı. {{minutes}} dakika bekleyip yeniden deneyin.',
+    notSetUp: 'Bu özellik şu anda kullanılamıyor.',
+    appleRefused: 'Apple ile giriş yapılamadı. Lütfen yeniden deneyin.',
+    appleUnreachable: 'Apple’a ulaşılamadı. Biraz sonra yeniden deneyin.',
+  },
+};

@@ -6,7 +6,7 @@ import { Client, escapeIdentifier, type QueryResultRow } from 'pg';
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
 
 /** A database on DATABASE_URL's server, or else on the one that psql would reach. */
-export function databaseUrlFor(name: string): string {
+function databaseUrlFor(name: string): string {
   const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER } = process.env;
   if (DATABASE_URL)
     return DATABASE_URL.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
@@ -37,7 +37,7 @@ export async function queryOnce<Row extends QueryResultRow>(
   }
 }
 
-export function adviceFor(error: unknown): string {
+function adviceFor(error: unknown): string {
   const { message, code } = error as NodeJS.ErrnoException;
   return [
     `Denk cannot use PostgreSQL: ${message || code}`,
@@ -75,4 +75,12 @@ export async function dropDatabase(name: string): Promise<void> {
   await administer(
     `drop database if exists ${escapeIdentifier(name)} with (force)`,
   );
+}
+
+/** DATABASE_URL's own database, or else denk_dev. */
+export async function devDatabase(): Promise<string> {
+  const named = process.env.DATABASE_URL;
+  if (!named) return ensureDatabase('denk_dev');
+  await administer('select');
+  return named;
 }

@@ -1,0 +1,25 @@
+import getPort from 'get-port';
+
+/** PORT, or Vite's usual one, or any free port if that is taken. */
+export async function freeWebAddress(): Promise<string> {
+  return `http://localhost:${await getPort({ port: Number(process.env.PORT) || 5173 })}`;
+}
+
+/** Serves the web app from its source, and passes all other paths on to the API. */
+export async function serveWebApp(
+  address: string,
+  apiAddress: string,
+): Promise<void> {
+  const { createServer } = await import('vite');
+  const vite = await createServer({
+    logLevel: 'warn',
+    clearScreen: false,
+    server: {
+      port: Number(new URL(address).port),
+      strictPort: true,
+      proxy: { '^/(?!app/)': apiAddress },
+      warmup: { clientFiles: ['./main.tsx'] },
+    },
+  });
+  await vite.listen();
+}

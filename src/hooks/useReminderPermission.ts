@@ -1,9 +1,11 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useServices } from '../context/services';
 import type { Permission } from '../types/reminders.type';
 
-type ReminderPermission = {
+import { useSystemAnswer } from './useSystemAnswer';
+
+export type ReminderPermission = {
   /** Null until the system has answered. */
   permission: Permission | null;
   /** Asks if need be. True if reminders can be shown. Call it during the tap. */
@@ -13,15 +15,7 @@ type ReminderPermission = {
 /** Follows the notification permission, also when it is changed in system settings. */
 export function useReminderPermission(): ReminderPermission {
   const { reminders } = useServices();
-  const [permission, setPermission] = useState<Permission | null>(null);
-
-  useEffect(() => {
-    function read(): void {
-      reminders.permission().then(setPermission);
-    }
-    read();
-    return reminders.onPermission(read);
-  }, [reminders]);
+  const permission = useSystemAnswer(reminders.permission);
 
   const allow = useCallback(async () => {
     if (permission === 'granted') return true;

@@ -1,5 +1,24 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
+import { onNeed } from '../components/onNeed';
+import { useServices } from '../context/services';
+import { useAppSelector } from '../hooks/useStore';
+import { selectNow } from '../store/clock.slice';
+import { selectWantsReminders } from '../store/reminders.selectors';
+
+const ReminderWork = onNeed(() => import('./ReminderWork'));
+
+/** A browser keeps no reminder between visits, so it fetches their code only once one is wanted. */
 export function ReminderKeeper(): ReactNode {
-  return null;
+  const [needed, setNeeded] = useState(!useServices().reminders.onlyWhileOpen);
+  if (useAppSelector(selectWantsReminders) && !needed) setNeeded(true);
+  const minute = useAppSelector(selectNow);
+
+  return (
+    // Code that could not be fetched is tried again with the next minute.
+    <ErrorBoundary fallback={null} resetKeys={[minute]}>
+      {needed && <ReminderWork />}
+    </ErrorBoundary>
+  );
 }

@@ -15,21 +15,26 @@ export type Timetable = {
 /** A meal on one date, with that date's picks and swaps. */
 export type Sitting = MenuMeal & { date: string; at: number };
 
+export function sittingsOn(
+  { list, days, timeZone }: Timetable,
+  date: string,
+): Sitting[] {
+  const intake = days.find(day => day.date === date);
+  return menuOn(list, date, intake).meals.map(served => ({
+    ...served,
+    date,
+    at: fromZonedTime(`${date}T${served.meal.time}`, timeZone).getTime(),
+  }));
+}
+
 /** The meals from `first` to `last` days after the owner's date at `now`, in order. */
 export function sittingsAround(
-  { list, days, timeZone }: Timetable,
+  timetable: Timetable,
   now: number,
   [first, last]: [number, number],
 ): Sitting[] {
-  const today = dateIn(timeZone, now);
+  const today = dateIn(timetable.timeZone, now);
   return Array.from({ length: last - first + 1 }, (_, index) =>
     shiftDate(today, first + index),
-  ).flatMap(date => {
-    const intake = days.find(day => day.date === date);
-    return menuOn(list, date, intake).meals.map(served => ({
-      ...served,
-      date,
-      at: fromZonedTime(`${date}T${served.meal.time}`, timeZone).getTime(),
-    }));
-  });
+  ).flatMap(date => sittingsOn(timetable, date));
 }

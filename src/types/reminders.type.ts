@@ -10,8 +10,9 @@ export type RemindedMeal = {
   id: string;
   /** The meal's next instant. */
   at: number;
-  /** By the device's wall clock. */
   repeat: 'daily' | 'weekly' | 'never';
+  /** iOS repeats by the wall clock, so a reminder booked in another zone is out of date. */
+  deviceZone: string;
   title: string;
   body: string;
   /** Null for one's own list. */
@@ -21,15 +22,27 @@ export type RemindedMeal = {
 export type Reminder = { meal: RemindedMeal; offset: ReminderOffset };
 
 export interface Reminders {
+  /** How many the system holds at once. */
+  limit: number;
+  /** True in a browser. */
+  onlyWhileOpen: boolean;
   schedule(meal: RemindedMeal, offset: ReminderOffset): Promise<void>;
+  /** Each as it was last scheduled. */
+  scheduled(): Promise<Reminder[]>;
+  cancel(id: string): Promise<void>;
+  /** Also takes away those already shown. */
   cancelAll(): Promise<void>;
   permission(): Promise<Permission>;
   /** Shows the system's question, if it still has one to ask. */
   askPermission(): Promise<void>;
-  /** Called when the permission may have changed. */
-  onPermission(listener: () => void): Unsubscribe;
+  /** Called when a permission may have changed, and with its id when a notification has come. */
+  onChange(listener: (deliveredId?: string) => unknown): Unsubscribe;
+  /** A tap that started the app is kept for the first listener. */
+  onTap(listener: (followId: string | null) => void): Unsubscribe;
   /** Missing in a browser, which lets no page open its settings. */
   openSettings?(): Promise<void>;
+  /** Android only: unless the user allows them, reminders can be an hour late. */
+  exactAlarms?: { allowed(): Promise<boolean>; offer(): Promise<void> };
 }
 
 /** A meal as the lock screen shows it: a timer after `from`, then its foods from `at` to `until`. */
@@ -37,9 +50,17 @@ export type NextMeal = {
   from: number;
   at: number;
   until: number;
+  name: string;
+  /** "HH:mm" */
+  time: string;
+  timerCaption: string;
+  foodsCaption: string;
+  foods: string[];
 };
 
 export interface LiveCountdown {
-  start(nextMeal: NextMeal): Promise<void>;
+  /** Replaces whatever is showing. A meal whose `from` is still ahead is booked, where the system can. */
+  start(nextMeal: NextMeal, later: NextMeal[]): Promise<void>;
   end(): Promise<void>;
+  permission(): Promise<Permission>;
 }

@@ -1,0 +1,44 @@
+import { Platform } from 'react-native';
+
+import { createBackend } from '../../services/backend';
+import type { Services } from '../../types/services.type';
+
+import { PickedTimeField } from './PickedTimeField';
+import { ADDRESS } from './address';
+import { phoneApple } from './apple';
+import { noTabs, phoneDevice } from './device';
+import { eventStream } from './eventStream';
+import { phoneFiles, sendText } from './files';
+import { listenToNotifications } from './notifications/events';
+import { liveActivity } from './notifications/liveActivity';
+import { ongoingCountdown } from './notifications/ongoingCountdown';
+import { phoneReminders } from './notifications/reminders';
+import { phoneReading } from './reading/phoneReading';
+import { sweepScratch } from './scratch';
+import { phoneStorage } from './storage';
+import { forgetEarlierInstall, keychainTokens } from './tokenVault';
+import { whileAwake } from './whileAwake';
+
+/** The phone's services, with what each launch must do first. Call it once. */
+export function startPhoneServices(): Services {
+  const services: Services = {
+    backend: createBackend(ADDRESS, eventStream),
+    device: phoneDevice,
+    storage: phoneStorage,
+    tabs: noTabs,
+    tokens: keychainTokens,
+    apple: phoneApple,
+    countdown: Platform.OS === 'ios' ? liveActivity() : ongoingCountdown,
+    files: phoneFiles,
+    reading: phoneReading,
+    reminders: phoneReminders,
+    sendText,
+    TimeField: PickedTimeField,
+    textScale: 1,
+    webAddress: ADDRESS,
+  };
+  listenToNotifications(work => whileAwake(services, work));
+  forgetEarlierInstall().catch(console.warn);
+  sweepScratch().catch(console.warn);
+  return services;
+}

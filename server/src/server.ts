@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { LIMITS } from '../../core/limits';
 
 import { accountRoutes } from './accounts/accountRoutes';
+import { appLinkRoutes } from './appLinkRoutes';
 import type { Context } from './context';
 import { openDatabase } from './database';
 import { drain } from './drain';
@@ -73,6 +74,7 @@ export async function createServer({
 
   const backing = postgresBacking(context);
   await app.register(healthRoutes, context);
+  await app.register(appLinkRoutes, context);
   await app.register(accountRoutes, context);
   await app.register(syncRoutes, backing);
   await app.register(sharingRoutes, backing);

@@ -47,6 +47,10 @@ export const APP_ID = matching(
   /^[\w-]+(\.[\w-]+)+$/,
   'an identifier such as app.denk',
 );
+export const FINGERPRINT = matching(
+  /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+  'a SHA-256 fingerprint such as 14:6D:E9:…',
+);
 
 export const EMAIL: Kind<string> = {
   schema: v.pipe(v.string(), v.rfcEmail()),

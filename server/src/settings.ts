@@ -29,6 +29,7 @@ export type Settings = {
   trustedProxies: string[] | null;
   triesPerAddress: number;
   contactEmail: string | null;
+  androidCertificate: string | null;
   mail: MailSettings | null;
   apple: AppleSettings | null;
 };
@@ -50,6 +51,14 @@ function read<Value>(
       `${name} is ${text ? 'wrong' : 'missing'}: it must be ${expected}.`,
     );
   }
+}
+
+function readIfSet<Value>(
+  env: Environment,
+  name: string,
+  ofKind: kind.Kind<Value>,
+): Value | null {
+  return env[name] ? read(env, name, ofKind) : null;
 }
 
 function readMail(env: Environment): MailSettings | null {
@@ -92,18 +101,15 @@ export function readSettings(env: Environment): Settings {
     host: read(env, 'HOST', kind.HOST, '127.0.0.1'),
     port: read(env, 'PORT', kind.wholeNumber(0, 65_535), '3000'),
     logLevel: read(env, 'LOG_LEVEL', kind.LOG_LEVEL, 'info'),
-    trustedProxies: env.TRUST_PROXY
-      ? read(env, 'TRUST_PROXY', kind.PROXIES)
-      : null,
+    trustedProxies: readIfSet(env, 'TRUST_PROXY', kind.PROXIES),
     triesPerAddress: read(
       env,
       'TRIES_PER_ADDRESS',
       kind.wholeNumber(1, 1_000_000),
       '100',
     ),
-    contactEmail: env.CONTACT_EMAIL
-      ? read(env, 'CONTACT_EMAIL', kind.EMAIL)
-      : null,
+    contactEmail: readIfSet(env, 'CONTACT_EMAIL', kind.EMAIL),
+    androidCertificate: readIfSet(env, 'ANDROID_CERT_SHA256', kind.FINGERPRINT),
     mail: readMail(env),
     apple: readApple(env),
   };

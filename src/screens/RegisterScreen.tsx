@@ -6,10 +6,10 @@ import { RegistrationSchema } from '../../core/schemas/account.schema';
 import { AppleButton } from '../components/Account/AppleButton';
 import { EmailField } from '../components/Account/EmailField';
 import { FormCard } from '../components/Account/FormCard';
+import { Greeting } from '../components/Account/Greeting';
 import { OtherWay } from '../components/Account/OtherWay';
 import { PasswordField } from '../components/Account/PasswordField';
 import { useAccountForm } from '../components/Account/useAccountForm';
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Page } from '../components/Page';
 import { useServices } from '../context/services';
@@ -43,7 +43,7 @@ export default function RegisterScreen({
 
   return (
     <Page title={t('account.register.title')}>
-      <AppText tone="muted">{t('account.register.text')}</AppText>
+      <Greeting text={t('account.register.text')} />
       <FormCard form={form} action={t('account.register.title')}>
         <EmailField form={form} name="email" next="password" />
         <PasswordField

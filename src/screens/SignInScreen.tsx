@@ -6,6 +6,7 @@ import { AppleButton } from '../components/Account/AppleButton';
 import { EmailField } from '../components/Account/EmailField';
 import { ExpiredNotice } from '../components/Account/ExpiredNotice';
 import { FormCard } from '../components/Account/FormCard';
+import { Greeting } from '../components/Account/Greeting';
 import { OtherWay } from '../components/Account/OtherWay';
 import { PasswordField } from '../components/Account/PasswordField';
 import { useAccountForm } from '../components/Account/useAccountForm';
@@ -35,6 +36,7 @@ export default function SignInScreen({
 
   return (
     <Page title={t('account.signIn.title')}>
+      <Greeting text={t('account.signIn.text')} />
       <ExpiredNotice />
       <FormCard form={form} action={t('account.signIn.title')}>
         <EmailField form={form} name="email" next="password" />

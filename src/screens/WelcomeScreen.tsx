@@ -9,7 +9,7 @@ import { Box } from '../components/Box';
 import { Button } from '../components/Button';
 import { SyncBadge } from '../components/SyncBadge';
 import { Hero } from '../components/Welcome/Hero';
-import { SIZE } from '../constants/theme';
+import { SIZE, SPACE } from '../constants/theme';
 import { useLayout } from '../hooks/useLayout';
 import type { ScreenProps } from '../types/routes.type';
 
@@ -29,9 +29,9 @@ export default function WelcomeScreen({
         style={isWide && styles.half}
       >
         <Box gap="s" padding="m" style={styles.column}>
-          <Box>
+          <Box style={styles.promise}>
             <AppText
-              variant={isCramped ? 'strong' : isWide ? 'display' : 'title'}
+              variant={isCramped ? 'caption' : isWide ? 'display' : 'title'}
               weight="bold"
               centered
             >
@@ -79,6 +79,7 @@ export default function WelcomeScreen({
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   sideBySide: { flexDirection: 'row' },
+  promise: { marginBottom: SPACE.xs },
   half: { flex: 1, justifyContent: 'center' },
   column: {
     alignSelf: 'center',

@@ -56,7 +56,7 @@ export function Hero(): ReactNode {
         >
           Denk
         </AppText>
-        <Plate size={Math.round(plate)} />
+        <Plate raised size={Math.round(plate)} />
       </Box>
     </View>
   );

@@ -4,7 +4,7 @@ import { Circle, G, Path, Svg } from 'react-native-svg';
 
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import { ICONS } from '../../constants/icons';
-import { LIGHT, RADIUS } from '../../constants/theme';
+import { DARK, LIGHT, RADIUS } from '../../constants/theme';
 
 const ORBIT = 57;
 
@@ -17,17 +17,17 @@ const PLACES = GROUPS.map((group, index) => {
   };
 });
 
-type Props = { size: number };
+type Props = { size: number; raised?: boolean };
 
 /** The six groups round an equals sign. The plate is white in both themes. */
-export function Plate({ size }: Props): ReactNode {
+export function Plate({ size, raised }: Props): ReactNode {
   return (
-    <View aria-hidden style={styles.plate}>
+    <View aria-hidden style={[styles.plate, raised && styles.raised]}>
       <Svg width={size} height={size} viewBox="-100 -100 200 200">
         <Circle r={90} fill={LIGHT.card} />
         {PLACES.map(({ group, x, y }) => (
           <G key={group} fill={LIGHT[group]} transform={`translate(${x} ${y})`}>
-            <Circle r={22} opacity={0.14} />
+            <Circle r={22} fill={DARK[group]} opacity={0.32} />
             <Path d={ICONS[group]} transform="translate(-12 -12)" />
           </G>
         ))}
@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
   plate: {
     borderRadius: RADIUS.pill,
     backgroundColor: LIGHT.rule,
-    boxShadow: '0 14px 32px rgba(15, 23, 42, 0.25)',
   },
+  raised: { boxShadow: '0 14px 32px rgba(15, 23, 42, 0.25)' },
 });

@@ -24,6 +24,7 @@ export const account = {
   },
   signIn: {
     title: 'Sign in',
+    text: 'Welcome back. Sign in to carry on where you left off.',
     forgot: 'I forgot my password',
     noAccount: 'New to Denk?',
   },
@@ -67,8 +68,7 @@ export const account = {
   problem: {
     emailMissing: 'Enter your e-mail address.',
     emailInvalid: 'Check the address. It should look like name@example.com.',
-    emailLetters:
-      'An e-mail address cannot hold the letters ç, ğ, ı, ö, ş or ü.',
+    emailLetters: 'An address cannot have the letters ç, ğ, ı, ö, ş or ü.',
     emailTaken: 'This address already has an account. Sign in instead.',
     passwordMissing: 'Enter a password.',
     passwordShort: 'Use at least {{least}} characters.',

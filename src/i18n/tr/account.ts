@@ -26,6 +26,7 @@ export const account: typeof english = {
   },
   signIn: {
     title: 'Giriş yap',
+    text: 'Yeniden hoş geldiniz. Giriş yapın, kaldığınız yerden devam edin.',
     forgot: 'Şifremi unuttum',
     noAccount: 'Hesabınız yok mu?',
   },

@@ -51,16 +51,12 @@ export default function ShareScreen(): ReactNode {
         <AppText tone="muted">{t('share.intro')}</AppText>
       )}
       {share ? <Controls {...share} /> : reached && <Loading />}
-      <RowCard
-        icon="show"
-        title={t('share.sees.title')}
-        text={t('share.sees.text')}
-      />
-      <RowCard
-        icon="privacy"
-        title={t('share.hidden.title')}
-        text={t('share.hidden.text')}
-      />
+      <RowCard icon="show" title={t('share.sees.title')}>
+        <AppText>{t('share.sees.text')}</AppText>
+      </RowCard>
+      <RowCard icon="privacy" title={t('share.hidden.title')}>
+        <AppText>{t('share.hidden.text')}</AppText>
+      </RowCard>
     </Page>
   );
 }

@@ -101,6 +101,7 @@ export const followsSlice = createSlice({
       const { id, view, at } = payload;
       const list = find(draft, id);
       if (!list || isOvertaken(view, list.view)) return;
+      if (!list.follow.active) draft.turn++;
       Object.assign(list.follow, { active: true, ownerName: view.ownerName });
       list.view = view;
       draft.heardAt[id] = at;

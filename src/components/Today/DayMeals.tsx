@@ -5,14 +5,12 @@ import { type Menu, rowsOf } from '../../../core/rules/menu';
 import { starredCount } from '../../../core/rules/starred';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { Blocked } from '../../context/dayActions';
-import { platesOf } from '../../helpers/plates.helper';
 import type { NextMeal } from '../../hooks/useNextMeal';
 import { AppText } from '../AppText';
-import { Box } from '../Box';
 import { EmptyState } from '../EmptyState';
 
+import { EarlierCard } from './EarlierCard';
 import { MealCard } from './MealCard';
-import { MealRows } from './MealRows';
 
 /** Past this many rows, only one meal starts open. */
 const CROWDED_ROWS = 60;
@@ -33,7 +31,6 @@ export function DayMeals({
   const { t } = useTranslation();
   const rows = rowsOf(menu);
   const openId = next?.mealId ?? menu.meals[0]?.meal.id;
-  const earlier = platesOf(menu.earlier.map(record => ({ record })));
 
   return (
     <>
@@ -54,26 +51,7 @@ export function DayMeals({
           />
         );
       })}
-      {earlier.length > 0 && (
-        <Box card gap="xs">
-          <AppText variant="strong" level={2}>
-            {t('today.earlier.title')}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            {t('today.earlier.text')}
-          </AppText>
-          <Box>
-            <MealRows
-              courses={earlier.map(plate => ({
-                id: plate.id,
-                plates: [plate],
-              }))}
-              size={portionSize}
-              swappable={false}
-            />
-          </Box>
-        </Box>
-      )}
+      <EarlierCard menu={menu} size={portionSize} blocked={blocked} />
       {rows.some(row => starredCount(row.record) > 0) && (
         <AppText variant="caption" tone="muted">
           {t('today.starNote')}

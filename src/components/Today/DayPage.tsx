@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
@@ -8,6 +8,7 @@ import { Page, type PageProps } from '../Page';
 
 import { DayMeals, type DayMealsProps } from './DayMeals';
 import { DaySummary, SUMMARY_WIDTH } from './DaySummary';
+import { RevealingColumn } from './RevealingColumn';
 
 type Props = Pick<PageProps, 'title' | 'header' | 'actions'> &
   DayMealsProps & {
@@ -33,6 +34,7 @@ export function DayPage({
   ...day
 }: Props): ReactNode {
   const { isWide } = useLayout();
+  const scroll = useRef<ScrollView>(null);
   const summary = (
     <>
       {children}
@@ -57,6 +59,7 @@ export function DayPage({
       actions={actions}
       wide={isWide}
       ownScroll={isWide}
+      scrollRef={scroll}
     >
       {isWide ? (
         // Each column scrolls by itself, so the boxes stay in sight of every tick.
@@ -68,18 +71,19 @@ export function DayPage({
             {summary}
           </ScrollView>
           <ScrollView
+            ref={scroll}
             tabIndex={0}
             style={styles.meals}
             contentContainerStyle={styles.column}
           >
-            {meals}
+            <RevealingColumn scroll={scroll}>{meals}</RevealingColumn>
           </ScrollView>
         </Box>
       ) : (
-        <>
+        <RevealingColumn scroll={scroll}>
           {summary}
           {meals}
-        </>
+        </RevealingColumn>
       )}
     </Page>
   );

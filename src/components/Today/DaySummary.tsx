@@ -17,9 +17,11 @@ import { GroupBox } from './GroupBox';
 /** The card's width beside the meals. */
 export const SUMMARY_WIDTH = 400;
 
+const ROOM_FOR_ICON = 127;
+
 /** As many boxes in a row as leave "Vegetable" whole. */
 function boxesAcross(room: number): number {
-  if (room >= 375) return 3;
+  if (room >= 340) return 3;
   return room >= 240 ? 2 : 1;
 }
 
@@ -47,7 +49,8 @@ const Heading = memo(function Heading({
 
 export function DaySummary({ totals, size, recorded }: Props): ReactNode {
   const { isWide, room, textScale } = useLayout();
-  const across = boxesAcross(isWide ? SUMMARY_WIDTH / textScale : room);
+  const width = isWide ? SUMMARY_WIDTH / textScale : room;
+  const across = boxesAcross(width);
   const lines = Array.from({ length: GROUPS.length / across }, (_, line) =>
     GROUPS.slice(line * across, (line + 1) * across),
   );
@@ -62,6 +65,7 @@ export function DaySummary({ totals, size, recorded }: Props): ReactNode {
                 key={group}
                 group={group}
                 recorded={recorded}
+                pictured={width / across >= ROOM_FOR_ICON}
                 {...totals[group]}
               />
             ))}

@@ -27,14 +27,14 @@ export function wordMeasure(
   return [counts.join(' + '), amount].filter(Boolean).join(' · ');
 }
 
-type Props = { lines: FoodLine[]; muted?: boolean };
+type Props = { lines: FoodLine[]; light?: boolean };
 
-export function FoodLines({ lines, muted }: Props): ReactNode {
+export function FoodLines({ lines, light }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   return lines.map(({ name, starred, exchanges, amount }, position) => (
     <Box key={position}>
-      <AppText variant={muted ? 'body' : 'strong'}>
+      <AppText variant={light ? 'body' : 'strong'}>
         {name}
         {starred && (
           <AppText weight="bold" tone="bread">
@@ -42,7 +42,7 @@ export function FoodLines({ lines, muted }: Props): ReactNode {
           </AppText>
         )}
       </AppText>
-      <AppText variant="caption" tone="muted">
+      <AppText variant="caption">
         {exchanges.map((part, index) => (
           <AppText
             key={index}

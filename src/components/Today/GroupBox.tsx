@@ -14,7 +14,7 @@ import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { Meter } from '../Meter';
 
-type Props = Total & { group: Group; recorded: boolean };
+type Props = Total & { group: Group; recorded: boolean; pictured: boolean };
 
 function standing(
   { eaten, allowed }: Total,
@@ -30,6 +30,7 @@ function standing(
 export const GroupBox = memo(function GroupBox({
   group,
   recorded,
+  pictured,
   ...total
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +62,7 @@ export const GroupBox = memo(function GroupBox({
       ]}
     >
       <Box horizontal style={styles.name}>
-        <Icon name={group} tone={group} size={16} />
+        {pictured && <Icon name={group} tone={group} size={16} />}
         <AppText variant="caption" weight="bold" tone="onSummary">
           {words.group}
         </AppText>

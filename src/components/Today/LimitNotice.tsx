@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { type Blocked, useDayActions } from '../../context/dayActions';
+import { RevealContext } from '../../context/reveal';
 import { nameOfRows } from '../../helpers/foodLines.helper';
 import { whyRefused } from '../../helpers/refusal.helper';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -19,6 +21,8 @@ export function LimitNotice({ blocked, onLeave }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const actions = useDayActions();
+  const reveal = useContext(RevealContext);
+  const frame = useRef<View>(null);
   const { at, refused } = blocked;
   const names = refused
     .filter(({ plate }) => plate.id !== at)
@@ -32,21 +36,23 @@ export function LimitNotice({ blocked, onLeave }: Props): ReactNode {
     ?.plate.records.find(record => record.group === 'fruit');
 
   return (
-    <Notice
-      title={names && t('today.meal.notCounted', { names })}
-      text={[...new Set(reasons)].join('\n')}
-    >
-      {fruit && (
-        <Button
-          pill
-          kind="warning"
-          label={t('today.row.otherFruit')}
-          onPress={() => {
-            onLeave();
-            actions?.swap(fruit);
-          }}
-        />
-      )}
-    </Notice>
+    <View ref={frame} onLayout={() => frame.current && reveal?.(frame.current)}>
+      <Notice
+        title={names && t('today.meal.notCounted', { names })}
+        text={[...new Set(reasons)].join('\n')}
+      >
+        {fruit && (
+          <Button
+            pill
+            kind="warning"
+            label={t('today.row.otherFruit')}
+            onPress={() => {
+              onLeave();
+              actions?.swap(fruit);
+            }}
+          />
+        )}
+      </Notice>
+    </View>
   );
 }

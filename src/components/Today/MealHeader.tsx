@@ -58,7 +58,8 @@ export const MealHeader = memo(function MealHeader({
         <Box horizontal gap="s" style={styles.title}>
           <Icon name={iconAt(time)} tone="danger" />
           <AppText variant="heading" tone="danger" level={2}>
-            {name} <AppText tone="muted">{time}</AppText>
+            {name}
+            <AppText tone="muted">{`\u2002${time}`}</AppText>
           </AppText>
         </Box>
         {eatenPlates ? (

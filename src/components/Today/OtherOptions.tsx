@@ -16,6 +16,7 @@ import { Box } from '../Box';
 import { Touch } from '../Touch';
 
 import { FoodLines } from './FoodLines';
+import { TICK_SIZE } from './TickMark';
 
 type Props = { choice: MenuChoice; size: PortionSize; wholeMeal?: boolean };
 
@@ -33,7 +34,7 @@ export const OtherOptions = memo(function OtherOptions({
   const pick = choice.settled ? undefined : actions?.pick;
   const frame = [
     styles.option,
-    !isCramped && styles.inLine,
+    !isCramped && [styles.inLine, !wholeMeal && styles.underRow],
     { borderColor: pick ? theme.accent : theme.rule },
   ];
 
@@ -46,7 +47,7 @@ export const OtherOptions = memo(function OtherOptions({
           <AppText variant="caption" weight="bold" tone="muted">
             {t(wholeMeal ? 'today.option.orMeal' : 'today.option.or')}
           </AppText>
-          <FoodLines muted lines={foodLinesOf(items, size, language)} />
+          <FoodLines light lines={foodLinesOf(items, size, language)} />
         </Box>
       );
       // Keyed by place, so that the focus stays where it is when two options trade places.
@@ -78,5 +79,6 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: RADIUS.control,
   },
-  inLine: { flexDirection: 'row', alignItems: 'center', marginLeft: 27 },
+  inLine: { flexDirection: 'row', alignItems: 'center' },
+  underRow: { marginLeft: TICK_SIZE },
 });

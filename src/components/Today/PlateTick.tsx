@@ -17,7 +17,7 @@ import { FoodLines, wordMeasure } from './FoodLines';
 import { TickMark } from './TickMark';
 
 /** The row's buttons move to a line of their own before the food gets less room than this. */
-const NARROWEST = 170;
+const NARROWEST = { oneFood: 170, several: 240 };
 
 type Props = { plate: Plate; lines: FoodLine[]; ref: Ref<View> };
 
@@ -39,6 +39,7 @@ export function PlateTick({ plate, lines, ref }: Props): ReactNode {
     ...plate.notes,
   ].filter(Boolean);
 
+  const narrowest = NARROWEST[lines.length > 1 ? 'several' : 'oneFood'];
   const checkbox = {
     ref,
     role: 'checkbox',
@@ -49,7 +50,7 @@ export function PlateTick({ plate, lines, ref }: Props): ReactNode {
       ...lines.map(line => wordMeasure(line, t, language)),
       ...remarks,
     ].join('. '),
-    style: [styles.tick, { flexBasis: NARROWEST * useLayout().textScale }],
+    style: [styles.tick, { flexBasis: narrowest * useLayout().textScale }],
     children: (
       <>
         <TickMark eaten={eaten} readOnly={!actions?.canTick} />

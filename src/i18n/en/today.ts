@@ -70,7 +70,7 @@ export const today = {
   option: { or: 'or', orMeal: 'or, for the whole meal', pick: 'Have this' },
   earlier: {
     title: 'Eaten from the previous list',
-    text: 'These still count in the day’s boxes.',
+    text: 'What is ticked here still counts in the day’s boxes.',
   },
   said: {
     ticked: '{{name}} ticked. {{totals}}',

@@ -68,7 +68,7 @@ export const today: typeof english = {
   option: { or: 'veya', orMeal: 'veya öğünün tamamı yerine', pick: 'Bunu seç' },
   earlier: {
     title: 'Önceki listeden yenenler',
-    text: 'Bunlar da günün toplamına sayılır.',
+    text: 'Burada işaretli olanlar da günün toplamına sayılır.',
   },
   said: {
     ticked: '{{name}} işaretlendi. {{totals}}',

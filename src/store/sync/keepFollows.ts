@@ -9,6 +9,7 @@ import {
   followsLoaded,
   followsSlice,
   notifySent,
+  selectFollowedLists,
   selectUnsentFollow,
 } from '../follows.slice';
 import { ignoreNotShared, refreshFollows } from '../follows.thunks';
@@ -17,6 +18,9 @@ import type { Task } from '../root';
 import { selectUserId } from '../session.slice';
 
 import { retryDelay } from './retry';
+
+/** Only the list on screen has a stream, but the others' reminders must follow their owners too. */
+const REFRESH_MS = 60_000;
 
 const keepStored: Task = (store, { disk }) => {
   const shelf = disk.account(selectUserId(store.getState()) ?? '');
@@ -51,16 +55,17 @@ const keepInStep: Task = (store, { backend, device }) => {
   }
 
   function catchUp(): void {
-    lastRound = lastRound.then(exchange).then(
-      () => {
-        clearTimeout(timer);
-        failures = 0;
-      },
-      () => {
-        clearTimeout(timer);
-        if (!stopped) timer = setTimeout(catchUp, retryDelay(failures++));
-      },
-    );
+    lastRound = lastRound.then(async () => {
+      clearTimeout(timer);
+      failures = await exchange().then(
+        () => 0,
+        () => failures + 1,
+      );
+      if (stopped) return;
+      if (failures > 0) timer = setTimeout(catchUp, retryDelay(failures - 1));
+      else if (selectFollowedLists(getState()).length > 0)
+        timer = setTimeout(catchUp, REFRESH_MS);
+    });
   }
 
   catchUp();

@@ -1,7 +1,7 @@
 import type { Files } from '../../types/files.type';
 
-/** Safari reads a download's address only once the user has agreed to it. */
-const DOWNLOAD_MS = 60_000;
+/** Browsers read a file only once the user has answered their dialog, and not all say when. */
+const DIALOG_MS = 5 * 60_000;
 
 function next(target: EventTarget, event: string): Promise<unknown> {
   return new Promise(resolve =>
@@ -17,12 +17,11 @@ export const browserFiles: Files = {
       new Blob([json], { type: 'application/json' }),
     );
     link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
+    setTimeout(() => URL.revokeObjectURL(link.href), DIALOG_MS);
   },
 
   async savePdf(name, html) {
     const frame = document.createElement('iframe');
-    frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
     // Firefox prints a blank page from a frame that is not laid out.
     frame.style.cssText = 'position:fixed;width:0;height:0;visibility:hidden';
     frame.srcdoc = html;
@@ -32,11 +31,9 @@ export const browserFiles: Files = {
     // The print dialog names the file after the tab.
     const { title } = document;
     document.title = name;
-    frame.contentWindow?.addEventListener('afterprint', () => {
-      document.title = title;
-      setTimeout(() => frame.remove());
-    });
     frame.contentWindow?.print();
+    document.title = title;
+    setTimeout(() => frame.remove(), DIALOG_MS);
   },
 
   async pickJson() {

@@ -15,6 +15,13 @@ export function areLevel(a: Box, b: Box): boolean {
   return overlapY(a, b) > Math.min(heightOf(a), heightOf(b)) / 2;
 }
 
+export const isUpright = (rule: Box): boolean => heightOf(rule) > widthOf(rule);
+
+export function standsBetween(rule: Box, before: Box, after: Box): boolean {
+  const x = centreX(rule);
+  return overlapY(rule, after) > 0 && x > centreX(before) && x < centreX(after);
+}
+
 export function around(boxes: Box[]): Box {
   return boxes.reduce(
     (all, box) => ({

@@ -1,18 +1,39 @@
 import type { SourceLine } from '../../types/parsedList.type';
 import type { RecognizedPage } from '../../types/recognition.type';
 
-import { heightOf, quantile } from './geometry';
+import { flowLines, type Setting } from './flow';
+import { boundsOf, centreY, heightOf, isUpright, quantile } from './geometry';
 import { levelled } from './level';
-import { findPhrases, inRows } from './phrases';
-import { toSourceLine } from './sourceLine';
+import { findPhrases, type Phrase } from './phrases';
+import { findRuledTables, type RuledTable } from './ruled';
+import { type Line, toSourceLine } from './sourceLine';
+import { tableLines } from './table';
+
+// Word processors draw bullets from the private use area.
+const BULLET = /^[•·●○◦▪■□☐✓✔➢►\uE000-\uF8FF]$/;
 
 /** A page's words as lines in reading order. */
-export function layOut({ words }: RecognizedPage): SourceLine[] {
-  const textHeight = quantile(
-    words.map(({ box }) => heightOf(box)),
-    0.7,
-  );
-  return inRows(findPhrases(levelled(words, textHeight), [], textHeight)).map(
-    row => toSourceLine(row.map(phrase => phrase.words)),
-  );
+export function layOut({ width, words, rules = [] }: RecognizedPage): SourceLine[] {
+  const printed = words.filter(({ text }) => text.trim() && !BULLET.test(text));
+  const textHeight = Math.max(1, quantile(printed.map(({ box }) => heightOf(box)), 0.7));
+  // A recogniser that finds rules has already levelled the page.
+  const level = rules.length > 0 ? printed : levelled(printed, textHeight);
+  const phrases = findPhrases(level, rules.filter(isUpright), textHeight);
+  const { left, right } = boundsOf(phrases);
+  return aroundTables(phrases, findRuledTables(phrases, rules, textHeight), {
+    textHeight,
+    margin: Math.max(right, width - left),
+    rules: rules.filter(rule => !isUpright(rule)),
+  }).map(toSourceLine);
+}
+
+function aroundTables(phrases: Phrase[], tables: RuledTable[], setting: Setting): Line[] {
+  const framed = new Set(tables.flatMap(table => table.phrases));
+  let loose = phrases.filter(phrase => !framed.has(phrase));
+  const lines = tables.flatMap(({ box, table }) => {
+    const before = loose.filter(phrase => centreY(phrase.box) < (phrase.box.right < box.left ? box.bottom : box.top));
+    loose = loose.filter(phrase => !before.includes(phrase));
+    return [...flowLines(before, setting), ...tableLines(table)];
+  });
+  return [...lines, ...flowLines(loose, setting)];
 }

@@ -4,12 +4,11 @@ import {
   areLevel,
   around,
   boundsOf,
-  centreX,
   centreY,
   heightOf,
   median,
-  overlapY,
   runsOf,
+  standsBetween,
 } from './geometry';
 
 /** Words that follow one another on a line. */
@@ -38,7 +37,7 @@ export function findPhrases(
         ({ box }) =>
           word.box.left - box.right < reach &&
           areLevel(box, word.box) &&
-          !uprights.some(rule => separates(rule, box, word.box)),
+          !uprights.some(rule => standsBetween(rule, box, word.box)),
       )
       .sort((a, b) => offset(a) - offset(b));
     if (phrase) {
@@ -49,11 +48,6 @@ export function findPhrases(
     }
   }
   return phrases;
-}
-
-function separates(rule: Box, before: Box, after: Box): boolean {
-  const x = centreX(rule);
-  return overlapY(rule, after) > 0 && x > centreX(before) && x < centreX(after);
 }
 
 /** The phrases that share a line, from the top down and from the left. */

@@ -1,6 +1,9 @@
 import type { SourceLine } from '../../types/parsedList.type';
 import type { Word } from '../../types/recognition.type';
 
+/** The words of each cell of one line. */
+export type Line = Word[][];
+
 // A slip in a word is caught by the vocabulary. Nothing catches one in a number.
 const SURE_OF_WORD = 0.45;
 const SURE_OF_NUMBER = 0.75;
@@ -10,8 +13,7 @@ export function isDoubtful({ text, confidence }: Word): boolean {
   return confidence !== null && confidence < needed;
 }
 
-/** One line of text from the words of each of its cells. */
-export function toSourceLine(cells: Word[][]): SourceLine {
+export function toSourceLine(cells: Line): SourceLine {
   const line: SourceLine = { text: '', doubts: [] };
   cells.forEach((words, cell) => {
     if (cell > 0) line.text += '\t';

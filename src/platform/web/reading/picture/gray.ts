@@ -1,0 +1,58 @@
+import type { Box } from '../../../../types/recognition.type';
+
+/** One byte a pixel, row after row. */
+export type Gray = { width: number; height: number; data: Uint8ClampedArray };
+
+export function emptyGray(width: number, height: number): Gray {
+  return { width, height, data: new Uint8ClampedArray(width * height) };
+}
+
+export function pixelAt({ data, width }: Gray, x: number, y: number): number {
+  return data[y * width + x] ?? 0;
+}
+
+/** The pixels of the part of the box that lies within the picture. */
+export function pixelsIn(picture: Gray, box: Box): number[] {
+  const right = Math.min(picture.width, Math.round(box.right));
+  const bottom = Math.min(picture.height, Math.round(box.bottom));
+  const pixels: number[] = [];
+  for (let y = Math.max(0, Math.round(box.top)); y < bottom; y++) {
+    for (let x = Math.max(0, Math.round(box.left)); x < right; x++) {
+      pixels.push(pixelAt(picture, x, y));
+    }
+  }
+  return pixels;
+}
+
+export function upsideDown(picture: Gray): Gray {
+  return { ...picture, data: picture.data.slice().reverse() };
+}
+
+/** Averages each square of `factor` pixels a side. */
+export function shrunk(picture: Gray, factor: number): Gray {
+  if (factor <= 1) return picture;
+  const small = emptyGray(Math.floor(picture.width / factor), Math.floor(picture.height / factor));
+  for (let y = 0; y < small.height; y++) {
+    for (let x = 0; x < small.width; x++) {
+      let sum = 0;
+      for (let down = 0; down < factor; down++) {
+        for (let across = 0; across < factor; across++) {
+          sum += pixelAt(picture, x * factor + across, y * factor + down);
+        }
+      }
+      small.data[y * small.width + x] = sum / (factor * factor);
+    }
+  }
+  return small;
+}
+
+/** Turned clockwise. */
+export function quarterTurned(picture: Gray): Gray {
+  const turned = emptyGray(picture.height, picture.width);
+  for (let y = 0; y < turned.height; y++) {
+    for (let x = 0; x < turned.width; x++) {
+      turned.data[y * turned.width + x] = pixelAt(picture, y, turned.width - 1 - x);
+    }
+  }
+  return turned;
+}

@@ -1,0 +1,71 @@
+import { boundsOf, heightOf, median, padded, shareOf, widthOf } from '../../../../reader/layout/geometry';
+import type { Box } from '../../../../types/recognition.type';
+
+import { findPaper } from './findPaper';
+import { type Gray, pixelsIn, quarterTurned } from './gray';
+import { darknessOf, evened, INKED } from './ink';
+import { chainMarks, findMarks, type Mark } from './marks';
+import { slantedFrame } from './slant';
+import { mapQuad, pointIn, type Quad, sizeOf, warped } from './warp';
+
+/** The height, in pixels, of a line of body text on a straightened page. */
+export const LINE = 30;
+
+const SURVEY_SIZE = 1600;
+const MOST_PIXELS = 9_000_000;
+
+type Survey = { paper: Quad; ink: Gray; marks: Mark[]; words: Box[] };
+
+/**
+ * The printed part of a photo, squared up, level and scaled to LINE, though
+ * perhaps upside down. Null if nothing is printed on it.
+ */
+export function straightened(photo: Gray): Gray | null {
+  const { paper, ink, marks, words } = survey(photo);
+  if (words.length === 0) return null;
+  const line = median(words.map(heightOf));
+  const print = marks.map(({ box }) => box).filter(box => heightOf(box) > line / 2 && isClearOfEdges(box, ink));
+  const frame = mapQuad(slantedFrame(ink, words, [...words, ...print], 1.5 * line), ({ x, y }) =>
+    pointIn(paper, x / ink.width, y / ink.height),
+  );
+  const { width, height } = sizeOf(frame);
+  const scale = (LINE / line) * (ink.height / sizeOf(paper).height);
+  return warped(photo, frame, Math.min(scale, Math.sqrt(MOST_PIXELS / (width * height))));
+}
+
+/** A first, small look at the page, turned so that its lines run across. */
+function survey(photo: Gray): Survey {
+  const paper = findPaper(photo);
+  const { width, height } = sizeOf(paper);
+  const page = warped(photo, paper, SURVEY_SIZE / Math.max(width, height));
+  const ink = evened(darknessOf(page, 8), 16);
+  const [a, b, c, d] = paper;
+  const asTaken = withWords(paper, ink);
+  const turned = withWords([d, a, b, c], quarterTurned(ink));
+  return lengthOf(turned.words) > lengthOf(asTaken.words) ? turned : asTaken;
+}
+
+/** Letters stand closer than lines do, so they only form words the right way round. */
+function withWords(paper: Quad, ink: Gray): Survey {
+  const marks = findMarks(ink, INKED);
+  const letters = marks.filter(({ box }) => heightOf(box) >= 5 && heightOf(box) < SURVEY_SIZE / 12);
+  const words = chainMarks(letters, height => 0.5 * height)
+    .filter(chain => chain.length > 1)
+    .map(boundsOf)
+    .filter(box => widthOf(box) > 2.5 * heightOf(box) && isOnBarePaper(box, ink));
+  return { paper, ink, marks, words };
+}
+
+/** The grain of a table top makes marks too, but leaves no clean space between them. */
+export function isOnBarePaper(box: Box, ink: Gray): boolean {
+  const margin = Math.max(4, heightOf(box) / 2);
+  return shareOf(pixelsIn(ink, padded(box, margin, margin)), value => value < INKED / 4) > 0.5;
+}
+
+function isClearOfEdges(box: Box, { width, height }: Gray): boolean {
+  return Math.min(box.left, box.top, width - box.right, height - box.bottom) > 2;
+}
+
+function lengthOf(words: Box[]): number {
+  return words.reduce((sum, box) => sum + widthOf(box), 0);
+}

@@ -1,0 +1,85 @@
+import { areLevel, boundsOf, centreY, heightOf, overlapX, overlapY, padded, runsOf, standsBetween, widthOf } from '../../../../reader/layout/geometry';
+import type { Box } from '../../../../types/recognition.type';
+
+import type { Gray } from './gray';
+import { INKED } from './ink';
+import { chainMarks, findMarks, type Mark } from './marks';
+import { isOnBarePaper, LINE } from './straighten';
+
+/** The print on one line of one cell or column. Its marks run from the left. */
+export type Strip = { box: Box; marks: Mark[] };
+
+const SMALLEST_MARK = 6;
+const SHORTEST_LETTER = 0.36 * LINE;
+const TALLEST_LETTER = 4 * LINE;
+const WIDEST_SPACE = 1.5 * LINE;
+
+export function findStrips(ink: Gray, rules: Box[]): Strip[] {
+  const marks = findMarks(ink, INKED).filter(
+    mark => mark.area >= SMALLEST_MARK && heightOf(mark.box) < TALLEST_LETTER && !isScrapOfRule(mark, rules),
+  );
+  const uprights = rules.filter(rule => heightOf(rule) > widthOf(rule));
+  const strips = chained(partedByLine(marks.filter(isCharacter)))
+    .flatMap(chain => runsOf(chain, (mark, run) => !uprights.some(rule => standsBetween(rule, boundsOf(run.slice(-1)), mark.box))))
+    .map(toStrip);
+  const lettered = strips.filter(strip => strip.marks.some(isLetter));
+  const taken = new Set(lettered.flatMap(strip => strip.marks));
+  const loose = marks.filter(mark => !taken.has(mark) && !adopt(lettered, mark));
+  return [...lettered.map(strip => strip.marks), ...loose.filter(isDash).map(mark => [mark])]
+    .map(toStrip)
+    .filter(({ box }) => isOnBarePaper(box, ink))
+    .sort((a, b) => a.box.top - b.box.top);
+}
+
+export function isDash({ box }: Pick<Mark, 'box'>): boolean {
+  return heightOf(box) < SHORTEST_LETTER && widthOf(box) > Math.max(LINE / 5, 1.4 * heightOf(box));
+}
+
+function isLetter({ box }: Mark): boolean {
+  return heightOf(box) >= SHORTEST_LETTER;
+}
+
+function isCharacter(mark: Mark): boolean {
+  return isLetter(mark) || isDash(mark);
+}
+
+function chained(letters: Mark[]): Mark[][] {
+  return chainMarks(letters, height => Math.max(WIDEST_SPACE, height));
+}
+
+function toStrip(marks: Mark[]): Strip {
+  return { box: boundsOf(marks), marks: [...marks].sort((a, b) => a.box.left - b.box.left) };
+}
+
+function isScrapOfRule({ box }: Mark, rules: Box[]): boolean {
+  return rules.some(rule => {
+    const reach = padded(rule, 5, 5);
+    return overlapX(reach, box) >= widthOf(box) && overlapY(reach, box) >= heightOf(box);
+  });
+}
+
+/** Where a letter's tail touches the line below, gives each line its own part. */
+function partedByLine(letters: Mark[]): Mark[] {
+  const isTall = ({ box }: Mark): boolean => heightOf(box) > 1.35 * LINE;
+  const lines = chained(letters.filter(mark => !isTall(mark))).map(boundsOf);
+  return letters.flatMap(mark => {
+    if (!isTall(mark)) return [mark];
+    const beside = lines.filter(line => overlapX(line, mark.box) > -LINE && areLevel(line, mark.box));
+    if (beside.every(a => beside.every(b => areLevel(a, b)))) return [mark];
+    return beside.map(({ top, bottom }) => ({ ...mark, box: { ...mark.box, top, bottom } }));
+  });
+}
+
+/** Gives an accent, a comma or a hyphen to the line it belongs to, if there is one. */
+function adopt(strips: Strip[], mark: Mark): boolean {
+  const offset = ({ box }: Strip): number => Math.abs(centreY(box) - centreY(mark.box));
+  const [nearest] = strips
+    .filter(({ box }) =>
+      overlapX(box, mark.box) > 0
+        ? overlapY(box, mark.box) > -0.2 * LINE
+        : overlapY(box, mark.box) > 0 && overlapX(box, mark.box) > -0.6 * LINE,
+    )
+    .sort((a, b) => offset(a) - offset(b));
+  nearest?.marks.push(mark);
+  return nearest !== undefined;
+}

@@ -1,0 +1,79 @@
+import { emptyGray, type Gray, shrunk } from './gray';
+
+export type Point = { x: number; y: number };
+
+/** Corners, clockwise from the top left. */
+export type Quad = [Point, Point, Point, Point];
+
+type Perspective = Record<'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h', number>;
+
+export function mapQuad([a, b, c, d]: Quad, map: (corner: Point) => Point): Quad {
+  return [map(a), map(b), map(c), map(d)];
+}
+
+export function sizeOf([a, b, c, d]: Quad): { width: number; height: number } {
+  const between = (p: Point, q: Point): number => Math.hypot(p.x - q.x, p.y - q.y);
+  return {
+    width: (between(a, b) + between(d, c)) / 2,
+    height: (between(a, d) + between(b, c)) / 2,
+  };
+}
+
+/** Where a point of the unit square falls within the quad. */
+export function pointIn(quad: Quad, u: number, v: number): Point {
+  const { a, b, c, d, e, f, g, h } = perspectiveOf(quad);
+  const depth = g * u + h * v + 1;
+  return { x: (a * u + b * v + c) / depth, y: (d * u + e * v + f) / depth };
+}
+
+/** The quad as an upright rectangle, `scale` times its size. */
+export function warped(picture: Gray, quad: Quad, scale: number): Gray {
+  const size = sizeOf(quad);
+  const flat = emptyGray(Math.ceil(size.width * scale), Math.ceil(size.height * scale));
+  // Sampling alone would skip over thin strokes when it shrinks by much.
+  const factor = Math.max(1, Math.floor(1 / scale));
+  const source = shrunk(picture, factor);
+  const { a, b, c, d, e, f, g, h } = perspectiveOf(
+    mapQuad(quad, ({ x, y }) => ({ x: x / factor, y: y / factor })),
+  );
+  for (let y = 0; y < flat.height; y++) {
+    const v = y / flat.height;
+    for (let x = 0; x < flat.width; x++) {
+      const u = x / flat.width;
+      const near = 1 / (g * u + h * v + 1);
+      flat.data[y * flat.width + x] = sample(source, (a * u + b * v + c) * near, (d * u + e * v + f) * near);
+    }
+  }
+  return flat;
+}
+
+/** The value between pixels. Past the picture's edge, that of the edge. */
+export function sample({ width, height, data }: Gray, atX: number, atY: number): number {
+  const x = atX < 0 ? 0 : atX > width - 1.001 ? width - 1.001 : atX;
+  const y = atY < 0 ? 0 : atY > height - 1.001 ? height - 1.001 : atY;
+  const across = x - (x | 0);
+  const down = y - (y | 0);
+  const at = (y | 0) * width + (x | 0);
+  const above = (data[at] ?? 0) * (1 - across) + (data[at + 1] ?? 0) * across;
+  const below = (data[at + width] ?? 0) * (1 - across) + (data[at + width + 1] ?? 0) * across;
+  return above * (1 - down) + below * down;
+}
+
+/** The projective map from the unit square onto the quad. */
+function perspectiveOf([p, q, r, s]: Quad): Perspective {
+  const skewX = p.x - q.x + r.x - s.x;
+  const skewY = p.y - q.y + r.y - s.y;
+  const area = (q.x - r.x) * (s.y - r.y) - (s.x - r.x) * (q.y - r.y);
+  const g = (skewX * (s.y - r.y) - skewY * (s.x - r.x)) / area;
+  const h = (skewY * (q.x - r.x) - skewX * (q.y - r.y)) / area;
+  return {
+    a: q.x - p.x + g * q.x,
+    b: s.x - p.x + h * s.x,
+    c: p.x,
+    d: q.y - p.y + g * q.y,
+    e: s.y - p.y + h * s.y,
+    f: p.y,
+    g,
+    h,
+  };
+}

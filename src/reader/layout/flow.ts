@@ -1,0 +1,80 @@
+import type { Box } from '../../types/recognition.type';
+
+import { boundsOf, shareOf } from './geometry';
+import { dealt, findColumns, findGutter, type Gutter, sidesOf } from './gutters';
+import { labelledRows } from './labelledRows';
+import { isFigure, isHeading, isLabel, opensWithAmount } from './labels';
+import { inRows, type Phrase } from './phrases';
+import type { Line } from './sourceLine';
+import { tableLines } from './table';
+import { unwrapped } from './wrapping';
+
+/** `margin` is where lines have to wrap, and `rules` are the page's level ones. */
+export type Setting = { textHeight: number; margin: number; rules: Box[] };
+
+/** Orders print that has no frame around it, by the empty space in it. */
+export function flowLines(phrases: Phrase[], setting: Setting): Line[] {
+  const rows = inRows(phrases);
+  const gutter = findGutter(rows, setting.textHeight);
+  if (!gutter) return unwrapped(phrases, setting.margin);
+
+  const { columns, rows: tabled } = findColumns(gutter, setting.textHeight);
+  const split = findPageColumn(gutter, tabled, columns);
+  const block = split === null ? tabled : gutter.rows;
+  const start = rows.findIndex(row => block.includes(row));
+  return [
+    ...flowLines(rows.slice(0, start).flat(), setting),
+    ...(split === null ? openTableLines(block, columns, setting) : columnLines(block.flat(), split, setting)),
+    ...flowLines(rows.slice(start).filter(row => !block.includes(row)).flat(), setting),
+  ];
+}
+
+/** Where a second column of running text starts; null if the rows are a table's. */
+function findPageColumn({ x }: Gutter, rows: Phrase[][], columns: Box[]): number | null {
+  if (isGrid(rows, columns)) return null;
+  const [first = [], ...others] = dealt(rows.flat(), columns);
+  const isLabelled = areLabels(first);
+  // Beside a column of labels, the top cell may name a day or a meal too.
+  const headed = others.find(column => (isLabelled ? areLabels(column) && column.slice(1).some(isHeading) : column.some(isHeading)));
+  if (headed) return Math.max(boundsOf(headed).left, boundsOf(rows.flat()).left + 1);
+  if (isLabelled) return null;
+
+  const sides = sidesOf(rows.flat(), x);
+  const isPaired = shareOf(rows, row => row.length > 1 || row.some(({ box }) => box.left < x)) > 0.7;
+  const areBothFoods = sides.every(side => shareOf(side, phrase => opensWithAmount(phrase) && phrase.words.length > 2) > 0.4);
+  return isPaired && !areBothFoods ? null : x;
+}
+
+function columnLines(phrases: Phrase[], x: number, setting: Setting): Line[] {
+  const [left, right] = sidesOf(phrases, x);
+  const margin = Math.max(boundsOf(left).right, x - 3 * setting.textHeight);
+  return [...flowLines(left, { ...setting, margin }), ...flowLines(right, setting)];
+}
+
+function openTableLines(rows: Phrase[][], columns: Box[], { textHeight, margin, rules }: Setting): Line[] {
+  if (isGrid(rows, columns)) return rows.map(row => gridLine(row, columns));
+  const [first = [], ...others] = dealt(rows.flat(), columns);
+  const parted = areLabels(first) ? labelledRows(first, others.flat(), rules, textHeight) : rows;
+  const margins = [...columns.slice(0, -1).map(({ right }) => right), margin];
+  return tableLines(
+    parted.map(row => dealt(row, columns).map((phrases, index) => ({ phrases, margin: margins[index] ?? margin }))),
+  );
+}
+
+/** Word by word, since a grid's headings can stand as close as words do. */
+function gridLine(row: Phrase[], columns: Box[]): Line {
+  const words = row.flatMap(phrase => phrase.words);
+  if (row.length === columns.length) return row.map(phrase => phrase.words);
+  const isAlike = words.every(word => isFigure({ words: [word] })) || !row.some(isFigure);
+  return isAlike && words.length === columns.length && row.length < columns.length - 1
+    ? words.map(word => [word])
+    : dealt(words, columns);
+}
+
+function isGrid(rows: Phrase[][], columns: Box[]): boolean {
+  return shareOf(dealt(rows.slice(1).flat(), columns).slice(1).flat(), isFigure) > 0.6;
+}
+
+function areLabels(column: Phrase[]): boolean {
+  return shareOf(column, isLabel) > 0.6;
+}

@@ -1,0 +1,126 @@
+import type { Group } from '../../../core/schemas/basics.schema';
+import { SALAD_VEGETABLES } from '../vocabulary/freeFoods';
+import { namesIn } from '../vocabulary/names';
+import {
+  type FoodTerm,
+  has,
+  is,
+  isFree,
+  type KnownFood,
+  only,
+  type Term,
+} from '../words/terms';
+
+import type { Amount } from './amounts';
+
+/** The food that some words come down to. */
+export type Named = {
+  term: FoodTerm;
+  food: KnownFood;
+  /** The other groups in it: meat, for "kıymalı ıspanak". */
+  mixedWith: Group[];
+  guessed: boolean;
+  /** "Et grubu", as against "et". */
+  saysGroup: boolean;
+};
+
+const SALAD_IDS = new Set(namesIn(SALAD_VEGETABLES));
+
+export function tableIdOf(food: KnownFood): string {
+  return 'like' in food ? food.like.id : '';
+}
+
+export function isSaladVegetable(food: KnownFood): boolean {
+  return SALAD_IDS.has(tableIdOf(food));
+}
+
+/** Soups, breads and biscuits count as bread, and cheeses as meat, whatever flavours them. */
+function hidesIngredients(food: KnownFood): boolean {
+  return /corba|ekme[kg]|biskuvi|galeta|grissini|peynir|simit/.test(
+    tableIdOf(food),
+  );
+}
+
+/** Cooking oil is counted where a list measures it, and a garnish is not counted at all. */
+function isGarnish(food: KnownFood): boolean {
+  return (
+    food.group === null ||
+    isSaladVegetable(food) ||
+    (food.group === 'fat' && tableIdOf(food).includes('yag'))
+  );
+}
+
+/** In "2 yumurtalı omlet" and "100 g tavuklu salata", the amount measures what the dish is made of. */
+function measuredPart(
+  parts: FoodTerm[],
+  head: FoodTerm,
+  amount: Amount | undefined,
+): FoodTerm | undefined {
+  const unit = amount?.number ? (amount.unit ?? 'piece') : null;
+  if (head.food.kind === 'dish')
+    return parts.find(
+      part =>
+        unit === 'piece' &&
+        tableIdOf(part.food) === 'yumurta' &&
+        head.food.group === 'meat',
+    );
+  if (!isFree(head.food)) return undefined;
+  const bySpoon =
+    unit === 'dessertSpoon' || unit === 'tablespoon' || unit === 'teaSpoon';
+  return parts.find(
+    part =>
+      (head.food.kind === 'salad' || part.kind === 'ingredient') &&
+      (!isGarnish(part.food) || (bySpoon && part.food.group === 'fat')) &&
+      (part.food.group !== 'vegetable' || (part.kind === 'food' && bySpoon)),
+  );
+}
+
+/** An unknown word straight after a food often makes it another: "elma şekerlemesi", "apple crumble". */
+function isRenamed(head: FoodTerm, words: Term[]): boolean {
+  const next = words[words.indexOf(head) + 1];
+  if (
+    is(next, 'unknown') &&
+    next.start - head.end === 1 &&
+    next.text.length > 3 &&
+    head.ending === 'none'
+  )
+    return true;
+  return (
+    head.food.group === 'fruit' &&
+    has(words, 'dry') &&
+    !tableIdOf(head.food).includes('kuru')
+  );
+}
+
+/** The last food named is the one meant, in Turkish and English alike; those before it are in it. */
+export function nameOf(words: Term[], amounts: Amount[]): Named | null {
+  const foods = only(words, 'food', 'ingredient');
+  const head =
+    only(foods, 'food').pop() ??
+    foods.find(term => !isFree(term.food)) ??
+    foods[0];
+  if (!head) return null;
+  const parts = foods.filter(term => term !== head);
+  const term = measuredPart(parts, head, amounts[0]) ?? head;
+  const { food } = term;
+  const others = hidesIngredients(food)
+    ? []
+    : parts.filter(
+        part => !isGarnish(part.food) && part.food.group !== 'vegetable',
+      );
+  const mixedWith = [
+    ...new Set(others.flatMap(part => part.food.group ?? [])),
+  ].filter(group => group !== food.group);
+  const isSweetened = parts.some(part => part.food.kind === 'ungrouped');
+  return {
+    term,
+    food,
+    mixedWith,
+    guessed:
+      term.doubtful ||
+      isSweetened ||
+      (term !== head && food.group !== 'fat') ||
+      isRenamed(head, words),
+    saysGroup: has(words, 'group'),
+  };
+}

@@ -1,0 +1,196 @@
+import { roundToStep } from '../../../core/helpers/decimal.helper';
+import { COUNT_STEP, LIMITS } from '../../../core/limits';
+import type { Group, PortionSize } from '../../../core/schemas/basics.schema';
+import type { FlagReason } from '../../../core/schemas/list.schema';
+import type { RowReading } from '../../types/parsedList.type';
+import { USUAL_SERVING } from '../vocabulary/dishes';
+import {
+  type Dish,
+  has,
+  type MeasuredFood,
+  only,
+  type Term,
+} from '../words/terms';
+
+import type { Amount } from './amounts';
+import { divide, type Quantity, timesOf } from './divide';
+import type { Named } from './named';
+
+/** More than this in one row is more often a misreading than a prescription. */
+const MOST_IN_A_ROW: Record<Group, number> = {
+  meat: 8,
+  milk: 3,
+  vegetable: 4,
+  fruit: 4,
+  bread: 6,
+  fat: 6,
+};
+const GROUPS_IN_A_DISH = 3;
+
+function reading(
+  group: Group | null,
+  exchanges: number,
+  flag: FlagReason | null,
+  more?: Partial<RowReading>,
+): RowReading {
+  const rounded = roundToStep(exchanges);
+  const unusual =
+    rounded < COUNT_STEP || (group !== null && rounded > MOST_IN_A_ROW[group]);
+  return {
+    group,
+    count: Math.min(LIMITS.count, Math.max(COUNT_STEP, rounded)),
+    countSource: 'worked',
+    foodId: null,
+    flagReason: flag ?? (unusual ? 'unusualCount' : null),
+    ...more,
+  };
+}
+
+/** The amount that gives exchanges outright: "2 değişim", or the bare number of "2 ekmek". */
+export function statedIn(
+  amounts: Amount[],
+  named: Named | null,
+): Amount | undefined {
+  const isGroup = named?.food.kind === 'group' && named.mixedWith.length === 0;
+  // A "porsiyon" of meat is a helping, which is more than one exchange.
+  const inPortions = named?.saysGroup || named?.food.group !== 'meat';
+  return amounts.find(
+    ({ number, unit, size }) =>
+      number &&
+      (unit === 'exchange' ||
+        (isGroup &&
+          !size &&
+          (unit === null || (unit === 'portion' && inPortions)))),
+  );
+}
+
+function quantitiesOf(amounts: Amount[], words: Term[]): Quantity[] {
+  const share = only(words, 'share')[0]?.value ?? 1;
+  const loneSize =
+    amounts.find(({ number, unit }) => !number && !unit)?.size ?? null;
+  const state = has(words, 'dry')
+    ? 'dry'
+    : has(words, 'cooked')
+      ? 'cooked'
+      : null;
+  const numbered = amounts.filter(amount => amount.number);
+  const quantities = (numbered.length > 0 ? numbered : amounts.slice(0, 1)).map(
+    ({ number, unit, size }): Quantity => ({
+      value: (number?.value ?? 1) * share,
+      unit: unit ?? 'piece',
+      size: size ?? loneSize,
+      state,
+    }),
+  );
+  return quantities.length > 0
+    ? quantities
+    : [
+        {
+          value: share,
+          unit: share < 1 ? 'piece' : 'portion',
+          size: null,
+          state,
+        },
+      ];
+}
+
+function weighDish(
+  { exchanges, serving }: Dish,
+  quantity: Quantity,
+): RowReading[] {
+  const servings =
+    timesOf(quantity, serving) ??
+    timesOf(quantity, USUAL_SERVING) ??
+    quantity.value;
+  const parts = Object.entries(exchanges);
+  return parts.map(([group, each]) =>
+    reading(
+      group as Group,
+      each * servings,
+      parts.length > 1 ? 'mixedDish' : 'guessedFood',
+    ),
+  );
+}
+
+function weighFood(
+  food: MeasuredFood,
+  quantities: Quantity[],
+  size: PortionSize,
+): { exchanges: number; flag: FlagReason | null } {
+  const shares = quantities.map(quantity => divide(quantity, food.like, size));
+  const [first, ...others] = shares.filter(share => share.sure);
+  if (!first)
+    return { exchanges: shares[0]?.exchanges ?? 1, flag: 'guessedUnit' };
+  const disagree = others.some(({ exchanges }) => {
+    const gap = Math.abs(exchanges - first.exchanges);
+    return gap > 0.75 && gap > first.exchanges / 4;
+  });
+  return {
+    exchanges: first.exchanges,
+    flag: disagree ? 'countMismatch' : null,
+  };
+}
+
+function weighStated(
+  { number, unit }: Amount,
+  named: Named | null,
+  doubt: FlagReason | null,
+): RowReading {
+  const value = number?.value ?? 1;
+  const group =
+    named?.food.kind === 'salad' ? 'vegetable' : (named?.food.group ?? null);
+  // "Yarım ekmek" is as likely half a loaf.
+  const mayBeLoaf =
+    group === 'bread' &&
+    unit === null &&
+    value < 1 &&
+    /^[a-z]/.test(number?.text ?? '');
+  const odd = mayBeLoaf
+    ? 'guessedUnit'
+    : value % COUNT_STEP
+      ? 'unusualCount'
+      : null;
+  return reading(group, value, group ? (odd ?? doubt) : 'unknownFood', {
+    countSource: 'stated',
+    foodId: named?.food.kind === 'table' ? named.food.like.id : null,
+  });
+}
+
+/** What amounts of a food come to: one reading, or one for each group of a mixed dish. */
+export function weigh(
+  amounts: Amount[],
+  named: Named | null,
+  words: Term[],
+  size: PortionSize,
+): RowReading[] {
+  const doubt = amounts.some(amount => amount.number?.doubtful)
+    ? 'doubtfulNumber'
+    : named?.guessed
+      ? 'guessedFood'
+      : null;
+  const stated = statedIn(amounts, named);
+  if (stated) return [weighStated(stated, named, doubt)];
+  const food = named?.food;
+  if (!named || !food?.group) return [reading(null, 1, 'unknownFood')];
+
+  const quantities = quantitiesOf(amounts, words);
+  if (food.kind === 'dish') return weighDish(food, quantities[0] as Quantity);
+
+  const { exchanges, flag } = weighFood(food, quantities, size);
+  const measured = amounts.some(amount => amount.number) || has(words, 'share');
+  const mixed = named.mixedWith.length > 0 ? 'mixedDish' : null;
+  const rough = food.kind === 'rough' ? 'guessedFood' : null;
+  return [
+    reading(
+      food.group,
+      exchanges,
+      mixed ?? (measured ? (doubt ?? rough ?? flag) : 'missingAmount'),
+      {
+        foodId: food.kind === 'table' ? food.like.id : null,
+      },
+    ),
+    ...named.mixedWith
+      .slice(0, GROUPS_IN_A_DISH - 1)
+      .map(group => reading(group, 1, mixed)),
+  ];
+}

@@ -1,0 +1,131 @@
+import { has, is, isMark, only } from '../words/terms';
+
+import { cutOut, type Line, lineOf } from './line';
+
+/** `middle` is its place on the line, for tables that are laid out with spaces. */
+export type Cell = Line & { middle: number };
+
+export const NO_CELL: Cell = { ...lineOf({ text: '', doubts: [] }), middle: 0 };
+
+const LONGEST_ROW = 4000;
+
+function cellAt(line: Line, start: number, end: number): Cell {
+  return {
+    ...lineOf(cutOut(line, start, end), { source: line.source }),
+    middle: (start + end) / 2,
+  };
+}
+
+function split(
+  line: Line,
+  separator: RegExp,
+  from = 0,
+  to = line.text.length,
+): Cell[] {
+  const cells: Cell[] = [];
+  let start = from;
+  for (const { index, 0: found } of line.text
+    .slice(from, to)
+    .matchAll(separator)) {
+    cells.push(cellAt(line, start, from + index));
+    start = from + index + found.length;
+  }
+  return [...cells, cellAt(line, start, to)];
+}
+
+/** Whether tabs, pipes or semicolons mark every cell, the empty ones too. */
+export function isRuled({ text }: Line): boolean {
+  return /[\t|│]|;.*;/.test(text);
+}
+
+export function cellsOf(line: Line): Cell[] {
+  const { text } = line;
+  if (text.length > LONGEST_ROW) return [{ ...line, middle: 0 }];
+  if (text.includes('\t')) return split(line, /\t/g);
+  const [from, to] = [
+    text.length - text.trimStart().length,
+    text.trimEnd().length,
+  ];
+  if (/[|│]/.test(text))
+    return split(
+      line,
+      /[|│]/g,
+      from + Number(/[|│[]/.test(text.charAt(from))),
+      to - Number(/[|│\]]/.test(text.charAt(to - 1))),
+    );
+  return isRuled(line) ? split(line, /;/g) : split(line, /\s{2,}/g, from, to);
+}
+
+/** A header whose cells are only a space apart: each meal, group or total starts one. */
+export function headerWordsOf(line: Line): Cell[] {
+  const starts = line.terms.flatMap((term, at) => {
+    const before = line.terms[at - 1];
+    if (
+      !is(term, 'meal', 'food', 'total', 'daily', 'clock') ||
+      (is(term, 'total') && is(before, 'daily'))
+    )
+      return [];
+    return [is(before, 'ordinal') ? before.start : term.start];
+  });
+  return starts.map((start, at) =>
+    cellAt(line, start, starts[at + 1] ?? line.text.length),
+  );
+}
+
+/** A row whose cells are only a space apart: its label, then a value a word. */
+export function rowWordsOf(line: Line): Cell[] {
+  const end =
+    only(
+      line.terms,
+      'meal',
+      'food',
+      'total',
+      'daily',
+      'clock',
+      'group',
+      'close',
+      'unit',
+    ).pop()?.end ?? 0;
+  const values = split(line, /[\s]+|:\s/g, end, line.text.length).filter(
+    cell => cell.text,
+  );
+  return end > 0 ? [cellAt(line, 0, end), ...values] : values;
+}
+
+/** Puts each cell of a spaced row under the nearest heading. */
+export function alignUnder(header: Cell[], cells: Cell[]): Cell[] | null {
+  const row = header.map(() => NO_CELL);
+  for (const cell of cells) {
+    const distances = header.map(({ middle }) =>
+      Math.abs(middle - cell.middle),
+    );
+    const column = distances.indexOf(Math.min(...distances));
+    if (row[column] !== NO_CELL) return null;
+    row[column] = cell;
+  }
+  return row;
+}
+
+export function isBlank(cell: Cell): boolean {
+  return cell.terms.every(isMark);
+}
+
+export function namesMeal({ terms }: Line): boolean {
+  const [meal, ...others] = only(terms, 'meal');
+  return (
+    !!meal &&
+    !has(terms, 'food') &&
+    (meal.text !== 'ogun' && meal.text !== 'meal'
+      ? true
+      : others.length > 0 || has(terms, 'ordinal', 'number'))
+  );
+}
+
+export function isTime({ terms }: Line): boolean {
+  const [first] = terms.filter(term => !isMark(term));
+  return (
+    is(first, 'number') &&
+    /^\d\d?[:.]\d\d$/.test(first.text) &&
+    !has(terms, 'food')
+  );
+}

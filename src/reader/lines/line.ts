@@ -1,0 +1,59 @@
+import type { FlagReason } from '../../../core/schemas/list.schema';
+import type { SourceLine } from '../../types/parsedList.type';
+import { readTerms } from '../words/readTerms';
+import type { Term } from '../words/terms';
+
+/** The terms of a line, or some of them. Their places count from the start of `text`. */
+export type Line = SourceLine & {
+  terms: Term[];
+  /** What Review shows beside a flagged row. */
+  source: string;
+  /** Who wrote it, in a chat. */
+  speaker: string;
+  /** A doubt about everything on the line. */
+  flag: FlagReason | null;
+};
+
+export function lineOf(
+  { text, doubts }: SourceLine,
+  more?: Partial<Line>,
+): Line {
+  return {
+    text,
+    doubts,
+    terms: readTerms({ text, doubts }),
+    source: text,
+    speaker: '',
+    flag: null,
+    ...more,
+  };
+}
+
+export function cutOut(
+  { text, doubts }: SourceLine,
+  from: number,
+  to = text.length,
+): SourceLine {
+  return {
+    text: text.slice(from, to),
+    doubts: doubts
+      .filter(({ start, end }) => end > from && start < to)
+      .map(({ start, end }) => ({
+        start: Math.max(0, start - from),
+        end: end - from,
+      })),
+  };
+}
+
+export function joinUp(lines: SourceLine[], separator: string): SourceLine {
+  let offset = 0;
+  const doubts = lines.flatMap(line => {
+    const moved = line.doubts.map(({ start, end }) => ({
+      start: start + offset,
+      end: end + offset,
+    }));
+    offset += line.text.length + separator.length;
+    return moved;
+  });
+  return { text: lines.map(line => line.text).join(separator), doubts };
+}

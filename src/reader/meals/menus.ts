@@ -1,0 +1,162 @@
+import { flagAll, groupOf, type Slot, waysToFill } from '../rows/row';
+
+import type { Entry } from './body';
+
+/** A meal's whole-meal options, and the slots that are in all of them. */
+export type Menu = { before: Slot[]; options: Slot[][]; after: Slot[] };
+
+const MOST_IN_AN_OPTION = 8;
+
+function slotsOf(entries: Entry[]): Slot[] {
+  return entries.flatMap(entry => entry.slots);
+}
+
+function splitAt(
+  entries: Entry[],
+  starts: (entry: Entry, at: number) => boolean,
+): Entry[][] {
+  const blocks: Entry[][] = [[]];
+  entries.forEach((entry, at) =>
+    starts(entry, at)
+      ? blocks.push([entry])
+      : blocks[blocks.length - 1]?.push(entry),
+  );
+  return blocks;
+}
+
+function isOr({ lead }: Entry): boolean {
+  return lead === 'or' || lead === 'loneOr';
+}
+
+/** Joins each line that starts with "veya", or follows a lone one, to the line above it. */
+function withRowOptions(entries: Entry[]): Slot[] {
+  const lines: Slot[][] = [];
+  let offers = false;
+  for (const entry of entries) {
+    offers = isOr(entry) || (offers && entry.slots.length > 0);
+    if (entry.slots.length === 0) {
+      offers = entry.lead === 'loneOr';
+      continue;
+    }
+    const above = offers ? lines.pop() : undefined;
+    const { slots } = entry;
+    offers = false;
+    if (!above) lines.push(slots.map(slot => [...slot]));
+    else if (
+      above.length > MOST_IN_AN_OPTION ||
+      slots.length > MOST_IN_AN_OPTION
+    )
+      lines.push(above, flagAll(slots, 'unclearOptions'));
+    else {
+      const choice = waysToFill(above);
+      for (const way of waysToFill(slots)) choice.push(way);
+      lines.push([choice]);
+    }
+  }
+  return lines.flat();
+}
+
+/** An "or" parts whole menus where both sides are menus, and two foods where it stands between their like. */
+function partsMenus(above: Entry[], below: Entry[]): boolean {
+  const [first, second] = [above, below].map(block =>
+    block.filter(entry => entry.slots.length > 0),
+  ) as [Entry[], Entry[]];
+  const [before, after] = [slotsOf(first), slotsOf(second)];
+  if (before.length < 2 || after.length < 2)
+    return (
+      below[0]?.lead === 'loneOr' &&
+      before.length > 0 &&
+      after.length > 0 &&
+      groupOf(before[before.length - 1]) !== groupOf(after[0])
+    );
+  if (first.length === 1) return second.length === 1;
+  const earlier = new Set(slotsOf(first.slice(0, -1)).map(groupOf));
+  const repeats = after.filter(slot => earlier.has(groupOf(slot))).length;
+  const isAlike =
+    groupOf(first[first.length - 1]?.slots[0]) === groupOf(after[0]);
+  return below[0]?.lead === 'loneOr'
+    ? !isAlike || repeats > 1
+    : !isAlike && repeats > 0;
+}
+
+function byOr(entries: Entry[]): Entry[][] {
+  const blocks = splitAt(entries, isOr);
+  const menus: Entry[][] = [];
+  blocks.forEach((block, at) => {
+    const above = menus[menus.length - 1];
+    if (
+      !above ||
+      partsMenus(above.slice(-MOST_IN_AN_OPTION), block) ||
+      (menus.length > 1 && block[0]?.lead === blocks[at - 1]?.[0]?.lead)
+    )
+      menus.push([...block]);
+    else for (const entry of block) above.push(entry);
+  });
+  return menus;
+}
+
+/** Numbered lines that each make a meal are options, even where the list doesn't say so. */
+function areNumberedMenus(entries: Entry[]): boolean {
+  return (
+    entries.length > 1 &&
+    entries.every(({ lead, slots }) => lead === 'numbered' && slots.length > 1)
+  );
+}
+
+/** "Yanında …" after the last option goes with them all, unless the others have their own. */
+function withShared(before: Entry[], blocks: Entry[][]): Menu {
+  const last = blocks[blocks.length - 1] ?? [];
+  const othersHaveIt = blocks
+    .slice(0, -1)
+    .some(block => block.some(entry => entry.lead === 'with'));
+  const cut = othersHaveIt
+    ? last.length
+    : last.findIndex((entry, at) => at > 0 && entry.lead === 'with') >>> 0;
+  const options = [...blocks.slice(0, -1), last.slice(0, cut)]
+    .map(withRowOptions)
+    .filter(slots => slots.length > 0);
+  return {
+    before: withRowOptions(before),
+    options,
+    after: withRowOptions(last.slice(cut)),
+  };
+}
+
+/** Sorts a meal's lines into its options. */
+export function menuOf(entries: Entry[]): Menu {
+  const [common = [], ...labelled] = splitAt(
+    entries,
+    entry => entry.lead === 'option',
+  );
+  // A lone "Alternatif" follows a first option that has no label.
+  if (labelled.length > 0)
+    return labelled.length > 1
+      ? withShared(common, labelled)
+      : withShared([], [common, ...labelled]);
+
+  const [fixed = [], ...picks] = splitAt(
+    entries,
+    entry => entry.lead === 'pickOne',
+  );
+  if (picks.length > 0) {
+    const choices = picks.flatMap(block => {
+      const cut = block.findIndex(entry => entry.lead === 'with') >>> 0;
+      return block.map((entry, at): Entry => ({
+        ...entry,
+        lead: at > 1 && at < cut ? 'or' : null,
+      }));
+    });
+    return {
+      before: withRowOptions([...fixed, ...choices]),
+      options: [],
+      after: [],
+    };
+  }
+  if (areNumberedMenus(entries))
+    return {
+      before: [],
+      options: entries.map(({ slots }) => flagAll(slots, 'unclearOptions')),
+      after: [],
+    };
+  return withShared([], byOr(entries));
+}

@@ -1,0 +1,202 @@
+import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
+import type { PortionSize } from '../../../core/schemas/basics.schema';
+import { flagAll } from '../rows/row';
+
+import { type Body, type Entry, readBody } from './body';
+import { type Days, weekdaysResolver } from './days';
+import type { Sitting } from './heading';
+import { type Menu, menuOf } from './menus';
+import type { Outline, Section } from './outline';
+import { personalTest } from './personal';
+
+export type Planned = Sitting & {
+  weekdays: Weekday[] | null;
+  menu: Menu;
+  notes: string[];
+  isOption: boolean;
+};
+
+type Read = Section & { body: Body };
+type Resolve = (days: Days | null) => Weekday[] | null;
+
+/** "Same as lunch" looks no further back than a week of meals. */
+const REACH = 100;
+
+/** Fills in "öğle yemeğinin aynısı" from the meal that it points to. */
+function withCopy(section: Read, earlier: Read[]): Read {
+  const { body, heading } = section;
+  if (!body.sameAs) return section;
+  const { kind, days, exact, words } = body.sameAs;
+  const day = (days ?? section.days)?.named[0];
+  const source = earlier
+    .slice(-REACH)
+    .filter(other =>
+      other.heading.sittings.some(
+        sitting => sitting.kind === (kind ?? heading.sittings[0]?.kind),
+      ),
+    )
+    .filter(
+      other => day === undefined || (other.days?.named.includes(day) ?? true),
+    )
+    .pop();
+  const [name = ''] = words;
+  const unread: Entry = {
+    days: null,
+    lead: null,
+    slots: [
+      [
+        [
+          [
+            {
+              group: null,
+              count: 1,
+              countSource: 'worked',
+              foodId: null,
+              flagReason: 'unknownFood',
+              name,
+              amountText: '',
+              note: '',
+              sourceLine: name,
+            },
+          ],
+        ],
+      ],
+    ],
+  };
+  const copied = source?.body.entries
+    .slice(0, REACH)
+    .map(entry => ({
+      ...entry,
+      slots: flagAll(entry.slots, exact ? null : 'unclearPlace'),
+    }));
+  const entries = [
+    ...(copied ?? (body.entries.length > 0 ? [] : [unread])),
+    ...body.entries,
+  ];
+  return {
+    ...section,
+    body: {
+      ...body,
+      entries,
+      notes: exact && source ? body.notes : [...words, ...body.notes],
+    },
+  };
+}
+
+/** Day names inside a meal make it a meal for each set of days that eat the same. */
+function byWeekdays(
+  { days, body }: Read,
+  resolve: Resolve,
+): { weekdays: Weekday[] | null; entries: Entry[] }[] {
+  const own = resolve(days);
+  if (body.entries.every(entry => !entry.days))
+    return [{ weekdays: own, entries: body.entries }];
+  const within = weekdaysResolver(
+    body.entries.flatMap(entry => entry.days ?? []),
+  );
+  const served = body.entries.map(entry => within(entry.days));
+  const menus = new Map<string, { weekdays: Weekday[]; entries: Entry[] }>();
+  for (const day of own ?? WEEKDAYS) {
+    const isServed = served.map(weekdays => weekdays?.includes(day) ?? true);
+    const menu = menus.get(isServed.join()) ?? {
+      weekdays: [],
+      entries: body.entries.filter((_, at) => isServed[at]),
+    };
+    menu.weekdays.push(day);
+    menus.set(isServed.join(), menu);
+  }
+  return [...menus.values()].map(menu =>
+    menu.weekdays.length < WEEKDAYS.length ? menu : { ...menu, weekdays: null },
+  );
+}
+
+/** A meal that shares an earlier one's heading ("Öğle ve akşam") comes after the snack between them. */
+function inOrderOfDay(groups: Planned[][]): Planned[] {
+  const ordered: Planned[] = [];
+  let waiting: { meal: Planned; passed: number }[] = [];
+  for (const [first, ...later] of groups) {
+    if (!first) continue;
+    const isDue = ({ meal, passed }: (typeof waiting)[number]): boolean => {
+      if (
+        String(meal.weekdays) !== String(first.weekdays) &&
+        first.kind === 'breakfast'
+      )
+        return true;
+      if (meal.clock && first.clock)
+        return (
+          first.clock.minutes > meal.clock.minutes || passed > WEEKDAYS.length
+        );
+      return (
+        first.kind === 'night' ||
+        first.kind === 'dinner' ||
+        (passed > 0 && first.kind !== 'afternoon') ||
+        passed > WEEKDAYS.length
+      );
+    };
+    ordered.push(...waiting.filter(isDue).map(({ meal }) => meal), first);
+    waiting = [
+      ...waiting
+        .filter(entry => !isDue(entry))
+        .map(({ meal, passed }) => ({ meal, passed: passed + 1 })),
+      ...later.map(meal => ({ meal, passed: 0 })),
+    ];
+  }
+  return [...ordered, ...waiting.map(({ meal }) => meal)];
+}
+
+/** Reads each section, and gives a meal for each of its sittings and sets of days. */
+export function planOf(
+  { header, sections, repeatedDays }: Outline,
+  size: PortionSize,
+): Planned[] {
+  const isPersonal = personalTest(header);
+  const read: Read[] = [];
+  for (const section of sections)
+    read.push(
+      withCopy(
+        { ...section, body: readBody(section.lines, size, isPersonal) },
+        read,
+      ),
+    );
+
+  const headings = [
+    ...new Set([
+      ...read.flatMap(section => section.days ?? []),
+      ...repeatedDays.map(({ days }) => days),
+    ]),
+  ];
+  // One day over the whole list is its date, or a sample day.
+  const isOneDay =
+    new Set(headings.flatMap(days => days.named)).size === 1 &&
+    read.every(section => section.days?.named.length === 1);
+  const resolveOwn = weekdaysResolver(headings);
+  const repeats = repeatedDays.slice(0, WEEKDAYS.length);
+  const resolve: Resolve = days => {
+    const own = isOneDay ? null : resolveOwn(days);
+    const added = repeats
+      .filter(({ sameAs }) => own?.some(day => day === sameAs.named[0]))
+      .flatMap(repeat => resolveOwn(repeat.days) ?? []);
+    return (
+      own && WEEKDAYS.filter(day => own.includes(day) || added.includes(day))
+    );
+  };
+
+  return inOrderOfDay(
+    read.flatMap(section => {
+      const { sittings, isOption } = section.heading;
+      const notes = [...section.heading.notes, ...section.body.notes].filter(
+        note => !isPersonal(note),
+      );
+      return byWeekdays(section, resolve).map(({ weekdays, entries }) => {
+        const menu = menuOf(entries);
+        return sittings.map(sitting => ({
+          ...sitting,
+          weekdays,
+          menu,
+          notes,
+          isOption,
+        }));
+      });
+    }),
+  );
+}

@@ -1,0 +1,105 @@
+import { fold } from '../../../core/helpers/text.helper';
+import type { Amount } from '../counts/amounts';
+import { namesIn } from '../vocabulary/names';
+import { HEAD_WORDS } from '../vocabulary/tableFoods';
+import { type FoodTerm, is, isFree, isMark, type Term } from '../words/terms';
+
+type Atom = Term | Amount | { kind: 'bracket' };
+
+const HEADS = new Set(namesIn(fold(HEAD_WORDS)));
+
+function isNumbered(atom: Atom | undefined): boolean {
+  return is(atom, 'amount') && atom.number !== null;
+}
+
+function describes(atom: Atom | undefined): boolean {
+  return (
+    is(atom, 'filler', 'cooked', 'dry', 'ingredient', 'free') ||
+    (is(atom, 'amount') && !atom.number)
+  );
+}
+
+/** "Tavuk çorbası" is one food, and "peynir zeytin" two. */
+function isCompound(
+  first: FoodTerm,
+  second: FoodTerm,
+  between: Atom[],
+): boolean {
+  if (between.some(isMark)) return false;
+  if (second.food.kind === 'dish') return true;
+  if (between.some(atom => !is(atom, 'filler', 'cooked', 'dry'))) return false;
+  const owned =
+    second.ending === 'owned' || /(?:suyu|[gs]i)$/.test(second.text);
+  if (isFree(second.food)) return owned || second.text === 'salad';
+  return (
+    owned ||
+    HEADS.has(second.text) ||
+    (second.food.kind === 'group' && first.food.group === second.food.group)
+  );
+}
+
+/** Whether the amount at `at` has a food of its own after it. */
+function leadsToFood(atoms: Atom[], at: number): boolean {
+  const rest = atoms.slice(at + 1);
+  const upToNext = rest.findIndex(isNumbered);
+  const words = rest.slice(0, upToNext < 0 ? undefined : upToNext);
+  const amount = atoms[at];
+  const isWeight = is(amount, 'amount') && amount.unit === 'gram';
+  return words.some(
+    atom =>
+      is(atom, 'food', 'ingredient') ||
+      (!isWeight && is(atom, 'unknown') && atom.text.length > 2),
+  );
+}
+
+function startOfName(atoms: Atom[], at: number): number {
+  return describes(atoms[at - 1]) ? startOfName(atoms, at - 1) : at;
+}
+
+/**
+ * Where foods begin in a run with no separators. Amounts may lead ("2 ekmek 1 süt"), follow
+ * ("Ekmek 2 Süt 1"), or come after a label ("Peynir: 2 dilim lor").
+ */
+export function cutsIn(atoms: Atom[]): number[] {
+  const cuts: number[] = [];
+  const endsInAmount = isNumbered(
+    atoms.filter(atom => is(atom, 'food') || isNumbered(atom)).pop(),
+  );
+  let amounts: number[] = [];
+  let food: { term: FoodTerm; at: number; leads: boolean } | null = null;
+
+  for (const [at, atom] of atoms.entries()) {
+    const lastAmount: number | undefined = amounts[amounts.length - 1];
+    if (isNumbered(atom)) {
+      const afterUnknown =
+        !food &&
+        lastAmount !== undefined &&
+        atoms
+          .slice(lastAmount, at)
+          .some(word => is(word, 'unknown', 'ingredient'));
+      if ((afterUnknown || (food && !food.leads)) && leadsToFood(atoms, at)) {
+        cuts.push(at);
+        amounts = [];
+        food = null;
+      }
+      amounts.push(at);
+    } else if (is(atom, 'food')) {
+      if (food?.leads && lastAmount !== undefined) {
+        const isOwn =
+          amounts.length === 1
+            ? !endsInAmount
+            : !atoms.slice(lastAmount, at).some(isMark);
+        cuts.push(isOwn ? lastAmount : startOfName(atoms, at));
+        amounts = isOwn ? [lastAmount] : [];
+      } else if (
+        food &&
+        !isCompound(food.term, atom, atoms.slice(food.at + 1, at))
+      ) {
+        cuts.push(startOfName(atoms, at));
+        amounts = [];
+      }
+      food = { term: atom, at, leads: amounts.length === 0 };
+    }
+  }
+  return cuts;
+}

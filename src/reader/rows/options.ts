@@ -1,0 +1,96 @@
+import type { Phrase } from './phrases';
+import { flagAll, groupOf, type Row, type Slot, waysToFill } from './row';
+import { isCount } from './servings';
+
+/** What a phrase gave: its own food, foods added in brackets, and counts stated for it. */
+export type Part = {
+  phrase: Phrase;
+  slots: Slot[];
+  extras: Slot[];
+  counts: Row[];
+  isNote: boolean;
+};
+
+const MOST_IN_AN_OPTION = 8;
+
+/** Several slashes between different groups only list foods: "1 yumurta / 5 zeytin / 2 dilim ekmek". */
+function slashesList(parts: Part[]): boolean {
+  const across = parts.filter(
+    (part, at) =>
+      part.phrase.joiner === 'slash' &&
+      groupOf(part.slots[0]) !== groupOf(parts[at - 1]?.slots[0]),
+  );
+  return across.length > 1 || across.some(part => isCount(part.phrase));
+}
+
+/**
+ * "A + B or C + D" is two options where B and C differ in group. With a single food on one side
+ * it can be read either way, so the rows that depend on the reading are flagged.
+ */
+function chooseBetween(sides: Slot[][]): Slot[] {
+  const [first = [], second = []] = sides;
+  if (sides.length === 1) return first;
+  const lopsided = (first.length === 1) !== (second.length === 1);
+  const doubt = lopsided && first.length === 1 ? 'unclearOptions' : null;
+  if (sides.every(side => side.length <= (lopsided ? 2 : MOST_IN_AN_OPTION)))
+    return flagAll([sides.flatMap(waysToFill)], doubt);
+
+  const slots = [...first];
+  for (const [next = [], ...rest] of sides.slice(1)) {
+    slots[slots.length - 1]?.push(...next);
+    for (const slot of flagAll(rest, doubt)) slots.push(slot);
+  }
+  return slots;
+}
+
+/** Whether the foods after an "or" repeat a group from before it, and so make an option of their own. */
+function mirrors(side: Slot[], next: Part | undefined): boolean {
+  return (
+    next?.phrase.joiner === 'and' &&
+    side
+      .slice(-MOST_IN_AN_OPTION, -1)
+      .some(slot => groupOf(slot) === groupOf(next.slots[0]))
+  );
+}
+
+/** The parts of a line as slots, with what "veya" or a slash joins as options of one. */
+export function joinOptions(parts: Part[]): Slot[] {
+  const onlyLists = slashesList(parts);
+  const done: Slot[][] = [];
+  let sides: Slot[][] = [];
+  let extras: Slot[][] = [];
+  const close = (): void => {
+    if (sides.length > 0) done.push(chooseBetween(sides));
+    done.push(extras.flat());
+    [sides, extras] = [[], []];
+  };
+
+  parts.forEach(({ phrase, slots, extras: added }, at) => {
+    if (phrase.joiner === 'comma' || phrase.joiner === 'stop') close();
+    extras.push(added);
+    if (slots.length === 0) return;
+    const side = sides[sides.length - 1];
+    const before = side?.[side.length - 1];
+    const isOption =
+      phrase.joiner === 'or' || (phrase.joiner === 'slash' && !onlyLists);
+    const own = slots.map(slot => [...slot]);
+    // An alternative to a free food ("çay veya 1 bardak süt") may or may not be eaten.
+    if (
+      isOption &&
+      parts[at - 1]?.slots.length === 0 &&
+      parts[at - 1]?.phrase.named
+    )
+      extras.push(flagAll(slots, 'unclearOptions'));
+    else if (!side || !before) sides.push(own);
+    else if (!isOption) for (const slot of own) side.push(slot);
+    else if (
+      own.length === 1 &&
+      groupOf(before) === groupOf(own[0]) &&
+      !mirrors(side, parts[at + 1])
+    )
+      before.push(...waysToFill(own));
+    else sides.push(own);
+  });
+  close();
+  return done.flat();
+}

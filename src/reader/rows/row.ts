@@ -1,0 +1,67 @@
+import type { Group, PortionSize } from '../../../core/schemas/basics.schema';
+import type { FlagReason } from '../../../core/schemas/list.schema';
+import type { ParsedItem, RowReading } from '../../types/parsedList.type';
+
+export type Row = RowReading &
+  Pick<ParsedItem, 'name' | 'amountText' | 'note' | 'sourceLine'>;
+
+/** One food as written: a row, or a row for each group of a mixed dish. */
+export type Serving = Row[];
+
+/** A place in a meal. It has one option, or several to choose from; each is some servings. */
+export type Slot = Serving[][];
+
+export type Content = { slots: Slot[]; notes: string[] };
+
+/** The line being read. */
+export type Context = { text: string; source: string; size: PortionSize };
+
+export function rowsIn(slots: Slot[]): Row[] {
+  return slots.flat(3);
+}
+
+/** The servings that are eaten if nobody picks another option. */
+export function firstServings(slots: Slot[]): Serving[] {
+  return slots.flatMap(slot => slot[0] ?? []);
+}
+
+/** The group of the first food. */
+export function groupOf(slot: Slot | undefined): Group | null {
+  return slot?.[0]?.[0]?.[0]?.group ?? null;
+}
+
+/** Flags the rows that have no flag yet. */
+export function flagAll(slots: Slot[], reason: FlagReason | null): Slot[] {
+  if (!reason) return slots;
+  return slots.map(slot =>
+    slot.map(option =>
+      option.map(serving =>
+        serving.map(row => ({ ...row, flagReason: row.flagReason ?? reason })),
+      ),
+    ),
+  );
+}
+
+const MOST_WAYS = 8;
+
+/**
+ * Some slots as options of one choice: each way to fill them. Choices don't nest, so past a few
+ * ways, each further option is offered once, with the first of the others.
+ */
+export function waysToFill(slots: Slot[]): Serving[][] {
+  if (slots.length === 1) return slots[0] ?? [];
+  if (slots.reduce((ways, slot) => ways * slot.length, 1) <= MOST_WAYS)
+    return slots.reduce<Serving[][]>(
+      (ways, slot) =>
+        ways.flatMap(way => slot.map(option => [...way, ...option])),
+      [[]],
+    );
+  const others = slots.flatMap(slot =>
+    slot
+      .slice(1)
+      .map(option =>
+        slots.flatMap(other => (other === slot ? option : (other[0] ?? []))),
+      ),
+  );
+  return [firstServings(slots), ...others];
+}

@@ -1,0 +1,66 @@
+import { isSaladVegetable, nameOf } from '../counts/named';
+import { has, isFree } from '../words/terms';
+
+import { isMeasured, type Phrase } from './phrases';
+
+const LONGEST_SERIES = 12;
+
+function offers({ joiner }: Phrase): boolean {
+  return joiner === 'or' || joiner === 'slash';
+}
+
+function isBareFood(phrase: Phrase): boolean {
+  const food = phrase.named?.food;
+  return (
+    !!food &&
+    !isFree(food) &&
+    !isSaladVegetable(food) &&
+    !isMeasured(phrase) &&
+    !has(phrase.words, 'not', 'instead')
+  );
+}
+
+/** "et-tavuk-balık" and "elma, armut veya kivi" are series of alternatives. */
+function continuesSeries(phrases: Phrase[], at: number): boolean {
+  const [before, phrase] = [phrases[at - 1], phrases[at]];
+  if (!before?.named || !phrase || !isBareFood(phrase)) return false;
+  if (offers(phrase)) return !isFree(before.named.food);
+  if (before.named.food.group !== phrase.named?.food.group) return false;
+  if (phrase.joiner === 'dash') return true;
+  const ahead = phrases
+    .slice(at, at + LONGEST_SERIES)
+    .find(next => next.joiner !== 'comma' || !isBareFood(next));
+  return (
+    phrase.joiner === 'comma' &&
+    ahead !== undefined &&
+    offers(ahead) &&
+    isBareFood(ahead)
+  );
+}
+
+function borrow(phrase: Phrase, { amounts }: Phrase): Phrase {
+  return { ...phrase, amounts, named: nameOf(phrase.words, amounts) };
+}
+
+/** Alternatives share an amount that is written once: "1 bardak süt veya kefir", "Süt / yoğurt: 1 bardak". */
+export function shareAmounts(written: Phrase[]): Phrase[] {
+  const phrases = [...written];
+  written.forEach((phrase, at) => {
+    const before = phrases[at - 1];
+    if (before && isMeasured(before) && continuesSeries(written, at))
+      phrases[at] = { ...borrow(phrase, before), joiner: 'or' };
+  });
+  for (let at = phrases.length - 2; at >= 0; at--) {
+    const [phrase, after] = [phrases[at], phrases[at + 1]];
+    if (!phrase || !after?.named || !isBareFood(phrase) || !isMeasured(after))
+      continue;
+    const trails = (after.amounts[0]?.start ?? 0) > after.named.term.start;
+    const isKin =
+      ['comma', 'dash'].includes(after.joiner) &&
+      phrase.named?.food.group === after.named.food.group;
+    if (!trails || !(offers(after) || isKin)) continue;
+    phrases[at] = borrow(phrase, after);
+    phrases[at + 1] = { ...after, joiner: 'or' };
+  }
+  return phrases;
+}

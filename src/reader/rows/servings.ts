@@ -1,0 +1,76 @@
+import { statedIn, weigh } from '../counts/weigh';
+import { has } from '../words/terms';
+import type { Span } from '../words/tokens';
+
+import type { Phrase } from './phrases';
+import type { Context, Serving, Slot } from './row';
+import { amountTextOf, endOf, leftOver, nameSpanOf, textOf } from './wording';
+
+/** "2 ekmek", "Süt: 1 değişim": a group and its count, with no food or measure. */
+export function isCount({ amounts, named, words }: Phrase): boolean {
+  if (named?.food.kind !== 'group' || has(words, 'cooked', 'ingredient'))
+    return false;
+  const stated = statedIn(amounts, named);
+  return (
+    stated !== undefined &&
+    amounts.every(amount => !amount.number || amount === stated)
+  );
+}
+
+function servingOf(
+  phrase: Phrase,
+  end: 'low' | 'high',
+  used: Span[],
+  { text, source, size }: Context,
+): Serving {
+  const ends = phrase.amounts.map(amount => endOf(text, amount, end));
+  const amounts = ends.map(({ amount }) => amount);
+  const nameSpan = nameSpanOf(phrase);
+  const stated = statedIn(amounts, phrase.named);
+  const measures = ends.filter(
+    ({ amount }) => amount !== stated && amount.unit !== 'exchange',
+  );
+  const namesFood =
+    !isCount(phrase) ||
+    phrase.words.some(word => word.kind === 'filler' && word.text !== 'of');
+  const understood = namesFood ? nameSpan : phrase.named?.term;
+  const groupWords = phrase.words.filter(word => word.kind === 'group');
+  const words = phrase.words.filter(
+    word =>
+      nameSpan && word.start >= nameSpan.start && word.end <= nameSpan.end,
+  );
+  const wording = {
+    name: nameSpan && namesFood ? textOf(text, nameSpan) : '',
+    amountText: amountTextOf(measures.map(({ written }) => written)),
+    note: leftOver(text, phrase, [
+      ...phrase.amounts,
+      ...used,
+      ...groupWords,
+      ...(understood ? [understood] : []),
+    ]),
+    sourceLine: source,
+  };
+  return weigh(amounts, phrase.named, words, size).map(reading => ({
+    ...reading,
+    ...wording,
+  }));
+}
+
+/**
+ * A phrase's food. A range whose ends give different counts is two options.
+ * `used` holds the brackets that were read already, and so are no remark.
+ */
+export function slotOf(phrase: Phrase, used: Span[], context: Context): Slot {
+  const low = servingOf(phrase, 'low', used, context);
+  if (!phrase.amounts.some(amount => amount.number?.upTo)) return [[low]];
+  const high = servingOf(phrase, 'high', used, context);
+  if (low[0]?.count !== high[0]?.count)
+    return [
+      [low.map(row => ({ ...row, flagReason: row.flagReason ?? 'range' }))],
+      [high],
+    ];
+  const amountText = amountTextOf(
+    phrase.amounts.map(amount => textOf(context.text, amount)),
+  );
+  return [[low.map(row => ({ ...row, amountText }))]];
+}

@@ -1,0 +1,107 @@
+import type { Amount } from '../counts/amounts';
+import { is, type Term } from '../words/terms';
+import type { Span } from '../words/tokens';
+
+import type { Atom, Phrase } from './phrases';
+
+const EDGE = /[\s,;:.=+*_|/>→•·–—-]/;
+
+/** Without the punctuation and spacing left over from cutting a line up. */
+export function tidy(text: string): string {
+  const spaced = text
+    .replace(/[([][ ,/=-]{0,6}[)\]]/g, '')
+    .replace(/\s+/g, ' ');
+  let [start, end] = [0, spaced.length];
+  while (start < end && EDGE.test(spaced.charAt(start))) start++;
+  while (start < end && EDGE.test(spaced.charAt(end - 1))) end--;
+  const trimmed = spaced
+    .slice(start, end)
+    .replace(/^[([]([^()[\]]*)[)\]]$/, '$1');
+  return /[\p{L}\d]/u.test(trimmed) ? trimmed.trim() : '';
+}
+
+export function textOf(text: string, { start, end }: Span): string {
+  return text.slice(start, end).replace(/\s+/g, ' ');
+}
+
+/** Some terms whole, as a note; none if they hold no word. */
+export function noteOf(terms: Term[], text: string): string[] {
+  const note =
+    terms.length > 0
+      ? tidy(text.slice(terms[0]?.start, terms[terms.length - 1]?.end))
+      : '';
+  return note ? [note] : [];
+}
+
+function isNameWord(atom: Atom | undefined): boolean {
+  return is(
+    atom,
+    'food',
+    'ingredient',
+    'filler',
+    'cooked',
+    'dry',
+    'unknown',
+    'group',
+    'share',
+  );
+}
+
+/** The run of words around the food; for an unknown food, around its first word. */
+export function nameSpanOf({ atoms, named, words }: Phrase): Span | null {
+  const core: Term | undefined =
+    named?.term ??
+    words.find(word => is(word, 'unknown')) ??
+    words.find(isNameWord);
+  if (!core) return null;
+  let [from, to] = [atoms.indexOf(core), atoms.indexOf(core)];
+  while (isNameWord(atoms[from - 1])) from--;
+  while (isNameWord(atoms[to + 1])) to++;
+  return { start: (atoms[from] ?? core).start, end: (atoms[to] ?? core).end };
+}
+
+/** A second measure of the same food goes in brackets: "1 kase (200 g)". */
+export function amountTextOf(written: string[]): string {
+  return written.map((text, at) => (at === 0 ? text : `(${text})`)).join(' ');
+}
+
+/** What a phrase says beyond the spans that were understood. */
+export function leftOver(text: string, phrase: Span, used: Span[]): string {
+  const pieces: string[] = [];
+  let from = phrase.start;
+  const inside = used.filter(
+    span => span.start >= phrase.start && span.end <= phrase.end,
+  );
+  for (const { start, end } of inside.sort((a, b) => a.start - b.start)) {
+    pieces.push(text.slice(from, Math.max(from, start)));
+    from = Math.max(from, end);
+  }
+  const rest = tidy([...pieces, text.slice(from, phrase.end)].join(' '));
+  return /^[x×]$/i.test(rest) ? '' : rest;
+}
+
+/** One end of a range, as an amount and in the list's own words: "2-3 dilim" gives "3 dilim". */
+export function endOf(
+  text: string,
+  amount: Amount,
+  end: 'low' | 'high',
+): { amount: Amount; written: string } {
+  const { number } = amount;
+  if (!number?.upTo) return { amount, written: textOf(text, amount) };
+  const { value, gap } = number.upTo;
+  const digits =
+    end === 'low'
+      ? text.slice(number.start, gap.start)
+      : text.slice(gap.end, number.end);
+  return {
+    amount: {
+      ...amount,
+      number: {
+        ...number,
+        value: end === 'low' ? number.value : value,
+        upTo: undefined,
+      },
+    },
+    written: digits + textOf(text, { start: number.end, end: amount.end }),
+  };
+}

@@ -1,0 +1,46 @@
+import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
+
+export const MEAL_NAMES = {
+  waking: `uyanınca, uyanır uyanmaz, kalkınca, uyanış, kalkış, uyandığınızda, güne başlarken,
+    on waking, upon waking, early morning, wake up`,
+  breakfast: `kahvaltı, kahv, sabah, sbh, sabahleyin, sabah kahvaltısı, sabah öğünü, sahur, sahur yemeği,
+    brunch, breakfast, bkfst, bfast, morning, morning meal`,
+  midMorning: `kuşluk, kuşluk vakti, öğleden önce, mid morning, midmorning, elevenses`,
+  lunch: `öğle, öğlen, öğl, öğleyin, öğle yemeği, öğlen yemeği, öğle öğünü, lunch, luncheon, noon,
+    midday, noon meal, midday meal, lunchtime`,
+  afternoon: `ikindi, ikindi vakti, ikindi kahvaltısı, ikindi çayı, öğleden sonra, akşamüstü, akşam üstü,
+    akşamüzeri, akşam üzeri, beş çayı, çay saati, afternoon, mid afternoon, midafternoon, teatime,
+    tea time, afternoon tea`,
+  dinner: `akşam, akş, akşm, akşamleyin, akşam yemeği, akşam öğünü, iftar, iftar yemeği, dinner, supper,
+    evening, evening meal`,
+  night: `gece, geceleyin, gece yemeği, gece öğünü, yatarken, yatmadan, yatmadan önce, yatsı, uyumadan,
+    uyumadan önce, uyku öncesi, yatma öncesi, yatış öncesi, bedtime, bed time, before bed, night, hs`,
+  snack: `ara, ara öğün, ara öğünü, ara ö, a ö, aö, atıştırma, atıştırmalık, antrenman öncesi,
+    antrenman sonrası, spor öncesi, spor sonrası, egzersiz öncesi, egzersiz sonrası, spordan önce,
+    spordan sonra, antrenmandan önce, antrenmandan sonra, beslenme saati, beslenme çantası, teneffüs,
+    okul dönüşü, okul sonrası, okul çıkışı, iş çıkışı, mola, snack, pre workout, post workout,
+    after school`,
+  any: 'öğün, ilk öğün, son öğün, ana öğün, meal',
+};
+export type MealKind = keyof typeof MEAL_NAMES;
+
+export const DAY_NAMES: [readonly Weekday[], string][] = [
+  [[1], 'pazartesi, pzt, ptesi, p tesi, pts, monday, mon'],
+  [[2], 'salı, sal, tuesday, tue, tues'],
+  [[3], 'çarşamba, çar, çrş, çarş, wednesday, wed'],
+  [[4], 'perşembe, per, prş, perş, thursday, thu, thur, thurs'],
+  [[5], 'cuma, cum, friday, fri'],
+  [[6], 'cumartesi, cmt, ctesi, c tesi, cts, saturday, sat'],
+  [[7], 'pazar, paz, pzr, sunday, sun'],
+  [
+    [1, 2, 3, 4, 5],
+    'hafta içi, haftaiçi, hafta arası, iş günü, hafta içi her gün, weekday',
+  ],
+  [[6, 7], 'hafta sonu, haftasonu, weekend'],
+  [
+    WEEKDAYS,
+    'her gün, hergün, tüm günler, bütün günler, every day, everyday, all days',
+  ],
+  // Whichever days no other heading names.
+  [[], 'diğer günler, kalan günler, other days'],
+];

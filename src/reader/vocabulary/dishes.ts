@@ -1,0 +1,144 @@
+import type { Group } from '../../../core/schemas/basics.schema';
+
+import type { Measures } from './units';
+
+export type Exchanges = Partial<Record<Group, number>>;
+
+/**
+ * Names, the exchanges of one serving (main group first, three at most), and the serving.
+ * A measure that is not listed counts as one serving. Recipes differ, so all are flagged.
+ */
+export const DISHES: [string, Exchanges, Measures][] = [
+  [
+    'menemen, shakshuka',
+    { meat: 3, vegetable: 2, fat: 2 },
+    { tablespoon: 10, gram: 300 },
+  ],
+  ['omlet, omelet, omelette, frittata', { meat: 2, fat: 1 }, { gram: 120 }],
+  ['çılbır', { meat: 2, milk: 1, fat: 1 }, {}],
+  [
+    'mantı, ravioli, lazanya, lasagna, lasagne',
+    { bread: 2, meat: 1, fat: 1 },
+    { tablespoon: 6 },
+  ],
+  ['lahmacun, pizza', { bread: 2, meat: 1, fat: 1 }, { gram: 120 }],
+  [
+    'kıymalı pide, kaşarlı pide, peynirli pide, kuşbaşılı pide, etli ekmek',
+    { bread: 4, meat: 2, fat: 2 },
+    { slice: 4 },
+  ],
+  [
+    'karnıyarık, musakka, oturtma, moussaka',
+    { vegetable: 1, meat: 1, fat: 2 },
+    { tablespoon: 4 },
+  ],
+  [
+    'imambayıldı, imam bayıldı, coleslaw',
+    { vegetable: 1, fat: 2 },
+    { tablespoon: 4 },
+  ],
+  [
+    'sarma, yaprak sarma, lahana sarma, yaprak dolması',
+    { bread: 1, fat: 2 },
+    { piece: 4, gram: 100 },
+  ],
+  [
+    'dolma, biber dolması, kabak dolması',
+    { bread: 1, vegetable: 1, fat: 1 },
+    {},
+  ],
+  [
+    'etli dolma, etli biber dolması, etli kabak dolması, kıymalı biber dolması',
+    { meat: 1, vegetable: 1, bread: 0.5 },
+    {},
+  ],
+  [
+    'poğaça, açma, börek, sigara böreği, su böreği, kiş, quiche',
+    { bread: 2, meat: 1, fat: 1 },
+    { gram: 80 },
+  ],
+  [
+    'kruvasan, çörek, croissant, muffin, scone',
+    { bread: 2, fat: 2 },
+    { gram: 60 },
+  ],
+  ['gözleme', { bread: 3, meat: 1, fat: 1 }, {}],
+  ['tost, kaşarlı tost', { bread: 2.5, meat: 2 }, {}],
+  ['sandviç, sandöviç, ekmek arası, sandwich', { bread: 3, meat: 2 }, {}],
+  [
+    'dürüm, tantuni, hamburger, burger, balık ekmek, wrap, burrito, taco',
+    { bread: 2, meat: 3, fat: 1 },
+    {},
+  ],
+  [
+    'krep, pankek, akıtma, pancake, crepe, waffle',
+    { bread: 1, fat: 1 },
+    { gram: 40 },
+  ],
+  ['mücver, graten', { vegetable: 1, bread: 0.5, fat: 1 }, { piece: 2 }],
+  [
+    'kısır, tabule, tabbouleh',
+    { bread: 1, fat: 0.5 },
+    { tablespoon: 3, gram: 70, portion: 0.5, plate: 0.4, bowl: 0.5 },
+  ],
+  [
+    'mercimek köftesi, çiğ köfte, çiğköfte, falafel',
+    { bread: 1, fat: 0.5 },
+    { piece: 2, gram: 60, portion: 0.5 },
+  ],
+  ['içli köfte, kadınbudu köfte', { bread: 1, meat: 1, fat: 1 }, { gram: 70 }],
+  [
+    'sulu köfte, izmir köfte, ekşili köfte, şinitzel, schnitzel',
+    { meat: 3, bread: 1, fat: 1 },
+    {},
+  ],
+  [
+    'kebap, kebab, adana, adana kebap, urfa kebap, döner, iskender, tas kebabı, saç kavurma',
+    { meat: 3, fat: 1 },
+    { gram: 90 },
+  ],
+  [
+    'güveç, yahni, orman kebabı, hünkar beğendi, fajita, stew, casserole, curry, stir fry, chili',
+    { meat: 2, vegetable: 1, fat: 1 },
+    {},
+  ],
+  ['keşkek, kumpir, risotto', { bread: 3, meat: 1, fat: 1 }, {}],
+  [
+    'patates kızartması, cips, fries, french fries, chips, crisps',
+    { bread: 2, fat: 2 },
+    { piece: 20, gram: 90 },
+  ],
+  ['smoothie, milkshake, shake', { milk: 1, fruit: 1 }, { gram: 250 }],
+  ['cacık', { milk: 1 }, { gram: 250 }],
+  [
+    'sütlü kahve, sütlü nescafe, latte, cappuccino, kapuçino',
+    { milk: 0.5 },
+    {},
+  ],
+  [
+    'hoşaf, komposto, meyve salatası, compote, fruit salad, applesauce',
+    { fruit: 1 },
+    {},
+  ],
+  [
+    'pirinç patlağı, karabuğday patlağı, pirinç keki, pirinç galetası, rice cake',
+    { bread: 1 },
+    { piece: 2, slice: 2, gram: 20 },
+  ],
+  ['çubuk kraker, pretzel', { bread: 1 }, { piece: 15, pack: 0.5, gram: 20 }],
+  ['english muffin', { bread: 2 }, { gram: 60 }],
+  ['bagel', { bread: 4 }, { gram: 120 }],
+  ['üçgen peynir, karper, karper peynir', { meat: 1 }, { piece: 2, gram: 30 }],
+  ['sosis, sausage, hot dog', { meat: 1 }, { gram: 35 }],
+  ['bacon', { fat: 1 }, { gram: 10 }],
+];
+
+/** The serving of a dish that gives none of its own in these measures. */
+export const USUAL_SERVING: Measures = {
+  gram: 200,
+  tablespoon: 8,
+  dessertSpoon: 24,
+  teaSpoon: 48,
+  ladle: 2,
+  teaGlass: 2,
+};

@@ -1,0 +1,33 @@
+/** Drinks, leaves, herbs and seasonings: kept as notes, never counted. */
+export const FREE_FOODS = `su, suyu, maden suyu, soda, limonlu su, limon suyu, detoks suyu, şalgam, şalgam suyu,
+  çay, yeşil çay, bitki çayı, meyve çayı, ıhlamur, adaçayı, papatya, melisa, kuşburnu, rezene çayı, kiraz sapı,
+  mate, rooibos, kahve, türk kahvesi, filtre kahve, nescafe, neskafe, americano, espresso, diyet kola,
+  tatlandırıcı, sakız, yeşillik, yeşillikleri, ot, otları, marul, kıvırcık, göbek, aysberg, iceberg, roka, tere,
+  maydanoz, maydonoz, dereotu, dere otu, nane, fesleğen, reyhan, kuzukulağı, kuzu kulağı, kekik, biberiye,
+  söğüş, söğüş sebze, sebze söğüş, çiğ sebze, limon, sirke, elma sirkesi, üzüm sirkesi, balzamik, nar ekşisi,
+  hardal, salça, domates sosu, domates salçası, biber salçası, sos, soya sosu, sarımsak, sarmısak, turşu,
+  baharat, tuz, karabiber, kara biber, pul biber, pulbiber, toz biber, kırmızı pul biber, isot, kimyon, sumak,
+  tarçın, zencefil, zerdeçal, karanfil, çörekotu, çörek otu, kakao, vanilya, kabartma tozu, et suyu, tavuk suyu,
+  kemik suyu, vitamin, takviye, ilaç, hap, şurup, insülin, balık yağı, omega, magnezyum, yürüyüş, egzersiz,
+  water, sparkling water, tea, herbal tea, coffee, diet soda, sweetener, lettuce, romaine, greens, salad greens,
+  rocket, arugula, parsley, mint, dill, basil, herb, spice, cinnamon, salt, black pepper, garlic, lemon,
+  lemon juice, lime, vinegar, mustard, salsa, ketchup, soy sauce, pickle, broth, gelatin, raw vegetable`;
+
+/** Free by itself, but not once it is made of a counted food: "patates salatası". */
+export const SALADS = `salata, çoban salata, çoban salatası, mevsim salata, mevsim salatası, yeşil salata, çoban,
+  gavurdağı, salad, side salad, tossed salad, garden salad`;
+
+/** Table foods that are free when eaten raw, whatever the amount. */
+export const SALAD_VEGETABLES = `domates, kiraz-domates, salatalik, acur, sivri-biber, carliston-biber,
+  kirmizi-biber, dolmalik-biber, kirmizi-turp, siyah-turp, kuru-sogan, yesil-sogan, kereviz-sapi,
+  kirmizi-lahana, rezene`;
+
+/** Foods of none of the six groups. A person decides what each counts as. */
+export const UNGROUPED_FOODS = `bal, süzme bal, pekmez, reçel, marmelat, şeker, kesme şeker, helva, tahin helvası,
+  tahin pekmez, çikolata, bitter, bitter çikolata, nutella, gofret, lokum, pestil, cezerye, cevizli sucuk, tatlı,
+  sütlü tatlı, güllaç, sütlaç, muhallebi, puding, kazandibi, keşkül, supangle, aşure, baklava, kadayıf, künefe,
+  revani, şekerpare, tulumba, dondurma, yaş pasta, kek, kurabiye, bar, protein bar, meyve bar, protein tozu, whey,
+  badem sütü, soya sütü, yulaf sütü, pirinç sütü, fındık sütü, hindistan cevizi sütü, bitkisel süt, boza, salep,
+  sahlep, limonata, kola, gazoz, şerbet, bira, şarap, rakı, honey, jam, jelly, syrup, sugar, chocolate, candy,
+  cake, cookie, pie, brownie, ice cream, pudding, dessert, protein powder, protein shake, almond milk, soy milk,
+  soya milk, oat milk, coconut milk, beer, wine`;

@@ -1,0 +1,63 @@
+export const UNIT_NAMES = {
+  piece: `adet, ad, adt, tane, tn, bütün, tam, baş, koçan, fileto, çiçek, piece, pc, pcs, whole,
+    each, fillet, ear, link, spear, floret`,
+  part: 'parça, lokma, küp, halka, chunk, cube',
+  slice: 'dilim, dlm, dl, slice, sl, strip, rasher, wedge',
+  tablespoon: `yemek kaşığı, çorba kaşığı, kaşık, yk, y k, y kaşığı, yem kaşığı, yemek k,
+    yemek kaş, yem kaş, y kaş, ymk kaşığı, ymk, kşk, yemek kşk, tablespoon, tbsp, tbs, tbl, tblsp,
+    spoon, spoonful`,
+  dessertSpoon: `tatlı kaşığı, tk, t k, t kaşığı, tat kaşığı, tatlı k, tatlı kaş, t kaş, tatlı kşk,
+    teaspoon, tsp, dessertspoon, dessert spoon, pat`,
+  teaSpoon: 'çay kaşığı, kahve kaşığı, çk, ç k, ç kaşığı, çay k, çay kaş',
+  glass: `su bardağı, bardak, sb, s b, s bardağı, su bard, su b, s bard, su bar, bard, brd, brdk,
+    su brd, glass`,
+  teaGlass: 'çay bardağı, çb, ç b, ç bardağı, çay bard, çay b, tea glass',
+  coffeeCup: 'fincan, kahve fincanı',
+  cup: 'kupa, kupa bardak, çay fincanı, cup, c, mug',
+  bowl: 'kase, çorba kasesi, kap, bowl',
+  ladle: 'kepçe, servis kaşığı, ladle',
+  plate: 'tabak, yemek tabağı, plate',
+  portion: 'porsiyon, pors, por, prs, servis, portion, serving, serve, helping',
+  matchbox: `kibrit kutusu, kibrit, kk, k k, k kutusu, kib kutusu, kib kut, kibrit k, kibrit kut,
+    matchbox`,
+  meatball:
+    'köfte kadar, köfte büyüklüğünde, köfte boyutunda, köftelik, köfte büyüklüğü',
+  eggSize:
+    'yumurta kadar, yumurta büyüklüğünde, ceviz kadar, ceviz büyüklüğünde',
+  palm: `avuç içi, el ayası, el kadar, el büyüklüğünde, el içi, palm`,
+  handful: 'avuç, handful',
+  finger: 'parmak, finger',
+  pack: `paket, pk, pkt, kutu, şişe, poşet, pack, packet, can, tin, bottle, carton, pot, tub,
+    container`,
+  square: 'kare, square',
+  bunch: 'salkım, demet, bağ, bunch',
+  leaf: 'yaprak, dal, sap, leaf, leaves, stalk, stick, sheet',
+  scoop: 'top, ölçek, ölçü, scoop',
+  gram: 'gram, gr, g, grm, gm, ml, cc, mililitre, millilitre, milliliter',
+  kilo: 'kg, kilo, kilogram, litre, lt, liter',
+  ounce: 'oz, ounce, fl oz',
+  exchange: `değişim, değişimi, dğş, değ, değş, dğşm, değiş, dg, birim, hak, hakkı, exchange, exch,
+    ex, choice`,
+};
+export type Unit = keyof typeof UNIT_NAMES;
+
+/** How much of each unit makes one exchange, or one serving of a dish. */
+export type Measures = Partial<Record<Unit, number>>;
+
+export const SIZE_NAMES = {
+  small: 'küçük, küçük boy, k boy, ufak, minik, mini, küç, kçk, small, sm',
+  medium: 'orta, orta boy, o boy, ort, normal boy, medium, med',
+  large: 'büyük, büyük boy, b boy, iri, iri boy, kocaman, large, big, lg',
+  thin: 'ince, inc, thin',
+  thick: 'kalın, thick',
+};
+export type Size = keyof typeof SIZE_NAMES;
+
+/** "1 i.d. ekmek": a thin slice. */
+export const THIN_SLICE = 'i d, id, i dilim, ince d';
+
+/** A number before one of these is no amount of food. */
+export const OTHER_UNITS = `dakika, dk, dak, saniye, kez, kere, defa, sefer, ay, yıl, yaş, kalori, kkal,
+  kcal, cal, kal, kj, tablet, tb, kapsül, damla, doz, ünite, mg, mcg, iu, adım, km, cm, metre, derece,
+  tl, lira, kuruş, kişi, kişilik, tutam, diş, çeşit, kh, cho, karbonhidrat, puan, minute, min, hour, hr,
+  times, month, year, wk, calorie, capsule, drop, pill, step, pinch, dash, clove, carb, carbohydrate`;

@@ -1,0 +1,54 @@
+/** The endings that a known word can take, folded, by what they say about it. */
+const ENDINGS = {
+  plural: 'ler lar s es',
+  // Also the object case, which reads the same.
+  owned: 'i u si su yi yu leri lari ni nu ini unu sini sunu niz nuz iniz unuz',
+  at: 'de da te ta nde nda inde inda unde unda sinde sinda lerde larda lerinde larinda nizda nizde inizde',
+  from: 'den dan ten tan nden ndan inden indan unden undan sinden sindan lerden lardan lerinden larindan',
+  with: 'le la yle yla iyle iyla uyla siyle siyla lerle larla',
+  having: 'li lu',
+  lacking: 'siz suz',
+  other: `e a ye ya ne na ine ina una sine sina lere lara in un nin nun inin unun sinin lerin larin nizi
+    inizi unuzu niza nize inize unuza deki daki teki taki ndeki ndaki indeki sindaki ki`,
+};
+export type Ending = keyof typeof ENDINGS | 'none';
+
+export type Stem = { word: string; ending: Ending };
+
+const ENDING_OF = new Map(
+  Object.entries(ENDINGS).flatMap(([ending, suffixes]) =>
+    suffixes.split(/\s+/).map(suffix => [suffix, ending as Ending]),
+  ),
+);
+const LONGEST_SUFFIX = 8;
+
+// A last consonant softens before a vowel: ekmek, ekmeği.
+const HARD_FOR: Record<string, string> = { g: 'k', b: 'p', d: 't' };
+
+/** Every way to read a folded word as a stem and an ending, longest stem first. */
+export function stemsOf(word: string): Stem[] {
+  const stems: Stem[] = [{ word, ending: 'none' }];
+  const shortest = Math.max(2, word.length - LONGEST_SUFFIX);
+  for (let cut = word.length - 1; cut >= shortest; cut--) {
+    const ending = ENDING_OF.get(word.slice(cut));
+    if (!ending) continue;
+    stems.push({ word: word.slice(0, cut), ending });
+    const hard = HARD_FOR[word.charAt(cut - 1)];
+    if (hard) stems.push({ word: word.slice(0, cut - 1) + hard, ending });
+  }
+  if (word.endsWith('ies'))
+    stems.push({ word: `${word.slice(0, -3)}y`, ending: 'plural' });
+  return stems;
+}
+
+const FORBIDDING =
+  /..(m[ae]y[iu]n([iu]z)?|m[ae]y[ae]lim|m[ae]y[ae]c[ae][kg]\w{0,6}|m[iu]yor\w{0,5}|m[ae]m[ae]li\w{0,5}|m[ae]sin|m[ae]z)$/;
+const VERB =
+  /..([ae]bilir\w{0,5}|[iu]yor\w{0,5}|m[ae]li(dir|siniz|sin)?|[ae]c[ae][kg](tir|iz|im|siniz)?|[ae]lim|[iu]n[iu]z|[ae]yin|[dt][iu][rm]|[iu]rs[iu]n)$/;
+
+/** What the ending of an unknown word shows it to be: "yemeyin" forbids, "yiyebilirsiniz" tells. */
+export function verbKindOf(word: string): 'not' | 'verb' | null {
+  const tail = word.slice(-16);
+  if (FORBIDDING.test(tail)) return 'not';
+  return VERB.test(tail) ? 'verb' : null;
+}

@@ -1,0 +1,129 @@
+import type { SourceLine } from '../../types/parsedList.type';
+
+import { type Stem, verbKindOf } from './endings';
+import { type Match, matchName } from './lexicon';
+import { joinNumbers, valueOf } from './numbers';
+import { mendSlips } from './slips';
+import { spell } from './spelling';
+import type { Meaning, Term } from './terms';
+import { type Token, tokenize } from './tokens';
+
+type Word = Token & { stems: Stem[]; guessed: boolean };
+
+const LONGEST_ABBREVIATION = 4;
+
+/** Only these are worth a guess at the spelling; any other word may as well stay unknown. */
+const WORTH_GUESSING = new Set<string>([
+  'food',
+  'unit',
+  'size',
+  'meal',
+  'day',
+  'cooked',
+  'option',
+  'filler',
+  'measured',
+]);
+
+function toWords(tokens: Token[]): Word[] {
+  const words: Word[] = [];
+  for (const { kind, text, start, end } of tokens) {
+    if (kind !== 'word') {
+      words.push({ kind, text, start, end, stems: [], guessed: false });
+      continue;
+    }
+    let cut = 0;
+    for (const { length, stems, guessed } of spell(text)) {
+      const piece = text.slice(cut, cut + length);
+      const stop = cut + length === text.length ? end : start + cut + length;
+      words.push({
+        kind,
+        text: piece,
+        start: start + cut,
+        end: stop,
+        stems,
+        guessed,
+      });
+      cut += length;
+    }
+  }
+  return words;
+}
+
+/** The place of the next word of a name, past the dot of "y. kaşığı" or the hyphen of "low-fat". */
+function nextPlace(words: Word[], at: number): number {
+  const word = words[at];
+  const mark = words[at + 1];
+  if (!word || mark?.start !== word.end) return at + 1;
+  const isDot = mark.text === '.' && word.text.length <= LONGEST_ABBREVIATION;
+  const isHyphen = mark.kind === 'dash' && words[at + 2]?.start === mark.end;
+  return isDot || isHyphen ? at + 2 : at + 1;
+}
+
+function placeOf(words: Word[], from: number, steps: number): number {
+  return steps === 0 ? from : placeOf(words, nextPlace(words, from), steps - 1);
+}
+
+function meaningOf(word: Word, match: Match | null): Meaning {
+  if (word.kind === 'digits')
+    return { kind: 'number', value: valueOf(word.text) };
+  if (word.kind !== 'word') return { kind: word.kind };
+  if (!match) return { kind: verbKindOf(word.text) ?? 'unknown' };
+  const { meaning, ending } = match;
+  if (ending === 'lacking') return { kind: 'filler' };
+  return meaning.kind === 'food' && ending === 'having'
+    ? { ...meaning, kind: 'ingredient' }
+    : meaning;
+}
+
+function endsAbbreviation(word: Word, last: Term | undefined): boolean {
+  return (
+    word.text === '.' &&
+    last?.end === word.start &&
+    (['unit', 'size', 'otherUnit', 'day'].includes(last.kind) ||
+      (last.text.length < 4 &&
+        ['unknown', 'cooked', 'filler'].includes(last.kind)))
+  );
+}
+
+/** A line as the foods, units, numbers, meals and marks that it holds. */
+export function readTerms(line: SourceLine): Term[] {
+  const mended = mendSlips(line.text);
+  const doubted = new Uint8Array(
+    line.doubts.length + mended.doubts.length > 0 ? line.text.length : 0,
+  );
+  for (const { start, end } of [...line.doubts, ...mended.doubts])
+    doubted.fill(1, start, end);
+
+  const words = toWords(tokenize(mended.text));
+  const terms: Term[] = [];
+  for (let at = 0; at < words.length; at++) {
+    const first = words[at] as Word;
+    if (endsAbbreviation(first, terms[terms.length - 1])) continue;
+    const from = at;
+    const found = matchName(
+      step => words[placeOf(words, from, step)]?.stems ?? [],
+    );
+    const guessed = found?.words === 1 && first.guessed;
+    const match =
+      found && (!guessed || WORTH_GUESSING.has(found.meaning.kind))
+        ? found
+        : null;
+    if (match) at = placeOf(words, from, match.words - 1);
+    const { end } = words[at] as Word;
+    const meaning = meaningOf(first, match);
+    // A word that is in the vocabulary was read right, however unsure recognition was.
+    const unsure =
+      (!match || end - first.start < 3) &&
+      doubted.subarray(first.start, end).includes(1);
+    terms.push({
+      start: first.start,
+      end,
+      text: match?.name ?? first.text,
+      ending: match?.ending ?? 'none',
+      doubtful: guessed || (unsure && meaning.kind !== 'food'),
+      ...meaning,
+    });
+  }
+  return joinNumbers(terms);
+}

@@ -1,0 +1,147 @@
+import { type Stem, stemsOf, verbKindOf } from './endings';
+import { knownStems, matchName, WORDS } from './lexicon';
+
+/** A written word, or one of several that were run together. No stems means unknown. */
+export type Piece = { length: number; stems: Stem[]; guessed: boolean };
+
+const LONGEST_WORD = 40;
+const SHORTEST_GUESS = 5;
+const REMEMBERED_WORDS = 5000;
+
+/** The same for the letters that recognition confuses: ü and ii, ç and g, m and rn, ı and l. */
+function shapeOf(word: string): string {
+  return word
+    .replace(/rn/g, 'm')
+    .replace(/ii|[lu]/g, 'i')
+    .replace(/[gq]/g, 'c');
+}
+
+type Index = { byShape: Map<string, string>; byEdge: Map<string, string[]> };
+let index: Index | undefined;
+
+/** One slip leaves either the first two letters of a word as they were, or the last two. */
+function edgesOf(word: string): string[] {
+  return [`${word.slice(0, 2)}-`, `-${word.slice(-2)}`];
+}
+
+function buildIndex(): Index {
+  const built: Index = { byShape: new Map(), byEdge: new Map() };
+  for (const word of WORDS) {
+    const shape = shapeOf(word);
+    if (word.length > 2 && !built.byShape.has(shape))
+      built.byShape.set(shape, word);
+    if (word.length < SHORTEST_GUESS) continue;
+    for (const edge of edgesOf(word)) {
+      const words = built.byEdge.get(edge) ?? [];
+      words.push(word);
+      built.byEdge.set(edge, words);
+    }
+  }
+  return built;
+}
+
+/** One letter added, dropped or changed, or two swapped. */
+function isOneSlipFrom(a: string, b: string): boolean {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  let start = 0;
+  while (start < a.length && a[start] === b[start]) start++;
+  let [endA, endB] = [a.length, b.length];
+  while (endA > start && endB > start && a[endA - 1] === b[endB - 1]) {
+    endA--;
+    endB--;
+  }
+  const differing = Math.max(endA, endB) - start;
+  const swapped =
+    endA === endB && a[start] === b[start + 1] && a[start + 1] === b[start];
+  return differing === 1 || (differing === 2 && swapped);
+}
+
+function byShape(word: string, { byShape: known }: Index): Stem[] {
+  return [word, word.replace(/l$/, 'i').replace(/rn/g, 'm')]
+    .flatMap(stemsOf)
+    .filter(
+      stem => stem.ending === 'none' || stem.word.length >= SHORTEST_GUESS,
+    )
+    .flatMap(stem => {
+      const found = known.get(shapeOf(stem.word));
+      return found ? [{ ...stem, word: found }] : [];
+    });
+}
+
+function bySlip(word: string, { byEdge }: Index): Stem[] {
+  if (word.length < SHORTEST_GUESS - 1) return [];
+  return edgesOf(word)
+    .flatMap(
+      edge =>
+        byEdge.get(edge)?.filter(known => isOneSlipFrom(word, known)) ?? [],
+    )
+    .flatMap(knownStems);
+}
+
+function pieceOf(word: string): Piece {
+  return { length: word.length, stems: knownStems(word), guessed: false };
+}
+
+/** "incedilim" is two words. Only the last may have an ending, and few are shorter than three letters. */
+function unglue(word: string, piecesLeft = 4): Piece[] | null {
+  const whole = pieceOf(word);
+  if (whole.stems.some(stem => stem.word.length > 2 || word === 'et'))
+    return [whole];
+  for (let cut = word.length - 2; piecesLeft > 1 && cut >= 2; cut--) {
+    const first = word.slice(0, cut);
+    if (
+      !WORDS.has(first) ||
+      (cut === 2 && !/su|on|gr|yk|tk|sb|kk|uc|ml/.test(first))
+    )
+      continue;
+    const rest = unglue(word.slice(cut), piecesLeft - 1);
+    if (rest) return [pieceOf(first), ...rest];
+  }
+  return null;
+}
+
+/** Recognition reads a leading 1 as l, and joins it to its word: "lyumurta". */
+function withLeadingOne(word: string): Piece[] | null {
+  const rest = /^[li]/.test(word)
+    ? word === 'lsu'
+      ? [pieceOf('su')]
+      : unglue(word.slice(1))
+    : null;
+  const kind = rest && matchName(at => rest[at]?.stems ?? [])?.meaning.kind;
+  const follows =
+    /^.(yemek|tatli)$/.test(word) ||
+    kind === 'food' ||
+    kind === 'unit' ||
+    kind === 'size';
+  return rest && follows
+    ? [{ length: 1, stems: [], guessed: false }, ...rest]
+    : null;
+}
+
+function work(word: string): Piece[] {
+  const whole = pieceOf(word);
+  if (
+    whole.stems.length > 0 ||
+    word.length > LONGEST_WORD ||
+    word.length < 3 ||
+    verbKindOf(word)
+  )
+    return [whole];
+  index ??= buildIndex();
+  const shaped = byShape(word, index);
+  if (shaped.length > 0) return [{ ...whole, stems: shaped }];
+  return (
+    withLeadingOne(word) ??
+    unglue(word) ?? [{ ...whole, stems: bySlip(word, index), guessed: true }]
+  );
+}
+
+const remembered = new Map<string, Piece[]>();
+
+/** What a folded word can stand for, allowing for endings, typos and recognition slips. */
+export function spell(word: string): Piece[] {
+  if (remembered.size > REMEMBERED_WORDS) remembered.clear();
+  const pieces = remembered.get(word) ?? work(word);
+  remembered.set(word, pieces);
+  return pieces;
+}

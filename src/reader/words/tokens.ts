@@ -1,0 +1,69 @@
+import { fold } from '../../../core/helpers/text.helper';
+
+export type Span = { start: number; end: number };
+
+const MARKS = {
+  cell: /[\t|│¦]| {3,}|\.{3,}|…+|_{2,}/u,
+  colon: /[-=]+>|[:=→⇒➡➜➔]/u,
+  // Recognition often gives "*" for "+".
+  plus: /[+&➕]|\*(?= ?\d)|(?<= )\*(?= )|(?<=[\p{L})])\*(?=\p{L})/u,
+  comma: /[,;•·●▪]/u,
+  slash: /\//u,
+  dash: /[-–—−]+/u,
+  open: /[([{]/u,
+  close: /[)\]}]/u,
+  stop: /[.!]/u,
+  question: /\?/u,
+};
+export type Mark = keyof typeof MARKS;
+
+export type Token = Span & {
+  /** A `code` holds digits but no amount: a date, a price, a percentage. */
+  kind: 'word' | 'digits' | 'code' | Mark;
+  /** Folded, for a word. */
+  text: string;
+};
+
+const SUFFIX = /(?:['’`´]\p{L}{1,6})?/u.source;
+const PATTERNS: [Token['kind'] | null, string][] = [
+  // Keycap emoji and smileys.
+  [null, /\d\ufe0f?\u20e3|[:;]-?[()](?=\s|$)/u.source],
+  [
+    'code',
+    /\d{1,4}(?:[./]\d\d?[./]|-\d\d-)\d{2,4}(?![\d.:])|[%₺€£] ?\d[\d.,]{0,9}|\$\d[\d.,]{0,9}/u
+      .source,
+  ],
+  ['code', /\d[\d.,]{0,9}(?:%| ?[₺€])|\d{5,}|[bB]12/u.source],
+  [
+    'digits',
+    `(?:\\d+(?:[.,]\\d+|:\\d\\d(?!\\d)| ?[/⁄] ?\\d+(?![.:]\\d))?|[¼-¾⅐-⅞])${SUFFIX}`,
+  ],
+  ['word', `\\p{L}[\\p{L}\\p{M}]*${SUFFIX}|×`],
+  ...Object.entries(MARKS).map(([mark, { source }]): [Mark, string] => [
+    mark as Mark,
+    source,
+  ]),
+];
+const TOKEN = new RegExp(
+  PATTERNS.map(([, source]) => `(${source})`).join('|'),
+  'gu',
+);
+
+/** Words, numbers and punctuation. Emoji, bullets and quotes are passed over. */
+export function tokenize(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
+    const [written] = match;
+    const kind = PATTERNS[match.indexOf(written, 1) - 1]?.[0];
+    if (!kind) continue;
+    const bare = written.replace(/['’`´].*/, '');
+    tokens.push({
+      kind,
+      text:
+        kind === 'word' ? fold(bare.normalize('NFKC')).replace('×', 'x') : bare,
+      start: match.index,
+      end: match.index + written.length,
+    });
+  }
+  return tokens;
+}

@@ -17,7 +17,7 @@ export async function serveWebApp(
     server: {
       port: Number(new URL(address).port),
       strictPort: true,
-      proxy: { '^/(?!app/)': apiAddress },
+      proxy: { '^/(?!app/|$)': apiAddress },
       warmup: { clientFiles: ['./main.tsx'] },
     },
   });

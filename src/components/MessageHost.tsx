@@ -23,6 +23,8 @@ import {
   type Toast,
 } from '../context/messages';
 import { useTheme } from '../context/theme';
+import { useAppSelector } from '../hooks/useStore';
+import { selectUserId } from '../store/session.slice';
 
 import { AppText } from './AppText';
 import { Box } from './Box';
@@ -56,6 +58,16 @@ export function MessageHost({ children }: PropsWithChildren): ReactNode {
     const timer = setTimeout(() => setToast(null), TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  // What was said of one account is not left for the next person to find.
+  const userId = useAppSelector(selectUserId);
+  useEffect(() => {
+    if (!userId) return undefined;
+    return () => {
+      setToast(null);
+      setSpoken(({ turn }) => ({ text: '', turn }));
+    };
+  }, [userId]);
 
   return (
     <MessagesContext value={messages}>

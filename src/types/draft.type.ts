@@ -20,6 +20,8 @@ export type DraftRow = Omit<ParsedItem, 'count'> & {
   count: string;
   /** What the amount comes to, where a stated or typed count says otherwise. */
   tableCount: number | null;
+  /** The note has a field on screen, even while it is empty. */
+  noteShown: boolean;
 };
 
 export type DraftNote = { id: string; text: string };
@@ -33,6 +35,7 @@ export type DraftMeal = Omit<Meal, 'items' | 'notes'> & {
 
 /** A list under review. It stays on the device, and may hold what cannot be saved yet. */
 export type Draft = {
+  id: string;
   /** The active list as it was when Review opened; null for a new list. */
   base: DietList | null;
   source: DietList['source'];

@@ -10,14 +10,14 @@ type DraftState = {
   offer: Offer | null;
   /** What was typed on the way to Review. Neither is written to storage. */
   pasted: string;
-  grid: GridMeal[] | null;
+  grid: Record<number, GridMeal>;
 };
 
 const initialState: DraftState = {
   current: undefined,
   offer: null,
   pasted: '',
-  grid: null,
+  grid: {},
 };
 
 export const draftSlice = createSlice({
@@ -40,8 +40,11 @@ export const draftSlice = createSlice({
     textPasted: (state, { payload }: PayloadAction<string>) => {
       state.pasted = payload;
     },
-    gridLeft: (state, { payload }: PayloadAction<GridMeal[]>) => {
-      state.grid = payload;
+    gridChanged: (
+      state,
+      { payload }: PayloadAction<{ index: number; meal: GridMeal }>,
+    ) => {
+      state.grid[payload.index] = payload.meal;
     },
     draftClosed: () => ({ ...initialState, current: null }),
   },
@@ -62,7 +65,7 @@ export const {
   offerDeclined,
   draftChanged,
   textPasted,
-  gridLeft,
+  gridChanged,
   draftClosed,
 } = draftSlice.actions;
 export const { selectDraft, selectOffer, selectPasted, selectGrid } =

@@ -1,0 +1,112 @@
+import type { TFunction } from 'i18next';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { weekdayOf } from '../../../core/helpers/calendar.helper';
+import { sumOf } from '../../../core/helpers/decimal.helper';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../store/clock.slice';
+import { isWeekly } from '../../store/draft/meals';
+import { isUnfinished } from '../../store/draft/open';
+import { firstProblem, flagsIn, nextFlag } from '../../store/draft/problems';
+import { sumsOn } from '../../store/draft/totals';
+import type { Draft } from '../../types/draft.type';
+import { Box } from '../Box';
+import { Notice } from '../Notice';
+import { StepPage } from '../StepPage';
+
+import { DayEditor } from './DayEditor';
+import { DiscardButton } from './DiscardButton';
+import { LimitsCard } from './LimitsCard';
+import { PortionQuestion } from './PortionQuestion';
+import { SaveBar } from './SaveBar';
+import { Signpost } from './Signpost';
+import { EditorContext } from './editor';
+import { useDraftView } from './useDraftView';
+import { shortened, wordSize, wordTotals } from './wording';
+
+function headingOf(
+  { base, meals, pages }: Draft,
+  t: TFunction,
+): { title: string; subtitle: string } {
+  if (base?.locked)
+    return {
+      title: t('review.title.correct'),
+      subtitle: t('review.subtitle.correct'),
+    };
+  const size = wordSize(
+    meals.length,
+    sumOf(meals, meal => meal.rows.length),
+    t,
+  );
+  return {
+    title: t(base ? 'review.title.edit' : 'review.title.check'),
+    subtitle:
+      pages > 0
+        ? t('review.subtitle.pages', { size, count: pages })
+        : `${size}.`,
+  };
+}
+
+type Props = { draft: Draft };
+
+export function DraftPage({ draft }: Props): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useAppSelector(selectToday);
+  const { day, page, target, editor, scrollRef, contentRef } = useDraftView(
+    draft.base ? weekdayOf(today) : 1,
+  );
+  // Unsaid, changes left from an earlier visit could pass for the saved list.
+  const [resumed] = useState(draft.base !== null && draft.touched);
+  const weekly = isWeekly(draft);
+  const flags = draft.meals.flatMap(meal => flagsIn(meal));
+  const sums = sumsOn(draft, day);
+  const totals = wordTotals(group => sums[group] ?? 0, t, language);
+
+  return (
+    <EditorContext value={editor}>
+      <StepPage
+        step={3}
+        {...headingOf(draft, t)}
+        scrollRef={scrollRef}
+        footer={
+          <SaveBar
+            totals={
+              weekly ? `${t(`common.weekday.${day}`)}: ${totals}` : totals
+            }
+            problem={firstProblem(draft)}
+            nextFlagId={nextFlag(draft, target?.id)}
+          />
+        }
+      >
+        <Box ref={contentRef} collapsable={false} gap="s">
+          {resumed && <Notice tone="accent" text={t('review.resumed')} />}
+          {flags.length > 0 && (
+            <Signpost
+              text={t('review.flags', { count: flags.length })}
+              place={{ id: flags[0] }}
+            />
+          )}
+          {draft.leftOut.length > 0 && (
+            <Notice
+              text={t('review.leftOut', {
+                menus: shortened(draft.leftOut.join(', ')),
+              })}
+            />
+          )}
+          <PortionQuestion
+            portionSize={draft.portionSize}
+            sizeKnown={draft.sizeKnown}
+          />
+          <DayEditor draft={draft} day={day} page={page} />
+          <LimitsCard limits={draft.limits} sums={sums} weekly={weekly} />
+          {isUnfinished(draft) && (
+            <DiscardButton what={draft.base ? 'changes' : 'list'} />
+          )}
+        </Box>
+      </StepPage>
+    </EditorContext>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Refusal } from '../../../core/schemas/edit.schema';
+import type { Draft } from '../../types/draft.type';
+import { submitEdit } from '../edit.thunks';
+import type { Thunk } from '../root';
+import { selectActiveList } from '../selectors';
+
+import { draftChanged, draftClosed, selectDraft } from './draft.slice';
+import { type Problem, sizeProblem } from './problems';
+import { intentOf } from './toList';
+import { undoDeletion } from './undo';
+
+export type Change = (draft: Draft) => Draft;
+
+export function changeDraft(change: Change): Thunk {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState());
+    if (draft) dispatch(draftChanged({ ...change(draft), touched: true }));
+  };
+}
+
+/** Adds to the draft, or returns the limit that the addition would pass. */
+export function growDraft(change: Change): Thunk<Problem | null> {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState());
+    if (!draft) return null;
+    const grown = change(draft);
+    const problem = sizeProblem(grown);
+    if (!problem) dispatch(changeDraft(() => grown));
+    return problem;
+  };
+}
+
+/** Deletes from the draft, and returns the change that takes the deletion back. */
+export function shrinkDraft(change: Change): Thunk<Change> {
+  return (dispatch, getState) => {
+    const before = selectDraft(getState());
+    dispatch(changeDraft(change));
+    const after = selectDraft(getState());
+    return now =>
+      before && after?.id === now.id ? undoDeletion(now, before, after) : now;
+  };
+}
+
+/** The draft is closed only once its edit is queued. */
+export function saveDraft({
+  asNew,
+}: {
+  asNew: boolean;
+}): Thunk<Refusal | null> {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState());
+    if (!draft) return null;
+    const intent = intentOf(
+      asNew ? { ...draft, base: null } : draft,
+      selectActiveList(getState()),
+    );
+    const refusal = intent && dispatch(submitEdit(intent));
+    if (!refusal) dispatch(draftClosed());
+    return refusal;
+  };
+}

@@ -1,0 +1,212 @@
+import { nanoid } from 'nanoid';
+
+import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
+import { fold } from '../../../core/helpers/text.helper';
+import { isServedOn, type Meal } from '../../../core/schemas/list.schema';
+import type {
+  Draft,
+  DraftMeal,
+  DraftNote,
+  DraftRow,
+} from '../../types/draft.type';
+
+import { newNote } from './open';
+import { newRow } from './rows';
+
+export function isWeekly({
+  meals,
+}: {
+  meals: Pick<Meal, 'weekdays'>[];
+}): boolean {
+  return meals.some(meal => meal.weekdays !== null);
+}
+
+export function mealsOn({ meals }: Draft, day: Weekday): DraftMeal[] {
+  return meals.filter(meal => isServedOn(meal, day));
+}
+
+export function changeMeal(
+  draft: Draft,
+  mealId: string,
+  change: (meal: DraftMeal) => Partial<DraftMeal>,
+): Draft {
+  const meals = draft.meals.map(meal =>
+    meal.id === mealId ? { ...meal, ...change(meal) } : meal,
+  );
+  return { ...draft, meals };
+}
+
+function nextOrder({ meals }: Draft): number {
+  return Math.max(-1, ...meals.map(meal => meal.order)) + 1;
+}
+
+/** In a weekly list, the meal belongs to the day in view. */
+export function addMeal(draft: Draft, id: string, day: Weekday): Draft {
+  const meal: DraftMeal = {
+    id,
+    name: '',
+    time: '',
+    timeSuggested: false,
+    order: nextOrder(draft),
+    notify: false,
+    offsetMin: 0,
+    weekdays: isWeekly(draft) ? [day] : null,
+    rows: [newRow()],
+    notes: [],
+  };
+  return { ...draft, meals: [...draft.meals, meal] };
+}
+
+export function removeMeal(draft: Draft, mealId: string): Draft {
+  return { ...draft, meals: draft.meals.filter(meal => meal.id !== mealId) };
+}
+
+export function addRow(draft: Draft, mealId: string, row: DraftRow): Draft {
+  return changeMeal(draft, mealId, ({ rows }) => ({ rows: [...rows, row] }));
+}
+
+export function addNote(draft: Draft, mealId: string, note: DraftNote): Draft {
+  return changeMeal(draft, mealId, ({ notes }) => ({
+    notes: [...notes, note],
+  }));
+}
+
+export function changeNote(
+  draft: Draft,
+  mealId: string,
+  changed: DraftNote,
+): Draft {
+  return changeMeal(draft, mealId, ({ notes }) => ({
+    notes: notes.map(note => (note.id === changed.id ? changed : note)),
+  }));
+}
+
+export function removeNote(
+  draft: Draft,
+  mealId: string,
+  noteId: string,
+): Draft {
+  return changeMeal(draft, mealId, ({ notes }) => ({
+    notes: notes.filter(note => note.id !== noteId),
+  }));
+}
+
+/** A meal's whole alternatives, in order. One alone is no alternative. */
+export function mealOptionsOf(rows: DraftRow[]): number[] {
+  const options = [...new Set(rows.flatMap(row => row.mealOption ?? []))];
+  return options.length > 1 ? options.sort((a, b) => a - b) : [];
+}
+
+/** The added row starts another menu for the meal. What a plain meal holds becomes its first. */
+export function addMealOption(
+  draft: Draft,
+  mealId: string,
+  added: DraftRow,
+): Draft {
+  return changeMeal(draft, mealId, ({ rows }) => {
+    const last = mealOptionsOf(rows).at(-1);
+    const held =
+      last === undefined ? rows.map(row => ({ ...row, mealOption: 0 })) : rows;
+    return { rows: [...held, { ...added, mealOption: (last ?? 0) + 1 }] };
+  });
+}
+
+export function removeMealOption(
+  draft: Draft,
+  mealId: string,
+  option: number,
+): Draft {
+  return changeMeal(draft, mealId, ({ rows }) => ({
+    rows: rows.filter(row => row.mealOption !== option),
+  }));
+}
+
+export function daysOf(meal: Pick<Meal, 'weekdays'>): Weekday[] {
+  return WEEKDAYS.filter(day => isServedOn(meal, day));
+}
+
+function onDays(meal: DraftMeal, days: Weekday[]): DraftMeal {
+  const weekdays = daysOf({ weekdays: days });
+  return {
+    ...meal,
+    weekdays: weekdays.length < WEEKDAYS.length ? weekdays : null,
+  };
+}
+
+export function setDays(draft: Draft, mealId: string, days: Weekday[]): Draft {
+  return changeMeal(draft, mealId, meal => onDays(meal, days));
+}
+
+/** The same meal on the other days: Tuesday's second snack, for Monday's second. */
+export function twinsOf<Named extends Pick<Meal, 'id' | 'name' | 'weekdays'>>(
+  meals: Named[],
+  mealId: string,
+): Named[] {
+  const name = fold(meals.find(({ id }) => id === mealId)?.name ?? '');
+  const days = WEEKDAYS.map(day =>
+    meals.filter(meal => isServedOn(meal, day) && fold(meal.name) === name),
+  );
+  const places = days.map(day => day.findIndex(({ id }) => id === mealId));
+  const place = Math.max(...places);
+  return [
+    ...new Set(
+      days.flatMap((day, index) => (places[index] === -1 && day[place]) || []),
+    ),
+  ];
+}
+
+export function shareTime(draft: Draft, { id, time }: DraftMeal): Draft {
+  const twins = twinsOf(draft.meals, id);
+  const meals = draft.meals.map(meal =>
+    meal.id === id || twins.includes(meal)
+      ? { ...meal, time, timeSuggested: false }
+      : meal,
+  );
+  return { ...draft, meals };
+}
+
+/** The day is served the other's meals too. */
+export function shareMenu(draft: Draft, from: Weekday, to: Weekday): Draft {
+  const meals = draft.meals.map(meal =>
+    isServedOn(meal, from) ? onDays(meal, [...daysOf(meal), to]) : meal,
+  );
+  return { ...draft, meals };
+}
+
+/** Gives one day a copy of a meal that it shared with others, to be changed by itself. */
+export function splitMeal(
+  draft: Draft,
+  mealId: string,
+  day: Weekday,
+  copyId: string,
+): Draft {
+  const links = new Map<string, string>();
+  const relinked = (id: string | null): string | null => {
+    if (id !== null && !links.has(id)) links.set(id, nanoid());
+    return links.get(id ?? '') ?? null;
+  };
+  const copyOf = (meal: DraftMeal): DraftMeal => ({
+    ...meal,
+    id: copyId,
+    weekdays: [day],
+    notes: meal.notes.map(note => newNote(note.text)),
+    rows: meal.rows.map(row => ({
+      ...row,
+      id: nanoid(),
+      dishId: relinked(row.dishId),
+      choiceId: relinked(row.choiceId),
+    })),
+  });
+  const meals = draft.meals.flatMap(meal =>
+    meal.id === mealId
+      ? [
+          onDays(
+            meal,
+            daysOf(meal).filter(other => other !== day),
+          ),
+          copyOf(meal),
+        ]
+      : meal,
+  );
+  return { ...draft, meals };
+}

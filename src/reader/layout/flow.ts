@@ -1,7 +1,13 @@
 import type { Box } from '../../types/recognition.type';
 
 import { boundsOf, shareOf } from './geometry';
-import { dealt, findColumns, findGutter, type Gutter, sidesOf } from './gutters';
+import {
+  dealt,
+  findColumns,
+  findGutter,
+  type Gutter,
+  sidesOf,
+} from './gutters';
 import { labelledRows } from './labelledRows';
 import { isFigure, isHeading, isLabel, opensWithAmount } from './labels';
 import { inRows, type Phrase } from './phrases';
@@ -24,40 +30,81 @@ export function flowLines(phrases: Phrase[], setting: Setting): Line[] {
   const start = rows.findIndex(row => block.includes(row));
   return [
     ...flowLines(rows.slice(0, start).flat(), setting),
-    ...(split === null ? openTableLines(block, columns, setting) : columnLines(block.flat(), split, setting)),
-    ...flowLines(rows.slice(start).filter(row => !block.includes(row)).flat(), setting),
+    ...(split === null
+      ? openTableLines(block, columns, setting)
+      : columnLines(block.flat(), split, setting)),
+    ...flowLines(
+      rows
+        .slice(start)
+        .filter(row => !block.includes(row))
+        .flat(),
+      setting,
+    ),
   ];
 }
 
 /** Where a second column of running text starts; null if the rows are a table's. */
-function findPageColumn({ x }: Gutter, rows: Phrase[][], columns: Box[]): number | null {
+function findPageColumn(
+  { x }: Gutter,
+  rows: Phrase[][],
+  columns: Box[],
+): number | null {
   if (isGrid(rows, columns)) return null;
   const [first = [], ...others] = dealt(rows.flat(), columns);
   const isLabelled = areLabels(first);
   // Beside a column of labels, the top cell may name a day or a meal too.
-  const headed = others.find(column => (isLabelled ? areLabels(column) && column.slice(1).some(isHeading) : column.some(isHeading)));
-  if (headed) return Math.max(boundsOf(headed).left, boundsOf(rows.flat()).left + 1);
+  const headed = others.find(column =>
+    isLabelled
+      ? areLabels(column) && column.slice(1).some(isHeading)
+      : column.some(isHeading),
+  );
+  if (headed)
+    return Math.max(boundsOf(headed).left, boundsOf(rows.flat()).left + 1);
   if (isLabelled) return null;
 
   const sides = sidesOf(rows.flat(), x);
-  const isPaired = shareOf(rows, row => row.length > 1 || row.some(({ box }) => box.left < x)) > 0.7;
-  const areBothFoods = sides.every(side => shareOf(side, phrase => opensWithAmount(phrase) && phrase.words.length > 2) > 0.4);
+  const isPaired =
+    shareOf(
+      rows,
+      row => row.length > 1 || row.some(({ box }) => box.left < x),
+    ) > 0.7;
+  const areBothFoods = sides.every(
+    side =>
+      shareOf(
+        side,
+        phrase => opensWithAmount(phrase) && phrase.words.length > 2,
+      ) > 0.4,
+  );
   return isPaired && !areBothFoods ? null : x;
 }
 
 function columnLines(phrases: Phrase[], x: number, setting: Setting): Line[] {
   const [left, right] = sidesOf(phrases, x);
   const margin = Math.max(boundsOf(left).right, x - 3 * setting.textHeight);
-  return [...flowLines(left, { ...setting, margin }), ...flowLines(right, setting)];
+  return [
+    ...flowLines(left, { ...setting, margin }),
+    ...flowLines(right, setting),
+  ];
 }
 
-function openTableLines(rows: Phrase[][], columns: Box[], { textHeight, margin, rules }: Setting): Line[] {
+function openTableLines(
+  rows: Phrase[][],
+  columns: Box[],
+  { textHeight, margin, rules }: Setting,
+): Line[] {
   if (isGrid(rows, columns)) return rows.map(row => gridLine(row, columns));
   const [first = [], ...others] = dealt(rows.flat(), columns);
-  const parted = areLabels(first) ? labelledRows(first, others.flat(), rules, textHeight) : rows;
+  const parted = areLabels(first)
+    ? labelledRows(first, others.flat(), rules, textHeight)
+    : rows;
   const margins = [...columns.slice(0, -1).map(({ right }) => right), margin];
   return tableLines(
-    parted.map(row => dealt(row, columns).map((phrases, index) => ({ phrases, margin: margins[index] ?? margin }))),
+    parted.map(row =>
+      dealt(row, columns).map((phrases, index) => ({
+        phrases,
+        margin: margins[index] ?? margin,
+      })),
+    ),
   );
 }
 
@@ -65,14 +112,20 @@ function openTableLines(rows: Phrase[][], columns: Box[], { textHeight, margin, 
 function gridLine(row: Phrase[], columns: Box[]): Line {
   const words = row.flatMap(phrase => phrase.words);
   if (row.length === columns.length) return row.map(phrase => phrase.words);
-  const isAlike = words.every(word => isFigure({ words: [word] })) || !row.some(isFigure);
-  return isAlike && words.length === columns.length && row.length < columns.length - 1
+  const isAlike =
+    words.every(word => isFigure({ words: [word] })) || !row.some(isFigure);
+  return isAlike &&
+    words.length === columns.length &&
+    row.length < columns.length - 1
     ? words.map(word => [word])
     : dealt(words, columns);
 }
 
 function isGrid(rows: Phrase[][], columns: Box[]): boolean {
-  return shareOf(dealt(rows.slice(1).flat(), columns).slice(1).flat(), isFigure) > 0.6;
+  return (
+    shareOf(dealt(rows.slice(1).flat(), columns).slice(1).flat(), isFigure) >
+    0.6
+  );
 }
 
 function areLabels(column: Phrase[]): boolean {

@@ -1,20 +1,36 @@
 import type { Box } from '../../types/recognition.type';
 
-import { around, boundsOf, overlapX, overlapY, padded, runsOf } from './geometry';
+import {
+  around,
+  boundsOf,
+  overlapX,
+  overlapY,
+  padded,
+  runsOf,
+} from './geometry';
 import type { Phrase } from './phrases';
 
 /** Rows of print with an empty channel running down through them, just left of `x`. */
 export type Gutter = { x: number; rows: Phrase[][] };
 
 /** The gutter with the most print on both its sides. */
-export function findGutter(rows: Phrase[][], textHeight: number): Gutter | null {
+export function findGutter(
+  rows: Phrase[][],
+  textHeight: number,
+): Gutter | null {
   const step = textHeight / 4;
-  const places = new Set(rows.flat().map(({ box }) => Math.floor(box.left / step - 1) * step));
+  const places = new Set(
+    rows.flat().map(({ box }) => Math.floor(box.left / step - 1) * step),
+  );
   let best: Gutter | null = null;
   let most = 1;
   for (const x of places) {
-    const isClear = (row: Phrase[]): boolean => row.every(({ box }) => box.right < x || box.left > x);
-    for (const run of runsOf(rows, (row, [first = []]) => isClear(row) && isClear(first))) {
+    const isClear = (row: Phrase[]): boolean =>
+      row.every(({ box }) => box.right < x || box.left > x);
+    for (const run of runsOf(
+      rows,
+      (row, [first = []]) => isClear(row) && isClear(first),
+    )) {
       const weight = Math.min(
         run.filter(row => row.some(({ box }) => box.right < x)).length,
         run.filter(row => row.some(({ box }) => box.left > x)).length,
@@ -29,7 +45,10 @@ export function findGutter(rows: Phrase[][], textHeight: number): Gutter | null 
 }
 
 export function sidesOf(phrases: Phrase[], x: number): [Phrase[], Phrase[]] {
-  return [phrases.filter(({ box }) => box.left < x), phrases.filter(({ box }) => box.left >= x)];
+  return [
+    phrases.filter(({ box }) => box.left < x),
+    phrases.filter(({ box }) => box.left >= x),
+  ];
 }
 
 function areSideBySide([left, right]: [Phrase[], Phrase[]]): boolean {
@@ -37,16 +56,23 @@ function areSideBySide([left, right]: [Phrase[], Phrase[]]): boolean {
 }
 
 /** The columns around a gutter, and their rows without the titles above and notes below. */
-export function findColumns({ x, rows }: Gutter, textHeight: number): { columns: Box[]; rows: Phrase[][] } {
+export function findColumns(
+  { x, rows }: Gutter,
+  textHeight: number,
+): { columns: Box[]; rows: Phrase[][] } {
   const reach = padded(boundsOf(sidesOf(rows.flat(), x)[1]), 0, textHeight / 2);
   const beside = rows.filter(row => overlapY(boundsOf(row), reach) > 0);
   const fullest = Math.max(...beside.map(row => row.length));
-  if (fullest < 3) return { columns: sidesOf(beside.flat(), x).map(boundsOf), rows: beside };
+  if (fullest < 3)
+    return { columns: sidesOf(beside.flat(), x).map(boundsOf), rows: beside };
 
   const models = spansOf(beside.filter(row => row.length === fullest).flat());
-  const fits = ({ box }: Phrase): boolean => models.filter(span => overlapX(span, box) > 0).length < 2;
+  const fits = ({ box }: Phrase): boolean =>
+    models.filter(span => overlapX(span, box) > 0).length < 2;
   const isOfTable = (row: Phrase[]): boolean =>
-    row.every(fits) || row.length > fullest / 2 || row.flatMap(({ words }) => words).length === fullest;
+    row.every(fits) ||
+    row.length > fullest / 2 ||
+    row.flatMap(({ words }) => words).length === fullest;
   const kept = beside.map(isOfTable);
   const table = beside.slice(kept.indexOf(true), kept.lastIndexOf(true) + 1);
   return { columns: spansOf(table.flat().filter(fits)), rows: table };
@@ -54,11 +80,16 @@ export function findColumns({ x, rows }: Gutter, textHeight: number): { columns:
 
 function spansOf(phrases: Phrase[]): Box[] {
   const boxes = phrases.map(({ box }) => box).sort((a, b) => a.left - b.left);
-  return runsOf(boxes, (box, run) => run.some(other => box.left < other.right)).map(around);
+  return runsOf(boxes, (box, run) =>
+    run.some(other => box.left < other.right),
+  ).map(around);
 }
 
 /** Deals things into the columns that they overlap most, or else lie nearest. */
-export function dealt<T extends { box: Box }>(things: T[], columns: Box[]): T[][] {
+export function dealt<T extends { box: Box }>(
+  things: T[],
+  columns: Box[],
+): T[][] {
   const piles = columns.map((): T[] => []);
   for (const thing of things) {
     const overlaps = columns.map(column => overlapX(column, thing.box));

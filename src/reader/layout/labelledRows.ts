@@ -13,11 +13,18 @@ type Parting = { rows: Phrase[][]; cost: number };
  * Parts a table without a frame into rows, one for each label of its first
  * column. Labels stand level with the top of their rows, or with the middle.
  */
-export function labelledRows(labels: Phrase[], contents: Phrase[], rules: Box[], textHeight: number): Phrase[][] {
+export function labelledRows(
+  labels: Phrase[],
+  contents: Phrase[],
+  rules: Box[],
+  textHeight: number,
+): Phrase[][] {
   const cells = labelCells(labels, textHeight);
   const lines = inRows(contents);
   const boxes = lines.map(boundsOf);
-  const breaks = boxes.map((box, index) => breakAbove(box, boxes[index - 1], rules, textHeight));
+  const breaks = boxes.map((box, index) =>
+    breakAbove(box, boxes[index - 1], rules, textHeight),
+  );
 
   function part(anchor: (box: Box) => number): Parting {
     const rows: Phrase[][] = [];
@@ -28,8 +35,13 @@ export function labelledRows(labels: Phrase[], contents: Phrase[], rules: Box[],
       const bottom = boxes[end - 1]?.bottom ?? -Infinity;
       const costs = boxes
         .slice(0, end)
-        .map((box, index) => Math.abs(anchor({ ...box, bottom }) - anchor(label)) / textHeight - (breaks[index] ?? 0));
-      const start = bottom > label.top ? costs.indexOf(Math.min(...costs)) : end;
+        .map(
+          (box, index) =>
+            Math.abs(anchor({ ...box, bottom }) - anchor(label)) / textHeight -
+            (breaks[index] ?? 0),
+        );
+      const start =
+        bottom > label.top ? costs.indexOf(Math.min(...costs)) : end;
       rows.unshift([...cell, ...lines.slice(start, end).flat()]);
       cost += costs[start] ?? 1;
       end = start;
@@ -46,13 +58,28 @@ export function labelledRows(labels: Phrase[], contents: Phrase[], rules: Box[],
 function labelCells(labels: Phrase[], textHeight: number): Phrase[][] {
   return runsOf(inRows(labels).map(joined), (line, cell) => {
     const isNear = line.box.top - boundsOf(cell).bottom < textHeight;
-    return isNear && ![isHeading, namesTime].some(test => test(line) && cell.some(test));
+    return (
+      isNear &&
+      ![isHeading, namesTime].some(test => test(line) && cell.some(test))
+    );
   });
 }
 
 /** How much the space above a line looks like the start of a row. */
-function breakAbove(line: Box, above: Box | undefined, rules: Box[], textHeight: number): number {
+function breakAbove(
+  line: Box,
+  above: Box | undefined,
+  rules: Box[],
+  textHeight: number,
+): number {
   if (!above) return 1;
-  const isRuled = rules.some(rule => rule.left < line.left && centreY(rule) > centreY(above) && centreY(rule) < centreY(line));
-  return isRuled ? 2 : Math.min(1.5, (centreY(line) - centreY(above)) / textHeight - 1);
+  const isRuled = rules.some(
+    rule =>
+      rule.left < line.left &&
+      centreY(rule) > centreY(above) &&
+      centreY(rule) < centreY(line),
+  );
+  return isRuled
+    ? 2
+    : Math.min(1.5, (centreY(line) - centreY(above)) / textHeight - 1);
 }

@@ -3,8 +3,10 @@ import { fold } from '../../../core/helpers/text.helper';
 import { type Phrase, textOf } from './phrases';
 
 // Only enough vocabulary to tell a table's labels from its contents.
-const MEAL = /^(sabah|kahvalti|kusluk|ara\b|ogle|ikindi|aksam|gece|yatmadan|yatarken|sahur|iftar|ogun\b|breakfast|lunch|dinner|supper|snack|bedtime|(mid.?)?(morning|afternoon)|noon|evening|meal\b)/;
-const DAY = /^(pazartesi|sali|carsamba|persembe|cuma|cumartesi|pazar|pzt|sal|car|crs|per|prs|cum|cmt|cts|paz|gun|hafta ?(ici|sonu)|day|week(day|end)s?|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)\b/;
+const MEAL =
+  /^(sabah|kahvalti|kusluk|ara\b|ogle|ikindi|aksam|gece|yatmadan|yatarken|sahur|iftar|ogun\b|breakfast|lunch|dinner|supper|snack|bedtime|(mid.?)?(morning|afternoon)|noon|evening|meal\b)/;
+const DAY =
+  /^(pazartesi|sali|carsamba|persembe|cuma|cumartesi|pazar|pzt|sal|car|crs|per|prs|cum|cmt|cts|paz|gun|hafta ?(ici|sonu)|day|week(day|end)s?|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)\b/;
 const OPTION = /^(secenek|alternatif|menu|option)\b/;
 const TIME = /^\W*(saat|time|\d\d?[:.]\d\d)[\W\d]*$/;
 const LONGEST_LABEL = 5;
@@ -37,5 +39,7 @@ export function isFigure(text: Text): boolean {
 }
 
 export function opensWithAmount(text: Text): boolean {
-  return /^\W*(\d|½|(yarim|ceyrek|bir|iki|uc|dort|bes|half|one|two)\b)/.test(fold(textOf(text)));
+  return /^\W*(\d|½|(yarim|ceyrek|bir|iki|uc|dort|bes|half|one|two)\b)/.test(
+    fold(textOf(text)),
+  );
 }

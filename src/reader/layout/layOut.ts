@@ -13,9 +13,19 @@ import { tableLines } from './table';
 const BULLET = /^[•·●○◦▪■□☐✓✔➢►\uE000-\uF8FF]$/;
 
 /** A page's words as lines in reading order. */
-export function layOut({ width, words, rules = [] }: RecognizedPage): SourceLine[] {
+export function layOut({
+  width,
+  words,
+  rules = [],
+}: RecognizedPage): SourceLine[] {
   const printed = words.filter(({ text }) => text.trim() && !BULLET.test(text));
-  const textHeight = Math.max(1, quantile(printed.map(({ box }) => heightOf(box)), 0.7));
+  const textHeight = Math.max(
+    1,
+    quantile(
+      printed.map(({ box }) => heightOf(box)),
+      0.7,
+    ),
+  );
   // A recogniser that finds rules has already levelled the page.
   const level = rules.length > 0 ? printed : levelled(printed, textHeight);
   const phrases = findPhrases(level, rules.filter(isUpright), textHeight);
@@ -27,11 +37,19 @@ export function layOut({ width, words, rules = [] }: RecognizedPage): SourceLine
   }).map(toSourceLine);
 }
 
-function aroundTables(phrases: Phrase[], tables: RuledTable[], setting: Setting): Line[] {
+function aroundTables(
+  phrases: Phrase[],
+  tables: RuledTable[],
+  setting: Setting,
+): Line[] {
   const framed = new Set(tables.flatMap(table => table.phrases));
   let loose = phrases.filter(phrase => !framed.has(phrase));
   const lines = tables.flatMap(({ box, table }) => {
-    const before = loose.filter(phrase => centreY(phrase.box) < (phrase.box.right < box.left ? box.bottom : box.top));
+    const before = loose.filter(
+      phrase =>
+        centreY(phrase.box) <
+        (phrase.box.right < box.left ? box.bottom : box.top),
+    );
     loose = loose.filter(phrase => !before.includes(phrase));
     return [...flowLines(before, setting), ...tableLines(table)];
   });

@@ -1,6 +1,15 @@
 import type { Box } from '../../types/recognition.type';
 
-import { around, boundsOf, centreX, centreY, isUpright, overlapX, overlapY, runsOf } from './geometry';
+import {
+  around,
+  boundsOf,
+  centreX,
+  centreY,
+  isUpright,
+  overlapX,
+  overlapY,
+  runsOf,
+} from './geometry';
 import { isHeading, isLabel } from './labels';
 import { inRows, joined, type Phrase } from './phrases';
 import type { Cell, Table } from './table';
@@ -8,14 +17,27 @@ import type { Cell, Table } from './table';
 export type RuledTable = { box: Box; phrases: Phrase[]; table: Table };
 
 /** The tables that a page's rules draw, from the top down. */
-export function findRuledTables(phrases: Phrase[], rules: Box[], textHeight: number): RuledTable[] {
+export function findRuledTables(
+  phrases: Phrase[],
+  rules: Box[],
+  textHeight: number,
+): RuledTable[] {
   return touchingSets(rules, textHeight / 2)
     .map(frame => {
       const box = around(frame);
-      const inside = phrases.filter(phrase => overlapX(box, phrase.box) > 0 && overlapY(box, phrase.box) > 0);
-      return { box, phrases: inside, table: cellsOf(inside, frame, textHeight) };
+      const inside = phrases.filter(
+        phrase =>
+          overlapX(box, phrase.box) > 0 && overlapY(box, phrase.box) > 0,
+      );
+      return {
+        box,
+        phrases: inside,
+        table: cellsOf(inside, frame, textHeight),
+      };
     })
-    .filter(({ table }) => (table[0]?.length ?? 0) > 1 && !holdsWholeMeals(table))
+    .filter(
+      ({ table }) => (table[0]?.length ?? 0) > 1 && !holdsWholeMeals(table),
+    )
     .sort((a, b) => a.box.top - b.box.top);
 }
 
@@ -23,18 +45,30 @@ export function findRuledTables(phrases: Phrase[], rules: Box[], textHeight: num
 function holdsWholeMeals(table: Table): boolean {
   const isMeal = ({ phrases }: Cell): boolean => {
     const lines = inRows(phrases).map(joined);
-    return lines.slice(0, 1).some(isHeading) && lines.filter(line => !isLabel(line)).length > 1;
+    return (
+      lines.slice(0, 1).some(isHeading) &&
+      lines.filter(line => !isLabel(line)).length > 1
+    );
   };
-  return table.length === 1 || table.flat().filter(isMeal).length > table.flat().length / 3;
+  return (
+    table.length === 1 ||
+    table.flat().filter(isMeal).length > table.flat().length / 3
+  );
 }
 
 function touchingSets(rules: Box[], slack: number): Box[][] {
   let sets: Box[][] = [];
   for (const rule of rules) {
     const touched = sets.filter(set =>
-      set.some(other => overlapX(rule, other) > -slack && overlapY(rule, other) > -slack),
+      set.some(
+        other =>
+          overlapX(rule, other) > -slack && overlapY(rule, other) > -slack,
+      ),
     );
-    sets = [...sets.filter(set => !touched.includes(set)), [rule, ...touched.flat()]];
+    sets = [
+      ...sets.filter(set => !touched.includes(set)),
+      [rule, ...touched.flat()],
+    ];
   }
   return sets;
 }
@@ -44,8 +78,18 @@ function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
   const bounds = around(frame);
   const placed = phrases.map(phrase => {
     const [x, y] = [centreX(phrase.box), centreY(phrase.box)];
-    const walls = frame.filter(rule => isUpright(rule) && rule.top < y && y < rule.bottom).map(centreX);
-    const floors = frame.filter(rule => !isUpright(rule) && rule.left < x && x < rule.right && !underlines(rule, phrase.box, textHeight)).map(centreY);
+    const walls = frame
+      .filter(rule => isUpright(rule) && rule.top < y && y < rule.bottom)
+      .map(centreX);
+    const floors = frame
+      .filter(
+        rule =>
+          !isUpright(rule) &&
+          rule.left < x &&
+          x < rule.right &&
+          !underlines(rule, phrase.box, textHeight),
+      )
+      .map(centreY);
     return {
       phrase,
       top: Math.max(bounds.top, ...floors.filter(floor => floor < y)),
@@ -56,7 +100,8 @@ function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
   const along = (edge: 'top' | 'left'): (typeof placed)[] =>
     runsOf(
       [...placed].sort((a, b) => a[edge] - b[edge]),
-      (place, run) => run.some(other => place[edge] - other[edge] < 0.8 * textHeight),
+      (place, run) =>
+        run.some(other => place[edge] - other[edge] < 0.8 * textHeight),
     );
   const columns = along('left');
   return along('top').map(row =>
@@ -64,11 +109,17 @@ function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
       const places = row.filter(place => column.includes(place));
       const within = places.map(({ phrase }) => phrase);
       const { left, right } = places[0] ?? bounds;
-      return { phrases: within, margin: right - Math.min(textHeight, boundsOf(within).left - left) };
+      return {
+        phrases: within,
+        margin: right - Math.min(textHeight, boundsOf(within).left - left),
+      };
     }),
   );
 }
 
 function underlines(rule: Box, text: Box, textHeight: number): boolean {
-  return Math.abs(rule.left - text.left) + Math.abs(rule.right - text.right) < textHeight / 2;
+  return (
+    Math.abs(rule.left - text.left) + Math.abs(rule.right - text.right) <
+    textHeight / 2
+  );
 }

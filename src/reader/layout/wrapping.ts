@@ -5,7 +5,8 @@ import { isHeading, opensWithAmount } from './labels';
 import { inRows, joined, type Phrase, textOf } from './phrases';
 import type { Line } from './sourceLine';
 
-const OPEN_ENDED = /([,+/(=]|\([^)]*|\b(ve|veya|ya|ya da|yada|ile|or|and|with|of|yarim|ceyrek))$/;
+const OPEN_ENDED =
+  /([,+/(=]|\([^)]*|\b(ve|veya|ya|ya da|yada|ile|or|and|with|of|yarim|ceyrek))$/;
 const ENDS_IN_AMOUNT = /([,+;:]|\b(ve|veya|da|ile|or|and)) ?\d+([,./-]\d)?$/;
 const CARRIES_ON = /^[\p{Ll}(+]/u;
 
@@ -36,5 +37,8 @@ function continues(above: Phrase, below: Phrase, margin: number): boolean {
   if (isHeading(below) || ending.endsWith(':')) return false;
   if (OPEN_ENDED.test(ending) || ENDS_IN_AMOUNT.test(ending)) return true;
   const opening = textOf(below);
-  return CARRIES_ON.test(opening) && (!opensWithAmount(below) || /^[(+]/.test(opening));
+  return (
+    CARRIES_ON.test(opening) &&
+    (!opensWithAmount(below) || /^[(+]/.test(opening))
+  );
 }

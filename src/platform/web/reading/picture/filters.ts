@@ -4,11 +4,18 @@ import { emptyGray, type Gray } from './gray';
 export function smoothed({ width, height, data }: Gray): Gray {
   const across = data.slice();
   for (let at = 1; at < data.length - 1; at++) {
-    across[at] = ((data[at - 1] ?? 0) + 2 * (data[at] ?? 0) + (data[at + 1] ?? 0) + 2) >> 2;
+    across[at] =
+      ((data[at - 1] ?? 0) + 2 * (data[at] ?? 0) + (data[at + 1] ?? 0) + 2) >>
+      2;
   }
   const both = across.slice();
   for (let at = width; at < data.length - width; at++) {
-    both[at] = ((across[at - width] ?? 0) + 2 * (across[at] ?? 0) + (across[at + width] ?? 0) + 2) >> 2;
+    both[at] =
+      ((across[at - width] ?? 0) +
+        2 * (across[at] ?? 0) +
+        (across[at + width] ?? 0) +
+        2) >>
+      2;
   }
   return { width, height, data: both };
 }
@@ -25,7 +32,8 @@ export function brightest(picture: Gray, radius: number): Gray {
 
 function inverted(picture: Gray): Gray {
   const data = new Uint8ClampedArray(picture.data.length);
-  for (let at = 0; at < data.length; at++) data[at] = 255 - (picture.data[at] ?? 0);
+  for (let at = 0; at < data.length; at++)
+    data[at] = 255 - (picture.data[at] ?? 0);
   return { ...picture, data };
 }
 
@@ -51,7 +59,10 @@ function sweep({ width, height, data }: Gray, radius: number): Gray {
       }
     }
     for (let x = 0; x < width; x++) {
-      turned.data[x * height + y] = Math.max(falling[x] ?? 0, rising[x + span - 1] ?? 0);
+      turned.data[x * height + y] = Math.max(
+        falling[x] ?? 0,
+        rising[x + span - 1] ?? 0,
+      );
     }
   }
   return turned;

@@ -29,16 +29,28 @@ export function findPaper(photo: Gray): Quad {
   const coarse = shrunk(bare, COARSE_FACTOR);
   const { width, height } = coarse;
   const edge = (length: number, across: number, place: Side['place']): Line =>
-    findEdge(coarse, { length, reach: Math.floor(across * 0.45), place }, print);
+    findEdge(
+      coarse,
+      { length, reach: Math.floor(across * 0.45), place },
+      print,
+    );
 
   // Clockwise, so that the paper is always on the same hand.
   const top = edge(width, height, (x, y) => ({ x, y }));
   const right = edge(height, width, (y, x) => ({ x: width - 1 - x, y }));
-  const bottom = edge(width, height, (x, y) => ({ x: width - 1 - x, y: height - 1 - y }));
+  const bottom = edge(width, height, (x, y) => ({
+    x: width - 1 - x,
+    y: height - 1 - y,
+  }));
   const left = edge(height, width, (y, x) => ({ x, y: height - 1 - y }));
   const scale = factor * COARSE_FACTOR;
   return mapQuad(
-    [crossing(left, top), crossing(top, right), crossing(right, bottom), crossing(bottom, left)],
+    [
+      crossing(left, top),
+      crossing(top, right),
+      crossing(right, bottom),
+      crossing(bottom, left),
+    ],
     ({ x, y }) => ({ x: (x + 0.5) * scale, y: (y + 0.5) * scale }),
   );
 }
@@ -55,9 +67,13 @@ function findEdge(picture: Gray, side: Side, print: Point[]): Line {
       let score = 0;
       for (let along = 0; along < length; along += 2) {
         const depth = (from + slope * along + 0.5) | 0;
-        if (depth > 0 && depth < reach) score += 2 * (steps[depth * length + along] ?? 0);
+        if (depth > 0 && depth < reach)
+          score += 2 * (steps[depth * length + along] ?? 0);
       }
-      if (score > best.score && !cutsPrint([place(0, from), place(length, to)], print)) {
+      if (
+        score > best.score &&
+        !cutsPrint([place(0, from), place(length, to)], print)
+      ) {
         // A little inside the edge, so that none of the ground is left.
         best = { from: from + 1.5, to: to + 1.5, score };
       }
@@ -66,14 +82,18 @@ function findEdge(picture: Gray, side: Side, print: Point[]): Line {
   return [place(0, best.from), place(length, best.to)];
 }
 
-function stepsFrom(picture: Gray, { length, reach, place }: Side): Float32Array {
+function stepsFrom(
+  picture: Gray,
+  { length, reach, place }: Side,
+): Float32Array {
   const steps = new Float32Array(length * reach);
   const valueAt = ({ x, y }: Point): number => pixelAt(picture, x, y);
   for (let depth = 1; depth < reach; depth++) {
     for (let along = 0; along < length; along++) {
       const inner = valueAt(place(along, depth + 1));
       const step = (inner - valueAt(place(along, depth - 1))) / (inner + 10);
-      steps[depth * length + along] = Math.max(-0.5, Math.min(1, step / CLEAR_STEP)) + step / 4;
+      steps[depth * length + along] =
+        Math.max(-0.5, Math.min(1, step / CLEAR_STEP)) + step / 4;
     }
   }
   return steps;
@@ -82,7 +102,10 @@ function stepsFrom(picture: Gray, { length, reach, place }: Side): Float32Array 
 /** The edge of a shadow or of a shaded cell has print beyond it; the paper's has none. */
 function cutsPrint([a, b]: Line, print: Point[]): boolean {
   const margin = (TILE / COARSE_FACTOR) * Math.hypot(b.x - a.x, b.y - a.y);
-  const beyond = print.filter(({ x, y }) => (b.x - a.x) * (y - a.y) - (b.y - a.y) * (x - a.x) < -margin / 2);
+  const beyond = print.filter(
+    ({ x, y }) =>
+      (b.x - a.x) * (y - a.y) - (b.y - a.y) * (x - a.x) < -margin / 2,
+  );
   return beyond.length > MOST_PRINT_OUTSIDE;
 }
 
@@ -92,14 +115,22 @@ function printedTiles(picture: Gray, bare: Gray): Point[] {
   for (let top = 0; top + TILE <= picture.height; top += TILE) {
     for (let left = 0; left + TILE <= picture.width; left += TILE) {
       if (isPrinted(picture, bare, left, top)) {
-        tiles.push({ x: (left + TILE / 2) / COARSE_FACTOR, y: (top + TILE / 2) / COARSE_FACTOR });
+        tiles.push({
+          x: (left + TILE / 2) / COARSE_FACTOR,
+          y: (top + TILE / 2) / COARSE_FACTOR,
+        });
       }
     }
   }
   return tiles;
 }
 
-function isPrinted(picture: Gray, bare: Gray, left: number, top: number): boolean {
+function isPrinted(
+  picture: Gray,
+  bare: Gray,
+  left: number,
+  top: number,
+): boolean {
   let dark = 0;
   let even = 0;
   for (let y = top; y < top + TILE; y++) {

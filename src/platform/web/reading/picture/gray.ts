@@ -31,7 +31,10 @@ export function upsideDown(picture: Gray): Gray {
 /** Averages each square of `factor` pixels a side. */
 export function shrunk(picture: Gray, factor: number): Gray {
   if (factor <= 1) return picture;
-  const small = emptyGray(Math.floor(picture.width / factor), Math.floor(picture.height / factor));
+  const small = emptyGray(
+    Math.floor(picture.width / factor),
+    Math.floor(picture.height / factor),
+  );
   for (let y = 0; y < small.height; y++) {
     for (let x = 0; x < small.width; x++) {
       let sum = 0;
@@ -51,7 +54,11 @@ export function quarterTurned(picture: Gray): Gray {
   const turned = emptyGray(picture.height, picture.width);
   for (let y = 0; y < turned.height; y++) {
     for (let x = 0; x < turned.width; x++) {
-      turned.data[y * turned.width + x] = pixelAt(picture, y, turned.width - 1 - x);
+      turned.data[y * turned.width + x] = pixelAt(
+        picture,
+        y,
+        turned.width - 1 - x,
+      );
     }
   }
   return turned;

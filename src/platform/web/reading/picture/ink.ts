@@ -34,7 +34,10 @@ export function darknessOf(picture: Gray, strokeRadius: number): Gray {
 /** Brings print under glare, and coloured print, up to the strength of black. */
 export function evened(darkness: Gray, tile: number): Gray {
   const { width, height, data } = darkness;
-  const peaks = emptyGray(Math.ceil(width / tile) + 1, Math.ceil(height / tile) + 1);
+  const peaks = emptyGray(
+    Math.ceil(width / tile) + 1,
+    Math.ceil(height / tile) + 1,
+  );
   peaks.data.fill(FAINTEST_PRINT);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
@@ -50,7 +53,8 @@ export function evened(darkness: Gray, tile: number): Gray {
     for (let x = 0; x < width; x++) {
       const value = data[y * width + x] ?? 0;
       if (value === 0) continue;
-      ink.data[y * width + x] = (255 * value) / sample(strength, x / tile - 0.5, y / tile - 0.5);
+      ink.data[y * width + x] =
+        (255 * value) / sample(strength, x / tile - 0.5, y / tile - 0.5);
     }
   }
   return ink;

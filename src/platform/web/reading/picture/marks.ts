@@ -1,4 +1,9 @@
-import { areLevel, boundsOf, centreY, heightOf } from '../../../../reader/layout/geometry';
+import {
+  areLevel,
+  boundsOf,
+  centreY,
+  heightOf,
+} from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import type { Gray } from './gray';
@@ -17,7 +22,12 @@ export function findMarks({ width, data }: Gray, threshold: number): Mark[] {
   };
   for (let start = 0; start < unseen.length; start++) {
     if ((unseen[start] ?? 0) <= threshold) continue;
-    const box = { left: width, top: Math.floor(start / width), right: 0, bottom: 0 };
+    const box = {
+      left: width,
+      top: Math.floor(start / width),
+      right: 0,
+      bottom: 0,
+    };
     let area = 0;
     visit(start);
     for (let at = waiting.pop(); at !== undefined; at = waiting.pop()) {
@@ -38,13 +48,19 @@ export function findMarks({ width, data }: Gray, threshold: number): Mark[] {
 }
 
 /** Links marks from left to right, across gaps of up to `reach` of the text's height. */
-export function chainMarks(marks: Mark[], reach: (height: number) => number): Mark[][] {
+export function chainMarks(
+  marks: Mark[],
+  reach: (height: number) => number,
+): Mark[][] {
   const chains: Mark[][] = [];
   // Only a chain's last few marks say where it is heading, since paper bends.
   let open: { chain: Mark[]; end: Box }[] = [];
   for (const mark of [...marks].sort((a, b) => a.box.left - b.box.left)) {
-    const offset = (end: Box): number => Math.abs(centreY(end) - centreY(mark.box));
-    open = open.filter(({ end }) => mark.box.left - end.right <= reach(heightOf(end)));
+    const offset = (end: Box): number =>
+      Math.abs(centreY(end) - centreY(mark.box));
+    open = open.filter(
+      ({ end }) => mark.box.left - end.right <= reach(heightOf(end)),
+    );
     const [nearest] = open
       .filter(({ end }) => areLevel(end, mark.box))
       .sort((a, b) => offset(a.end) - offset(b.end));

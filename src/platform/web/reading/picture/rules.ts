@@ -42,10 +42,13 @@ function findRuns({ width, height, data }: Gray, { along, across }: Way): Gray {
   const seen = new Uint8Array(data.length);
   const aside = CLEARANCE * across;
   const isThin = (at: number): boolean =>
-    (data[at] ?? 0) > FAINTEST_RULE + 1.6 * Math.max(data[at - aside] ?? 0, data[at + aside] ?? 0);
+    (data[at] ?? 0) >
+    FAINTEST_RULE +
+      1.6 * Math.max(data[at - aside] ?? 0, data[at + aside] ?? 0);
 
   for (let start = 0; start < data.length; start++) {
-    if ((data[start] ?? 0) <= FAINTEST_RULE || seen[start] || !isThin(start)) continue;
+    if ((data[start] ?? 0) <= FAINTEST_RULE || seen[start] || !isThin(start))
+      continue;
     let end = start;
     let thin = 0;
     let strength = 0;
@@ -66,13 +69,22 @@ function findRuns({ width, height, data }: Gray, { along, across }: Way): Gray {
 }
 
 /** Leaves only the ink that carries on at both sides: the tail of a letter. */
-function rubOut({ width, data }: Gray, runs: Gray, box: Box, { across }: Way): void {
+function rubOut(
+  { width, data }: Gray,
+  runs: Gray,
+  box: Box,
+  { across }: Way,
+): void {
   const aside = CLEARANCE * across;
   for (let y = box.top; y < box.bottom; y++) {
     for (let at = y * width + box.left; at < y * width + box.right; at++) {
       if (!runs.data[at]) continue;
       const passing = Math.min(data[at - aside] ?? 0, data[at + aside] ?? 0);
-      for (let near = at - 2 * across; near <= at + 2 * across; near += across) {
+      for (
+        let near = at - 2 * across;
+        near <= at + 2 * across;
+        near += across
+      ) {
         data[near] = Math.min(data[near] ?? 0, passing);
       }
     }

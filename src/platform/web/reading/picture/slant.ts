@@ -1,4 +1,9 @@
-import { around, centreY, median, padded } from '../../../../reader/layout/geometry';
+import {
+  around,
+  centreY,
+  median,
+  padded,
+} from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import { type Gray, pixelAt } from './gray';
@@ -14,7 +19,12 @@ const WORDS_TO_SEE_FAN = 16;
  * The quad that holds all the print, its top and bottom running with the lines.
  * It keeps the same margin on both sides, which shows where lines had to wrap.
  */
-export function slantedFrame(ink: Gray, words: Box[], print: Box[], margin: number): Quad {
+export function slantedFrame(
+  ink: Gray,
+  words: Box[],
+  print: Box[],
+  margin: number,
+): Quad {
   const slope = slopeOf(ink, words);
   const fan = fanOf(ink, words);
   const middle = { x: ink.width / 2, y: median(words.map(centreY)) };
@@ -23,15 +33,29 @@ export function slantedFrame(ink: Gray, words: Box[], print: Box[], margin: numb
     y: middle.y + down + (slope + fan * down) * across,
   });
   const levelled = (x: number, y: number): Box => {
-    const across = (x - middle.x + slope * (y - middle.y)) / (1 + slope * slope);
+    const across =
+      (x - middle.x + slope * (y - middle.y)) / (1 + slope * slope);
     const down = (y - middle.y - slope * across) / (1 + fan * across);
-    return { left: -Math.abs(across), right: Math.abs(across), top: down, bottom: down };
+    return {
+      left: -Math.abs(across),
+      right: Math.abs(across),
+      top: down,
+      bottom: down,
+    };
   };
   const corners = print.flatMap(box =>
-    [box.left, box.right].flatMap(x => [levelled(x, box.top), levelled(x, box.bottom)]),
+    [box.left, box.right].flatMap(x => [
+      levelled(x, box.top),
+      levelled(x, box.bottom),
+    ]),
   );
   const { left, top, right, bottom } = padded(around(corners), margin, margin);
-  return [onPage(left, top), onPage(right, top), onPage(right, bottom), onPage(left, bottom)];
+  return [
+    onPage(left, top),
+    onPage(right, top),
+    onPage(right, bottom),
+    onPage(left, bottom),
+  ];
 }
 
 /** How much the slope grows with each pixel down a page seen from one side. */
@@ -42,7 +66,9 @@ function fanOf(ink: Gray, words: Box[]): number {
   const change = slopeOf(ink, lower) - slopeOf(ink, upper);
   const distance = median(lower.map(centreY)) - median(upper.map(centreY));
   const fan = change / distance;
-  return Math.abs(change) > LEAST_FAN && Math.abs(fan) * ink.width < STEEPEST ? fan : 0;
+  return Math.abs(change) > LEAST_FAN && Math.abs(fan) * ink.width < STEEPEST
+    ? fan
+    : 0;
 }
 
 function slopeOf(ink: Gray, words: Box[]): number {
@@ -69,7 +95,11 @@ function inkedPoints(ink: Gray, box: Box): Point[] {
 }
 
 /** Seen along its lines, a page's ink piles up in a few rows. */
-function sharpnessOf(points: Point[], slope: number, { width, height }: Gray): number {
+function sharpnessOf(
+  points: Point[],
+  slope: number,
+  { width, height }: Gray,
+): number {
   const rows = new Uint32Array(height + 2 * width);
   let pairs = 0;
   for (const { x, y } of points) {

@@ -1,4 +1,11 @@
-import { boundsOf, heightOf, median, padded, shareOf, widthOf } from '../../../../reader/layout/geometry';
+import {
+  boundsOf,
+  heightOf,
+  median,
+  padded,
+  shareOf,
+  widthOf,
+} from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import { findPaper } from './findPaper';
@@ -24,13 +31,20 @@ export function straightened(photo: Gray): Gray | null {
   const { paper, ink, marks, words } = survey(photo);
   if (words.length === 0) return null;
   const line = median(words.map(heightOf));
-  const print = marks.map(({ box }) => box).filter(box => heightOf(box) > line / 2 && isClearOfEdges(box, ink));
-  const frame = mapQuad(slantedFrame(ink, words, [...words, ...print], 1.5 * line), ({ x, y }) =>
-    pointIn(paper, x / ink.width, y / ink.height),
+  const print = marks
+    .map(({ box }) => box)
+    .filter(box => heightOf(box) > line / 2 && isClearOfEdges(box, ink));
+  const frame = mapQuad(
+    slantedFrame(ink, words, [...words, ...print], 1.5 * line),
+    ({ x, y }) => pointIn(paper, x / ink.width, y / ink.height),
   );
   const { width, height } = sizeOf(frame);
   const scale = (LINE / line) * (ink.height / sizeOf(paper).height);
-  return warped(photo, frame, Math.min(scale, Math.sqrt(MOST_PIXELS / (width * height))));
+  return warped(
+    photo,
+    frame,
+    Math.min(scale, Math.sqrt(MOST_PIXELS / (width * height))),
+  );
 }
 
 /** A first, small look at the page, turned so that its lines run across. */
@@ -48,22 +62,33 @@ function survey(photo: Gray): Survey {
 /** Letters stand closer than lines do, so they only form words the right way round. */
 function withWords(paper: Quad, ink: Gray): Survey {
   const marks = findMarks(ink, INKED);
-  const letters = marks.filter(({ box }) => heightOf(box) >= 5 && heightOf(box) < SURVEY_SIZE / 12);
+  const letters = marks.filter(
+    ({ box }) => heightOf(box) >= 5 && heightOf(box) < SURVEY_SIZE / 12,
+  );
   const words = chainMarks(letters, height => 0.5 * height)
     .filter(chain => chain.length > 1)
     .map(boundsOf)
-    .filter(box => widthOf(box) > 2.5 * heightOf(box) && isOnBarePaper(box, ink));
+    .filter(
+      box => widthOf(box) > 2.5 * heightOf(box) && isOnBarePaper(box, ink),
+    );
   return { paper, ink, marks, words };
 }
 
 /** The grain of a table top makes marks too, but leaves no clean space between them. */
 export function isOnBarePaper(box: Box, ink: Gray): boolean {
   const margin = Math.max(4, heightOf(box) / 2);
-  return shareOf(pixelsIn(ink, padded(box, margin, margin)), value => value < INKED / 4) > 0.5;
+  return (
+    shareOf(
+      pixelsIn(ink, padded(box, margin, margin)),
+      value => value < INKED / 4,
+    ) > 0.5
+  );
 }
 
 function isClearOfEdges(box: Box, { width, height }: Gray): boolean {
-  return Math.min(box.left, box.top, width - box.right, height - box.bottom) > 2;
+  return (
+    Math.min(box.left, box.top, width - box.right, height - box.bottom) > 2
+  );
 }
 
 function lengthOf(words: Box[]): number {

@@ -1,4 +1,15 @@
-import { areLevel, boundsOf, centreY, heightOf, overlapX, overlapY, padded, runsOf, standsBetween, widthOf } from '../../../../reader/layout/geometry';
+import {
+  areLevel,
+  boundsOf,
+  centreY,
+  heightOf,
+  overlapX,
+  overlapY,
+  padded,
+  runsOf,
+  standsBetween,
+  widthOf,
+} from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import type { Gray } from './gray';
@@ -12,30 +23,49 @@ export type Strip = { box: Box; marks: Mark[] };
 const SMALLEST_MARK = 6;
 const SHORTEST_LETTER = 0.36 * LINE;
 const TALLEST_LETTER = 4 * LINE;
-const WIDEST_SPACE = 1.5 * LINE;
+const WIDEST_SPACE = 1.1 * LINE;
 
 export function findStrips(ink: Gray, rules: Box[]): Strip[] {
   const marks = findMarks(ink, INKED).filter(
-    mark => mark.area >= SMALLEST_MARK && heightOf(mark.box) < TALLEST_LETTER && !isScrapOfRule(mark, rules),
+    mark =>
+      mark.area >= SMALLEST_MARK &&
+      heightOf(mark.box) < TALLEST_LETTER &&
+      !isScrapOfRule(mark, rules),
   );
   const uprights = rules.filter(rule => heightOf(rule) > widthOf(rule));
   const strips = chained(partedByLine(marks.filter(isCharacter)))
-    .flatMap(chain => runsOf(chain, (mark, run) => !uprights.some(rule => standsBetween(rule, boundsOf(run.slice(-1)), mark.box))))
+    .flatMap(chain =>
+      runsOf(
+        chain,
+        (mark, run) =>
+          !uprights.some(rule =>
+            standsBetween(rule, boundsOf(run.slice(-1)), mark.box),
+          ),
+      ),
+    )
     .map(toStrip);
   const lettered = strips.filter(strip => strip.marks.some(isLetter));
   const taken = new Set(lettered.flatMap(strip => strip.marks));
-  const loose = marks.filter(mark => !taken.has(mark) && !adopt(lettered, mark));
-  return [...lettered.map(strip => strip.marks), ...loose.filter(isDash).map(mark => [mark])]
+  const loose = marks.filter(
+    mark => !taken.has(mark) && !adopt(lettered, mark),
+  );
+  return [
+    ...lettered.map(strip => strip.marks),
+    ...loose.filter(isDash).map(mark => [mark]),
+  ]
     .map(toStrip)
     .filter(({ box }) => isOnBarePaper(box, ink))
     .sort((a, b) => a.box.top - b.box.top);
 }
 
 export function isDash({ box }: Pick<Mark, 'box'>): boolean {
-  return heightOf(box) < SHORTEST_LETTER && widthOf(box) > Math.max(LINE / 5, 1.4 * heightOf(box));
+  return (
+    heightOf(box) < SHORTEST_LETTER &&
+    widthOf(box) > Math.max(LINE / 5, 1.4 * heightOf(box))
+  );
 }
 
-function isLetter({ box }: Mark): boolean {
+export function isLetter({ box }: Mark): boolean {
   return heightOf(box) >= SHORTEST_LETTER;
 }
 
@@ -48,13 +78,19 @@ function chained(letters: Mark[]): Mark[][] {
 }
 
 function toStrip(marks: Mark[]): Strip {
-  return { box: boundsOf(marks), marks: [...marks].sort((a, b) => a.box.left - b.box.left) };
+  return {
+    box: boundsOf(marks),
+    marks: [...marks].sort((a, b) => a.box.left - b.box.left),
+  };
 }
 
 function isScrapOfRule({ box }: Mark, rules: Box[]): boolean {
   return rules.some(rule => {
     const reach = padded(rule, 5, 5);
-    return overlapX(reach, box) >= widthOf(box) && overlapY(reach, box) >= heightOf(box);
+    return (
+      overlapX(reach, box) >= widthOf(box) &&
+      overlapY(reach, box) >= heightOf(box)
+    );
   });
 }
 
@@ -64,15 +100,21 @@ function partedByLine(letters: Mark[]): Mark[] {
   const lines = chained(letters.filter(mark => !isTall(mark))).map(boundsOf);
   return letters.flatMap(mark => {
     if (!isTall(mark)) return [mark];
-    const beside = lines.filter(line => overlapX(line, mark.box) > -LINE && areLevel(line, mark.box));
+    const beside = lines.filter(
+      line => overlapX(line, mark.box) > -LINE && areLevel(line, mark.box),
+    );
     if (beside.every(a => beside.every(b => areLevel(a, b)))) return [mark];
-    return beside.map(({ top, bottom }) => ({ ...mark, box: { ...mark.box, top, bottom } }));
+    return beside.map(({ top, bottom }) => ({
+      ...mark,
+      box: { ...mark.box, top, bottom },
+    }));
   });
 }
 
 /** Gives an accent, a comma or a hyphen to the line it belongs to, if there is one. */
 function adopt(strips: Strip[], mark: Mark): boolean {
-  const offset = ({ box }: Strip): number => Math.abs(centreY(box) - centreY(mark.box));
+  const offset = ({ box }: Strip): number =>
+    Math.abs(centreY(box) - centreY(mark.box));
   const [nearest] = strips
     .filter(({ box }) =>
       overlapX(box, mark.box) > 0

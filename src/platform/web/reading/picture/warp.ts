@@ -5,14 +5,21 @@ export type Point = { x: number; y: number };
 /** Corners, clockwise from the top left. */
 export type Quad = [Point, Point, Point, Point];
 
-type Perspective = Record<'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h', number>;
+type Perspective = Record<
+  'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h',
+  number
+>;
 
-export function mapQuad([a, b, c, d]: Quad, map: (corner: Point) => Point): Quad {
+export function mapQuad(
+  [a, b, c, d]: Quad,
+  map: (corner: Point) => Point,
+): Quad {
   return [map(a), map(b), map(c), map(d)];
 }
 
 export function sizeOf([a, b, c, d]: Quad): { width: number; height: number } {
-  const between = (p: Point, q: Point): number => Math.hypot(p.x - q.x, p.y - q.y);
+  const between = (p: Point, q: Point): number =>
+    Math.hypot(p.x - q.x, p.y - q.y);
   return {
     width: (between(a, b) + between(d, c)) / 2,
     height: (between(a, d) + between(b, c)) / 2,
@@ -29,7 +36,10 @@ export function pointIn(quad: Quad, u: number, v: number): Point {
 /** The quad as an upright rectangle, `scale` times its size. */
 export function warped(picture: Gray, quad: Quad, scale: number): Gray {
   const size = sizeOf(quad);
-  const flat = emptyGray(Math.ceil(size.width * scale), Math.ceil(size.height * scale));
+  const flat = emptyGray(
+    Math.ceil(size.width * scale),
+    Math.ceil(size.height * scale),
+  );
   // Sampling alone would skip over thin strokes when it shrinks by much.
   const factor = Math.max(1, Math.floor(1 / scale));
   const source = shrunk(picture, factor);
@@ -41,21 +51,31 @@ export function warped(picture: Gray, quad: Quad, scale: number): Gray {
     for (let x = 0; x < flat.width; x++) {
       const u = x / flat.width;
       const near = 1 / (g * u + h * v + 1);
-      flat.data[y * flat.width + x] = sample(source, (a * u + b * v + c) * near, (d * u + e * v + f) * near);
+      flat.data[y * flat.width + x] = sample(
+        source,
+        (a * u + b * v + c) * near,
+        (d * u + e * v + f) * near,
+      );
     }
   }
   return flat;
 }
 
 /** The value between pixels. Past the picture's edge, that of the edge. */
-export function sample({ width, height, data }: Gray, atX: number, atY: number): number {
+export function sample(
+  { width, height, data }: Gray,
+  atX: number,
+  atY: number,
+): number {
   const x = atX < 0 ? 0 : atX > width - 1.001 ? width - 1.001 : atX;
   const y = atY < 0 ? 0 : atY > height - 1.001 ? height - 1.001 : atY;
   const across = x - (x | 0);
   const down = y - (y | 0);
   const at = (y | 0) * width + (x | 0);
   const above = (data[at] ?? 0) * (1 - across) + (data[at + 1] ?? 0) * across;
-  const below = (data[at + width] ?? 0) * (1 - across) + (data[at + width + 1] ?? 0) * across;
+  const below =
+    (data[at + width] ?? 0) * (1 - across) +
+    (data[at + width + 1] ?? 0) * across;
   return above * (1 - down) + below * down;
 }
 

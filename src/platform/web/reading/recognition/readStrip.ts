@@ -1,0 +1,70 @@
+import { runsOf, widthOf } from '../../../../reader/layout/geometry';
+import type { Box, Word } from '../../../../types/recognition.type';
+import { withoutBullet } from '../picture/bullets';
+import { cutOut, SIDE_MARGIN, type Treatment } from '../picture/cutOut';
+import type { Gray } from '../picture/gray';
+import { LINE } from '../picture/straighten';
+import { isDash, type Strip } from '../picture/strips';
+
+import type { Engines, Glyph, Model } from './engine';
+import { withDigitsRestored } from './lookAlikes';
+import { type Opinion, vote } from './vote';
+
+export const AS_IT_IS: Treatment = { stretch: 1, sharpen: 0 };
+const SHARPER: Treatment = { stretch: 1.1, sharpen: 1.5 };
+const WIDER: Treatment = { stretch: 1.3, sharpen: 1.5 };
+const WIDEST: Treatment = { stretch: 1.35, sharpen: 0 };
+const SURE = 0.9;
+
+/**
+ * Reads one line. Unless that gives plain, sure words, the English model reads
+ * it too, and where the two see different numbers, both look again.
+ */
+export async function readStrip(strip: Strip, ink: Gray, engines: Engines): Promise<Word[]> {
+  if (isDash(strip)) return [{ text: '-', box: strip.box, confidence: 1 }];
+  const { box } = withoutBullet(strip, ink);
+
+  async function ask(model: Model, treatment: Treatment): Promise<Opinion> {
+    const onPage = (x: number): number => box.left - SIDE_MARGIN + x / treatment.stretch;
+    const glyphs = await engines[model](cutOut(ink, box, treatment));
+    const placed = glyphs.map(glyph => ({ ...glyph, left: onPage(glyph.left), right: onPage(glyph.right) }));
+    return { model, glyphs: withDigitsRestored(placed, widthOf(box) < LINE) };
+  }
+
+  const first = await ask('tur', AS_IT_IS);
+  const isSure = first.glyphs.every(glyph => glyph.confidence > SURE);
+  if (isSure && !numbersIn(first) && widthOf(box) > LINE) return toWords(first.glyphs, box);
+  const second = await ask('eng', SHARPER);
+  const isSettled = isSure && numbersIn(first) !== '' && numbersIn(first) === numbersIn(second);
+  const more = isSettled ? [] : await Promise.all([ask('tur', WIDER), ask('eng', WIDEST)]);
+  return toWords(vote(first, [second, ...more]), box);
+}
+
+function numbersIn({ glyphs }: Opinion): string {
+  const line = glyphs.map(({ text }) => text).join('');
+  return line.match(/(?<![\p{L}\d])\d+([,.:/-]\d+)*/gu)?.join(' ') ?? '';
+}
+
+function toWords(glyphs: Glyph[], box: Box): Word[] {
+  const words = runsOf(glyphs, ({ text }) => text !== ' ')
+    .map(run => run.filter(({ text }) => text !== ' '))
+    .filter(run => run.length > 0);
+  // Ink that could not be read must still show up, as something to check.
+  if (words.length === 0) return [{ text: '?', box, confidence: 0 }];
+  return words.map((word, index) => ({
+    text: word.map(({ text }) => text).join(''),
+    confidence: confidenceOf(word),
+    box: {
+      ...box,
+      left: index === 0 ? box.left : Math.min(...word.map(({ left }) => left)),
+      right: index === words.length - 1 ? box.right : Math.max(...word.map(({ right }) => right)),
+    },
+  }));
+}
+
+/** A number is as sure as its weakest digit; a word can bear one weak letter. */
+function confidenceOf(word: Glyph[]): number {
+  const digits = word.filter(({ text }) => /[\d½]/.test(text));
+  if (digits.length > 0) return Math.min(...digits.map(({ confidence }) => confidence));
+  return (word.reduce((sum, { confidence }) => sum + confidence, 0) / word.length) ** 2;
+}

@@ -1,6 +1,7 @@
 import {
   DarkTheme,
   DefaultTheme,
+  type NavigationAction,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -20,7 +21,7 @@ import type { Routes } from '../types/routes.type';
 
 import { ReminderKeeper } from './ReminderKeeper';
 import { ScreenFrame } from './ScreenFrame';
-import { linksFor } from './links';
+import { homeOf, linksFor } from './links';
 import { OPEN_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import { useLanding } from './useLanding';
 
@@ -52,12 +53,19 @@ export function RootStack(): ReactNode {
     ...OPEN_SCREENS,
   };
 
+  // The browser's Back and Forward can ask for a screen from before signing in or out.
+  function onUnhandled({ type }: NavigationAction): void {
+    if (type === 'RESET')
+      navigation.reset({ routes: [homeOf(userId !== undefined)] });
+  }
+
   return (
     <NavigationContainer
       ref={navigation}
       linking={linking}
       onReady={onScreenChange}
       onStateChange={onScreenChange}
+      onUnhandledAction={onUnhandled}
       theme={{ ...base, colors: { ...base.colors, background } }}
       documentTitle={{ formatter: tabTitle }}
     >

@@ -42,6 +42,10 @@ const CONFIG = { path: 'app', screens: PATHS };
 
 export type Destination = { name: string; params?: object };
 
+export function homeOf(signedIn: boolean): Destination {
+  return { name: signedIn ? 'Today' : 'Welcome' };
+}
+
 /** The screen at an address, with or without its /app: denk://today has none. */
 function screenAt(address: string): Destination | undefined {
   const path = address.replace(/^\/*(app(\/|$))?/, '/app/');
@@ -52,7 +56,7 @@ function screenAt(address: string): Destination | undefined {
 /** Where an address leads this user. One that needs an account waits in `next` for sign-in. */
 export function destinationOf(link: string, signedIn: boolean): Destination {
   const [address = '', code] = link.split('#');
-  const home = { name: signedIn ? 'Today' : 'Welcome' };
+  const home = homeOf(signedIn);
   const asked = screenAt(address) ?? home;
 
   if (asked.name === 'Code')

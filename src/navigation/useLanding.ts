@@ -1,4 +1,8 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import {
+  type NavigationContainerRef,
+  StackActions,
+  type StackActionType,
+} from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
@@ -20,10 +24,9 @@ function wishAfter(
   return route?.name === 'Welcome' ? null : earlier;
 }
 
-function stackFor(destination: Destination): Destination[] {
-  return ['Today', 'Followed'].includes(destination.name)
-    ? [destination]
-    : [{ name: 'Today' }, destination];
+/** A followed list is a home of its own; any other screen has Today behind it. */
+function opening({ name, params }: Destination): StackActionType {
+  return StackActions[name === 'Followed' ? 'replace' : 'push'](name, params);
 }
 
 /**
@@ -49,7 +52,7 @@ export function useLanding(
       if (overtaken || (!asked && home === 'unknown')) return;
       const next = asked ?? (home === 'nothing' ? { name: 'Import' } : null);
       if (next && navigation.getCurrentRoute()?.name !== next.name)
-        navigation.reset({ routes: stackFor(next) });
+        navigation.dispatch(opening(next));
       wish.current = null;
       setDue(false);
     });

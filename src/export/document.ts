@@ -21,7 +21,8 @@ const STYLE = html`<style>
   }
   body {
     font:
-      11pt/1.35 Georgia,
+      11pt/1.25 Charter,
+      Cambria,
       'Noto Serif',
       serif;
     color: ${LIGHT.text};
@@ -60,7 +61,7 @@ const STYLE = html`<style>
   }
   th,
   td {
-    padding: 0.25em 0.45em;
+    padding: 0.15em 0.45em;
     border-bottom: 0.5pt solid #cbd5e1;
     text-align: left;
     vertical-align: top;
@@ -136,6 +137,7 @@ const STYLE = html`<style>
   .days th,
   .days td {
     padding: 0.25em 0;
+    white-space: nowrap;
   }
   .clipped {
     overflow: hidden;

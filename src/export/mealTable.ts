@@ -19,10 +19,8 @@ function line(
   { t, language, size }: Setting,
 ): Html {
   const foods = foodLinesOf(items, size, language);
-  const names = foods.map(({ name, starred, example }) =>
-    example
-      ? t('exports.list.example', { name })
-      : `${name}${starred ? ' *' : ''}`,
+  const names = foods.map(({ name, starred }) =>
+    starred ? `${name} *` : name,
   );
   const counts = foods
     .flatMap(food => food.exchanges)
@@ -30,14 +28,15 @@ function line(
       ({ group, count }) =>
         `${t(`common.group.${group}`)}\u00a0×${formatDecimal(count, language)}`,
     );
-  const notes = items.flatMap(({ note, flagged }) => [
-    note,
-    flagged ? t('exports.list.flagged') : '',
-  ]);
+  const notes = [
+    foods.some(food => food.example) && t('exports.list.example'),
+    ...new Set(items.map(item => item.note)),
+    items.some(item => item.flagged) && t('exports.list.flagged'),
+  ];
   return html`<tr class="${joiner && 'joined'}">
     <th>
       ${joiner && html`<i>${joiner}</i>`} ${names.join(' + ')}
-      ${[...new Set(notes)].map(note => note && html`<small>${note}</small>`)}
+      ${notes.map(note => note && html`<small>${note}</small>`)}
     </th>
     <td>${foods.flatMap(food => food.amount || []).join(' + ')}</td>
     <td class="end">${counts.join(', ')}</td>
@@ -77,8 +76,8 @@ export function mealTable(meal: Meal, setting: Setting): Html {
     class="meal ${meal.items.length > KEPT_TOGETHER && 'long'}"
   >
     <colgroup>
-      <col width="42%" />
-      <col width="38%" />
+      <col width="35%" />
+      <col width="47%" />
       <col />
     </colgroup>
     <thead>

@@ -42,7 +42,7 @@ describe('the list', () => {
   test.each([
     'Monday, Tuesday, Wednesday, Thursday, Friday Daily exchanges Meat Milk Vegetable Fruit Bread Fat 4.5 0.5 0 1 2 2',
     'Saturday, Sunday Daily exchanges Meat Milk Vegetable Fruit Bread Fat 5 0.5 1 1 0 2',
-    'Kahvaltı 08:00 Your choice, such as Wholemeal bread 2 thin slices (50 g) Bread ×2',
+    'Kahvaltı 08:00 Wholemeal bread Or another food of this group 2 thin slices (50 g) Bread ×2',
     'peynir az tuzlu 45 g Meat ×1.5',
     'Şekersiz çay',
     'Kahvaltı 10:00 menemen 1 tabak Meat ×2, Vegetable ×1 İkindi',

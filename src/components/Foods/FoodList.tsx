@@ -53,20 +53,25 @@ export function FoodList({
       ? foods
       : foods.slice(0, isSettled ? PAGE : FIRST_SCREEN);
 
+  const title = group
+    ? t(`common.group.${group}`)
+    : t('tables.found', { total: foods.length });
+
   if (foods.length === 0)
     return (
       <View role="alert">
         <EmptyState
           icon="search"
           title={t('tables.noFood')}
-          text={t('tables.noFoodHint')}
+          text={
+            group
+              ? t('tables.noFoodInGroup', { group: title })
+              : t('tables.noFoodHint')
+          }
         />
       </View>
     );
 
-  const title = group
-    ? t(`common.group.${group}`)
-    : t('tables.found', { total: foods.length });
   const isChoice = chosenId !== undefined;
   return (
     <Box gap="xs">

@@ -7,6 +7,7 @@ import { mostParts, withCount } from '../../../core/foods/split';
 import { formatDecimal } from '../../../core/helpers/decimal.helper';
 import type { RowRecord } from '../../../core/schemas/day.schema';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPlan } from '../../store/selectors';
 import { AppText } from '../AppText';
@@ -38,6 +39,7 @@ export default function SwapSheet({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isCramped } = useLayout();
   const size = useAppSelector(
     state => selectPlan(state, date)?.portionSize ?? 'classic',
   );
@@ -72,7 +74,7 @@ export default function SwapSheet({
       footer={
         <>
           {mode === 'split' && <SplitSum draft={draft} total={record.count} />}
-          {mode === 'one' && draft.isComplete && !refusal && (
+          {mode === 'one' && draft.isComplete && !refusal && !isCramped && (
             <AppText variant="caption" weight="semibold" centered>
               {chosen}
             </AppText>

@@ -10,7 +10,7 @@ export const exports = {
     title: 'My exchange list',
     totals: 'Daily exchanges',
     firstOptions: 'Where there is a choice, the totals go by its first option.',
-    example: 'Your choice, such as {{name}}',
+    example: 'Or another food of this group',
     flagged: 'Not checked against the dietitian’s list yet',
     or: 'or',
     option: 'Option {{number}}',

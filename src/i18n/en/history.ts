@@ -24,6 +24,6 @@ export const history = {
   },
   visit: {
     title: 'PDF for your dietitian',
-    text: 'These days on one page, to take to your visit',
+    text: 'One page to take to your visit',
   },
 };

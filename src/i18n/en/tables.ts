@@ -9,6 +9,8 @@ export const tables = {
   showAll: 'Show all',
   noFood: 'No food found',
   noFoodHint: 'Check the spelling, or try a shorter word.',
+  noFoodInGroup:
+    'Only the {{group}} group is searched here. Check the spelling, or try another food.',
   starLegend: '* Raises blood sugar fast: 1 portion a day.',
   discouraged: 'Usually advised against',
   footnote:

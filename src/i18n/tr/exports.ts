@@ -15,7 +15,7 @@ export const exports: typeof english = {
     title: 'Değişim listem',
     totals: 'Günlük değişimler',
     firstOptions: 'Seçenek olan yerlerde toplamlar ilk seçeneğe göredir.',
-    example: 'Seçim sizin, örneğin {{name}}',
+    example: 'Ya da bu gruptan başka bir besin',
     flagged: 'Diyetisyenin listesiyle henüz karşılaştırılmadı',
     or: 'veya',
     option: '{{number}}. seçenek',

@@ -26,6 +26,6 @@ export const history: typeof english = {
   },
   visit: {
     title: 'Diyetisyeniniz için PDF',
-    text: 'Kontrole götürmeniz için tek sayfalık özet',
+    text: 'Kontrol için tek sayfalık özet',
   },
 };

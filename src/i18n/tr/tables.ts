@@ -11,6 +11,8 @@ export const tables: typeof english = {
   showAll: 'Tümünü göster',
   noFood: 'Besin bulunamadı',
   noFoodHint: 'Yazımı kontrol edin ya da daha kısa bir sözcük deneyin.',
+  noFoodInGroup:
+    'Burada yalnızca {{group}} grubu aranır. Yazımı kontrol edin ya da başka bir besin deneyin.',
   starLegend: '* Kan şekerini hızlı yükseltir: günde 1 porsiyon.',
   discouraged: 'Genellikle önerilmez',
   footnote:

@@ -2,7 +2,6 @@
 import { readFileSync } from 'node:fs';
 
 import { readText } from '../src/reader/readList';
-import type { ParsedList } from '../src/types/parsedList.type';
 
 import { firstMenu } from './firstMenu';
 

@@ -9,6 +9,7 @@ import { withAmounts } from './counts/amounts';
 import { nameOf } from './counts/named';
 import { weigh } from './counts/weigh';
 import { cleanLines } from './lines/cleanLines';
+import { withGroupsSpelled } from './lines/legend';
 import { rewrap, splitAtMeals } from './lines/rewrap';
 import { unfoldTables } from './lines/tables';
 import { finishMeals, isPlan, limitsOf } from './meals/finish';
@@ -23,9 +24,9 @@ export function readLines(
   sourceLines: SourceLine[],
   portionSize: PortionSize = 'classic',
 ): ParsedList {
-  const lines = rewrap(unfoldTables(cleanLines(sourceLines))).flatMap(
-    splitAtMeals,
-  );
+  const lines = withGroupsSpelled(
+    rewrap(unfoldTables(cleanLines(sourceLines))),
+  ).flatMap(splitAtMeals);
   const outline = outlineOf(lines);
   const meals = finishMeals(
     withoutOverlap(mergeRepeats(withoutEmpty(planOf(outline, portionSize)))),

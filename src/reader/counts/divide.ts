@@ -148,6 +148,14 @@ function countedAs(food: Food, size: PortionSize): Food {
   );
 }
 
+/**
+ * The classic hand-out lacks these fruits, and the table scales their weight down for swaps. A
+ * dietitian who names one has the published weight in mind, but the two differ, so it is flagged.
+ */
+function isScaledDown({ group, portions }: Food): boolean {
+  return group === 'fruit' && portions.classic.measures.length === 0;
+}
+
 /** Divides a quantity by one exchange: the list's size of it, else the other size, else a rule of thumb. */
 export function divide(
   quantity: Quantity,
@@ -155,6 +163,12 @@ export function divide(
   size: PortionSize,
 ): Share {
   const food = countedAs(tableFood, size);
+  const published =
+    size === 'classic' &&
+    isScaledDown(food) &&
+    byPortion(quantity, food, 'current');
+  if (published)
+    return { ...published, sure: published.sure && !GRAMS[quantity.unit] };
   const own = byPortion(quantity, food, size);
   if (own) return own;
   const rule = byRuleOfThumb(quantity, food);

@@ -51,7 +51,10 @@ export function statedIn(
   amounts: Amount[],
   named: Named | null,
 ): Amount | undefined {
-  const isGroup = named?.food.kind === 'group' && named.mixedWith.length === 0;
+  // Some dietitians count pulses as a group of their own.
+  const isGroup =
+    (named?.food.kind === 'group' || named?.term.text.includes('baklagil')) &&
+    named?.mixedWith.length === 0;
   // A "porsiyon" of meat is a helping, which is more than one exchange.
   const inPortions = named?.saysGroup || named?.food.group !== 'meat';
   return amounts.find(

@@ -1,4 +1,5 @@
-import { has, is, isMark, only } from '../words/terms';
+import { holdsAmount } from '../counts/amounts';
+import { has, is, isMark, namesCountedFood, only } from '../words/terms';
 
 import { cutOut, type Line, lineOf } from './line';
 
@@ -106,7 +107,7 @@ export function alignUnder(header: Cell[], cells: Cell[]): Cell[] | null {
   return row;
 }
 
-export function isBlank(cell: Cell): boolean {
+export function isBlank(cell: Line): boolean {
   return cell.terms.every(isMark);
 }
 
@@ -127,5 +128,31 @@ export function isTime({ terms }: Line): boolean {
     is(first, 'number') &&
     /^\d\d?[:.]\d\d$/.test(first.text) &&
     !has(terms, 'food')
+  );
+}
+
+export function namesGroup({ terms }: Line): boolean {
+  return namesCountedFood(terms) && !holdsAmount(terms);
+}
+
+export function namesTotal({ terms }: Line): boolean {
+  return (
+    !has(terms, 'food', 'meal', 'otherUnit') &&
+    terms.some(
+      term =>
+        is(term, 'total', 'daily') ||
+        (is(term, 'unit') && term.unit === 'exchange'),
+    )
+  );
+}
+
+export function isValue(cell: Line): boolean {
+  return (
+    isBlank(cell) ||
+    cell.text.trim().length <= 3 ||
+    is(
+      cell.terms.find(term => !isMark(term)),
+      'number',
+    )
   );
 }

@@ -1,5 +1,5 @@
 import type { SourceLine } from '../../types/parsedList.type';
-import { isMark } from '../words/terms';
+import { only } from '../words/terms';
 
 import { cutOut, type Line, lineOf } from './line';
 
@@ -14,9 +14,25 @@ const CHAT_PREFIX = new RegExp(
   'i',
 );
 
+/** "Name, [14.04.2025 09:12]", on a line of its own. */
+const CHAT_TITLE = new RegExp(`^([^[]{1,40}), \\[${STAMP}\\]`, 'i');
+
+/** The edge of the facing page, caught in a photograph. */
+const MARGIN = /^[^\d|\t]{0,2} {0,3}\|(?=[^|]*$)/;
 const BULLET =
-  /^[ \u00a0]{0,12}(?:[*+>•·●▪–—-]{1,3}(?! ?\t)|[oe«»©®¢](?= {1,3}\d)|[a-h]\)|\(\d\d?\)(?= ))/i;
+  /^[ \u00a0]{0,12}(?:[*+>•·●▪–—-]{1,3}(?! ?\t| *$)|[oe«»©®¢](?= {1,3}\d)|\(\d\d?\)(?= ))/i;
 const DASHED_NUMBER = /^\s{0,12}(\d\d?)( ?)-( ?)(\d*)/;
+
+/** "S A B A H", "12 : 30" and "1 , 5". */
+const SPACED_OUT =
+  /(?<![\p{L}\d])(?:(?:\p{L} ){2,12}\p{L}|\d ?\d ?: ?[0-5] ?[05]|\d ?: ?[03]0|[012]\d ?\. ?[03]0(?! ?(?:g|ml))|\d ?, 5(?= (?:su|dilim|kase)))(?![\p{L}\d])|(?<![\d.,])\d , 5(?= )/giu;
+
+function closeUp(line: SourceLine): SourceLine {
+  const text = line.text.replace(SPACED_OUT, written =>
+    written.replace(/ /g, '').padEnd(written.length, '\u200b'),
+  );
+  return { ...line, text };
+}
 
 function numberOf(line: SourceLine | undefined): number {
   return Number(DASHED_NUMBER.exec(line?.text ?? '')?.[1]);
@@ -36,19 +52,41 @@ function isNumbered(lines: SourceLine[], at: number): boolean {
   );
 }
 
-/** Drops blank lines, rules, chat stamps and bullets, and reads each line's terms. */
+/** In a chat, whoever names the most foods sent the list. */
+function authorOf(said: { line: Line; speaker: string }[]): string {
+  const foods = new Map<string, number>();
+  for (const { line, speaker } of said.filter(({ speaker: by }) => by))
+    foods.set(
+      speaker,
+      (foods.get(speaker) ?? 0) + only(line.terms, 'food').length,
+    );
+  return [...foods].sort(([, a], [, b]) => b - a)[0]?.[0] ?? '';
+}
+
+/** Drops blank lines, chat stamps and bullets, and reads each line's terms. */
 export function cleanLines(sourceLines: SourceLine[]): Line[] {
-  const written = sourceLines.filter(line => line.text.trim());
+  const written = sourceLines.filter(line => line.text.trim()).map(closeUp);
+  const hasMargin =
+    written.filter(({ text }) => MARGIN.test(text)).length * 2 >
+    written.filter(({ text }) => text.includes('|')).length;
   let speaker = '';
-  return written.flatMap((line, at) => {
-    const chat = CHAT_PREFIX.exec(line.text);
+  const said = written.map((line, at) => {
+    const chat = CHAT_PREFIX.exec(line.text) ?? CHAT_TITLE.exec(line.text);
     speaker = chat?.[1] ?? speaker;
-    const { text, doubts } = cutOut(line, chat?.[0].length ?? 0);
+    const { text, doubts } = cutOut(
+      line,
+      (chat ?? (hasMargin ? MARGIN.exec(line.text) : null))?.[0].length ?? 0,
+    );
     // Blanked in place, so that the doubts still point at the same characters.
     const bare = isNumbered(written, at)
       ? text.replace(/(\d)( ?)-/, '$1)$2')
       : text.replace(BULLET, bullet => ' '.padStart(bullet.length, '\u00a0'));
-    const read = lineOf({ text: bare, doubts }, { source: text, speaker });
-    return read.terms.every(isMark) ? [] : [read];
+    const read = lineOf({ text: bare, doubts }, { source: text });
+    return { line: read, speaker };
   });
+  const author = authorOf(said);
+  return said.map(({ line, speaker: by }) => ({
+    ...line,
+    isRemark: by !== '' && by !== author,
+  }));
 }

@@ -18,7 +18,10 @@ import {
   isBlank,
   isRuled,
   isTime,
+  isValue,
+  namesGroup,
   namesMeal,
+  namesTotal,
   NO_CELL,
   rowWordsOf,
 } from './cells';
@@ -30,32 +33,6 @@ export type Unfolded = { lines: Line[]; next: number };
 type Value = { text: string; count: number; flag: FlagReason | null };
 
 const MOST_COLUMNS = 40;
-
-function namesGroup({ terms }: Line): boolean {
-  return namesCountedFood(terms) && !holdsAmount(terms);
-}
-
-function namesTotal({ terms }: Line): boolean {
-  return (
-    !has(terms, 'food', 'meal', 'otherUnit') &&
-    terms.some(
-      term =>
-        is(term, 'total', 'daily') ||
-        (is(term, 'unit') && term.unit === 'exchange'),
-    )
-  );
-}
-
-function isValue(cell: Cell): boolean {
-  return (
-    isBlank(cell) ||
-    cell.text.trim().length <= 3 ||
-    is(
-      cell.terms.find(term => !isMark(term)),
-      'number',
-    )
-  );
-}
 
 function valueIn(cell: Cell): Value | null {
   const text = cell.text.trim().replace(/^[lIıİi!\]]\.?$/, '1');
@@ -169,13 +146,20 @@ function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
   const split = cellsOf(line);
   const written =
     isRuled(line) ||
-    (isSpaced && split.length > 1 && split.slice(1).every(isValue))
+    (isSpaced &&
+      split.length > 1 &&
+      split
+        .slice(1)
+        .every(cell => isValue(cell) && only(cell.terms, 'number').length < 2))
       ? split
       : rowWordsOf(line);
   const [first = NO_CELL, second = NO_CELL, ...others] = written;
   const hasLabel = isBlank(first)
     ? written.length >= header.length
-    : !isValue(first) || namesGroup(first) || namesMeal(first) || isTime(first);
+    : !isValue(first) ||
+      namesGroup(first) ||
+      namesMeal(first) ||
+      (isTime(first) && !isTime(second));
   const ownsTime = written.length === header.length + 1 && isTime(second);
   const cells = ownsTime
     ? [{ ...first, ...lineOf(joinUp([first, second], ' ')) }, ...others]
@@ -188,7 +172,7 @@ function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
   )
     return cells;
   const aligned =
-    written === split && !isRuled(line)
+    isSpaced && split.length > 1 && !isRuled(line)
       ? alignUnder(header.slice(1), cells.slice(1))
       : null;
   return aligned
@@ -200,7 +184,9 @@ function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
 export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   const top = lines[at] as Line;
   const groupsAcross =
-    top.terms.filter(groupNamedBy).length >= 3 && !holdsAmount(top.terms);
+    top.terms.filter(groupNamedBy).length >= 3 &&
+    !holdsAmount(top.terms) &&
+    only(top.terms, 'colon').length < 2;
   if (
     !groupsAcross &&
     (only(top.terms, 'meal').length < 2 || namesCountedFood(top.terms))
@@ -252,7 +238,7 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
       ? header.map((_, column) => table.map(row => row[column] ?? NO_CELL))
       : table,
   );
-  return unfolded.length > 0
+  return unfolded.some(line => has(line.terms, 'food'))
     ? { lines: unfolded, next: at + table.length }
     : null;
 }

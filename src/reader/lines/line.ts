@@ -8,8 +8,8 @@ export type Line = SourceLine & {
   terms: Term[];
   /** What Review shows beside a flagged row. */
   source: string;
-  /** Who wrote it, in a chat. */
-  speaker: string;
+  /** It is no part of the plan, whatever foods it names: a reply in a chat, say. */
+  isRemark: boolean;
   /** A doubt about everything on the line. */
   flag: FlagReason | null;
 };
@@ -23,7 +23,7 @@ export function lineOf(
     doubts,
     terms: readTerms({ text, doubts }),
     source: text,
-    speaker: '',
+    isRemark: false,
     flag: null,
     ...more,
   };

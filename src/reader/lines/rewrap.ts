@@ -9,10 +9,11 @@ import {
   type Term,
 } from '../words/terms';
 
-import { joinUp, type Line, lineOf } from './line';
+import { cutOut, joinUp, type Line, lineOf } from './line';
 
 const LONGEST_JOIN = 400;
 const SHORTEST_WRAPPED_PROSE = 50;
+const HYPHEN = /\p{L}-$/u;
 
 /** "… 2 ince" and "… veya" cannot end a line. */
 function dangles(terms: Term[], next: Term[]): boolean {
@@ -70,7 +71,7 @@ function wraps(line: Line, next: Line): boolean {
   const { terms } = line;
   if (
     line.text.length + next.text.length > LONGEST_JOIN ||
-    line.speaker !== next.speaker
+    line.isRemark !== next.isRemark
   )
     return false;
   const start = next.terms.findIndex(term => term.kind !== 'cell');
@@ -80,6 +81,12 @@ function wraps(line: Line, next: Line): boolean {
   const unclosed = (some: Term[]): number =>
     only(some, 'open').length - only(some, 'close').length;
   if (unclosed(terms) > 0 && unclosed(words) < 0) return true;
+  const isBracket =
+    is(words[0], 'open') &&
+    words.findIndex(term => is(term, 'close')) === words.length - 1;
+  if (isBracket) return holdsAmount(words) && has(terms, 'food');
+  if (HYPHEN.test(line.text) && is(terms[terms.length - 2], 'unknown'))
+    return true;
   const endsSentence =
     line.text.length > SHORTEST_WRAPPED_PROSE &&
     !isMark(terms[terms.length - 1]) &&
@@ -98,18 +105,16 @@ export function rewrap(lines: Line[]): Line[] {
   for (const line of lines) {
     const last = whole[whole.length - 1];
     if (last && wraps(last, line)) {
-      const unindented = {
-        ...line,
-        text: line.text.replace(/^\s+/, indent =>
-          '\u00a0'.repeat(indent.length),
-        ),
-      };
+      const unindented = cutOut(line, line.text.search(/\S/));
+      const joined = HYPHEN.test(last.text)
+        ? joinUp([cutOut(last, 0, last.text.length - 1), unindented], '')
+        : joinUp([last, unindented], ' ');
       const more = {
         source: `${last.source} ${line.source}`,
-        speaker: last.speaker,
+        isRemark: last.isRemark,
         flag: last.flag,
       };
-      whole[whole.length - 1] = lineOf(joinUp([last, unindented], ' '), more);
+      whole[whole.length - 1] = lineOf(joined, more);
     } else whole.push(line);
   }
   return whole;

@@ -13,6 +13,7 @@ import {
 } from './cells';
 import { type Unfolded, unfoldGrid } from './grid';
 import { joinUp, type Line, lineOf } from './line';
+import { restack, withCommasAsTabs } from './pastedTables';
 
 const MOST_COLUMNS = 40;
 
@@ -157,7 +158,10 @@ function namesColumns(line: Line): boolean {
 }
 
 /** Rewrites each table as the headings and lines that a plain list would have. */
-export function unfoldTables(lines: Line[]): Line[] {
+export function unfoldTables(written: Line[]): Line[] {
+  const lines = withCommasAsTabs(
+    restack(written).filter(line => !isBlank(line)),
+  );
   const plain: Line[][] = [];
   let units: string[] | null = null;
   for (let at = 0; at < lines.length;) {

@@ -1,8 +1,8 @@
-import type { PortionSize } from '../../../core/schemas/basics.schema';
+import { GROUPS, type PortionSize } from '../../../core/schemas/basics.schema';
 import { holdsAmount } from '../counts/amounts';
 import type { Line } from '../lines/line';
 import { readContent } from '../rows/readContent';
-import { flagAll, type Slot } from '../rows/row';
+import { flagAll, type Row, rowsIn, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
 import type { MealKind } from '../vocabulary/calendar';
 import {
@@ -21,7 +21,15 @@ export type Entry = {
   slots: Slot[];
   days: Days | null;
   /** `option` starts a whole-meal option; `or` offers an alternative to what is above. */
-  lead: 'option' | 'or' | 'loneOr' | 'pickOne' | 'with' | 'numbered' | null;
+  lead:
+    | 'option'
+    | 'or'
+    | 'loneOr'
+    | 'pickOne'
+    | 'with'
+    | 'numbered'
+    | 'lettered'
+    | null;
 };
 
 /** "Öğle yemeğinin aynısı". It is `exact` unless the line goes on to change something. */
@@ -73,7 +81,17 @@ function splitLead(line: Term[]): { lead: Entry['lead']; terms: Term[] } {
     return optionLength(rest) > 1
       ? splitLead(rest)
       : { lead: rest.length > 0 ? 'or' : 'loneOr', terms: rest };
-  if (is(first, 'ordinal')) return { lead: 'numbered', terms: rest };
+  const label = terms.slice(
+    0,
+    terms.slice(0, 5).findIndex(term => is(term, 'colon')) + 1,
+  );
+  if (has(label, 'occasion'))
+    return { lead: 'option', terms: terms.slice(label.length) };
+  if (is(first, 'ordinal'))
+    return {
+      lead: /^[a-h]$/.test(first.text) ? 'lettered' : 'numbered',
+      terms: rest,
+    };
   const opening = terms.slice(
     0,
     terms.findIndex(
@@ -107,7 +125,8 @@ function referenceIn(terms: Term[], text: string): Reference | null {
 /** "Not: …" and "Dikkat! …" are remarks, whatever foods they name. */
 function isRemark([first, second]: Term[]): boolean {
   return (
-    (is(first, 'remark', 'section') || first?.text === 'not') &&
+    (is(first, 'remark', 'section', 'subtotal', 'total') ||
+      first?.text === 'not') &&
     (!second || isMark(second) || second.text === 'not')
   );
 }
@@ -118,6 +137,30 @@ function isUnknownTitle(terms: Term[]): boolean {
     is(terms[terms.length - 1], 'colon') &&
     !has(terms, 'food', 'with', 'number') &&
     has(terms, 'unknown', 'sometimes')
+  );
+}
+
+/** Under a line of counts ("2 et, 2 ekmek"), foods of those groups show a way to eat them, and add nothing. */
+function isExample([first]: Term[], slots: Slot[], above: Entry[]): boolean {
+  const counts = rowsIn(
+    above
+      .slice(-GROUPS.length)
+      .flatMap(entry => entry.slots.slice(0, GROUPS.length)),
+  );
+  if (
+    counts.length === 0 ||
+    counts.some(row => row.countSource !== 'stated' || row.name)
+  )
+    return false;
+  const isCovered = (row: Row): boolean =>
+    row.countSource === 'worked' &&
+    counts.some(({ group }) => group === row.group);
+  return (
+    is(first, 'example') ||
+    (above.length === 1 &&
+      counts.length > 1 &&
+      slots.length > 0 &&
+      rowsIn(slots).every(isCovered))
   );
 }
 
@@ -132,12 +175,17 @@ export function readBody(
     notes.forEach(note => body.notes.push(note));
   let days: Days | null = null;
   let isAside = false;
+  let inAdvice = false;
 
   for (const line of lines) {
     const { text, source } = line;
     const listsFood = namesCountedFood(line.terms) && holdsAmount(line.terms);
     if (!listsFood && isPersonal(noteOf(line.terms, text).join())) continue;
-    if (isRemark(line.terms) || line.speaker !== lines[0]?.speaker) {
+    if (
+      isRemark(line.terms) ||
+      line.isRemark ||
+      (inAdvice && has(line.terms, 'verb'))
+    ) {
       addNotes(noteOf(line.terms, text));
       isAside ||= line.terms.length <= 2 && isRemark(line.terms);
       continue;
@@ -163,6 +211,10 @@ export function readBody(
     if (isDay || (lead && lead !== 'numbered')) isAside = false;
 
     const { slots, notes } = readContent(terms, { text, source, size });
+    if (isExample(line.terms, slots, body.entries)) {
+      addNotes(noteOf(line.terms, text));
+      continue;
+    }
     const doubt = isAside || (dated && !isDay) ? 'unclearPlace' : null;
     addNotes(notes);
     if (slots.length > 0 || (lead && lead !== 'numbered'))
@@ -171,6 +223,10 @@ export function readBody(
         days: isDay ? dated.days : days,
         lead,
       });
+    inAdvice =
+      slots.length === 0 &&
+      body.entries.length > 0 &&
+      (inAdvice || has(terms, 'habit', 'sometimes', 'daily'));
     isAside ||= body.entries.length > 0 && !lead && isUnknownTitle(terms);
   }
   return body;

@@ -1,5 +1,4 @@
 import { COUNT_STEP, LIMITS } from '../../../core/limits';
-import { GROUPS } from '../../../core/schemas/basics.schema';
 import type { DayLimits } from '../../../core/schemas/list.schema';
 import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
 import type { Slot } from '../rows/row';
@@ -83,12 +82,14 @@ export function finishMeals(planned: Planned[]): ParsedMeal[] {
 
 /** A group given two different totals has them by meal or by day, and so has no limit of its own. */
 export function limitsOf(totals: Total[]): DayLimits {
-  const countsOf = (group: string): number[] => [
-    ...new Set(totals.flatMap(total => (total[0] === group ? [total[1]] : []))),
-  ];
-  if (GROUPS.some(group => countsOf(group).length > 1)) return {};
+  const byLabel = new Map(totals.map(total => [total.label, total]));
+  if (totals.some(({ label, count }) => byLabel.get(label)?.count !== count))
+    return {};
+  const limits: DayLimits = {};
+  for (const { group, count } of byLabel.values())
+    limits[group] = (limits[group] ?? 0) + count;
   return Object.fromEntries(
-    totals.filter(
+    Object.entries(limits).filter(
       ([, count]) => count <= LIMITS.count && count % COUNT_STEP === 0,
     ),
   );

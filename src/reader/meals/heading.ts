@@ -116,7 +116,15 @@ function splitHead(terms: Term[]): {
 
 function isSpare(term: Term, head: Term[]): boolean {
   const isTitleWord =
-    is(term, 'unknown', 'filler', 'cooked', 'pickOne') ||
+    is(
+      term,
+      'unknown',
+      'filler',
+      'cooked',
+      'pickOne',
+      'sometimes',
+      'occasion',
+    ) ||
     (is(term, 'option') && term.ending === 'owned');
   return isTitleWord && !(has(head, 'meal') && has(head, 'colon', 'cell'));
 }
@@ -220,7 +228,7 @@ export function readHeading({ terms, text }: Line): Heading | null {
   const heading = {
     days: daysIn(only([...head, ...brackets.flat()], 'day', 'dash')),
     isOption:
-      has([...brackets.flat(), ...rest.slice(0, 2)], 'option') ||
+      has([...brackets.flat(), ...rest.slice(0, 2)], 'option', 'occasion') ||
       head.some((term, at) => is(term, 'number') && !clockAt(head, at)),
     inProse: false,
     inTable:
@@ -235,6 +243,7 @@ export function readHeading({ terms, text }: Line): Heading | null {
           'not',
           'relative',
           'food',
+          'occasion',
           'sometimes',
           'pickOne',
         ),
@@ -258,7 +267,7 @@ export function readHeading({ terms, text }: Line): Heading | null {
     const [clock] = clocks;
     return clock &&
       isTime &&
-      unknown.length === 0 &&
+      unknown.length <= Number(listsFood) &&
       (rest.length === 0 || listsFood)
       ? { ...heading, sittings: [{ name: '', kind: 'any', key: '', clock }] }
       : null;
@@ -274,7 +283,10 @@ export function readHeading({ terms, text }: Line): Heading | null {
     (meal.doubtful && unknown.length > 0)
   )
     return null;
-  if (!isBare && meal.meal === 'any') return null;
+  const isUnnamed = only(head, 'meal').every(term =>
+    /^(ogun|meal)$/.test(term.text),
+  );
+  if (isUnnamed && !(isBare && has(head, 'ordinal', 'number'))) return null;
   if (
     lead.length > 0 &&
     head.some(term => is(term, 'colon') && term.start < meal.start)

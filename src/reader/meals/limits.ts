@@ -1,11 +1,12 @@
 import type { Group } from '../../../core/schemas/basics.schema';
+import { statedIn } from '../counts/weigh';
 import type { Line } from '../lines/line';
 import { toPhrases } from '../rows/phrases';
 import { shareAmounts } from '../rows/series';
-import { isCount } from '../rows/servings';
 import { has, is } from '../words/terms';
 
-export type Total = [Group, number];
+/** `label` tells apart the totals that add up to one group: bread, and pulses. */
+export type Total = { group: Group; label: string; count: number };
 
 /** Whether a line says that what it gives is for the whole day: "Günlük", "Toplam". */
 export function announcesTotals({ terms }: Line): boolean {
@@ -24,7 +25,7 @@ export function totalsOn({ terms }: Line): Total[] {
   if (
     !has(terms, 'food') ||
     !has(terms, 'number') ||
-    has(terms, 'not', 'equals', 'instead')
+    has(terms, 'equals', 'instead')
   )
     return [];
   const phrases = shareAmounts(toPhrases(terms)).filter(
@@ -34,16 +35,22 @@ export function totalsOn({ terms }: Line): Total[] {
       phrase.amounts.some(amount => amount.number),
   );
   const totals = phrases
-    .filter(isCount)
+    .filter(phrase => statedIn(phrase.amounts, phrase.named))
     .flatMap(({ named, amounts }): Total[] => {
       const number = amounts.find(amount => amount.number)?.number;
       return named?.food.group && number && !number.upTo
-        ? [[named.food.group, number.value]]
+        ? [
+            {
+              group: named.food.group,
+              label: named.term.text,
+              count: number.value,
+            },
+          ]
         : [];
     });
   const isAdvice =
     totals.length < 3 &&
-    (has(terms, 'verb') ||
+    (has(terms, 'verb', 'not') ||
       terms.some(term => term.text === 'en az') ||
       totals.length < phrases.length);
   return isAdvice ? [] : totals;

@@ -97,9 +97,15 @@ function byOr(entries: Entry[]): Entry[][] {
 
 /** Numbered lines that each make a meal are options, even where the list doesn't say so. */
 function areNumberedMenus(entries: Entry[]): boolean {
+  const areLettered =
+    entries.every(({ lead }) => lead === 'lettered') &&
+    entries.some(({ slots }) => slots.length > 1);
   return (
     entries.length > 1 &&
-    entries.every(({ lead, slots }) => lead === 'numbered' && slots.length > 1)
+    (areLettered ||
+      entries.every(
+        ({ lead, slots }) => lead === 'numbered' && slots.length > 1,
+      ))
   );
 }
 

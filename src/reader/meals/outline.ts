@@ -157,7 +157,7 @@ function openMeal(place: Place, line: Line, heading: Heading): void {
 
 function takeMeal(place: Place, line: Line): boolean {
   const heading = readHeading(line);
-  if (!heading) return false;
+  if (!heading || line.isRemark) return false;
   const [first] = place.outline.sections;
   const isAside =
     heading.inProse &&

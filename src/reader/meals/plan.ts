@@ -63,12 +63,10 @@ function withCopy(section: Read, earlier: Read[]): Read {
       ],
     ],
   };
-  const copied = source?.body.entries
-    .slice(0, REACH)
-    .map(entry => ({
-      ...entry,
-      slots: flagAll(entry.slots, exact ? null : 'unclearPlace'),
-    }));
+  const copied = source?.body.entries.slice(0, REACH).map(entry => ({
+    ...entry,
+    slots: flagAll(entry.slots, exact ? null : 'unclearPlace'),
+  }));
   const entries = [
     ...(copied ?? (body.entries.length > 0 ? [] : [unread])),
     ...body.entries,

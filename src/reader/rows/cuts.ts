@@ -34,7 +34,8 @@ function isCompound(
   return (
     owned ||
     HEADS.has(second.text) ||
-    (second.food.kind === 'group' && first.food.group === second.food.group)
+    ([first, second].some(({ food }) => food.kind === 'group') &&
+      first.food.group === second.food.group)
   );
 }
 

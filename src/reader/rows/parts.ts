@@ -167,7 +167,10 @@ export function toParts(
   return phrases.map((phrase, at) => {
     const role = roles[at] ?? 'note';
     const counts =
-      !inBracket || (role === 'item' && isMeasured(phrase) && phrase.named);
+      !inBracket ||
+      (role === 'item' &&
+        phrase.amounts.some(amount => amount.number) &&
+        phrase.named);
     return partOf(phrase, counts ? role : 'note', context);
   });
 }

@@ -26,6 +26,9 @@ function sentenceOf(phrases: Phrase[]): Sentence {
   const remarks = phrases.flatMap(phrase =>
     phrase.brackets.flatMap(bracket => bracket.terms),
   );
+  const permits = words.some(
+    word => is(word, 'verb') && word.text.includes('bilir'),
+  );
   const asks = words.some(
     word => word.kind === 'question' && word.text !== '?',
   );
@@ -34,7 +37,10 @@ function sentenceOf(phrases: Phrase[]): Sentence {
     tells: has(words, 'verb', 'sometimes', 'habit', 'instead', 'relative'),
     general:
       asks || has(leading, 'habit', 'daily', 'instead') || has(words, 'equals'),
-    occasional: has(leading, 'sometimes'),
+    occasional:
+      has(leading, 'sometimes') ||
+      (has(words, 'verb') &&
+        only(leading, 'unknown').length > Number(!permits)),
     free:
       has([...words, ...remarks], 'free') ||
       phrases.some(
@@ -127,12 +133,20 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
       phrase.atoms[0] === amounts[0];
     return forbidsAnother ? 'aside' : 'note';
   }
-  const lead = only(words, 'unknown', 'verb').filter(
-    word => word.start < (amounts[0]?.start ?? 0),
+  return sentence.occasional ? 'aside' : 'item';
+}
+
+/** "2 dilim ekmek ve 30 g kaşar ile tost": the dish only says what the foods before it make. */
+function sumsUp({ named, amounts }: Phrase, earlier: Phrase[]): boolean {
+  const groups = earlier
+    .filter(isMeasured)
+    .map(phrase => phrase.named?.food.group);
+  return (
+    named?.food.kind === 'dish' &&
+    amounts.length === 0 &&
+    Object.keys(named.food.exchanges).length > 1 &&
+    groups.includes(named.food.group)
   );
-  return sentence.occasional || (has(words, 'verb') && lead.length > 1)
-    ? 'aside'
-    : 'item';
 }
 
 function rolesInSentence(phrases: Phrase[]): Role[] {
@@ -141,7 +155,12 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
   return phrases.map((phrase, at) => {
     isSwapAdvice ||= has(phrase.words, 'instead');
     if (sentence.general || isSwapAdvice || isFreeFood(phrase)) return 'note';
-    if (labels(phrase, phrases[at + 1])) return 'label';
+    if (
+      labels(phrase, phrases[at + 1]) ||
+      (phrase.joiner === 'and' &&
+        sumsUp(phrase, phrases.slice(Math.max(0, at - 3), at)))
+    )
+      return 'label';
     return isMeasured(phrase)
       ? roleWithAmount(phrase, sentence)
       : roleWithoutAmount(phrase, sentence);

@@ -38,6 +38,13 @@ function continuesSeries(phrases: Phrase[], at: number): boolean {
   );
 }
 
+/** "Birer dilim ekmek ve peynir": one of each. */
+function isForEach({ amounts }: Phrase): boolean {
+  return amounts.some(({ number }) =>
+    /^(?!quart).*[ae]r$/.test(number?.text ?? ''),
+  );
+}
+
 function borrow(phrase: Phrase, { amounts }: Phrase): Phrase {
   return { ...phrase, amounts, named: nameOf(phrase.words, amounts) };
 }
@@ -47,8 +54,11 @@ export function shareAmounts(written: Phrase[]): Phrase[] {
   const phrases = [...written];
   written.forEach((phrase, at) => {
     const before = phrases[at - 1];
-    if (before && isMeasured(before) && continuesSeries(written, at))
+    if (!before || !isMeasured(before)) return;
+    if (continuesSeries(written, at))
       phrases[at] = { ...borrow(phrase, before), joiner: 'or' };
+    else if (isForEach(before) && isBareFood(phrase))
+      phrases[at] = borrow(phrase, before);
   });
   for (let at = phrases.length - 2; at >= 0; at--) {
     const [phrase, after] = [phrases[at], phrases[at + 1]];

@@ -9,7 +9,7 @@ const EDGE = /[\s,;:.=+*_|/>→•·–—-]/;
 /** Without the punctuation and spacing left over from cutting a line up. */
 export function tidy(text: string): string {
   const spaced = text
-    .replace(/[([][ ,/=-]{0,6}[)\]]/g, '')
+    .replace(/[([][ ,/=-]{0,6}[)\]]|\u200b/g, '')
     .replace(/\s+/g, ' ');
   let [start, end] = [0, spaced.length];
   while (start < end && EDGE.test(spaced.charAt(start))) start++;
@@ -21,7 +21,10 @@ export function tidy(text: string): string {
 }
 
 export function textOf(text: string, { start, end }: Span): string {
-  return text.slice(start, end).replace(/\s+/g, ' ');
+  return text
+    .slice(start, end)
+    .replace(/\u200b/g, '')
+    .replace(/\s+/g, ' ');
 }
 
 /** Some terms whole, as a note; none if they hold no word. */

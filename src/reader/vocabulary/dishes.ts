@@ -93,7 +93,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
     {},
   ],
   [
-    'kebap, kebab, adana, adana kebap, urfa kebap, döner, iskender, tas kebabı, saç kavurma',
+    'kebap, kebab, adana, adana kebap, urfa kebap, iskender, tas kebabı, saç kavurma',
     { meat: 3, fat: 1 },
     { gram: 90 },
   ],

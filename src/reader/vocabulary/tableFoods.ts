@@ -11,7 +11,8 @@ export const GROUP_NAMES: Record<Group, { food: string; names: string }> = {
   fruit: { food: 'elma', names: 'meyve, meyva, myv, fruit' },
   bread: {
     food: 'beyaz-ekmek',
-    names: 'ekmek, ekm, eyg, e y g, tahıl, bread, starch, grain',
+    names:
+      'ekmek, ekm, eyg, e y g, tahıl, ekmek ve tahıl, bread, starch, grain',
   },
   fat: { food: 'sivi-yag-bitkisel', names: 'yağ, yağlı tohum, fat' },
 };
@@ -175,7 +176,7 @@ export const COUNTED_ALIKE: Record<string, string> = {
   'kasar-peyniri': 'parmesan, tost peyniri',
   'lor-peyniri': 'ricotta, cottage cheese',
   kofte: 'tavuk köfte, hindi köfte, inegöl köfte, kasap köfte, turkey meatball',
-  'kusbasi-et': 'rosto, kavurma, tandır, pork, ham, roast beef',
+  'kusbasi-et': 'rosto, döner, kavurma, tandır, pork, ham, roast beef',
   balik: `sardalye, çinekop, dil balığı, tekir, orkinos, kılıç balığı, kalamar, cod, tilapia, haddock,
     halibut, prawn`,
   corba: `sebze çorbası, tavuk çorbası, tavuk suyu çorba, et suyu çorba, brokoli çorbası, mantar çorbası,
@@ -221,6 +222,18 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
 };
 
 /** After another food, these name what the whole is: "brokoli çorbası", "chicken soup". */
-export const HEAD_WORDS = `çorba, ekmek, pilav, makarna, köfte, pirzola, biftek, bonfile, kıyma, kuşbaşı, füme, but, ciğer, kavurma, salam, jambon, lavaş, yoğurt, salata, çay, kahve, bisküvi, kraker, galeta, gevrek,
+export const HEAD_WORDS = `çorba, ekmek, pilav, makarna, köfte, döner, pirzola, biftek, bonfile, kıyma, kuşbaşı, füme, but, ciğer, kavurma, salam, jambon, lavaş, yoğurt, salata, çay, kahve, bisküvi, kraker, galeta, gevrek,
   kek, bar, reçel, turşu, sos, soup, bread, toast, salad, tea, juice, oil, cracker, cereal, cake, pie,
   jam, yogurt, cheese, meatball, steak`;
+
+/** What a group's initials most often mean, in a list that gives no key. Such rows are flagged. */
+export const USUAL_LETTERS = {
+  e: 'ekmek',
+  ek: 'ekmek',
+  s: 'süt',
+  sz: 'sebze',
+  seb: 'sebze',
+  m: 'meyve',
+  mey: 'meyve',
+  y: 'yağ',
+};

@@ -94,7 +94,15 @@ export function joinNumbers(terms: Term[]): Term[] {
     const last = joined[joined.length - 1];
     const beforeLast = joined[joined.length - 2];
 
-    if (standsForOne(term, last, next))
+    if (!last && /^[a-h]$/.test(term.text) && is(next, 'close')) {
+      joined.push({
+        ...term,
+        kind: 'ordinal',
+        value: parseInt(term.text, 36) - 9,
+        end: next.end,
+      });
+      at++;
+    } else if (standsForOne(term, last, next))
       joined.push({ ...term, kind: 'number', value: 1, text: '1' });
     else if (is(term, 'andAHalf') && is(last, 'number'))
       joined.splice(-1, 1, {

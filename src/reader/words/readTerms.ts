@@ -1,7 +1,7 @@
 import type { SourceLine } from '../../types/parsedList.type';
 
 import { type Stem, verbKindOf } from './endings';
-import { type Match, matchName } from './lexicon';
+import { knownStems, type Match, matchName } from './lexicon';
 import { joinNumbers, valueOf } from './numbers';
 import { mendSlips } from './slips';
 import { spell } from './spelling';
@@ -24,6 +24,39 @@ const WORTH_GUESSING = new Set<string>([
   'filler',
   'measured',
 ]);
+
+function isUnknown(word: string): boolean {
+  return spell(word).some(
+    ({ stems, guessed }) => guessed || stems.length === 0,
+  );
+}
+
+/** Recognition can break a word in two: "yu murta". */
+function mendBreaks(tokens: Token[]): Token[] {
+  const mended: Token[] = [];
+  for (const token of tokens) {
+    const last = mended[mended.length - 1];
+    const text =
+      last?.kind === 'word' && token.kind === 'word'
+        ? last.text + token.text
+        : '';
+    if (
+      last &&
+      text.length > 4 &&
+      (isUnknown(last.text) || isUnknown(token.text)) &&
+      isWholeWord(text, last.text)
+    )
+      mended.splice(-1, 1, { ...last, text, end: token.end });
+    else mended.push(token);
+  }
+  return mended;
+}
+
+function isWholeWord(joined: string, firstPart: string): boolean {
+  return knownStems(joined).some(
+    ({ word }) => word.length > firstPart.length + 1,
+  );
+}
 
 function toWords(tokens: Token[]): Word[] {
   const words: Word[] = [];
@@ -95,7 +128,7 @@ export function readTerms(line: SourceLine): Term[] {
   for (const { start, end } of [...line.doubts, ...mended.doubts])
     doubted.fill(1, start, end);
 
-  const words = toWords(tokenize(mended.text));
+  const words = toWords(mendBreaks(tokenize(mended.text)));
   const terms: Term[] = [];
   for (let at = 0; at < words.length; at++) {
     const first = words[at] as Word;

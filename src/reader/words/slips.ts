@@ -13,6 +13,7 @@ const LETTER_FOR: Record<string, string> = {
   '1': 'i',
   '5': 's',
   $: 's',
+  '§': 's',
   '!': 'i',
 };
 
@@ -21,7 +22,7 @@ const CLOCK =
 const NUMBER =
   /(?<![\p{L}\d])(?:[Ilıİ](?=\/\d|,5)|[IlıİSZ][\dOo]{1,2}|\d{1,2}[OoS]{1,2}|\d[OoIl]\d)(?=(?:gr?|ml|GR?|ML)?(?![\p{L}\d]|\.\p{L}))/gu;
 const IN_WORD =
-  /(?<=\p{L})[05$](?=\p{L})|(?<=\p{L}{2}[gğ])!|(?<![\p{L}\d])[0$](?=\p{L}{3})|(?<=\p{L})!(?=\p{L})/gu;
+  /(?<=\p{L})[05$§](?=\p{L})|(?<=\p{L}{2}[gğ])!|(?<![\p{L}\d])[0$§](?=\p{L}{3})|(?<=\p{L})!(?=\p{L})/gu;
 
 function toDigits(written: string): string {
   return written.replace(

@@ -57,7 +57,11 @@ function isOneSlipFrom(a: string, b: string): boolean {
 }
 
 function byShape(word: string, { byShape: known }: Index): Stem[] {
-  return [word, word.replace(/l$/, 'i').replace(/rn/g, 'm')]
+  return [
+    word,
+    word.replace(/l$/, 'i').replace(/rn/g, 'm'),
+    word.replace(/c(?=[^c]*$)/, 'e'),
+  ]
     .flatMap(stemsOf)
     .filter(
       stem => stem.ending === 'none' || stem.word.length >= SHORTEST_GUESS,

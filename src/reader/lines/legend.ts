@@ -1,0 +1,69 @@
+import { USUAL_LETTERS } from '../vocabulary/tableFoods';
+import { readTerms } from '../words/readTerms';
+import { groupNamedBy, is, isMark, type Term } from '../words/terms';
+
+import type { Line } from './line';
+
+const LONGEST_LETTERS = 3;
+
+/** "E = Ekmek, S = Süt" */
+function legendOf(lines: Line[]): Map<string, Term> {
+  const entries = lines.flatMap(({ terms }) =>
+    terms.flatMap((term, at): [string, Term][] => {
+      const [mark, group, after] = [
+        terms[at + 1],
+        terms[at + 2],
+        terms[at + 3],
+      ];
+      const isLetters =
+        term.text.length <= LONGEST_LETTERS && is(term, 'unknown', 'unit');
+      return isLetters &&
+        is(mark, 'colon') &&
+        group &&
+        groupNamedBy(group) &&
+        !is(after, 'number') &&
+        !is(terms[at - 1], 'number')
+        ? [[term.text, group]]
+        : [];
+    }),
+  );
+  return new Map(entries);
+}
+
+function guessed(): [string, Term][] {
+  return Object.entries(USUAL_LETTERS).flatMap(([letters, text]) =>
+    readTerms({ text, doubts: [] }).map((term): [string, Term] => [
+      letters,
+      { ...term, doubtful: true },
+    ]),
+  );
+}
+
+/** Spells out the groups of "2 E + 1 S", by the list's own key where it has one. */
+export function withGroupsSpelled(lines: Line[]): Line[] {
+  const legend = legendOf(lines);
+  const letters = new Map([...guessed(), ...legend]);
+  return lines.map(line => ({
+    ...line,
+    terms: line.terms.map((term, at, terms) => {
+      const [group, before, after] = [
+        letters.get(term.text),
+        terms[at - 1],
+        terms[at + 1],
+      ];
+      if (!group) return term;
+      const isCounted =
+        is(before, 'number') &&
+        (!after ||
+          is(after, 'number') ||
+          (isMark(after) && !is(after, 'stop')));
+      const isLabel =
+        legend.has(term.text) &&
+        !is(before, 'number') &&
+        is(isMark(after) ? terms[at + 2] : after, 'number');
+      return isCounted || isLabel
+        ? { ...group, start: term.start, end: term.end }
+        : term;
+    }),
+  }));
+}

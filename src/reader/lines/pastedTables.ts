@@ -1,0 +1,91 @@
+import { groupNamedBy, has, isMark, only } from '../words/terms';
+
+import { isTime, isValue, namesGroup, namesMeal, namesTotal } from './cells';
+import { joinUp, type Line, lineOf } from './line';
+
+const MOST_COLUMNS = 16;
+
+function commaCells({ text }: Line): string[] {
+  return (`${text},`.match(/(?:"[^"]{0,80}"|[^,]*),/g) ?? []).map(cell =>
+    cell.replace(/^"|"?,$/g, ''),
+  );
+}
+
+/** A spreadsheet saved with commas: a row of meals or groups, then rows of as many cells. */
+export function withCommasAsTabs(lines: Line[]): Line[] {
+  let width = 0;
+  return lines.map(line => {
+    if (!line.text.includes(',') || line.text.includes(';')) return line;
+    const cells = commaCells(line);
+    const headings = Math.max(
+      line.terms.filter(groupNamedBy).length,
+      only(line.terms, 'meal').length,
+    );
+    if (cells.length !== width)
+      width =
+        headings > 2 &&
+        cells.length > 3 &&
+        !/, |\t/.test(line.text) &&
+        cells.every(cell => !/^\d+ ?[a-z]/.test(cell))
+          ? cells.length
+          : 0;
+    return width > 0
+      ? lineOf({ text: cells.join('\t'), doubts: [] }, { source: line.source })
+      : line;
+  });
+}
+
+function runOf(
+  lines: Line[],
+  from: number,
+  fits: (line: Line) => boolean,
+): Line[] {
+  const ahead = lines.slice(from, from + MOST_COLUMNS);
+  const end = ahead.findIndex(line => !fits(line));
+  return end < 0 ? ahead : ahead.slice(0, end);
+}
+
+function stackedRows(lines: Line[], at: number): Line[][] {
+  const [heads, labels] = namesMeal(lines[at + 1] ?? (lines[at] as Line))
+    ? [namesMeal, namesGroup]
+    : [namesGroup, namesMeal];
+  const header = runOf(
+    lines,
+    at,
+    line =>
+      heads(line) ||
+      namesTotal(line) ||
+      (line.terms.length === 1 && has(line.terms, 'clock')),
+  );
+  if (header.filter(heads).length < 3) return [];
+  const rows = [header];
+  for (let next = at + header.length; ;) {
+    const label = lines[next];
+    const values = runOf(
+      lines,
+      next + 1,
+      line =>
+        isTime(line) ||
+        (isValue(line) &&
+          line.terms.every(term => isMark(term) || term.kind === 'number')),
+    );
+    if (!label || !(labels(label) || namesTotal(label)) || values.length === 0)
+      return rows.length > 2 ? rows : [];
+    rows.push([label, ...values]);
+    next += 1 + values.length;
+  }
+}
+
+/** A grid copied out of a PDF comes a cell to a line. Empty cells are lost, so its rows are only spaced. */
+export function restack(lines: Line[]): Line[] {
+  const whole: Line[] = [];
+  for (let at = 0; at < lines.length;) {
+    const rows = stackedRows(lines, at);
+    if (rows.length === 0) whole.push(lines[at++] as Line);
+    for (const row of rows) {
+      whole.push(lineOf(joinUp(row, ' ')));
+      at += row.length;
+    }
+  }
+  return whole;
+}

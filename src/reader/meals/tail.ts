@@ -1,0 +1,60 @@
+import type { Line } from '../lines/line';
+import { groupNamedBy, has, is, isMark, only } from '../words/terms';
+
+import type { Section } from './outline';
+
+/** "1 ekmek = 1 ince dilim" */
+function defines({ terms }: Line): boolean {
+  const [first, ...others] = terms.slice(
+    terms.findIndex(term => !isMark(term)),
+  );
+  const sign = others.slice(0, 4).findIndex(term => is(term, 'colon'));
+  return (
+    is(first, 'number') &&
+    first.value === 1 &&
+    others.slice(0, Math.max(0, sign)).some(groupNamedBy)
+  );
+}
+
+function isTitle({ terms }: Line): boolean {
+  const asks = is(terms[terms.length - 1], 'question');
+  return (
+    !has(terms, 'food', 'number', 'with', 'pickOne', 'option', 'open') &&
+    (asks || (has(terms, 'unknown') && !has(terms, 'verb', 'not')))
+  );
+}
+
+/**
+ * Nothing marks where the last meal ends. Lines under it that are written unlike those of the
+ * other meals are what comes after the plan: remarks, or at least doubtful.
+ */
+export function markTail(sections: Section[]): void {
+  const earlier = sections.slice(0, -1);
+  const last = sections[sections.length - 1];
+  if (!last || earlier.length < 2) return;
+  const eachOnOneLine = earlier.every(
+    ({ heading, lines }) =>
+      heading.rest.length > 0 &&
+      !lines.slice(1).some(line => has(line.terms, 'number')),
+  );
+  const othersDefine = earlier.some(({ lines }) =>
+    lines.some(line => has(line.terms.slice(1), 'colon')),
+  );
+  let [sawFood, isPastTitle] = [false, false];
+  last.lines = last.lines.map(line => {
+    const isProse =
+      has(line.terms, 'verb') || only(line.terms, 'unknown').length > 1;
+    const isRemark =
+      sawFood &&
+      ((eachOnOneLine && (isPastTitle || isProse)) ||
+        (defines(line) && !othersDefine));
+    const marked: Line = {
+      ...line,
+      isRemark: line.isRemark || isRemark,
+      flag: line.flag ?? (isPastTitle ? 'unclearPlace' : null),
+    };
+    isPastTitle ||= sawFood && isTitle(line);
+    sawFood ||= has(line.terms, 'food', 'same');
+    return marked;
+  });
+}

@@ -13,6 +13,7 @@ import { cutOut, joinUp, type Line, lineOf } from './line';
 
 const LONGEST_JOIN = 400;
 const SHORTEST_WRAPPED_PROSE = 50;
+const LONGEST_LINE_OF_ONE_MEAL = 20;
 const HYPHEN = /\p{L}-$/u;
 
 /** "… 2 ince" and "… veya" cannot end a line. */
@@ -47,7 +48,8 @@ function dangles(terms: Term[], next: Term[]): boolean {
   return (
     !nextFoodLeads &&
     !(foodsLead && only(terms, 'food').length < 2) &&
-    !is(terms[terms.length - tail.length - 1], 'dash', 'slash')
+    !is(terms[terms.length - tail.length - 1], 'dash', 'slash') &&
+    !(foodsLead && has(terms, 'colon', 'cell'))
   );
 }
 
@@ -81,6 +83,12 @@ function wraps(line: Line, next: Line): boolean {
   const unclosed = (some: Term[]): number =>
     only(some, 'open').length - only(some, 'close').length;
   if (unclosed(terms) > 0 && unclosed(words) < 0) return true;
+  // A table copied a cell to a line: "Peynir", then "30 g".
+  const isOnlyAmount =
+    words.every(term => is(term, 'number', 'unit', 'size', 'measured')) &&
+    holdsAmount(words);
+  if (isOnlyAmount && (words.length > 1 || !has(terms, 'number')))
+    return is(only(terms, 'food', 'number')[0], 'food');
   const isBracket =
     is(words[0], 'open') &&
     words.findIndex(term => is(term, 'close')) === words.length - 1;
@@ -123,6 +131,16 @@ export function rewrap(lines: Line[]): Line[] {
 /** Whether a meal's name in the middle of a line starts that meal: "… 2 dilim ekmek. Öğle: 3 köfte". */
 function startsMeal(terms: Term[], at: number): boolean {
   const [before, term] = [terms[at - 1], terms[at]];
+  const isTime =
+    term?.text === 'saat'
+      ? is(terms[at + 1], 'number')
+      : /^\d\d?[:.][0-5][05]$/.test(term?.text ?? '');
+  if (isTime)
+    return (
+      !is(before, 'number', 'clock') &&
+      holdsAmount(terms.slice(at + 1, at + 5)) &&
+      namesCountedFood(terms.slice(at, at + 9))
+    );
   if (!is(term, 'meal') || is(before, 'meal', 'same') || term.meal === 'any')
     return false;
   const ahead = terms.slice(at + 1, at + 9);
@@ -146,7 +164,12 @@ export function splitAtMeals(line: Line): Line[] {
       0,
       depth + Number(is(term, 'open')) - Number(is(term, 'close')),
     );
-    sawFood ||= is(term, 'food', 'verb');
+    sawFood ||=
+      is(term, 'food', 'verb') ||
+      (at > 0 &&
+        is(term, 'unknown') &&
+        line.terms.length > LONGEST_LINE_OF_ONE_MEAL &&
+        is(line.terms[0], 'unknown'));
     if (!sawFood || depth > 0 || !startsMeal(line.terms, at)) return;
     starts.push(is(line.terms[at - 1], 'ordinal') ? at - 1 : at);
     sawFood = false;

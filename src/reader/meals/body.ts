@@ -100,7 +100,10 @@ function splitLead(line: Term[]): { lead: Entry['lead']; terms: Term[] } {
   );
   if (has(opening, 'pickOne') && !holdsAmount(terms.slice(opening.length)))
     return { lead: 'pickOne', terms: [] };
-  return { lead: has(opening, 'with') ? 'with' : null, terms };
+  return {
+    lead: has(opening, 'with') ? 'with' : null,
+    terms: line[0]?.text.startsWith('_') ? line : terms,
+  };
 }
 
 function referenceIn(terms: Term[], text: string): Reference | null {

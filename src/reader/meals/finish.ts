@@ -1,7 +1,7 @@
 import { COUNT_STEP, LIMITS } from '../../../core/limits';
 import type { DayLimits } from '../../../core/schemas/list.schema';
 import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
-import type { Slot } from '../rows/row';
+import type { Serving, Slot } from '../rows/row';
 
 import { timeOf } from './clock';
 import type { Total } from './limits';
@@ -24,12 +24,24 @@ function clip(text: string): string {
   return text.slice(0, LIMITS.fieldCharacters).trim();
 }
 
+/** "Starch/bread: 2" offers the same thing twice. */
+function withoutTwins(slot: Slot): Slot {
+  const keyOf = (option: Serving[]): string =>
+    option
+      .flat()
+      .map(row => [row.group, row.count, row.name, row.amountText])
+      .join();
+  return slot.length > 1
+    ? [...new Map(slot.map(option => [keyOf(option), option])).values()]
+    : slot;
+}
+
 function itemsOf(
   { before, options, after }: Menu,
   newId: () => string,
 ): ParsedItem[] {
   const itemsIn = (slots: Slot[], mealOption: number | null): ParsedItem[] =>
-    slots.flatMap(slot => {
+    slots.map(withoutTwins).flatMap(slot => {
       const choiceId = slot.length > 1 ? newId() : null;
       return slot.flatMap((servings, option) =>
         servings.flatMap(serving => {
@@ -105,5 +117,8 @@ export function isPlan(meals: ParsedMeal[]): boolean {
       item.count < LIMITS.count / 3 &&
       (item.amountText || item.countSource === 'stated'),
   );
-  return measured.length > 0 && measured.length * 5 >= items.length * 2;
+  return (
+    (measured.length > 1 || measured.some(item => !item.flagged)) &&
+    measured.length * 5 >= items.length * 2
+  );
 }

@@ -37,6 +37,9 @@ export type Heading = {
   rest: Term[];
 };
 
+/** A meal's heading and the lines under it. */
+export type Section = { heading: Heading; days: Days | null; lines: Line[] };
+
 const LONGEST_HEADING = 40;
 const MOST_UNKNOWN_WORDS = 2;
 

@@ -35,7 +35,11 @@ export function totalsOn({ terms }: Line): Total[] {
       phrase.amounts.some(amount => amount.number),
   );
   const totals = phrases
-    .filter(phrase => statedIn(phrase.amounts, phrase.named))
+    .filter(
+      phrase =>
+        statedIn(phrase.amounts, phrase.named) &&
+        phrase.amounts.filter(({ number }) => number).length === 1,
+    )
     .flatMap(({ named, amounts }): Total[] => {
       const number = amounts.find(amount => amount.number)?.number;
       return named?.food.group && number && !number.upTo

@@ -2,6 +2,7 @@ import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { holdsAmount } from '../counts/amounts';
 import type { Line } from '../lines/line';
 import { noteOf } from '../rows/wording';
+import type { MealKind } from '../vocabulary/calendar';
 import {
   groupNamedBy,
   has,
@@ -12,11 +13,9 @@ import {
 } from '../words/terms';
 
 import { type Days, readDays } from './days';
-import { type Heading, readHeading } from './heading';
+import { type Heading, readHeading, type Section } from './heading';
 import { announcesTotals, type Total, totalsOn } from './limits';
-
-/** A meal's heading and the lines under it. */
-export type Section = { heading: Heading; days: Days | null; lines: Line[] };
+import { markTail } from './tail';
 
 export type Outline = {
   /** The lines above the first meal. */
@@ -38,6 +37,8 @@ type Place = {
   skips: 'week' | 'day' | null;
   inTotals: boolean;
   keys: Set<string>;
+  /** The kinds of meal that have a proper heading somewhere in the list. */
+  headed: Set<MealKind>;
 };
 
 const LONGEST_TITLE = 9;
@@ -152,24 +153,26 @@ function openMeal(place: Place, line: Line, heading: Heading): void {
     outline.sections.push(place.section);
   }
   place.inTotals = false;
-  place.keys.add(sitting.key).add(sitting.kind);
+  place.keys.add(sitting.key);
 }
 
 function takeMeal(place: Place, line: Line): boolean {
   const heading = readHeading(line);
   if (!heading || line.isRemark) return false;
-  const [first] = place.outline.sections;
-  const isAside =
-    heading.inProse &&
-    first &&
-    !first.heading.inProse &&
-    first.heading.rest.length === 0;
-  if (isAside && heading.sittings.some(({ kind }) => place.keys.has(kind)))
-    place.section?.heading.notes.push(...noteOf(line.terms, line.text));
+  // Among proper headings, a sentence about a meal is advice, unless nothing else gives that meal.
+  const isAside = heading.inProse && place.headed.size > 1;
+  if (
+    isAside &&
+    (!place.section ||
+      heading.sittings.some(({ kind }) => place.headed.has(kind)))
+  )
+    place.section?.lines.push({ ...line, isRemark: true });
   else
     openMeal(
       place,
-      isAside ? { ...line, flag: 'unclearPlace' } : line,
+      isAside && has(line.terms, 'verb')
+        ? { ...line, flag: 'unclearPlace' }
+        : line,
       heading,
     );
   return true;
@@ -227,7 +230,7 @@ function endsMeal(line: Line, { lines }: Section): boolean {
     return (
       !!lines[0] &&
       !isGroupTitle(lines[0]) &&
-      !holdsAmount(line.terms.slice(0, outside.length + 3))
+      (!holdsAmount(line.terms) || has(line.terms, 'otherUnit'))
     );
   const title = words.slice(
     0,
@@ -257,6 +260,15 @@ export function outlineOf(lines: Line[]): Outline {
     skips: null,
     inTotals: false,
     keys: new Set(),
+    headed: new Set(
+      lines
+        .map(readHeading)
+        .flatMap(heading =>
+          heading?.inProse === false
+            ? heading.sittings.map(({ kind }) => kind)
+            : [],
+        ),
+    ),
   };
   const headerTexts = new Set<string>();
   lines.forEach((line, at) => {
@@ -279,5 +291,6 @@ export function outlineOf(lines: Line[]): Outline {
       place.section = null;
     else place.section?.lines.push(line);
   });
+  markTail(outline.sections);
   return outline;
 }

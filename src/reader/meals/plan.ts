@@ -4,9 +4,9 @@ import { flagAll } from '../rows/row';
 
 import { type Body, type Entry, readBody } from './body';
 import { type Days, weekdaysResolver } from './days';
-import type { Sitting } from './heading';
+import type { Section, Sitting } from './heading';
 import { type Menu, menuOf } from './menus';
-import type { Outline, Section } from './outline';
+import type { Outline } from './outline';
 import { personalTest } from './personal';
 
 export type Planned = Sitting & {

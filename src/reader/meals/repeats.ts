@@ -1,5 +1,5 @@
 import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
-import { flagAll, groupOf, type Slot } from '../rows/row';
+import { flagAll, groupOf, rowsIn, type Slot } from '../rows/row';
 
 import { isMainMeal } from './heading';
 import type { Menu } from './menus';
@@ -75,6 +75,15 @@ function merge(first: Planned, again: Planned, isNext: boolean): void {
   for (const note of again.notes) first.notes.push(note);
 }
 
+/** A snack that only the second menu has cannot be an option of anything. */
+function asNote({ name, menu, notes }: Planned): string {
+  const foods = new Set(
+    rowsIn(slotsOn(menu)).map(row => row.sourceLine.trim()),
+  );
+  const note = [...foods, ...notes].join(', ');
+  return note.includes(name) ? note : `${name}: ${note}`;
+}
+
 /**
  * Nobody has two lunches. A main meal that comes again on the same day is an option of the first,
  * and if it starts a second menu for the day, so are the snacks that follow it.
@@ -82,7 +91,7 @@ function merge(first: Planned, again: Planned, isNext: boolean): void {
 export function mergeRepeats(meals: Planned[]): Planned[] {
   const kept: Planned[] = [];
   const firsts = new Map<string, Planned>();
-  let lastMain = { id: '', isRepeat: false, snacks: 0 };
+  let lastMain = { id: '', startsAgain: false, snacks: 0 };
   for (const meal of meals) {
     const isMain = isMainMeal(meal.kind);
     const id = isMain
@@ -96,9 +105,16 @@ export function mergeRepeats(meals: Planned[]): Planned[] {
       first?.clock &&
       meal.clock.minutes !== first.clock.minutes &&
       !meal.isOption;
-    const isRepeat = !!first && !isLater && (isMain || lastMain.isRepeat);
-    if (isMain) lastMain = { id, isRepeat, snacks: 0 };
+    const isRepeat = !!first && !isLater && (isMain || lastMain.startsAgain);
+    if (isMain)
+      lastMain = {
+        id,
+        startsAgain: isRepeat && (!isNext || lastMain.startsAgain),
+        snacks: 0,
+      };
     if (first && isRepeat) merge(first, meal, isNext);
+    else if (lastMain.startsAgain)
+      firsts.get(lastMain.id)?.notes.push(asNote(meal));
     else {
       const own = { ...meal, isOption: false };
       kept.push(own);

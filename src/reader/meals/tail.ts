@@ -1,7 +1,7 @@
 import type { Line } from '../lines/line';
 import { groupNamedBy, has, is, isMark, only } from '../words/terms';
 
-import type { Section } from './outline';
+import type { Section } from './heading';
 
 /** "1 ekmek = 1 ince dilim" */
 function defines({ terms }: Line): boolean {

@@ -81,6 +81,12 @@ function roleWithoutAmount(
 ): Role {
   if (!named || sentence.forbids || sentence.tells || named.term.doubtful)
     return 'note';
+  // A form's blank line: "Süt: ____".
+  if (
+    named.food.kind === 'group' &&
+    has(words, 'cell', 'colon', 'dash', 'group')
+  )
+    return 'note';
   if (has(words, 'share')) return 'item';
   const isBare =
     has(words, 'food') &&

@@ -66,7 +66,7 @@ export function shareAmounts(written: Phrase[]): Phrase[] {
       continue;
     const trails = (after.amounts[0]?.start ?? 0) > after.named.term.start;
     const isKin =
-      ['comma', 'dash'].includes(after.joiner) &&
+      (['comma', 'dash'].includes(after.joiner) || after.named.saysGroup) &&
       phrase.named?.food.group === after.named.food.group;
     if (!trails || !(offers(after) || isKin)) continue;
     phrases[at] = borrow(phrase, after);

@@ -2,6 +2,8 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
+import { precompress } from './scripts/precompress';
+
 // React Native libraries ship their browser halves as `.web` files.
 const extensions = [
   '.web.tsx',
@@ -15,14 +17,35 @@ const extensions = [
   '.json',
 ];
 
+// The reader is large, so it is fetched on first use and kept from then on.
+const READER = 'assets/reader';
+
 export default defineConfig(({ mode }) => ({
   root: 'web',
   base: '/app/',
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { extensions, alias: { 'react-native': 'react-native-web' } },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  worker: { format: 'es' },
-  build: { outDir: '../dist/web', emptyOutDir: true },
+  optimizeDeps: {
+    rolldownOptions: { resolve: { extensions } },
+    // Vite does not look inside workers, and would reload the page on meeting these.
+    include: ['tesseract.js', 'pdfjs-dist/legacy/build/pdf.mjs'],
+  },
+  worker: {
+    format: 'es',
+    rolldownOptions: {
+      output: {
+        entryFileNames: `${READER}/[name]-[hash].js`,
+        chunkFileNames: `${READER}/[name]-[hash].js`,
+        // tesseract.js asks a folder for a model by its own name.
+        assetFileNames: `${READER}/[hash]/[name][extname]`,
+      },
+    },
+  },
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    rolldownOptions: { input: ['web/index.html', 'web/reader.html'] },
+  },
   plugins: [
     react(),
     VitePWA({
@@ -47,8 +70,21 @@ export default defineConfig(({ mode }) => ({
       },
       workbox: {
         globPatterns: ['**/*.{js,css,html,woff2,png,svg}'],
+        globIgnores: [`${READER}/**`],
+        runtimeCaching: [
+          {
+            urlPattern: new RegExp(`/${READER}/`),
+            handler: 'CacheFirst',
+            options: {
+              cacheName: 'reader',
+              expiration: { maxEntries: 20 },
+              matchOptions: { ignoreVary: true },
+            },
+          },
+        ],
         clientsClaim: true,
       },
     }),
+    precompress(),
   ],
 }));

@@ -52,6 +52,8 @@ export interface PageSource {
   pickPdf(): Promise<PageFile[]>;
   /** Where files can be dropped on the app. */
   onDrop?(listener: (files: PageFile[]) => void): Unsubscribe;
+  /** A small copy to show, where showing the photo itself would take too much memory. */
+  thumbnail?(file: PageFile): Promise<string | null>;
   discard(files: PageFile[]): Promise<void>;
 }
 

@@ -1,4 +1,10 @@
-import { boundsOf, heightOf, padded, shareOf, widthOf } from '../../../../reader/layout/geometry';
+import {
+  boundsOf,
+  heightOf,
+  padded,
+  shareOf,
+  widthOf,
+} from '../../../../reader/layout/geometry';
 
 import { type Gray, pixelsIn } from './gray';
 import { INKED } from './ink';
@@ -10,7 +16,8 @@ import { isLetter, type Strip } from './strips';
 export function withoutBullet(strip: Strip, ink: Gray): Strip {
   const [first, ...marks] = strip.marks;
   const box = boundsOf(marks);
-  if (!first || widthOf(box) < LINE || box.left - first.box.right < LINE / 6) return strip;
+  if (!first || widthOf(box) < LINE || box.left - first.box.right < LINE / 6)
+    return strip;
   return !isLetter(first) || isBullet(first, ink) ? { box, marks } : strip;
 }
 
@@ -19,7 +26,16 @@ function isBullet({ box, area }: Mark, ink: Gray): boolean {
   const [width, height] = [widthOf(box), heightOf(box)];
   if (width < 0.86 * height || width > 1.25 * height) return false;
   const pixels = pixelsIn(ink, box).map(value => value > INKED);
-  const asymmetry = pixels.filter((inked, at) => inked !== pixels[pixels.length - 1 - at]).length / pixels.length;
-  const core = shareOf(pixelsIn(ink, padded(box, -0.3 * width, -0.3 * height)), value => value > INKED);
-  return asymmetry < 0.25 && (core < 0.1 || (core === 1 && area > 0.7 * width * height && height < 0.62 * LINE));
+  const asymmetry =
+    pixels.filter((inked, at) => inked !== pixels[pixels.length - 1 - at])
+      .length / pixels.length;
+  const core = shareOf(
+    pixelsIn(ink, padded(box, -0.3 * width, -0.3 * height)),
+    value => value > INKED,
+  );
+  return (
+    asymmetry < 0.25 &&
+    (core < 0.1 ||
+      (core === 1 && area > 0.7 * width * height && height < 0.62 * LINE))
+  );
 }

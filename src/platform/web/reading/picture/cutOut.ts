@@ -14,7 +14,11 @@ const TOP_MARGIN = 6;
 const SOFT_EDGE = 2;
 
 /** The ink in a box, as black print on white. */
-export function cutOut(ink: Gray, box: Box, { stretch, sharpen }: Treatment): Gray {
+export function cutOut(
+  ink: Gray,
+  box: Box,
+  { stretch, sharpen }: Treatment,
+): Gray {
   const frame = padded(box, SIDE_MARGIN, TOP_MARGIN);
   const kept = padded(box, SOFT_EDGE, SOFT_EDGE);
   const line = emptyGray(Math.round(widthOf(frame) * stretch), heightOf(frame));
@@ -26,5 +30,10 @@ export function cutOut(ink: Gray, box: Box, { stretch, sharpen }: Treatment): Gr
     }
   }
   const soft = smoothed(smoothed(smoothed(smoothed(line)))).data;
-  return { ...line, data: line.data.map((value, at) => 255 - value - sharpen * (value - (soft[at] ?? 0))) };
+  return {
+    ...line,
+    data: line.data.map(
+      (value, at) => 255 - value - sharpen * (value - (soft[at] ?? 0)),
+    ),
+  };
 }

@@ -1,4 +1,8 @@
-import { heightOf, quantile, widthOf } from '../../../../reader/layout/geometry';
+import {
+  heightOf,
+  quantile,
+  widthOf,
+} from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import { closed } from './filters';
@@ -14,25 +18,52 @@ const PANEL_SHADE = 0.62;
 export function reversePanels(page: Gray): void {
   const coarse = shrunk(page, COARSE);
   const paper = closed(coarse, Math.round((7 * LINE) / COARSE)).data;
-  const dark = { ...coarse, data: coarse.data.map((value, at) => Number(value < PANEL_SHADE * (paper[at] ?? 0))) };
+  const dark = {
+    ...coarse,
+    data: coarse.data.map((value, at) =>
+      Number(value < PANEL_SHADE * (paper[at] ?? 0)),
+    ),
+  };
   for (const { box, area } of findMarks(dark, 0)) {
     const [width, height] = [widthOf(box), heightOf(box)];
-    if (Math.min(width / 2, height) * COARSE < LINE || area < 0.7 * width * height) continue;
+    if (
+      Math.min(width / 2, height) * COARSE < LINE ||
+      area < 0.7 * width * height
+    )
+      continue;
     const pixels = pixelsIn(coarse, box);
     const ground = quantile(pixels, 0.5);
     // A shadow has print that is darker still.
     if (quantile(pixels, 0.02) < 0.7 * ground) continue;
-    reverse(page, { left: box.left * COARSE, top: box.top * COARSE, right: box.right * COARSE, bottom: box.bottom * COARSE }, ground);
+    reverse(
+      page,
+      {
+        left: box.left * COARSE,
+        top: box.top * COARSE,
+        right: box.right * COARSE,
+        bottom: box.bottom * COARSE,
+      },
+      ground,
+    );
   }
 }
 
 function reverse(page: Gray, box: Box, ground: number): void {
   for (let y = box.top; y < box.bottom; y++) {
     for (let x = box.left; x < box.right; x++) {
-      const inset = Math.min(x - box.left, box.right - x, y - box.top, box.bottom - y);
+      const inset = Math.min(
+        x - box.left,
+        box.right - x,
+        y - box.top,
+        box.bottom - y,
+      );
       // The rim becomes a clean rule, since the panel's edge stood for one.
       const rim = inset < 2 ? 255 : 0;
-      page.data[y * page.width + x] = 255 - (inset < 2 * COARSE ? rim : 1.5 * Math.abs(pixelAt(page, x, y) - ground));
+      page.data[y * page.width + x] =
+        255 -
+        (inset < 2 * COARSE
+          ? rim
+          : 1.5 * Math.abs(pixelAt(page, x, y) - ground));
     }
   }
 }

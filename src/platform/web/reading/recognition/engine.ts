@@ -1,9 +1,20 @@
-import { createWorker, OEM, PSM, type Worker, type WorkerOptions } from 'tesseract.js';
+import {
+  createWorker,
+  OEM,
+  PSM,
+  type Worker,
+  type WorkerOptions,
+} from 'tesseract.js';
 
 import type { Gray } from '../picture/gray';
 
 /** One character or space of a line, with where it stands. */
-export type Glyph = { text: string; confidence: number; left: number; right: number };
+export type Glyph = {
+  text: string;
+  confidence: number;
+  left: number;
+  right: number;
+};
 
 export type Model = 'tur' | 'eng';
 
@@ -11,10 +22,18 @@ export type Model = 'tur' | 'eng';
 export type Engine = (line: Gray) => Promise<Glyph[]>;
 export type Engines = Record<Model, Engine>;
 
-export async function startEngine(model: Model, paths: Pick<WorkerOptions, 'workerPath' | 'corePath' | 'langPath'>): Promise<Engine> {
+export async function startEngine(
+  model: Model,
+  paths: Pick<WorkerOptions, 'workerPath' | 'corePath' | 'langPath'>,
+): Promise<Engine> {
   // A model that fails to download is reported only to the error handler.
   const worker = await new Promise<Worker>((resolve, reject) => {
-    createWorker(model, OEM.LSTM_ONLY, { ...paths, cacheMethod: 'none', workerBlobURL: false, errorHandler: reject }).then(resolve, reject);
+    createWorker(model, OEM.LSTM_ONLY, {
+      ...paths,
+      cacheMethod: 'none',
+      workerBlobURL: false,
+      errorHandler: reject,
+    }).then(resolve, reject);
   });
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.RAW_LINE,
@@ -23,7 +42,11 @@ export async function startEngine(model: Model, paths: Pick<WorkerOptions, 'work
   });
   return async line => {
     // The loader takes plain bytes, though its types name only Node's kind.
-    const { data } = await worker.recognize(toPgm(line) as Buffer, {}, { blocks: true, text: false });
+    const { data } = await worker.recognize(
+      toPgm(line) as Buffer,
+      {},
+      { blocks: true, text: false },
+    );
     const words = (data.blocks ?? [])
       .flatMap(block => block.paragraphs)
       .flatMap(paragraph => paragraph.lines)

@@ -20,23 +20,36 @@ const SURE = 0.9;
  * Reads one line. Unless that gives plain, sure words, the English model reads
  * it too, and where the two see different numbers, both look again.
  */
-export async function readStrip(strip: Strip, ink: Gray, engines: Engines): Promise<Word[]> {
+export async function readStrip(
+  strip: Strip,
+  ink: Gray,
+  engines: Engines,
+): Promise<Word[]> {
   if (isDash(strip)) return [{ text: '-', box: strip.box, confidence: 1 }];
   const { box } = withoutBullet(strip, ink);
 
   async function ask(model: Model, treatment: Treatment): Promise<Opinion> {
-    const onPage = (x: number): number => box.left - SIDE_MARGIN + x / treatment.stretch;
+    const onPage = (x: number): number =>
+      box.left - SIDE_MARGIN + x / treatment.stretch;
     const glyphs = await engines[model](cutOut(ink, box, treatment));
-    const placed = glyphs.map(glyph => ({ ...glyph, left: onPage(glyph.left), right: onPage(glyph.right) }));
+    const placed = glyphs.map(glyph => ({
+      ...glyph,
+      left: onPage(glyph.left),
+      right: onPage(glyph.right),
+    }));
     return { model, glyphs: withDigitsRestored(placed, widthOf(box) < LINE) };
   }
 
   const first = await ask('tur', AS_IT_IS);
   const isSure = first.glyphs.every(glyph => glyph.confidence > SURE);
-  if (isSure && !numbersIn(first) && widthOf(box) > LINE) return toWords(first.glyphs, box);
+  if (isSure && !numbersIn(first) && widthOf(box) > LINE)
+    return toWords(first.glyphs, box);
   const second = await ask('eng', SHARPER);
-  const isSettled = isSure && numbersIn(first) !== '' && numbersIn(first) === numbersIn(second);
-  const more = isSettled ? [] : await Promise.all([ask('tur', WIDER), ask('eng', WIDEST)]);
+  const isSettled =
+    isSure && numbersIn(first) !== '' && numbersIn(first) === numbersIn(second);
+  const more = isSettled
+    ? []
+    : await Promise.all([ask('tur', WIDER), ask('eng', WIDEST)]);
   return toWords(vote(first, [second, ...more]), box);
 }
 
@@ -57,7 +70,10 @@ function toWords(glyphs: Glyph[], box: Box): Word[] {
     box: {
       ...box,
       left: index === 0 ? box.left : Math.min(...word.map(({ left }) => left)),
-      right: index === words.length - 1 ? box.right : Math.max(...word.map(({ right }) => right)),
+      right:
+        index === words.length - 1
+          ? box.right
+          : Math.max(...word.map(({ right }) => right)),
     },
   }));
 }
@@ -65,6 +81,10 @@ function toWords(glyphs: Glyph[], box: Box): Word[] {
 /** A number is as sure as its weakest digit; a word can bear one weak letter. */
 function confidenceOf(word: Glyph[]): number {
   const digits = word.filter(({ text }) => /[\d½]/.test(text));
-  if (digits.length > 0) return Math.min(...digits.map(({ confidence }) => confidence));
-  return (word.reduce((sum, { confidence }) => sum + confidence, 0) / word.length) ** 2;
+  if (digits.length > 0)
+    return Math.min(...digits.map(({ confidence }) => confidence));
+  return (
+    (word.reduce((sum, { confidence }) => sum + confidence, 0) / word.length) **
+    2
+  );
 }

@@ -19,9 +19,14 @@ const SAMPLE_WIDTH = 10 * LINE;
 /** With this share of its sample read surely, a page is the right way up. */
 const UPRIGHT_SHARE = 0.85;
 
-export async function recognizePhoto(photo: Gray, engines: Engines): Promise<RecognizedPage> {
+export async function recognizePhoto(
+  photo: Gray,
+  engines: Engines,
+): Promise<RecognizedPage> {
   const { ink, rules, strips } = await upright(prepared(photo), engines);
-  const words = await Promise.all(strips.map(strip => readStrip(strip, ink, engines)));
+  const words = await Promise.all(
+    strips.map(strip => readStrip(strip, ink, engines)),
+  );
   return { width: ink.width, height: ink.height, words: words.flat(), rules };
 }
 
@@ -42,14 +47,25 @@ async function upright(sheet: Sheet, engines: Engines): Promise<Sheet> {
   return (await legibilityOf(turned, engines)) > asFound ? turned : sheet;
 }
 
-async function legibilityOf({ ink, strips }: Sheet, engines: Engines): Promise<number> {
+async function legibilityOf(
+  { ink, strips }: Sheet,
+  engines: Engines,
+): Promise<number> {
   const sample = strips
     .map(({ box }) => box)
     .sort((a, b) => widthOf(b) - widthOf(a))
     .slice(0, SAMPLED_STRIPS)
-    .map(box => ({ ...box, right: Math.min(box.right, box.left + SAMPLE_WIDTH) }));
-  const lines = await Promise.all(sample.map(box => engines.tur(cutOut(ink, box, AS_IT_IS))));
-  return shareOf(lines.flat().filter(({ text }) => text !== ' '), ({ confidence }) => confidence === 1);
+    .map(box => ({
+      ...box,
+      right: Math.min(box.right, box.left + SAMPLE_WIDTH),
+    }));
+  const lines = await Promise.all(
+    sample.map(box => engines.tur(cutOut(ink, box, AS_IT_IS))),
+  );
+  return shareOf(
+    lines.flat().filter(({ text }) => text !== ' '),
+    ({ confidence }) => confidence === 1,
+  );
 }
 
 function turnedOver(sheet: Sheet): Sheet {

@@ -1,0 +1,27 @@
+import english from '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz?url';
+import turkish from '@tesseract.js-data/tur/4.0.0_best_int/tur.traineddata.gz?url';
+import workerPath from 'tesseract.js/dist/worker.min.js?url';
+import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
+
+import { ModelMissingError } from '../../../../reader/layout/failures';
+
+import { type Engine, type Engines, type Model, startEngine } from './engine';
+
+/** Everything comes from our own origin; left to itself, tesseract.js would use a CDN. */
+export async function loadEngines(): Promise<Engines> {
+  const start = (model: Model, file: string): Promise<Engine> =>
+    startEngine(model, { workerPath, corePath, langPath: folderOf(file) });
+  try {
+    // One after the other, so that the second finds the core in the cache.
+    return {
+      tur: await start('tur', turkish),
+      eng: await start('eng', english),
+    };
+  } catch {
+    throw new ModelMissingError();
+  }
+}
+
+function folderOf(address: string): string {
+  return address.slice(0, address.lastIndexOf('/') + 1);
+}

@@ -13,23 +13,19 @@ export type MailSink = {
   close: () => Promise<void>;
 };
 
-/** An SMTP server that delivers nothing, and hands each message to `onMail`. */
+/** An SMTP server that delivers nothing, and hands each message to `onMail`, which may refuse it by throwing. */
 export async function startMailSink(
   onMail: (mail: Mail) => void | Promise<void>,
 ): Promise<MailSink> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onData: async (stream, { envelope }, done) => {
-      const { subject = '', text = '' } = await PostalMime.parse(
-        await buffer(stream),
-      );
-      await onMail({
-        to: envelope.rcptTo.map(({ address }) => address),
-        subject,
-        text,
-      });
-      done();
+    onData: (stream, { envelope }, done) => {
+      const to = envelope.rcptTo.map(({ address }) => address);
+      buffer(stream)
+        .then(raw => PostalMime.parse(raw))
+        .then(({ subject = '', text = '' }) => onMail({ to, subject, text }))
+        .then(() => done(), done);
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');

@@ -8,6 +8,7 @@ type Options = {
   databaseUrl?: string;
   webRoot?: string;
   port?: number;
+  environment?: Record<string, string>;
   settings?: Partial<Settings>;
 };
 
@@ -33,6 +34,7 @@ export async function startTestServer(options: Options = {}) {
       DATABASE_URL: options.databaseUrl ?? own?.url,
       LOG_LEVEL: 'error',
       TRIES_PER_ADDRESS: '1000000',
+      ...options.environment,
     }),
     ...options.settings,
   };

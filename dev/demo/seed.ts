@@ -2,11 +2,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { dateIn } from '../../core/helpers/calendar.helper';
 import type { Edit } from '../../core/schemas/edit.schema';
-import { fetchStream } from '../../src/platform/web/fetchStream';
-import { createBackend } from '../../src/services/backend';
 import { codeOf } from '../../src/services/requestError';
 import type { Backend } from '../../src/types/backend.type';
 import { stamped } from '../../test/account';
+import { clientOf } from '../../test/client';
 import { save, swap, tick } from '../../test/intents';
 import { ISTANBUL } from '../../test/lists';
 
@@ -25,18 +24,13 @@ async function register(
   address: string,
   email: string,
 ): Promise<Backend | null> {
-  const backend = createBackend(address, fetchStream);
   try {
-    const { accessToken } = await backend.account.register({
+    const signIn = await clientOf({ address }).account.register({
       email,
       password: PASSWORD,
       timeZone: ISTANBUL,
     });
-    backend.actFor({
-      token: async () => accessToken,
-      onExpired: () => undefined,
-    });
-    return backend;
+    return clientOf({ address }, signIn);
   } catch (error) {
     if (codeOf(error) === 'emailTaken') return null;
     throw error;

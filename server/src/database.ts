@@ -16,6 +16,7 @@ export function openDatabase(
     max: settings.poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
   });
   // An unheard error event ends the process. The pool hears only its idle clients.
   pool.on('connect', client =>

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Context } from './context';
 
-const QUIET = { logLevel: 'error' } as const;
+const QUIET = { logLevel: 'silent' } as const;
 
 export async function healthRoutes(
   app: FastifyInstance,

@@ -18,8 +18,8 @@ import { FoodRow } from './FoodRow';
 
 /** Drawn with the keystroke; the rows under the fold follow when there is time. */
 const FIRST_SCREEN = 10;
-/** Holds any one group whole. */
-const PAGE = 70;
+/** Of a search across the groups, only the best matches are drawn unasked. */
+const BEST_MATCHES = 24;
 const NONE: Food[] = [];
 
 type Props = {
@@ -48,10 +48,8 @@ export function FoodList({
   const { isCramped } = useLayout();
   const [unfolded, setUnfolded] = useState(NONE);
   const isSettled = useDeferredValue(foods, NONE) === foods;
-  const shown =
-    unfolded === foods
-      ? foods
-      : foods.slice(0, isSettled ? PAGE : FIRST_SCREEN);
+  const most = group || unfolded === foods ? foods.length : BEST_MATCHES;
+  const shown = foods.slice(0, isSettled ? most : FIRST_SCREEN);
 
   const title = group
     ? t(`common.group.${group}`)
@@ -97,9 +95,10 @@ export function FoodList({
         role={isChoice ? 'radiogroup' : onPress ? 'group' : 'list'}
         aria-label={title}
       >
-        {shown.map(food => (
+        {/* Keyed by place, so that typing rewords the rows and builds none anew. */}
+        {shown.map((food, place) => (
           <FoodRow
-            key={food.id}
+            key={place}
             food={food}
             language={language}
             amount={amountOf(food, count, portionSize, language)}

@@ -23,6 +23,7 @@ function measuresSomethingElse(
     is(
       next,
       'otherUnit',
+      'price',
       'dayWord',
       'weekWord',
       'clock',
@@ -70,8 +71,17 @@ function readAmount(
   };
   extend(amount, first);
   let next = from + 1;
-  const factor = terms[next + 1];
-  if (amount.number && is(terms[next], 'times')) {
+  const [second, factor] = [terms[next], terms[next + 1]];
+  if (
+    is(first, 'size') &&
+    is(second, 'number') &&
+    !measuresSomethingElse(second, factor)
+  ) {
+    // "orta boy 1 elma"
+    amount.number = second;
+    extend(amount, second);
+    next++;
+  } else if (amount.number && is(second, 'times')) {
     // "2 x 30 g", or "2x ekmek".
     next++;
     if (is(factor, 'number')) {
@@ -93,7 +103,11 @@ function readAmount(
     ) {
       extend(amount, term);
       next = at + 1;
-    } else if (!is(term, 'filler')) break;
+    } else if (
+      !is(term, 'filler') &&
+      !(is(term, 'unknown') && amount.number && !amount.unit)
+    )
+      break;
   }
   return { amount, next };
 }

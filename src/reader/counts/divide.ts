@@ -112,7 +112,7 @@ function byWeight(
   const swells = weight.basis === 'cooked' && food.group === 'bread' && isDry;
   return {
     exchanges: (value * grams * (swells ? SWELLING : 1)) / weight.value,
-    sure: !swells,
+    sure: !swells && !(food.group === 'vegetable' && state === 'cooked'),
   };
 }
 
@@ -178,5 +178,8 @@ export function divide(
     food,
     size === 'classic' ? 'current' : 'classic',
   );
-  return other ?? rule ?? { exchanges: quantity.value, sure: false };
+  return (
+    (other && { ...other, sure: other.sure && !UNEVEN.has(food.id) }) ??
+    rule ?? { exchanges: quantity.value, sure: false }
+  );
 }

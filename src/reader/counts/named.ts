@@ -75,6 +75,13 @@ function measuredPart(
   );
 }
 
+/** What else is in a dish whose eggs are counted. An omelette's fat is only cooking oil. */
+function groupsBesideEggs(food: KnownFood): Group[] {
+  const groups =
+    food.kind === 'dish' ? (Object.keys(food.exchanges) as Group[]) : [];
+  return groups.length > 2 ? groups : [];
+}
+
 /** An unknown word straight after a food often makes it another: "elma şekerlemesi", "apple crumble". */
 function isRenamed(head: FoodTerm, words: Term[]): boolean {
   const next = words[words.indexOf(head) + 1];
@@ -82,7 +89,7 @@ function isRenamed(head: FoodTerm, words: Term[]): boolean {
     is(next, 'unknown') &&
     next.start - head.end === 1 &&
     next.text.length > 3 &&
-    head.ending === 'none'
+    (head.ending === 'none' || /[iu]$/.test(next.text))
   )
     return true;
   return (
@@ -109,7 +116,10 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
         part => !isGarnish(part.food) && part.food.group !== 'vegetable',
       );
   const mixedWith = [
-    ...new Set(others.flatMap(part => part.food.group ?? [])),
+    ...new Set([
+      ...others.flatMap(part => part.food.group ?? []),
+      ...(term === head ? [] : groupsBesideEggs(head.food)),
+    ]),
   ].filter(group => group !== food.group);
   const isSweetened = parts.some(part => part.food.kind === 'ungrouped');
   return {
@@ -119,7 +129,7 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
     guessed:
       term.doubtful ||
       isSweetened ||
-      (term !== head && food.group !== 'fat') ||
+      (term !== head && isFree(head.food) && food.group !== 'fat') ||
       isRenamed(head, words),
     saysGroup: has(words, 'group'),
   };

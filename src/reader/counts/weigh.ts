@@ -55,12 +55,17 @@ export function statedIn(
   const isGroup =
     (named?.food.kind === 'group' || named?.term.text.includes('baklagil')) &&
     named?.mixedWith.length === 0;
+
+  const saysExchange = amounts.some(
+    ({ number, unit }) => !number && unit === 'exchange',
+  );
   // A "porsiyon" of meat is a helping, which is more than one exchange.
   const inPortions = named?.saysGroup || named?.food.group !== 'meat';
   return amounts.find(
     ({ number, unit, size }) =>
       number &&
       (unit === 'exchange' ||
+        (saysExchange && !size && (unit ?? 'piece') === 'piece') ||
         (isGroup &&
           !size &&
           (unit === null || (unit === 'portion' && inPortions)))),
@@ -69,6 +74,7 @@ export function statedIn(
 
 function quantitiesOf(amounts: Amount[], words: Term[]): Quantity[] {
   const share = only(words, 'share')[0]?.value ?? 1;
+  const loneUnit = amounts.find(({ number, unit }) => !number && unit)?.unit;
   const loneSize =
     amounts.find(({ number, unit }) => !number && !unit)?.size ?? null;
   const state = has(words, 'dry')
@@ -80,7 +86,7 @@ function quantitiesOf(amounts: Amount[], words: Term[]): Quantity[] {
   const quantities = (numbered.length > 0 ? numbered : amounts.slice(0, 1)).map(
     ({ number, unit, size }): Quantity => ({
       value: (number?.value ?? 1) * share,
-      unit: unit ?? 'piece',
+      unit: unit ?? loneUnit ?? 'piece',
       size: size ?? loneSize,
       state,
     }),

@@ -12,7 +12,10 @@ const LONGEST_ROW = 4000;
 
 function cellAt(line: Line, start: number, end: number): Cell {
   return {
-    ...lineOf(cutOut(line, start, end), { source: line.source }),
+    ...lineOf(cutOut(line, start, end), {
+      source: line.source,
+      flag: line.flag,
+    }),
     middle: (start + end) / 2,
   };
 }

@@ -1,6 +1,7 @@
 import { holdsAmount } from '../counts/amounts';
 import { has, is, isMark, only } from '../words/terms';
 
+import { withSharesAsGrid } from './byGroup';
 import {
   alignUnder,
   type Cell,
@@ -159,8 +160,8 @@ function namesColumns(line: Line): boolean {
 
 /** Rewrites each table as the headings and lines that a plain list would have. */
 export function unfoldTables(written: Line[]): Line[] {
-  const lines = withCommasAsTabs(
-    restack(written).filter(line => !isBlank(line)),
+  const lines = withSharesAsGrid(
+    withCommasAsTabs(restack(written).filter(line => !isBlank(line))),
   );
   const plain: Line[][] = [];
   let units: string[] | null = null;

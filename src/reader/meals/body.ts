@@ -6,6 +6,7 @@ import { flagAll, type Row, rowsIn, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
 import type { MealKind } from '../vocabulary/calendar';
 import {
+  type FoodTerm,
   has,
   is,
   isMark,
@@ -37,6 +38,8 @@ export type Reference = {
   kind: MealKind | null;
   days: Days | null;
   exact: boolean;
+  /** The foods that it leaves out. */
+  without: FoodTerm[];
   words: string[];
 };
 
@@ -85,8 +88,7 @@ function splitLead(line: Term[]): { lead: Entry['lead']; terms: Term[] } {
     0,
     terms.slice(0, 5).findIndex(term => is(term, 'colon')) + 1,
   );
-  if (has(label, 'occasion'))
-    return { lead: 'option', terms: terms.slice(label.length) };
+  if (has(label, 'occasion')) return { lead: 'option', terms };
   if (is(first, 'ordinal'))
     return {
       lead: /^[a-h]$/.test(first.text) ? 'lettered' : 'numbered',
@@ -121,6 +123,7 @@ function referenceIn(terms: Term[], text: string): Reference | null {
     kind: only(opening, 'meal')[0]?.meal ?? null,
     days: daysIn(opening),
     exact: !namesCountedFood(terms),
+    without: has(terms, 'not') ? only(terms, 'food') : [],
     words: noteOf(terms, text),
   };
 }

@@ -20,6 +20,11 @@ const EARLIEST_BARE_HOUR = 5;
 
 function writtenMinutes(terms: Term[], at: number): number | null {
   const [before, term, after] = [terms[at - 1], terms[at], terms[at + 1]];
+  if (
+    term?.text === 'noon' &&
+    terms.slice(0, at + 3).some(other => other.text === 'lunch')
+  )
+    return HALF_DAY;
   if (!is(term, 'number') || is(after, 'otherUnit')) return null;
   const measures = is(
     after,

@@ -301,7 +301,9 @@ export function readHeading({ terms, text }: Line): Heading | null {
     brackets.length > 0 ||
     has(head, 'dash') ||
     is(rest[0], 'open', 'option', 'ordinal');
-  const tells = has(rest, 'verb', 'sometimes');
+  const tells =
+    has(rest, 'verb', 'sometimes') ||
+    (!isBare && only(rest, 'unknown').length > 1);
   const followsWord = /\p{L}/u.test(text.charAt((terms[0]?.start ?? 0) - 2));
   const copies = has(rest, 'same') && has(rest, 'meal', 'day');
   const forbids = has(rest.slice(0, rest.findIndex(isMark) >>> 0), 'not');

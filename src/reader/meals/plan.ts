@@ -1,13 +1,13 @@
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
-import { flagAll } from '../rows/row';
 
-import { type Body, type Entry, readBody } from './body';
+import { type Entry, readBody } from './body';
 import { type Days, weekdaysResolver } from './days';
-import type { Section, Sitting } from './heading';
+import type { Sitting } from './heading';
 import { type Menu, menuOf } from './menus';
 import type { Outline } from './outline';
 import { personalTest } from './personal';
+import { type ReadSection, withCopy } from './sameAs';
 
 export type Planned = Sitting & {
   weekdays: Weekday[] | null;
@@ -16,74 +16,11 @@ export type Planned = Sitting & {
   isOption: boolean;
 };
 
-type Read = Section & { body: Body };
 type Resolve = (days: Days | null) => Weekday[] | null;
-
-/** "Same as lunch" looks no further back than a week of meals. */
-const REACH = 100;
-
-/** Fills in "öğle yemeğinin aynısı" from the meal that it points to. */
-function withCopy(section: Read, earlier: Read[]): Read {
-  const { body, heading } = section;
-  if (!body.sameAs) return section;
-  const { kind, days, exact, words } = body.sameAs;
-  const day = (days ?? section.days)?.named[0];
-  const source = earlier
-    .slice(-REACH)
-    .filter(other =>
-      other.heading.sittings.some(
-        sitting => sitting.kind === (kind ?? heading.sittings[0]?.kind),
-      ),
-    )
-    .filter(
-      other => day === undefined || (other.days?.named.includes(day) ?? true),
-    )
-    .pop();
-  const [name = ''] = words;
-  const unread: Entry = {
-    days: null,
-    lead: null,
-    slots: [
-      [
-        [
-          [
-            {
-              group: null,
-              count: 1,
-              countSource: 'worked',
-              foodId: null,
-              flagReason: 'unknownFood',
-              name,
-              amountText: '',
-              note: '',
-              sourceLine: name,
-            },
-          ],
-        ],
-      ],
-    ],
-  };
-  const copied = source?.body.entries.slice(0, REACH).map(entry => ({
-    ...entry,
-    slots: flagAll(entry.slots, exact ? null : 'unclearPlace'),
-  }));
-  const entries = [
-    ...(copied ?? (body.entries.length > 0 ? [] : [unread])),
-    ...body.entries,
-  ];
-  return {
-    ...section,
-    body: {
-      ...body,
-      entries,
-      notes: exact && source ? body.notes : [...words, ...body.notes],
-    },
-  };
-}
 
 /** Day names inside a meal make it a meal for each set of days that eat the same. */
 function byWeekdays(
-  { days, body }: Read,
+  { days, body }: ReadSection,
   resolve: Resolve,
 ): { weekdays: Weekday[] | null; entries: Entry[] }[] {
   const own = resolve(days);
@@ -148,7 +85,7 @@ export function planOf(
   size: PortionSize,
 ): Planned[] {
   const isPersonal = personalTest(header);
-  const read: Read[] = [];
+  const read: ReadSection[] = [];
   for (const section of sections)
     read.push(
       withCopy(

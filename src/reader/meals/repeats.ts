@@ -98,7 +98,7 @@ export function mergeRepeats(meals: Planned[]): Planned[] {
       ? `${String(meal.weekdays)} ${meal.key}`
       : `${lastMain.id} ${String(meal.weekdays)} ${lastMain.snacks++}`;
     const first = firsts.get(id);
-    const isNext = first === kept[kept.length - 1];
+    const isNext = first === kept[kept.length - 1] && !lastMain.startsAgain;
     const isLater =
       isNext &&
       meal.clock &&
@@ -109,7 +109,7 @@ export function mergeRepeats(meals: Planned[]): Planned[] {
     if (isMain)
       lastMain = {
         id,
-        startsAgain: isRepeat && (!isNext || lastMain.startsAgain),
+        startsAgain: isRepeat && !isNext,
         snacks: 0,
       };
     if (first && isRepeat) merge(first, meal, isNext);

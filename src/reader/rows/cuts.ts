@@ -26,7 +26,12 @@ function isCompound(
   between: Atom[],
 ): boolean {
   if (between.some(isMark)) return false;
-  if (second.food.kind === 'dish') return true;
+  if (second.food.kind === 'dish')
+    return !between.some(
+      atom =>
+        is(atom, 'unknown', 'verb') ||
+        (is(atom, 'made') && atom.text.endsWith('p')),
+    );
   if (between.some(atom => !is(atom, 'filler', 'cooked', 'dry'))) return false;
   const owned =
     second.ending === 'owned' || /(?:suyu|[gs]i)$/.test(second.text);

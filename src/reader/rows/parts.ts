@@ -96,7 +96,12 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
   const food = phrase.named?.food;
 
   if (role === 'label' && counts.length === 0)
-    return { ...part, isNote: food?.kind !== 'group' };
+    return {
+      ...part,
+      isNote: !phrase.words.every(
+        word => groupNamedBy(word) || isMark(word) || is(word, 'group'),
+      ),
+    };
   const isRemark = has(phrase.words, 'not', 'verb', 'instead', 'habit');
   if (role === 'note' && (counts.length === 0 || isRemark))
     return {

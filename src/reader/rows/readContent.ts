@@ -1,4 +1,4 @@
-import type { Term } from '../words/terms';
+import { has, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import { joinOptions } from './options';
@@ -11,7 +11,16 @@ import { noteOf, textOf, tidy } from './wording';
 export function readContent(terms: Term[], context: Context): Content {
   const parts = withStatedCounts(toParts(terms, context), context);
   const slots = joinOptions(parts);
-  if (slots.length === 0) return { slots, notes: noteOf(terms, context.text) };
+  // A sentence makes no sense in pieces, so it is kept whole beside its foods.
+  const isSentence = parts.some(
+    ({ isNote, phrase }) =>
+      isNote &&
+      phrase.joiner !== 'stop' &&
+      phrase.joiner !== 'comma' &&
+      has(phrase.words, 'verb'),
+  );
+  if (slots.length === 0 || isSentence)
+    return { slots, notes: noteOf(terms, context.text) };
 
   const remarks: Span[] = [];
   parts.forEach(({ isNote, phrase }, at) => {

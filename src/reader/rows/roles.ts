@@ -1,4 +1,5 @@
 import { LIMITS } from '../../../core/limits';
+import type { Group } from '../../../core/schemas/basics.schema';
 import { isSaladVegetable, tableIdOf } from '../counts/named';
 import { statedIn } from '../counts/weigh';
 import { has, is, isFree, only } from '../words/terms';
@@ -36,7 +37,10 @@ function sentenceOf(phrases: Phrase[]): Sentence {
     forbids: has(words, 'not'),
     tells: has(words, 'verb', 'sometimes', 'habit', 'instead', 'relative'),
     general:
-      asks || has(leading, 'habit', 'daily', 'instead') || has(words, 'equals'),
+      asks ||
+      has(leading, 'habit', 'daily', 'instead') ||
+      has(words, 'equals', 'price') ||
+      words.some(word => is(word, 'code') && /[₺€£$]/.test(word.text)),
     occasional:
       has(leading, 'sometimes') ||
       (has(words, 'verb') &&
@@ -55,8 +59,13 @@ function isFreeFood({ named, amounts, words }: Phrase): boolean {
   const isCooked =
     has(words, 'cooked') &&
     amounts.some(amount => amount.unit === 'tablespoon');
+  const isRawGreens =
+    named.food.group === 'vegetable' &&
+    !has(words, 'cooked') &&
+    amounts.some(({ unit }) => unit === 'handful' || unit === 'leaf');
   return (
     isFree(named.food) ||
+    isRawGreens ||
     (isSaladVegetable(named.food) && !isCooked && named.mixedWith.length === 0)
   );
 }
@@ -143,28 +152,41 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
 }
 
 /** "2 dilim ekmek ve 30 g kaşar ile tost": the dish only says what the foods before it make. */
-function sumsUp({ named, amounts }: Phrase, earlier: Phrase[]): boolean {
-  const groups = earlier
-    .filter(isMeasured)
-    .map(phrase => phrase.named?.food.group);
+function sumsUp(
+  { named, amounts, words, joiner }: Phrase,
+  earlier: Phrase[],
+): boolean {
+  if (!named || amounts.length > 0 || joiner === 'comma') return false;
+  const { food } = named;
+  const isMade =
+    has(words, 'made') ||
+    (food.kind === 'dish' && Object.keys(food.exchanges).length > 1);
   return (
-    named?.food.kind === 'dish' &&
-    amounts.length === 0 &&
-    Object.keys(named.food.exchanges).length > 1 &&
-    groups.includes(named.food.group)
+    isMade &&
+    earlier.some(
+      phrase => isMeasured(phrase) && phrase.named?.food.group === food.group,
+    )
   );
 }
 
 function rolesInSentence(phrases: Phrase[]): Role[] {
   const sentence = sentenceOf(phrases);
   let isSwapAdvice = false;
+  // "1 porsiyon meyve: elma, armut" lists what the portion can be.
+  let listed: Group | null = null;
   return phrases.map((phrase, at) => {
     isSwapAdvice ||= has(phrase.words, 'instead');
+    const group = phrase.named?.food.group ?? null;
+    if (isMeasured(phrase))
+      listed =
+        phrase.named?.food.kind === 'group' && phrases[at + 1]?.joiner !== 'and'
+          ? group
+          : null;
+    else if (listed && group === listed) return 'note';
     if (sentence.general || isSwapAdvice || isFreeFood(phrase)) return 'note';
     if (
       labels(phrase, phrases[at + 1]) ||
-      (phrase.joiner === 'and' &&
-        sumsUp(phrase, phrases.slice(Math.max(0, at - 3), at)))
+      sumsUp(phrase, phrases.slice(Math.max(0, at - 3), at))
     )
       return 'label';
     return isMeasured(phrase)

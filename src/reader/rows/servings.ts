@@ -35,7 +35,10 @@ function servingOf(
     phrase.words.some(word => word.kind === 'filler' && word.text !== 'of');
   const understood = namesFood ? nameSpan : phrase.named?.term;
   const groupWords = phrase.words.filter(word => word.kind === 'group');
-  const words = phrase.words.filter(
+  const words = [
+    ...phrase.words,
+    ...phrase.brackets.flatMap(({ terms }) => terms),
+  ].filter(
     word =>
       nameSpan && word.start >= nameSpan.start && word.end <= nameSpan.end,
   );

@@ -140,6 +140,12 @@ function explains(food: Part, next: Part, counts: Row[]): boolean {
   if (joiner === 'explains')
     return food.slots.length > 0 || (food.isNote && named !== null);
   const matches = counts.some(({ group }) => group === named?.food.group);
+  // "1 kase yoğurt, 1 süt değişimi" says one thing twice.
+  const saysExchange = next.phrase.amounts.some(
+    ({ unit }) => unit === 'exchange',
+  );
+  if (matches && saysExchange && (joiner === 'comma' || joiner === 'slash'))
+    return countsOf([food])[0]?.count === counts[0]?.count;
   return (
     matches &&
     (joiner === 'dash' ||

@@ -1,5 +1,5 @@
 import type { Amount } from '../counts/amounts';
-import { is, type Term } from '../words/terms';
+import { has, is, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import type { Atom, Phrase } from './phrases';
@@ -37,12 +37,16 @@ export function noteOf(terms: Term[], text: string): string[] {
 }
 
 function isNameWord(atom: Atom | undefined): boolean {
+  // "Makarna (çiğ)" is weighed differently, so the bracket is part of its name.
+  if (is(atom, 'bracket'))
+    return atom.terms.length < 3 && has(atom.terms, 'dry');
   return is(
     atom,
     'food',
     'ingredient',
     'filler',
     'cooked',
+    'made',
     'dry',
     'unknown',
     'group',

@@ -8,7 +8,8 @@ export const FREE_FOODS = `su, suyu, maden suyu, soda, limonlu su, limon suyu, d
   hardal, salça, domates sosu, domates salçası, biber salçası, sos, soya sosu, sarımsak, sarmısak, turşu,
   baharat, tuz, karabiber, kara biber, pul biber, pulbiber, toz biber, kırmızı pul biber, isot, kimyon, sumak,
   tarçın, zencefil, zerdeçal, karanfil, çörekotu, çörek otu, kakao, vanilya, kabartma tozu, et suyu, tavuk suyu,
-  kemik suyu, vitamin, takviye, ilaç, hap, şurup, insülin, balık yağı, omega, magnezyum, yürüyüş, egzersiz,
+  kemik suyu, vitamin, takviye, ilaç, hap, şurup, insülin, balık yağı, omega, kolajen, psyllium, kornişon, kapari, jalapeno, köri, mısır püskülü, hindiba, ısırgan, acılı ezme,
+  magnezyum, yürüyüş, egzersiz,
   water, sparkling water, tea, herbal tea, coffee, diet soda, sweetener, lettuce, romaine, greens, salad greens,
   rocket, arugula, parsley, mint, dill, basil, herb, spice, cinnamon, salt, black pepper, garlic, lemon,
   lemon juice, lime, vinegar, mustard, salsa, ketchup, soy sauce, pickle, broth, gelatin, raw vegetable`;

@@ -48,7 +48,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'kuzu-eti-but': 'kuzu, koyun eti, kuzu şiş',
   'dana-cigeri': 'ciğer, karaciğer, liver',
   yumurta: 'yum, ymrt, tavuk yumurtası',
-  'yumurta-aki': 'yumurta beyazı',
+  'yumurta-aki': 'yumurta beyazı, yumurtanın beyazı, yumurtanın akı',
   'beyaz-peynir':
     'peynir, b peynir, peyn, inek peyniri, feta, feta cheese, cheese',
   'beyaz-peynir-yarim-yagli': `yarım yağlı beyaz peynir, az yağlı beyaz peynir, yarım yağlı peynir,
@@ -224,7 +224,7 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
 /** After another food, these name what the whole is: "brokoli çorbası", "chicken soup". */
 export const HEAD_WORDS = `çorba, ekmek, pilav, makarna, köfte, döner, pirzola, biftek, bonfile, kıyma, kuşbaşı, füme, but, ciğer, kavurma, salam, jambon, lavaş, yoğurt, salata, çay, kahve, bisküvi, kraker, galeta, gevrek,
   kek, bar, reçel, turşu, sos, soup, bread, toast, salad, tea, juice, oil, cracker, cereal, cake, pie,
-  jam, yogurt, cheese, meatball, steak`;
+  jam, yogurt, cheese, meatball, steak, chop`;
 
 /** What a group's initials most often mean, in a list that gives no key. Such rows are flagged. */
 export const USUAL_LETTERS = {

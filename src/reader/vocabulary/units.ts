@@ -10,7 +10,7 @@ export const UNIT_NAMES = {
     teaspoon, tsp, dessertspoon, dessert spoon, pat`,
   teaSpoon: 'çay kaşığı, kahve kaşığı, çk, ç k, ç kaşığı, çay k, çay kaş',
   glass: `su bardağı, bardak, sb, s b, s bardağı, su bard, su b, s bard, su bar, bard, brd, brdk,
-    su brd, glass`,
+    su brd, kadeh, glass`,
   teaGlass: 'çay bardağı, çb, ç b, ç bardağı, çay bard, çay b, tea glass',
   coffeeCup: 'fincan, kahve fincanı',
   cup: 'kupa, kupa bardak, çay fincanı, cup, c, mug',
@@ -58,6 +58,6 @@ export const THIN_SLICE = 'i d, id, i dilim, ince d';
 
 /** A number before one of these is no amount of food. */
 export const OTHER_UNITS = `dakika, dk, dak, saniye, kez, kere, defa, sefer, ay, yıl, yaş, kalori, kkal,
-  kcal, cal, kal, kj, tablet, tb, kapsül, damla, doz, ünite, mg, mcg, iu, adım, km, cm, metre, derece,
-  tl, lira, kuruş, kişi, kişilik, tutam, diş, çeşit, kh, cho, karbonhidrat, puan, minute, min, hour, hr,
+  kcal, cal, kal, kj, tablet, tb, kapsül, damla, doz, saşe, ampul, ünite, mg, mcg, iu, adım, km, cm, metre, derece,
+  kişi, kişilik, tutam, diş, çeşit, kh, cho, karbonhidrat, puan, minute, min, hour, hr,
   times, month, year, wk, calorie, capsule, drop, pill, step, pinch, dash, clove, carb, carbohydrate`;

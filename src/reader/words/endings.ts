@@ -1,3 +1,5 @@
+import type { Marker } from '../vocabulary/markers';
+
 /** The endings that a known word can take, folded, by what they say about it. */
 const ENDINGS = {
   plural: 'ler lar s es',
@@ -41,14 +43,32 @@ export function stemsOf(word: string): Stem[] {
   return stems;
 }
 
-const FORBIDDING =
-  /..(m[ae]y[iu]n([iu]z)?|m[ae]y[ae]lim|m[ae]y[ae]c[ae][kg]\w{0,6}|m[iu]yor\w{0,5}|m[ae]m[ae]li\w{0,5}|m[ae]sin|m[ae]z)$/;
-const VERB =
-  /..([ae]bilir\w{0,5}|[iu]yor\w{0,5}|m[ae]li(dir|siniz|sin)?|[ae]c[ae][kg](tir|iz|im|siniz)?|[ae]lim|[iu]n[iu]z|[ae]yin|[dt][iu][rm]|[iu]rs[iu]n)$/;
+/** What the ending of an unknown word shows it to be. The first that fits applies. */
+const VERB_ENDINGS: [RegExp, Marker][] = [
+  // istemezseniz, sevmiyorsan
+  [/..m([ae]z|[iu]yor)s[ae](n|niz)?$/, 'instead'],
+  // acıkırsanız, varsa
+  [/..[ry]s[ae](n|niz)?$/, 'sometimes'],
+  // yemeyin, almıyoruz, olmamalı
+  [
+    /..m([ae]y[iu]n([iu]z)?|[ae]y[ae]lim|[ae]y[ae]c[ae][kg]\w{0,6}|[iu]yor\w{0,5}|[ae]m[ae]li\w{0,5}|[ae]sin|[ae]z)$/,
+    'not',
+  ],
+  // yiyebilirsiniz, içiyoruz, pişecek
+  [
+    /..([ae]bilir\w{0,5}|[iu]yor\w{0,5}|m[ae]li(dir|siniz|sin)?|[ae]c[ae][kg](tir|iz|im|siniz)?)$/,
+    'verb',
+  ],
+  // alalım, tüketiniz, deneyin, almak
+  [
+    /..([ae]lim|[iu]n[iu]z|[ae]yin|[dt][iu][rm]|[iu]rs[iu]n|(?<!ek|ye)m[ae]k)$/,
+    'verb',
+  ],
+  // soyulmuş, doğrayıp, eklemeden
+  [/...(m[iu]s|[iu]p|[ae]r[ae]k|m[ae]d[ae]n)$/, 'made'],
+];
 
-/** What the ending of an unknown word shows it to be: "yemeyin" forbids, "yiyebilirsiniz" tells. */
-export function verbKindOf(word: string): 'not' | 'verb' | null {
+export function verbKindOf(word: string): Marker | null {
   const tail = word.slice(-16);
-  if (FORBIDDING.test(tail)) return 'not';
-  return VERB.test(tail) ? 'verb' : null;
+  return VERB_ENDINGS.find(([ending]) => ending.test(tail))?.[1] ?? null;
 }

@@ -13,7 +13,7 @@ type Parts = { title: string; subtitle: string; body: Html };
 const STYLE = html`<style>
   @page {
     size: A4;
-    margin: 14mm;
+    margin: 12mm;
   }
   * {
     box-sizing: border-box;
@@ -51,7 +51,7 @@ const STYLE = html`<style>
   }
   table {
     width: 100%;
-    margin-top: 7pt;
+    margin-top: 6pt;
     border-collapse: collapse;
     table-layout: fixed;
   }

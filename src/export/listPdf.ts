@@ -1,13 +1,13 @@
 import { findFood } from '../../core/foods/foods';
 import { type Weekday, WEEKDAYS } from '../../core/helpers/calendar.helper';
 import { formatDecimal } from '../../core/helpers/decimal.helper';
+import { gather } from '../../core/helpers/gather.helper';
 import { menuOnWeekday } from '../../core/rules/menu';
 import { GROUPS } from '../../core/schemas/basics.schema';
 import { type DietList, isServedOn } from '../../core/schemas/list.schema';
 import { formatDate } from '../helpers/format.helper';
 
 import { documentOf, type Wording } from './document';
-import { gather } from './gather';
 import { html, type Html } from './html';
 import { mealTable } from './mealTable';
 

@@ -1,10 +1,10 @@
 import { formatDecimal } from '../../core/helpers/decimal.helper';
+import { gather } from '../../core/helpers/gather.helper';
 import type { PortionSize } from '../../core/schemas/basics.schema';
 import type { Meal, MealItem } from '../../core/schemas/list.schema';
 import { foodLinesOf } from '../helpers/foodLines.helper';
 
 import type { Wording } from './document';
-import { gather } from './gather';
 import { html, type Html } from './html';
 
 /** A longer meal may run over a page's end, rather than leave the page half empty. */

@@ -1,12 +1,11 @@
 import { servingsOf } from '../../core/foods/servings';
 import { sumOf } from '../../core/helpers/decimal.helper';
+import { gather } from '../../core/helpers/gather.helper';
 import { fold } from '../../core/helpers/text.helper';
 import { type Menu, rowsOf, type Total } from '../../core/rules/menu';
 import { swappedParts } from '../../core/rules/row';
 import type { Group, Language } from '../../core/schemas/basics.schema';
 import type { RowRecord } from '../../core/schemas/day.schema';
-
-import { gather } from './gather';
 
 export type PastDay = { date: string; menu: Menu; recorded: boolean };
 

@@ -69,7 +69,9 @@ test('acceptance 6: a second starred fruit is refused, by swap or by Undo', asyn
   await row('muz').click();
   await openSwap('uzum');
   await pick(/^Watermelon/);
-  await expect(sheet.getByRole('alert')).toContainText('1 portion a day');
+  await expect(sheet.getByRole('alert')).toContainText(
+    '1 portion a day. Already on the day’s menu: muz.',
+  );
   await expect(sheet.getByRole('alert')).toBeInViewport();
   await expect(save).toBeDisabled();
 
@@ -173,6 +175,9 @@ test('the sheet uses the list’s portion size, and a drag closes it unsaved', a
   const { sheet, row, openSwap, pick } = controls(page);
 
   await openSwap('elma');
+  await expect(sheet.getByRole('radio').last()).toContainText(
+    'advised against',
+  );
   await pick(/^Banana.*85\sg/);
   await sheet.getByRole('heading', { name: 'Swap Fruit ×1' }).hover();
   await page.mouse.down();

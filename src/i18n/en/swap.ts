@@ -15,6 +15,7 @@ export const swap = {
   saved: 'Swapped to {{food}}',
   undone: 'Swap undone. The food on your list is back.',
   offer: 'Choose {{name}} instead',
-  tooManyStars: 'Too much starred fruit for the day’s menu',
+  tooManyStars: 'Too much starred fruit',
+  starsTaken: 'Already on the day’s menu: {{names}}.',
   notUndone: 'The swap was not undone. {{why}}',
 };

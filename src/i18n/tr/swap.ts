@@ -17,6 +17,7 @@ export const swap: typeof english = {
   saved: 'Değiştirildi: {{food}}',
   undone: 'Geri alındı. Listenizdeki besine dönüldü.',
   offer: 'Yerine {{name}} seç',
-  tooManyStars: 'Günün menüsünde yıldızlı meyve sınırı aşılıyor',
+  tooManyStars: 'Yıldızlı meyve sınırı aşılıyor',
+  starsTaken: 'Günün menüsünde zaten {{names}} var.',
   notUndone: 'Geri alınamadı. {{why}}',
 };

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayActionsContext } from '../../context/dayActions';
@@ -6,10 +6,11 @@ import { formatDate } from '../../helpers/format.helper';
 import { type Swapping, useDayEditing } from '../../hooks/useDayEditing';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useNextMeal } from '../../hooks/useNextMeal';
+import { useOwnTimetable } from '../../hooks/useOwnTimetable';
 import { useShownDay } from '../../hooks/useShownDay';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectTimeZone, selectToday } from '../../store/clock.slice';
-import { selectCopy, selectMenu, selectPlan } from '../../store/selectors';
+import { selectToday } from '../../store/clock.slice';
+import { selectMenu, selectPlan } from '../../store/selectors';
 import { Notice } from '../Notice';
 import { onNeed } from '../onNeed';
 
@@ -34,13 +35,8 @@ export function OwnDay(): ReactNode {
   const [swapping, setSwapping] = useState<Swapping>();
   const { actions, blocked } = useDayEditing(date, setSwapping);
 
-  const list = useAppSelector(state => selectPlan(state, today));
-  const days = useAppSelector(state => selectCopy(state).days);
-  const timeZone = useAppSelector(selectTimeZone);
-  const next = useNextMeal(
-    useMemo(() => ({ list, days, timeZone }), [list, days, timeZone]),
-    date,
-  );
+  const timetable = useOwnTimetable();
+  const next = useNextMeal(timetable, date);
 
   return (
     <DayActionsContext value={actions}>
@@ -59,7 +55,7 @@ export function OwnDay(): ReactNode {
         next={next}
         blocked={blocked}
         after={
-          list?.locked === false && (
+          timetable.list?.locked === false && (
             <EditListButton kind="secondary" label={t('today.editList')} />
           )
         }

@@ -1,4 +1,5 @@
 import { type Weekday, weekdayOf } from '../helpers/calendar.helper';
+import { gather } from '../helpers/gather.helper';
 import { type Group, GROUPS } from '../schemas/basics.schema';
 import type { Day, RowRecord } from '../schemas/day.schema';
 import {
@@ -36,29 +37,18 @@ export type Menu = {
 type Intake = Pick<Day, 'rows' | 'picks'>;
 type Lookup = { records: Map<string, RowRecord>; picks: Map<string, number> };
 
-function collect<Key>(
-  items: MealItem[],
-  keyOf: (item: MealItem) => Key | null,
-): Map<Key, MealItem[]> {
-  const groups = new Map<Key, MealItem[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (key === null) continue;
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 /** What was eaten decides, then the day's pick, then the first option. */
 function resolveChoice(
   id: string,
-  byOption: Map<number, MealItem[]>,
+  alternatives: MealItem[],
+  field: 'option' | 'mealOption',
   { records, picks }: Lookup,
 ): MenuChoice[] {
-  const options = [...byOption]
-    .map(([option, items]) => ({ option, items }))
+  const options = gather(alternatives, item => item[field])
+    .flatMap(items => {
+      const option = items[0][field];
+      return option === null ? [] : { option, items };
+    })
     .sort((a, b) => a.option - b.option);
   const eaten = options.find(({ items }) =>
     items.some(item => records.get(item.id)?.eaten),
@@ -73,24 +63,16 @@ function resolveChoice(
 }
 
 function resolveMeal(listId: string, meal: Meal, lookup: Lookup): MenuMeal {
-  const wholeMeal = resolveChoice(
-    meal.id,
-    collect(meal.items, item => item.mealOption),
-    lookup,
-  );
+  const wholeMeal = resolveChoice(meal.id, meal.items, 'mealOption', lookup);
   const served = meal.items.filter(
     item =>
       item.mealOption === null ||
       wholeMeal.every(({ chosen }) => chosen === item.mealOption),
   );
-  const rowChoices = [...collect(served, item => item.choiceId)].flatMap(
-    ([id, items]) =>
-      resolveChoice(
-        id,
-        collect(items, item => item.option),
-        lookup,
-      ),
-  );
+  const rowChoices = gather(served, item => item.choiceId).flatMap(items => {
+    const [{ choiceId }] = items;
+    return choiceId ? resolveChoice(choiceId, items, 'option', lookup) : [];
+  });
   const chosen = new Map<string | null, number>(
     rowChoices.map(choice => [choice.id, choice.chosen]),
   );

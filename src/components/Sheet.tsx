@@ -65,7 +65,9 @@ export function Sheet({
   });
 
   const subtitleText = subtitle ? (
-    <AppText tone="muted">{subtitle}</AppText>
+    <AppText tone="muted" numberOfLines={isCramped ? undefined : 3}>
+      {subtitle}
+    </AppText>
   ) : null;
   return (
     <Overlay label={title} centered={isWide} onClose={onClose}>

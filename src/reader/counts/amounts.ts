@@ -1,5 +1,5 @@
 import type { Size, Unit } from '../vocabulary/units';
-import { is, type Term, type TermOf } from '../words/terms';
+import { is, namesCountedFood, type Term, type TermOf } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 /** "2 ince dilim". Any of the three parts may be missing. */
@@ -145,4 +145,9 @@ export function holdsAmount(terms: Term[]): boolean {
     (term, at) =>
       is(term, 'number') && !measuresSomethingElse(term, terms[at + 1]),
   );
+}
+
+/** Whether some terms give an amount of something to count. */
+export function listsFood(terms: Term[]): boolean {
+  return namesCountedFood(terms) && holdsAmount(terms);
 }

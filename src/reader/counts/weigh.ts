@@ -188,12 +188,19 @@ export function weigh(
   const { exchanges, flag } = weighFood(food, quantities, size);
   const measured = amounts.some(amount => amount.number) || has(words, 'share');
   const mixed = named.mixedWith.length > 0 ? 'mixedDish' : null;
+  // In "2 kürek pilav", the unknown word may be the unit.
+  const oddUnit =
+    words[0]?.kind === 'unknown' &&
+    amounts.every(({ unit, size: written }) => !unit && !written)
+      ? 'guessedUnit'
+      : null;
   const rough = food.kind === 'rough' ? 'guessedFood' : null;
   return [
     reading(
       food.group,
       exchanges,
-      mixed ?? (measured ? (doubt ?? rough ?? flag) : 'missingAmount'),
+      mixed ??
+        (measured ? (doubt ?? rough ?? flag ?? oddUnit) : 'missingAmount'),
       {
         foodId: food.kind === 'table' ? food.like.id : null,
       },

@@ -20,7 +20,7 @@ const CHAT_TITLE = new RegExp(`^([^[]{1,40}), \\[${STAMP}\\]`, 'i');
 /** The edge of the facing page, caught in a photograph. */
 const MARGIN = /^[^\d|\t]{0,2} {0,3}\|(?=[^|]*$)/;
 const BULLET =
-  /^[ \u00a0]{0,12}(?:[*+>•·●▪–—-]{1,3}(?! ?\t| *$)|[oe«»©®¢](?= {1,3}\d)|\(\d\d?\)(?= ))/i;
+  /^[ \u00a0]{0,12}(?:[*+>•·●▪–—-]{1,3}(?! ?\t| *$)|[oevy«»©®¢](?= {1,3}\d)|\(\d\d?\)(?= ))/i;
 const DASHED_NUMBER = /^\s{0,12}(\d\d?)( ?)-( ?)(\d*)/;
 
 /** "S A B A H", "12 : 30" and "1 , 5". */

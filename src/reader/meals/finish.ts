@@ -1,11 +1,10 @@
-import { COUNT_STEP, LIMITS } from '../../../core/limits';
-import type { DayLimits } from '../../../core/schemas/list.schema';
+import { LIMITS } from '../../../core/limits';
 import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
+import { timeOf } from '../outline/clock';
 import type { Serving, Slot } from '../rows/row';
 
-import { timeOf } from './clock';
-import type { Total } from './limits';
 import type { Menu } from './menus';
+import type { Privacy } from './personal';
 import type { Planned } from './plan';
 
 const PIECE = new RegExp(
@@ -64,7 +63,10 @@ function itemsOf(
 }
 
 /** Gives meals their times and ids, and makes every field fit. */
-export function finishMeals(planned: Planned[]): ParsedMeal[] {
+export function finishMeals(
+  planned: Planned[],
+  { hidesText }: Privacy,
+): ParsedMeal[] {
   let ids = 0;
   let previous: { time: string | null; days: string } = {
     time: null,
@@ -74,7 +76,9 @@ export function finishMeals(planned: Planned[]): ParsedMeal[] {
     const before = previous.days === String(weekdays) ? previous.time : null;
     const time = clock && timeOf(clock, kind, before);
     previous = { time: time ?? before, days: String(weekdays) };
-    const items = itemsOf(menu, () => `r${++ids}`);
+    const items = itemsOf(menu, () => `r${++ids}`).map(item =>
+      item.note && hidesText(item.note) ? { ...item, note: '' } : item,
+    );
     const overflow = items.flatMap(item => inPieces(item.note).slice(1));
     return {
       name: clip(name || (time ?? '')),
@@ -90,35 +94,4 @@ export function finishMeals(planned: Planned[]): ParsedMeal[] {
       })),
     };
   });
-}
-
-/** A group given two different totals has them by meal or by day, and so has no limit of its own. */
-export function limitsOf(totals: Total[]): DayLimits {
-  const byLabel = new Map(totals.map(total => [total.label, total]));
-  if (totals.some(({ label, count }) => byLabel.get(label)?.count !== count))
-    return {};
-  const limits: DayLimits = {};
-  for (const { group, count } of byLabel.values())
-    limits[group] = (limits[group] ?? 0) + count;
-  return Object.fromEntries(
-    Object.entries(limits).filter(
-      ([, count]) => count <= LIMITS.count && count % COUNT_STEP === 0,
-    ),
-  );
-}
-
-/** Menus, price lists and shopping lists name meals and foods too, but give few amounts that one person eats. */
-export function isPlan(meals: ParsedMeal[]): boolean {
-  const items = meals.flatMap(meal => meal.items);
-  const measured = items.filter(
-    item =>
-      item.group &&
-      item.flagReason !== 'unusualCount' &&
-      item.count < LIMITS.count / 3 &&
-      (item.amountText || item.countSource === 'stated'),
-  );
-  return (
-    (measured.length > 1 || measured.some(item => !item.flagged)) &&
-    measured.length * 5 >= items.length * 2
-  );
 }

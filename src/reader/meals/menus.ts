@@ -1,4 +1,5 @@
 import { flagAll, groupOf, type Slot, waysToFill } from '../rows/row';
+import { cutBefore, upTo } from '../runs';
 
 import type { Entry } from './body';
 
@@ -9,19 +10,6 @@ const MOST_IN_AN_OPTION = 8;
 
 function slotsOf(entries: Entry[]): Slot[] {
   return entries.flatMap(entry => entry.slots);
-}
-
-function splitAt(
-  entries: Entry[],
-  starts: (entry: Entry, at: number) => boolean,
-): Entry[][] {
-  const blocks: Entry[][] = [[]];
-  entries.forEach((entry, at) =>
-    starts(entry, at)
-      ? blocks.push([entry])
-      : blocks[blocks.length - 1]?.push(entry),
-  );
-  return blocks;
 }
 
 function isOr({ lead }: Entry): boolean {
@@ -80,7 +68,7 @@ function partsMenus(above: Entry[], below: Entry[]): boolean {
 }
 
 function byOr(entries: Entry[]): Entry[][] {
-  const blocks = splitAt(entries, isOr);
+  const blocks = cutBefore(entries, isOr);
   const menus: Entry[][] = [];
   blocks.forEach((block, at) => {
     const above = menus[menus.length - 1];
@@ -117,7 +105,7 @@ function withShared(before: Entry[], blocks: Entry[][]): Menu {
     .some(block => block.some(entry => entry.lead === 'with'));
   const cut = othersHaveIt
     ? last.length
-    : last.findIndex((entry, at) => at > 0 && entry.lead === 'with') >>> 0;
+    : upTo(last, (entry, at) => at > 0 && entry.lead === 'with').length;
   const options = [...blocks.slice(0, -1), last.slice(0, cut)]
     .map(withRowOptions)
     .filter(slots => slots.length > 0);
@@ -130,7 +118,7 @@ function withShared(before: Entry[], blocks: Entry[][]): Menu {
 
 /** Sorts a meal's lines into its options. */
 export function menuOf(entries: Entry[]): Menu {
-  const [common = [], ...labelled] = splitAt(
+  const [common = [], ...labelled] = cutBefore(
     entries,
     entry => entry.lead === 'option',
   );
@@ -140,13 +128,13 @@ export function menuOf(entries: Entry[]): Menu {
       ? withShared(common, labelled)
       : withShared([], [common, ...labelled]);
 
-  const [fixed = [], ...picks] = splitAt(
+  const [fixed = [], ...picks] = cutBefore(
     entries,
     entry => entry.lead === 'pickOne',
   );
   if (picks.length > 0) {
     const choices = picks.flatMap(block => {
-      const cut = block.findIndex(entry => entry.lead === 'with') >>> 0;
+      const cut = upTo(block, entry => entry.lead === 'with').length;
       return block.map((entry, at): Entry => ({
         ...entry,
         lead: at > 1 && at < cut ? 'or' : null,

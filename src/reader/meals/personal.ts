@@ -1,56 +1,65 @@
 import { fold } from '../../../core/helpers/text.helper';
+import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
+import { noteOf } from '../rows/wording';
 import { namesIn } from '../vocabulary/names';
 import { PERSONAL_LABELS, PERSONAL_WORDS } from '../vocabulary/personal';
 import { is } from '../words/terms';
 
-const anyOf = (list: string): string =>
-  namesIn(fold(list)).join('|').replace(/ /g, '\\W{1,2}');
+/** Tells what identifies someone from what a list says about food. */
+export type Privacy = {
+  hidesLine: (line: Line) => boolean;
+  hidesText: (text: string) => boolean;
+};
 
+function anyOf(list: string): string {
+  return `\\b(?:${namesIn(fold(list)).join('|').replace(/ /g, '\\W{1,2}')})\\b`;
+}
+
+// Addresses, phone and identity numbers, and page numbers.
+const NUMBERS =
+  /@\w|www\.|https?:|\d{7}|\d[\d*]{9}\d|\d{3}\)?[ -]\d{3}[ -]\d\d|\b(?:sayfa|page) ?\d|^[\W\d]{1,9}$/;
+const FIELD = new RegExp(
+  `${anyOf(`${PERSONAL_WORDS}, ${PERSONAL_LABELS}`)}(?: no)? ?:`,
+);
 const PERSONAL = new RegExp(
-  [
-    `\\b(?:${anyOf(PERSONAL_WORDS)})\\b`,
-    `\\b(?:${anyOf(PERSONAL_LABELS)}) ?:`,
-    // Addresses, phone and identity numbers, and page numbers.
-    /@\w|www\.|https?:|\d{7}|[\d*]{11}|\d{3}\)?[ -]\d{3}[ -]\d\d|\b(?:sayfa|page) ?\d|^[\W\d]{1,9}$/
-      .source,
-  ].join('|'),
+  [anyOf(PERSONAL_WORDS), FIELD.source, NUMBERS.source].join('|'),
 );
 
 const HEADER_LINES = 40;
+const LONGEST_NAME_LINE = 6;
 
 function wordsOf(text: string): string[] {
   return fold(text).match(/[a-z]{2,}/g) ?? [];
 }
 
-/**
- * A test for text that identifies someone. It knows the usual labels, and it knows the lines above
- * the first meal when they come again, as on a second page.
- */
-export function personalTest(header: Line[]): (text: string) => boolean {
-  const top = header.slice(0, HEADER_LINES);
+/** The words of a header line that may be a name or a diagnosis: those that the vocabulary lacks. */
+function namesOn({ terms, text }: Line): string[] {
+  if (!PERSONAL.test(fold(text)) && wordsOf(text).length > LONGEST_NAME_LINE)
+    return [];
+  const strange = terms.filter(
+    term => is(term, 'unknown', 'verb', 'not', 'made') || term.doubtful,
+  );
+  return strange
+    .flatMap(term => wordsOf(text.slice(term.start, term.end)))
+    .filter(word => word.length > 2);
+}
+
+/** It knows the usual labels, and it knows the lines above the first meal when they come again, as on a second page. */
+export function privacyOf(header: Line[]): Privacy {
+  const top = header
+    .slice(0, HEADER_LINES)
+    .filter(line => !listsFood(line.terms) || PERSONAL.test(fold(line.text)));
   const lines = new Set(
     top
-      .filter(line => line.terms.some(term => is(term, 'unknown', 'section')))
-      .map(line => wordsOf(line.text).join(' ')),
+      .map(line => wordsOf(line.text))
+      .flatMap(words => (words.length > 1 ? [words.join(' ')] : [])),
   );
-  const namesOn = (line: Line): string[] =>
-    line.terms
-      .filter(term => is(term, 'unknown') || term.doubtful)
-      .flatMap(term => wordsOf(line.text.slice(term.start, term.end)));
-  const names = new Set(
-    top
-      .filter(
-        line =>
-          PERSONAL.test(fold(line.text)) || wordsOf(line.text).length <= 6,
-      )
-      .flatMap(namesOn),
-  );
-  return text => {
+  const names = new Set(top.flatMap(namesOn));
+
+  const hidesText = (text: string): boolean => {
     const words = wordsOf(text);
-    const shared = words.filter(
-      word => word.length > 2 && names.has(word),
-    ).length;
+    const shared = words.filter(word => names.has(word)).length;
     return (
       PERSONAL.test(fold(text)) ||
       lines.has(words.join(' ')) ||
@@ -58,4 +67,9 @@ export function personalTest(header: Line[]): (text: string) => boolean {
       (shared > 0 && words.length <= 2)
     );
   };
+  const hidesLine = ({ terms, text }: Line): boolean => {
+    const written = noteOf(terms, text).join();
+    return listsFood(terms) ? FIELD.test(fold(written)) : hidesText(written);
+  };
+  return { hidesLine, hidesText };
 }

@@ -1,12 +1,12 @@
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
+import { type Days, weekdaysResolver } from '../outline/days';
+import type { Outline } from '../outline/place';
+import type { Sitting } from '../outline/sittings';
 
 import { type Entry, readBody } from './body';
-import { type Days, weekdaysResolver } from './days';
-import type { Sitting } from './heading';
 import { type Menu, menuOf } from './menus';
-import type { Outline } from './outline';
-import { personalTest } from './personal';
+import type { Privacy } from './personal';
 import { type ReadSection, withCopy } from './sameAs';
 
 export type Planned = Sitting & {
@@ -81,18 +81,20 @@ function inOrderOfDay(groups: Planned[][]): Planned[] {
 
 /** Reads each section, and gives a meal for each of its sittings and sets of days. */
 export function planOf(
-  { header, sections, repeatedDays }: Outline,
+  { sections, repeatedDays }: Outline,
   size: PortionSize,
+  privacy: Privacy,
 ): Planned[] {
-  const isPersonal = personalTest(header);
   const read: ReadSection[] = [];
-  for (const section of sections)
+  for (const section of sections) {
+    const lines = section.lines.filter(line => !privacy.hidesLine(line));
     read.push(
       withCopy(
-        { ...section, body: readBody(section.lines, size, isPersonal) },
+        { ...section, body: readBody({ ...section, lines }, size) },
         read,
       ),
     );
+  }
 
   const headings = [
     ...new Set([
@@ -120,12 +122,14 @@ export function planOf(
     read.flatMap(section => {
       const { sittings, isOption } = section.heading;
       const notes = [...section.heading.notes, ...section.body.notes].filter(
-        note => !isPersonal(note),
+        note => !privacy.hidesText(note),
       );
       return byWeekdays(section, resolve).map(({ weekdays, entries }) => {
         const menu = menuOf(entries);
         return sittings.map(sitting => ({
           ...sitting,
+          name:
+            !sitting.key && privacy.hidesText(sitting.name) ? '' : sitting.name,
           weekdays,
           menu,
           notes,

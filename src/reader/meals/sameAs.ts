@@ -1,9 +1,9 @@
 import { fold } from '../../../core/helpers/text.helper';
+import type { Section } from '../outline/heading';
 import { flagAll, type Row, rowsIn, type Slot } from '../rows/row';
 import type { FoodTerm } from '../words/terms';
 
 import type { Body, Entry, Reference } from './body';
-import type { Section } from './heading';
 
 export type ReadSection = Section & { body: Body };
 

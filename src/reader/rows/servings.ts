@@ -4,7 +4,14 @@ import type { Span } from '../words/tokens';
 
 import type { Phrase } from './phrases';
 import type { Context, Serving, Slot } from './row';
-import { amountTextOf, endOf, leftOver, nameSpanOf, textOf } from './wording';
+import {
+  amountTextOf,
+  endOf,
+  leftOver,
+  nameSpanOf,
+  textOf,
+  textOfEnd,
+} from './wording';
 
 /** "2 ekmek", "Süt: 1 değişim": a group and its count, with no food or measure. */
 export function isCount({ amounts, named, words }: Phrase): boolean {
@@ -23,12 +30,11 @@ function servingOf(
   used: Span[],
   { text, source, size }: Context,
 ): Serving {
-  const ends = phrase.amounts.map(amount => endOf(text, amount, end));
-  const amounts = ends.map(({ amount }) => amount);
+  const amounts = phrase.amounts.map(amount => endOf(amount, end));
   const nameSpan = nameSpanOf(phrase);
-  const stated = statedIn(amounts, phrase.named);
-  const measures = ends.filter(
-    ({ amount }) => amount !== stated && amount.unit !== 'exchange',
+  const stated = statedIn(phrase.amounts, phrase.named);
+  const measures = phrase.amounts.filter(
+    amount => amount !== stated && amount.unit !== 'exchange',
   );
   const namesFood =
     !isCount(phrase) ||
@@ -44,7 +50,9 @@ function servingOf(
   );
   const wording = {
     name: nameSpan && namesFood ? textOf(text, nameSpan) : '',
-    amountText: amountTextOf(measures.map(({ written }) => written)),
+    amountText: amountTextOf(
+      measures.map(amount => textOfEnd(text, amount, end)),
+    ),
     note: leftOver(text, phrase, [
       ...phrase.amounts,
       ...used,

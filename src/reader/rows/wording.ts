@@ -87,28 +87,33 @@ export function leftOver(text: string, phrase: Span, used: Span[]): string {
   return /^[x×]$/i.test(rest) ? '' : rest;
 }
 
-/** One end of a range, as an amount and in the list's own words: "2-3 dilim" gives "3 dilim". */
-export function endOf(
+/** One end of a range; an amount that is no range is both its ends. */
+export function endOf(amount: Amount, end: 'low' | 'high'): Amount {
+  const { number } = amount;
+  if (!number?.upTo) return amount;
+  return {
+    ...amount,
+    number: {
+      ...number,
+      value: end === 'low' ? number.value : number.upTo.value,
+      upTo: undefined,
+    },
+  };
+}
+
+/** One end of a range in the list's own words: "2-3 dilim" gives "2 dilim" and "3 dilim". */
+export function textOfEnd(
   text: string,
   amount: Amount,
   end: 'low' | 'high',
-): { amount: Amount; written: string } {
+): string {
   const { number } = amount;
-  if (!number?.upTo) return { amount, written: textOf(text, amount) };
-  const { value, gap } = number.upTo;
-  const digits =
-    end === 'low'
-      ? text.slice(number.start, gap.start)
-      : text.slice(gap.end, number.end);
-  return {
-    amount: {
-      ...amount,
-      number: {
-        ...number,
-        value: end === 'low' ? number.value : value,
-        upTo: undefined,
-      },
-    },
-    written: digits + textOf(text, { start: number.end, end: amount.end }),
-  };
+  if (!number?.upTo) return textOf(text, amount);
+  const { gap } = number.upTo;
+  const [from, to] =
+    end === 'low' ? [gap.start, number.end] : [number.start, gap.end];
+  return (
+    textOf(text, { start: amount.start, end: from }) +
+    textOf(text, { start: to, end: amount.end })
+  );
 }

@@ -50,8 +50,8 @@ export const MARKER_NAMES = {
     yiyecekler, besinler, gıdalar, edilecekler, edilmesi, gerekenler, hususlar, noktalar, bilgiler,
     değişim listesi, değişim listeleri, değişim tablosu, değişim tabloları, besin değişimleri, ölçüler,
     ölçüleri, ölçüm, ölçümleri, takibi, çizelgesi, randevular, ilaçlar, ilaçlarınız, takviyeler, düşerse,
-    hipoglisemi, malzemeler, yapılışı, hazırlanışı, tarifler, sonuçları, notes, tips, guidelines, advice,
-    recommendations, foods, exchange list, ingredients, directions, method, instructions, medications`,
+    hipoglisemi, yapılışı, hazırlanışı, tarifler, sonuçları, notes, tips, guidelines, advice,
+    recommendations, foods, exchange list, directions, method, instructions, medications`,
   column:
     'besin, besin adı, yiyecek, gıda, miktar, miktarı, gramaj, enerji, içerik, food, amount, quantity, item',
   cooked: `haşlanmış, haşlama, haşlaması, haş, haşl, ızgara, ızgarası, ızgarada, ızg, fırında, fırın,
@@ -60,6 +60,7 @@ export const MARKER_NAMES = {
     rafadan, poşe, zyt, boiled, grilled, baked, roasted, roast, steamed, cooked, poached,
     scrambled, sauteed, broiled, stewed, fried, stir fried`,
   made: 'yapılmış, yapılan, hazırlanmış, hazırlanan, made',
+  recipe: 'malzemeler, malzemeleri, ingredients',
   price: 'tl, lira, kuruş, usd, eur',
   dry: 'çiğ, çiğden, kuru, pişmemiş, kurutulmuş, kurusu, raw, dry, dried, uncooked',
   measured: `kadar, büyüklüğünde, büyüklükte, boyutunda, boyunda, boy, kalınlığında, ölçüsünde, dolusu, dolu,

@@ -2,6 +2,8 @@ import { is, type Term, type TermOf } from './terms';
 
 type NumberTerm = TermOf<'number'>;
 
+const MISREAD_DIGITS: Record<string, number> = { t: 1, z: 2, s: 5, b: 8 };
+
 /** "1,5", "1.5", "3/2" and "½" as numbers. A time has no value. */
 export function valueOf(digits: string): number {
   const [top = '', bottom = '1'] = digits.normalize('NFKC').split(/[/⁄]/);
@@ -102,7 +104,20 @@ export function joinNumbers(terms: Term[]): Term[] {
         end: next.end,
       });
       at++;
-    } else if (standsForOne(term, last, next))
+    } else if (
+      is(term, 'unknown') &&
+      term.text.length === 1 &&
+      MISREAD_DIGITS[term.text] &&
+      is(next, 'unit') &&
+      !is(last, 'number')
+    )
+      joined.push({
+        ...term,
+        kind: 'number',
+        value: MISREAD_DIGITS[term.text] ?? 1,
+        doubtful: true,
+      });
+    else if (standsForOne(term, last, next))
       joined.push({ ...term, kind: 'number', value: 1, text: '1' });
     else if (is(term, 'andAHalf') && is(last, 'number'))
       joined.splice(-1, 1, {

@@ -104,9 +104,9 @@ function unglue(word: string, piecesLeft = 4): Piece[] | null {
   return null;
 }
 
-/** Recognition reads a leading 1 as l, and joins it to its word: "lyumurta". */
-function withLeadingOne(word: string): Piece[] | null {
-  const rest = /^[li]/.test(word)
+/** Recognition reads a leading digit as a letter, and joins it to its word: "lyumurta", "Sadet". */
+function withLeadingDigit(word: string): Piece[] | null {
+  const rest = /^[litzsb]/.test(word)
     ? word === 'lsu'
       ? [pieceOf('su')]
       : unglue(word.slice(1))
@@ -114,9 +114,8 @@ function withLeadingOne(word: string): Piece[] | null {
   const kind = rest && matchName(at => rest[at]?.stems ?? [])?.meaning.kind;
   const follows =
     /^.(yemek|tatli)$/.test(word) ||
-    kind === 'food' ||
     kind === 'unit' ||
-    kind === 'size';
+    (/^[li]/.test(word) && (kind === 'food' || kind === 'size'));
   return rest && follows
     ? [{ length: 1, stems: [], guessed: false }, ...rest]
     : null;
@@ -135,7 +134,7 @@ function work(word: string): Piece[] {
   const shaped = byShape(word, index);
   if (shaped.length > 0) return [{ ...whole, stems: shaped }];
   return (
-    withLeadingOne(word) ??
+    withLeadingDigit(word) ??
     unglue(word) ?? [{ ...whole, stems: bySlip(word, index), guessed: true }]
   );
 }

@@ -112,3 +112,12 @@ export function timeOf(
       : minutes,
   );
 }
+
+/** The times among the first `length` terms, leaving out the end of each range. */
+export function clocksIn(terms: Term[], length: number): Clock[] {
+  return terms.slice(0, length).flatMap((_, at) => {
+    const start = at - (is(terms[at - 2], 'am', 'pm') ? 3 : 2);
+    const endsRange = is(terms[at - 1], 'dash', 'through', 'with', 'slash') && clockAt(terms, start);
+    return (!endsRange && clockAt(terms, at)) || [];
+  });
+}

@@ -1,4 +1,5 @@
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
+import { onFrom } from '../runs';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
 /** Days as written. "Salı-Perşembe" names two, and may also mean those `between` them. */
@@ -83,7 +84,7 @@ export function readDays(terms: Term[]): { days: Days; rest: Term[] } | null {
       : written.slice(0, bracket),
   );
   const after = terms.slice(written.length);
-  const rest = after.slice(after.findIndex(term => !isMark(term)) >>> 0);
+  const rest = onFrom(after, term => !isMark(term));
   // "3 gün boyunca" counts days and names none.
   const counts =
     !has(written, 'day', 'ordinal') &&

@@ -1,0 +1,65 @@
+import { GROUPS } from '../../../core/schemas/basics.schema';
+import { type Row, rowsIn, type Slot } from '../rows/row';
+import { upTo } from '../runs';
+import { has, is, isMark, type Term } from '../words/terms';
+
+const LONGEST_TITLE = 6;
+
+/** "Not: …" and "Dikkat! …" are remarks, whatever foods they name. */
+export function isRemark([first, second]: Term[]): boolean {
+  const isLabel =
+    is(first, 'remark', 'section', 'subtotal', 'total') ||
+    first?.text === 'not';
+  return isLabel && (!second || isMark(second) || second.text === 'not');
+}
+
+/** A title that the reader doesn't know, or a heading that it couldn't read. What follows may belong elsewhere. */
+export function isUnknownTitle(terms: Term[]): boolean {
+  if (
+    terms.length > LONGEST_TITLE ||
+    has(terms, 'food', 'with', 'verb', 'not', 'open')
+  )
+    return false;
+  return (
+    has(terms, 'meal') ||
+    (is(terms[terms.length - 1], 'colon') &&
+      has(terms, 'unknown', 'sometimes')) ||
+    (terms.length === 1 && is(terms[0], 'unknown') && terms[0].text.length > 3)
+  );
+}
+
+/** Foods that follow another meal's name, on a line that is no heading, may be that meal's. */
+export function opensWithMeal(terms: Term[]): boolean {
+  return has(
+    upTo(terms, term => is(term, 'number', 'open')),
+    'meal',
+  );
+}
+
+/** Under a line of counts ("2 et, 2 ekmek"), foods of those groups show a way to eat them, and add nothing. */
+export function isExample(
+  [first]: Term[],
+  slots: Slot[],
+  above: { slots: Slot[] }[],
+): boolean {
+  const counts = rowsIn(
+    above
+      .slice(-GROUPS.length)
+      .flatMap(entry => entry.slots.slice(0, GROUPS.length)),
+  );
+  if (
+    counts.length === 0 ||
+    counts.some(row => row.countSource !== 'stated' || row.name)
+  )
+    return false;
+  if (is(first, 'example')) return true;
+  const isCovered = (row: Row): boolean =>
+    row.countSource === 'worked' &&
+    counts.some(({ group }) => group === row.group);
+  return (
+    above.length === 1 &&
+    counts.length > 1 &&
+    slots.length > 0 &&
+    rowsIn(slots).every(isCovered)
+  );
+}

@@ -1,0 +1,77 @@
+import { holdsAmount } from '../counts/amounts';
+import { onFrom, upTo } from '../runs';
+import { has, is, isMark, type Term } from '../words/terms';
+
+/**
+ * How a line opens. `option` starts a whole-meal option, `or` offers an alternative to what is
+ * above, `pickOne` makes alternatives of the lines below, and `with` adds to what is above.
+ */
+export type Lead =
+  | 'option'
+  | 'or'
+  | 'loneOr'
+  | 'pickOne'
+  | 'with'
+  | 'numbered'
+  | 'lettered'
+  | null;
+
+const LONGEST_LABEL = 5;
+
+function afterMarks(terms: Term[]): Term[] {
+  return onFrom(
+    terms,
+    term => !isMark(term) || is(term, 'open') || term.text.startsWith('_'),
+  );
+}
+
+function isLabel(term: Term | undefined): boolean {
+  return (
+    is(term, 'number', 'ordinal') || /^([a-e]|i{1,3})$/.test(term?.text ?? '')
+  );
+}
+
+/** How many terms "Seçenek 2:", "2. alternatif" or "B menüsü" takes. */
+function optionLength([first, second, third, fourth]: Term[]): number {
+  if (isLabel(first) && is(second, 'option')) return 2;
+  if (!is(first, 'option')) return 0;
+  if (is(second, 'dash') && isLabel(third) && (!fourth || isMark(fourth)))
+    return 3;
+  return isLabel(second) && (!third || isMark(third) || is(third, 'number'))
+    ? 2
+    : 1;
+}
+
+export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
+  const terms = afterMarks(line);
+  const [first] = terms;
+  const length = optionLength(terms);
+  const rest = afterMarks(terms.slice(Math.max(1, length)));
+  // "Alternatif: 2 galeta", with no number, is an alternative to the line above.
+  if (length > 0)
+    return {
+      lead: length === 1 && rest.length > 0 ? 'or' : 'option',
+      terms: rest,
+    };
+  if (is(first, 'or'))
+    return optionLength(rest) > 1
+      ? splitLead(rest)
+      : { lead: rest.length > 0 ? 'or' : 'loneOr', terms: rest };
+  if (is(first, 'ordinal'))
+    return {
+      lead: /^[a-h]$/.test(first.text) ? 'lettered' : 'numbered',
+      terms: rest,
+    };
+
+  const label = upTo(terms, term => is(term, 'colon'));
+  if (
+    label.length < LONGEST_LABEL &&
+    has(label, 'occasion') &&
+    !holdsAmount(label)
+  )
+    return { lead: 'option', terms };
+  const opening = upTo(terms, term => is(term, 'food') || /\d/.test(term.text));
+  if (has(opening, 'pickOne') && !holdsAmount(terms.slice(opening.length)))
+    return { lead: 'pickOne', terms };
+  return { lead: has(opening, 'with') ? 'with' : null, terms };
+}

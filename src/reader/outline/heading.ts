@@ -1,0 +1,89 @@
+import { listsFood } from '../counts/amounts';
+import type { Line } from '../lines/line';
+import { noteOf } from '../rows/wording';
+import { upTo } from '../runs';
+import { has, is, isMark, only, type Term } from '../words/terms';
+
+import { clockAt, clocksIn } from './clock';
+import { type Days, daysIn } from './days';
+import { type Head, MOST_UNKNOWN_WORDS, splitHead } from './head';
+import { type Sitting, sittingsIn } from './sittings';
+
+/**
+ * A `title` is set apart from its foods, and a `row` is a table's first cell. `prose` is part of a
+ * sentence: "Kahvaltıda 1 yumurta yiyin". A `guess` is unknown words with a time.
+ */
+type Form = 'title' | 'row' | 'prose' | 'guess';
+
+export type Heading = {
+  sittings: Sitting[];
+  form: Form;
+  days: Days | null;
+  /** It says that it is one of several options: "Kahvaltı 2", "Öğle (dışarıda)". */
+  isOption: boolean;
+  notes: string[];
+  rest: Term[];
+};
+
+/** A meal's heading and the lines under it. */
+export type Section = { heading: Heading; days: Days | null; lines: Line[] };
+
+function unknownIn(terms: Term[]): Term[] {
+  return terms.filter(term => is(term, 'unknown') && term.text.length > 2);
+}
+
+/** "İyi akşamlar", "Konu: öğle yemeği" and "Öğün planı" name a meal and open none. */
+function onlyMentions(meal: Term, head: Term[]): boolean {
+  const before = head.slice(0, head.indexOf(meal));
+  const lead = only(before, 'unknown', 'filler').filter(term => term.text.length > 2);
+  const isBare = meal.ending === 'none' || meal.ending === 'owned';
+  const isUnnamed = only(head, 'meal').every(term => /^(ogun|meal)$/.test(term.text));
+  return (
+    lead.length > (isBare && !has(before, 'colon') ? 1 : 0) ||
+    unknownIn(head).length > (meal.doubtful ? 0 : MOST_UNKNOWN_WORDS) ||
+    (isUnnamed && !(isBare && has(head, 'ordinal', 'number')))
+  );
+}
+
+function formByName(meal: Term, { head, brackets, rest }: Head, line: Line, hasTime: boolean): Form | null {
+  if (onlyMentions(meal, head)) return null;
+  if (rest.length > 0 && head.some(term => is(term, 'cell') || term.text === ';')) return 'row';
+  const copies = has(rest, 'same') && has(rest, 'meal', 'day');
+  if (rest.length === 0 || has(head, 'colon') || copies) return 'title';
+
+  const isSetApart = hasTime || brackets.length > 0 || has(head, 'dash') || is(rest[0], 'open', 'option', 'ordinal');
+  const tells = has(rest, 'verb', 'sometimes') || (meal.ending === 'at' && unknownIn(rest).length > 1);
+  const forbids = has(upTo(rest, isMark), 'not');
+  // "Öğle 12:30 geciktirmeyin" is a title with a remark.
+  if (!listsFood(rest)) return isSetApart && (meal.ending === 'none' || !(tells || forbids)) && !has(head, 'relative') ? 'title' : null;
+  const followsWord = /\p{L}/u.test(line.text.charAt((head[0]?.start ?? 0) - 2));
+  return forbids ? null : (tells && !(hasTime && meal.ending === 'none' && is(rest[0], 'number'))) || followsWord ? 'prose' : 'title';
+}
+
+function formByTime({ head, rest }: Head): Form | null {
+  const isTime = head.some(term => /^(\d\d?[:.]\d\d|saat)$/.test(term.text) || is(term, 'am', 'pm'));
+  if (!isTime || (rest.length > 0 && !listsFood(rest)) || has(head, 'code')) return null;
+  if (unknownIn(head).length > 0) return 'guess';
+  return rest.length > 0 && has(head, 'cell') ? 'row' : 'title';
+}
+
+/** Reads a meal's name, its time or both from the start of a line. */
+export function readHeading(line: Line): Heading | null {
+  const parts = splitHead(line.terms);
+  const { head, brackets, rest } = parts;
+  const clocks = clocksIn(line.terms, line.terms.length - rest.length);
+  const [meal] = only(head, 'meal');
+  const form = meal ? formByName(meal, parts, line, clocks.length > 0) : clocks.length > 0 ? formByTime({ ...parts, head: [...head, ...brackets.flat()] }) : null;
+  if (!form) return null;
+
+  const all = [...head, ...brackets.flat()];
+  const remarks = brackets.filter(inner => inner.some(term => !isMark(term) && !is(term, 'number', 'ordinal', 'clock', 'am', 'pm', 'with', 'day', 'option', 'meal', 'otherUnit')));
+  return {
+    sittings: sittingsIn(head, clocks, line.text),
+    form,
+    days: daysIn(only(all, 'day', 'dash')),
+    isOption: has([...all, ...rest.slice(0, 2)], 'option', 'occasion') || head.some((term, at) => /^[1-4a-d]$/.test(term.text) && !is(term, 'ordinal') && !clockAt(head, at)),
+    notes: remarks.flatMap(inner => noteOf(inner, line.text)),
+    rest: rest.length > 0 ? rest : only(all, 'pickOne').slice(0, 1),
+  };
+}

@@ -1,0 +1,39 @@
+import type { Group } from '../../../core/schemas/basics.schema';
+import type { Line } from '../lines/line';
+import type { MealKind } from '../vocabulary/calendar';
+
+import type { Days } from './days';
+import type { Section } from './heading';
+
+/** `label` tells apart the totals that add up to one group: bread, and pulses. */
+export type Total = { group: Group; label: string; count: number; doubtful: boolean };
+
+export type Outline = {
+  /** The lines above the first meal. */
+  header: Line[];
+  sections: Section[];
+  /** "Perşembe: pazartesi ile aynı". */
+  repeatedDays: { days: Days; sameAs: Days }[];
+  totals: Total[];
+  leftOut: string[];
+};
+
+/** Where the reading has got to. */
+export type Place = {
+  outline: Outline;
+  section: Section | null;
+  days: Days | null;
+  week: number | null;
+  /** In a week or a day that the list has no room for. */
+  skips: 'week' | 'day' | null;
+  inTotals: boolean;
+  /** The lines since a title such as "Öneriler" ended the last meal. */
+  aside: Line[];
+  /** The keys of the meals so far. */
+  keys: Set<string>;
+  /** The kinds of meal that have a proper heading somewhere in the list. */
+  headed: Set<MealKind>;
+};
+
+/** In terms. */
+export const LONGEST_TITLE = 9;

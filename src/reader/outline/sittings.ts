@@ -1,0 +1,63 @@
+import { tidy } from '../rows/wording';
+import type { MealKind } from '../vocabulary/calendar';
+import { has, is, isMark, only, type Term, type TermOf } from '../words/terms';
+
+import { type Clock, clockAt } from './clock';
+
+export type Sitting = {
+  /** Empty for a meal that has only a time. */
+  name: string;
+  kind: MealKind;
+  /** The same for two headings that name the same meal. */
+  key: string;
+  clock: Clock | null;
+};
+
+export function isMainMeal(kind: MealKind): boolean {
+  return kind === 'breakfast' || kind === 'lunch' || kind === 'dinner';
+}
+
+/** Times, calories and days are no part of a name; "İftardan 2 saat sonra" is one whole. */
+function isNamePart(head: Term[], at: number, kind: MealKind): boolean {
+  const term = head[at];
+  if (!term || isMark(term) || clockAt(head, at)) return false;
+  const isRelative = has(head.slice(at, at + 3), 'relative');
+  if (is(term, 'clock', 'otherUnit')) return isRelative;
+  if (is(term, 'number', 'ordinal')) return isRelative || !(isMainMeal(kind) || is(head[at + 1], 'otherUnit'));
+  if (is(term, 'am', 'pm')) return !is(head[at - 1], 'number');
+  return is(term, 'unknown') ? term.text.length > 2 : !is(term, 'code', 'day', 'pickOne', 'option');
+}
+
+function nameAround(core: Term, head: Term[], kind: MealKind, text: string): string {
+  let [from, to] = [head.indexOf(core), head.indexOf(core)];
+  while (isNamePart(head, from - 1, kind)) from--;
+  while (isNamePart(head, to + 1, kind)) to++;
+  return tidy(text.slice(head[from]?.start, head[to]?.end));
+}
+
+function kindOf(meals: TermOf<'meal'>[], head: Term[]): MealKind {
+  const kinds = meals.map(term => term.meal);
+  if (kinds.includes('snack') || has(head, 'relative')) return kinds.find(kind => kind === 'afternoon' || kind === 'night') ?? 'snack';
+  return kinds.filter(kind => kind !== 'any').pop() ?? 'any';
+}
+
+/** "Öğle ve akşam", as against "İkindi / ara öğün". */
+function namesSeveral(meals: TermOf<'meal'>[], head: Term[]): boolean {
+  const kinds = new Set(meals.map(term => term.meal));
+  const areDistinct = kinds.size === meals.length && !kinds.has('snack') && !kinds.has('any') && !kinds.has('waking');
+  return meals.length > 1 && areDistinct && has(head, 'and', 'dash', 'slash', 'comma', 'plus');
+}
+
+/** The meals that a heading opens: one, or several that share a menu. */
+export function sittingsIn(head: Term[], clocks: Clock[], text: string): Sitting[] {
+  const meals = only(head, 'meal').filter(term => !clockAt(head, head.indexOf(term)));
+  if (namesSeveral(meals, head))
+    return meals.map((term, at) => ({ name: text.slice(term.start, term.end), kind: term.meal, key: term.text, clock: clocks[at] ?? null }));
+
+  const kind = kindOf(meals, head);
+  const core = meals[0] ?? head.find((term, at) => is(term, 'unknown') && isNamePart(head, at, kind));
+  const name = core ? nameAround(core, head, kind, text) : '';
+  const key = meals.map(term => term.text).join(' ');
+  const times = kind === 'snack' && clocks.length > 1 ? clocks : [clocks[0] ?? null];
+  return times.map(clock => ({ name, kind, key, clock }));
+}

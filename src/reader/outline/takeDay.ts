@@ -1,0 +1,65 @@
+import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
+import type { Line } from '../lines/line';
+import { noteOf } from '../rows/wording';
+import { has, is, isMark, type Term } from '../words/terms';
+
+import { type Days, readDays } from './days';
+import { readHeading } from './heading';
+import { LONGEST_TITLE, type Place } from './place';
+import { openMeal } from './takeMeal';
+
+function leaveOut(place: Place, title: string[], what: 'week' | 'day'): void {
+  if (what === 'day' && place.skips === 'week') return;
+  place.outline.leftOut.push(...title);
+  place.skips = what;
+  place.section = null;
+}
+
+/** "2. hafta" over the whole list only dates it. After another week's meals, it starts one too many. */
+export function takeWeek(place: Place, line: Line): boolean {
+  const words = line.terms.slice(0, 2 * LONGEST_TITLE).filter(term => !isMark(term));
+  const title = words.slice(0, 2);
+  const number = has(title, 'weekWord') ? title.find(term => is(term, 'ordinal') || (is(term, 'number') && (term !== words[0] || words.length === 2))) : undefined;
+  if (!is(number, 'number', 'ordinal') || words.length > LONGEST_TITLE || has(words, 'verb', 'not', 'food')) return false;
+  if (place.outline.sections.length === 0) place.week = number.value;
+  else if (number.value !== (place.week ?? 1)) leaveOut(place, noteOf(title, line.text), 'week');
+  return !has(words, 'day', 'dayWord');
+}
+
+/** "Pazartesi ile aynı" */
+function dayCopiedBy(terms: Term[]): Days | undefined {
+  const copies = has(terms, 'same') && !has(terms, 'meal', 'food');
+  return copies ? readDays(terms.filter(term => !is(term, 'same')))?.days : undefined;
+}
+
+/** A day's heading is one with meals under it. Any other is part of the meal that it stands in. */
+export function takeDay(place: Place, line: Line, ahead: Line[]): boolean {
+  const read = readDays(line.terms);
+  if (!read) return false;
+  const { days, rest } = read;
+  const isTitle = rest.length < LONGEST_TITLE && !has(rest, 'number', 'verb', 'not');
+  const below = isTitle ? ahead.find(next => has(next.terms, 'food', 'same') || readHeading(next)) : undefined;
+
+  const sameAs = dayCopiedBy(rest) ?? dayCopiedBy(below?.terms ?? []);
+  if (sameAs && place.days) {
+    if (!place.skips) place.outline.repeatedDays.push({ days, sameAs });
+    place.section = null;
+    return true;
+  }
+  const heading = readHeading({ ...line, terms: rest });
+  const isInMeal = has(rest, 'food') && !place.days && place.section !== null;
+  if (!heading && (isInMeal || !(below && readHeading(below)))) return false;
+
+  if (days.named.length > 0 && days.named.every(day => day > WEEKDAYS.length))
+    leaveOut(place, noteOf(line.terms.slice(0, line.terms.length - rest.length), line.text), 'day');
+  else if (place.skips === 'day') place.skips = null;
+
+  // "Pazar kahvaltısı", in a list with no days, is that one meal's day.
+  if (heading && !place.days && heading.sittings.some(({ key }) => place.keys.has(key))) {
+    openMeal(place, line, { ...heading, days });
+    return true;
+  }
+  if (place.days?.named.join() !== days.named.join()) [place.days, place.section] = [days, null];
+  if (heading) openMeal(place, line, heading);
+  return true;
+}

@@ -1,0 +1,22 @@
+type Test<T> = (entry: T, at: number) => unknown;
+
+/** The entries before the first that passes the test; all of them if none does. */
+export function upTo<T>(list: T[], test: Test<T>): T[] {
+  const end = list.findIndex(test);
+  return end < 0 ? list : list.slice(0, end);
+}
+
+/** The entries from the first that passes the test; none if none does. */
+export function onFrom<T>(list: T[], test: Test<T>): T[] {
+  return list.slice(upTo(list, test).length);
+}
+
+/** Cuts a list before each entry that passes the test. The first run may be empty. */
+export function cutBefore<T>(list: T[], test: Test<T>): T[][] {
+  const runs: T[][] = [[]];
+  list.forEach((entry, at) => {
+    if (test(entry, at)) runs.push([]);
+    runs[runs.length - 1]?.push(entry);
+  });
+  return runs;
+}

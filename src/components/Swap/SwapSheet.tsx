@@ -91,7 +91,8 @@ export default function SwapSheet({
         <SwapRefusal
           refusal={refusal}
           parts={parts}
-          ownFoodId={record.foodId}
+          date={date}
+          record={record}
           onAccept={draft.setParts}
         />
       )}

@@ -1,12 +1,15 @@
 import type { Account } from '../../core/edits/settle';
-import { mergeCopy } from '../../core/rules/copy';
+import { EMPTY_COPY, mergeCopy } from '../../core/rules/copy';
 import type { Refusal } from '../../core/schemas/edit.schema';
 import type { SyncStore } from '../../server/src/sync/syncStore';
 
-export type Owners = Map<
-  string,
-  Account & { receipts: Map<string, Refusal | null> }
->;
+type Owner = Account & { receipts: Map<string, Refusal | null> };
+export type Owners = Map<string, Owner>;
+
+export function newOwner(timeZone: string, revision: number): Owner {
+  const profile = { theme: 'system', timeZone, stamps: {}, revision } as const;
+  return { copy: { ...EMPTY_COPY, profile }, revision, receipts: new Map() };
+}
 
 /** Gives the rules the whole account, where the database picks out what they need. */
 export function memorySyncStore(owners: Owners): SyncStore {

@@ -29,7 +29,7 @@ async function main(): Promise<void> {
   const { app } = await createServer({ settings, now: Date.now });
   const apiAddress = await app.listen({
     host: settings.host,
-    port: await getPort({ port: 3000 }),
+    port: await getPort({ host: settings.host, port: 3000 }),
   });
   await seedDemo(apiAddress);
   await serveWebApp(webAddress, apiAddress);

@@ -2,7 +2,8 @@ import getPort from 'get-port';
 
 /** PORT, or Vite's usual one, or any free port if that is taken. */
 export async function freeWebAddress(): Promise<string> {
-  return `http://localhost:${await getPort({ port: Number(process.env.PORT) || 5173 })}`;
+  const port = Number(process.env.PORT) || 5173;
+  return `http://localhost:${await getPort({ host: 'localhost', port })}`;
 }
 
 /** Serves the web app from its source, and passes all other paths on to the API. */

@@ -10,12 +10,12 @@ import { Greeting } from '../components/Account/Greeting';
 import { OtherWay } from '../components/Account/OtherWay';
 import { PasswordField } from '../components/Account/PasswordField';
 import { useAccountForm } from '../components/Account/useAccountForm';
+import { useOfferedEmail } from '../components/Account/useOfferedEmail';
 import { Button } from '../components/Button';
 import { Page } from '../components/Page';
 import { useServices } from '../context/services';
 import { useAuthOptions } from '../hooks/useAuthOptions';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { selectTypedEmail } from '../store/session.slice';
+import { useAppDispatch } from '../hooks/useStore';
 import { completeSignIn } from '../store/session.thunks';
 import type { ScreenProps } from '../types/routes.type';
 
@@ -30,7 +30,7 @@ export default function RegisterScreen({
   const options = useAuthOptions();
   const form = useAccountForm({
     schema: FormSchema,
-    initial: { email: useAppSelector(selectTypedEmail), password: '' },
+    initial: { email: useOfferedEmail(), password: '' },
     refusals: { emailTaken: 'email' },
     send: async credentials => {
       const reply = await backend.account.register({

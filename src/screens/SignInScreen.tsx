@@ -10,12 +10,12 @@ import { Greeting } from '../components/Account/Greeting';
 import { OtherWay } from '../components/Account/OtherWay';
 import { PasswordField } from '../components/Account/PasswordField';
 import { useAccountForm } from '../components/Account/useAccountForm';
+import { useOfferedEmail } from '../components/Account/useOfferedEmail';
 import { Button } from '../components/Button';
 import { Page } from '../components/Page';
 import { useServices } from '../context/services';
 import { useAuthOptions } from '../hooks/useAuthOptions';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { selectTypedEmail } from '../store/session.slice';
+import { useAppDispatch } from '../hooks/useStore';
 import { completeSignIn } from '../store/session.thunks';
 import type { ScreenProps } from '../types/routes.type';
 
@@ -28,7 +28,7 @@ export default function SignInScreen({
   const options = useAuthOptions();
   const form = useAccountForm({
     schema: CredentialsSchema,
-    initial: { email: useAppSelector(selectTypedEmail), password: '' },
+    initial: { email: useOfferedEmail(), password: '' },
     refusals: { wrongCredentials: 'password' },
     send: async credentials =>
       dispatch(completeSignIn(await backend.account.login(credentials))),

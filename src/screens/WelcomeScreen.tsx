@@ -9,6 +9,7 @@ import { Box } from '../components/Box';
 import { Button } from '../components/Button';
 import { SyncBadge } from '../components/SyncBadge';
 import { Hero } from '../components/Welcome/Hero';
+import { WaysIn } from '../components/Welcome/WaysIn';
 import { SIZE, SPACE } from '../constants/theme';
 import { useLayout } from '../hooks/useLayout';
 import type { ScreenProps } from '../types/routes.type';
@@ -40,20 +41,7 @@ export default function WelcomeScreen({
             <SyncBadge />
           </Box>
           <ExpiredNotice />
-          <Button
-            label={t('account.register.title')}
-            onPress={() => navigation.navigate('Register')}
-          />
-          <Button
-            kind="secondary"
-            label={t('account.signIn.title')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-          <Button
-            kind="secondary"
-            label={t('settings.follow.title')}
-            onPress={() => navigation.navigate('Code')}
-          />
+          <WaysIn />
           <Box>
             <Button
               kind="plain"

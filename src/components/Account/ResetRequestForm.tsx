@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ResetRequestSchema } from '../../../core/schemas/account.schema';
 import { useServices } from '../../context/services';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectTypedEmail } from '../../store/session.slice';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
 import { EmailField } from './EmailField';
 import { FormCard } from './FormCard';
 import { useAccountForm } from './useAccountForm';
+import { useOfferedEmail } from './useOfferedEmail';
 
 type Props = { onSent: (email: string) => void };
 
@@ -21,7 +20,7 @@ export function ResetRequestForm({ onSent }: Props): ReactNode {
   const form = useAccountForm({
     schema: ResetRequestSchema,
     initial: {
-      email: useAppSelector(selectTypedEmail),
+      email: useOfferedEmail(),
       language: useLanguage(),
     },
     send: async request => {

@@ -2,7 +2,7 @@ import { swap, tick } from '../intents';
 import { istanbul, LIST_A } from '../lists';
 import { newFollower, newOwner } from '../sharing';
 
-import { expectBoxes, heading, row } from './day';
+import { button, chooseFood, expectBoxes, heading, row, show } from './day';
 import { expect, test } from './support/fixtures';
 import { offlineReady, storedEntries } from './support/session';
 
@@ -76,4 +76,47 @@ test('scenario 19: with its stream down, a followed list keeps up by polling', a
   await travelTo(server.clock.now() + 15_000);
   await expect(row(cook, 'elma')).toBeChecked({ timeout: 5000 });
   await expectBoxes(cook, { Fruit: '1 / 2' });
+});
+
+const WEEK = Object.entries({
+  Pazartesi: '1 kibrit kutusu beyaz peynir',
+  Salı: '1 su bardağı süt',
+  Çarşamba: '5 adet zeytin',
+  Perşembe: '1 adet haşlanmış yumurta',
+  Cuma: '1 su bardağı kefir',
+  Cumartesi: '2 ince dilim tam buğday ekmeği',
+  Pazar: '1 su bardağı yoğurt',
+})
+  .map(
+    ([day, food]) =>
+      `${day}\nKahvaltı (08:00)\n${food}\nAra öğün (10:30)\n1 meyve değişimi`,
+  )
+  .join('\n\n');
+
+test('a pasted week follows the day, and the cook sees a swap in the list’s larger portions', async ({
+  server,
+  open,
+  travelTo,
+}) => {
+  await travelTo(istanbul('03-11 07:00'));
+  const account = await newOwner(server);
+  const cook = await open({ account: await newFollower(server, account.code) });
+  await expect(cook.getByText('as soon as Mum adds one')).toBeVisible();
+
+  const owner = await open({ account });
+  await button(owner, "Add your dietitian's list").click();
+  await button(owner, /^Paste text/).click();
+  await owner.getByRole('textbox').fill(WEEK);
+  await button(owner, 'Read the list').click();
+  await show(owner, '85');
+  await button(owner, 'Save list').click();
+  await button(owner, 'Choose a food: Fruit').click();
+  await chooseFood(owner, 'Banana');
+
+  for (const page of [owner, cook]) {
+    await expect(row(page, 'Banana')).toContainText(/85\sg/);
+    await expect(page.getByRole('checkbox')).toHaveText([/yumurta/, /Banana/]);
+    await show(page, 'Tomorrow');
+    await expect(page.getByRole('checkbox')).toHaveText([/kefir/, /Apple/]);
+  }
 });

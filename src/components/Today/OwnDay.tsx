@@ -5,6 +5,7 @@ import { DayActionsContext } from '../../context/dayActions';
 import { formatDate } from '../../helpers/format.helper';
 import { type Swapping, useDayEditing } from '../../hooks/useDayEditing';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useLayout } from '../../hooks/useLayout';
 import { useNextMeal } from '../../hooks/useNextMeal';
 import { useOwnTimetable } from '../../hooks/useOwnTimetable';
 import { useShownDay } from '../../hooks/useShownDay';
@@ -28,6 +29,7 @@ const DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 export function OwnDay(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isCramped } = useLayout();
   const today = useAppSelector(selectToday);
   const { day, date, show } = useShownDay(today);
   const plan = useAppSelector(state => selectPlan(state, date));
@@ -45,7 +47,7 @@ export function OwnDay(): ReactNode {
         header={
           <HomeHeader
             caption={t(`today.days.${day}`)}
-            title={formatDate(date, 'long', language)}
+            title={formatDate(date, isCramped ? 'short' : 'long', language)}
           />
         }
         date={date}

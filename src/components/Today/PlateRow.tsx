@@ -3,7 +3,7 @@ import { memo, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 
-import { swappedParts } from '../../../core/rules/row';
+import { factsOf, swappedParts } from '../../../core/rules/row';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { RowRecord } from '../../../core/schemas/day.schema';
 import { RADIUS, SPACE } from '../../constants/theme';
@@ -34,8 +34,9 @@ function SwapButtons({
   onUndo,
 }: ButtonsProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const words = {
-    name: nameOfRows([record], useLanguage()),
+    name: nameOfRows([inDish ? factsOf(record) : record], language),
     group: t(`common.group.${record.group}`),
   };
   const soft = { pill: true, kind: 'soft', style: styles.button } as const;
@@ -46,7 +47,9 @@ function SwapButtons({
           {...soft}
           icon="undo"
           label={t('common.undo')}
-          aria-label={t('today.row.undo', words)}
+          aria-label={t('today.row.undo', {
+            name: nameOfRows([record], language),
+          })}
           onPress={onUndo}
         />
       )}

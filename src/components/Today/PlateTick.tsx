@@ -49,6 +49,7 @@ export function PlateTick({ plate, lines, ref }: Props): ReactNode {
     accessibilityHint: [
       ...lines.map(line => wordMeasure(line, t, language)),
       ...remarks,
+      ...(lines.some(line => line.starred) ? [t('today.starNote')] : []),
     ].join('. '),
     style: [styles.tick, { flexBasis: narrowest * useLayout().textScale }],
     children: (

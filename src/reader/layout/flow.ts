@@ -9,8 +9,8 @@ import {
   sidesOf,
 } from './gutters';
 import { labelledRows } from './labelledRows';
-import { isFigure, isHeading, isLabel, opensWithAmount } from './labels';
-import { inRows, type Phrase } from './phrases';
+import { isFigure, isHeading, isLabel, isWholeRow } from './labels';
+import { inRows, joined, type Phrase } from './phrases';
 import type { Line } from './sourceLine';
 import { tableLines } from './table';
 import { unwrapped } from './wrapping';
@@ -68,13 +68,7 @@ function findPageColumn(
       rows,
       row => row.length > 1 || row.some(({ box }) => box.left < x),
     ) > 0.7;
-  const areBothFoods = sides.every(
-    side =>
-      shareOf(
-        side,
-        phrase => opensWithAmount(phrase) && phrase.words.length > 2,
-      ) > 0.4,
-  );
+  const areBothFoods = sides.every(side => shareOf(side, isWholeRow) > 0.5);
   return isPaired && !areBothFoods ? null : x;
 }
 
@@ -92,7 +86,7 @@ function openTableLines(
   columns: Box[],
   { textHeight, margin, rules }: Setting,
 ): Line[] {
-  if (isGrid(rows, columns)) return rows.map(row => gridLine(row, columns));
+  if (isGrid(rows, columns)) return gridLines(rows, columns);
   const [first = [], ...others] = dealt(rows.flat(), columns);
   const parted = areLabels(first)
     ? labelledRows(first, others.flat(), rules, textHeight)
@@ -108,17 +102,18 @@ function openTableLines(
   );
 }
 
-/** Word by word, since a grid's headings can stand as close as words do. */
-function gridLine(row: Phrase[], columns: Box[]): Line {
-  const words = row.flatMap(phrase => phrase.words);
-  if (row.length === columns.length) return row.map(phrase => phrase.words);
-  const isAlike =
-    words.every(word => isFigure({ words: [word] })) || !row.some(isFigure);
-  return isAlike &&
-    words.length === columns.length &&
-    row.length < columns.length - 1
-    ? words.map(word => [word])
-    : dealt(words, columns);
+/** Word by word where need be, since a grid's headings can stand as close as words do. */
+function gridLines(rows: Phrase[][], columns: Box[]): Line[] {
+  const words = rows.map(row => joined(row).words);
+  const isOneToOne =
+    new Set(words.map(row => row.length)).size === 1 &&
+    rows.some(row => row.every(isFigure));
+  if (isOneToOne) return words.map(row => row.map(word => [word]));
+  return rows.map(row =>
+    row.length === columns.length
+      ? row.map(phrase => phrase.words)
+      : dealt(joined(row).words, columns),
+  );
 }
 
 function isGrid(rows: Phrase[][], columns: Box[]): boolean {

@@ -1,28 +1,36 @@
-import { fold } from '../../../core/helpers/text.helper';
+import { readTerms } from '../words/readTerms';
+import { has, is, isMark, type Kind, type Term } from '../words/terms';
 
 import { type Phrase, textOf } from './phrases';
 
-// Only enough vocabulary to tell a table's labels from its contents.
-const MEAL =
-  /^(sabah|kahvalti|kusluk|ara\b|ogle|ikindi|aksam|gece|yatmadan|yatarken|sahur|iftar|ogun\b|breakfast|lunch|dinner|supper|snack|bedtime|(mid.?)?(morning|afternoon)|noon|evening|meal\b)/;
-const DAY =
-  /^(pazartesi|sali|carsamba|persembe|cuma|cumartesi|pazar|pzt|sal|car|crs|per|prs|cum|cmt|cts|paz|gun|hafta ?(ici|sonu)|day|week(day|end)s?|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)\b/;
-const OPTION = /^(secenek|alternatif|menu|option)\b/;
-const TIME = /^\W*(saat|time|\d\d?[:.]\d\d)[\W\d]*$/;
-const LONGEST_LABEL = 5;
-
 type Text = Pick<Phrase, 'words'>;
 
-function opensWith(pattern: RegExp, text: Text): boolean {
-  return pattern.test(fold(textOf(text)).replace(/^[^a-z]+/, ''));
+const TIME = /^\W*(saat|time|\d\d?[:.]\d\d)[\W\d]*$/i;
+const LONGEST_LABEL = 5;
+
+function termsOf(text: Text): Term[] {
+  return readTerms({ text: textOf(text), doubts: [] }).filter(
+    term => !isMark(term),
+  );
 }
 
-export const namesMeal = (text: Text): boolean => opensWith(MEAL, text);
-export const namesOption = (text: Text): boolean => opensWith(OPTION, text);
-export const namesTime = (text: Text): boolean => TIME.test(fold(textOf(text)));
+function opensWith(text: Text, ...kinds: Kind[]): boolean {
+  return is(
+    termsOf(text).find(term => !is(term, 'number', 'ordinal')),
+    ...kinds,
+  );
+}
+
+export const namesMeal = (text: Text): boolean => opensWith(text, 'meal');
+export const namesOption = (text: Text): boolean => opensWith(text, 'option');
+export const namesTime = (text: Text): boolean => TIME.test(textOf(text));
 
 export function namesDay(text: Text): boolean {
-  return text.words.length <= LONGEST_LABEL && opensWith(DAY, text);
+  return (
+    text.words.length <= LONGEST_LABEL &&
+    opensWith(text, 'day', 'dayWord') &&
+    !has(termsOf(text), 'food')
+  );
 }
 
 export function isHeading(text: Text): boolean {
@@ -35,11 +43,24 @@ export function isLabel(text: Text): boolean {
 
 /** A count or a dash, as the cells of a grid hold. */
 export function isFigure(text: Text): boolean {
-  return !/[a-z]{2}/.test(fold(textOf(text))) && !namesTime(text);
+  return !/\p{L}{2}/u.test(textOf(text)) && !namesTime(text);
 }
 
 export function opensWithAmount(text: Text): boolean {
-  return /^\W*(\d|½|(yarim|ceyrek|bir|iki|uc|dort|bes|half|one|two)\b)/.test(
-    fold(textOf(text)),
+  return is(termsOf(text)[0], 'number');
+}
+
+/** "2 dilim ekmek", as against a food or an amount alone. */
+export function isWholeRow(text: Text): boolean {
+  const terms = termsOf(text);
+  return has(terms, 'number') && has(terms, 'food');
+}
+
+/** Text that stops at a comma, an "or" or an open bracket. */
+export function isOpenEnded(text: Text): boolean {
+  const terms = termsOf(text);
+  return (
+    /([,+/=]|\([^)]*|(, |\+ ?)\d+)$/.test(textOf(text)) ||
+    is(terms[terms.length - 1], 'or', 'and', 'with')
   );
 }

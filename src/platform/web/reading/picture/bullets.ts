@@ -2,9 +2,11 @@ import {
   boundsOf,
   heightOf,
   padded,
+  quantile,
   shareOf,
   widthOf,
 } from '../../../../reader/layout/geometry';
+import type { Box } from '../../../../types/recognition.type';
 
 import { type Gray, pixelsIn } from './gray';
 import { INKED } from './ink';
@@ -38,4 +40,22 @@ function isBullet({ box, area }: Mark, ink: Gray): boolean {
     (core < 0.1 ||
       (core === 1 && area > 0.7 * width * height && height < 0.62 * LINE))
   );
+}
+
+/** The upright bars that divide a line. Each would pass for a 1, but is taller than any digit. */
+export function dividersOf({ marks }: Strip): Box[] {
+  const isThin = ({ box, area }: Mark): boolean =>
+    widthOf(box) < heightOf(box) / 4 &&
+    area > 0.6 * widthOf(box) * heightOf(box);
+  const tall = quantile(
+    marks
+      .filter(mark => isLetter(mark) && !isThin(mark))
+      .map(({ box }) => heightOf(box)),
+    0.8,
+  );
+  return marks
+    .filter(
+      mark => isThin(mark) && tall > 0 && heightOf(mark.box) > 1.17 * tall,
+    )
+    .map(({ box }) => box);
 }

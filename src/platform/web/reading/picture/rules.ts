@@ -1,92 +1,138 @@
-import { heightOf, widthOf } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
+import { smoothed } from './filters';
 import { emptyGray, type Gray } from './gray';
 import { findMarks } from './marks';
 import { LINE } from './straighten';
 
 /** How far apart neighbouring pixels are in memory, along a rule and across it. */
-type Way = { along: number; across: number; shortest: number };
+type Way = { along: number; across: number };
+type Pixels = Gray['data'];
 
-/** A rule has bare paper this many pixels to each side. */
-const CLEARANCE = 4;
+/** A rule has bare paper at one of these distances, on each side. */
+const NEAR = 3;
+const FAR = 6;
 const FAINTEST_RULE = 10;
 const GRAIN = 25;
+/** A rule drifts sideways by at most one pixel in this many. */
+const STRAIGHT_FOR = 10;
 /** No letter has a straight stroke this long. */
-const SHORTEST_RUN = 1.2 * LINE;
+const SHORTEST_RULE = 1.8 * LINE;
 
 /** Finds the ruled lines and underlines, and rubs them out of `darkness`. */
 export function liftRules(darkness: Gray): Box[] {
-  const original = { ...darkness, data: darkness.data.slice() };
-  const ways: Way[] = [
-    { along: 1, across: darkness.width, shortest: 2 * LINE },
-    { along: darkness.width, across: 1, shortest: 2 * LINE },
-  ];
-  const found = ways.map(way => {
-    const runs = findRuns(original, way);
-    const boxes = findMarks(runs, 0)
-      .map(({ box }) => box)
-      .filter(box => Math.max(widthOf(box), heightOf(box)) >= way.shortest);
-    return { way, runs, boxes };
+  const { width, height } = darkness;
+  const soft = smoothed(darkness).data;
+  const found = [
+    { along: 1, across: width },
+    { along: width, across: 1 },
+  ].map(way => ({ way, path: findPaths(soft, way) }));
+
+  const maps = found.map(({ way, path }) => {
+    const map = emptyGray(width, height);
+    for (const at of path) {
+      for (let side = -NEAR; side <= NEAR; side++)
+        map.data[at + side * way.across] = 1;
+    }
+    return map;
   });
-  // Twice, because where two rules cross, each looks like a letter passing through the other.
-  for (const { way, runs, boxes } of [...found, ...found]) {
-    for (const box of boxes) rubOut(darkness, runs, box, way);
-  }
-  return found.flatMap(({ boxes }) => boxes);
+  found.forEach(({ way, path }, index) => {
+    const crossing = maps[1 - index]?.data;
+    for (const at of path)
+      rubOut(darkness.data, soft, at, way, Boolean(crossing?.[at]));
+  });
+  return maps.flatMap(map => findMarks(map, 0)).map(({ box }) => box);
 }
 
-/** Marks each unbroken run of ink that is thin for nearly all its length. */
-function findRuns({ width, height, data }: Gray, { along, across }: Way): Gray {
-  const runs = emptyGray(width, height);
+/** The middle pixels of every long line that is thin for nearly all its length. */
+function findPaths(data: Pixels, way: Way): number[] {
   const seen = new Uint8Array(data.length);
-  const aside = CLEARANCE * across;
-  const isThin = (at: number): boolean =>
+  const paths: number[][] = [];
+  for (let at = 0; at < data.length; at++) {
+    const value = data[at] ?? 0;
+    if (value <= 2 * FAINTEST_RULE || seen[at]) continue;
+    const isCrest =
+      value >= (data[at - way.across] ?? 0) &&
+      value >= (data[at + way.across] ?? 0);
+    if (!isCrest || !isThin(data, at, way)) continue;
+    const { path, thin } = follow(data, at, way, seen);
+    if (path.length >= SHORTEST_RULE && thin >= 0.8 * path.length)
+      paths.push(path);
+  }
+  return paths.flat();
+}
+
+function follow(
+  data: Pixels,
+  start: number,
+  way: Way,
+  seen: Uint8Array,
+): { path: number[]; thin: number } {
+  const path: number[] = [];
+  let [length, thin, strength] = [0, 0, 0];
+  for (let at = start; path.length - length < LINE / 2; at += way.along) {
+    if (path.length % STRAIGHT_FOR === STRAIGHT_FOR - 1)
+      at = steered(data, at, way);
+    const value = data[at] ?? 0;
+    // A faint rule may fade in the grain, but a dark one that stops was a row of letters.
+    if (value < 0.6 * strength - GRAIN) break;
+    seen[at] = 1;
+    path.push(at);
+    if (!isThin(data, at, way)) continue;
+    length = path.length;
+    strength += (value - strength) / Math.min(++thin, LINE / 2);
+    if (length > SHORTEST_RULE)
+      seen[at - way.across] = seen[at + way.across] = 1;
+  }
+  return { path: path.slice(0, length), thin };
+}
+
+function steered(data: Pixels, at: number, { along, across }: Way): number {
+  const inkAhead = (from: number): number => {
+    let sum = 0;
+    for (let step = 0; step < STRAIGHT_FOR; step++)
+      sum += data[from + step * along] ?? 0;
+    return sum;
+  };
+  return [at - across, at + across].reduce(
+    (best, next) => (inkAhead(next) > inkAhead(best) ? next : best),
+    at,
+  );
+}
+
+function isThin(data: Pixels, at: number, { across }: Way): boolean {
+  return (
     (data[at] ?? 0) >
     FAINTEST_RULE +
-      1.6 * Math.max(data[at - aside] ?? 0, data[at + aside] ?? 0);
-
-  for (let start = 0; start < data.length; start++) {
-    if ((data[start] ?? 0) <= FAINTEST_RULE || seen[start] || !isThin(start))
-      continue;
-    let end = start;
-    let thin = 0;
-    let strength = 0;
-    for (let at = start; at - end < (LINE / 2) * along; at += along) {
-      const value = data[at] ?? 0;
-      // A faint rule may fade in the grain, but a dark one that stops was a row of letters.
-      if (value < strength / 2 - GRAIN) break;
-      seen[at] = 1;
-      if (!isThin(at)) continue;
-      end = at;
-      strength += (value - strength) / Math.min(++thin, LINE / 2);
-    }
-    const length = (end - start) / along;
-    if (length < SHORTEST_RUN || thin < 0.75 * length) continue;
-    for (let at = start; at <= end; at += along) runs.data[at] = 1;
-  }
-  return runs;
+      1.6 * Math.max(inkBeside(data, at, -across), inkBeside(data, at, across))
+  );
 }
 
-/** Leaves only the ink that carries on at both sides: the tail of a letter. */
+function inkBeside(data: Pixels, at: number, step: number): number {
+  return Math.min(data[at + NEAR * step] ?? 0, data[at + FAR * step] ?? 0);
+}
+
+/** Clears outwards for as long as the ink fades, and spares the tail of a letter that passes through. */
 function rubOut(
-  { width, data }: Gray,
-  runs: Gray,
-  box: Box,
+  data: Pixels,
+  soft: Pixels,
+  at: number,
   { across }: Way,
+  isCrossing: boolean,
 ): void {
-  const aside = CLEARANCE * across;
-  for (let y = box.top; y < box.bottom; y++) {
-    for (let at = y * width + box.left; at < y * width + box.right; at++) {
-      if (!runs.data[at]) continue;
-      const passing = Math.min(data[at - aside] ?? 0, data[at + aside] ?? 0);
-      for (
-        let near = at - 2 * across;
-        near <= at + 2 * across;
-        near += across
-      ) {
-        data[near] = Math.min(data[near] ?? 0, passing);
-      }
+  const passing = isCrossing
+    ? 0
+    : Math.min(inkBeside(soft, at, -across), inkBeside(soft, at, across));
+  for (const step of [-across, across]) {
+    for (let out = 0, near = at; out < FAR; out++, near += step) {
+      if (
+        out > 1 &&
+        (soft[near + step] ?? 0) > (soft[near] ?? 0) + FAINTEST_RULE
+      )
+        break;
+      if (out > NEAR && (soft[near + step] ?? 0) > 0.8 * (soft[near] ?? 0))
+        break;
+      data[near] = Math.min(data[near] ?? 0, passing);
     }
   }
 }

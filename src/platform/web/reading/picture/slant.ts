@@ -1,19 +1,17 @@
-import {
-  around,
-  centreY,
-  median,
-  padded,
-} from '../../../../reader/layout/geometry';
+import { around, padded } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import { type Gray, pixelAt } from './gray';
 import { INKED } from './ink';
 import type { Point, Quad } from './warp';
 
+/** `fan` is how much the slope grows with each pixel down a page seen from one side. */
+type Slant = { slope: number; fan: number };
+
 const STEEPEST = 0.3;
-/** The two halves of a page must differ by this much for its lines to count as fanning out. */
-const LEAST_FAN = 0.015;
-const WORDS_TO_SEE_FAN = 16;
+/** A fan must line the ink up this much better than none does. */
+const LEAST_GAIN = 1.015;
+const MOST_POINTS = 30_000;
 
 /**
  * The quad that holds all the print, its top and bottom running with the lines.
@@ -25,9 +23,15 @@ export function slantedFrame(
   print: Box[],
   margin: number,
 ): Quad {
-  const slope = slopeOf(ink, words);
-  const fan = fanOf(ink, words);
-  const middle = { x: ink.width / 2, y: median(words.map(centreY)) };
+  const points = inkedPoints(ink, around(words));
+  const mean = (axis: keyof Point): number =>
+    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  const middle = { x: mean('x'), y: mean('y') };
+  const { slope, fan } = slantOf(
+    points.map(({ x, y }) => ({ x: x - middle.x, y: y - middle.y })),
+    Math.max(ink.width, ink.height),
+  );
+
   const onPage = (across: number, down: number): Point => ({
     x: middle.x + across - slope * down,
     y: middle.y + down + (slope + fan * down) * across,
@@ -36,9 +40,10 @@ export function slantedFrame(
     const across =
       (x - middle.x + slope * (y - middle.y)) / (1 + slope * slope);
     const down = (y - middle.y - slope * across) / (1 + fan * across);
+    const mirrored = ink.width - 2 * middle.x - across;
     return {
-      left: -Math.abs(across),
-      right: Math.abs(across),
+      left: Math.min(across, mirrored),
+      right: Math.max(across, mirrored),
       top: down,
       bottom: down,
     };
@@ -58,30 +63,40 @@ export function slantedFrame(
   ];
 }
 
-/** How much the slope grows with each pixel down a page seen from one side. */
-function fanOf(ink: Gray, words: Box[]): number {
-  if (words.length < WORDS_TO_SEE_FAN) return 0;
-  const upper = [...words].sort((a, b) => a.top - b.top);
-  const lower = upper.splice(upper.length / 2);
-  const change = slopeOf(ink, lower) - slopeOf(ink, upper);
-  const distance = median(lower.map(centreY)) - median(upper.map(centreY));
-  const fan = change / distance;
-  return Math.abs(change) > LEAST_FAN && Math.abs(fan) * ink.width < STEEPEST
-    ? fan
-    : 0;
-}
+function slantOf(points: Point[], size: number): Slant {
+  const sharpness = (slant: Slant): number => sharpnessOf(points, slant, size);
+  const improve = (
+    from: Slant,
+    part: keyof Slant,
+    step: number,
+    steps: number,
+  ): Slant =>
+    Array.from({ length: 2 * steps + 1 }, (_, index) => ({
+      ...from,
+      [part]: from[part] + (index - steps) * step,
+    }))
+      .map(slant => ({ slant, score: sharpness(slant) }))
+      .reduce((best, next) => (next.score > best.score ? next : best)).slant;
 
-function slopeOf(ink: Gray, words: Box[]): number {
-  const points = words.flatMap(box => inkedPoints(ink, box));
-  const search = (centre: number, range: number, step: number): number => {
-    let best = { slope: centre, sharpness: 0 };
-    for (let slope = centre - range; slope <= centre + range; slope += step) {
-      const sharpness = sharpnessOf(points, slope, ink);
-      if (sharpness > best.sharpness) best = { slope, sharpness };
-    }
-    return best.slope;
-  };
-  return search(search(0, STEEPEST, 0.01), 0.01, 0.001);
+  const even = improve(
+    improve({ slope: 0, fan: 0 }, 'slope', STEEPEST / 30, 30),
+    'slope',
+    0.001,
+    10,
+  );
+  const rough = improve(
+    improve(even, 'fan', STEEPEST / 20 / size, 20),
+    'slope',
+    0.002,
+    15,
+  );
+  const fanned = improve(
+    improve(rough, 'fan', STEEPEST / 40 / size, 15),
+    'slope',
+    0.001,
+    10,
+  );
+  return sharpness(fanned) > LEAST_GAIN * sharpness(even) ? fanned : even;
 }
 
 function inkedPoints(ink: Gray, box: Box): Point[] {
@@ -91,19 +106,20 @@ function inkedPoints(ink: Gray, box: Box): Point[] {
       if (pixelAt(ink, x, y) > INKED) points.push({ x, y });
     }
   }
-  return points;
+  const stride = Math.ceil(points.length / MOST_POINTS);
+  return points.filter((_, index) => index % stride === 0);
 }
 
 /** Seen along its lines, a page's ink piles up in a few rows. */
 function sharpnessOf(
   points: Point[],
-  slope: number,
-  { width, height }: Gray,
+  { slope, fan }: Slant,
+  size: number,
 ): number {
-  const rows = new Uint32Array(height + 2 * width);
+  const rows = new Uint32Array(4 * size);
   let pairs = 0;
   for (const { x, y } of points) {
-    const row = Math.round(y - slope * x) + width;
+    const row = Math.round((y - slope * x) / (1 + fan * x)) + 2 * size;
     const others = rows[row] ?? 0;
     pairs += others;
     rows[row] = others + 1;

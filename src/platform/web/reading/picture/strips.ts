@@ -38,13 +38,14 @@ export function findStrips(ink: Gray, rules: Box[]): Strip[] {
       runsOf(
         chain,
         (mark, run) =>
-          !uprights.some(rule =>
-            standsBetween(rule, boundsOf(run.slice(-1)), mark.box),
-          ),
+          !isWalledOff(boundsOf(run.slice(-1)), mark.box, uprights),
       ),
     )
     .map(toStrip);
-  const lettered = strips.filter(strip => strip.marks.some(isLetter));
+  const lettered = merged(
+    strips.filter(strip => strip.marks.some(isLetter)),
+    uprights,
+  );
   const taken = new Set(lettered.flatMap(strip => strip.marks));
   const loose = marks.filter(
     mark => !taken.has(mark) && !adopt(lettered, mark),
@@ -84,7 +85,29 @@ function toStrip(marks: Mark[]): Strip {
   };
 }
 
-function isScrapOfRule({ box }: Mark, rules: Box[]): boolean {
+function isWalledOff(before: Box, after: Box, uprights: Box[]): boolean {
+  return uprights.some(rule => standsBetween(rule, before, after));
+}
+
+/** A chain can stray along an underline or a comma, and leave the rest of its line to another. */
+function merged(strips: Strip[], uprights: Box[]): Strip[] {
+  const whole: Strip[] = [];
+  for (const strip of [...strips].sort((a, b) => a.box.left - b.box.left)) {
+    const host = whole.find(
+      ({ box }) =>
+        areLevel(box, strip.box) &&
+        overlapX(box, strip.box) > -LINE / 2 &&
+        !isWalledOff(box, strip.box, uprights),
+    );
+    if (host) Object.assign(host, toStrip([...host.marks, ...strip.marks]));
+    else whole.push(strip);
+  }
+  return whole;
+}
+
+function isScrapOfRule({ box, area }: Mark, rules: Box[]): boolean {
+  if (heightOf(box) > 1.3 * LINE && area < 0.12 * widthOf(box) * heightOf(box))
+    return true;
   return rules.some(rule => {
     const reach = padded(rule, 5, 5);
     return (

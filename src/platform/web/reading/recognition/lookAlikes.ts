@@ -1,24 +1,36 @@
 import type { Glyph } from './engine';
 
-/** Strokes that are no word on their own, so must be a one. */
-const LONE_ONE = /(?<=^|[ (+])[lIİıi|!\]](?=$| |[/,.-]\d)/g;
-const LONE_ZERO = /^[Oo]$/g;
-/** Neither model knows ½. */
-const HALF = /(?<=^|[ \d])(%|[YV][2%:]|[1']?[%¥][2:])(?= \p{L})/gu;
+type Repair = [pattern: RegExp, change: Partial<Glyph>];
 
-/** Puts back the digits that were read as letters. `isLone` is for a mark that stands by itself. */
-export function withDigitsRestored(glyphs: Glyph[], isLone: boolean): Glyph[] {
-  const ones = replaced(glyphs, LONE_ONE, { text: '1' });
-  return isLone
-    ? replaced(ones, LONE_ZERO, { text: '0' })
-    : replaced(ones, HALF, { text: '½', confidence: 0.4 });
+/** Neither model knows ½, so it is never more than a guess. */
+const HALF = { text: '½', confidence: 0.4 };
+
+const ON_ITS_OWN: Repair[] = [
+  [/^[lIİıi|!\]]$/g, { text: '1' }],
+  [/^[Oo]$/g, { text: '0' }],
+];
+
+const IN_A_LINE: Repair[] = [
+  // A stroke that is no word, where an amount is due.
+  [/(?<=^|[(+]|[,:+] )[lIİıi|!\]](?= |[/,.-]\d)/g, { text: '1' }],
+  [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
+  [/(?<=\d ?)9(?=r\b)/g, { text: 'g' }],
+  [/(?<=\d ?)(0o?|o0)(?=z\b)/g, { text: 'o' }],
+  [/(?<=\d ?m)[iIı1|](?![\p{L}\d])/gu, { text: 'l' }],
+  [/(?<=^|[^\d] )([%¥]{1,2}[2:]?|[YV][2%])(?= \p{L})/gu, HALF],
+];
+
+/** Undoes the usual confusions of digits with letters. `isLone` is for a mark that stands by itself. */
+export function repaired(glyphs: Glyph[], isLone: boolean): Glyph[] {
+  return (isLone ? ON_ITS_OWN : IN_A_LINE).reduce(replaced, glyphs);
 }
 
-function replaced(
-  glyphs: Glyph[],
-  pattern: RegExp,
-  change: Partial<Glyph>,
-): Glyph[] {
+/** For a percent sign after a digit that only the English model sees: it is the ½ of "1½". */
+export function withHalves(glyphs: Glyph[]): Glyph[] {
+  return replaced(glyphs, [/(?<=\d ?)[%¥]{1,2}2?(?= |$)/g, HALF]);
+}
+
+function replaced(glyphs: Glyph[], [pattern, change]: Repair): Glyph[] {
   const line = glyphs.map(({ text }) => text.charAt(0)).join('');
   const matches = [...line.matchAll(pattern)];
   return glyphs.flatMap((glyph, at) => {

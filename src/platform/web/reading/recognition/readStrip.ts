@@ -1,14 +1,14 @@
-import { runsOf, widthOf } from '../../../../reader/layout/geometry';
+import { overlapX, runsOf, widthOf } from '../../../../reader/layout/geometry';
 import type { Box, Word } from '../../../../types/recognition.type';
-import { withoutBullet } from '../picture/bullets';
+import { dividersOf, withoutBullet } from '../picture/bullets';
 import { cutOut, SIDE_MARGIN, type Treatment } from '../picture/cutOut';
 import type { Gray } from '../picture/gray';
 import { LINE } from '../picture/straighten';
 import { isDash, type Strip } from '../picture/strips';
 
 import type { Engines, Glyph, Model } from './engine';
-import { withDigitsRestored } from './lookAlikes';
-import { type Opinion, vote } from './vote';
+import { repaired, withHalves } from './lookAlikes';
+import { type Opinion, textOf, vote } from './vote';
 
 export const AS_IT_IS: Treatment = { stretch: 1, sharpen: 0 };
 const SHARPER: Treatment = { stretch: 1.1, sharpen: 1.5 };
@@ -37,7 +37,7 @@ export async function readStrip(
       left: onPage(glyph.left),
       right: onPage(glyph.right),
     }));
-    return { model, glyphs: withDigitsRestored(placed, widthOf(box) < LINE) };
+    return { model, glyphs: repaired(placed, widthOf(box) < LINE) };
   }
 
   const first = await ask('tur', AS_IT_IS);
@@ -50,12 +50,31 @@ export async function readStrip(
   const more = isSettled
     ? []
     : await Promise.all([ask('tur', WIDER), ask('eng', WIDEST)]);
-  return toWords(vote(first, [second, ...more]), box);
+  const others = [second, ...more].map(other =>
+    textOf(first).includes('%')
+      ? other
+      : { ...other, glyphs: withHalves(other.glyphs) },
+  );
+  return withDividers(toWords(vote(first, others), box), dividersOf(strip));
 }
 
-function numbersIn({ glyphs }: Opinion): string {
-  const line = glyphs.map(({ text }) => text).join('');
-  return line.match(/(?<![\p{L}\d])\d+([,.:/-]\d+)*/gu)?.join(' ') ?? '';
+function withDividers(words: Word[], dividers: Box[]): Word[] {
+  return words.map((word, index) =>
+    index > 0 &&
+    word.text.length === 1 &&
+    dividers.some(bar => overlapX(bar, word.box) > -2) &&
+    /[1lIİi|!]/.test(word.text)
+      ? { ...word, text: '|', confidence: 1 }
+      : word,
+  );
+}
+
+function numbersIn(opinion: Opinion): string {
+  return (
+    textOf(opinion)
+      .match(/(?<![\p{L}\d])\d+([,.:/-]\d+)*/gu)
+      ?.join(' ') ?? ''
+  );
 }
 
 function toWords(glyphs: Glyph[], box: Box): Word[] {

@@ -5,17 +5,23 @@ import type { Glyph, Model } from './engine';
 
 export type Opinion = { model: Model; glyphs: Glyph[] };
 
+/** What each reading has at one place in the line. */
+type Ballot = Opinion[];
+
 /** The Turkish model cannot write these, nor the English one those. */
-const ENGLISH_ONLY = /[+=]/;
+const SIGN = /[+=½]/;
 const TURKISH_ONLY = /[çğıöşüâÇĞİÖŞÜ]/;
 const DIGIT = /\d/;
+const WITHIN_NUMBER = /[\d.,:/-]/;
 /** The confidence given to a number that the readings disagree about. */
 const DISPUTED = 0.5;
 
-const textOf = ({ glyphs }: Opinion): string =>
+export const textOf = ({ glyphs }: Pick<Opinion, 'glyphs'>): string =>
   glyphs.map(({ text }) => text).join('');
 const digitsOf = (opinion: Opinion): string =>
   textOf(opinion).replace(/\D/g, '');
+const saying = (ballot: Ballot, pattern: RegExp): Ballot =>
+  ballot.filter(opinion => pattern.test(textOf(opinion)));
 
 /** Settles several readings of a line, character by character. The first is a Turkish one. */
 export function vote(first: Opinion, others: Opinion[]): Glyph[] {
@@ -28,35 +34,67 @@ export function vote(first: Opinion, others: Opinion[]): Glyph[] {
     (_, slot) =>
       dealt.map(({ model, slots }) => ({ model, glyphs: slots[slot] ?? [] })),
   );
-  const hasSign = ballots.map(ballot =>
-    ballot.some(opinion => ENGLISH_ONLY.test(textOf(opinion))),
-  );
-  const inTurkishWord = turkishSlots(first);
-  return ballots.flatMap((ballot, slot) => {
-    const texts = ballot.map(textOf).join('');
-    const isNearSign = hasSign
-      .slice(Math.max(0, slot - 2), slot + 3)
-      .includes(true);
-    const isTurkish =
-      TURKISH_ONLY.test(texts) ||
-      (inTurkishWord.has(slot) && !isNearSign && !/[\d( ]/.test(texts));
-    if (isTurkish)
-      return elect(
-        ballot.filter(({ model }) => model === 'tur'),
-        1,
-      );
-    if (hasSign[slot])
-      return elect(
-        ballot.filter(opinion => ENGLISH_ONLY.test(textOf(opinion))),
-        1,
-      );
-    return elect(ballot, isNearSign ? 0.5 : 1.1);
+  const line = textOf(first);
+  const turkishWords = turkishSlots(line);
+  const elected = ballots.map((ballot, slot) => {
+    const isNearSign =
+      saying(ballots.slice(Math.max(0, slot - 2), slot + 3).flat(), SIGN)
+        .length > 0;
+    const before = line.slice(0, Math.floor(slot / 2));
+    const after = line.slice(Math.ceil(slot / 2));
+    return elect(
+      entitled(ballot, before, after, turkishWords.has(slot) && !isNearSign),
+      isNearSign ? 0.5 : 1.1,
+    );
   });
+
+  // A number is also in doubt if a reading saw a further digit next to it.
+  const lost = ballots.map(
+    (ballot, slot) =>
+      elected[slot]?.length === 0 &&
+      saying(ballot, DIGIT).some(opinion => confidenceOf(opinion) > 0.9),
+  );
+  return elected.flatMap((glyphs, slot) =>
+    glyphs.map(glyph =>
+      DIGIT.test(glyph.text) &&
+      lost.slice(Math.max(0, slot - 2), slot + 3).includes(true)
+        ? { ...glyph, confidence: DISPUTED }
+        : glyph,
+    ),
+  );
+}
+
+/** Where some readings saw what the others are known to miss, only they have a say. */
+function entitled(
+  ballot: Ballot,
+  before: string,
+  after: string,
+  inTurkishWord: boolean,
+): Ballot {
+  const isTurkish =
+    saying(ballot, TURKISH_ONLY).length > 0 ||
+    (inTurkishWord && saying(ballot, /[\d( ]/).length === 0);
+  const isBesideDigit = /\d$/.test(before) || /^\d/.test(after);
+  const claims = [
+    isTurkish && !isBesideDigit
+      ? ballot.filter(({ model }) => model === 'tur')
+      : [],
+    saying(ballot, SIGN),
+    /\d ?$/.test(before) && saying(ballot, /9/).length > 0
+      ? saying(ballot, /g/)
+      : [],
+    /\d$/.test(before) &&
+    /^\d/.test(after) &&
+    saying(ballot, DIGIT).length === 0
+      ? saying(ballot, WITHIN_NUMBER)
+      : [],
+  ];
+  return claims.find(claim => claim.length > 0) ?? ballot;
 }
 
 /** The slots in and around each word that has a Turkish letter. */
-function turkishSlots(opinion: Opinion): Set<number> {
-  const words = [...textOf(opinion).matchAll(/\p{L}+/gu)].filter(([word]) =>
+function turkishSlots(line: string): Set<number> {
+  const words = [...line.matchAll(/\p{L}+/gu)].filter(([word]) =>
     TURKISH_ONLY.test(word),
   );
   return new Set(
@@ -69,16 +107,18 @@ function turkishSlots(opinion: Opinion): Set<number> {
   );
 }
 
-function elect(ballot: Opinion[], turkishWeight: number): Glyph[] {
+function confidenceOf({ glyphs }: Opinion): number {
+  return glyphs.length > 0
+    ? Math.min(...glyphs.map(({ confidence }) => confidence))
+    : 0.8;
+}
+
+function elect(ballot: Ballot, turkishWeight: number): Glyph[] {
   const weightOf = (opinion: Opinion): number =>
     (opinion.model === 'tur' ? turkishWeight : 1) *
     // Both models lean towards letters, so a digit that one saw is likelier than it looks.
-    (DIGIT.test(textOf(opinion)) ? 1.2 : 1) *
-    (0.2 +
-      Math.min(
-        opinion.glyphs.length > 0 ? 1 : 0.7,
-        ...opinion.glyphs.map(glyph => glyph.confidence),
-      ));
+    (digitsOf(opinion) ? 1.2 : 1) *
+    (0.2 + confidenceOf(opinion));
   const backing = (opinion: Opinion): number =>
     ballot
       .filter(other => fold(textOf(other)) === fold(textOf(opinion)))
@@ -87,17 +127,15 @@ function elect(ballot: Opinion[], turkishWeight: number): Glyph[] {
   const winner = ballot.reduce((best, opinion) =>
     backing(opinion) > backing(best) ? opinion : best,
   );
-  if (!DIGIT.test(textOf(winner))) return winner.glyphs;
+  if (!digitsOf(winner)) return winner.glyphs;
   const agreeing = ballot.filter(
     opinion => digitsOf(opinion) === digitsOf(winner),
   );
-  const hasRival = ballot.some(
-    opinion => !agreeing.includes(opinion) && digitsOf(opinion) !== '',
-  );
-  const isDisputed = hasRival || agreeing.length <= ballot.length / 2;
+  const isDisputed =
+    saying(ballot, DIGIT).length > agreeing.length ||
+    agreeing.length <= ballot.length / 2;
   const doubt = agreeing.reduce(
-    (left, { glyphs }) =>
-      left * (1 - Math.min(...glyphs.map(glyph => glyph.confidence))),
+    (left, opinion) => left * (1 - confidenceOf(opinion)),
     1,
   );
   return winner.glyphs.map(glyph => ({

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectQueue } from '../../store/copy.slice';
+import { selectDraft } from '../../store/draft/draft.slice';
 import { signOut } from '../../store/session.thunks';
 import { ConfirmCard } from '../ConfirmCard';
 import { Notice } from '../Notice';
@@ -12,6 +13,7 @@ export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const unsent = useAppSelector(selectQueue).length;
+  const hasDraft = useAppSelector(selectDraft)?.touched;
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -38,6 +40,7 @@ export function SignOutRow(): ReactNode {
               text={t('settings.signOut.loses')}
             />
           )}
+          {hasDraft && <Notice urgent text={t('settings.signOut.draft')} />}
         </ConfirmCard>
       )}
     </>

@@ -25,6 +25,7 @@ export const settings = {
     text: 'Your list and reminders are removed from this device. What has been saved to your account stays there.',
     unsent_one: '{{count}} change has not been sent yet',
     unsent_other: '{{count}} changes have not been sent yet',
+    draft: 'The list you were checking is not saved, and will be lost.',
     loses:
       'Unsent changes are lost if you sign out now. To keep them, connect to the internet first.',
   },

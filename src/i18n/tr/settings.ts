@@ -30,6 +30,7 @@ export const settings: typeof english = {
     text: 'Listeniz ve hatırlatmalarınız bu cihazdan kaldırılır. Hesabınıza kaydedilenler yerinde kalır.',
     unsent_one: '{{count}} değişiklik henüz gönderilmedi',
     unsent_other: '{{count}} değişiklik henüz gönderilmedi',
+    draft: 'Kontrol ettiğiniz liste henüz kaydedilmedi; çıkarsanız silinir.',
     loses:
       'Şimdi çıkarsanız gönderilmeyen değişiklikler kaybolur. Kaybolmaması için önce internete bağlanın.',
   },

@@ -72,6 +72,8 @@ export const test = base.extend<
       const context = await browser.newContext({
         baseURL,
         locale: language === 'tr' ? 'tr-TR' : 'en-GB',
+        // A sheet that slides between a press and its release loses the click.
+        reducedMotion: 'reduce',
         timezoneId: ISTANBUL,
         viewport: { width, height: 844 },
         ...rest,

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { Credentials } from '../../core/schemas/account.schema';
+
 import { expect } from './support/fixtures';
 
 export const row = (page: Page, name: string) =>
@@ -33,4 +35,11 @@ export async function chooseFood(page: Page, food: string): Promise<void> {
   await sheet.getByRole('radio', { name: food }).first().click();
   await sheet.getByRole('button', { name: 'Save swap' }).click();
   await expect(sheet).toBeHidden();
+}
+
+/** On the open sign-in or registration form. */
+export async function signIn(page: Page, account: Credentials): Promise<void> {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
+  await page.keyboard.press('Enter');
 }

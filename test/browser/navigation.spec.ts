@@ -1,16 +1,8 @@
-import type { Page } from '@playwright/test';
-
-import { newAccount, type TestAccount } from '../account';
+import { newAccount } from '../account';
 import { LIST_A } from '../lists';
 
-import { button, heading, row } from './day';
+import { button, heading, row, signIn } from './day';
 import { expect, test } from './support/fixtures';
-
-async function signIn(page: Page, account: TestAccount): Promise<void> {
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
-  await page.keyboard.press('Enter');
-}
 
 test('an address asked for while signed out opens after sign-in, with Today behind it', async ({
   server,

@@ -5,7 +5,7 @@ import { LIST_A } from '../lists';
 import { FOUR_BREADS } from '../menus';
 import { newFollower, newOwner } from '../sharing';
 
-import { button, chooseFood, heading, row, show } from './day';
+import { button, chooseFood, heading, row, show, signIn } from './day';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { storedEntries } from './support/session';
 
@@ -103,8 +103,6 @@ test('someone with no diet goes from Welcome to the followed list, and lands the
 }) => {
   const { code, user } = await newOwner(server, LIST_A);
   const page = await open();
-  const addresses: string[] = [];
-  page.on('request', request => addresses.push(request.url()));
 
   await button(page, 'Follow with a code').click();
   await expect(field(page, 'Share code')).toBeFocused();
@@ -113,16 +111,38 @@ test('someone with no diet goes from Welcome to the followed list, and lands the
   await button(page, 'Create account').click();
   await expect(page).toHaveURL(/register$/);
   await page.reload();
-  await field(page, 'E-mail').fill(`cook-of-${user.id}@example.com`);
-  await field(page, 'Password').fill('a long password');
-  await page.keyboard.press('Enter');
+  await signIn(page, {
+    email: `cook-of-${user.id}@example.com`,
+    password: 'a long password',
+  });
   await expect(row(page, 'yoğurt')).toBeVisible();
 
   await page.goto('/app/');
   await expect(heading(page, 'Mum')).toBeVisible();
+});
+
+test('an invitation’s link fills the code in, puts it in no address, and survives sign-in', async ({
+  server,
+  open,
+}) => {
+  const { code } = await newOwner(server, LIST_A);
+  const account = await newAccount(server, FOUR_BREADS);
+  const page = await open({ permissions: ['notifications'] });
+  const addresses: string[] = [];
+  page.on('request', request => addresses.push(request.url()));
+
   await page.goto(`/app/code#${code}`);
   await expect(field(page, 'Share code')).toHaveValue(code);
-  expect(addresses.join()).not.toContain(code);
+  await field(page, 'Your name').fill('Cook');
+  await button(page, 'Sign in').click();
+  await signIn(page, account);
+  await expect(row(page, 'yoğurt')).toBeVisible();
+  expect([...addresses, page.url()].join()).not.toContain(code);
+
+  await page.getByRole('switch', { name: 'Meal reminders' }).click();
+  await expect
+    .poll(() => account.backend.follow.list())
+    .toMatchObject([{ notify: true }]);
 });
 
 test('losing access shows at once and clears the copy; Start brings it back', async ({

@@ -14,6 +14,8 @@ export function openDatabase(
   const pool = new Pool({
     connectionString: settings.databaseUrl,
     max: settings.poolSize,
+    // Nested reads look costly to the planner, and compiling one takes far longer than running it.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,

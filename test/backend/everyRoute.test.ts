@@ -54,6 +54,7 @@ const OPEN: Record<string, object | undefined> = {
   'GET /health/live': undefined,
   'GET /health/ready': undefined,
   'GET /.well-known/apple-app-site-association': undefined,
+  'GET /.well-known/assetlinks.json': undefined,
   'GET /auth/options': undefined,
   'POST /auth/register': guess,
   'POST /auth/login': guess,
@@ -86,7 +87,9 @@ beforeAll(async () => {
     PUBLIC_URL: 'http://localhost',
   });
   subscribe('fastify.initialization', noteRoutes);
-  server = await startTestServer({ settings: { apple: settings.apple } });
+  server = await startTestServer({
+    settings: { apple: settings.apple, androidCertificate: '00' },
+  });
   unsubscribe('fastify.initialization', noteRoutes);
 
   server.clock.set(istanbul('03-10 07:00'));

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { Failure } from '../failures';
 import { sha256 } from '../secrets';
 
-import { findSession, type Session } from './sessions';
+import { type Session, sessionFinder } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -29,8 +29,9 @@ export function tokenHashOf(request: FastifyRequest): Buffer {
 export function guard(
   context: Context,
 ): (request: FastifyRequest) => Promise<void> {
+  const findSession = sessionFinder(context);
   return async request => {
-    const session = await findSession(context, tokenHashOf(request));
+    const session = await findSession(tokenHashOf(request));
     if (!session) throw signedOut();
     request.session = session;
   };

@@ -1,10 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { SignIn } from '../../../core/schemas/account.schema';
+import { batched } from '../batched';
 import type { Context } from '../context';
 import { randomSecret, sha256 } from '../secrets';
 
-import type { UserRow } from './tables';
+import type { AccountTables, UserRow } from './tables';
 
 export type Session = { userId: string; tokenHash: Buffer };
 
@@ -39,28 +40,43 @@ export async function openSession(
   };
 }
 
-/** Notes the use at most once a day, so that a request usually costs one read. */
-export async function findSession(
-  { db, pool, now }: Context,
-  tokenHash: Buffer,
-): Promise<Session | null> {
-  // A prepared statement, since every tick passes here.
-  const { rows } = await pool.query<{ user_id: string; last_used_at: Date }>({
-    name: 'find session',
-    text: 'select user_id, last_used_at from sessions where token_hash = $1',
-    values: [tokenHash],
-  });
-  const [session] = rows;
-  if (!session || session.last_used_at <= oldestLiveUse(now())) return null;
+const LOOKUPS_AT_ONCE = 500;
 
-  if (now() - session.last_used_at.getTime() > millisecondsInDay) {
-    await db
-      .updateTable('sessions')
-      .set({ last_used_at: new Date(now()) })
-      .where('token_hash', '=', tokenHash)
-      .execute();
-  }
-  return { userId: session.user_id, tokenHash };
+/** Notes the use at most once a day, so that a request usually costs one read. */
+export function sessionFinder({
+  db,
+  pool,
+  now,
+}: Context): (tokenHash: Buffer) => Promise<Session | null> {
+  return batched(LOOKUPS_AT_ONCE, async tokenHashes => {
+    // A prepared statement, since every tick passes here. The subquery keeps it from being planned anew.
+    const { rows } = await pool.query<AccountTables['sessions']>({
+      name: 'find sessions',
+      text: `select token_hash, user_id, last_used_at from sessions
+             where token_hash = any((select $1::bytea[])::bytea[])`,
+      values: [tokenHashes],
+    });
+    const live = rows.filter(row => row.last_used_at > oldestLiveUse(now()));
+
+    const unnoted = live
+      .filter(row => now() - row.last_used_at.getTime() > millisecondsInDay)
+      .map(row => row.token_hash);
+    if (unnoted.length > 0) {
+      await db
+        .updateTable('sessions')
+        .set({ last_used_at: new Date(now()) })
+        .where('token_hash', 'in', unnoted)
+        .execute();
+    }
+
+    const users = new Map(
+      live.map(row => [row.token_hash.toString('hex'), row.user_id]),
+    );
+    return tokenHashes.map(tokenHash => {
+      const userId = users.get(tokenHash.toString('hex'));
+      return userId ? { userId, tokenHash } : null;
+    });
+  });
 }
 
 export async function endSession(

@@ -117,7 +117,7 @@ export class Feed {
     }
   }
 
-  /** Two queries for all streams: finds midnight, and whatever a lost signal would have brought. */
+  /** One look at all streams: finds midnight, and whatever a lost signal would have brought. */
   private async catchUp(): Promise<void> {
     if (this.rooms.size === 0) return;
     const rooms = new Map(this.rooms);

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 
 import type { Account } from '../../../../core/edits/settle';
-import type { Refusal } from '../../../../core/schemas/edit.schema';
+import type { Verdict } from '../../../../core/schemas/edit.schema';
 import type { Scope } from '../syncStore';
 
 /** A query's rows as a JSON array of objects. */
@@ -68,30 +68,32 @@ const DAYS = `
 
 type Conditions = { lists: string; versions: string; days: string };
 
-/**
- * One statement, and so one snapshot. `wanted` is materialized to hide the
- * arrays' lengths from the planner, which would otherwise plan every call anew.
- */
+const RECEIPTS = `
+  select edit_id as "editId", refusal
+  from receipts
+  where owner_id = o.id and edit_id = any(wanted."editIds")`;
+
+/** One statement, and so one snapshot. It gives a row for each entry of `wanted`, in order. */
 function statement({ lists, versions, days }: Conditions): string {
   return `
-    with wanted as materialized (
-      select $2::text[] as edit_ids, $3::date[] as dates, $4::text[] as list_ids, $5::bigint as since
-    )
-    select o.revision::float8,
-      json_build_object(
-        'theme', o.theme, 'timeZone', o.time_zone,
-        'stamps', o.profile_stamps, 'revision', o.profile_revision
-      ) as profile,
-      ${rowsOf(`${LISTS} and ${lists}`)} as lists,
-      ${rowsOf(`${VERSIONS} and ${versions}`)} as versions,
-      ${rowsOf(`${DAYS} and ${days}`)} as days,
-      array(
-        select json_build_array(edit_id, refusal)
-        from receipts
-        where owner_id = o.id and edit_id = any(wanted.edit_ids)
-      ) as receipts
-    from owners o, wanted
-    where o.id = $1`;
+    select (
+      select json_build_object(
+        'revision', o.revision,
+        'receipts', ${rowsOf(RECEIPTS)},
+        'profile', json_build_object(
+          'theme', o.theme, 'timeZone', o.time_zone,
+          'stamps', o.profile_stamps, 'revision', o.profile_revision
+        ),
+        'lists', ${rowsOf(`${LISTS} and ${lists}`)},
+        'versions', ${rowsOf(`${VERSIONS} and ${versions}`)},
+        'days', ${rowsOf(`${DAYS} and ${days}`)}
+      )
+      from owners o
+      where o.id = wanted."ownerId"
+    ) as found
+    from json_to_recordset($1) as wanted (
+      "ownerId" uuid, "editIds" text[], dates date[], "listIds" text[], since bigint
+    )`;
 }
 
 const STATEMENTS: Record<Scope['kind'], string> = {
@@ -101,7 +103,7 @@ const STATEMENTS: Record<Scope['kind'], string> = {
     days: 'd.revision > wanted.since',
   }),
   days: statement({
-    lists: `l.id = any(wanted.list_ids) and l.status = 'archived'`,
+    lists: `l.id = any(wanted."listIds") and l.status = 'archived'`,
     versions: `v.date >= (
       select coalesce(max(date), '-infinity')
       from list_versions
@@ -116,29 +118,27 @@ const STATEMENTS: Record<Scope['kind'], string> = {
   }),
 };
 
-type Row = Account['copy'] & {
-  revision: number;
-  receipts: [editId: string, refusal: Refusal | null][];
-};
+export type Wanted = Scope & { ownerId: string; editIds: string[] };
 
-export async function readAccount(
-  pool: Pool,
-  ownerId: string,
-  scope: Scope,
-  editIds: string[] = [],
-): Promise<Account | null> {
-  const { kind, dates, listIds, since } = {
-    dates: [],
-    listIds: [],
-    since: 0,
-    ...scope,
+type Found = Account['copy'] & { revision: number; receipts: Verdict[] };
+
+function accountOf({ revision, receipts, ...copy }: Found): Account {
+  return {
+    copy,
+    revision,
+    receipts: new Map(receipts.map(({ editId, refusal }) => [editId, refusal])),
   };
-  const { rows } = await pool.query<Row>({
+}
+
+export async function readAccounts(
+  pool: Pool,
+  kind: Scope['kind'],
+  wanted: readonly Wanted[],
+): Promise<(Account | null)[]> {
+  const { rows } = await pool.query<{ found: Found | null }>({
     name: `read ${kind}`,
     text: STATEMENTS[kind],
-    values: [ownerId, editIds, dates, listIds, since],
+    values: [JSON.stringify(wanted)],
   });
-  if (!rows[0]) return null;
-  const { revision, receipts, ...copy } = rows[0];
-  return { copy, revision, receipts: new Map(receipts) };
+  return rows.map(({ found }) => found && accountOf(found));
 }

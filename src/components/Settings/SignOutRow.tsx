@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectQueue } from '../../store/copy.slice';
 import { selectDraft } from '../../store/draft/draft.slice';
+import { isUnfinished } from '../../store/draft/open';
 import { signOut } from '../../store/session.thunks';
 import { ConfirmCard } from '../ConfirmCard';
 import { Notice } from '../Notice';
@@ -13,7 +14,7 @@ export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const unsent = useAppSelector(selectQueue).length;
-  const hasDraft = useAppSelector(selectDraft)?.touched;
+  const draft = useAppSelector(selectDraft);
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -40,7 +41,9 @@ export function SignOutRow(): ReactNode {
               text={t('settings.signOut.loses')}
             />
           )}
-          {hasDraft && <Notice urgent text={t('settings.signOut.draft')} />}
+          {draft && isUnfinished(draft) && (
+            <Notice urgent text={t('settings.signOut.draft')} />
+          )}
         </ConfirmCard>
       )}
     </>

@@ -5,6 +5,9 @@ import { item, list, LIST_A, meal } from '../lists';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 
+// On a busy machine the sheet can slide between a click's press and its release.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 function controls(page: Page) {
   const sheet = page.getByRole('dialog');
   return {

@@ -17,12 +17,14 @@ type Options = {
   databaseUrl: string;
   /** What Node runs; the server's source unless given. */
   args?: string[];
+  environment?: Record<string, string>;
 };
 
 /** A server in a process of its own, on the real clock. */
 export async function startServerProcess({
   databaseUrl,
   args = ['--import', 'tsx', 'server/src/main.ts'],
+  environment,
 }: Options) {
   const folder = mkdtempSync(join(tmpdir(), 'denk-server-'));
   const logFile = join(folder, 'log');
@@ -40,6 +42,7 @@ export async function startServerProcess({
         LOG_LEVEL: 'info',
         PORT: port,
         TRIES_PER_ADDRESS: '1000000',
+        ...environment,
       },
     });
     closeSync(log);
@@ -70,6 +73,11 @@ export async function startServerProcess({
     crashAndRestart: async () => {
       await kill();
       running = await launch(new URL(address).port);
+    },
+    /** Asks it to stop, and gives its exit code. */
+    stop: async (): Promise<number | null> => {
+      running.child.kill('SIGTERM');
+      return (await running.exited)[0];
     },
     close: async () => {
       await kill();

@@ -1,9 +1,4 @@
-import {
-  type ChildProcess,
-  execFileSync,
-  spawn,
-  spawnSync,
-} from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
@@ -14,12 +9,16 @@ import { newAccount } from '../../test/account';
 import { clientOf, openOwnStream } from '../../test/client';
 import { createTestDatabase } from '../../test/database';
 import { LIST_A } from '../../test/lists';
+import {
+  type ServerProcess,
+  startServerProcess,
+} from '../../test/serverProcess';
 
 // Under node_modules, so that the built server finds its packages.
 const folder = mkdtempSync(resolve('node_modules/.denk-'));
 const entry = join(folder, 'main.mjs');
 let database: Awaited<ReturnType<typeof createTestDatabase>>;
-let running: ChildProcess | undefined;
+const started: ServerProcess[] = [];
 
 beforeAll(async () => {
   execFileSync('npx', [
@@ -32,38 +31,20 @@ beforeAll(async () => {
   ]);
   database = await createTestDatabase();
 });
-afterEach(() => running?.kill('SIGKILL'));
 afterAll(async () => {
+  await Promise.all(started.map(server => server.close()));
   rmSync(folder, { recursive: true });
   await database.drop();
 });
 
-const envWith = (settings: object) => ({
-  ...process.env,
-  DATABASE_URL: database.url,
-  PORT: '0',
-  ...settings,
-});
-
-async function start(settings = {}) {
-  const child = spawn('node', [entry], { env: envWith(settings) });
-  running = child;
-  let output = '';
-  const address = await new Promise<string>(found => {
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.on('data', chunk => {
-        output += chunk;
-        const listening = output.match(/listening at (http[^"]+)/);
-        if (listening) found(listening[1]!);
-      });
-    }
+async function start(environment = {}) {
+  const server = await startServerProcess({
+    databaseUrl: database.url,
+    args: [entry],
+    environment,
   });
-  async function stop() {
-    child.kill('SIGTERM');
-    const [exitCode] = await once(child, 'close');
-    return { exitCode, output };
-  }
-  return { address, stop };
+  started.push(server);
+  return server;
 }
 
 describe('the built server', () => {
@@ -79,7 +60,7 @@ describe('the built server', () => {
     ['DATABASE_URL', `postgres:///denk?host=${folder}`],
   ])('stops with the name of a wrong %s', (name, value) => {
     const { status, stderr } = spawnSync('node', [entry], {
-      env: envWith({ [name]: value }),
+      env: { ...process.env, DATABASE_URL: database.url, [name]: value },
       encoding: 'utf8',
     });
     expect(status).toBe(1);
@@ -103,7 +84,7 @@ describe('the built server', () => {
       'response',
     );
     expect(reply.resume().statusCode).toBe(200);
-    expect((await stopping).exitCode).toBe(0);
+    expect(await stopping).toBe(0);
   });
 
   it('logs routes and faults, but nothing of a person', async () => {
@@ -123,7 +104,8 @@ describe('the built server', () => {
       '/%zzSECRET42',
     ])
       await fetch(server.address + path);
-    const { output } = await server.stop();
+    await server.stop();
+    const output = server.output();
     await sink.close();
 
     expect(output).toContain(

@@ -1,4 +1,3 @@
-import type { Meal } from '../../core/schemas/list.schema';
 import type { Reminder } from '../types/reminders.type';
 
 import {
@@ -7,7 +6,6 @@ import {
   slotReminders,
   type Source,
 } from './slotReminders';
-import { slotsOf } from './slots';
 
 /** How far an unopened app reaches on a weekday whose repeat gave way to a pick. */
 const WEEKS_AHEAD = 8;
@@ -17,13 +15,6 @@ export type ReminderPlan = {
   /** The titles of the meals that the system has no room for. */
   leftOff: string[];
 };
-
-/** A follower is told of every meal at its time, whatever the owner chose for themselves. */
-function remindedMeals({ list, follow }: Source): Meal[] {
-  return follow
-    ? list.meals.map(meal => ({ ...meal, offsetMin: 0 }))
-    : list.meals.filter(meal => meal.notify);
-}
 
 function firstDated({ exact }: SlotReminders): number {
   return exact.find(({ meal }) => meal.repeat === 'never')?.meal.at ?? 0;
@@ -42,11 +33,7 @@ export function planReminders(
     return true;
   }
 
-  const slots = sources.flatMap(source =>
-    slotsOf(remindedMeals(source)).map(slot =>
-      slotReminders(source, slot, moment),
-    ),
-  );
+  const slots = sources.flatMap(source => slotReminders(source, moment));
   const kept = slots.filter(({ fewest }) => takeRoom(fewest.length));
   const dated = [...kept]
     .sort((a, b) => firstDated(a) - firstDated(b))

@@ -15,26 +15,44 @@ export type Timetable = {
 /** A meal on one date, with that date's picks and swaps. */
 export type Sitting = MenuMeal & { date: string; at: number };
 
-export function sittingsOn(
-  { list, days, timeZone }: Timetable,
+// Each look-up goes through Intl, which is slow on Hermes, and the same few come after every tick.
+const instants = new Map<string, number>();
+
+export function instantOf(
   date: string,
-): Sitting[] {
-  const intake = days.find(day => day.date === date);
-  return menuOn(list, date, intake).meals.map(served => ({
-    ...served,
-    date,
-    at: fromZonedTime(`${date}T${served.meal.time}`, timeZone).getTime(),
-  }));
+  time: string,
+  timeZone: string,
+): number {
+  const key = `${date} ${time} ${timeZone}`;
+  const instant =
+    instants.get(key) ?? fromZonedTime(`${date}T${time}`, timeZone).getTime();
+  instants.set(key, instant);
+  return instant;
 }
 
-/** The meals from `first` to `last` days after the owner's date at `now`, in order. */
-export function sittingsAround(
-  timetable: Timetable,
+/** From `first` to `last` days after the date at `now`. */
+export function datesAround(
+  timeZone: string,
   now: number,
   [first, last]: [number, number],
-): Sitting[] {
-  const today = dateIn(timetable.timeZone, now);
+): string[] {
+  const today = dateIn(timeZone, now);
   return Array.from({ length: last - first + 1 }, (_, index) =>
     shiftDate(today, first + index),
-  ).flatMap(date => sittingsOn(timetable, date));
+  );
+}
+
+export function sittingsAround(
+  { list, days, timeZone }: Timetable,
+  now: number,
+  range: [number, number],
+): Sitting[] {
+  return datesAround(timeZone, now, range).flatMap(date => {
+    const intake = days.find(day => day.date === date);
+    return menuOn(list, date, intake).meals.map(served => ({
+      ...served,
+      date,
+      at: instantOf(date, served.meal.time, timeZone),
+    }));
+  });
 }

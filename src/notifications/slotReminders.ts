@@ -1,18 +1,20 @@
 import {
   shiftDate,
+  type Weekday,
   weekdayOf,
   WEEKDAYS,
 } from '../../core/helpers/calendar.helper';
-import type { DietList } from '../../core/schemas/list.schema';
+import { menuOnWeekday, rowsOf } from '../../core/rules/menu';
+import type { Day } from '../../core/schemas/day.schema';
+import {
+  type DietList,
+  isServedOn,
+  type Meal,
+} from '../../core/schemas/list.schema';
 import type { RemindedMeal, Reminder } from '../types/reminders.type';
 
-import {
-  type Sitting,
-  sittingsAround,
-  sittingsOn,
-  type Timetable,
-} from './sittings';
-import type { Slot } from './slots';
+import { datesAround, instantOf, type Timetable } from './sittings';
+import { slotsOf } from './slots';
 import { BOOKING_MS, firesAt } from './timing';
 import { exchangesOf, type Voice } from './wording';
 
@@ -35,79 +37,109 @@ export type SlotReminders = {
   inWeek: (week: number) => Reminder[];
 };
 
-/** Each meal's next sitting on each of its weekdays. */
-function comingWeek(timetable: Timetable, now: number): Sitting[] {
-  const first = new Map<string, Sitting>();
-  // To the eighth day, since a reminder can fall on the evening before its meal.
-  for (const sitting of sittingsAround(timetable, now, [0, 8])) {
-    const key = `${sitting.meal.id} ${weekdayOf(sitting.date)}`;
-    const time = firesAt({ meal: sitting, offset: sitting.meal.offsetMin });
-    if (time > now + BOOKING_MS && !first.has(key)) first.set(key, sitting);
+type CalendarDay = { date: string; weekday: Weekday };
+
+/** A meal on one date: `body` is that date's exchanges, and `usual` those of the list as written. */
+type Turn = CalendarDay & { meal: Meal; body: string; usual: string };
+
+/** The meal's next turn on each of its weekdays. */
+function turnsOf(
+  meal: Meal,
+  { list, days, timeZone }: Source,
+  calendar: CalendarDay[],
+  { now, voice }: Moment,
+): Turn[] {
+  const alone = { ...list, meals: [{ ...meal, weekdays: null }] };
+  function exchanges(intake?: Day): string {
+    return exchangesOf(rowsOf(menuOnWeekday(alone, 1, intake)), voice);
   }
-  return [...first.values()];
+  function isAhead({ date }: CalendarDay): boolean {
+    const at = instantOf(date, meal.time, timeZone);
+    return firesAt({ meal: { at }, offset: meal.offsetMin }) > now + BOOKING_MS;
+  }
+
+  const usual = exchanges();
+  const weekdays = WEEKDAYS.filter(weekday => isServedOn(meal, weekday));
+  return calendar
+    .filter(day => weekdays.includes(day.weekday) && isAhead(day))
+    .slice(0, weekdays.length)
+    .map(day => {
+      const intake = days.find(({ date }) => date === day.date);
+      return { ...day, meal, usual, body: intake ? exchanges(intake) : usual };
+    });
 }
 
-export function slotReminders(
-  source: Source,
-  slot: Slot,
-  { now, deviceZone, voice }: Moment,
+function remindersOf(
+  name: string,
+  week: Turn[],
+  { follow, timeZone }: Source,
+  { deviceZone, voice }: Moment,
 ): SlotReminders {
-  const { follow, list } = source;
-  const named = `${slot[0].name} ${slot[0].time}`;
-  const title = follow ? `${follow.ownerName} · ${named}` : named;
+  const title = follow ? `${follow.ownerName} · ${name}` : name;
+  const followId = follow?.id ?? null;
 
   function remind(
-    { meal, date, at, rows }: Sitting,
+    { meal, date, weekday, body }: Turn,
     repeat: RemindedMeal['repeat'],
   ): Reminder {
-    const when = { daily: 'daily', weekly: weekdayOf(date), never: date };
-    const followId = follow?.id ?? null;
-    const id = `${followId ?? 'own'}/${meal.id}/${when[repeat]}`;
-    const body = exchangesOf(rows, voice);
+    const when = { daily: 'daily', weekly: weekday, never: date }[repeat];
+    const id = `${followId ?? 'own'}/${meal.id}/${when}`;
+    const at = instantOf(date, meal.time, timeZone);
     return {
       meal: { id, at, repeat, deviceZone, title, body, followId },
       offset: meal.offsetMin,
     };
   }
 
-  function asWritten({ meal, date }: Sitting, weeksLater = 0): Sitting[] {
-    return sittingsOn(
-      { ...source, list: { ...list, meals: [meal] }, days: [] },
-      shiftDate(date, weeksLater * WEEKDAYS.length),
-    );
-  }
-
-  function gist({ meal, rows }: Sitting): string {
-    return `${meal.offsetMin} ${exchangesOf(rows, voice)}`;
-  }
-
-  const week = comingWeek({ ...source, list: { ...list, meals: slot } }, now);
-  const picked = week.filter(sitting =>
-    asWritten(sitting).some(written => gist(written) !== gist(sitting)),
-  );
+  const picked = week.filter(turn => turn.body !== turn.usual);
   const sameEveryDay =
     week.length === WEEKDAYS.length &&
-    new Set(week.map(({ date }) => weekdayOf(date))).size === week.length &&
-    new Set(week.flatMap(sitting => asWritten(sitting)).map(gist)).size === 1;
+    new Set(week.map(turn => turn.weekday)).size === week.length &&
+    new Set(week.map(turn => `${turn.meal.offsetMin} ${turn.usual}`)).size ===
+      1;
 
-  function repeated(sitting: Sitting): Reminder {
-    const differs = sameEveryDay ? picked.length > 0 : picked.includes(sitting);
+  function repeated(turn: Turn): Reminder {
+    const differs = sameEveryDay ? picked.length > 0 : picked.includes(turn);
     return remind(
-      differs ? { ...sitting, rows: [] } : sitting,
+      differs ? { ...turn, body: voice.t('reminders.seeMenu') } : turn,
       sameEveryDay ? 'daily' : 'weekly',
     );
   }
 
   function inWeek(later: number): Reminder[] {
-    return picked
-      .flatMap(sitting => asWritten(sitting, later))
-      .map(sitting => remind(sitting, 'never'));
+    return picked.map(turn => {
+      const date = shiftDate(turn.date, later * WEEKDAYS.length);
+      return remind({ ...turn, date, body: turn.usual }, 'never');
+    });
+  }
+
+  function dayByDay(): Reminder[] {
+    return week.map(turn =>
+      remind(turn, picked.includes(turn) ? 'never' : 'weekly'),
+    );
   }
 
   const fewest = (sameEveryDay ? week.slice(0, 1) : week).map(repeated);
-  const byDay = week.map(sitting =>
-    remind(sitting, picked.includes(sitting) ? 'never' : 'weekly'),
-  );
-  const exact = picked.length > 0 ? [...byDay, ...inWeek(1)] : fewest;
+  const exact = picked.length > 0 ? [...dayByDay(), ...inWeek(1)] : fewest;
   return { title, fewest, exact, inWeek };
+}
+
+/** A follower is told of every meal at its time, whatever the owner chose for themselves. */
+function remindedMeals({ list, follow }: Source): Meal[] {
+  return follow
+    ? list.meals.map(meal => ({ ...meal, offsetMin: 0 }))
+    : list.meals.filter(meal => meal.notify);
+}
+
+export function slotReminders(source: Source, moment: Moment): SlotReminders[] {
+  // To the eighth day, since a reminder can fall on the evening before its meal.
+  const calendar = datesAround(source.timeZone, moment.now, [0, 8]).map(
+    date => ({ date, weekday: weekdayOf(date) }),
+  );
+  return slotsOf(remindedMeals(source)).map(slot => {
+    const week = slot
+      .flatMap(meal => turnsOf(meal, source, calendar, moment))
+      .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+    return remindersOf(`${slot[0].name} ${slot[0].time}`, week, source, moment);
+  });
 }

@@ -1,5 +1,41 @@
 const common = { modulePathIgnorePatterns: ['<rootDir>/dist'] };
 
+const SHIPPED_AS_SOURCE = [
+  '@?react-native',
+  '@invertase',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'jose',
+  'nanoid',
+  'react-redux',
+  'standard-navigation',
+];
+
+function phone(platform, folder) {
+  return {
+    ...common,
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch: [`<rootDir>/${folder}/**/*.test.tsx`],
+    setupFiles: [
+      '<rootDir>/test/nativeMocks.js',
+      'react-native-gesture-handler/jestSetup',
+    ],
+    transform: {
+      // Metro turns import() into require(); Jest needs telling.
+      '^.+\\.(js|ts|tsx)$': [
+        'babel-jest',
+        { plugins: ['@babel/plugin-transform-dynamic-import'] },
+      ],
+    },
+    transformIgnorePatterns: [
+      `node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 30_000,
   projects: [
@@ -22,18 +58,7 @@ module.exports = {
       },
       transformIgnorePatterns: ['node_modules/(?!jose/)'],
     },
-    {
-      ...common,
-      displayName: 'app',
-      preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/src/**/*.test.tsx'],
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '<rootDir>/test/nativeMocks.js',
-      ],
-      transformIgnorePatterns: [
-        'node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|immer|react-redux|@reduxjs|nanoid))',
-      ],
-    },
+    phone('ios', 'src'),
+    phone('android', 'src/platform/phone'),
   ],
 };

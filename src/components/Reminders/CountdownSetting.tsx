@@ -21,12 +21,12 @@ export function CountdownSetting({ countdown }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const wanted = useAppSelector(selectPreferences).countdown;
   const permission = useSystemAnswer(countdown.permission);
-  const { allow } = useReminderPermission();
+  const notifications = useReminderPermission();
 
   function change(on: boolean): void {
     dispatch(preferencesChanged({ countdown: on }));
     // On Android the countdown is a notification.
-    if (on && permission === 'unasked') allow();
+    if (on && permission === 'unasked') notifications.allow();
   }
 
   return (
@@ -43,7 +43,8 @@ export function CountdownSetting({ countdown }: Props): ReactNode {
         />
       }
     >
-      {permission === 'denied' && (
+      {/* Blocked notifications have their notice in the card above. */}
+      {permission === 'denied' && notifications.permission !== 'denied' && (
         <BlockedNotice title={t('reminders.countdown.blocked')} />
       )}
     </RowCard>

@@ -21,7 +21,7 @@ export const reminders: typeof english = {
     open: 'Sistem ayarlarını aç',
   },
   unasked: {
-    text: 'Hatırlatmalarınız açık, ancak bu cihazda görünmeleri için izin vermeniz gerekiyor.',
+    text: 'Hatırlatmalar açık, ancak bu cihazda görünmeleri için izin vermeniz gerekiyor.',
     allow: 'Bildirimlere izin ver',
   },
   exact: {

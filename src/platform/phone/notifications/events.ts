@@ -48,6 +48,7 @@ export function listenToNotifications(whileAwake: WhileAwake): void {
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(onEvent);
   AppState.addEventListener('change', state => {
-    if (state === 'active') changes.tell(undefined);
+    // iOS is "inactive" on its way out: the last moment to start a Live Activity.
+    if (state !== 'background') changes.tell(undefined);
   });
 }

@@ -1,7 +1,20 @@
+import type { PageFile } from '../../src/types/reading.type';
 import type { RecognizedPage } from '../../src/types/recognition.type';
 
+import { SCRATCH } from './app';
 import { handset } from './handset';
 import { NATIVE_MODULES, pathOf } from './nativeModules';
+
+export const PAGES = [
+  'Sabah 08:00\n2 ince dilim ekmek',
+  'Öğle 12:00\n1 küçük elma',
+];
+
+export function photo(text: string): PageFile {
+  const path = `${SCRATCH}/${handset.files.size}.jpg`;
+  handset.files.set(path, text);
+  return { uri: `file://${path}`, name: 'a.jpg', kind: 'image', bytes: 1 };
+}
 
 /** What a recogniser would make of a text set in a typewriter's face. */
 export function pageOf(text: string): RecognizedPage {

@@ -1,6 +1,7 @@
+import { WEEKDAYS } from '../../../../core/helpers/calendar.helper';
 import type { DietList, Meal } from '../../../../core/schemas/list.schema';
 import { newAccount } from '../../../../test/account';
-import { istanbul, LIST_A } from '../../../../test/lists';
+import { istanbul, item, list, LIST_A, meal } from '../../../../test/lists';
 import {
   isIos,
   killApp,
@@ -210,6 +211,34 @@ test('a new time zone moves the reminders, and signing out clears everything', a
     [],
   );
   expect(handset.keychain).toBe(false);
+});
+
+test('Settings names the meals of a weekly list that the system has no room for', async () => {
+  const meals = Array.from({ length: 10 }, (_, slot) =>
+    WEEKDAYS.map(day =>
+      meal(
+        `${slot}-${day}`,
+        `1${slot}:00`,
+        [item(`i${slot}-${day}`, 'bread', day)],
+        {
+          name: 'Öğün',
+          notify: true,
+          weekdays: [day],
+        },
+      ),
+    ),
+  );
+  await startWith(list('W', meals.flat()));
+  await press('button', 'Settings');
+  await ui.screen.findByText(
+    isIos ? /not come: Öğün 19:00\./ : /not come: Öğün 16:00, .*19:00\./,
+  );
+  await killApp();
+  expect(centre.booked.size).toBeLessThanOrEqual(isIos ? 64 : 50);
+  setClock(istanbul('03-11 09:00'));
+  expect(await passTimeTo(istanbul('03-11 10:30'))).toMatchObject([
+    { body: 'Bread ×4' },
+  ]);
 });
 
 if (!isIos) {

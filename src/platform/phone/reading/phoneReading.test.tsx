@@ -9,7 +9,12 @@ import {
 } from '../../../../test/phone/app';
 import { handset } from '../../../../test/phone/handset';
 import { NATIVE_MODULES } from '../../../../test/phone/nativeModules';
-import { installRecogniser, pageOf } from '../../../../test/phone/pages';
+import {
+  installRecogniser,
+  pageOf,
+  PAGES,
+  photo,
+} from '../../../../test/phone/pages';
 import type { PageFile } from '../../../types/reading.type';
 
 import { HiddenReader } from './HiddenReader';
@@ -20,16 +25,8 @@ const { DocumentScanner, ImagePicker, PageReader, RNDocumentPicker } =
   NATIVE_MODULES;
 const { reader, source } = phoneReading;
 
-const PAGES = ['Sabah 08:00\n2 ince dilim ekmek', 'Öğle 12:00\n1 küçük elma'];
-
 useNewPhone();
 beforeEach(installRecogniser);
-
-function photo(text: string): PageFile {
-  const path = `${SCRATCH}/${handset.files.size}.jpg`;
-  handset.files.set(path, text);
-  return { uri: `file://${path}`, name: 'a.jpg', kind: 'image', bytes: 1 };
-}
 
 function startReading(files: PageFile[]) {
   const cancel = new AbortController();

@@ -1,6 +1,6 @@
 import type { Box } from '../../types/recognition.type';
 
-import { boundsOf, shareOf } from './geometry';
+import { boundsOf, runsOf, shareOf } from './geometry';
 import {
   dealt,
   findColumns,
@@ -9,7 +9,14 @@ import {
   sidesOf,
 } from './gutters';
 import { labelledRows } from './labelledRows';
-import { isFigure, isHeading, isLabel, isWholeRow } from './labels';
+import {
+  areTitles,
+  isFigure,
+  isHeading,
+  isLabel,
+  isWholeRow,
+  placeInDay,
+} from './labels';
 import { inRows, joined, type Phrase } from './phrases';
 import type { Line } from './sourceLine';
 import { tableLines } from './table';
@@ -73,12 +80,30 @@ function findPageColumn(
 }
 
 function columnLines(phrases: Phrase[], x: number, setting: Setting): Line[] {
-  const [left, right] = sidesOf(phrases, x);
+  const [left] = sidesOf(phrases, x);
   const margin = Math.max(boundsOf(left).right, x - 3 * setting.textHeight);
-  return [
-    ...flowLines(left, { ...setting, margin }),
-    ...flowLines(right, setting),
-  ];
+  const readDown = (part: Phrase[]): Line[] =>
+    sidesOf(part, x).flatMap((side, index) =>
+      flowLines(side, index === 0 ? { ...setting, margin } : setting),
+    );
+
+  // Meals set out as cards can run across the page instead, which only their order shows.
+  const bands = runsOf(
+    inRows(phrases),
+    row => !sidesOf(row, x).every(side => side.some(isHeading)),
+  );
+  const down = readDown(phrases);
+  if (bands.length < 2 || stepsBack(down) === 0) return down;
+  const across = bands.flatMap(band => readDown(band.flat()));
+  return stepsBack(across) === 0 ? across : down;
+}
+
+function stepsBack(lines: Line[]): number {
+  const places = lines.flatMap(
+    line => placeInDay({ words: line.flat() }) ?? [],
+  );
+  return places.filter((place, index) => place <= (places[index - 1] ?? -1))
+    .length;
 }
 
 function openTableLines(
@@ -87,9 +112,13 @@ function openTableLines(
   { textHeight, margin, rules }: Setting,
 ): Line[] {
   if (isGrid(rows, columns)) return gridLines(rows, columns);
-  const [first = [], ...others] = dealt(rows.flat(), columns);
+  const head = rows.slice(0, 1).filter(areTitles);
+  const [first = [], ...others] = dealt(
+    rows.slice(head.length).flat(),
+    columns,
+  );
   const parted = areLabels(first)
-    ? labelledRows(first, others.flat(), rules, textHeight)
+    ? [...head, ...labelledRows(first, others.flat(), rules, textHeight)]
     : rows;
   const margins = [...columns.slice(0, -1).map(({ right }) => right), margin];
   return tableLines(

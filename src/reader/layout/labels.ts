@@ -1,5 +1,6 @@
+import type { MealKind } from '../vocabulary/calendar';
 import { readTerms } from '../words/readTerms';
-import { has, is, isMark, type Kind, type Term } from '../words/terms';
+import { has, is, isMark, type Kind, only, type Term } from '../words/terms';
 
 import { type Phrase, textOf } from './phrases';
 
@@ -7,6 +8,14 @@ type Text = Pick<Phrase, 'words'>;
 
 const TIME = /^\W*(saat|time|\d\d?[:.]\d\d)[\W\d]*$/i;
 const LONGEST_LABEL = 5;
+const DAY_ORDER: MealKind[] = [
+  'breakfast',
+  'midMorning',
+  'lunch',
+  'afternoon',
+  'dinner',
+  'night',
+];
 
 function termsOf(text: Text): Term[] {
   return readTerms({ text: textOf(text), doubts: [] }).filter(
@@ -21,8 +30,9 @@ function opensWith(text: Text, ...kinds: Kind[]): boolean {
   );
 }
 
-export const namesMeal = (text: Text): boolean => opensWith(text, 'meal');
-export const namesOption = (text: Text): boolean => opensWith(text, 'option');
+const namesMeal = (text: Text): boolean => opensWith(text, 'meal');
+const namesOption = (text: Text): boolean => opensWith(text, 'option');
+export const namesFood = (text: Text): boolean => has(termsOf(text), 'food');
 export const namesTime = (text: Text): boolean => TIME.test(textOf(text));
 
 export function namesDay(text: Text): boolean {
@@ -38,7 +48,26 @@ export function isHeading(text: Text): boolean {
 }
 
 export function isLabel(text: Text): boolean {
-  return isHeading(text) || namesTime(text);
+  return isHeading(text) || namesTime(text) || namesOption(text);
+}
+
+/** Whether cells side by side are the names of several days, meals or options, and no more. */
+export function areTitles(cells: Text[]): boolean {
+  const bare = cells.filter(
+    cell =>
+      cell.words.length <= LONGEST_LABEL &&
+      !has(termsOf(cell), 'food', 'same', 'verb'),
+  );
+  return [namesDay, namesMeal, namesOption].some(
+    test => bare.filter(test).length >= Math.max(2, cells.length / 2),
+  );
+}
+
+/** Where in the day a heading's meal falls; null for one that could be at any time. */
+export function placeInDay(text: Text): number | null {
+  const [named] = only(termsOf(text), 'meal');
+  const place = DAY_ORDER.findIndex(meal => meal === named?.meal);
+  return place >= 0 && namesMeal(text) ? place : null;
 }
 
 /** A count or a dash, as the cells of a grid hold. */

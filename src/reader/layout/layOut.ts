@@ -10,7 +10,7 @@ import { type Line, toSourceLine } from './sourceLine';
 import { tableLines } from './table';
 
 // Word processors draw bullets from the private use area.
-const BULLET = /^[•·●○◦▪■□☐✓✔➢►\uE000-\uF8FF]$/;
+const BULLET = /^[.•·●○◦▪■□☐✓✔➢►\uE000-\uF8FF]$/;
 
 /** A page's words as lines in reading order. */
 export function layOut({

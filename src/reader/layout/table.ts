@@ -1,5 +1,5 @@
 import { shareOf } from './geometry';
-import { isFigure, isLabel, namesDay, namesMeal, namesOption } from './labels';
+import { areTitles, isFigure, isLabel, namesDay, namesFood } from './labels';
 import { asOne, inRows, type Phrase } from './phrases';
 import type { Line } from './sourceLine';
 import { unwrapped } from './wrapping';
@@ -13,27 +13,24 @@ const GRID_COLUMNS = 4;
 
 /** A table's cells in the order that a person would read them out. */
 export function tableLines(table: Table): Line[] {
-  const headed = table.findIndex(
-    row => count(row, namesDay) > 1 || count(row, namesMeal) > 2,
-  );
-  if (headed > 0)
+  const titled = table.map(row => areTitles(row.map(whole)));
+  const next = titled.indexOf(true, 1);
+  if (next > 0)
     return [
-      ...tableLines(table.slice(0, headed)),
-      ...tableLines(table.slice(headed)),
+      ...tableLines(table.slice(0, next)),
+      ...tableLines(table.slice(next)),
     ];
 
   const [head = [], ...body] = table;
-  const labels = countLabelColumns(headed === 0 ? body : table);
+  const labels = countLabelColumns(titled[0] ? body : table);
   const contents = body
     .flatMap(row => row.slice(Math.max(1, labels)))
     .filter(isFilled);
   if (shareOf(contents, cell => isFigure(whole(cell))) > 0.6)
     return table.map(asRow);
-  if (headed === 0) return menuLines(head, body, labels);
+  if (titled[0]) return menuLines(head, body, labels);
   if (labels === 0 || head.length - labels >= GRID_COLUMNS)
     return table.flatMap(lineByLine);
-  if (count(head, namesOption) > 1)
-    return body.flatMap(row => underHeads(head, row, labels));
   if (head.length - labels > 1)
     return table.flatMap(row => withLabels(row, labels));
   return table.flatMap(row => [
@@ -42,33 +39,31 @@ export function tableLines(table: Table): Line[] {
   ]);
 }
 
-/** A table with days or meals along its top. */
+/** A table with days, meals or options along its top. */
 function menuLines(head: Cell[], body: Table, labels: number): Line[] {
-  if (count(head, namesDay) < 2) {
-    if (labels > 0) return body.flatMap(row => underHeads(head, row, labels));
-    if (count(head.slice(0, 1), namesMeal) === 0)
-      return [head, ...body].map(asRow);
-  }
-  return head
-    .slice(labels)
-    .flatMap((title, index) => [
-      ...heading([title]),
-      ...body.flatMap(row => [
-        ...heading(row.slice(0, labels)),
-        ...row.slice(labels + index, labels + index + 1).flatMap(cellLines),
-      ]),
-    ]);
-}
+  const titles = head.slice(labels);
+  const isMenu =
+    body.length > 0 &&
+    titles.slice(0, 1).map(whole).some(isLabel) &&
+    !head.slice(0, labels).map(whole).some(namesFood);
+  if (!isMenu) return [head, ...body].map(asRow);
 
-function underHeads(head: Cell[], row: Cell[], labels: number): Line[] {
-  return [
-    ...heading(row.slice(0, labels)),
-    ...row.flatMap((cell, index) =>
-      index >= labels && isFilled(cell)
-        ? [...heading(head.slice(index, index + 1)), ...cellLines(cell)]
-        : [],
-    ),
-  ];
+  const labelOf = (row: Cell[]): Line[] => heading(row.slice(0, labels));
+  const foodsOf = (row: Cell[], column: number): Line[] =>
+    row.slice(labels + column, labels + column + 1).flatMap(cellLines);
+  const goesDown = labels === 0 || titles.map(whole).some(namesDay);
+  return goesDown
+    ? titles.flatMap((title, column) => [
+        ...heading([title]),
+        ...body.flatMap(row => [...labelOf(row), ...foodsOf(row, column)]),
+      ])
+    : body.flatMap(row => [
+        ...labelOf(row),
+        ...titles.flatMap((title, column) => [
+          ...heading([title]),
+          ...foodsOf(row, column),
+        ]),
+      ]);
 }
 
 /** Foods beside their amounts, with the meal's name on the first line. */
@@ -120,10 +115,6 @@ function countLabelColumns(rows: Table): number {
 function heading(cells: Cell[]): Line[] {
   const words = asRow(cells).flat();
   return words.length > 0 ? [[words]] : [];
-}
-
-function count(row: Cell[], test: (text: Phrase) => boolean): number {
-  return row.map(whole).filter(test).length;
 }
 
 const whole = (cell: Cell): Phrase => asOne(cell.phrases);

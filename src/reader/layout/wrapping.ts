@@ -5,9 +5,14 @@ import type { Line } from './sourceLine';
 
 /** One line for each row of print, with those that wrapped at `margin` put together again. */
 export function unwrapped(phrases: Phrase[], margin: number): Line[] {
-  return runsOf(inRows(phrases).map(joined), (row, above) =>
-    above.slice(-1).some(last => continues(last, row, margin)),
-  ).map(rows => [joined(rows).words]);
+  const paragraphs = runsOf(inRows(phrases), (row, above) =>
+    continues(joined(above.slice(-1).flat()), joined(row), margin),
+  );
+  return paragraphs.map(rows =>
+    (rows.length > 1 ? [joined(rows.flat())] : rows.flat()).map(
+      ({ words }) => words,
+    ),
+  );
 }
 
 function continues(above: Phrase, below: Phrase, margin: number): boolean {

@@ -3,10 +3,12 @@ import { emptyGray, type Gray } from './gray';
 /** Evens out the grain of the sensor. */
 export function smoothed({ width, height, data }: Gray): Gray {
   const across = data.slice();
-  for (let at = 1; at < data.length - 1; at++) {
-    across[at] =
-      ((data[at - 1] ?? 0) + 2 * (data[at] ?? 0) + (data[at + 1] ?? 0) + 2) >>
-      2;
+  for (let row = 0; row < data.length; row += width) {
+    for (let at = row + 1; at < row + width - 1; at++) {
+      across[at] =
+        ((data[at - 1] ?? 0) + 2 * (data[at] ?? 0) + (data[at + 1] ?? 0) + 2) >>
+        2;
+    }
   }
   const both = across.slice();
   for (let at = width; at < data.length - width; at++) {

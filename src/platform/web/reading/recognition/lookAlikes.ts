@@ -5,8 +5,10 @@ type Repair = [pattern: RegExp, change: Partial<Glyph>];
 /** Neither model knows ½, so it is never more than a guess. */
 const HALF = { text: '½', confidence: 0.4 };
 
+const GUESSED = 0.5;
+
 const ON_ITS_OWN: Repair[] = [
-  [/^[lIİıi|!\]]$/g, { text: '1' }],
+  [/^([lIİıi|!\]]1?|1[lIİıi|!\]])$/g, { text: '1' }],
   [/^[Oo]$/g, { text: '0' }],
 ];
 
@@ -14,6 +16,10 @@ const IN_A_LINE: Repair[] = [
   // A stroke that is no word, where an amount is due.
   [/(?<=^|[(+]|[,:+] )[lIİıi|!\]](?= |[/,.-]\d)/g, { text: '1' }],
   [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
+  // A letter that leads into a number, or stands inside one.
+  [/(?<=^|[ +])S(?=\d)|(?<=\d)S(?=\d)/g, { text: '5', confidence: GUESSED }],
+  [/(?<=^|[ +\d:])[lIı](?=\d)/g, { text: '1', confidence: GUESSED }],
+  [/(?<=\d[:.]?)O(?!\p{L}{2})/gu, { text: '0', confidence: GUESSED }],
   [/(?<=\d ?)9(?=r\b)/g, { text: 'g' }],
   [/(?<=\d ?)(0o?|o0)(?=z\b)/g, { text: 'o' }],
   [/(?<=\d ?m)[iIı1|](?![\p{L}\d])/gu, { text: 'l' }],

@@ -1,14 +1,15 @@
-import { overlapX, runsOf, widthOf } from '../../../../reader/layout/geometry';
-import type { Box, Word } from '../../../../types/recognition.type';
+import { widthOf } from '../../../../reader/layout/geometry';
+import type { Word } from '../../../../types/recognition.type';
 import { dividersOf, withoutBullet } from '../picture/bullets';
 import { cutOut, SIDE_MARGIN, type Treatment } from '../picture/cutOut';
 import type { Gray } from '../picture/gray';
 import { LINE } from '../picture/straighten';
 import { isDash, type Strip } from '../picture/strips';
 
-import type { Engines, Glyph, Model } from './engine';
+import type { Engines, Model } from './engine';
 import { repaired, withHalves } from './lookAlikes';
 import { type Opinion, textOf, vote } from './vote';
+import { bestSpelt, toWords, withDividers } from './words';
 
 export const AS_IT_IS: Treatment = { stretch: 1, sharpen: 0 };
 const SHARPER: Treatment = { stretch: 1.1, sharpen: 1.5 };
@@ -55,18 +56,13 @@ export async function readStrip(
       ? other
       : { ...other, glyphs: withHalves(other.glyphs) },
   );
-  return withDividers(toWords(vote(first, others), box), dividersOf(strip));
-}
-
-function withDividers(words: Word[], dividers: Box[]): Word[] {
-  return words.map((word, index) =>
-    index > 0 &&
-    word.text.length === 1 &&
-    dividers.some(bar => overlapX(bar, word.box) > -2) &&
-    /[1lIİi|!]/.test(word.text)
-      ? { ...word, text: '|', confidence: 1 }
-      : word,
+  const rivals = [first, ...others].flatMap(({ glyphs }) =>
+    toWords(glyphs, box),
   );
+  const words = toWords(vote(first, others), box).map(word =>
+    bestSpelt(word, rivals),
+  );
+  return withDividers(words, dividersOf(strip));
 }
 
 function numbersIn(opinion: Opinion): string {
@@ -74,36 +70,5 @@ function numbersIn(opinion: Opinion): string {
     textOf(opinion)
       .match(/(?<![\p{L}\d])\d+([,.:/-]\d+)*/gu)
       ?.join(' ') ?? ''
-  );
-}
-
-function toWords(glyphs: Glyph[], box: Box): Word[] {
-  const words = runsOf(glyphs, ({ text }) => text !== ' ')
-    .map(run => run.filter(({ text }) => text !== ' '))
-    .filter(run => run.length > 0);
-  // Ink that could not be read must still show up, as something to check.
-  if (words.length === 0) return [{ text: '?', box, confidence: 0 }];
-  return words.map((word, index) => ({
-    text: word.map(({ text }) => text).join(''),
-    confidence: confidenceOf(word),
-    box: {
-      ...box,
-      left: index === 0 ? box.left : Math.min(...word.map(({ left }) => left)),
-      right:
-        index === words.length - 1
-          ? box.right
-          : Math.max(...word.map(({ right }) => right)),
-    },
-  }));
-}
-
-/** A number is as sure as its weakest digit; a word can bear one weak letter. */
-function confidenceOf(word: Glyph[]): number {
-  const digits = word.filter(({ text }) => /[\d½]/.test(text));
-  if (digits.length > 0)
-    return Math.min(...digits.map(({ confidence }) => confidence));
-  return (
-    (word.reduce((sum, { confidence }) => sum + confidence, 0) / word.length) **
-    2
   );
 }

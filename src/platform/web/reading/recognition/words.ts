@@ -1,0 +1,74 @@
+import { overlapX, runsOf, widthOf } from '../../../../reader/layout/geometry';
+import { readTerms } from '../../../../reader/words/readTerms';
+import type { Box, Word } from '../../../../types/recognition.type';
+import { LINE } from '../picture/straighten';
+
+import type { Glyph } from './engine';
+
+export function toWords(glyphs: Glyph[], line: Box): Word[] {
+  const words = runsOf(glyphs, ({ text }) => text !== ' ')
+    .map(run => run.filter(({ text }) => text !== ' '))
+    .filter(run => run.length > 0);
+  // Ink that could not be read must still show up, as something to check.
+  if (words.length === 0) return [{ text: '?', box: line, confidence: 0 }];
+
+  // The models place characters only roughly, so words are held to their order and to a space apart.
+  let end = line.left;
+  return words.map((word, index) => {
+    const start = Math.min(...word.map(({ left }) => left), end + LINE / 2);
+    const left = index === 0 ? end : Math.max(end, start);
+    end = Math.max(
+      left + 1,
+      ...word.map(({ right }) => right),
+      index === words.length - 1 ? line.right : 0,
+    );
+    return {
+      text: word.map(({ text }) => text).join(''),
+      confidence: confidenceOf(word),
+      box: {
+        ...line,
+        left,
+        right: Math.max(left + 1, Math.min(end, line.right)),
+      },
+    };
+  });
+}
+
+/** A number is as sure as its weakest digit; a word can bear one weak letter. */
+function confidenceOf(word: Glyph[]): number {
+  const digits = word.filter(({ text }) => /[\d½]/.test(text));
+  if (digits.length > 0)
+    return Math.min(...digits.map(({ confidence }) => confidence));
+  return (
+    (word.reduce((sum, { confidence }) => sum + confidence, 0) / word.length) **
+    2
+  );
+}
+
+/** Where the vote gave no known word but one of the readings did, that reading wins. */
+export function bestSpelt(word: Word, rivals: Word[]): Word {
+  const isWordy = ({ text }: Word): boolean => /^\D*\p{L}{3}\D*$/u.test(text);
+  if (!isWordy(word) || isKnown(word)) return word;
+  const better = rivals.find(
+    rival =>
+      overlapX(rival.box, word.box) > widthOf(word.box) / 2 &&
+      Math.abs(rival.text.length - word.text.length) <= 1 &&
+      isWordy(rival) &&
+      isKnown(rival),
+  );
+  return better ? { ...word, text: better.text } : word;
+}
+
+function isKnown({ text }: Word): boolean {
+  return readTerms({ text, doubts: [] }).every(
+    term => term.kind !== 'unknown' && !term.doubtful,
+  );
+}
+
+export function withDividers(words: Word[], dividers: Box[]): Word[] {
+  const isDivider = ({ text, box }: Word): boolean =>
+    /^[1lIİi|!]$/.test(text) && dividers.some(bar => overlapX(bar, box) > -2);
+  return words.map((word, index) =>
+    index > 0 && isDivider(word) ? { ...word, text: '|', confidence: 1 } : word,
+  );
+}

@@ -1,0 +1,98 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { configureStore } from '@reduxjs/toolkit';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { Text } from 'react-native';
+import { Provider } from 'react-redux';
+
+import { fixedReader, pageFile } from '../../test/pages';
+import { MessageHost } from '../components/MessageHost';
+import { ServicesContext } from '../context/services';
+import { texts } from '../i18n/en';
+import { createTranslator } from '../i18n/translator';
+import { rootReducer } from '../store/root';
+import type { PageFile, Reading } from '../types/reading.type';
+import type { Routes } from '../types/routes.type';
+import type { Services } from '../types/services.type';
+
+import ScanScreen from './ScanScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+const LETTER = pageFile('letter.jpg');
+
+async function openScan(scan: () => Promise<PageFile[]>) {
+  const discarded: PageFile[] = [];
+  const reading: Reading = {
+    reader: fixedReader({ 'letter.jpg': ['Randevunuzu unutmayın.'] }),
+    source: {
+      scan,
+      pickPhotos: scan,
+      pickPdf: scan,
+      discard: async files => void discarded.push(...files),
+    },
+    Host: () => <Text>Host</Text>,
+  };
+  const translator = createTranslator();
+  await translator
+    .addResourceBundle('en', 'translation', texts)
+    .changeLanguage('en');
+  render(
+    <ServicesContext value={{ textScale: 1, reading } as Services}>
+      <Provider store={configureStore({ reducer: rootReducer })}>
+        <I18nextProvider i18n={translator}>
+          <MessageHost>
+            <NavigationContainer>
+              <Stack.Navigator>
+                <Stack.Screen
+                  name="Scan"
+                  component={ScanScreen}
+                  initialParams={{ from: 'camera' }}
+                />
+              </Stack.Navigator>
+            </NavigationContainer>
+          </MessageHost>
+        </I18nextProvider>
+      </Provider>
+    </ServicesContext>,
+  );
+  await screen.findByText('Host');
+  return discarded;
+}
+
+test('keeps pages that hold no plan until the screen is left', async () => {
+  const discarded = await openScan(async () => [LETTER]);
+  fireEvent.press(await screen.findByText('Read the list'));
+  await screen.findByText('No meal plan was found');
+  expect(discarded).toEqual([]);
+  screen.unmount();
+  expect(discarded).toEqual([LETTER]);
+});
+
+test('discards pages that a picker hands over after the screen was left', async () => {
+  let answer = (_: PageFile[]) => {};
+  const discarded = await openScan(
+    () => new Promise(resolve => (answer = resolve)),
+  );
+  screen.unmount();
+  await act(async () => answer([LETTER]));
+  expect(discarded).toEqual([LETTER]);
+});
+
+test.each([20, 22])(
+  'gives the notice at %d pages, and discards any past the limit',
+  async length => {
+    const picked = Array.from({ length }, (_, index) =>
+      pageFile(`${index}.jpg`),
+    );
+    const discarded = await openScan(async () => picked);
+    await screen.findByText('A list can have 20 pages at most');
+    expect(discarded).toEqual(picked.slice(20));
+  },
+);
+
+test('offers photos when the scanner cannot open', async () => {
+  await openScan(() => Promise.reject(new Error('No camera')));
+  await screen.findByText(/The camera could not be opened/);
+  expect(screen.getByText('Pick photos')).toBeTruthy();
+});

@@ -16,6 +16,8 @@ export type Offer =
 
 export type DraftRow = Omit<ParsedItem, 'count'> & {
   id: string;
+  /** From the list or the user. `group` follows the food as it is typed, and falls back on this. */
+  givenGroup: Group | null;
   /** As typed. */
   count: string;
   /** What the amount comes to, where a stated or typed count says otherwise. */

@@ -24,9 +24,9 @@ export function ActionSheet({ title, actions, onClose }: Props): ReactNode {
     <Sheet title={title} onClose={onClose}>
       {actions
         .filter(action => action !== false)
-        .map(({ run, ...card }) => (
+        .map(({ run, ...card }, index) => (
           <RowCard
-            key={card.title}
+            key={index}
             {...card}
             onPress={() => {
               onClose();

@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addMeal, isWeekly, mealsOn } from '../../store/draft/meals';
@@ -14,6 +14,8 @@ import { DraftDays } from './DraftDays';
 import { MealEditor } from './MealEditor';
 import { Pager } from './Pager';
 import { useEditor, useSpot } from './editor';
+
+const FIRST_LINES = 4;
 
 const AddMealButton = memo(function AddMealButton({
   day,
@@ -40,12 +42,18 @@ export function DayEditor({ draft, day, page: wanted }: Props): ReactNode {
   const weekly = isWeekly(draft);
   const pages = pagesOf(mealsOn(draft, day));
   const page = Math.min(wanted, pages.length - 1);
+  // The first screenful shows at once, while the rest is drawn below it.
+  const isWhole = useDeferredValue(true, false);
+  const whole = pages[page] ?? [];
+  const slices = isWhole
+    ? whole
+    : whole.slice(0, 1).map(slice => ({ ...slice, to: FIRST_LINES }));
   return (
     <Box ref={useSpot(MEALS_ID)} tabIndex={-1} gap="s">
       {weekly && <DraftDays draft={draft} day={day} />}
       <DayWarnings draft={draft} day={day} />
       <Pager page={page} pages={pages.length} />
-      {pages[page]?.map(slice => (
+      {slices.map(slice => (
         <MealEditor
           key={slice.meal.id}
           {...slice}

@@ -14,8 +14,8 @@ import { Chip } from '../Chip';
 import { DishPart } from './DishPart';
 import { DishRemarks } from './DishRemarks';
 import { DishWords } from './DishWords';
-import { DraftField } from './DraftField';
 import { FieldError } from './FieldError';
+import { WrappingField } from './WrappingField';
 import { useEditor, useSpot } from './editor';
 import { useDraftForm } from './useDraftForm';
 import { nameOfDish } from './wording';
@@ -80,12 +80,12 @@ export function DishEditor({ dish, portionSize }: Props): ReactNode {
         />
       ))}
       {noteShown && (
-        <DraftField
+        <WrappingField
           control={control}
           name="note"
           icon="note"
           label={t('review.note.label')}
-          placeholder={t('review.note.label')}
+          text={noteOf(dish)}
           onChange={note => change(draft => setNote(draft, dish, note))}
         />
       )}

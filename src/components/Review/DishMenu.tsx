@@ -25,23 +25,22 @@ import { nameOfDish } from './wording';
 type Props = {
   dish: Dish;
   title: string;
-  onPickFood: () => void;
+  onOpen: (sheet: 'food' | 'move') => void;
   onClose: () => void;
 };
 
 export default function DishMenu({
   dish,
   title,
-  onPickFood,
+  onOpen,
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { add, change, goTo } = useEditor();
   const [first] = dish;
-  const meal = useAppSelector(selectDraft)?.meals.find(({ rows }) =>
-    rows.some(({ id }) => id === first.id),
-  );
+  const meals = useAppSelector(selectDraft)?.meals ?? [];
+  const meal = meals.find(({ rows }) => rows.some(({ id }) => id === first.id));
   const lines = meal ? linesOf(meal) : [];
   const index = lines.findIndex(({ id }) => id === first.id);
   const [line, above] = [lines[index], lines[index - 1]];
@@ -56,7 +55,7 @@ export default function DishMenu({
         dish.length === 1 && {
           icon: 'search',
           title: t('review.row.pickFood'),
-          run: onPickFood,
+          run: () => onOpen('food'),
         },
         {
           icon: 'option',
@@ -99,6 +98,11 @@ export default function DishMenu({
             change(draft => setNote(draft, dish, ''));
             goTo({ id: first.id });
           },
+        },
+        meals.length > 1 && {
+          icon: 'swap',
+          title: t('review.row.move'),
+          run: () => onOpen('move'),
         },
         wordsOf(first) !== '' && {
           icon: 'edit',

@@ -22,6 +22,7 @@ import { useEditor } from './editor';
 
 const DishMenu = onNeed(() => import('./DishMenu'));
 const FoodPickerSheet = onNeed(() => import('../Foods/FoodPickerSheet'));
+const MoveSheet = onNeed(() => import('./MoveSheet'));
 
 type Props = {
   control: Control<DishForm, unknown, FieldValues>;
@@ -45,7 +46,7 @@ export function DishPart({
   const language = useLanguage();
   const { textScale } = useLayout();
   const { change, remove } = useEditor();
-  const [sheet, setSheet] = useState<'menu' | 'food' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'food' | 'move' | null>(null);
   const close = (): void => setSheet(null);
   const partName =
     dish.length > 1 && part.group
@@ -95,13 +96,9 @@ export function DishPart({
         )}
       </Box>
       {sheet === 'menu' && (
-        <DishMenu
-          dish={dish}
-          title={name}
-          onPickFood={() => setSheet('food')}
-          onClose={close}
-        />
+        <DishMenu dish={dish} title={name} onOpen={setSheet} onClose={close} />
       )}
+      {sheet === 'move' && <MoveSheet dish={dish} onClose={close} />}
       {sheet === 'food' && (
         <FoodPickerSheet
           portionSize={portionSize}

@@ -5,8 +5,9 @@ import { servingsOf } from '../../../core/foods/servings';
 import { formatDecimal } from '../../../core/helpers/decimal.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { useLanguage } from '../../hooks/useLanguage';
-import { followAmount } from '../../store/draft/recount';
+import { followAmount, missingParts } from '../../store/draft/recount';
 import {
+  addPart,
   confirmDish,
   type Dish,
   isBlank,
@@ -67,8 +68,10 @@ type Props = { dish: Dish; portionSize: PortionSize };
 /** Why a dish wants a look, the line it was read from, and the one tap that settles it. */
 export function DishRemarks({ dish, portionSize }: Props): ReactNode {
   const { t } = useTranslation();
-  const { change } = useEditor();
+  const language = useLanguage();
+  const { add, change } = useEditor();
   const [first] = dish;
+  const missing = missingParts(dish, portionSize, language);
   const flag = dish.find(row => row.flagged);
   const lacksGroup = dish.some(row => !row.group && !isBlank(row));
   // The first keystroke clears the flag, and the user may still be copying from the line.
@@ -96,6 +99,16 @@ export function DishRemarks({ dish, portionSize }: Props): ReactNode {
           >
             {showsSource && t('review.row.source', { line: first.sourceLine })}
           </AppText>
+          {missing.length > 0 && (
+            <Button
+              pill
+              kind="warning"
+              label={t('review.row.addMissing')}
+              onPress={() =>
+                add(draft => addPart(draft, dish, ...missing), first.id)
+              }
+            />
+          )}
           {flag && !lacksGroup && (
             <Button
               pill

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { findFood } from '../../../core/foods/foods';
 import type { DishForm } from '../../../core/schemas/draft.schema';
-import { FONT } from '../../constants/theme';
 import { useTheme } from '../../context/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLayout } from '../../hooks/useLayout';
@@ -13,7 +12,7 @@ import { setWords } from '../../store/draft/recount';
 import type { Dish } from '../../store/draft/rows';
 import { Box } from '../Box';
 
-import { DraftField } from './DraftField';
+import { WrappingField } from './WrappingField';
 import { useEditor } from './editor';
 
 type Props = { control: Control<DishForm, unknown, FieldValues>; dish: Dish };
@@ -27,30 +26,30 @@ export function DishWords({ control, dish }: Props): ReactNode {
   const { change } = useEditor();
   const tableName = findFood(dish[0].foodId)?.name[language];
   return (
-    <Box horizontal wraps gap="xs">
-      <DraftField
+    <Box horizontal wraps gap="xs" align="flex-start">
+      <WrappingField
         control={control}
         name="amountText"
         label={t('review.row.amount')}
-        placeholder={t('review.row.amount')}
+        text={dish[0].amountText}
         autoCapitalize="none"
         onChange={amountText =>
           change(draft => setWords(draft, dish, { amountText }, language))
         }
-        outerStyle={[styles.amount, { flexBasis: 136 * textScale }]}
+        outerStyle={[styles.amount, { flexBasis: 130 * textScale }]}
       />
-      <DraftField
+      <WrappingField
         control={control}
         name="name"
         label={t('review.row.food')}
-        placeholder={tableName ?? t('review.row.food')}
+        text={dish[0].name}
+        placeholder={tableName}
         placeholderTextColor={tableName ? theme.text : theme.muted}
         autoCapitalize="none"
         onChange={name =>
           change(draft => setWords(draft, dish, { name }, language))
         }
-        outerStyle={[styles.food, { flexBasis: 150 * textScale }]}
-        style={styles.foodText}
+        outerStyle={[styles.food, { flexBasis: 110 * textScale }]}
       />
     </Box>
   );
@@ -58,6 +57,5 @@ export function DishWords({ control, dish }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   amount: { flexGrow: 1, flexShrink: 1 },
-  food: { flexGrow: 4, flexShrink: 1 },
-  foodText: { fontFamily: FONT.medium },
+  food: { flexGrow: 5, flexShrink: 1 },
 });

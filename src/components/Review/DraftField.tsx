@@ -8,7 +8,10 @@ import {
 
 import { TextField, type TextFieldProps } from '../TextField';
 
-type Props<Values extends FieldValues> = Omit<TextFieldProps, 'onChange'> & {
+export type DraftFieldProps<Values extends FieldValues> = Omit<
+  TextFieldProps,
+  'onChange'
+> & {
   control: Control<Values, unknown, FieldValues>;
   name: FieldPath<Values>;
   /** Gets every keystroke, valid or not, so that nothing typed is lost. */
@@ -20,7 +23,7 @@ export function DraftField<Values extends FieldValues>({
   name,
   onChange,
   ...rest
-}: Props<Values>): ReactNode {
+}: DraftFieldProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField

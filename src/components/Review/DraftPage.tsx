@@ -1,12 +1,9 @@
 import type { TFunction } from 'i18next';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { weekdayOf } from '../../../core/helpers/calendar.helper';
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectToday } from '../../store/clock.slice';
 import { isWeekly } from '../../store/draft/meals';
 import { isUnfinished } from '../../store/draft/open';
 import { firstProblem, flagsIn, nextFlag } from '../../store/draft/problems';
@@ -23,7 +20,7 @@ import { PortionQuestion } from './PortionQuestion';
 import { SaveBar } from './SaveBar';
 import { Signpost } from './Signpost';
 import { EditorContext } from './editor';
-import { useDraftView } from './useDraftView';
+import { type DraftView, useDraftView } from './useDraftView';
 import { shortened, wordSize, wordTotals } from './wording';
 
 function headingOf(
@@ -49,15 +46,17 @@ function headingOf(
   };
 }
 
-type Props = { draft: Draft };
-
-export function DraftPage({ draft }: Props): ReactNode {
+const DraftContent = memo(function DraftContent({
+  draft,
+  day,
+  page,
+  target,
+  editor,
+  scrollRef,
+  contentRef,
+}: DraftView): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const today = useAppSelector(selectToday);
-  const { day, page, target, editor, scrollRef, contentRef } = useDraftView(
-    draft.base ? weekdayOf(today) : 1,
-  );
   // Unsaid, changes left from an earlier visit could pass for the saved list.
   const [resumed] = useState(draft.base !== null && draft.touched);
   const weekly = isWeekly(draft);
@@ -109,4 +108,10 @@ export function DraftPage({ draft }: Props): ReactNode {
       </StepPage>
     </EditorContext>
   );
+});
+
+type Props = { draft: Draft };
+
+export function DraftPage({ draft }: Props): ReactNode {
+  return <DraftContent {...useDraftView(draft)} />;
 }

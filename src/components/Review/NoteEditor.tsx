@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoteFormSchema } from '../../../core/schemas/draft.schema';
@@ -7,8 +7,8 @@ import type { DraftNote } from '../../types/draft.type';
 import { Box } from '../Box';
 import { IconButton } from '../Button';
 
-import { DraftField } from './DraftField';
 import { FieldError } from './FieldError';
+import { WrappingField } from './WrappingField';
 import { useEditor, useSpot } from './editor';
 import { useDraftForm } from './useDraftForm';
 import { shortened } from './wording';
@@ -18,7 +18,7 @@ type Props = DraftNote & { mealId: string };
 export function NoteEditor({ mealId, id, text }: Props): ReactNode {
   const { t } = useTranslation();
   const { change, remove } = useEditor();
-  const [minHeight, setMinHeight] = useState<number>();
+
   const { control, formState, setFocus } = useDraftForm(
     NoteFormSchema,
     useMemo(() => ({ text }), [text]),
@@ -29,20 +29,16 @@ export function NoteEditor({ mealId, id, text }: Props): ReactNode {
     <Box ref={spot} gap="xs">
       <Box horizontal gap="xs">
         <Box fills>
-          <DraftField
+          <WrappingField
             control={control}
             name="text"
             icon="note"
-            multiline
+
             label={t('review.note.label')}
-            placeholder={t('review.note.label')}
+            text={text}
             onChange={typed =>
               change(draft => changeNote(draft, mealId, { id, text: typed }))
             }
-            onContentSizeChange={({ nativeEvent }) =>
-              setMinHeight(nativeEvent.contentSize.height)
-            }
-            style={minHeight !== undefined && { minHeight }}
           />
         </Box>
         <IconButton

@@ -11,7 +11,7 @@ import {
   type Recount,
   recountsBetween,
   setPortionSize,
-} from '../../store/draft/recount';
+} from '../../store/draft/portionSize';
 import type { Draft } from '../../types/draft.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';

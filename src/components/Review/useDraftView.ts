@@ -1,11 +1,19 @@
-import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type RefObject,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView, View } from 'react-native';
 import { useStore } from 'react-redux';
 
-import type { Weekday } from '../../../core/helpers/calendar.helper';
+import { weekdayOf } from '../../../core/helpers/calendar.helper';
 import { useMessages } from '../../context/messages';
 import { useAppDispatch } from '../../hooks/useStore';
+import { selectToday } from '../../store/clock.slice';
 import { selectDraft } from '../../store/draft/draft.slice';
 import {
   changeDraft,
@@ -15,11 +23,13 @@ import {
 import { locate, type Position } from '../../store/draft/outline';
 import type { Place } from '../../store/draft/problems';
 import type { RootState } from '../../store/root';
+import type { Draft } from '../../types/draft.type';
 
 import type { Editor, Spot } from './editor';
 import { wordProblem } from './wording';
 
 export type DraftView = Position & {
+  draft: Draft;
   /** Where the user was last led. */
   target?: Place;
   editor: Editor;
@@ -28,7 +38,7 @@ export type DraftView = Position & {
 };
 
 /** Which day and page of the draft are in view, and the editor that its parts work through. */
-export function useDraftView(firstDay: Weekday): DraftView {
+export function useDraftView(latest: Draft): DraftView {
   const { t } = useTranslation();
   const { toast } = useMessages();
   const dispatch = useAppDispatch();
@@ -36,18 +46,22 @@ export function useDraftView(firstDay: Weekday): DraftView {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [spots] = useState(() => new Map<string, Spot>());
-  const [view, setView] = useState<Position & { target?: Place }>({
-    day: firstDay,
+  const [wanted, setView] = useState<Position & { target?: Place }>({
+    day: latest.base ? weekdayOf(selectToday(store.getState())) : 1,
     page: 0,
   });
 
+  // A field shows its own keystroke at once; the recount, flags and totals follow right after.
+  const draft = useDeferredValue(latest);
+  const view = useDeferredValue(wanted);
+
   const editor = useMemo((): Editor => {
     const goTo = (place: Place): void => {
-      const draft = selectDraft(store.getState());
-      if (!draft) return;
+      const changed = selectDraft(store.getState());
+      if (!changed) return;
       setView(shown => {
         const { day, page } = locate(
-          draft,
+          changed,
           place.id ?? '',
           place.day ?? shown.day,
         );
@@ -86,5 +100,5 @@ export function useDraftView(firstDay: Weekday): DraftView {
     );
   }, [spots, view.target]);
 
-  return { ...view, editor, scrollRef, contentRef };
+  return { ...view, draft, editor, scrollRef, contentRef };
 }

@@ -53,7 +53,7 @@ export const importing = {
       'Type each meal’s exchanges, or pick its foods. Skip the meals you don’t have; names and times come next.',
     pick: 'Pick a food',
     onTop: 'Counted on top of the numbers above:',
-    empty: 'Type a number or pick a food to go on.',
+    empty: 'Nothing entered yet',
     mistyped: '{{name}}: a number needs correcting.',
     meals: {
       breakfast: 'Breakfast',

@@ -35,7 +35,7 @@ export const review = {
     name: 'Meal name',
     unnamed: 'New meal',
     time: 'Time: {{name}}',
-    suggested: 'Suggested time: change it to suit you',
+    suggested: 'Suggested time',
     sameOn: 'The same on {{days}}',
     everyDay: 'The same every day',
     add: 'Add a meal',
@@ -63,10 +63,12 @@ export const review = {
     source: 'Read: “{{line}}”',
     confirm: 'Looks right',
     unknown:
-      'Denk does not know this food. Choose its group and count, delete it, or keep it as a note.',
+      'This food is not in Denk’s table. Choose its group and count, delete it, or keep it as a note.',
     chooseGroup: 'Choose a group, and check the count.',
     keepAsNote: 'Keep as a note',
     keepAsNoteHint: 'It shows with the meal, and is not counted',
+    move: 'Move to another meal',
+    addMissing: 'Add its other groups',
     pickFood: 'Pick the food from the table',
     addOption: 'Add an “or” option',
     addOptionHint: 'A food that can be eaten instead of this one',
@@ -92,12 +94,13 @@ export const review = {
     doubtfulNumber: 'The number was hard to read. Does it match your list?',
     guessedUnit:
       'Denk had to guess the size of this measure. Is the count right?',
-    missingAmount: 'The list gives no amount here. Is the count right?',
+    missingAmount: 'No amount is given here. Is the count right?',
     unusualCount:
       'This is an unusual count for one row. Does it match your list?',
     mixedDish:
       'This is a mixed dish, and recipes vary. Are its groups and counts right?',
-    range: 'The list gives a range. Which count applies?',
+    range:
+      'The list gives a range. Keep both ends as options, or leave only the one that applies.',
     unclearOptions:
       'It is not clear whether this is eaten with the others or instead of them. Is it shown right?',
     unclearPlace:
@@ -140,10 +143,10 @@ export const review = {
     later: 'Next part',
   },
   portion: {
-    question: 'On your paper, how much banana is 1 exchange?',
+    question: 'On your paper, how much banana is one exchange?',
     dontKnow: 'I don’t know',
-    classic: 'Classic portions: 1 exchange of bulgur is 2 tablespoons.',
-    current: 'Larger portions: 1 exchange of bulgur is 3 tablespoons.',
+    classic: 'Classic portions: bulgur is 2 tablespoons.',
+    current: 'Larger portions: bulgur is 3 tablespoons.',
     unknown: 'Denk then uses the classic, smaller portions.',
     recounted_one: '1 count changed',
     recounted_other: '{{count}} counts changed',
@@ -156,7 +159,7 @@ export const review = {
     hint: 'Each is the sum of its rows. Type one only if your list states it.',
     weeklyHint:
       'Each is the sum of that day’s rows. Type one only if your list states it: it then holds every day.',
-    offSum: 'A daily limit differs from its rows’ sum',
+    offSum: 'A limit differs from its sum',
     differs:
       '{{group}}: the limit is {{limit}}, but the rows add up to {{sum}}.',
     limitCounts: 'Denk goes by the limit.',

@@ -56,7 +56,7 @@ export const importing: typeof english = {
       'Her öğünün değişim sayılarını yazın ya da besinlerini seçin. Olmayan öğünleri boş bırakın; adlar ve saatler sonraki adımda.',
     pick: 'Besin seç',
     onTop: 'Yukarıdaki sayılara ek olarak:',
-    empty: 'Devam etmek için bir sayı yazın ya da besin seçin.',
+    empty: 'Henüz bir şey yok',
     mistyped: '{{name}}: düzeltilmesi gereken bir sayı var.',
     meals: {
       breakfast: 'Kahvaltı',

@@ -37,7 +37,7 @@ export const review: typeof english = {
     name: 'Öğünün adı',
     unnamed: 'Yeni öğün',
     time: 'Saat: {{name}}',
-    suggested: 'Önerilen saat; değiştirebilirsiniz',
+    suggested: 'Önerilen saat',
     sameOn: 'Şu günlerde aynı: {{days}}',
     everyDay: 'Her gün aynı',
     add: 'Öğün ekle',
@@ -65,10 +65,12 @@ export const review: typeof english = {
     source: 'Okunan: “{{line}}”',
     confirm: 'Doğru',
     unknown:
-      'Denk bu besini tanımıyor. Grubunu ve sayısını seçin, silin ya da not olarak saklayın.',
+      'Bu besin Denk’in tablosunda yok. Grubunu ve sayısını seçin, silin ya da not olarak saklayın.',
     chooseGroup: 'Bir grup seçin ve sayıyı kontrol edin.',
     keepAsNote: 'Not olarak sakla',
     keepAsNoteHint: 'Öğünde görünür ama sayılmaz',
+    move: 'Başka öğüne taşı',
+    addMissing: 'Diğer gruplarını ekle',
     pickFood: 'Besini tablodan seç',
     addOption: '“Veya” seçeneği ekle',
     addOptionHint: 'Bunun yerine yenebilecek bir besin',
@@ -93,12 +95,13 @@ export const review: typeof english = {
       'Denk bunu benzer bir besin gibi saydı. Grubu ve sayısı doğru mu?',
     doubtfulNumber: 'Sayı net okunamadı. Listenizdekiyle aynı mı?',
     guessedUnit: 'Bu ölçünün büyüklüğü tahmin edildi. Değişim sayısı doğru mu?',
-    missingAmount: 'Listede bunun miktarı yazmıyor. Değişim sayısı doğru mu?',
+    missingAmount: 'Bunun miktarı yazılmamış. Değişim sayısı doğru mu?',
     unusualCount:
       'Bu sayı tek satır için alışılmışın dışında. Listenizde de böyle mi?',
     mixedDish:
       'Bu karışık bir yemek; tarifi evden eve değişir. Grupları ve sayıları doğru mu?',
-    range: 'Listede bir aralık verilmiş. Hangi sayı geçerli?',
+    range:
+      'Listede bir aralık verilmiş. İki ucunu da seçenek olarak tutun ya da yalnızca geçerli olanı bırakın.',
     unclearOptions:
       'Diğerleriyle birlikte mi, onların yerine mi yeneceği anlaşılmadı. Böyle doğru mu?',
     unclearPlace:
@@ -144,8 +147,8 @@ export const review: typeof english = {
   portion: {
     question: 'Kâğıdınızda 1 değişim muz kaç gram?',
     dontKnow: 'Bilmiyorum',
-    classic: 'Klasik porsiyon: 1 değişim bulgur 2 yemek kaşığıdır.',
-    current: 'Büyük porsiyon: 1 değişim bulgur 3 yemek kaşığıdır.',
+    classic: 'Klasik porsiyon: bulgur 2 yemek kaşığı.',
+    current: 'Büyük porsiyon: bulgur 3 yemek kaşığı.',
     unknown: 'O zaman daha küçük olan klasik porsiyon kullanılır.',
     recounted_one: '1 satırın sayısı değişti',
     recounted_other: '{{count}} satırın sayısı değişti',

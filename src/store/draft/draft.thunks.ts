@@ -5,7 +5,7 @@ import type { Thunk } from '../root';
 import { selectActiveList } from '../selectors';
 
 import { draftChanged, draftClosed, selectDraft } from './draft.slice';
-import { type Problem, sizeProblem } from './problems';
+import { firstProblem, type Problem, sizeProblem } from './problems';
 import { intentOf } from './toList';
 import { undoDeletion } from './undo';
 
@@ -50,6 +50,8 @@ export function saveDraft({
   return (dispatch, getState) => {
     const draft = selectDraft(getState());
     if (!draft) return null;
+    // The screen can be a keystroke behind, and an invalid row must never be dropped by a save.
+    if (firstProblem(draft)) return { reason: 'invalid' };
     const intent = intentOf(
       asNew ? { ...draft, base: null } : draft,
       selectActiveList(getState()),

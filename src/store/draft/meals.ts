@@ -11,7 +11,7 @@ import type {
 } from '../../types/draft.type';
 
 import { newNote } from './open';
-import { newRow } from './rows';
+import { type Dish, newRow, removeRows, UNFLAGGED } from './rows';
 
 export function isWeekly({
   meals,
@@ -63,6 +63,26 @@ export function removeMeal(draft: Draft, mealId: string): Draft {
 
 export function addRow(draft: Draft, mealId: string, row: DraftRow): Draft {
   return changeMeal(draft, mealId, ({ rows }) => ({ rows: [...rows, row] }));
+}
+
+/** A saved item never changes its meal, so the dish arrives under new ids, the first being `id`. */
+export function moveDish(
+  draft: Draft,
+  dish: Dish,
+  mealId: string,
+  id: string,
+): Draft {
+  const moved = dish.map((row, index) => ({
+    ...row,
+    ...(row.flagReason === 'unclearPlace' && UNFLAGGED),
+    id: index === 0 ? id : nanoid(),
+    choiceId: null,
+    option: 0,
+    mealOption: null,
+  }));
+  return changeMeal(removeRows(draft, dish), mealId, ({ rows }) => ({
+    rows: [...rows, ...moved],
+  }));
 }
 
 export function addNote(draft: Draft, mealId: string, note: DraftNote): Draft {

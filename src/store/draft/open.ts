@@ -35,6 +35,7 @@ function toRow(
   return {
     ...item,
     count: formatDecimal(item.count, language),
+    givenGroup: item.group,
     tableCount: null,
     noteShown: item.note !== '',
   };

@@ -33,7 +33,7 @@ export type OptionLine = {
 export type Line = DishLine | OptionLine | ({ kind: 'note' } & DraftNote);
 
 /** A long day is shown a page at a time, which keeps typing quick. */
-const PAGE_LINES = 50;
+const PAGE_LINES = 40;
 
 function groupBy<Member>(
   members: Member[],

@@ -1,26 +1,24 @@
 import { findFood, type Food } from '../../../core/foods/foods';
-import {
-  formatDecimal,
-  parseDecimal,
-} from '../../../core/helpers/decimal.helper';
+import { formatDecimal } from '../../../core/helpers/decimal.helper';
 import { LIMITS } from '../../../core/limits';
-import type {
-  Group,
-  Language,
-  PortionSize,
+import {
+  type Group,
+  GROUPS,
+  type Language,
+  type PortionSize,
 } from '../../../core/schemas/basics.schema';
 import { readRow } from '../../reader/readList';
 import type { Draft, DraftRow } from '../../types/draft.type';
 import type { RowReading } from '../../types/parsedList.type';
 
-import { changeRows, type Dish, UNFLAGGED, wordsOf } from './rows';
+import { changeRows, type Dish, newRow, UNFLAGGED, wordsOf } from './rows';
 
 type Words = Partial<Pick<DraftRow, 'name' | 'amountText'>>;
 
 /** A flag with no reason says that the count may no longer fit the amount. */
-const NOT_RECOUNTED = { flagged: true, flagReason: null } as const;
+export const NOT_RECOUNTED = { flagged: true, flagReason: null } as const;
 
-function read(row: DraftRow, size: PortionSize): RowReading {
+export function read(row: DraftRow, size: PortionSize): RowReading {
   const name = row.name || (findFood(row.foodId)?.name.tr ?? '');
   const reading = readRow(
     row.amountText.slice(0, LIMITS.fieldCharacters),
@@ -50,7 +48,9 @@ function recounted(
   const count = sureCount(row, reading);
   if (row.countSource !== 'worked') return { ...row, tableCount: count };
   // With no amount written, the table words one for the count, so the two cannot disagree.
-  if (row.amountText.trim() === '' && !/\d/.test(row.name)) return row;
+  const isUnmeasured =
+    row.name === '' || reading.flagReason === 'missingAmount';
+  if (row.amountText.trim() === '' && isUnmeasured) return row;
   if (count !== null) return { ...row, count: formatDecimal(count, language) };
   if (reading.group === null || reading.group !== row.group)
     return row.group ? { ...row, ...NOT_RECOUNTED } : row;
@@ -62,16 +62,21 @@ function recounted(
   };
 }
 
-/** The group follows the food, unless the list states it or the row is a part of a dish. */
-function renamed(row: DraftRow, size: PortionSize, isPart: boolean): DraftRow {
-  if (row.name.trim() === '') return { ...row, foodId: null };
+/** The group follows the food, unless the count was given for that group or the row is a part of a dish. */
+function renamed(
+  edited: DraftRow,
+  size: PortionSize,
+  isPart: boolean,
+): DraftRow {
+  // Afresh on each keystroke, or "yağlama" would keep the group of "yağ".
+  const row = { ...edited, group: edited.givenGroup, foodId: null };
+  if (row.name.trim() === '') return row;
   const { group, foodId } = read(row, size);
-  if (group === null) return { ...row, foodId: null };
   if (group === row.group || !row.group) return { ...row, group, foodId };
-  if (isPart) return { ...row, foodId: null };
-  return row.countSource === 'stated'
-    ? { ...row, foodId: null, flagged: true, flagReason: 'countMismatch' }
-    : { ...row, group, foodId };
+  if (group === null || isPart) return row;
+  return row.countSource === 'worked'
+    ? { ...row, group, foodId }
+    : { ...row, flagged: true, flagReason: 'countMismatch' };
 }
 
 export function setWords(
@@ -83,11 +88,40 @@ export function setWords(
   const size = draft.portionSize;
   return changeRows(draft, dish, row => {
     const edited = { ...row, ...words, ...UNFLAGGED };
-    const named =
-      words.name === undefined
-        ? edited
-        : renamed(edited, size, dish.length > 1);
-    return recounted(named, size, language);
+    if (words.name !== undefined)
+      return recounted(renamed(edited, size, dish.length > 1), size, language);
+    // Rubbing out "90 g" passes through "9", whose count must not be left standing.
+    if (
+      edited.amountText.trim() === '' &&
+      row.group &&
+      row.countSource === 'worked'
+    )
+      return {
+        ...edited,
+        count: '1',
+        flagged: true,
+        flagReason: 'missingAmount',
+      };
+    return recounted(edited, size, language);
+  });
+}
+
+/** The other groups of a mixed dish that was typed into a single row. */
+export function missingParts(
+  [row, ...others]: Dish,
+  size: PortionSize,
+  language: Language,
+): DraftRow[] {
+  if (others.length > 0 || row.flagReason !== 'mixedDish') return [];
+  return GROUPS.filter(group => group !== row.group).flatMap(group => {
+    const { count, ...reading } = read({ ...row, group }, size);
+    return reading.group === group
+      ? newRow({
+          ...reading,
+          count: formatDecimal(count, language),
+          flagged: true,
+        })
+      : [];
   });
 }
 
@@ -142,8 +176,14 @@ export function setGroup(
   language: Language,
 ): Draft {
   return changePart(draft, dish, partId, row => {
-    if (group === row.group) return row;
-    const moved = { ...row, group, foodId: null, tableCount: null };
+    if (group === row.group) return { givenGroup: group };
+    const moved = {
+      ...row,
+      group,
+      givenGroup: group,
+      foodId: null,
+      tableCount: null,
+    };
     if (wordsOf(moved) === '') return moved;
     const reading = read(moved, draft.portionSize);
     if (reading.group !== group) return moved;
@@ -157,7 +197,7 @@ export function setGroup(
 
 /** It has no words of its own, so it is shown in the viewer's language and the list's size. */
 export function tableFood({ id, group }: Food): Partial<DraftRow> {
-  return { group, foodId: id, name: '', ...UNFLAGGED };
+  return { group, givenGroup: group, foodId: id, name: '', ...UNFLAGGED };
 }
 
 /** An amount that the list gives stays, and is counted as this food. */
@@ -170,56 +210,4 @@ export function setFood(
   return changeRows(draft, dish, row =>
     recounted({ ...row, ...tableFood(food) }, draft.portionSize, language),
   );
-}
-
-function resized(
-  row: DraftRow,
-  from: PortionSize,
-  to: PortionSize,
-  language: Language,
-): DraftRow {
-  if (row.countSource !== 'worked') return { ...row, tableCount: null };
-  const [before, after] = [read(row, from), read(row, to)];
-  if (before.group !== row.group || wordsOf(row) === '') return row;
-  const newDoubt = after.flagReason !== before.flagReason && after.flagReason;
-  if (before.count === after.count && !newDoubt) return row;
-  if (before.count !== parseDecimal(row.count))
-    return { ...row, ...NOT_RECOUNTED };
-  return {
-    ...row,
-    count: formatDecimal(after.count, language),
-    ...(newDoubt && { flagged: true, flagReason: newDoubt }),
-  };
-}
-
-export function setPortionSize(
-  draft: Draft,
-  portionSize: PortionSize,
-  language: Language,
-): Draft {
-  if (portionSize === draft.portionSize) return draft;
-  const meals = draft.meals.map(meal => ({
-    ...meal,
-    rows: meal.rows.map(row =>
-      resized(row, draft.portionSize, portionSize, language),
-    ),
-  }));
-  return { ...draft, portionSize, meals };
-}
-
-export type Recount = { words: string; from: string; to: string };
-
-/** The rows whose count differs between two states of a draft. */
-export function recountsBetween(before: Draft, after: Draft): Recount[] {
-  const counts = new Map(
-    before.meals.flatMap(meal => meal.rows.map(row => [row.id, row.count])),
-  );
-  return after.meals
-    .flatMap(meal => meal.rows)
-    .map(row => ({
-      words: wordsOf(row),
-      from: counts.get(row.id) ?? row.count,
-      to: row.count,
-    }))
-    .filter(({ from, to }) => from !== to);
 }

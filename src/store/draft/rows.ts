@@ -13,6 +13,7 @@ export function newRow(fields: Partial<DraftRow> = {}): DraftRow {
   return {
     id: nanoid(),
     group: null,
+    givenGroup: fields.group ?? null,
     count: '1',
     countSource: 'worked',
     tableCount: null,
@@ -149,15 +150,19 @@ export function addToOption(
   );
 }
 
-/** The added row is one more group of the same dish. */
-export function addPart(draft: Draft, dish: Dish, added: DraftRow): Draft {
+/** Each added row is one more group of the same dish. */
+export function addPart(draft: Draft, dish: Dish, ...added: DraftRow[]): Draft {
   const { name, amountText, choiceId, option } = dish[0];
   const dishId = dish[0].dishId ?? nanoid();
-  return insertAfter(
-    changeRows(draft, dish, () => ({ dishId })),
-    dish[0],
-    row => row.dishId === dishId,
-    () => ({ ...added, name, amountText, choiceId, option, dishId }),
+  return added.reduce(
+    (held, part) =>
+      insertAfter(
+        held,
+        dish[0],
+        row => row.dishId === dishId,
+        () => ({ ...part, name, amountText, choiceId, option, dishId }),
+      ),
+    changeRows(draft, dish, ({ group }) => ({ dishId, givenGroup: group })),
   );
 }
 

@@ -19,7 +19,8 @@ import type { Draft, DraftMeal, DraftRow } from '../../types/draft.type';
 
 /** The row's item, or none while it lacks a group or a count. */
 export const itemsOf = weakMapMemoize((row: DraftRow): MealItem[] => {
-  const { group, sourceLine, tableCount, noteShown, ...fields } = row;
+  const { group, givenGroup, sourceLine, tableCount, noteShown, ...fields } =
+    row;
   const count = v.safeParse(TypedCountSchema, row.count);
   if (!group || !count.success) return [];
   return [

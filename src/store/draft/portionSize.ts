@@ -1,0 +1,64 @@
+import {
+  formatDecimal,
+  parseDecimal,
+} from '../../../core/helpers/decimal.helper';
+import type {
+  Language,
+  PortionSize,
+} from '../../../core/schemas/basics.schema';
+import type { Draft, DraftRow } from '../../types/draft.type';
+
+import { NOT_RECOUNTED, read } from './recount';
+import { wordsOf } from './rows';
+
+function resized(
+  row: DraftRow,
+  from: PortionSize,
+  to: PortionSize,
+  language: Language,
+): DraftRow {
+  if (row.countSource !== 'worked') return { ...row, tableCount: null };
+  const [before, after] = [read(row, from), read(row, to)];
+  if (before.group !== row.group || row.amountText === '') return row;
+  const newDoubt = after.flagReason !== before.flagReason && after.flagReason;
+  if (before.count === after.count && !newDoubt) return row;
+  if (before.count !== parseDecimal(row.count))
+    return { ...row, ...NOT_RECOUNTED };
+  return {
+    ...row,
+    count: formatDecimal(after.count, language),
+    ...(newDoubt && { flagged: true, flagReason: newDoubt }),
+  };
+}
+
+export function setPortionSize(
+  draft: Draft,
+  portionSize: PortionSize,
+  language: Language,
+): Draft {
+  if (portionSize === draft.portionSize) return draft;
+  const meals = draft.meals.map(meal => ({
+    ...meal,
+    rows: meal.rows.map(row =>
+      resized(row, draft.portionSize, portionSize, language),
+    ),
+  }));
+  return { ...draft, portionSize, meals };
+}
+
+export type Recount = { words: string; from: string; to: string };
+
+/** The rows whose count differs between two states of a draft. */
+export function recountsBetween(before: Draft, after: Draft): Recount[] {
+  const counts = new Map(
+    before.meals.flatMap(meal => meal.rows.map(row => [row.id, row.count])),
+  );
+  return after.meals
+    .flatMap(meal => meal.rows)
+    .map(row => ({
+      words: wordsOf(row),
+      from: counts.get(row.id) ?? row.count,
+      to: row.count,
+    }))
+    .filter(({ from, to }) => from !== to);
+}

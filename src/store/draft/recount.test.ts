@@ -1,0 +1,178 @@
+import { findFood, FOODS } from '../../../core/foods/foods';
+import { dishAt, lunch } from '../../../test/drafts';
+import type { Draft } from '../../types/draft.type';
+
+import { recountsBetween, setPortionSize } from './portionSize';
+import {
+  followAmount,
+  missingParts,
+  setCount,
+  setFood,
+  setGroup,
+  setWords,
+} from './recount';
+import { addPart } from './rows';
+
+const BULGUR = '2 yemek kaşığı bulgur pilavı';
+
+function reword(draft: Draft, words: Parameters<typeof setWords>[2]): Draft {
+  return setWords(draft, dishAt(draft), words, 'tr');
+}
+
+function typeCount(draft: Draft, count: string): Draft {
+  return setCount(draft, dishAt(draft), dishAt(draft)[0].id, count);
+}
+
+describe('editing a row', () => {
+  test('a new amount recounts it', () => {
+    expect(dishAt(reword(lunch(BULGUR), { amountText: '3 yk' }))).toMatchObject(
+      [{ count: '1,5', flagged: false }],
+    );
+  });
+
+  test('a new food brings its own group, count and id', () => {
+    expect(dishAt(reword(lunch('100 g elma'), { name: 'muz' }))).toMatchObject([
+      { group: 'fruit', foodId: 'muz', count: '2' },
+    ]);
+    expect(
+      dishAt(reword(lunch('100 g elma'), { name: 'yoğurt' })),
+    ).toMatchObject([{ group: 'milk', foodId: 'yogurt', count: '0,5' }]);
+  });
+
+  test.each([
+    { amountText: 'göz kararı' },
+    { amountText: '3 kürek' },
+    { name: 'zırvana' },
+  ])('words that cannot be counted leave it flagged: %j', words =>
+    expect(dishAt(reword(lunch(BULGUR), words))).toMatchObject([
+      { group: 'bread', flagged: true },
+    ]),
+  );
+
+  test('a typed count stays, and the table’s is offered beside it', () => {
+    const typed = reword(typeCount(lunch(BULGUR), '1.5'), {
+      amountText: '6 yemek kaşığı',
+    });
+    expect(dishAt(typed)).toMatchObject([
+      { count: '1.5', countSource: 'typed', tableCount: 3 },
+    ]);
+    expect(dishAt(followAmount(typed, dishAt(typed)[0], 'en'))).toMatchObject([
+      { count: '3', countSource: 'worked' },
+    ]);
+  });
+
+  test('a stated group is not changed by a food of another, but flagged', () => {
+    expect(
+      dishAt(reword(lunch('2 ekmek değişimi'), { name: 'elma' })),
+    ).toMatchObject([
+      { group: 'bread', count: '2', foodId: null, flagReason: 'countMismatch' },
+    ]);
+  });
+
+  test('another group drops the food’s id', () => {
+    const draft = lunch('1 küçük muz');
+    expect(
+      dishAt(
+        setGroup(draft, dishAt(draft), dishAt(draft)[0].id, 'bread', 'en'),
+      ),
+    ).toMatchObject([{ group: 'bread', foodId: null, count: '1' }]);
+  });
+
+  test('a mixed dish is recounted in each of its groups', () => {
+    const draft = lunch('1 porsiyon menemen');
+    const doubled = dishAt(reword(draft, { amountText: '2 porsiyon' }));
+    expect(doubled.length).toBeGreaterThan(1);
+    expect(doubled).toMatchObject(
+      dishAt(draft).map(({ group, count }) => ({
+        group,
+        count: String(Number(count) * 2),
+        flagged: false,
+      })),
+    );
+  });
+
+  test('a food picked from the table is counted by the list’s amount', () => {
+    const draft = lunch('100 g elma');
+    expect(
+      dishAt(setFood(draft, dishAt(draft), findFood('muz')!, 'en')),
+    ).toMatchObject([
+      { name: '', amountText: '100 g', foodId: 'muz', count: '2' },
+    ]);
+  });
+
+  test('no table food is miscounted from its own weight without a flag', () => {
+    const draft = lunch(BULGUR);
+    const miscounted = FOODS.filter(food => {
+      const { weight } = food.portions.classic;
+      if (!weight || weight.basis) return false;
+      const picked = setFood(draft, dishAt(draft), food, 'tr');
+      const [row] = dishAt(
+        reword(picked, { amountText: `${weight.value * 2} ${weight.unit}` }),
+      );
+      return row.count !== '2' && !row.flagged;
+    });
+    expect(miscounted.map(food => food.id)).toEqual([]);
+  });
+
+  test('a word passed on the way to another leaves no group behind', () => {
+    const typed = ['et', 'etzz'].reduce(
+      (draft, name) => reword(draft, { name }),
+      lunch(BULGUR),
+    );
+    expect(dishAt(typed)).toMatchObject([{ group: 'bread', flagged: true }]);
+  });
+
+  test('an amount rubbed out leaves no count of its last digit behind', () => {
+    const cleared = ['90', '9', ''].reduce(
+      (draft, amountText) => reword(draft, { amountText }),
+      lunch('90 g tavuk'),
+    );
+    expect(dishAt(cleared)).toMatchObject([
+      { count: '1', flagReason: 'missingAmount' },
+    ]);
+  });
+
+  test('a mixed dish typed into one row offers its other groups', () => {
+    const typed = reword(lunch('1 porsiyon tavuk', BULGUR), {
+      name: 'menemen',
+    });
+    const whole = addPart(
+      typed,
+      dishAt(typed),
+      ...missingParts(dishAt(typed), 'classic', 'en'),
+    );
+    expect(dishAt(whole)).toMatchObject(
+      dishAt(lunch('1 porsiyon menemen')).map(({ group, count }) => ({
+        group,
+        count,
+        flagged: true,
+      })),
+    );
+  });
+});
+
+describe('changing the portion size', () => {
+  test('recounts only what was worked out, and says what changed', () => {
+    const draft = typeCount(
+      lunch(
+        '150 g muz',
+        '6 yemek kaşığı makarna',
+        '3 ekmek değişimi',
+        '1 yumurta',
+      ),
+      '3',
+    );
+    const larger = setPortionSize(draft, 'current', 'en');
+    expect(recountsBetween(draft, larger)).toEqual([
+      { words: '6 yemek kaşığı makarna', from: '3', to: '2' },
+    ]);
+    expect(
+      recountsBetween(draft, setPortionSize(larger, 'classic', 'en')),
+    ).toEqual([]);
+  });
+
+  test('clears no flag', () => {
+    const larger = setPortionSize(lunch('1 porsiyon menemen'), 'current', 'en');
+    expect(dishAt(larger).every(row => row.flagged)).toBe(true);
+  });
+});

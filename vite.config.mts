@@ -1,8 +1,10 @@
+import { resolve } from 'node:path';
+
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
-import { precompress } from './scripts/precompress';
+import { precompress } from './scripts/precompress.mts';
 
 // React Native libraries ship their browser halves as `.web` files.
 const extensions = [
@@ -44,7 +46,11 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
-    rolldownOptions: { input: ['web/index.html', 'web/reader.html'] },
+    rolldownOptions: {
+      input: ['index.html', 'reader.html'].map(page =>
+        resolve(import.meta.dirname, 'web', page),
+      ),
+    },
   },
   plugins: [
     react(),

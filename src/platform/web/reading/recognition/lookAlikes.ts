@@ -2,10 +2,10 @@ import type { Glyph } from './engine';
 
 type Repair = [pattern: RegExp, change: Partial<Glyph>];
 
+/** Low enough to stay in doubt though every reading makes the same guess. */
+const GUESSED = 0.25;
 /** Neither model knows ½, so it is never more than a guess. */
-const HALF = { text: '½', confidence: 0.4 };
-
-const GUESSED = 0.5;
+const HALF = { text: '½', confidence: GUESSED };
 
 const ON_ITS_OWN: Repair[] = [
   [/^([lIİıi|!\]]1?|1[lIİıi|!\]])$/g, { text: '1' }],

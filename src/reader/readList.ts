@@ -46,6 +46,7 @@ export function readText(
   portionSize: PortionSize = 'classic',
 ): ParsedList {
   const lines = text
+    .normalize()
     .split(/[\r\n\f\v\u2028\u2029]+/)
     .map(line => ({ text: line, doubts: [] }));
   return readLines(lines, portionSize);

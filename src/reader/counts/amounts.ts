@@ -127,8 +127,12 @@ export function withAmounts(terms: Term[]): (Term | Amount)[] {
         !amount.number &&
         !amount.size &&
         ['piece', 'leaf', 'scoop', 'part', 'gram'].includes(amount.unit ?? '');
+      // "15 g karbonhidrat" weighs no food.
+      const isNutrient = amount.unit === 'gram' && is(terms[next], 'otherUnit');
       read.push(
-        describes ? { ...term, kind: 'filler', end: amount.end } : amount,
+        describes || isNutrient
+          ? { ...term, kind: 'filler', end: amount.end }
+          : amount,
       );
       at = next;
     } else {

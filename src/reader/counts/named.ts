@@ -1,6 +1,9 @@
+import { findFood } from '../../../core/foods/foods';
+import { fold } from '../../../core/helpers/text.helper';
 import type { Group } from '../../../core/schemas/basics.schema';
 import { SALAD_VEGETABLES } from '../vocabulary/freeFoods';
 import { namesIn } from '../vocabulary/names';
+import { VARIANTS } from '../vocabulary/tableFoods';
 import {
   type FoodTerm,
   has,
@@ -32,6 +35,31 @@ export function tableIdOf(food: KnownFood): string {
 
 export function isSaladVegetable(food: KnownFood): boolean {
   return SALAD_IDS.has(tableIdOf(food));
+}
+
+const VARIANT_IDS = new Map(
+  VARIANTS.flatMap(([food, words, becomes]) =>
+    namesIn(fold(words)).map(word => [`${food} ${word}`, becomes]),
+  ),
+);
+const VARIANT_WORDS = new Set(
+  VARIANTS.flatMap(([, words]) => namesIn(fold(words))),
+);
+
+/** Whether a word can change how a food is counted, and so belongs in its name: "light", "çiğ". */
+export function qualifies(word: Term): boolean {
+  return is(word, 'dry') || VARIANT_WORDS.has(word.text);
+}
+
+function variantOf(food: KnownFood, words: Term[]): KnownFood {
+  for (const word of words.filter(qualifies)) {
+    const like = findFood(
+      VARIANT_IDS.get(`${tableIdOf(food)} ${word.text}`) ?? null,
+    );
+    if (like && (food.kind === 'table' || food.group === 'milk'))
+      return { kind: 'table', group: like.group, like };
+  }
+  return food;
 }
 
 /** Soups, breads and biscuits count as bread, and cheeses as meat, whatever flavours them. */
@@ -83,8 +111,11 @@ function groupsBesideEggs(food: KnownFood): Group[] {
 }
 
 /** An unknown word straight after a food often makes it another: "elma şekerlemesi", "apple crumble". */
-function isRenamed(head: FoodTerm, words: Term[]): boolean {
-  const next = words[words.indexOf(head) + 1];
+function isRenamed(
+  head: FoodTerm,
+  next: Term | undefined,
+  words: Term[],
+): boolean {
   if (
     is(next, 'unknown') &&
     next.start - head.end === 1 &&
@@ -109,7 +140,7 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
   if (!head) return null;
   const parts = foods.filter(term => term !== head);
   const term = measuredPart(parts, head, amounts[0]) ?? head;
-  const { food } = term;
+  const food = variantOf(term.food, words);
   const others = hidesIngredients(food)
     ? []
     : parts.filter(
@@ -130,7 +161,7 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
       term.doubtful ||
       isSweetened ||
       (term !== head && isFree(head.food) && food.group !== 'fat') ||
-      isRenamed(head, words),
+      isRenamed({ ...head, food }, words[words.indexOf(head) + 1], words),
     saysGroup: has(words, 'group'),
   };
 }

@@ -3,10 +3,9 @@ import { only } from '../words/terms';
 
 import { cutOut, type Line, lineOf } from './line';
 
-const STAMP = /[\d./, :]{4,24}(?:[ \u202f]?(?:[AP]M|Ö[ÖS]))?(?:, [\d./]{6,10})?/
+const STAMP = /[\d./, :]{4,24}(?: ?(?:[AP]M|Ö[ÖS]))?(?:, [\d./]{6,10})?/.source;
+const DATED = /\d\d?[./]\d\d?[./]\d{2,4},? \d\d?:\d\d(?: ?(?:[AP]M|Ö[ÖS]))?/
   .source;
-const DATED =
-  /\d\d?[./]\d\d?[./]\d{2,4},? \d\d?:\d\d(?:[ \u202f]?(?:[AP]M|Ö[ÖS]))?/.source;
 
 /** "[14.04.2025 09:12] Name:" and "14.04.2025 09:12 - Name:", as messaging apps copy them. */
 const CHAT_PREFIX = new RegExp(
@@ -28,10 +27,16 @@ const SPACED_OUT =
   /(?<![\p{L}\d])(?:(?:\p{L} ){2,12}\p{L}|\d ?\d ?: ?[0-5] ?[05]|\d ?: ?[03]0|[012]\d ?\. ?[03]0(?! ?(?:g|ml))|\d ?, 5(?= (?:su|dilim|kase)))(?![\p{L}\d])|(?<![\d.,])\d , 5(?= )/giu;
 
 function closeUp(line: SourceLine): SourceLine {
-  const text = line.text.replace(SPACED_OUT, written =>
-    written.replace(/ /g, '').padEnd(written.length, '\u200b'),
-  );
-  return { ...line, text };
+  const text = line.text
+    .replace(/[\u00a0\u2000-\u200a\u202f]/g, ' ')
+    .replace(SPACED_OUT, written =>
+      written.replace(/ /g, '').padEnd(written.length, '\u200b'),
+    );
+  // A row's last cells may be empty, so tabs stay.
+  return {
+    text: text.includes('\t') ? text : text.trimEnd(),
+    doubts: line.doubts,
+  };
 }
 
 function numberOf(line: SourceLine | undefined): number {
@@ -85,8 +90,7 @@ export function cleanLines(sourceLines: SourceLine[]): Line[] {
     return { line: read, speaker };
   });
   const author = authorOf(said);
-  return said.map(({ line, speaker: by }) => ({
-    ...line,
-    isRemark: by !== '' && by !== author,
-  }));
+  return said.map(({ line, speaker: by }) =>
+    by === '' || by === author ? line : { ...line, isRemark: true },
+  );
 }

@@ -33,6 +33,7 @@ export type Unfolded = { lines: Line[]; next: number };
 type Value = { text: string; count: number; flag: FlagReason | null };
 
 const MOST_COLUMNS = 40;
+const MOST_ROWS = 100;
 
 function valueIn(cell: Cell): Value | null {
   const text = cell.text.trim().replace(/^[lIıİi!\]]\.?$/, '1');
@@ -121,8 +122,9 @@ function linesOf([header = [], ...rows]: Cell[][]): Line[] {
       const cell = row[column] ?? NO_CELL;
       const value = valueIn(cell);
       if (!value) return [];
-      if (has(cell.terms, 'food', 'free')) return [cell];
+      if (has(cell.terms, 'food')) return [cell];
       if (
+        has(cell.terms, 'free', 'not') ||
         cell.terms.some(
           term => is(term, 'unit') && !/exchange|portion/.test(term.unit),
         )
@@ -189,7 +191,9 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
     only(top.terms, 'colon').length < 2;
   if (
     !groupsAcross &&
-    (only(top.terms, 'meal').length < 2 || namesCountedFood(top.terms))
+    ((only(top.terms, 'meal').length < 2 &&
+      top.terms.filter(term => /^\d\d?[:.]\d\d$/.test(term.text)).length < 3) ||
+      namesCountedFood(top.terms))
   )
     return null;
   const split = cellsOf(top);
@@ -206,7 +210,11 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
     : cells;
 
   const rows: Cell[][] = [];
-  for (let line = lines[at + 1]; line; line = lines[at + 1 + rows.length]) {
+  for (
+    let line = lines[at + 1];
+    line && rows.length < MOST_ROWS;
+    line = lines[at + 1 + rows.length]
+  ) {
     const row = fit(header, line, isSpaced);
     const [label = NO_CELL, ...values] = row;
     const isKnown = groupsAcross

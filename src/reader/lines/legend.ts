@@ -43,27 +43,31 @@ function guessed(): [string, Term][] {
 export function withGroupsSpelled(lines: Line[]): Line[] {
   const legend = legendOf(lines);
   const letters = new Map([...guessed(), ...legend]);
-  return lines.map(line => ({
-    ...line,
-    terms: line.terms.map((term, at, terms) => {
-      const [group, before, after] = [
-        letters.get(term.text),
-        terms[at - 1],
-        terms[at + 1],
-      ];
-      if (!group) return term;
-      const isCounted =
-        is(before, 'number') &&
-        (!after ||
-          is(after, 'number') ||
-          (isMark(after) && !is(after, 'stop')));
-      const isLabel =
-        legend.has(term.text) &&
-        !is(before, 'number') &&
-        is(isMark(after) ? terms[at + 2] : after, 'number');
-      return isCounted || isLabel
-        ? { ...group, start: term.start, end: term.end }
-        : term;
-    }),
-  }));
+  return lines.map(line =>
+    !line.terms.some(term => letters.has(term.text))
+      ? line
+      : {
+          ...line,
+          terms: line.terms.map((term, at, terms) => {
+            const [group, before, after] = [
+              letters.get(term.text),
+              terms[at - 1],
+              terms[at + 1],
+            ];
+            if (!group) return term;
+            const isCounted =
+              is(before, 'number') &&
+              (!after ||
+                is(after, 'number') ||
+                (isMark(after) && !is(after, 'stop')));
+            const isLabel =
+              legend.has(term.text) &&
+              !is(before, 'number') &&
+              is(isMark(after) ? terms[at + 2] : after, 'number');
+            return isCounted || isLabel
+              ? { ...group, start: term.start, end: term.end }
+              : term;
+          }),
+        },
+  );
 }

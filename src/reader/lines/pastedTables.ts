@@ -46,6 +46,11 @@ function runOf(
 }
 
 function stackedRows(lines: Line[], at: number): Line[][] {
+  if (
+    has(lines[at]?.terms ?? [], 'number', 'unit') &&
+    !has(lines[at]?.terms ?? [], 'meal')
+  )
+    return [];
   const [heads, labels] = namesMeal(lines[at + 1] ?? (lines[at] as Line))
     ? [namesMeal, namesGroup]
     : [namesGroup, namesMeal];

@@ -52,6 +52,7 @@ export function splitAtMeals(line: Line): Line[] {
     starts.push(is(line.terms[at - 1], 'ordinal') ? at - 1 : at);
     sawFood = false;
   });
+  if (starts.length === 1) return [line];
   return starts.map((from, at) => ({
     ...line,
     terms: line.terms.slice(from, starts[at + 1]),

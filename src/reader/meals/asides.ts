@@ -30,9 +30,8 @@ export function isUnknownTitle(terms: Term[]): boolean {
 
 /** Foods that follow another meal's name, on a line that is no heading, may be that meal's. */
 export function opensWithMeal(terms: Term[]): boolean {
-  return has(
-    upTo(terms, term => is(term, 'number', 'open')),
-    'meal',
+  return upTo(terms, term => is(term, 'number', 'open')).some(
+    term => is(term, 'meal') && term.ending !== 'from',
   );
 }
 

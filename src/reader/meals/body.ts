@@ -62,15 +62,15 @@ function takeReference(
     has(opening, 'meal', 'day', 'dayWord') &&
     !has(opening, 'not', 'clock', 'habit');
   if (!refers || reading.sameAs || reading.entries.length > 0) return false;
-  const { slots } = readContent(
-    onFrom(terms, term => is(term, 'plus')),
-    { text, source, size: reading.size },
-  );
+  const added = has(terms, 'not', 'instead')
+    ? []
+    : onFrom(terms, term => is(term, 'plus', 'and'));
+  const { slots } = readContent(added, { text, source, size: reading.size });
   if (slots.length > 0) reading.entries.push({ slots, days: null, lead: null });
   reading.sameAs = {
     kind: only(opening, 'meal')[0]?.meal ?? null,
     days: daysIn(opening),
-    exact: !namesCountedFood(upTo(terms, term => is(term, 'plus'))),
+    exact: !namesCountedFood(terms.slice(0, terms.length - added.length)),
     without: has(terms, 'not') ? only(terms, 'food') : [],
     words: noteOf(terms, text),
   };

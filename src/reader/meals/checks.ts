@@ -57,6 +57,7 @@ export function withTotalsChecked(
       limits[group] !==
       sumOf(served, item => (item.group === group ? item.count : 0)),
   );
+  if (doubted.length === 0) return meals;
   const check = (item: ParsedItem): ParsedItem =>
     doubted.some(group => group === item.group)
       ? {

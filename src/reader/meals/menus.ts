@@ -118,6 +118,8 @@ function withShared(before: Entry[], blocks: Entry[][]): Menu {
 
 /** Sorts a meal's lines into its options. */
 export function menuOf(entries: Entry[]): Menu {
+  if (entries.every(entry => !entry.lead))
+    return { before: [], options: [slotsOf(entries)], after: [] };
   const [common = [], ...labelled] = cutBefore(
     entries,
     entry => entry.lead === 'option',

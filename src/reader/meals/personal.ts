@@ -4,7 +4,7 @@ import type { Line } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { namesIn } from '../vocabulary/names';
 import { PERSONAL_LABELS, PERSONAL_WORDS } from '../vocabulary/personal';
-import { is } from '../words/terms';
+import { has, is } from '../words/terms';
 
 /** Tells what identifies someone from what a list says about food. */
 export type Privacy = {
@@ -38,7 +38,7 @@ function namesOn({ terms, text }: Line): string[] {
   if (!PERSONAL.test(fold(text)) && wordsOf(text).length > LONGEST_NAME_LINE)
     return [];
   const strange = terms.filter(
-    term => is(term, 'unknown', 'verb', 'not', 'made') || term.doubtful,
+    term => is(term, 'unknown', 'verb', 'not', 'participle') || term.doubtful,
   );
   return strange
     .flatMap(term => wordsOf(text.slice(term.start, term.end)))
@@ -68,6 +68,7 @@ export function privacyOf(header: Line[]): Privacy {
     );
   };
   const hidesLine = ({ terms, text }: Line): boolean => {
+    if (!has(terms, 'colon') && listsFood(terms)) return false;
     const written = noteOf(terms, text).join();
     return listsFood(terms) ? FIELD.test(fold(written)) : hidesText(written);
   };

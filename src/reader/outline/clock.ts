@@ -68,7 +68,9 @@ function writtenMinutes(terms: Term[], at: number): number | null {
     at > 0 &&
     (!after || isMark(after) || is(after, 'number')) &&
     term.value >= EARLIEST_BARE_HOUR;
-  return isCued || standsAlone ? term.value * 60 : null;
+  return isCued || standsAlone
+    ? term.value * 60 + (before?.text === 'half past' ? 30 : 0)
+    : null;
 }
 
 /** The time that the term at this place gives, if it gives one. */
@@ -117,7 +119,9 @@ export function timeOf(
 export function clocksIn(terms: Term[], length: number): Clock[] {
   return terms.slice(0, length).flatMap((_, at) => {
     const start = at - (is(terms[at - 2], 'am', 'pm') ? 3 : 2);
-    const endsRange = is(terms[at - 1], 'dash', 'through', 'with', 'slash') && clockAt(terms, start);
+    const endsRange =
+      is(terms[at - 1], 'dash', 'through', 'with', 'slash') &&
+      clockAt(terms, start);
     return (!endsRange && clockAt(terms, at)) || [];
   });
 }

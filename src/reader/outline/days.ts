@@ -44,6 +44,7 @@ export function daysIn(terms: Term[]): Days | null {
 
 /** Reads "Pazartesi", "1. gün" or "12 Mayıs Salı" from the start of a line. */
 export function readDays(terms: Term[]): { days: Days; rest: Term[] } | null {
+  if (!has(terms, 'day', 'dayWord')) return null;
   let [end, depth] = [0, 0];
   for (const [at, term] of terms.slice(0, LONGEST_HEADING).entries()) {
     const [before, after] = [terms[at - 1], terms[at + 1]];

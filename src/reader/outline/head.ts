@@ -12,7 +12,9 @@ export const MOST_UNKNOWN_WORDS = 2;
 
 function numberBelongs(terms: Term[], at: number): boolean {
   const [before, term, after] = [terms[at - 1], terms[at], terms[at + 1]];
-  const countsMeal = is(before, 'meal', 'dash') && (!after || (isMark(after) && !is(after, 'slash', 'plus')));
+  const countsMeal =
+    is(before, 'meal', 'dash') &&
+    (!after || (isMark(after) && !is(after, 'slash', 'plus')));
   const isTime = clockAt(terms, at) !== null || !!term?.text.includes(':');
   return isTime || countsMeal || is(after, 'clock', 'otherUnit', 'meal');
 }
@@ -21,22 +23,46 @@ function belongs(terms: Term[], at: number, head: Term[]): boolean {
   const term = terms[at];
   if (is(term, 'number')) return numberBelongs(terms, at);
   // In "Akşam öğle gibi", the second meal is only referred to.
-  if (is(term, 'meal')) return !has(head, 'meal') || !has([...head, ...terms.slice(at, at + 3)], 'colon', 'same') || is(terms[at + 1], 'colon', 'number');
+  if (is(term, 'meal'))
+    return (
+      !has(head, 'meal') ||
+      !has([...head, ...terms.slice(at, at + 3)], 'colon', 'same') ||
+      is(terms[at + 1], 'colon', 'number')
+    );
   if (is(term, 'ordinal')) return !has(head, 'meal');
   if (is(term, 'same')) return is(terms[at - 1], 'number');
-  if (is(term, 'and', 'plus', 'or', 'through', 'with')) return is(terms[at + 1], 'meal') || clockAt(terms, at + 1) !== null;
+  if (is(term, 'and', 'plus', 'or', 'through', 'with'))
+    return is(terms[at + 1], 'meal') || clockAt(terms, at + 1) !== null;
   if (is(term, 'day', 'dayWord')) return !has(head, 'colon', 'cell');
-  return isMark(term) || is(term, 'clock', 'am', 'pm', 'relative', 'otherUnit', 'code');
+  return (
+    isMark(term) ||
+    is(term, 'clock', 'am', 'pm', 'relative', 'otherUnit', 'code')
+  );
 }
 
 /** A word that can be part of a title, if more of the heading follows it: "Geç kahvaltı". */
 function isSpare(term: Term, head: Term[]): boolean {
-  const isTitleWord = is(term, 'unknown', 'filler', 'cooked', 'made', 'pickOne', 'sometimes', 'occasion') || (is(term, 'option') && term.ending === 'owned');
-  return isTitleWord && !(has(head, 'meal', 'number') && has(head, 'colon', 'cell'));
+  const isTitleWord =
+    is(
+      term,
+      'unknown',
+      'filler',
+      'cooked',
+      'participle',
+      'pickOne',
+      'sometimes',
+      'occasion',
+    ) ||
+    (is(term, 'option') && term.ending === 'owned');
+  return (
+    isTitleWord && !(has(head, 'meal', 'number') && has(head, 'colon', 'cell'))
+  );
 }
 
 function holdsMenu(bracket: Term[]): boolean {
-  return listsFood(bracket) || (has(bracket, 'same') && has(bracket, 'meal', 'day'));
+  return (
+    listsFood(bracket) || (has(bracket, 'same') && has(bracket, 'meal', 'day'))
+  );
 }
 
 /** Takes terms from the start of a line for as long as they can be part of a heading. */
@@ -47,14 +73,19 @@ export function splitHead(terms: Term[]): Head {
   for (let at = 0; at < Math.min(terms.length, LONGEST_HEADING); at++) {
     const term = terms[at] as Term;
     if (is(term, 'open')) {
-      const inner = upTo(terms.slice(at + 1, at + LONGEST_HEADING), next => is(next, 'close'));
+      const inner = upTo(terms.slice(at + 1, at + LONGEST_HEADING), next =>
+        is(next, 'close'),
+      );
       if (!has(head, 'meal') && has(inner, 'meal')) continue;
       if (holdsMenu(inner)) break;
       head.push(...terms.slice(end, at));
       brackets.push(inner);
       at += inner.length + 1;
       end = at + 1;
-    } else if (belongs(terms, at, head) || (at === terms.length - 1 && isSpare(term, head))) {
+    } else if (
+      belongs(terms, at, head) ||
+      (at === terms.length - 1 && isSpare(term, head))
+    ) {
       head.push(...terms.slice(end, at + 1));
       end = at + 1;
     } else if (!isSpare(term, head) || at - end >= MOST_UNKNOWN_WORDS) break;

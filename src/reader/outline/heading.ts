@@ -35,54 +35,129 @@ function unknownIn(terms: Term[]): Term[] {
 /** "İyi akşamlar", "Konu: öğle yemeği" and "Öğün planı" name a meal and open none. */
 function onlyMentions(meal: Term, head: Term[]): boolean {
   const before = head.slice(0, head.indexOf(meal));
-  const lead = only(before, 'unknown', 'filler').filter(term => term.text.length > 2);
+  const lead = only(before, 'unknown', 'filler').filter(
+    term => term.text.length > 2,
+  );
   const isBare = meal.ending === 'none' || meal.ending === 'owned';
-  const isUnnamed = only(head, 'meal').every(term => /^(ogun|meal)$/.test(term.text));
+  const isUnnamed = only(head, 'meal').every(term =>
+    /^(ogun|meal)$/.test(term.text),
+  );
   return (
+    // "Bir gece önceden" and "Akşamdan ıslatılmış" say how a food is prepared.
+    before.some(term => term.text === 'bir') ||
+    (meal.ending === 'from' && !has(head, 'relative')) ||
     lead.length > (isBare && !has(before, 'colon') ? 1 : 0) ||
     unknownIn(head).length > (meal.doubtful ? 0 : MOST_UNKNOWN_WORDS) ||
     (isUnnamed && !(isBare && has(head, 'ordinal', 'number')))
   );
 }
 
-function formByName(meal: Term, { head, brackets, rest }: Head, line: Line, hasTime: boolean): Form | null {
+function formByName(
+  meal: Term,
+  { head, brackets, rest }: Head,
+  line: Line,
+  hasTime: boolean,
+): Form | null {
   if (onlyMentions(meal, head)) return null;
-  if (rest.length > 0 && head.some(term => is(term, 'cell') || term.text === ';')) return 'row';
+  if (
+    rest.length > 0 &&
+    head.some(term => is(term, 'cell') || term.text === ';')
+  )
+    return 'row';
   const copies = has(rest, 'same') && has(rest, 'meal', 'day');
   if (rest.length === 0 || has(head, 'colon') || copies) return 'title';
 
-  const isSetApart = hasTime || brackets.length > 0 || has(head, 'dash') || is(rest[0], 'open', 'option', 'ordinal');
-  const tells = has(rest, 'verb', 'sometimes') || (meal.ending === 'at' && unknownIn(rest).length > 1);
+  const isSetApart =
+    hasTime ||
+    brackets.length > 0 ||
+    has(head, 'dash') ||
+    is(rest[0], 'open', 'option', 'ordinal');
+  const tells =
+    has(rest, 'verb', 'sometimes') ||
+    (!isSetApart && (meal.ending === 'at' || meal.ending === 'other'));
   const forbids = has(upTo(rest, isMark), 'not');
   // "Öğle 12:30 geciktirmeyin" is a title with a remark.
-  if (!listsFood(rest)) return isSetApart && (meal.ending === 'none' || !(tells || forbids)) && !has(head, 'relative') ? 'title' : null;
-  const followsWord = /\p{L}/u.test(line.text.charAt((head[0]?.start ?? 0) - 2));
-  return forbids ? null : (tells && !(hasTime && meal.ending === 'none' && is(rest[0], 'number'))) || followsWord ? 'prose' : 'title';
+  if (!listsFood(rest))
+    return isSetApart &&
+      (meal.ending === 'none' || !(tells || forbids)) &&
+      !has(head, 'relative')
+      ? 'title'
+      : null;
+  const followsWord = /\p{L}/u.test(
+    line.text.charAt((head[0]?.start ?? 0) - 2),
+  );
+  return forbids
+    ? null
+    : (tells &&
+          !(hasTime && meal.ending === 'none' && is(rest[0], 'number'))) ||
+        followsWord
+      ? 'prose'
+      : 'title';
 }
 
 function formByTime({ head, rest }: Head): Form | null {
-  const isTime = head.some(term => /^(\d\d?[:.]\d\d|saat)$/.test(term.text) || is(term, 'am', 'pm'));
-  if (!isTime || (rest.length > 0 && !listsFood(rest)) || has(head, 'code')) return null;
+  const isTime = head.some(
+    term => /^(\d\d?[:.]\d\d|saat)$/.test(term.text) || is(term, 'am', 'pm'),
+  );
+  if (!isTime || (rest.length > 0 && !listsFood(rest)) || has(head, 'code'))
+    return null;
   if (unknownIn(head).length > 0) return 'guess';
   return rest.length > 0 && has(head, 'cell') ? 'row' : 'title';
 }
 
 /** Reads a meal's name, its time or both from the start of a line. */
 export function readHeading(line: Line): Heading | null {
+  if (
+    !line.terms.some(
+      term =>
+        is(term, 'meal', 'clock', 'am', 'pm') ||
+        (is(term, 'number') && term.text.length > 3),
+    )
+  )
+    return null;
   const parts = splitHead(line.terms);
   const { head, brackets, rest } = parts;
   const clocks = clocksIn(line.terms, line.terms.length - rest.length);
   const [meal] = only(head, 'meal');
-  const form = meal ? formByName(meal, parts, line, clocks.length > 0) : clocks.length > 0 ? formByTime({ ...parts, head: [...head, ...brackets.flat()] }) : null;
+  const form = meal
+    ? formByName(meal, parts, line, clocks.length > 0)
+    : clocks.length > 0
+      ? formByTime({ ...parts, head: [...head, ...brackets.flat()] })
+      : null;
   if (!form) return null;
 
   const all = [...head, ...brackets.flat()];
-  const remarks = brackets.filter(inner => inner.some(term => !isMark(term) && !is(term, 'number', 'ordinal', 'clock', 'am', 'pm', 'with', 'day', 'option', 'meal', 'otherUnit')));
+  const remarks = brackets.filter(inner =>
+    inner.some(
+      term =>
+        !isMark(term) &&
+        !is(
+          term,
+          'number',
+          'ordinal',
+          'clock',
+          'am',
+          'pm',
+          'with',
+          'day',
+          'option',
+          'meal',
+          'otherUnit',
+        ),
+    ),
+  );
   return {
     sittings: sittingsIn(head, clocks, line.text),
     form,
     days: daysIn(only(all, 'day', 'dash')),
-    isOption: has([...all, ...rest.slice(0, 2)], 'option', 'occasion') || head.some((term, at) => /^[1-4a-d]$/.test(term.text) && !is(term, 'ordinal') && !clockAt(head, at)),
+    isOption:
+      has([...all, ...rest.slice(0, 2)], 'option', 'occasion') ||
+      head.some(
+        (term, at) =>
+          /^[1-4a-d]$/.test(term.text) &&
+          !is(term, 'ordinal') &&
+          !clockAt(head, at),
+      ),
     notes: remarks.flatMap(inner => noteOf(inner, line.text)),
     rest: rest.length > 0 ? rest : only(all, 'pickOne').slice(0, 1),
   };

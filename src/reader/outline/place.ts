@@ -6,7 +6,12 @@ import type { Days } from './days';
 import type { Section } from './heading';
 
 /** `label` tells apart the totals that add up to one group: bread, and pulses. */
-export type Total = { group: Group; label: string; count: number; doubtful: boolean };
+export type Total = {
+  group: Group;
+  label: string;
+  count: number;
+  doubtful: boolean;
+};
 
 export type Outline = {
   /** The lines above the first meal. */

@@ -23,12 +23,20 @@ function isNamePart(head: Term[], at: number, kind: MealKind): boolean {
   if (!term || isMark(term) || clockAt(head, at)) return false;
   const isRelative = has(head.slice(at, at + 3), 'relative');
   if (is(term, 'clock', 'otherUnit')) return isRelative;
-  if (is(term, 'number', 'ordinal')) return isRelative || !(isMainMeal(kind) || is(head[at + 1], 'otherUnit'));
+  if (is(term, 'number', 'ordinal'))
+    return isRelative || !(isMainMeal(kind) || is(head[at + 1], 'otherUnit'));
   if (is(term, 'am', 'pm')) return !is(head[at - 1], 'number');
-  return is(term, 'unknown') ? term.text.length > 2 : !is(term, 'code', 'day', 'pickOne', 'option');
+  return is(term, 'unknown')
+    ? term.text.length > 2
+    : !is(term, 'code', 'day', 'pickOne', 'option');
 }
 
-function nameAround(core: Term, head: Term[], kind: MealKind, text: string): string {
+function nameAround(
+  core: Term,
+  head: Term[],
+  kind: MealKind,
+  text: string,
+): string {
   let [from, to] = [head.indexOf(core), head.indexOf(core)];
   while (isNamePart(head, from - 1, kind)) from--;
   while (isNamePart(head, to + 1, kind)) to++;
@@ -37,27 +45,52 @@ function nameAround(core: Term, head: Term[], kind: MealKind, text: string): str
 
 function kindOf(meals: TermOf<'meal'>[], head: Term[]): MealKind {
   const kinds = meals.map(term => term.meal);
-  if (kinds.includes('snack') || has(head, 'relative')) return kinds.find(kind => kind === 'afternoon' || kind === 'night') ?? 'snack';
+  if (kinds.includes('snack') || has(head, 'relative'))
+    return (
+      kinds.find(kind => kind === 'afternoon' || kind === 'night') ?? 'snack'
+    );
   return kinds.filter(kind => kind !== 'any').pop() ?? 'any';
 }
 
 /** "Öğle ve akşam", as against "İkindi / ara öğün". */
 function namesSeveral(meals: TermOf<'meal'>[], head: Term[]): boolean {
   const kinds = new Set(meals.map(term => term.meal));
-  const areDistinct = kinds.size === meals.length && !kinds.has('snack') && !kinds.has('any') && !kinds.has('waking');
-  return meals.length > 1 && areDistinct && has(head, 'and', 'dash', 'slash', 'comma', 'plus');
+  const areDistinct =
+    kinds.size === meals.length &&
+    !kinds.has('snack') &&
+    !kinds.has('any') &&
+    !kinds.has('waking');
+  return (
+    meals.length > 1 &&
+    areDistinct &&
+    has(head, 'and', 'dash', 'slash', 'comma', 'plus')
+  );
 }
 
 /** The meals that a heading opens: one, or several that share a menu. */
-export function sittingsIn(head: Term[], clocks: Clock[], text: string): Sitting[] {
-  const meals = only(head, 'meal').filter(term => !clockAt(head, head.indexOf(term)));
+export function sittingsIn(
+  head: Term[],
+  clocks: Clock[],
+  text: string,
+): Sitting[] {
+  const meals = only(head, 'meal').filter(
+    term => !clockAt(head, head.indexOf(term)),
+  );
   if (namesSeveral(meals, head))
-    return meals.map((term, at) => ({ name: text.slice(term.start, term.end), kind: term.meal, key: term.text, clock: clocks[at] ?? null }));
+    return meals.map((term, at) => ({
+      name: text.slice(term.start, term.end),
+      kind: term.meal,
+      key: term.text,
+      clock: clocks[at] ?? null,
+    }));
 
   const kind = kindOf(meals, head);
-  const core = meals[0] ?? head.find((term, at) => is(term, 'unknown') && isNamePart(head, at, kind));
+  const core =
+    meals[0] ??
+    head.find((term, at) => is(term, 'unknown') && isNamePart(head, at, kind));
   const name = core ? nameAround(core, head, kind, text) : '';
   const key = meals.map(term => term.text).join(' ');
-  const times = kind === 'snack' && clocks.length > 1 ? clocks : [clocks[0] ?? null];
+  const times =
+    kind === 'snack' && clocks.length > 1 ? clocks : [clocks[0] ?? null];
   return times.map(clock => ({ name, kind, key, clock }));
 }

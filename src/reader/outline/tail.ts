@@ -29,8 +29,10 @@ function isTitle({ terms }: Line): boolean {
  * other meals are what comes after the plan: remarks, or at least doubtful.
  */
 export function markTail(sections: Section[]): void {
-  const earlier = sections.slice(0, -1);
-  const last = sections[sections.length - 1];
+  const earlier = sections.filter(({ lines }) =>
+    lines.some(line => has(line.terms, 'food', 'same')),
+  );
+  const last = earlier.pop();
   if (!last || earlier.length < 2) return;
   const eachOnOneLine = earlier.every(
     ({ heading, lines }) =>
@@ -46,7 +48,7 @@ export function markTail(sections: Section[]): void {
       has(line.terms, 'verb') || only(line.terms, 'unknown').length > 1;
     const isRemark =
       sawFood &&
-      ((eachOnOneLine && (isPastTitle || isProse)) ||
+      ((eachOnOneLine ? isPastTitle || isProse : isPastTitle && isProse) ||
         (defines(line) && !othersDefine));
     const marked: Line = {
       ...line,

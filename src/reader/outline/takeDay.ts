@@ -17,19 +17,35 @@ function leaveOut(place: Place, title: string[], what: 'week' | 'day'): void {
 
 /** "2. hafta" over the whole list only dates it. After another week's meals, it starts one too many. */
 export function takeWeek(place: Place, line: Line): boolean {
-  const words = line.terms.slice(0, 2 * LONGEST_TITLE).filter(term => !isMark(term));
+  const words = line.terms
+    .slice(0, 2 * LONGEST_TITLE)
+    .filter(term => !isMark(term));
   const title = words.slice(0, 2);
-  const number = has(title, 'weekWord') ? title.find(term => is(term, 'ordinal') || (is(term, 'number') && (term !== words[0] || words.length === 2))) : undefined;
-  if (!is(number, 'number', 'ordinal') || words.length > LONGEST_TITLE || has(words, 'verb', 'not', 'food')) return false;
+  const number = has(title, 'weekWord')
+    ? title.find(
+        term =>
+          is(term, 'ordinal') ||
+          (is(term, 'number') && (term !== words[0] || words.length === 2)),
+      )
+    : undefined;
+  if (
+    !is(number, 'number', 'ordinal') ||
+    words.length > LONGEST_TITLE ||
+    has(words, 'verb', 'not', 'food')
+  )
+    return false;
   if (place.outline.sections.length === 0) place.week = number.value;
-  else if (number.value !== (place.week ?? 1)) leaveOut(place, noteOf(title, line.text), 'week');
+  else if (number.value !== (place.week ?? 1))
+    leaveOut(place, noteOf(title, line.text), 'week');
   return !has(words, 'day', 'dayWord');
 }
 
 /** "Pazartesi ile aynı" */
 function dayCopiedBy(terms: Term[]): Days | undefined {
   const copies = has(terms, 'same') && !has(terms, 'meal', 'food');
-  return copies ? readDays(terms.filter(term => !is(term, 'same')))?.days : undefined;
+  return copies
+    ? readDays(terms.filter(term => !is(term, 'same')))?.days
+    : undefined;
 }
 
 /** A day's heading is one with meals under it. Any other is part of the meal that it stands in. */
@@ -37,8 +53,11 @@ export function takeDay(place: Place, line: Line, ahead: Line[]): boolean {
   const read = readDays(line.terms);
   if (!read) return false;
   const { days, rest } = read;
-  const isTitle = rest.length < LONGEST_TITLE && !has(rest, 'number', 'verb', 'not');
-  const below = isTitle ? ahead.find(next => has(next.terms, 'food', 'same') || readHeading(next)) : undefined;
+  const isTitle =
+    rest.length < LONGEST_TITLE && !has(rest, 'number', 'verb', 'not');
+  const below = isTitle
+    ? ahead.find(next => has(next.terms, 'food', 'same') || readHeading(next))
+    : undefined;
 
   const sameAs = dayCopiedBy(rest) ?? dayCopiedBy(below?.terms ?? []);
   if (sameAs && place.days) {
@@ -51,15 +70,32 @@ export function takeDay(place: Place, line: Line, ahead: Line[]): boolean {
   if (!heading && (isInMeal || !(below && readHeading(below)))) return false;
 
   if (days.named.length > 0 && days.named.every(day => day > WEEKDAYS.length))
-    leaveOut(place, noteOf(line.terms.slice(0, line.terms.length - rest.length), line.text), 'day');
+    leaveOut(
+      place,
+      noteOf(line.terms.slice(0, line.terms.length - rest.length), line.text),
+      'day',
+    );
   else if (place.skips === 'day') place.skips = null;
 
   // "Pazar kahvaltısı", in a list with no days, is that one meal's day.
-  if (heading && !place.days && heading.sittings.some(({ key }) => place.keys.has(key))) {
-    openMeal(place, line, { ...heading, days });
+  if (
+    heading &&
+    !place.days &&
+    heading.sittings.some(({ key }) => place.keys.has(key))
+  ) {
+    const [day] = noteOf(
+      line.terms.slice(0, line.terms.length - rest.length),
+      line.text,
+    );
+    const sittings = heading.sittings.map(sitting => ({
+      ...sitting,
+      name: `${day} ${sitting.name}`,
+    }));
+    openMeal(place, line, { ...heading, sittings, days });
     return true;
   }
-  if (place.days?.named.join() !== days.named.join()) [place.days, place.section] = [days, null];
+  if (place.days?.named.join() !== days.named.join())
+    [place.days, place.section] = [days, null];
   if (heading) openMeal(place, line, heading);
   return true;
 }

@@ -10,44 +10,90 @@ import type { Place } from './place';
 const LONGEST_ASIDE = 12;
 
 /** A time can stand on a line of its own, above or below the name. */
-function completed({ heading: open, lines }: Section, heading: Heading): Heading | null {
+function completed(
+  { heading: open, lines }: Section,
+  heading: Heading,
+): Heading | null {
   const [first, second] = [open.sittings[0], heading.sittings[0]];
   if (!first || !second) return null;
-  if (second.name) return !first.name && !second.clock && lines.length === 0 ? { ...heading, sittings: [{ ...second, clock: first.clock }] } : null;
+  if (second.name)
+    return !first.name && !second.clock && lines.length === 0
+      ? { ...heading, sittings: [{ ...second, clock: first.clock }] }
+      : null;
   // In a table, the time's cell may be a row or two below the name's.
   const isNear = lines.length < (heading.form === 'row' ? 3 : 1);
-  return !first.clock && isNear ? { ...open, sittings: [{ ...first, clock: second.clock }] } : null;
+  return !first.clock && isNear
+    ? { ...open, sittings: [{ ...first, clock: second.clock }] }
+    : null;
 }
 
 /** A table may name the meal again on each of its rows. */
-function goesOn({ heading: open }: Section, { form, sittings: [sitting] }: Heading): boolean {
+function goesOn(
+  { heading: open }: Section,
+  { form, sittings: [sitting] }: Heading,
+): boolean {
   const [first] = open.sittings;
-  return form === 'row' && first?.name === sitting?.name && (!sitting?.clock || sitting.clock.minutes === first?.clock?.minutes);
+  return (
+    form === 'row' &&
+    first?.name === sitting?.name &&
+    (!sitting?.clock || sitting.clock.minutes === first?.clock?.minutes)
+  );
 }
 
 /** Foods just above a list's first heading, when that is not breakfast, have lost their own. */
 function headless({ header }: Place['outline'], next: Heading): Section[] {
-  const isFoodLine = ({ terms }: Line): boolean => has(terms, 'food') && !has(terms, 'colon', 'verb', 'not') && (is(terms[0], 'number') || !listsFood(terms));
-  const lines = upTo(header.slice(-LONGEST_ASIDE).reverse(), line => !isFoodLine(line)).reverse();
-  const startsDay = next.sittings.some(({ kind }) => ['waking', 'breakfast', 'any'].includes(kind));
+  const isFoodLine = ({ terms }: Line): boolean =>
+    has(terms, 'food') &&
+    !has(terms, 'colon', 'verb', 'not') &&
+    (is(terms[0], 'number') || !listsFood(terms));
+  const lines = upTo(
+    header.slice(-LONGEST_ASIDE).reverse(),
+    line => !isFoodLine(line),
+  ).reverse();
+  const startsDay = next.sittings.some(({ kind }) =>
+    ['waking', 'breakfast', 'any'].includes(kind),
+  );
   if (startsDay || !lines.some(line => listsFood(line.terms))) return [];
   header.length -= lines.length;
   const sittings = [{ name: '', kind: 'any' as const, key: '', clock: null }];
-  return [{ heading: { sittings, form: 'guess', days: null, isOption: false, notes: [], rest: [] }, days: null, lines }];
+  return [
+    {
+      heading: {
+        sittings,
+        form: 'guess',
+        days: null,
+        isOption: false,
+        notes: [],
+        rest: [],
+      },
+      days: null,
+      lines,
+    },
+  ];
 }
 
 export function openMeal(place: Place, line: Line, heading: Heading): void {
   if (place.skips) return;
   const { section, outline } = place;
-  const lines = heading.rest.length > 0 ? [{ ...line, terms: heading.rest }] : [];
+  const lines =
+    heading.rest.length > 0 ? [{ ...line, terms: heading.rest }] : [];
   const whole = section && completed(section, heading);
   if (section && (whole || goesOn(section, heading))) {
     section.heading = whole ?? section.heading;
     section.lines.push(...lines);
   } else {
     const last = outline.sections[outline.sections.length - 1];
-    if (!last) outline.sections.push(...headless(outline, heading).map(found => ({ ...found, days: place.days })));
-    else if (place.aside.length <= LONGEST_ASIDE) last.lines.push(...place.aside.map(remark => ({ ...remark, isRemark: true })));
+    if (!last)
+      outline.sections.push(
+        ...headless(outline, heading).map(found => ({
+          ...found,
+          days: place.days,
+        })),
+      );
+    else if (place.aside.length <= LONGEST_ASIDE)
+      last.lines.push(
+        ...place.aside.map(remark => ({ ...remark, isRemark: true })),
+      );
     place.section = { heading, days: heading.days ?? place.days, lines };
     outline.sections.push(place.section);
   }
@@ -62,8 +108,17 @@ export function takeMeal(place: Place, line: Line): boolean {
   if (!heading) return false;
   const isAside = heading.form === 'prose' && place.headed.size > 1;
   if (!isAside) openMeal(place, line, heading);
-  else if (heading.sittings.some(({ kind }) => place.headed.has(kind))) place.section?.lines.push({ ...line, isRemark: true });
-  else if (place.section || (place.outline.sections.length === 0 && heading.sittings[0]?.kind === 'breakfast'))
-    openMeal(place, { ...line, flag: has(line.terms, 'verb') ? 'unclearPlace' : line.flag }, heading);
+  else if (heading.sittings.some(({ kind }) => place.headed.has(kind)))
+    place.section?.lines.push({ ...line, isRemark: true });
+  else if (
+    place.section ||
+    (place.outline.sections.length === 0 &&
+      heading.sittings[0]?.kind === 'breakfast')
+  )
+    openMeal(
+      place,
+      { ...line, flag: has(line.terms, 'verb') ? 'unclearPlace' : line.flag },
+      heading,
+    );
   return true;
 }

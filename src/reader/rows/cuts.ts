@@ -26,11 +26,13 @@ function isCompound(
   between: Atom[],
 ): boolean {
   if (between.some(isMark)) return false;
+  // "Pırasa gibi bir sebze"
+  if (between.some(atom => is(atom, 'same'))) return true;
   if (second.food.kind === 'dish')
     return !between.some(
       atom =>
         is(atom, 'unknown', 'verb') ||
-        (is(atom, 'made') && atom.text.endsWith('p')),
+        (is(atom, 'participle') && atom.text.endsWith('p')),
     );
   if (between.some(atom => !is(atom, 'filler', 'cooked', 'dry'))) return false;
   const owned =

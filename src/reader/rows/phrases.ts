@@ -1,5 +1,5 @@
 import { type Amount, withAmounts } from '../counts/amounts';
-import { type Named, nameOf } from '../counts/named';
+import { type Named, nameOf, qualifies } from '../counts/named';
 import { has, is, isMark, only, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
@@ -38,6 +38,7 @@ const LONGEST_PHRASE = 48;
 
 /** Brackets inside brackets are read as part of the outer one. */
 function toAtoms(terms: Term[]): Atom[] {
+  if (!has(terms, 'open')) return withAmounts(terms);
   const atoms: Atom[][] = [];
   let from = 0;
   let depth = 0;
@@ -77,6 +78,14 @@ function amountsIn({ terms }: Bracket): Amount[] {
   return isAll ? only(read, 'amount') : [];
 }
 
+/** "Makarna (çiğ)" and "kaşar (light)" are counted differently, so the bracket is part of the name. */
+export function isPartOfName({ terms }: Bracket): boolean {
+  return (
+    terms.some(qualifies) &&
+    terms.every(term => isMark(term) || is(term, 'filler', 'dry', 'cooked'))
+  );
+}
+
 function phraseOf(atoms: Atom[], joiner: Joiner): Phrase {
   const amounts: Amount[] = [];
   const words: Term[] = [];
@@ -87,7 +96,8 @@ function phraseOf(atoms: Atom[], joiner: Joiner): Phrase {
     else {
       const inside = amountsIn(atom).slice(0, LONGEST_PHRASE);
       amounts.push(...inside);
-      if (inside.length === 0) brackets.push(atom);
+      if (isPartOfName(atom)) words.push(...atom.terms);
+      else if (inside.length === 0) brackets.push(atom);
     }
   }
   const [start, end] = [
@@ -121,6 +131,11 @@ export function isOnlyAmount(phrase: Phrase): boolean {
   );
 }
 
+/** "Haftada 2 gün balık, diğer günler tavuk" offers a choice. */
+function isOtherDays(atom: Atom | undefined): boolean {
+  return is(atom, 'day') && atom.days.length === 0;
+}
+
 function joinerAfter(atom: Atom | undefined): Joiner {
   if (is(atom, 'colon', 'cell')) return 'explains';
   return is(atom, 'dash') ? 'dash' : 'none';
@@ -131,6 +146,12 @@ function goesOn(last: Phrase, next: Phrase): boolean {
   if (next.joiner === 'stop' || last.atoms.length > LONGEST_PHRASE)
     return false;
   const offers = next.joiner === 'or' || next.joiner === 'slash';
+  if (
+    next.joiner === 'comma' &&
+    !isMeasured(last) &&
+    next.atoms.every(atom => is(atom, 'filler', 'cooked', 'dry'))
+  )
+    return true;
   if (isOnlyAmount(next))
     return next.joiner !== 'and' && (!offers || isMeasured(last));
   const lacksFood =
@@ -146,7 +167,10 @@ export function toPhrases(terms: Term[]): Phrase[] {
 
   const add = (atoms: Atom[]): void => {
     if (atoms.every(isMark)) return;
-    const [last, next] = [phrases[phrases.length - 1], phraseOf(atoms, joiner)];
+    const [last, next] = [
+      phrases[phrases.length - 1],
+      phraseOf(atoms, isOtherDays(atoms[0]) ? 'or' : joiner),
+    ];
     if (last && goesOn(last, next))
       phrases.splice(-1, 1, phraseOf([...last.atoms, ...atoms], last.joiner));
     else phrases.push(next);

@@ -3,8 +3,9 @@ import type { RowReading } from '../../types/parsedList.type';
 import { type Amount, withAmounts } from '../counts/amounts';
 import { nameOf } from '../counts/named';
 import { weigh } from '../counts/weigh';
+import { upTo } from '../runs';
 import { readTerms } from '../words/readTerms';
-import { has, only, type Term } from '../words/terms';
+import { has, is, only, type Term } from '../words/terms';
 
 import { endOf } from './wording';
 
@@ -27,7 +28,17 @@ export function readRow(
     atomsOf(name.trim() || (group ?? '')),
   ];
   const written = only(has(measure, 'amount') ? measure : food, 'amount');
-  const words = food.filter(atom => atom.kind !== 'amount');
+  const terms = food.filter(atom => atom.kind !== 'amount');
+  // In "Yufka (böreklik)", what follows the food only describes it.
+  const own = upTo(
+    terms,
+    (term, at) => is(term, 'open', 'comma') && has(terms.slice(0, at), 'food'),
+  );
+  const words = [
+    ...own,
+    ...terms.slice(own.length).filter(term => !is(term, 'food', 'ingredient')),
+    ...only(measure, 'dry', 'cooked'),
+  ];
   const readingAt = (end: 'low' | 'high'): RowReading => {
     const amounts = written.map(amount => endOf(amount, end));
     const parts = weigh(amounts, nameOf(words, amounts), words, portionSize);

@@ -2,84 +2,38 @@ import { LIMITS } from '../../../core/limits';
 import type { Group } from '../../../core/schemas/basics.schema';
 import { isSaladVegetable, tableIdOf } from '../counts/named';
 import { statedIn } from '../counts/weigh';
+import { cutBefore } from '../runs';
 import { has, is, isFree, only } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
+import { labelsNext, type Sentence, sentenceOf, sumsUp } from './sentence';
 
 /**
- * `aside` is a food that may be advice and not part of the meal. A `label` names what follows
- * it: "Omlet: 2 yumurta".
+ * `aside` is a food that may be advice and not part of the meal. A `label` names what the foods
+ * beside it make: "Omlet: 2 yumurta".
  */
 export type Role = 'item' | 'aside' | 'label' | 'note';
 
-type Sentence = {
-  forbids: boolean;
-  tells: boolean;
-  general: boolean;
-  occasional: boolean;
-  free: boolean;
-};
-
-function sentenceOf(phrases: Phrase[]): Sentence {
-  const words = phrases.flatMap(phrase => phrase.words);
-  const firstAmount = phrases.find(isMeasured)?.amounts[0]?.start ?? Infinity;
-  const leading = words.filter(word => word.start < firstAmount);
-  const remarks = phrases.flatMap(phrase =>
-    phrase.brackets.flatMap(bracket => bracket.terms),
-  );
-  const permits = words.some(
-    word => is(word, 'verb') && word.text.includes('bilir'),
-  );
-  const asks = words.some(
-    word => word.kind === 'question' && word.text !== '?',
-  );
-  return {
-    forbids: has(words, 'not'),
-    tells: has(words, 'verb', 'sometimes', 'habit', 'instead', 'relative'),
-    general:
-      asks ||
-      has(leading, 'habit', 'daily', 'instead') ||
-      has(words, 'equals', 'price') ||
-      words.some(word => is(word, 'code') && /[₺€£$]/.test(word.text)),
-    occasional:
-      has(leading, 'sometimes') ||
-      (has(words, 'verb') &&
-        only(leading, 'unknown').length > Number(!permits)),
-    free:
-      has([...words, ...remarks], 'free') ||
-      phrases.some(
-        ({ named }) =>
-          named && (isFree(named.food) || isSaladVegetable(named.food)),
-      ),
-  };
-}
+const LONGEST_UNKNOWN_NAME = 3;
+const MOST_INGREDIENTS = 4;
 
 function isFreeFood({ named, amounts, words }: Phrase): boolean {
   if (!named || statedIn(amounts, named)) return false;
-  const isCooked =
-    has(words, 'cooked') &&
-    amounts.some(amount => amount.unit === 'tablespoon');
-  const isRawGreens =
-    named.food.group === 'vegetable' &&
-    !has(words, 'cooked') &&
-    amounts.some(({ unit }) => unit === 'handful' || unit === 'leaf');
-  return (
-    isFree(named.food) ||
-    isRawGreens ||
-    (isSaladVegetable(named.food) && !isCooked && named.mixedWith.length === 0)
-  );
+  const isMeasuredIn = (...units: string[]): boolean =>
+    amounts.some(({ unit }) => units.includes(unit ?? ''));
+  if (named.food.group !== 'vegetable' || named.mixedWith.length > 0)
+    return isFree(named.food);
+  if (has(words, 'cooked'))
+    return isSaladVegetable(named.food) && !isMeasuredIn('tablespoon');
+  return isSaladVegetable(named.food) || isMeasuredIn('handful', 'leaf');
 }
 
-function labels(phrase: Phrase, next: Phrase | undefined): boolean {
-  const food = phrase.named?.food;
-  if (!food || !next?.named || !isMeasured(next)) return false;
-  const isRecipe = food.kind === 'dish' && next.named.food.kind !== 'dish';
-  if (isMeasured(phrase))
-    return isRecipe && is(phrase.atoms[phrase.atoms.length - 1], 'colon');
-  if (next.joiner === 'explains') return true;
+/** "Protein: 60 g, yağ: 40 g" */
+function isNutrient({ named, amounts }: Phrase, sentence: Sentence): boolean {
   return (
-    (next.joiner === 'none' || next.joiner === 'dash') &&
-    (isRecipe || food.group === next.named.food.group)
+    sentence.givesNutrients &&
+    /^(protein|yag|fat)$/.test(named?.term.text ?? 'fat') &&
+    amounts.every(({ unit }) => unit === 'gram')
   );
 }
 
@@ -90,31 +44,28 @@ function roleWithoutAmount(
 ): Role {
   if (!named || sentence.forbids || sentence.tells || named.term.doubtful)
     return 'note';
-  // A form's blank line: "Süt: ____".
-  if (
-    named.food.kind === 'group' &&
-    has(words, 'cell', 'colon', 'dash', 'group')
-  )
-    return 'note';
+  const { food, term } = named;
+  // A line of a form that was left blank: "Süt: ____", "[ ] Sebze".
+  const isBlank =
+    has(words, 'cell', 'colon', 'dash', 'group') ||
+    brackets.some(({ terms }) => terms.length === 0);
+  if (food.kind === 'group' && isBlank) return 'note';
   if (has(words, 'share')) return 'item';
+
   const isBare =
     has(words, 'food') &&
-    ['none', 'owned', 'plural', 'having'].includes(named.term.ending);
-  if (!isBare || only(words, 'unknown').length > 1 || has(words, 'free'))
-    return 'note';
-  if (
+    ['none', 'owned', 'plural', 'having'].includes(term.ending);
+  const isRuledOn =
+    has(words, 'free') ||
     brackets.some(
       ({ terms }) => terms.length === 1 && has(terms, 'not', 'free'),
-    )
-  )
-    return 'note';
+    );
+  if (!isBare || isRuledOn || only(words, 'unknown').length > 1) return 'note';
   const isCooked =
     has(words, 'cooked', 'ingredient') ||
-    (named.food.kind !== 'group' && tableIdOf(named.food).startsWith('sebze'));
-  return named.food.group === 'vegetable' &&
-    named.food.kind !== 'dish' &&
-    sentence.free &&
-    !isCooked
+    food.kind === 'dish' ||
+    (food.kind !== 'group' && tableIdOf(food).startsWith('sebze'));
+  return food.group === 'vegetable' && sentence.namesFree && !isCooked
     ? 'note'
     : 'item';
 }
@@ -135,38 +86,25 @@ function roleOfUnknown(
   const leads =
     atoms[0] === amounts[0] &&
     (amounts[0]?.number?.value ?? Infinity) <= LIMITS.count;
-  return leads && !isProse && unknown > 0 && unknown < 4 ? 'item' : 'note';
+  return leads && !isProse && unknown > 0 && unknown <= LONGEST_UNKNOWN_NAME
+    ? 'item'
+    : 'note';
 }
 
 function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
-  const { named, words, amounts } = phrase;
-  if (amounts.every(amount => amount.number?.value === 0)) return 'note';
+  const { named, words, amounts, atoms } = phrase;
+  if (
+    amounts.every(amount => amount.number?.value === 0) ||
+    isNutrient(phrase, sentence)
+  )
+    return 'note';
   if (!named) return roleOfUnknown(phrase, sentence);
-  if (has(words, 'not')) {
-    const forbidsAnother =
-      only(words, 'unknown').some(word => word.start > named.term.start) &&
-      phrase.atoms[0] === amounts[0];
-    return forbidsAnother ? 'aside' : 'note';
-  }
-  return sentence.occasional ? 'aside' : 'item';
-}
-
-/** "2 dilim ekmek ve 30 g kaşar ile tost": the dish only says what the foods before it make. */
-function sumsUp(
-  { named, amounts, words, joiner }: Phrase,
-  earlier: Phrase[],
-): boolean {
-  if (!named || amounts.length > 0 || joiner === 'comma') return false;
-  const { food } = named;
-  const isMade =
-    has(words, 'made') ||
-    (food.kind === 'dish' && Object.keys(food.exchanges).length > 1);
-  return (
-    isMade &&
-    earlier.some(
-      phrase => isMeasured(phrase) && phrase.named?.food.group === food.group,
-    )
+  if (!has(words, 'not')) return sentence.isOccasional ? 'aside' : 'item';
+  // In "2 yumurta sarısını yemeyin", what is forbidden may be something else.
+  const forbidsAnother = only(words, 'unknown', 'filler').some(
+    word => word.start > named.term.start,
   );
+  return forbidsAnother && atoms[0] === amounts[0] ? 'aside' : 'note';
 }
 
 function rolesInSentence(phrases: Phrase[]): Role[] {
@@ -175,18 +113,20 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
   // "1 porsiyon meyve: elma, armut" lists what the portion can be.
   let listed: Group | null = null;
   return phrases.map((phrase, at) => {
-    isSwapAdvice ||= has(phrase.words, 'instead');
+    const next = phrases[at + 1];
     const group = phrase.named?.food.group ?? null;
+    isSwapAdvice ||= has(phrase.words, 'instead');
     if (isMeasured(phrase))
       listed =
-        phrase.named?.food.kind === 'group' && phrases[at + 1]?.joiner !== 'and'
+        is(phrase.named?.food, 'group') && next?.joiner !== 'and'
           ? group
           : null;
     else if (listed && group === listed) return 'note';
-    if (sentence.general || isSwapAdvice || isFreeFood(phrase)) return 'note';
+
+    if (sentence.isGeneral || isSwapAdvice || isFreeFood(phrase)) return 'note';
     if (
-      labels(phrase, phrases[at + 1]) ||
-      sumsUp(phrase, phrases.slice(Math.max(0, at - 3), at))
+      labelsNext(phrase, next) ||
+      sumsUp(phrase, phrases.slice(Math.max(0, at - MOST_INGREDIENTS), at))
     )
       return 'label';
     return isMeasured(phrase)
@@ -197,10 +137,7 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
 
 /** Tells the foods to be eaten from free foods, forbidden ones and advice. */
 export function rolesOf(phrases: Phrase[]): Role[] {
-  const starts = phrases.flatMap((phrase, at) =>
-    at === 0 || phrase.joiner === 'stop' ? [at] : [],
-  );
-  return starts.flatMap((from, at) =>
-    rolesInSentence(phrases.slice(from, starts[at + 1])),
+  return cutBefore(phrases, ({ joiner }) => joiner === 'stop').flatMap(
+    rolesInSentence,
   );
 }

@@ -20,6 +20,18 @@ function isBareFood(phrase: Phrase): boolean {
   );
 }
 
+/** "90 g et, tavuk, balık" is a series too, though "1 yumurta, peynir" is not. */
+function isAllOneGroup(phrases: Phrase[]): boolean {
+  const [first] = phrases;
+  const hasUnit = !!first?.amounts.some(({ unit }) => unit && unit !== 'piece');
+  return (
+    hasUnit &&
+    phrases.length > 2 &&
+    phrases.length < LONGEST_SERIES &&
+    phrases.every(({ named }) => named?.food.group === first?.named?.food.group)
+  );
+}
+
 /** "et-tavuk-balık" and "elma, armut veya kivi" are series of alternatives. */
 function continuesSeries(phrases: Phrase[], at: number): boolean {
   const [before, phrase] = [phrases[at - 1], phrases[at]];
@@ -32,9 +44,7 @@ function continuesSeries(phrases: Phrase[], at: number): boolean {
     .find(next => next.joiner !== 'comma' || !isBareFood(next));
   return (
     phrase.joiner === 'comma' &&
-    ahead !== undefined &&
-    offers(ahead) &&
-    isBareFood(ahead)
+    (ahead ? offers(ahead) && isBareFood(ahead) : isAllOneGroup(phrases))
   );
 }
 

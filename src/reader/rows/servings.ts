@@ -1,5 +1,5 @@
 import { statedIn, weigh } from '../counts/weigh';
-import { has } from '../words/terms';
+import { has, is } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import type { Phrase } from './phrases';
@@ -24,6 +24,19 @@ export function isCount({ amounts, named, words }: Phrase): boolean {
   );
 }
 
+/** "1 meyve (muz)" names its food, and the starred-fruit limit needs to know which. */
+function exampleIn({
+  named,
+  brackets,
+}: Phrase): { foodId: string } | undefined {
+  const [term, ...others] = brackets.flatMap(({ terms }) => terms);
+  if (others.length > 0 || !is(term, 'food') || named?.food.kind !== 'group')
+    return undefined;
+  return term.food.kind === 'table' && term.food.group === named.food.group
+    ? { foodId: term.food.like.id }
+    : undefined;
+}
+
 function servingOf(
   phrase: Phrase,
   end: 'low' | 'high',
@@ -41,10 +54,7 @@ function servingOf(
     phrase.words.some(word => word.kind === 'filler' && word.text !== 'of');
   const understood = namesFood ? nameSpan : phrase.named?.term;
   const groupWords = phrase.words.filter(word => word.kind === 'group');
-  const words = [
-    ...phrase.words,
-    ...phrase.brackets.flatMap(({ terms }) => terms),
-  ].filter(
+  const words = phrase.words.filter(
     word =>
       nameSpan && word.start >= nameSpan.start && word.end <= nameSpan.end,
   );
@@ -61,10 +71,10 @@ function servingOf(
     ]),
     sourceLine: source,
   };
-  return weigh(amounts, phrase.named, words, size).map(reading => ({
-    ...reading,
-    ...wording,
-  }));
+  const example = stated && exampleIn(phrase);
+  return weigh(amounts, phrase.named, words, size).map(reading =>
+    Object.assign(reading, wording, example),
+  );
 }
 
 /**

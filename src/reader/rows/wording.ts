@@ -1,13 +1,14 @@
 import type { Amount } from '../counts/amounts';
-import { has, is, type Term } from '../words/terms';
+import { is, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
-import type { Atom, Phrase } from './phrases';
+import { type Atom, isPartOfName, type Phrase } from './phrases';
 
 const EDGE = /[\s,;:.=+*_|/>→•·–—-]/;
 
 /** Without the punctuation and spacing left over from cutting a line up. */
 export function tidy(text: string): string {
+  if (!text.trim()) return '';
   const spaced = text
     .replace(/[([][ ,/=-]{0,6}[)\]]|\u200b/g, '')
     .replace(/\s+/g, ' ');
@@ -37,16 +38,15 @@ export function noteOf(terms: Term[], text: string): string[] {
 }
 
 function isNameWord(atom: Atom | undefined): boolean {
-  // "Makarna (çiğ)" is weighed differently, so the bracket is part of its name.
-  if (is(atom, 'bracket'))
-    return atom.terms.length < 3 && has(atom.terms, 'dry');
+  if (is(atom, 'bracket')) return isPartOfName(atom);
   return is(
     atom,
     'food',
     'ingredient',
     'filler',
     'cooked',
-    'made',
+    'participle',
+    'madeWith',
     'dry',
     'unknown',
     'group',

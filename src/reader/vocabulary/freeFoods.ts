@@ -4,7 +4,7 @@ export const FREE_FOODS = `su, suyu, maden suyu, soda, limonlu su, limon suyu, d
   mate, rooibos, kahve, türk kahvesi, filtre kahve, nescafe, neskafe, americano, espresso, diyet kola,
   tatlandırıcı, sakız, yeşillik, yeşillikleri, ot, otları, marul, kıvırcık, göbek, aysberg, iceberg, roka, tere,
   maydanoz, maydonoz, dereotu, dere otu, nane, fesleğen, reyhan, kuzukulağı, kuzu kulağı, kekik, biberiye,
-  söğüş, söğüş sebze, sebze söğüş, çiğ sebze, limon, sirke, elma sirkesi, üzüm sirkesi, balzamik, nar ekşisi,
+  söğüş, söğüş sebze, sebze söğüş, çiğ sebze, limon, sirke, elma sirkesi, üzüm sirkesi, balzamik, nar ekşisi, nar ekşili,
   hardal, salça, domates sosu, domates salçası, biber salçası, sos, soya sosu, sarımsak, sarmısak, turşu,
   baharat, tuz, karabiber, kara biber, pul biber, pulbiber, toz biber, kırmızı pul biber, isot, kimyon, sumak,
   tarçın, zencefil, zerdeçal, karanfil, çörekotu, çörek otu, kakao, vanilya, kabartma tozu, et suyu, tavuk suyu,

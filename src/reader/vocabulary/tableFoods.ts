@@ -19,16 +19,9 @@ export const GROUP_NAMES: Record<Group, { food: string; names: string }> = {
 
 /** What lists call the table's foods, beyond the table's own names. */
 export const OTHER_NAMES: Record<string, string> = {
-  'sut-tam-yagli': 'tam yağlı süt, inek sütü, whole milk',
-  'sut-yarim-yagli':
-    'yarım yağlı süt, y yağlı süt, az yağlı süt, semi skimmed milk, low fat milk',
-  'sut-yagsiz':
-    'yağsız süt, light süt, diyet süt, skim, skim milk, skimmed milk',
-  yogurt: 'yoğurt, yoğurd, yoghurt',
-  'yogurt-yarim-yagli':
-    'yarım yağlı yoğurt, y yağlı yoğurt, az yağlı yoğurt, low fat yogurt',
-  'yogurt-yagsiz':
-    'yağsız yoğurt, light yoğurt, diyet yoğurt, nonfat yogurt, fat free yogurt',
+  'sut-tam-yagli': 'inek sütü, whole milk',
+  'sut-yagsiz': 'skim, skim milk',
+  yogurt: 'yoghurt',
   'probiyotik-yogurt-sade': 'activia',
   kofte: 'ızgara köfte, dana köfte',
   'kusbasi-et': `kuşbaşı, kırmızı et, dana, dana eti, sığır eti, dana kuşbaşı, et şiş, beef, red meat, veal`,
@@ -51,10 +44,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'yumurta-aki': 'yumurta beyazı, yumurtanın beyazı, yumurtanın akı',
   'beyaz-peynir':
     'peynir, b peynir, peyn, inek peyniri, feta, feta cheese, cheese',
-  'beyaz-peynir-yarim-yagli': `yarım yağlı beyaz peynir, az yağlı beyaz peynir, yarım yağlı peynir,
-    az yağlı peynir, light peynir, light beyaz peynir`,
   'kasar-peyniri': 'kaşar, eski kaşar, taze kaşar',
-  'kasar-peyniri-light': 'light kaşar, light kaşar peyniri',
   'lor-peyniri': 'lor',
   cokelek: 'çökelek peyniri',
   'ezine-peyniri': 'ezine',
@@ -144,10 +134,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'kuru-kayisi':
     'gün kurusu, günkurusu, gün kurusu kayısı, kayısı kurusu, k kayısı',
   'kuru-uzum': 'üzüm kurusu, kuru siyah üzüm, raisin, sultana',
-  'kuru-incir': 'incir kurusu',
   'kuru-erik': 'erik kurusu, kuru mürdüm, kuru mürdüm eriği, prune, dried plum',
-  'kuru-dut': 'dut kurusu',
-  'kuru-elma': 'elma kurusu',
   zeytinyagi: 'zeytinyağ, zeytin yağı, z yağı, zyağı, zyağ, zy, zyt yağı',
   'sivi-yag-bitkisel': 'sıvıyağ, bitkisel yağ, oil',
   'aycicek-yagi': 'ayçiçeği yağı, ayçiçekyağı',
@@ -237,3 +224,26 @@ export const USUAL_LETTERS = {
   mey: 'meyve',
   y: 'yağ',
 };
+
+const HALF_FAT =
+  'yarım yağlı, y yağlı, yarı yağlı, az yağlı, low fat, lowfat, half fat, reduced fat, semi skimmed';
+const FAT_FREE =
+  'yağsız, light, layt, diyet, nonfat, non fat, fat free, skimmed';
+const DRIED = 'kuru, kurutulmuş, kurusu, dried';
+
+/** Words that, before or after a table food, make it another: "kaşar (light)", "kurutulmuş incir". */
+export const VARIANTS: [food: string, words: string, becomes: string][] = [
+  ['sut-tam-yagli', HALF_FAT, 'sut-yarim-yagli'],
+  ['sut-tam-yagli', FAT_FREE, 'sut-yagsiz'],
+  ['sut-tam-yagli', 'tam yağlı, whole', 'sut-tam-yagli'],
+  ['yogurt', HALF_FAT, 'yogurt-yarim-yagli'],
+  ['yogurt', FAT_FREE, 'yogurt-yagsiz'],
+  ['beyaz-peynir', `${HALF_FAT}, light`, 'beyaz-peynir-yarim-yagli'],
+  ['kasar-peyniri', `${HALF_FAT}, ${FAT_FREE}`, 'kasar-peyniri-light'],
+  ['kayisi', DRIED, 'kuru-kayisi'],
+  ['incir-taze', DRIED, 'kuru-incir'],
+  ['uzum', DRIED, 'kuru-uzum'],
+  ['yesil-erik', DRIED, 'kuru-erik'],
+  ['dut', DRIED, 'kuru-dut'],
+  ['elma', DRIED, 'kuru-elma'],
+];

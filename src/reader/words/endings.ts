@@ -43,8 +43,10 @@ export function stemsOf(word: string): Stem[] {
   return stems;
 }
 
+type VerbKind = Marker | 'participle';
+
 /** What the ending of an unknown word shows it to be. The first that fits applies. */
-const VERB_ENDINGS: [RegExp, Marker][] = [
+const VERB_ENDINGS: [RegExp, VerbKind][] = [
   // istemezseniz, sevmiyorsan
   [/..m([ae]z|[iu]yor)s[ae](n|niz)?$/, 'instead'],
   // acıkırsanız, varsa
@@ -65,10 +67,10 @@ const VERB_ENDINGS: [RegExp, Marker][] = [
     'verb',
   ],
   // soyulmuş, doğrayıp, eklemeden
-  [/...(m[iu]s|[iu]p|[ae]r[ae]k|m[ae]d[ae]n)$/, 'made'],
+  [/...(m[iu]s|[iu]p|[ae]r[ae]k|m[ae]d[ae]n)$/, 'participle'],
 ];
 
-export function verbKindOf(word: string): Marker | null {
+export function verbKindOf(word: string): VerbKind | null {
   const tail = word.slice(-16);
   return VERB_ENDINGS.find(([ending]) => ending.test(tail))?.[1] ?? null;
 }

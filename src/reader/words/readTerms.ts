@@ -1,6 +1,6 @@
 import type { SourceLine } from '../../types/parsedList.type';
 
-import { type Stem, verbKindOf } from './endings';
+import { type Ending, type Stem, verbKindOf } from './endings';
 import { knownStems, type Match, matchName } from './lexicon';
 import { joinNumbers, valueOf } from './numbers';
 import { mendSlips } from './slips';
@@ -36,16 +36,12 @@ function mendBreaks(tokens: Token[]): Token[] {
   const mended: Token[] = [];
   for (const token of tokens) {
     const last = mended[mended.length - 1];
-    const text =
-      last?.kind === 'word' && token.kind === 'word'
-        ? last.text + token.text
-        : '';
-    if (
-      last &&
-      text.length > 4 &&
-      (isUnknown(last.text) || isUnknown(token.text)) &&
-      isWholeWord(text, last.text)
-    )
+    const mayBeOne =
+      last?.kind === 'word' &&
+      token.kind === 'word' &&
+      (isUnknown(last.text) || isUnknown(token.text));
+    const text = mayBeOne ? last.text + token.text : '';
+    if (last && text.length > 4 && isWholeWord(text, last.text))
       mended.splice(-1, 1, { ...last, text, end: token.end });
     else mended.push(token);
   }
@@ -119,14 +115,48 @@ function endsAbbreviation(word: Word, last: Term | undefined): boolean {
   );
 }
 
+/** Every term gets every field, since engines read objects of one shape several times faster. */
+function termOf(
+  meaning: Meaning,
+  start: number,
+  end: number,
+  text: string,
+  ending: Ending,
+  doubtful: boolean,
+): Term {
+  const {
+    kind,
+    food,
+    unit,
+    size,
+    meal,
+    days,
+    value,
+    upTo,
+  }: Record<string, unknown> = meaning;
+  return {
+    kind,
+    start,
+    end,
+    text,
+    ending,
+    doubtful,
+    food,
+    unit,
+    size,
+    meal,
+    days,
+    value,
+    upTo,
+  } as Term;
+}
+
 /** A line as the foods, units, numbers, meals and marks that it holds. */
 export function readTerms(line: SourceLine): Term[] {
   const mended = mendSlips(line.text);
-  const doubted = new Uint8Array(
-    line.doubts.length + mended.doubts.length > 0 ? line.text.length : 0,
-  );
-  for (const { start, end } of [...line.doubts, ...mended.doubts])
-    doubted.fill(1, start, end);
+  const doubts = [...line.doubts, ...mended.doubts];
+  const doubted = doubts.length > 0 ? new Uint8Array(line.text.length) : null;
+  for (const { start, end } of doubts) doubted?.fill(1, start, end);
 
   const words = toWords(mendBreaks(tokenize(mended.text)));
   const terms: Term[] = [];
@@ -148,15 +178,18 @@ export function readTerms(line: SourceLine): Term[] {
     // A word that is in the vocabulary was read right, however unsure recognition was.
     const unsure =
       (!match || end - first.start < 3) &&
-      doubted.subarray(first.start, end).includes(1);
-    terms.push({
-      start: first.start,
-      end,
-      text: match?.name ?? first.text,
-      ending: match?.ending ?? 'none',
-      doubtful: guessed || (unsure && meaning.kind !== 'food'),
-      ...meaning,
-    });
+      !!doubted?.subarray(first.start, end).includes(1);
+    const doubtful = guessed || (unsure && meaning.kind !== 'food');
+    terms.push(
+      termOf(
+        meaning,
+        first.start,
+        end,
+        match?.name ?? first.text,
+        match?.ending ?? 'none',
+        doubtful,
+      ),
+    );
   }
   return joinNumbers(terms);
 }

@@ -22,7 +22,7 @@ const CLOCK =
 const NUMBER =
   /(?<![\p{L}\d])(?:[Ilıİ](?=\/\d|,5)|[IlıİSZ][\dOo]{1,2}|\d{1,2}[OoS]{1,2}|\d[OoIl]\d)(?=(?:gr?|ml|GR?|ML)?(?![\p{L}\d]|\.\p{L}))/gu;
 const IN_WORD =
-  /(?<=\p{L})[05$§](?=\p{L})|(?<=\p{L}{2}[gğ])!|(?<![\p{L}\d])[0$§](?=\p{L}{3})|(?<=\p{L})!(?=\p{L})/gu;
+  /[05$§!](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
 
 function toDigits(written: string): string {
   return written.replace(

@@ -61,6 +61,7 @@ function byShape(word: string, { byShape: known }: Index): Stem[] {
     word,
     word.replace(/l$/, 'i').replace(/rn/g, 'm'),
     word.replace(/c(?=[^c]*$)/, 'e'),
+    word.replace(/(?<=..)in(?=..)/, 'm'),
   ]
     .flatMap(stemsOf)
     .filter(

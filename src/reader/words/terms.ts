@@ -38,7 +38,7 @@ export type Meaning =
       upTo?: { value: number; gap: Span };
     }
   | { kind: 'ordinal' | 'share'; value: number }
-  | { kind: Marker | Mark | 'otherUnit' | 'code' | 'unknown' };
+  | { kind: Marker | Mark | 'otherUnit' | 'code' | 'participle' | 'unknown' };
 
 /** A word, phrase, number or mark, with what it means. */
 export type Term = Meaning &

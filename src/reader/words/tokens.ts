@@ -14,6 +14,7 @@ const MARKS = {
   close: /[)\]}]/u,
   stop: /[.!]/u,
   question: /\?/u,
+  not: /[❌❎✖🚫⛔]/u,
 };
 export type Mark = keyof typeof MARKS;
 
@@ -56,11 +57,14 @@ export function tokenize(text: string): Token[] {
     const [written] = match;
     const kind = PATTERNS[match.indexOf(written, 1) - 1]?.[0];
     if (!kind) continue;
-    const bare = written.replace(/['’`´].*/, '');
+    const isPlain = /^[a-z\d]+$/.test(written);
+    const bare = isPlain ? written : written.replace(/['’`´].*/, '');
     tokens.push({
       kind,
       text:
-        kind === 'word' ? fold(bare.normalize('NFKC')).replace('×', 'x') : bare,
+        kind === 'word' && !isPlain
+          ? fold(bare.normalize('NFKC')).replace('×', 'x')
+          : bare,
       start: match.index,
       end: match.index + written.length,
     });

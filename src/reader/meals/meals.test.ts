@@ -1,0 +1,74 @@
+import { mealOf, outline, sketch } from '../../../test/readings';
+import { readText } from '../readList';
+
+it.each([
+  ['Seçenek 1\n1 et\n2 ekmek\nSeçenek 2\n1 süt', 'meat 1, bread 2 || milk 1'],
+  [
+    '1 yağ\n1. seçenek: 1 et\n2. seçenek: 1 süt\nYanında 1 meyve',
+    'fat 1; meat 1 || milk 1; fruit 1',
+  ],
+  ['1 et\n2 ekmek\nVEYA\n1 süt\n1 meyve', 'meat 1, bread 2 || milk 1, fruit 1'],
+  ['1 yumurta\nveya\n60 g peynir\n2 ekmek', 'meat 1 | meat 2, bread 2'],
+  ['2 ekmek\n1 meyve\nya da 1 süt', 'bread 2, fruit 1 | milk 1'],
+  [
+    '2 ekmek\nAşağıdakilerden biri:\n3 köfte\n1 süt',
+    'bread 2, meat 3 | milk 1',
+  ],
+  ['Evde: 1 et + 1 ekmek\nDışarıda: 1 süt', 'meat 1, bread 1 || milk 1'],
+])('sorts %j into options', (lines, expected) => {
+  expect(sketch(mealOf(lines).items)).toBe(expected);
+});
+
+it.each([
+  ['Akşam: öğle yemeğinin aynısı', 'Akşam: meat 3, bread 2'],
+  ['Akşam öğle gibi + 1 süt', 'Akşam: meat 3, bread 2, milk 1'],
+  ['Akşam: öğle ile aynı, ekmek hariç', 'Akşam: meat 3 !unclearPlace'],
+  ['Akşam: kahvaltı gibi', 'Akşam: null 1 !unknownFood'],
+])('fills in %j', (line, expected) => {
+  expect(outline(readText(`Öğle: 3 köfte, 2 dilim ekmek\n${line}`))[1]).toBe(
+    expected,
+  );
+});
+
+it('puts the second meal of a shared heading in its place in the day', () => {
+  expect(
+    outline(readText('Öğle ve akşam: 2 et\nİkindi: 1 meyve\nGece: 1 süt')),
+  ).toEqual([
+    'Öğle: meat 2',
+    'İkindi: fruit 1',
+    'akşam: meat 2',
+    'Gece: milk 1',
+  ]);
+});
+
+it('never gives two lunches: a second is an option, or goes on with the first', () => {
+  expect(outline(readText('Öğle\n2 et\nÖğle\n3 et'))).toEqual([
+    'Öğle: meat 2 || meat 3 !unclearOptions',
+  ]);
+  expect(outline(readText('Öğle\n2 et\nÖğle (devam)\n1 et'))).toEqual([
+    'Öğle: meat 2, meat 1',
+  ]);
+});
+
+it('keeps a heading with only free foods as a note on its neighbour', () => {
+  const { meals } = readText(
+    'Uyanınca: 1 bardak su\nSabah: 1 et\nAra öğün\nYeşil çay\nÖğle: 2 et',
+  );
+
+  expect(meals.map(meal => meal.notes)).toEqual([
+    ['Uyanınca: 1 bardak su', 'Ara öğün: Yeşil çay'],
+    [],
+  ]);
+});
+
+it('keeps advice between two meals as notes, and leaves out the tables after the last', () => {
+  const list = readText(
+    'Sabah\n1 et\nÖneriler\nYavaş yiyin\nAkşam\n2 et\nEKMEK DEĞİŞİMİ\nPilav 2 yemek kaşığı',
+  );
+
+  expect(outline(list)).toEqual(['Sabah: meat 1', 'Akşam: meat 2']);
+  expect(list.meals.map(meal => meal.notes)).toEqual([
+    ['Öneriler', 'Yavaş yiyin'],
+    [],
+  ]);
+});

@@ -1,0 +1,178 @@
+import { outline } from '../../../test/readings';
+import { readText } from '../readList';
+
+const daysOf = (...headings: string[]) =>
+  readText(
+    headings.map(heading => `${heading}\nÖğle: 2 et`).join('\n'),
+  ).meals.map(meal => meal.weekdays?.join(''));
+
+it.each([
+  ['SABAH (07:30-08:00)', 'SABAH', '07:30'],
+  ['0700 Breakfast', 'Breakfast', '07:00'],
+  ['2. Ara Öğün – 15.45', '2. Ara Öğün', '15:45'],
+  ['Akşam 7 buçukta', 'Akşam', '19:30'],
+  ["İkindi 4'te", 'İkindi', '16:00'],
+  ['Dinner (6:30 pm)', 'Dinner', '18:30'],
+  ['Gece 02:30', 'Gece', '02:30'],
+  ['Öğle\nSaat: 12:30', 'Öğle', '12:30'],
+  ['10:30', '10:30', '10:30'],
+  ['Ara öğün 2', 'Ara öğün 2', null],
+  ['Ara öğün (2 saat sonra)', 'Ara öğün', null],
+  ['İFTARDAN 2 SAAT SONRA', 'İFTARDAN 2 SAAT SONRA', null],
+  ['Öğle 25:70', 'Öğle', null],
+])('reads the heading %j', (heading, name, time) => {
+  expect(readText(`${heading}\n15 adet üzüm`).meals).toMatchObject([
+    { name, time, items: [{ count: 1 }] },
+  ]);
+});
+
+it.each([
+  'Akşamdan ıslatılmış 2 ceviz',
+  'Bir gece suda bekletilmiş 2 ceviz',
+  '2 ceviz\nAkşam ekmek almıyoruz',
+])('opens no meal at %j', line => {
+  expect(outline(readText(`Sabah\n1 yumurta\n${line}`))).toEqual([
+    'Sabah: meat 1, fat 1',
+  ]);
+});
+
+it('flags the foods under a heading that it cannot read', () => {
+  expect(
+    outline(
+      readText('Xqzw\n1 yumurta\nÖğle\n3 köfte\nWzqx\n1 meyve\nAkşam\n2 et'),
+    ),
+  ).toEqual([
+    ': meat 1 !unclearPlace',
+    'Öğle: meat 3, fruit 1 !unclearPlace',
+    'Akşam: meat 2',
+  ]);
+});
+
+describe('days', () => {
+  it.each([
+    [
+      ['Pazartesi', 'SALI', '12 Mayıs Çarşamba'],
+      ['1', '2', '3'],
+    ],
+    [
+      ['1. gün', 'Gün 2', '3. GÜN (Cuma)'],
+      ['1', '2', '5'],
+    ],
+    [
+      ['Hafta içi', 'Hafta sonu'],
+      ['12345', '67'],
+    ],
+    [
+      ['Pazartesi', 'Salı-Perşembe', 'Cuma-Pazar'],
+      ['1', '234', '567'],
+    ],
+    [
+      ['Pzt-Çrş-Cuma', 'Salı-Perşembe'],
+      ['135', '24'],
+    ],
+    [
+      ['Salı ve Cuma', 'Diğer günler'],
+      ['25', '13467'],
+    ],
+    [
+      ['1-3. gün', '4-7. gün'],
+      ['123', '4567'],
+    ],
+    [
+      ['Monday to Friday', 'Sunday'],
+      ['12345', '7'],
+    ],
+  ])('reads %j', (headings, weekdays) => {
+    expect(daysOf(...headings)).toEqual(weekdays);
+  });
+
+  it('takes a lone day for the date of a list for every day', () => {
+    expect(daysOf('9 Eylül Salı')).toEqual([undefined]);
+  });
+
+  it.each([
+    '\tPazartesi\tSalı\nSabah\t1 yumurta\t1 süt\nAkşam\t90 g et\t2 sebze',
+    'Gün | Sabah | Akşam\nPazartesi | 1 yumurta | 90 g et\nSalı | 1 süt | 2 sebze',
+  ])('reads a table of days by meals: %j', text => {
+    expect(outline(readText(text))).toEqual([
+      'Sabah [1]: meat 1',
+      'Akşam [1]: meat 3',
+      'Sabah [2]: milk 1',
+      'Akşam [2]: vegetable 2',
+    ]);
+  });
+
+  it('splits a meal by the days named inside it', () => {
+    expect(
+      outline(
+        readText(
+          'Öğle\n1 ekmek\nSalı, Cuma: 120 g balık\nDiğer günler: 60 g et',
+        ),
+      ),
+    ).toEqual([
+      'Öğle [1,3,4,6,7]: bread 1, meat 2',
+      'Öğle [2,5]: bread 1, meat 4',
+    ]);
+  });
+
+  it("gives one day's breakfast to that day alone", () => {
+    expect(
+      outline(readText('Kahvaltı: 1 et\nPazar kahvaltısı: 2 et\nÖğle: 3 et')),
+    ).toEqual([
+      'Kahvaltı [1,2,3,4,5,6]: meat 1',
+      'Pazar kahvaltısı [7]: meat 2',
+      'Öğle: meat 3',
+    ]);
+  });
+
+  it('repeats a day that is the same as another', () => {
+    expect(
+      outline(
+        readText(
+          'Pazartesi\nÖğle: 1 et\nSalı\nÖğle: 2 et\nÇarşamba: pazartesi ile aynı',
+        ),
+      ),
+    ).toEqual(['Öğle [1,3]: meat 1', 'Öğle [2]: meat 2']);
+  });
+
+  it('names the days past the seventh, and reads none of them', () => {
+    const list = readText(
+      Array.from({ length: 9 }, (_, day) => `${day + 1}. gün\nÖğle: 2 et`).join(
+        '\n',
+      ),
+    );
+
+    expect([list.meals.length, list.leftOut]).toEqual([
+      7,
+      ['8. gün', '9. gün'],
+    ]);
+  });
+
+  it('names a second week, and reads only the first', () => {
+    const week = (number: number) =>
+      `${number}. HAFTA\nPazartesi\nÖğle: ${number} et\nSalı\nÖğle: ${number} süt\n`;
+    const list = readText(week(1) + week(2));
+
+    expect([outline(list), list.leftOut]).toEqual([
+      ['Öğle [1]: meat 1', 'Öğle [2]: milk 1'],
+      ['2. HAFTA'],
+    ]);
+  });
+});
+
+it.each([
+  ['Günlük toplam: 6 ekmek, 5 et', { bread: 6, meat: 5 }],
+  [
+    'Günlük değişimler\nEkmek: 4\nKurubaklagil: 2\nSebze: serbest\nYağ: 0',
+    { bread: 6, fat: 0 },
+  ],
+  ['Günde en az 2 porsiyon meyve tüketin', {}],
+  ['Öğün toplamı: 2 et', {}],
+])('takes from %j the daily limits %j', (lines, dayLimits) => {
+  const list = readText(`Sabah: 2 ekmek\nAkşam: 2 et\n${lines}`);
+
+  expect([outline(list), list.dayLimits]).toEqual([
+    ['Sabah: bread 2', 'Akşam: meat 2'],
+    dayLimits,
+  ]);
+});

@@ -65,7 +65,7 @@ export function headerWordsOf(line: Line): Cell[] {
   const starts = line.terms.flatMap((term, at) => {
     const before = line.terms[at - 1];
     if (
-      !is(term, 'meal', 'food', 'total', 'daily', 'clock') ||
+      !is(term, 'meal', 'food', 'total', 'daily', 'clock', 'otherUnit') ||
       (is(term, 'total') && is(before, 'daily'))
     )
       return [];

@@ -16,6 +16,10 @@ const CHAT_PREFIX = new RegExp(
 /** "Name, [14.04.2025 09:12]", on a line of its own. */
 const CHAT_TITLE = new RegExp(`^([^[]{1,40}), \\[${STAMP}\\]`, 'i');
 
+/** A chat copied without its stamps. Once, such a label is only a field of the header. */
+const SPEAKER =
+  /^(d[iİı]yet[iİı]syen[^:]{0,30}|dyt[^:]{0,30}|hocam?|ben|d[iİ]et[iİ]t[iİ]an|me):/i;
+
 /** The edge of the facing page, caught in a photograph. */
 const MARGIN = /^[^\d|\t]{0,2} {0,3}\|(?=[^|]*$)/;
 const BULLET =
@@ -74,9 +78,14 @@ export function cleanLines(sourceLines: SourceLine[]): Line[] {
   const hasMargin =
     written.filter(({ text }) => MARGIN.test(text)).length * 2 >
     written.filter(({ text }) => text.includes('|')).length;
+  const isDialogue =
+    written.filter(({ text }) => SPEAKER.test(text)).length > 2;
   let speaker = '';
   const said = written.map((line, at) => {
-    const chat = CHAT_PREFIX.exec(line.text) ?? CHAT_TITLE.exec(line.text);
+    const chat =
+      CHAT_PREFIX.exec(line.text) ??
+      CHAT_TITLE.exec(line.text) ??
+      (isDialogue ? SPEAKER.exec(line.text) : null);
     speaker = chat?.[1] ?? speaker;
     const { text, doubts } = cutOut(
       line,

@@ -101,7 +101,8 @@ function linesOf([header = [], ...rows]: Cell[][]): Line[] {
   const groups = rows
     .filter(([label = NO_CELL]) => namesGroup(label))
     .map(row => {
-      const total = valueIn(row[totalColumn] ?? NO_CELL);
+      const written = row[totalColumn] ?? NO_CELL;
+      const total = has(written.terms, 'number') ? valueIn(written) : null;
       const sum = sumOf(
         meals,
         column => valueIn(row[column] ?? NO_CELL)?.count ?? 0,
@@ -152,7 +153,11 @@ function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
       split.length > 1 &&
       split
         .slice(1)
-        .every(cell => isValue(cell) && only(cell.terms, 'number').length < 2))
+        .every(
+          cell =>
+            (isValue(cell) || split.length > 2) &&
+            only(cell.terms, 'number').length < 2,
+        ))
       ? split
       : rowWordsOf(line);
   const [first = NO_CELL, second = NO_CELL, ...others] = written;

@@ -1,7 +1,8 @@
-import { groupNamedBy, has, isMark, only } from '../words/terms';
+import { onFrom } from '../runs';
+import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
 import { isTime, isValue, namesGroup, namesMeal, namesTotal } from './cells';
-import { joinUp, type Line, lineOf } from './line';
+import { cutOut, joinUp, type Line, lineOf } from './line';
 
 const MOST_COLUMNS = 16;
 
@@ -93,4 +94,47 @@ export function restack(lines: Line[]): Line[] {
     }
   }
   return whole;
+}
+
+/** Where a second heading starts, in "KAHVALTI 08:00 ÖĞLE 12:30". */
+function secondHeadingIn({ terms, text }: Line): Term | undefined {
+  if (
+    terms.length > 8 ||
+    !terms.every(term => is(term, 'meal', 'number', 'open', 'close')) ||
+    text.includes('  ')
+  )
+    return undefined;
+  const [first, second, third] = only(terms, 'meal');
+  const areMain = [first, second].every(term =>
+    /breakfast|lunch|dinner/.test(term?.meal ?? ''),
+  );
+  return !third &&
+    first?.meal !== second?.meal &&
+    (areMain || only(terms, 'number').length === 2)
+    ? second
+    : undefined;
+}
+
+/** Two columns can be run together with only a space between them. Where a line parts is then a guess. */
+export function withColumnsParted(lines: Line[]): Line[] {
+  let inColumns = false;
+  return lines.map(line => {
+    const heading = secondHeadingIn(line);
+    inColumns =
+      !!heading ||
+      (inColumns &&
+        has(line.terms, 'food') &&
+        !has(line.terms, 'meal') &&
+        !groupNamedBy(line.terms[0]));
+    if (!inColumns) return line;
+    const second =
+      heading ??
+      onFrom(line.terms, term => is(term, 'food')).find(term =>
+        is(term, 'number'),
+      );
+    const cut = second?.start ?? line.text.length;
+    return lineOf(joinUp([cutOut(line, 0, cut), cutOut(line, cut)], '\t'), {
+      flag: 'unclearPlace',
+    });
+  });
 }

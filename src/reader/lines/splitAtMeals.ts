@@ -45,7 +45,8 @@ export function splitAtMeals(line: Line): Line[] {
     sawFood ||=
       is(term, 'food', 'verb') ||
       (at > 0 &&
-        is(term, 'unknown') &&
+        !has(line.terms.slice(0, 2), 'meal') &&
+        starts.length === 1 &&
         line.terms.length > LONGEST_LINE_OF_ONE_MEAL &&
         is(line.terms[0], 'unknown'));
     if (!sawFood || depth > 0 || !startsMeal(line.terms, at)) return;

@@ -14,7 +14,7 @@ import {
 } from './cells';
 import { type Unfolded, unfoldGrid } from './grid';
 import { joinUp, type Line, lineOf } from './line';
-import { restack, withCommasAsTabs } from './pastedTables';
+import { restack, withColumnsParted, withCommasAsTabs } from './pastedTables';
 
 const MOST_COLUMNS = 40;
 
@@ -140,7 +140,10 @@ function withUnits(line: Line, units: string[]): Line {
   const completed = cells.map((cell, column) => {
     const isBare = cell.terms.length === 1 && holdsAmount(cell.terms);
     return isBare
-      ? { ...cell, text: `${cell.text} ${units[column + skipped] ?? ''}` }
+      ? {
+          ...cell,
+          text: `${cell.text.trimEnd()} ${units[column + skipped] ?? ''}`,
+        }
       : cell;
   });
   return cells.length > 1
@@ -161,7 +164,9 @@ function namesColumns(line: Line): boolean {
 /** Rewrites each table as the headings and lines that a plain list would have. */
 export function unfoldTables(written: Line[]): Line[] {
   const lines = withSharesAsGrid(
-    withCommasAsTabs(restack(written).filter(line => !isBlank(line))),
+    withColumnsParted(
+      withCommasAsTabs(restack(written).filter(line => !isBlank(line))),
+    ),
   );
   const plain: Line[][] = [];
   let units: string[] | null = null;

@@ -1,4 +1,5 @@
 import { GROUPS } from '../../../core/schemas/basics.schema';
+import { headsTable } from '../outline/tail';
 import { type Row, rowsIn, type Slot } from '../rows/row';
 import { upTo } from '../runs';
 import { has, is, isMark, type Term } from '../words/terms';
@@ -15,6 +16,7 @@ export function isRemark([first, second]: Term[]): boolean {
 
 /** A title that the reader doesn't know, or a heading that it couldn't read. What follows may belong elsewhere. */
 export function isUnknownTitle(terms: Term[]): boolean {
+  if (headsTable(terms)) return true;
   if (
     terms.length > LONGEST_TITLE ||
     has(terms, 'food', 'with', 'verb', 'not', 'open')

@@ -1,6 +1,6 @@
 import { parseTime } from '../../../core/helpers/time.helper';
 import type { MealKind } from '../vocabulary/calendar';
-import { is, isMark, type Term } from '../words/terms';
+import { is, isMark, type Term, type TermOf } from '../words/terms';
 
 /** Minutes since midnight. An hour with no leading zero and no "am" may mean the afternoon. */
 export type Clock = { minutes: number; mayBeLater: boolean };
@@ -18,16 +18,9 @@ const AFTER_NOON: Partial<Record<MealKind, [from: number, to: number]>> = {
 /** Below this, a bare number after a meal's name counts the meal: "Ara öğün 2". */
 const EARLIEST_BARE_HOUR = 5;
 
-function writtenMinutes(terms: Term[], at: number): number | null {
-  const [before, term, after] = [terms[at - 1], terms[at], terms[at + 1]];
-  if (
-    term?.text === 'noon' &&
-    terms.slice(0, at + 3).some(other => other.text === 'lunch')
-  )
-    return HALF_DAY;
-  if (!is(term, 'number') || is(after, 'otherUnit')) return null;
-  const measures = is(
-    after,
+function measuresFood(term: Term | undefined): boolean {
+  return is(
+    term,
     'unit',
     'size',
     'food',
@@ -36,29 +29,57 @@ function writtenMinutes(terms: Term[], at: number): number | null {
     'filler',
     'dry',
   );
+}
+
+/** "08:30", "8.30" and "0830", though "1.50 ekmek" is a count. */
+function digitalMinutes(
+  { text, value }: TermOf<'number'>,
+  after: Term | undefined,
+): number | null {
+  const mayBeCount =
+    measuresFood(after) &&
+    !text.startsWith('0') &&
+    (value < EARLIEST_BARE_HOUR || value >= 1000);
+  const time =
+    mayBeCount || /^0[.,]/.test(text)
+      ? null
+      : parseTime(text.replace(/^24/, '00'));
+  return time ? Number(time.slice(0, 2)) * 60 + Number(time.slice(3)) : null;
+}
+
+/** The minutes of "12-30", "8;30" and "altı otuz", where the hour is a number of its own. */
+function minutesAfter(terms: Term[], at: number): number | null {
+  const hour = terms[at];
+  if (!is(hour, 'number') || !Number.isInteger(hour.value)) return null;
+  if (hour.upTo)
+    return [30, 45].includes(hour.upTo.value) ? hour.upTo.value : null;
+  const place = at + (is(terms[at + 1], 'comma', 'dash') ? 2 : 1);
+  const next = terms[place];
+  return is(next, 'number') &&
+    [0, 15, 30, 45].includes(next.value) &&
+    !measuresFood(terms[place + 1])
+    ? next.value
+    : null;
+}
+
+/** "saat 8", "4'te", "7 buçukta", "1 gibi", "6 pm". */
+function spokenMinutes(
+  terms: Term[],
+  at: number,
+  hour: TermOf<'number'>,
+): number | null {
+  const [before, after] = [terms[at - 1], terms[at + 1]];
+  const { text, value } = hour;
   if (
-    /^(\d\d?[:.,]\d\d|[012]\d[0-5][05])$/.test(term.text) &&
-    !(
-      measures &&
-      /^\d[.,]|^\d+$/.test(term.text) &&
-      !(term.value > 5 && term.value < 10)
-    )
-  ) {
-    const time = parseTime(term.text.replace(/^24/, '00'));
-    return time ? Number(time.slice(0, 2)) * 60 + Number(time.slice(3)) : null;
-  }
-  if (
-    measures ||
+    measuresFood(after) ||
     after?.text === 'saat' ||
-    !(term.value <= 24) ||
-    term.value % 0.5 > 0
+    !(value <= 24) ||
+    value % 0.5 > 0
   )
     return null;
   const hasSuffix =
-    term.ending === 'at' ||
-    (/^\d+$/.test(term.text) &&
-      !term.upTo &&
-      term.end - term.start > term.text.length);
+    hour.ending === 'at' ||
+    (/^\d+$/.test(text) && !hour.upTo && hour.end - hour.start > text.length);
   const isCued =
     hasSuffix ||
     is(before, 'clock') ||
@@ -67,10 +88,36 @@ function writtenMinutes(terms: Term[], at: number): number | null {
   const standsAlone =
     at > 0 &&
     (!after || isMark(after) || is(after, 'number')) &&
-    term.value >= EARLIEST_BARE_HOUR;
-  return isCued || standsAlone
-    ? term.value * 60 + (before?.text === 'half past' ? 30 : 0)
-    : null;
+    (value >= EARLIEST_BARE_HOUR || /^[a-z]/.test(text));
+  if (!isCued && !standsAlone) return null;
+  // In Turkish, "yarım" is half past twelve.
+  const minutes = value * 60 + (value < 1 ? HALF_DAY : 0);
+  return (
+    minutes +
+    (before?.text === 'half past' ? 30 : (minutesAfter(terms, at) ?? 0))
+  );
+}
+
+function writtenMinutes(terms: Term[], at: number): number | null {
+  const [term, after] = [terms[at], terms[at + 1]];
+  if (
+    term?.text === 'noon' &&
+    terms.slice(0, at + 3).some(other => other.text === 'lunch')
+  )
+    return HALF_DAY;
+  if (!is(term, 'number') || is(after, 'otherUnit') || isMinutes(terms, at))
+    return null;
+  return /^(\d\d?[:.,]\d\d|[012]\d[0-5][05])$/.test(term.text)
+    ? digitalMinutes(term, after)
+    : spokenMinutes(terms, at, term);
+}
+
+/** Whether the number at this place is the minutes of the hour before it. */
+export function isMinutes(terms: Term[], at: number): boolean {
+  return (
+    minutesAfter(terms, at - (is(terms[at - 1], 'comma', 'dash') ? 2 : 1)) !==
+      null && /^(00|15|30|45|otuz|kirk|on)$/.test(terms[at]?.text ?? '')
+  );
 }
 
 /** The time that the term at this place gives, if it gives one. */
@@ -124,4 +171,15 @@ export function clocksIn(terms: Term[], length: number): Clock[] {
       clockAt(terms, start);
     return (!endsRange && clockAt(terms, at)) || [];
   });
+}
+
+/** A time that closes a meal's line: "… 1 süt (saat 08:00)". */
+export function closingClock(terms: Term[]): Clock[] {
+  const at = terms.length - (is(terms[terms.length - 1], 'close') ? 2 : 1);
+  const isSetApart = isMark(terms[at - 1]) || terms[at - 1]?.text === 'saat';
+  const clock =
+    isSetApart &&
+    /^\d\d?[:.]\d\d$/.test(terms[at]?.text ?? '') &&
+    clockAt(terms, at);
+  return clock && !terms.some(term => is(term, 'stop')) ? [clock] : [];
 }

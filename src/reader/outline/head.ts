@@ -2,7 +2,7 @@ import { listsFood } from '../counts/amounts';
 import { upTo } from '../runs';
 import { has, is, isMark, type Term } from '../words/terms';
 
-import { clockAt } from './clock';
+import { clockAt, isMinutes } from './clock';
 
 /** The start of a line that can be a heading, the brackets in it, and the terms after it. */
 export type Head = { head: Term[]; brackets: Term[][]; rest: Term[] };
@@ -15,7 +15,10 @@ function numberBelongs(terms: Term[], at: number): boolean {
   const countsMeal =
     is(before, 'meal', 'dash') &&
     (!after || (isMark(after) && !is(after, 'slash', 'plus')));
-  const isTime = clockAt(terms, at) !== null || !!term?.text.includes(':');
+  const isTime =
+    clockAt(terms, at) !== null ||
+    isMinutes(terms, at) ||
+    !!term?.text.includes(':');
   return isTime || countsMeal || is(after, 'clock', 'otherUnit', 'meal');
 }
 

@@ -4,7 +4,7 @@ import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
-import { clockAt, clocksIn } from './clock';
+import { clockAt, clocksIn, closingClock } from './clock';
 import { type Days, daysIn } from './days';
 import { type Head, MOST_UNKNOWN_WORDS, splitHead } from './head';
 import { type Sitting, sittingsIn } from './sittings';
@@ -147,7 +147,11 @@ export function readHeading(line: Line): Heading | null {
     ),
   );
   return {
-    sittings: sittingsIn(head, clocks, line.text),
+    sittings: sittingsIn(
+      head,
+      clocks.length > 0 ? clocks : closingClock(rest),
+      line.text,
+    ),
     form,
     days: daysIn(only(all, 'day', 'dash')),
     isOption:

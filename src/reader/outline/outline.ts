@@ -78,6 +78,7 @@ export function outlineOf(lines: Line[]): Outline {
     week: null,
     skips: null,
     inTotals: false,
+    inRecall: false,
     aside: [],
     keys: new Set(),
     headed: headedKinds(lines),
@@ -88,11 +89,12 @@ export function outlineOf(lines: Line[]): Outline {
     if (
       takeWeek(place, line) ||
       takeDay(place, line, ahead) ||
-      takeMeal(place, line) ||
+      takeMeal(place, line, ahead[0]) ||
       takeTotals(place, line, ahead[0])
     )
       return;
     if (outline.sections.length === 0) {
+      place.inRecall ||= has(line.terms, 'recall');
       outline.header.push(line);
       headerTexts.add(line.text.trim());
       return;

@@ -32,6 +32,8 @@ export type Place = {
   /** In a week or a day that the list has no room for. */
   skips: 'week' | 'day' | null;
   inTotals: boolean;
+  /** The meals so far are what the person used to eat, and the plan is still to come. */
+  inRecall: boolean;
   /** The lines since a title such as "Öneriler" ended the last meal. */
   aside: Line[];
   /** The keys of the meals so far. */

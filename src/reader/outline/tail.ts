@@ -1,5 +1,5 @@
 import type { Line } from '../lines/line';
-import { groupNamedBy, has, is, isMark, only } from '../words/terms';
+import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
 import type { Section } from './heading';
 
@@ -24,6 +24,20 @@ function isTitle({ terms }: Line): boolean {
   );
 }
 
+/** "1 dilim ekmek yerine", "Meyveler" and "1 porsiyon ne kadar?" head an exchange table. */
+export function headsTable(terms: Term[]): boolean {
+  const words = terms.filter(term => !isMark(term));
+  const last = words[words.length - 1];
+  const isGroups =
+    words.length === 1 && !!groupNamedBy(last) && last?.ending === 'plural';
+  return (
+    isGroups ||
+    is(last, 'instead') ||
+    (last?.text === '?' &&
+      words.some(word => /^(ne|nedir|kac|what|how)$/.test(word.text)))
+  );
+}
+
 /**
  * Nothing marks where the last meal ends. Lines under it that are written unlike those of the
  * other meals are what comes after the plan: remarks, or at least doubtful.
@@ -42,8 +56,9 @@ export function markTail(sections: Section[]): void {
   const othersDefine = earlier.some(({ lines }) =>
     lines.some(line => has(line.terms.slice(1), 'colon')),
   );
-  let [sawFood, isPastTitle] = [false, false];
+  let [sawFood, isPastTitle, inTable] = [false, false, false];
   last.lines = last.lines.map(line => {
+    inTable ||= sawFood && !line.isRemark && headsTable(line.terms);
     const isProse =
       has(line.terms, 'verb') || only(line.terms, 'unknown').length > 1;
     const isRemark =
@@ -52,7 +67,7 @@ export function markTail(sections: Section[]): void {
         (defines(line) && !othersDefine));
     const marked: Line = {
       ...line,
-      isRemark: line.isRemark || isRemark,
+      isRemark: line.isRemark || isRemark || inTable,
       flag: line.flag ?? (isPastTitle ? 'unclearPlace' : null),
     };
     isPastTitle ||= sawFood && isTitle(line);

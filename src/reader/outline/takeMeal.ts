@@ -5,6 +5,7 @@ import { has, is } from '../words/terms';
 
 import { type Heading, readHeading, type Section } from './heading';
 import type { Place } from './place';
+import { isMainMeal } from './sittings';
 
 /** More lines than this between two meals are a chapter of their own, and no remark. */
 const LONGEST_ASIDE = 12;
@@ -82,6 +83,15 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
     section.heading = whole ?? section.heading;
     section.lines.push(...lines);
   } else {
+    if (
+      place.inRecall &&
+      heading.sittings.some(
+        ({ kind, key }) => isMainMeal(kind) && place.keys.has(key),
+      )
+    ) {
+      outline.sections.length = 0;
+      place.inRecall = false;
+    }
     const last = outline.sections[outline.sections.length - 1];
     if (!last)
       outline.sections.push(
@@ -103,9 +113,31 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
 }
 
 /** Among proper headings, a sentence about a meal is advice, unless nothing else gives that meal. */
-export function takeMeal(place: Place, line: Line): boolean {
+export function takeMeal(
+  place: Place,
+  line: Line,
+  next: Line | undefined,
+): boolean {
   const heading = line.isRemark ? null : readHeading(line);
-  if (!heading) return false;
+  // Under a meal's heading, "Aç karnına 2 ceviz" is one of its lines.
+  if (
+    !heading ||
+    (place.section &&
+      heading.rest.length > 0 &&
+      heading.sittings[0]?.kind === 'waking' &&
+      place.section.heading.rest.length === 0)
+  )
+    return false;
+  // A time under a meal's last food, with no food after it, is that meal's.
+  const timed =
+    place.section &&
+    heading.rest.length === 0 &&
+    !heading.sittings[0]?.name &&
+    completed({ ...place.section, lines: [] }, heading);
+  if (place.section && timed && (!next || readHeading(next))) {
+    place.section.heading = timed;
+    return true;
+  }
   const isAside = heading.form === 'prose' && place.headed.size > 1;
   if (!isAside) openMeal(place, line, heading);
   else if (heading.sittings.some(({ kind }) => place.headed.has(kind)))

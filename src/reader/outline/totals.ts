@@ -20,7 +20,7 @@ function announcesTotals({ terms }: Line): boolean {
 }
 
 function totalIn({ named, amounts }: Phrase): Total[] {
-  const numbered = amounts.filter(amount => amount.number);
+  const numbered = amounts.filter(({ number, unit }) => number && !unit);
   const stated = statedIn(amounts, named);
   const { number } = stated ?? {};
   // Several bare numbers after a group are its nutrients.

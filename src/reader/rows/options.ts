@@ -1,5 +1,12 @@
 import type { Phrase } from './phrases';
-import { flagAll, groupOf, type Row, type Slot, waysToFill } from './row';
+import {
+  firstServings,
+  flagAll,
+  groupOf,
+  type Row,
+  type Slot,
+  waysToFill,
+} from './row';
 import { isCount } from './servings';
 
 /** What a phrase gave: its own food, foods added in brackets, and counts stated for it. */
@@ -43,14 +50,22 @@ function chooseBetween(sides: Slot[][]): Slot[] {
   return slots;
 }
 
-/** Whether the foods after an "or" repeat a group from before it, and so make an option of their own. */
-function mirrors(side: Slot[], next: Part | undefined): boolean {
-  return (
-    next?.phrase.joiner === 'and' &&
-    side
-      .slice(-MOST_IN_AN_OPTION, -1)
-      .some(slot => groupOf(slot) === groupOf(next.slots[0]))
-  );
+/**
+ * Whether the foods after an "or" make one option together: the second repeats a group from before
+ * it, or makes up what the first lacks ("60 g peynir veya 30 g peynir + 1 yumurta").
+ */
+function mirrors(
+  side: Slot[],
+  offered: Slot[],
+  next: Part | undefined,
+): boolean {
+  if (next?.phrase.joiner !== 'and') return false;
+  const countOf = (slots: Slot[]): number =>
+    firstServings(slots)[0]?.[0]?.count ?? 0;
+  const isShort = countOf(offered) < countOf(side.slice(-1));
+  return side
+    .slice(-MOST_IN_AN_OPTION, isShort ? undefined : -1)
+    .some(slot => groupOf(slot) === groupOf(next.slots[0]));
 }
 
 /** The parts of a line as slots, with what "veya" or a slash joins as options of one. */
@@ -86,7 +101,7 @@ export function joinOptions(parts: Part[]): Slot[] {
     else if (
       own.length === 1 &&
       groupOf(before) === groupOf(own[0]) &&
-      !mirrors(side, parts[at + 1])
+      !mirrors(side, own, parts[at + 1])
     )
       before.push(...waysToFill(own));
     else sides.push(own);

@@ -78,6 +78,27 @@ function amountsIn({ terms }: Bracket): Amount[] {
   return isAll ? only(read, 'amount') : [];
 }
 
+/** "(süzünce 80 g kalır)" gives a weight, and is a remark too. */
+function weightsIn({ terms }: Bracket): Amount[] {
+  if (
+    has(
+      terms,
+      'food',
+      'ingredient',
+      'not',
+      'sometimes',
+      'instead',
+      'habit',
+      'daily',
+      'otherUnit',
+    )
+  )
+    return [];
+  return only(withAmounts(terms), 'amount')
+    .filter(({ number, unit }) => number && unit === 'gram')
+    .slice(0, 1);
+}
+
 /** "Makarna (çiğ)" and "kaşar (light)" are counted differently, so the bracket is part of the name. */
 export function isPartOfName({ terms }: Bracket): boolean {
   return (
@@ -97,7 +118,10 @@ function phraseOf(atoms: Atom[], joiner: Joiner): Phrase {
       const inside = amountsIn(atom).slice(0, LONGEST_PHRASE);
       amounts.push(...inside);
       if (isPartOfName(atom)) words.push(...atom.terms);
-      else if (inside.length === 0) brackets.push(atom);
+      else if (inside.length === 0) {
+        brackets.push(atom);
+        amounts.push(...weightsIn(atom));
+      }
     }
   }
   const [start, end] = [

@@ -99,6 +99,16 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   )
     return 'note';
   if (!named) return roleOfUnknown(phrase, sentence);
+  // "Yumurta haftada 3 adet" is a limit for the week.
+  if (
+    words.some(
+      word =>
+        word.text === 'haftada' &&
+        word.start > named.term.start &&
+        word.start < (amounts[0]?.start ?? 0),
+    )
+  )
+    return 'note';
   if (!has(words, 'not')) return sentence.isOccasional ? 'aside' : 'item';
   // In "2 yumurta sarısını yemeyin", what is forbidden may be something else.
   const forbidsAnother = only(words, 'unknown', 'filler').some(

@@ -41,7 +41,7 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
       has(leading, 'habit', 'daily', 'instead') ||
       has(words, 'equals') ||
       is(words[0], 'not'),
-    isOccasional: has(leading, 'sometimes') || hasPreamble,
+    isOccasional: has(leading, 'sometimes', 'dayWord') || hasPreamble,
     namesFree:
       has([...words, ...remarks], 'free') ||
       phrases.some(

@@ -38,7 +38,11 @@ function continuesSeries(phrases: Phrase[], at: number): boolean {
   if (!before?.named || !phrase || !isBareFood(phrase)) return false;
   if (offers(phrase)) return !isFree(before.named.food);
   if (before.named.food.group !== phrase.named?.food.group) return false;
-  if (phrase.joiner === 'dash') return true;
+  if (
+    phrase.joiner === 'dash' ||
+    (phrase.joiner === 'comma' && offers(before) && isBareFood(before))
+  )
+    return true;
   const ahead = phrases
     .slice(at, at + LONGEST_SERIES)
     .find(next => next.joiner !== 'comma' || !isBareFood(next));
@@ -50,9 +54,13 @@ function continuesSeries(phrases: Phrase[], at: number): boolean {
 
 /** "Birer dilim ekmek ve peynir": one of each. */
 function isForEach({ amounts }: Phrase): boolean {
-  return amounts.some(({ number }) =>
-    /^(?!quart).*[ae]r$/.test(number?.text ?? ''),
-  );
+  const number = amounts[0]?.number;
+  if (!number || number.upTo) return false;
+  const hasSuffix =
+    /^\d$/.test(number.text) &&
+    Number.isInteger(number.value) &&
+    number.end - number.start >= "1'er".length;
+  return hasSuffix || /^(?!quart).*[ae]r$/.test(number.text);
 }
 
 function borrow(phrase: Phrase, { amounts }: Phrase): Phrase {

@@ -1,5 +1,8 @@
+import type { PortionSize } from '../../../core/schemas/basics.schema';
+import type { Amount } from '../counts/amounts';
+import { type Named, nameOf, tableIdOf } from '../counts/named';
 import { statedIn, weigh } from '../counts/weigh';
-import { has, is } from '../words/terms';
+import { has } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import type { Phrase } from './phrases';
@@ -24,17 +27,30 @@ export function isCount({ amounts, named, words }: Phrase): boolean {
   );
 }
 
-/** "1 meyve (muz)" names its food, and the starred-fruit limit needs to know which. */
-function exampleIn({
-  named,
-  brackets,
-}: Phrase): { foodId: string } | undefined {
-  const [term, ...others] = brackets.flatMap(({ terms }) => terms);
-  if (others.length > 0 || !is(term, 'food') || named?.food.kind !== 'group')
-    return undefined;
-  return term.food.kind === 'table' && term.food.group === named.food.group
-    ? { foodId: term.food.like.id }
-    : undefined;
+/** The one food that a bracket narrows its phrase down to: "1 meyve (muz)", "60 g peynir (kaşar)". */
+function narrowedTo({ named, brackets, amounts }: Phrase): Named | null {
+  const terms = brackets.flatMap(bracket => bracket.terms);
+  const inner = terms.length === 1 ? nameOf(terms, amounts) : null;
+  return inner?.food.kind === 'table' && inner.food.group === named?.food.group
+    ? inner
+    : null;
+}
+
+/** The starred-fruit limit needs to know a stated row's food. A worked row is flagged if it would count otherwise. */
+function narrow(
+  row: Row,
+  phrase: Phrase,
+  amounts: Amount[],
+  size: PortionSize,
+): Row {
+  const named = narrowedTo(phrase);
+  if (!named) return row;
+  if (row.countSource === 'stated')
+    return { ...row, foodId: tableIdOf(named.food) };
+  const [other] = weigh(amounts, named, [], size);
+  return other?.flagReason || other?.count === row.count
+    ? row
+    : { ...row, flagReason: row.flagReason ?? 'guessedFood' };
 }
 
 function servingOf(
@@ -71,9 +87,9 @@ function servingOf(
     ]),
     sourceLine: source,
   };
-  const example = stated && exampleIn(phrase);
+
   return weigh(amounts, phrase.named, words, size).map(reading =>
-    Object.assign(reading, wording, example),
+    narrow(Object.assign(reading, wording), phrase, amounts, size),
   );
 }
 

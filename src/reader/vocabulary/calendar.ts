@@ -1,12 +1,12 @@
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 
 export const MEAL_NAMES = {
-  waking: `uyanınca, uyanır uyanmaz, kalkınca, uyanış, kalkış, uyandığınızda, güne başlarken,
+  waking: `uyanınca, uyanır uyanmaz, kalkınca, aç karnına, uyanış, kalkış, uyandığınızda, güne başlarken,
     on waking, upon waking, early morning, wake up`,
   breakfast: `kahvaltı, kahv, sabah, sbh, sabahleyin, sabah kahvaltısı, sabah öğünü, sahur, sahur yemeği,
     brunch, breakfast, bkfst, bfast, morning, morning meal`,
   midMorning: `kuşluk, kuşluk vakti, öğleden önce, mid morning, midmorning, elevenses`,
-  lunch: `öğle, öğlen, öğl, öğleyin, öğle yemeği, öğlen yemeği, öğle öğünü, lunch, luncheon, noon,
+  lunch: `öğle, öğlen, öğl, öğln, öğleyin, öğle yemeği, öğlen yemeği, öğle öğünü, lunch, luncheon, noon,
     midday, noon meal, midday meal, lunchtime`,
   afternoon: `ikindi, ikindi vakti, ikindi kahvaltısı, ikindi çayı, öğleden sonra, akşamüstü, akşam üstü,
     akşamüzeri, akşam üzeri, beş çayı, çay saati, afternoon, mid afternoon, midafternoon, teatime,
@@ -16,7 +16,7 @@ export const MEAL_NAMES = {
   night: `gece, geceleyin, gece yemeği, gece öğünü, yatarken, yatmadan, yatmadan önce, yatsı, uyumadan,
     uyumadan önce, uyku öncesi,  yatmadan evvel, yatma saati, teravih sonrası, teravihten, uykudan,
     yatma öncesi, yatış öncesi, bedtime, bed time, before bed, night, hs`,
-  snack: `ara, ara öğün, ara öğünü, ara ö, a ö, aö, atıştırma, atıştırmalık, antrenman öncesi,
+  snack: `ara, aramız, ara öğün, ara öğünü, ara ö, a ö, aö, atıştırma, atıştırmalık, antrenman öncesi,
     antrenman sonrası, spor öncesi, spor sonrası, egzersiz öncesi, egzersiz sonrası, spordan, antrenmandan, antremandan, antreman öncesi,
     antreman sonrası, antrenman bitince, idmandan, idman öncesi, idman sonrası, egzersizden, okuldan,
     beslenme saati, beslenme çantası, teneffüs,

@@ -209,7 +209,8 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
 };
 
 /** After another food, these name what the whole is: "brokoli çorbası", "chicken soup". */
-export const HEAD_WORDS = `çorba, ekmek, pilav, makarna, köfte, döner, pirzola, biftek, bonfile, kıyma, kuşbaşı, füme, but, ciğer, kavurma, salam, jambon, lavaş, yoğurt, salata, çay, kahve, bisküvi, kraker, galeta, gevrek,
+export const HEAD_WORDS = `çorba, ekmek, pilav, makarna, köfte, döner, pirzola, biftek, bonfile, kıyma, kuşbaşı, füme, but, ciğer, kavurma, salam, jambon, külbastı, tortilla, grissini, etimek, simit, yufka, bazlama, erişte, pide, wasa,
+  lavaş, yoğurt, salata, çay, kahve, bisküvi, kraker, galeta, gevrek,
   kek, bar, reçel, turşu, sos, soup, bread, toast, salad, tea, juice, oil, cracker, cereal, cake, pie,
   jam, yogurt, cheese, meatball, steak, chop`;
 

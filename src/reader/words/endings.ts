@@ -4,7 +4,8 @@ import type { Marker } from '../vocabulary/markers';
 const ENDINGS = {
   plural: 'ler lar s es',
   // Also the object case, which reads the same.
-  owned: 'i u si su yi yu leri lari ni nu ini unu sini sunu niz nuz iniz unuz',
+  owned:
+    'i u si su yi yu leri lari ni nu ini unu sini sunu niz nuz iniz unuz miz muz imiz umuz',
   at: 'de da te ta nde nda inde inda unde unda sinde sinda lerde larda lerinde larinda nizda nizde inizde',
   from: 'den dan ten tan nden ndan inden indan unden undan sinden sindan lerden lardan lerinden larindan',
   with: 'le la yle yla iyle iyla uyla siyle siyla lerle larla',
@@ -47,8 +48,8 @@ type VerbKind = Marker | 'participle';
 
 /** What the ending of an unknown word shows it to be. The first that fits applies. */
 const VERB_ENDINGS: [RegExp, VerbKind][] = [
-  // istemezseniz, sevmiyorsan
-  [/..m([ae]z|[iu]yor)s[ae](n|niz)?$/, 'instead'],
+  // istemezseniz, sevmiyorsan, yemediğiniz
+  [/..m(([ae]z|[iu]yor)s[ae](n|niz)?|[ae]digin(iz)?(d[ae])?)$/, 'instead'],
   // acıkırsanız, varsa
   [/..[ry]s[ae](n|niz)?$/, 'sometimes'],
   // yemeyin, almıyoruz, olmamalı

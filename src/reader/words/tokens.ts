@@ -25,6 +25,9 @@ export type Token = Span & {
   text: string;
 };
 
+/** Old PDFs give Turkish letters as Icelandic ones. */
+const STANDS_FOR: Record<string, string> = { ð: 'g', þ: 's', ý: 'i', '×': 'x' };
+
 const SUFFIX = /(?:['’`´]\p{L}{1,6})?/u.source;
 const PATTERNS: [Token['kind'] | null, string][] = [
   // Keycap emoji and smileys.
@@ -63,7 +66,14 @@ export function tokenize(text: string): Token[] {
       kind,
       text:
         kind === 'word' && !isPlain
-          ? fold(bare.normalize('NFKC')).replace('×', 'x')
+          ? fold(
+              bare
+                .normalize('NFKC')
+                .replace(
+                  /[ðÐþÞýÝ×]/g,
+                  sign => STANDS_FOR[sign.toLowerCase()] ?? sign,
+                ),
+            )
           : bare,
       start: match.index,
       end: match.index + written.length,

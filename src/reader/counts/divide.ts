@@ -138,14 +138,12 @@ function byRuleOfThumb(quantity: Quantity, food: Food): Share | null {
   return null;
 }
 
-/** The classic hand-out has one yogurt, whatever its fat. */
-function countedAs(food: Food, size: PortionSize): Food {
-  return (
-    (size === 'classic' &&
-      food.id.startsWith('yogurt-') &&
-      findFood('yogurt')) ||
-    food
-  );
+/** The classic hand-out has one yogurt, whatever its fat. It counts what a lighter one's own amount doesn't divide. */
+function countedAs(quantity: Quantity, food: Food, size: PortionSize): Food {
+  if (size !== 'classic' || !food.id.startsWith('yogurt-')) return food;
+  return Number.isInteger(byPortion(quantity, food, size)?.exchanges)
+    ? food
+    : (findFood('yogurt') ?? food);
 }
 
 /**
@@ -162,7 +160,7 @@ export function divide(
   tableFood: Food,
   size: PortionSize,
 ): Share {
-  const food = countedAs(tableFood, size);
+  const food = countedAs(quantity, tableFood, size);
   const published =
     size === 'classic' &&
     isScaledDown(food) &&

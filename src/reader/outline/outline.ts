@@ -26,8 +26,20 @@ function isGroupTitle({ terms }: Line): boolean {
   );
 }
 
+/** Before a heading or another count, "meyve değişimi" is a row that has lost its number. */
+function opensTable(next: Line): boolean {
+  const isCount =
+    next.terms.length <= 3 &&
+    next.terms.some(term => is(term, 'unit') && term.unit === 'exchange');
+  return !isCount && !readHeading(next);
+}
+
 /** "Yasaklar" and "Süt değişimi" end the plan, though a meal may list its foods under such group titles. */
-function endsMeal(line: Line, { section, headed }: Place): boolean {
+function endsMeal(
+  line: Line,
+  next: Line | undefined,
+  { section, headed }: Place,
+): boolean {
   const words = upTo(line.terms, term => is(term, 'open')).filter(
     term => !isMark(term),
   );
@@ -100,7 +112,7 @@ export function outlineOf(lines: Line[]): Outline {
       return;
     }
     // The page's title, come again at the top of the next page, ends nothing.
-    if (!headerTexts.has(line.text.trim()) && endsMeal(line, place))
+    if (!headerTexts.has(line.text.trim()) && endsMeal(line, ahead[0], place))
       place.section = null;
     (place.section?.lines ?? place.aside).push(line);
   });

@@ -6,7 +6,7 @@ import { has } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import type { Phrase } from './phrases';
-import type { Context, Serving, Slot } from './row';
+import type { Context, Row, Serving, Slot } from './row';
 import {
   amountTextOf,
   endOf,

@@ -1,4 +1,11 @@
 import getPort from 'get-port';
+import type { ProxyOptions } from 'vite';
+
+/** Left alone, the proxy keeps a browser's stream open after the API has cut it. */
+const passOnCuts: ProxyOptions['configure'] = proxy =>
+  proxy.on('proxyRes', (from, _, to) =>
+    from.on('close', () => from.complete || to.destroy()),
+  );
 
 /** PORT, or Vite's usual one, or any free port if that is taken. */
 export async function freeWebAddress(): Promise<string> {
@@ -18,7 +25,7 @@ export async function serveWebApp(
     server: {
       port: Number(new URL(address).port),
       strictPort: true,
-      proxy: { '^/(?!app/|$)': apiAddress },
+      proxy: { '^/(?!app/|$)': { target: apiAddress, configure: passOnCuts } },
       warmup: { clientFiles: ['./main.tsx'] },
     },
   });

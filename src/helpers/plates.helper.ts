@@ -1,4 +1,7 @@
+import { dequal } from 'dequal/lite';
+
 import type { Menu, MenuChoice, MenuMeal } from '../../core/rules/menu';
+import { isHeld } from '../../core/rules/row';
 import type { RowRecord } from '../../core/schemas/day.schema';
 
 /** What one tick stands for: a row, or all the rows of a mixed dish. */
@@ -60,4 +63,14 @@ export function notesFor(menu: Menu, { itemId }: RowRecord): string[] {
     );
     return plate ? [...plate.notes, ...meal.notes] : [];
   });
+}
+
+/** Deep equality, made quick: an untouched record only repeats its item, but for its list's id. */
+export function isSameMeal(a: MenuMeal, b: MenuMeal): boolean {
+  const essence = ({ meal, choices, rows }: MenuMeal): unknown[] => [
+    meal,
+    choices,
+    rows.map(({ record }) => (isHeld(record) ? record : record.listId)),
+  ];
+  return dequal(essence(a), essence(b));
 }

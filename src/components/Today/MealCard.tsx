@@ -8,7 +8,7 @@ import { swappedParts } from '../../../core/rules/row';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { type Blocked, useDayActions } from '../../context/dayActions';
 import { useTheme } from '../../context/theme';
-import { coursesOf, isEaten } from '../../helpers/plates.helper';
+import { coursesOf, isEaten, isSameMeal } from '../../helpers/plates.helper';
 import type { NextMeal } from '../../hooks/useNextMeal';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
@@ -29,6 +29,13 @@ type Props = {
   crowded?: 'open' | 'folded';
   blocked?: Blocked;
 };
+
+function isUnchanged(
+  { served: before, ...restBefore }: Props,
+  { served: after, ...restAfter }: Props,
+): boolean {
+  return isSameMeal(before, after) && dequal(restBefore, restAfter);
+}
 
 export const MealCard = memo(function MealCard({
   served,
@@ -115,7 +122,7 @@ export const MealCard = memo(function MealCard({
       )}
     </Box>
   );
-}, dequal);
+}, isUnchanged);
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 2 },

@@ -50,13 +50,14 @@ const CHECKS: Record<string, (out: string) => string[] | Promise<string[]>> = {
 
 async function main(): Promise<void> {
   const out = await mkdtemp(join(tmpdir(), 'denk-phones-'));
+  const checking = Object.entries(CHECKS).map(async ([name, check]) => {
+    const faults = await check(out);
+    const verdict = faults.length > 0 ? 'FAILED' : 'ok';
+    console.log([`${verdict}: ${name}`, ...faults].join('\n  '));
+    if (faults.length > 0) process.exitCode = 1;
+  });
   try {
-    for (const [name, check] of Object.entries(CHECKS)) {
-      const faults = await check(out);
-      const verdict = faults.length > 0 ? 'FAILED' : 'ok';
-      console.log([`${verdict}: ${name}`, ...faults].join('\n  '));
-      if (faults.length > 0) process.exitCode = 1;
-    }
+    await Promise.all(checking);
   } finally {
     await rm(out, { recursive: true });
   }

@@ -13,9 +13,9 @@ type Run = {
   /** Why the last reading of these very files did not go straight on to Review. */
   outcome: Outcome | null;
   start: () => void;
-  stop: () => void;
 };
 
+/** A reading stops when its files change or the screen is left. */
 export function useReading(files: PageFile[]): Run {
   const { reader } = useServices().reading;
   const review = useOpenReview();
@@ -25,7 +25,13 @@ export function useReading(files: PageFile[]): Run {
     outcome: Outcome;
   } | null>(null);
   const running = useRef<AbortController | null>(null);
-  useEffect(() => () => running.current?.abort(), []);
+  useEffect(
+    () => () => {
+      running.current?.abort();
+      setProgress(null);
+    },
+    [files],
+  );
 
   async function start(): Promise<void> {
     running.current?.abort();
@@ -54,9 +60,5 @@ export function useReading(files: PageFile[]): Run {
     progress,
     outcome: ended?.files === files ? ended.outcome : null,
     start,
-    stop() {
-      running.current?.abort();
-      setProgress(null);
-    },
   };
 }

@@ -24,7 +24,7 @@ export default function ScanScreen({ route }: ScreenProps<'Scan'>): ReactNode {
   const { Host } = useServices().reading;
   const pages = usePages(route.params?.from);
   const { files, leftOut } = pages;
-  const { progress, outcome, start, stop } = useReading(files);
+  const { progress, outcome, start } = useReading(files);
   // Cancel takes the place of Read, where a double tap would throw the pages away.
   const canCancel = useSlow(progress !== null);
   const isFull = files.length === LIMITS.pages;
@@ -36,7 +36,6 @@ export default function ScanScreen({ route }: ScreenProps<'Scan'>): ReactNode {
   }, [outcome, isFull]);
 
   function cancel(): void {
-    stop();
     pages.remove(files);
     toast({ text: t('scan.cancelled') });
   }

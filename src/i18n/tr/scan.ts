@@ -58,9 +58,9 @@ export const scan: typeof english = {
     blurred:
       'Çok bulanık ya da el yazısı. İyi ışıkta, cihazı sabit tutarak yeniden çekin.',
     corrupt:
-      'Dosya bozuk ya da burada açılamayan bir türde. JPEG, PNG veya PDF kullanın.',
+      'Bozuk ya da burada açılamayan bir türde. JPEG, PNG veya PDF kullanın.',
     locked:
-      'Dosya şifreli. Şifresiz bir kopyasını ya da sayfaların ekran görüntülerini kullanın.',
+      'Şifreyle korunuyor. Şifresiz bir kopyasını ya da sayfaların ekran görüntülerini kullanın.',
     tooManyBytes:
       '{{megabytes}} MB sınırını aşıyor. Daha küçük bir kopyasını kullanın.',
     tooManyPixels:

@@ -9,10 +9,13 @@ import {
   overlapX,
   overlapY,
   runsOf,
+  widthOf,
 } from './geometry';
 import { isHeading, isLabel } from './labels';
 import { inRows, joined, type Phrase } from './phrases';
 import type { Cell, Table } from './table';
+
+type Place = { phrase: Phrase; top: number; left: number; right: number };
 
 export type RuledTable = { box: Box; phrases: Phrase[]; table: Table };
 
@@ -76,28 +79,31 @@ function touchingSets(rules: Box[], slack: number): Box[][] {
 /** A cell is known by the rules above it and to its left, so a merged cell is in its first row. */
 function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
   const bounds = around(frame);
-  const placed = phrases.map(phrase => {
-    const [x, y] = [centreX(phrase.box), centreY(phrase.box)];
-    const walls = frame
-      .filter(rule => isUpright(rule) && rule.top < y && y < rule.bottom)
-      .map(centreX);
-    const floors = frame
-      .filter(
-        rule =>
-          !isUpright(rule) &&
-          rule.left < x &&
-          x < rule.right &&
-          !underlines(rule, phrase.box, textHeight),
-      )
-      .map(centreY);
-    return {
+  const drawn = phrases.map(phrase =>
+    placeOf(
       phrase,
-      top: Math.max(bounds.top, ...floors.filter(floor => floor < y)),
-      left: Math.max(bounds.left, ...walls.filter(wall => wall < x)),
-      right: Math.min(bounds.right, ...walls.filter(wall => wall > x)),
-    };
+      frame.filter(
+        rule =>
+          passes(rule, phrase.box) && !underlines(rule, phrase.box, textHeight),
+      ),
+      bounds,
+    ),
+  );
+  // Rules cannot be seen on dark shading: several labels in one cell are parted by the rules beside it.
+  const long = frame.filter(
+    rule => isUpright(rule) || widthOf(rule) > widthOf(bounds) / 2,
+  );
+  const placed = drawn.map(place => {
+    const mates = drawn
+      .filter(({ top, left }) => top === place.top && left === place.left)
+      .map(({ phrase }) => phrase);
+    const headings = mates.filter(isHeading).length;
+    const isRowOfTitles = mates.length > 2 && inRows(mates).length === 1;
+    return isRowOfTitles || headings > Math.max(1, mates.length / 3)
+      ? placeOf(place.phrase, long, bounds)
+      : place;
   });
-  const along = (edge: 'top' | 'left'): (typeof placed)[] =>
+  const along = (edge: 'top' | 'left'): Place[][] =>
     runsOf(
       [...placed].sort((a, b) => a[edge] - b[edge]),
       (place, run) =>
@@ -122,4 +128,22 @@ function underlines(rule: Box, text: Box, textHeight: number): boolean {
     Math.abs(rule.left - text.left) + Math.abs(rule.right - text.right) <
     textHeight / 2
   );
+}
+
+function passes(rule: Box, text: Box): boolean {
+  return isUpright(rule)
+    ? rule.top < centreY(text) && centreY(text) < rule.bottom
+    : rule.left < centreX(text) && centreX(text) < rule.right;
+}
+
+function placeOf(phrase: Phrase, rules: Box[], bounds: Box): Place {
+  const [x, y] = [centreX(phrase.box), centreY(phrase.box)];
+  const walls = rules.filter(isUpright).map(centreX);
+  const floors = rules.filter(rule => !isUpright(rule)).map(centreY);
+  return {
+    phrase,
+    top: Math.max(bounds.top, ...floors.filter(floor => floor < y)),
+    left: Math.max(bounds.left, ...walls.filter(wall => wall < x)),
+    right: Math.min(bounds.right, ...walls.filter(wall => wall > x)),
+  };
 }

@@ -142,7 +142,9 @@ function adopt(strips: Strip[], mark: Mark): boolean {
     .filter(({ box }) =>
       overlapX(box, mark.box) > 0
         ? overlapY(box, mark.box) > -0.2 * LINE
-        : overlapY(box, mark.box) > 0 && overlapX(box, mark.box) > -0.6 * LINE,
+        : overlapY(box, mark.box) > 0 &&
+          overlapX(box, mark.box) >
+            -(mark.box.left < box.left ? 0.2 : 0.6) * LINE,
     )
     .sort((a, b) => offset(a) - offset(b));
   nearest?.marks.push(mark);

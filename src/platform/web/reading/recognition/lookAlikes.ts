@@ -16,6 +16,7 @@ const IN_A_LINE: Repair[] = [
   // A stroke that is no word, where an amount is due.
   [/(?<=^|[(+]|[,:+] )[lIİıi|!\]](?= |[/,.-]\d)/g, { text: '1' }],
   [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
+  [/(?<=^|\(|\+ ?)Z(?= \p{Ll})/gu, { text: '2', confidence: GUESSED }],
   // A letter that leads into a number, or stands inside one.
   [/(?<=^|[ +])S(?=\d)|(?<=\d)S(?=\d)/g, { text: '5', confidence: GUESSED }],
   [/(?<=^|[ +\d:])[lIı](?=\d)/g, { text: '1', confidence: GUESSED }],

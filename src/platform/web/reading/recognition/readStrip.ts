@@ -9,7 +9,7 @@ import { isDash, type Strip } from '../picture/strips';
 import type { Engines, Model } from './engine';
 import { repaired, withHalves } from './lookAlikes';
 import { type Opinion, textOf, vote } from './vote';
-import { bestSpelt, toWords, withDividers } from './words';
+import { bestSpelt, toWords, withComma, withDividers } from './words';
 
 export const AS_IT_IS: Treatment = { stretch: 1, sharpen: 0 };
 const SHARPER: Treatment = { stretch: 1.1, sharpen: 1.5 };
@@ -60,7 +60,7 @@ export async function readStrip(
     toWords(glyphs, box),
   );
   const words = toWords(vote(first, others), box).map(word =>
-    bestSpelt(word, rivals),
+    withComma(bestSpelt(word, rivals), strip),
   );
   return withDividers(words, dividersOf(strip));
 }

@@ -1,6 +1,11 @@
 import { PageError } from '../../../../reader/layout/failures';
-import { shareOf, widthOf } from '../../../../reader/layout/geometry';
-import type { Box, RecognizedPage } from '../../../../types/recognition.type';
+import { boundsOf, shareOf, widthOf } from '../../../../reader/layout/geometry';
+import { isDoubtful } from '../../../../reader/layout/sourceLine';
+import type {
+  Box,
+  RecognizedPage,
+  Word,
+} from '../../../../types/recognition.type';
 import { cutOut } from '../picture/cutOut';
 import { type Gray, upsideDown } from '../picture/gray';
 import { darknessOf, evened } from '../picture/ink';
@@ -24,10 +29,24 @@ export async function recognizePhoto(
   engines: Engines,
 ): Promise<RecognizedPage> {
   const { ink, rules, strips } = await upright(prepared(photo), engines);
-  const words = await Promise.all(
+  const lines = await Promise.all(
     strips.map(strip => readStrip(strip, ink, engines)),
   );
-  return { width: ink.width, height: ink.height, words: words.flat(), rules };
+  return {
+    width: ink.width,
+    height: ink.height,
+    words: lines.filter(line => !isOffPaper(line, ink)).flat(),
+    rules,
+  };
+}
+
+/** Print has a margin around it, so marks at the very edge that spell nothing are the table top's. */
+function isOffPaper(line: Word[], { width, height }: Gray): boolean {
+  const { left, top, right, bottom } = boundsOf(line);
+  return (
+    Math.min(left, top, width - right, height - bottom) < LINE &&
+    !line.some(word => /\p{L}{3}/u.test(word.text) && !isDoubtful(word))
+  );
 }
 
 function prepared(photo: Gray): Sheet {

@@ -8,8 +8,8 @@ export type Opinion = { model: Model; glyphs: Glyph[] };
 /** What each reading has at one place in the line. */
 type Ballot = Opinion[];
 
-/** The Turkish model cannot write these, nor the English one those. */
-const SIGN = /[+=½]/;
+/** The Turkish model misses these, and the English one cannot write those. */
+const SIGN = /[+=½%]/;
 const TURKISH_ONLY = /[çğıöşüâÇĞİÖŞÜ]/;
 const DIGIT = /\d/;
 const WITHIN_NUMBER = /[\d.,:/-]/;
@@ -110,14 +110,14 @@ function turkishSlots(line: string): Set<number> {
 function confidenceOf({ glyphs }: Opinion): number {
   return glyphs.length > 0
     ? Math.min(...glyphs.map(({ confidence }) => confidence))
-    : 0.8;
+    : 1;
 }
 
 function elect(ballot: Ballot, turkishWeight: number): Glyph[] {
   const weightOf = (opinion: Opinion): number =>
     (opinion.model === 'tur' ? turkishWeight : 1) *
     // Both models lean towards letters, so a digit that one saw is likelier than it looks.
-    (digitsOf(opinion) ? 1.2 : 1) *
+    (digitsOf(opinion) && saying(ballot, /\p{L}/u).length > 0 ? 1.2 : 1) *
     (0.2 + confidenceOf(opinion));
   const backing = (opinion: Opinion): number =>
     ballot

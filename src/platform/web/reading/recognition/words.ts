@@ -1,7 +1,16 @@
-import { overlapX, runsOf, widthOf } from '../../../../reader/layout/geometry';
+import { fold } from '../../../../../core/helpers/text.helper';
+import {
+  centreX,
+  centreY,
+  overlapX,
+  runsOf,
+  widthOf,
+} from '../../../../reader/layout/geometry';
 import { readTerms } from '../../../../reader/words/readTerms';
 import type { Box, Word } from '../../../../types/recognition.type';
+import type { Mark } from '../picture/marks';
 import { LINE } from '../picture/straighten';
+import type { Strip } from '../picture/strips';
 
 import type { Glyph } from './engine';
 
@@ -52,11 +61,20 @@ export function bestSpelt(word: Word, rivals: Word[]): Word {
   const better = rivals.find(
     rival =>
       overlapX(rival.box, word.box) > widthOf(word.box) / 2 &&
-      Math.abs(rival.text.length - word.text.length) <= 1 &&
+      areAlike(fold(rival.text), fold(word.text)) &&
       isWordy(rival) &&
       isKnown(rival),
   );
   return better ? { ...word, text: better.text } : word;
+}
+
+/** The same but for two letters side by side, at most. */
+function areAlike(a: string, b: string): boolean {
+  const shortest = Math.min(a.length, b.length);
+  let [start, end] = [0, 0];
+  while (start < shortest && a[start] === b[start]) start++;
+  while (start + end < shortest && a.at(-1 - end) === b.at(-1 - end)) end++;
+  return start + end >= Math.max(2, a.length - 2, b.length - 2);
 }
 
 function isKnown({ text }: Word): boolean {
@@ -71,4 +89,14 @@ export function withDividers(words: Word[], dividers: Box[]): Word[] {
   return words.map((word, index) =>
     index > 0 && isDivider(word) ? { ...word, text: '|', confidence: 1 } : word,
   );
+}
+
+/** With no words around it, both models can miss the comma of "1,5", though it is there in the ink. */
+export function withComma(word: Word, { box, marks }: Strip): Word {
+  const isComma = (mark: Mark): boolean =>
+    mark.box.top > centreY(box) &&
+    Math.abs(centreX(mark.box) - centreX(box)) < widthOf(box) / 4;
+  const lacksComma =
+    /^\d5$/.test(word.text) && widthOf(box) < 2 * LINE && marks.some(isComma);
+  return lacksComma ? { ...word, text: [...word.text].join(',') } : word;
 }

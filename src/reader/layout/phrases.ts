@@ -16,6 +16,8 @@ export type Phrase = { words: Word[]; box: Box };
 
 /** In text heights: a wider gap than this is no mere space. */
 const WIDEST_SPACE = 1.1;
+/** Nor is this one, where it ends at the left edge of a column. */
+const NARROWEST_GUTTER = 0.6;
 
 export function textOf({ words }: Pick<Phrase, 'words'>): string {
   return words.map(word => word.text).join(' ');
@@ -47,7 +49,26 @@ export function findPhrases(
       phrases.push({ words: [word], box: word.box });
     }
   }
-  return phrases;
+  return phrases.flatMap(phrase =>
+    partedAtColumns(phrase, phrases, textHeight),
+  );
+}
+
+/** A full cell comes nearly as close to the next as one word to another. */
+function partedAtColumns(
+  { words }: Phrase,
+  all: Phrase[],
+  textHeight: number,
+): Phrase[] {
+  const startsColumn = ({ box }: Word): boolean =>
+    all.filter(other => Math.abs(other.box.left - box.left) < textHeight / 4)
+      .length > 1;
+  return runsOf(
+    words,
+    (word, run) =>
+      word.box.left - boundsOf(run).right < NARROWEST_GUTTER * textHeight ||
+      !startsColumn(word),
+  ).map(run => ({ words: run, box: boundsOf(run) }));
 }
 
 /** The phrases that share a line, from the top down and from the left. */

@@ -21,8 +21,21 @@ export function toSourceLine(cells: Line): SourceLine {
       if (index > 0) line.text += ' ';
       const start = line.text.length;
       line.text += word.text;
-      if (isDoubtful(word)) line.doubts.push({ start, end: line.text.length });
+      if (isDoubtful(word) || mayBeCutShort(word, words[index + 1]))
+        line.doubts.push({ start, end: line.text.length });
     });
   });
   return line;
+}
+
+/** A number that runs into a scrap of something else may have lost a digit or a ½ to it. */
+function mayBeCutShort(word: Word, next: Word | undefined): boolean {
+  if (word.confidence !== null && /\d([°?¥$€£]|[.,:]%)/.test(word.text))
+    return true;
+  return (
+    /\d$/.test(word.text) &&
+    next !== undefined &&
+    next.text.length <= 2 &&
+    isDoubtful(next)
+  );
 }

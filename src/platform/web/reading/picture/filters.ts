@@ -32,7 +32,7 @@ export function brightest(picture: Gray, radius: number): Gray {
   return sweep(sweep(picture, radius), radius);
 }
 
-function inverted(picture: Gray): Gray {
+export function inverted(picture: Gray): Gray {
   const data = new Uint8ClampedArray(picture.data.length);
   for (let at = 0; at < data.length; at++)
     data[at] = 255 - (picture.data[at] ?? 0);

@@ -5,7 +5,7 @@ import {
 } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
-import { closed } from './filters';
+import { closed, inverted } from './filters';
 import { type Gray, pixelAt, pixelsIn, shrunk } from './gray';
 import { findMarks } from './marks';
 import { LINE } from './straighten';
@@ -13,6 +13,19 @@ import { LINE } from './straighten';
 const COARSE = 4;
 /** A panel is darker than this share of the paper around it. */
 const PANEL_SHADE = 0.62;
+
+/** A screenshot in a dark theme comes back as dark print on light. A photo has a bright sheet in it. */
+export function darkOnLight(picture: Gray): Gray {
+  const patches = [
+    ...shrunk(picture, Math.ceil(Math.min(picture.width, picture.height) / 12))
+      .data,
+  ];
+  const isDark = quantile(patches, 0.5) < 80 && quantile(patches, 0.98) < 130;
+  const isLit = (): boolean =>
+    picture.data.reduce((lit, value) => lit + Number(value > 180), 0) >
+    picture.data.length / 500;
+  return isDark && isLit() ? inverted(picture) : picture;
+}
 
 /** Redraws light print on a dark panel, as table headings often are, as dark on light. */
 export function reversePanels(page: Gray): void {

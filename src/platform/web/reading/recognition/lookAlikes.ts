@@ -24,7 +24,7 @@ const IN_A_LINE: Repair[] = [
   [/(?<=\d ?)9(?=r\b)/g, { text: 'g' }],
   [/(?<=\d ?)(0o?|o0)(?=z\b)/g, { text: 'o' }],
   [/(?<=\d ?m)[iIı1|](?![\p{L}\d])/gu, { text: 'l' }],
-  [/(?<=^|[^\d] )([%¥]{1,2}[2:]?|[YV][2%])(?= \p{L})/gu, HALF],
+  [/(?<=^|[^\d] )([%¥]{1,2}[2:]?|[YVv][2%])(?= \p{L})/gu, HALF],
 ];
 
 /** Undoes the usual confusions of digits with letters. `isLone` is for a mark that stands by itself. */

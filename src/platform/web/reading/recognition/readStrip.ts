@@ -28,6 +28,7 @@ export async function readStrip(
 ): Promise<Word[]> {
   if (isDash(strip)) return [{ text: '-', box: strip.box, confidence: 1 }];
   const { box } = withoutBullet(strip, ink);
+  const isLone = widthOf(box) < LINE;
 
   async function ask(model: Model, treatment: Treatment): Promise<Opinion> {
     const onPage = (x: number): number =>
@@ -38,13 +39,12 @@ export async function readStrip(
       left: onPage(glyph.left),
       right: onPage(glyph.right),
     }));
-    return { model, glyphs: repaired(placed, widthOf(box) < LINE) };
+    return { model, glyphs: repaired(placed, isLone) };
   }
 
   const first = await ask('tur', AS_IT_IS);
   const isSure = first.glyphs.every(glyph => glyph.confidence > SURE);
-  if (isSure && !numbersIn(first) && widthOf(box) > LINE)
-    return toWords(first.glyphs, box);
+  if (isSure && !numbersIn(first) && !isLone) return toWords(first.glyphs, box);
   const second = await ask('eng', SHARPER);
   const isSettled =
     isSure && numbersIn(first) !== '' && numbersIn(first) === numbersIn(second);
@@ -59,7 +59,7 @@ export async function readStrip(
   const rivals = [first, ...others].flatMap(({ glyphs }) =>
     toWords(glyphs, box),
   );
-  const words = toWords(vote(first, others), box).map(word =>
+  const words = toWords(repaired(vote(first, others), isLone), box).map(word =>
     withComma(bestSpelt(word, rivals), strip),
   );
   return withDividers(words, dividersOf(strip));

@@ -9,7 +9,7 @@ import type {
 import { cutOut } from '../picture/cutOut';
 import { type Gray, upsideDown } from '../picture/gray';
 import { darknessOf, evened } from '../picture/ink';
-import { reversePanels } from '../picture/panels';
+import { darkOnLight, reversePanels } from '../picture/panels';
 import { liftRules } from '../picture/rules';
 import { LINE, straightened } from '../picture/straighten';
 import { findStrips, type Strip } from '../picture/strips';
@@ -50,7 +50,7 @@ function isOffPaper(line: Word[], { width, height }: Gray): boolean {
 }
 
 function prepared(photo: Gray): Sheet {
-  const page = straightened(photo);
+  const page = straightened(darkOnLight(photo));
   if (!page) throw new PageError('blank');
   reversePanels(page);
   const darkness = darknessOf(page, 0.4 * LINE);

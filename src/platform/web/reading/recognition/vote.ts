@@ -79,7 +79,9 @@ function entitled(
     isTurkish && !isBesideDigit
       ? ballot.filter(({ model }) => model === 'tur')
       : [],
-    saying(ballot, SIGN),
+    new Set(saying(ballot, DIGIT).map(({ model }) => model)).size < 2
+      ? saying(ballot, SIGN)
+      : [],
     /\d ?$/.test(before) && saying(ballot, /9/).length > 0
       ? saying(ballot, /g/)
       : [],

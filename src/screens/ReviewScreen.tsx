@@ -11,11 +11,11 @@ import { useLanguage } from '../hooks/useLanguage';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import {
   offerDeclined,
-  offerTaken,
   selectDraft,
   selectOffer,
 } from '../store/draft/draft.slice';
-import { draftOf, isUnfinished, resumes } from '../store/draft/open';
+import { takeOffer } from '../store/draft/draft.thunks';
+import { isUnfinished, resumes } from '../store/draft/open';
 import type { ScreenProps } from '../types/routes.type';
 
 export default function ReviewScreen({
@@ -26,20 +26,21 @@ export default function ReviewScreen({
   const dispatch = useAppDispatch();
   const draft = useAppSelector(selectDraft);
   const offer = useAppSelector(selectOffer);
+  const unnamed = t('review.meal.unread');
   const unfinished = draft && isUnfinished(draft) ? draft : null;
 
   useLayoutEffect(() => {
     if (!offer || draft === undefined) return;
-    if (!unfinished) dispatch(offerTaken(draftOf(offer, language)));
+    if (!unfinished) dispatch(takeOffer(language, unnamed));
     else if (resumes(offer, unfinished)) dispatch(offerDeclined());
-  }, [dispatch, draft, language, offer, unfinished]);
+  }, [dispatch, draft, language, offer, unfinished, unnamed]);
 
   if (offer && unfinished) {
     return (
       <DraftClash
         isEdit={offer.kind === 'activeList'}
         onKeep={() => dispatch(offerDeclined())}
-        onReplace={() => dispatch(offerTaken(draftOf(offer, language)))}
+        onReplace={() => dispatch(takeOffer(language, unnamed))}
       />
     );
   }

@@ -24,6 +24,9 @@ const DishMenu = onNeed(() => import('./DishMenu'));
 const FoodPickerSheet = onNeed(() => import('../Foods/FoodPickerSheet'));
 const MoveSheet = onNeed(() => import('./MoveSheet'));
 
+/** With less, the line stays whole only without its gaps and its "×". */
+const ROOM_FOR_SIGN = 360;
+
 type Props = {
   control: Control<DishForm, unknown, FieldValues>;
   dish: Dish;
@@ -44,7 +47,8 @@ export function DishPart({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { textScale } = useLayout();
+  const { textScale, room } = useLayout();
+  const isTight = room < ROOM_FOR_SIGN;
   const { change, remove } = useEditor();
   const [sheet, setSheet] = useState<'menu' | 'food' | 'move' | null>(null);
   const close = (): void => setSheet(null);
@@ -54,7 +58,7 @@ export function DishPart({
       : name;
 
   return (
-    <Box horizontal wraps gap="xs">
+    <Box horizontal wraps gap="xs" style={isTight && styles.tight}>
       <GroupButton
         name={name}
         group={part.group}
@@ -63,9 +67,11 @@ export function DishPart({
         }
       />
       <Box horizontal gap="xs">
-        <AppText aria-hidden tone="muted">
-          ×
-        </AppText>
+        {!isTight && (
+          <AppText aria-hidden tone="muted">
+            ×
+          </AppText>
+        )}
         <DraftField
           control={control}
           name={`counts.${index}`}
@@ -75,7 +81,7 @@ export function DishPart({
           onChange={count =>
             change(draft => setCount(draft, dish, part.id, count))
           }
-          outerStyle={{ width: 20 + 34 * textScale }}
+          outerStyle={{ width: (isTight ? 10 : 20) + 34 * textScale }}
           style={styles.count}
         />
       </Box>
@@ -115,6 +121,7 @@ export function DishPart({
 
 const styles = StyleSheet.create({
   count: { paddingHorizontal: 0, textAlign: 'center', fontFamily: FONT.bold },
+  tight: { columnGap: 2 },
   buttons: { marginLeft: 'auto' },
   underMenu: { marginRight: SIZE.touch },
 });

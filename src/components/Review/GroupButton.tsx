@@ -33,7 +33,7 @@ export function GroupButton({ name, group, onChoose }: Props): ReactNode {
         style={[
           styles.button,
           {
-            width: 38 + 82 * textScale,
+            width: 36 + 80 * textScale,
             backgroundColor: theme.input,
             borderColor: theme.inputBorder,
           },

@@ -50,7 +50,7 @@ export function MealFields({
           label={t('review.meal.name')}
           placeholder={t('review.meal.name')}
           onChange={text => onChange({ name: text })}
-          outerStyle={[styles.name, { flexBasis: 130 * textScale }]}
+          outerStyle={[styles.name, { flexBasis: 100 * textScale }]}
           style={styles.nameText}
         />
         <TimeField

@@ -6,10 +6,13 @@ import { StyleSheet } from 'react-native';
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../context/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { Touch } from '../Touch';
+
+const ROOM_FOR_SEVEN = 360;
 
 type Props = {
   shown: Weekday;
@@ -25,6 +28,7 @@ export const WeekStrip = memo(function WeekStrip({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
+  const inTwoRows = useLayout().room < ROOM_FOR_SEVEN;
   return (
     <Box
       role="radiogroup"
@@ -49,6 +53,7 @@ export const WeekStrip = memo(function WeekStrip({
             onPress={() => onShow(day)}
             style={[
               styles.day,
+              inTwoRows && styles.quarter,
               { backgroundColor: theme.card, borderColor: theme.rule },
               isMarked && {
                 backgroundColor: theme.warningSurface,
@@ -73,6 +78,7 @@ export const WeekStrip = memo(function WeekStrip({
 
 const styles = StyleSheet.create({
   strip: { gap: 3 },
+  quarter: { flexBasis: '22%', paddingHorizontal: 0 },
   day: {
     flexGrow: 1,
     alignItems: 'center',

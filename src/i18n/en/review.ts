@@ -34,6 +34,7 @@ export const review = {
   meal: {
     name: 'Meal name',
     unnamed: 'New meal',
+    unread: 'First meal',
     time: 'Time: {{name}}',
     suggested: 'Suggested time',
     sameOn: 'The same on {{days}}',

@@ -36,6 +36,7 @@ export const review: typeof english = {
   meal: {
     name: 'Öğünün adı',
     unnamed: 'Yeni öğün',
+    unread: 'İlk öğün',
     time: 'Saat: {{name}}',
     suggested: 'Önerilen saat',
     sameOn: 'Şu günlerde aynı: {{days}}',
@@ -162,7 +163,7 @@ export const review: typeof english = {
     hint: 'Her sınır, satırlarının toplamıdır. Yalnızca listenizde ayrıca yazıyorsa değiştirin.',
     weeklyHint:
       'Her sınır, o günün satırlarının toplamıdır. Yalnızca listenizde ayrıca yazıyorsa değiştirin; yazdığınız sınır her gün geçerli olur.',
-    offSum: 'Günlük sınır, satırların toplamından farklı',
+    offSum: 'Sınır ile toplam birbirini tutmuyor',
     differs: '{{group}}: sınır {{limit}}, satırların toplamı ise {{sum}}.',
     limitCounts: 'Denk sınırı esas alır.',
   },

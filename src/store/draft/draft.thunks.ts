@@ -1,15 +1,41 @@
+import type { Language } from '../../../core/schemas/basics.schema';
 import type { Refusal } from '../../../core/schemas/edit.schema';
 import type { Draft } from '../../types/draft.type';
 import { submitEdit } from '../edit.thunks';
 import type { Thunk } from '../root';
 import { selectActiveList } from '../selectors';
 
-import { draftChanged, draftClosed, selectDraft } from './draft.slice';
+import { withDefaults } from './defaults';
+import {
+  draftChanged,
+  draftClosed,
+  offerTaken,
+  selectDraft,
+  selectOffer,
+} from './draft.slice';
+import { draftOf } from './open';
 import { firstProblem, type Problem, sizeProblem } from './problems';
 import { intentOf } from './toList';
 import { undoDeletion } from './undo';
 
 export type Change = (draft: Draft) => Draft;
+
+/** Makes the waiting offer the draft, in place of any other. */
+export function takeOffer(language: Language, unnamedMeal: string): Thunk {
+  return (dispatch, getState) => {
+    const offer = selectOffer(getState());
+    if (!offer) return;
+    const draft = draftOf(offer, language);
+    const active = selectActiveList(getState());
+    dispatch(
+      offerTaken(
+        offer.kind === 'reading'
+          ? withDefaults(draft, active, unnamedMeal)
+          : draft,
+      ),
+    );
+  };
+}
 
 export function changeDraft(change: Change): Thunk {
   return (dispatch, getState) => {

@@ -101,3 +101,7 @@ export function inTimeOrder<Served extends { time: string }>(
     (a, b) => (toMinutes(a.time) ?? 0) - (toMinutes(b.time) ?? 0),
   );
 }
+
+export function minutesApart(one: string, other: string): number {
+  return Math.abs((toMinutes(one) ?? 0) - (toMinutes(other) ?? 0));
+}

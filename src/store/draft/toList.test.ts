@@ -12,6 +12,7 @@ import type { Draft } from '../../types/draft.type';
 import {
   addMealOption,
   changeMeal,
+  moveDish,
   removeMeal,
   removeMealOption,
   splitMeal,
@@ -77,6 +78,19 @@ describe('saving', () => {
       kind: 'changeList',
       listId: 'A',
       patch: { items: [{ id: 'ekmek', count: 2.5 }] },
+    });
+  });
+
+  test('a row moved to another meal is removed and added, never both kept', () => {
+    const manual = { ...LIST_A, ...MANUAL };
+    const draft = editing(manual);
+    expect(
+      intentOf(moveDish(draft, dishAt(draft), 'aksam', 'moved'), manual),
+    ).toMatchObject({
+      patch: {
+        removedIds: ['ekmek'],
+        addedItems: [{ mealId: 'aksam', item: { id: 'moved', count: 2 } }],
+      },
     });
   });
 

@@ -28,7 +28,9 @@ export async function paste(page: Page, text: string) {
 
 /** Chooses from the menu of a row or a meal. */
 export async function choose(page: Page, name: string, action: string) {
-  await button(page, `More: ${name}`).click();
+  await page
+    .getByRole('button', { name: `More: ${name}`, exact: true })
+    .click();
   await button(page.getByRole('dialog'), action).click();
 }
 

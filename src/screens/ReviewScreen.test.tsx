@@ -1,0 +1,60 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { bareStore, renderScreen } from '../../test/renderScreen';
+import { readText } from '../reader/readList';
+import { draftChanged, listOffered } from '../store/draft/draft.slice';
+
+import ReviewScreen from './ReviewScreen';
+
+async function openReview(text: string) {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
+  const store = bareStore();
+  store.dispatch(draftChanged(null));
+  store.dispatch(
+    listOffered({
+      kind: 'reading',
+      reading: readText(text),
+      source: 'photo',
+      pages: 2,
+    }),
+  );
+  await renderScreen('Review', ReviewScreen, store);
+  await screen.findByText('Daily limits');
+}
+
+const button = (name: string) => screen.getByRole('button', { name });
+const press = (name: string) => act(async () => fireEvent.press(button(name)));
+const type = (label: string, text: string) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+
+test('an amount recounts its row until a count is typed, and a bad count says why Save is off', async () => {
+  await openReview('Öğle 12:00\n2 yemek kaşığı makarna');
+  expect(
+    screen.getByText('1 meal and 1 item read from 2 pages.'),
+  ).toBeOnTheScreen();
+  await type('Amount', '5 yemek kaşığı');
+  expect(screen.getByLabelText('Exchanges: makarna')).toHaveDisplayValue('2.5');
+
+  await type('Exchanges: makarna', '1,2');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'A count must be from 0.5 to 30, in halves.',
+  );
+  expect(button('Save list')).toBeDisabled();
+
+  await type('Exchanges: makarna', '1,5');
+  await type('Amount', '6 yemek kaşığı');
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByText('Bread 1.5')).toBeOnTheScreen();
+  await press('Make it 3');
+  expect(screen.getByText('Bread 3')).toBeOnTheScreen();
+  expect(button('Save list')).toBeEnabled();
+});
+
+test('a mixed dish is one flag, settled by one tap', async () => {
+  await openReview('Sabah 08:00\n1 porsiyon menemen');
+  expect(screen.getAllByLabelText('Food')).toHaveLength(1);
+  expect(screen.getByText('1 row needs a look')).toBeOnTheScreen();
+  await press('Looks right');
+  expect(screen.queryByText('1 row needs a look')).toBeNull();
+});

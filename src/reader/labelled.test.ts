@@ -21,11 +21,13 @@ function faultsIn(
         !take(({ group, count }) => group === row.group && count === row.count),
     )
     .filter(row => !(row.unsure && take(item => item.flagged)));
-  const allowsDish = labelled.some(row => row.unsure);
-  return [
-    ...missed,
-    ...left.filter(item => !(allowsDish && item.flagReason === 'mixedDish')),
-  ];
+  for (
+    let spare = 2 * labelled.filter(row => row.unsure).length;
+    spare > 0;
+    spare--
+  )
+    take(item => item.flagged);
+  return [...missed, ...left];
 }
 
 describe.each(LABELLED_LISTS)('$name', ({ text, meals, dayLimits }) => {

@@ -132,7 +132,9 @@ function weighFood(
     return { exchanges: shares[0]?.exchanges ?? 1, flag: 'guessedUnit' };
   const disagree = others.some(({ exchanges }) => {
     const gap = Math.abs(exchanges - first.exchanges);
-    return gap > 0.75 && gap > first.exchanges / 4;
+    return (
+      gap > Math.max(first.exchanges / 4, 0.75 * Math.min(1, first.exchanges))
+    );
   });
   return {
     exchanges: first.exchanges,
@@ -198,7 +200,7 @@ export function weigh(
   return [
     reading(
       food.group,
-      exchanges,
+      amounts.length === 0 && food.kind === 'group' ? 1 : exchanges,
       mixed ??
         (measured ? (doubt ?? rough ?? flag ?? oddUnit) : 'missingAmount'),
       {

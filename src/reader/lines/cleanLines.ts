@@ -18,7 +18,7 @@ const CHAT_TITLE = new RegExp(`^([^[]{1,40}), \\[${STAMP}\\]`, 'i');
 
 /** A chat copied without its stamps. Once, such a label is only a field of the header. */
 const SPEAKER =
-  /^(d[iİı]yet[iİı]syen[^:]{0,30}|dyt[^:]{0,30}|hocam?|ben|d[iİ]et[iİ]t[iİ]an|me):/i;
+  /^ ?(d[iİı]yet[iİı]syen[^:]{0,30}|dyt[^:]{0,30}|hocam?|ben|d[iİ]et[iİ]t[iİ]an|me):/i;
 
 /** The edge of the facing page, caught in a photograph. */
 const MARGIN = /^[^\d|\t]{0,2} {0,3}\|(?=[^|]*$)/;
@@ -32,7 +32,7 @@ const SPACED_OUT =
 
 function closeUp(line: SourceLine): SourceLine {
   const text = line.text
-    .replace(/[\u00a0\u2000-\u200a\u202f]/g, ' ')
+    .replace(/[\u00a0\u2000-\u200a\u202f\ufeff]/g, ' ')
     .replace(SPACED_OUT, written =>
       written.replace(/ /g, '').padEnd(written.length, '\u200b'),
     );

@@ -1,14 +1,6 @@
-import { sumOf } from '../../../core/helpers/decimal.helper';
-import type { FlagReason } from '../../../core/schemas/list.schema';
 import { holdsAmount } from '../counts/amounts';
-import {
-  groupNamedBy,
-  has,
-  is,
-  isMark,
-  namesCountedFood,
-  only,
-} from '../words/terms';
+import { isMainMeal } from '../vocabulary/calendar';
+import { groupNamedBy, has, namesCountedFood, only } from '../words/terms';
 
 import {
   alignUnder,
@@ -25,125 +17,14 @@ import {
   NO_CELL,
   rowWordsOf,
 } from './cells';
+import { linesOf } from './gridLines';
 import { joinUp, type Line, lineOf } from './line';
 
 /** The lines that say what a table says, and the place of the first line after it. */
 export type Unfolded = { lines: Line[]; next: number };
 
-type Value = { text: string; count: number; flag: FlagReason | null };
-
 const MOST_COLUMNS = 40;
 const MOST_ROWS = 100;
-
-function valueIn(cell: Cell): Value | null {
-  const text = cell.text.trim().replace(/^[lIıİi!\]]\.?$/, '1');
-  if (/^[\s0Oo~.,'"_=—–-]*$/.test(text)) return null;
-  const terms = cell.terms.filter(
-    term =>
-      !isMark(term) &&
-      !(is(term, 'unit') && /exchange|portion/.test(term.unit)),
-  );
-  const [number] = terms;
-  if (
-    terms.length === 1 &&
-    is(number, 'number') &&
-    Number.isFinite(number.value)
-  )
-    return {
-      text: cell.text.slice(number.start, number.end),
-      count: number.value,
-      flag: number.doubtful ? 'doubtfulNumber' : null,
-    };
-  const count = only(terms, 'number')[0]?.value || 1;
-  return {
-    text: String(count),
-    count,
-    flag: text === '1' && cell.doubts.length === 0 ? null : 'doubtfulNumber',
-  };
-}
-
-/** The words around a count are the reader's own, so that the next stages read it like any list. */
-function countLine(
-  prefix: string,
-  value: Value,
-  label: Cell,
-  more: Partial<Line>,
-): Line {
-  const food = label.terms.find(groupNamedBy) ?? only(label.terms, 'food')[0];
-  return lineOf(
-    {
-      text: `${prefix} ${value.text} exchange ${label.text.slice(food?.start, food?.end)}`,
-      doubts: [],
-    },
-    more,
-  );
-}
-
-/** A grid with a column for each meal and a row for each group. */
-function linesOf([header = [], ...rows]: Cell[][]): Line[] {
-  const named = header.flatMap((cell, column) =>
-    column > 0 && namesMeal(cell) ? [column] : [],
-  );
-  const meals =
-    named.length > 0
-      ? named
-      : header.flatMap((cell, column) => (isTime(cell) ? [column] : []));
-  const totalColumn = header.findIndex(
-    (cell, column) =>
-      column > 0 && (namesTotal(cell) || (meals.length === 0 && isBlank(cell))),
-  );
-  const times = rows.find(row =>
-    meals.some(
-      column =>
-        isTime(row[column] ?? NO_CELL) || namesMeal(row[column] ?? NO_CELL),
-    ),
-  );
-  const groups = rows
-    .filter(([label = NO_CELL]) => namesGroup(label))
-    .map(row => {
-      const written = row[totalColumn] ?? NO_CELL;
-      const total = has(written.terms, 'number') ? valueIn(written) : null;
-      const sum = sumOf(
-        meals,
-        column => valueIn(row[column] ?? NO_CELL)?.count ?? 0,
-      );
-      return {
-        row,
-        label: row[0] ?? NO_CELL,
-        total,
-        addsUp: total?.count === sum,
-      };
-    });
-
-  const mealLines = meals.flatMap(column => [
-    lineOf(
-      joinUp([header[column] ?? NO_CELL, times?.[column] ?? NO_CELL], ' '),
-    ),
-    ...groups.flatMap(({ row, label, total, addsUp }) => {
-      const cell = row[column] ?? NO_CELL;
-      const value = valueIn(cell);
-      if (!value) return [];
-      if (has(cell.terms, 'food')) return [cell];
-      if (
-        has(cell.terms, 'free', 'not') ||
-        cell.terms.some(
-          term => is(term, 'unit') && !/exchange|portion/.test(term.unit),
-        )
-      )
-        return [lineOf(joinUp([label, cell], ': '))];
-      const flag =
-        cell.flag ??
-        (addsUp ? null : (value.flag ?? (total ? 'totalMismatch' : null)));
-      return [countLine('', value, label, { source: cell.source, flag })];
-    }),
-  ]);
-  return [
-    ...mealLines,
-    ...groups.flatMap(({ label, total }) =>
-      total ? [countLine('daily', total, label, {})] : [],
-    ),
-  ];
-}
 
 function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
   const split = cellsOf(line);
@@ -187,6 +68,25 @@ function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
     : cells.map(cell => ({ ...cell, flag: 'unclearPlace' }));
 }
 
+/** "Sabah ara öğünü" is one meal's heading, and "Sabah Öğle Akşam" a grid's. */
+function headsMeals(
+  { terms }: Line,
+  cells: Cell[],
+  isSpaced: boolean,
+): boolean {
+  if (isSpaced)
+    return (
+      cells.filter(namesMeal).length > 1 || cells.filter(isTime).length > 2
+    );
+  return (
+    new Set(
+      only(terms, 'meal')
+        .map(({ meal }) => meal)
+        .filter(isMainMeal),
+    ).size > 1
+  );
+}
+
 /** Reads a grid of groups by meals, in either direction, if one starts at this line. */
 export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   const top = lines[at] as Line;
@@ -204,7 +104,11 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   const split = cellsOf(top);
   const isSpaced = split.length > 2;
   const cells = isSpaced ? split : headerWordsOf(top);
-  if (cells.length > MOST_COLUMNS) return null;
+  if (
+    cells.length > MOST_COLUMNS ||
+    (!groupsAcross && !headsMeals(top, cells, isSpaced))
+  )
+    return null;
   const [corner = NO_CELL] = cells;
   const header = (
     groupsAcross

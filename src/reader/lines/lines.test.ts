@@ -13,7 +13,7 @@ describe.each([
   ['groups down the side', GRID],
   ['groups across the top', TURNED],
 ])('a grid with %s', (_, rows) => {
-  it.each(['\t', ' | ', ';', ',', '    ', ' ', '\n'])(
+  it.each(['\t', ' | ', ';', ',', ', ', '    ', ' ', '\n'])(
     'is read with %j between its cells',
     separator => {
       const list = readText(rows.map(row => row.join(separator)).join('\n'));
@@ -34,6 +34,14 @@ it('flags a row of a grid that does not add up to its total', () => {
   ).toEqual([
     'Sabah: meat 1 !totalMismatch, milk 1',
     'Akşam: meat 2 !totalMismatch',
+  ]);
+});
+
+it('keeps, flagged, the meal of a grid whose name cannot be read', () => {
+  expect(outline(readText('\tSabah\tXqzw\tAkşam\nEt\t1\t3\t2'))).toEqual([
+    'Sabah: meat 1',
+    '2. öğün: meat 3 !unclearPlace',
+    'Akşam: meat 2',
   ]);
 });
 

@@ -1,4 +1,5 @@
 import { onFrom } from '../runs';
+import { isMainMeal } from '../vocabulary/calendar';
 import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
 import { isTime, isValue, namesGroup, namesMeal, namesTotal } from './cells';
@@ -15,7 +16,7 @@ function commaCells({ text }: Line): string[] {
 /** A spreadsheet saved with commas: a row of meals or groups, then rows of as many cells. */
 export function withCommasAsTabs(lines: Line[]): Line[] {
   let width = 0;
-  return lines.map(line => {
+  return lines.map((line, at) => {
     if (!line.text.includes(',') || line.text.includes(';')) return line;
     const cells = commaCells(line);
     const headings = Math.max(
@@ -26,7 +27,9 @@ export function withCommasAsTabs(lines: Line[]): Line[] {
       width =
         headings > 2 &&
         cells.length > 3 &&
-        !/, |\t/.test(line.text) &&
+        !line.text.includes('\t') &&
+        (!line.text.includes(', ') ||
+          /^[^,]+(, [\d.:-]*){3,}$/.test(lines[at + 1]?.text ?? '')) &&
         cells.every(cell => !/^\d+ ?[a-z]/.test(cell))
           ? cells.length
           : 0;
@@ -105,9 +108,7 @@ function secondHeadingIn({ terms, text }: Line): Term | undefined {
   )
     return undefined;
   const [first, second, third] = only(terms, 'meal');
-  const areMain = [first, second].every(term =>
-    /breakfast|lunch|dinner/.test(term?.meal ?? ''),
-  );
+  const areMain = [first, second].every(term => term && isMainMeal(term.meal));
   return !third &&
     first?.meal !== second?.meal &&
     (areMain || only(terms, 'number').length === 2)

@@ -10,36 +10,46 @@ const SHORTEST_WRAPPED_PROSE = 50;
 
 const HYPHEN = /\p{L}-$/u;
 
+function isSeparator(term: Term | undefined): boolean {
+  return isMark(term) || is(term, 'or', 'and', 'with');
+}
+
 /** "… 2 ince" and "… veya" cannot end a line. */
 function dangles(terms: Term[], next: Term[]): boolean {
-  const last = terms[terms.length - 1];
   if (terms.length === 1) return false;
-  if (is(last, 'or', 'and', 'plus')) return true;
-  const kinds = terms.map(term =>
-    isMark(term) || is(term, 'or', 'and', 'with') ? 'mark' : term.kind,
-  );
-  const tail = terms.slice(kinds.lastIndexOf('mark') + 1);
+  if (is(terms[terms.length - 1], 'or', 'and', 'plus')) return true;
+  const tail = upTo(
+    [...terms].reverse(),
+    term => isSeparator(term) || is(term, 'meal'),
+  ).reverse();
+  const before = terms[terms.length - tail.length - 1];
   if (
     !holdsAmount(tail) ||
-    has(tail, 'food', 'meal', 'option', 'dayWord', 'verb') ||
+    has(tail, 'food', 'option', 'dayWord', 'verb') ||
     is(next[0], 'number')
   )
     return false;
-  // After "Ekmek: 2 dilim" the next line starts afresh.
-  const foodsLead = is(
-    only(terms, 'food', 'number').find(
-      term => term.kind === 'food' || holdsAmount([term]),
-    ),
+  if (
+    is(before, 'dash', 'slash') ||
+    (is(before, 'meal') && !has(tail, 'unit', 'size'))
+  )
+    return false;
+
+  // After "Ekmek: 2 dilim", or before "Peynir 30 g", the next line starts afresh.
+  const foodLeads = is(
+    terms.find(term => is(term, 'food') || holdsAmount([term])),
     'food',
   );
-  const nextFoodLeads =
-    holdsAmount(upTo(next, term => is(term, 'plus', 'or', 'and', 'open'))) &&
-    !has(next, 'comma');
+  if (
+    foodLeads &&
+    (only(terms, 'food').length < 2 || has(terms, 'colon', 'cell'))
+  )
+    return false;
   return (
-    !nextFoodLeads &&
-    !(foodsLead && only(terms, 'food').length < 2) &&
-    !is(terms[terms.length - tail.length - 1], 'dash', 'slash') &&
-    !(foodsLead && has(terms, 'colon', 'cell'))
+    has(next, 'comma') ||
+    !holdsAmount(
+      upTo(next, term => is(term, 'plus', 'or', 'and', 'open', 'meal')),
+    )
   );
 }
 

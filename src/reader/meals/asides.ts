@@ -1,8 +1,16 @@
+import { fold } from '../../../core/helpers/text.helper';
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import { headsTable } from '../outline/tail';
 import { type Row, rowsIn, type Slot } from '../rows/row';
 import { upTo } from '../runs';
-import { has, is, isMark, type Term } from '../words/terms';
+import {
+  type FoodTerm,
+  has,
+  is,
+  isMark,
+  only,
+  type Term,
+} from '../words/terms';
 
 const LONGEST_TITLE = 6;
 
@@ -63,4 +71,31 @@ export function isExample(
     slots.length > 0 &&
     rowsIn(slots).every(isCovered)
   );
+}
+
+/** Whether a slot's first food is one of these. */
+export function isAmong(slot: Slot, foods: FoodTerm[]): boolean {
+  const [row] = rowsIn([slot]);
+  // The last letter may have softened: ekmek, ekmeği.
+  return foods.some(({ text, food }) =>
+    row?.name
+      ? fold(row.name).includes(text.slice(0, Math.max(3, text.length - 1)))
+      : row?.group === food.group,
+  );
+}
+
+/** "Ekmek yerine 2 kaşık pilav", under a line of bread, says how to swap it. */
+export function swapsAbove(terms: Term[], above: { slots: Slot[] }[]): boolean {
+  const before = upTo(terms, term =>
+    is(term, 'instead', 'open', 'comma', 'plus'),
+  );
+  if (!is(terms[before.length], 'instead')) return false;
+  const foods = only(before, 'food');
+  return above
+    .slice(-2 * GROUPS.length)
+    .some(
+      ({ slots }) =>
+        foods.length === 0 ||
+        slots.slice(0, GROUPS.length).some(slot => isAmong(slot, foods)),
+    );
 }

@@ -9,7 +9,13 @@ import { onFrom, upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
 import { type FoodTerm, has, is, namesCountedFood, only } from '../words/terms';
 
-import { isExample, isRemark, isUnknownTitle, opensWithMeal } from './asides';
+import {
+  isExample,
+  isRemark,
+  isUnknownTitle,
+  opensWithMeal,
+  swapsAbove,
+} from './asides';
 import { type Lead, splitLead } from './leads';
 
 /** The foods of one line, and what the line says about where they go. */
@@ -18,6 +24,8 @@ export type Entry = { slots: Slot[]; days: Days | null; lead: Lead };
 /** "Öğle yemeğinin aynısı". It is `exact` unless the line goes on to change something. */
 export type Reference = {
   kind: MealKind | null;
+  /** Which of that kind: 2 for "2. ara öğün". */
+  nth: number | null;
   days: Days | null;
   exact: boolean;
   /** The foods that it leaves out. */
@@ -44,6 +52,7 @@ function takeRemark(reading: Reading, line: Line): boolean {
   if (
     !line.isRemark &&
     !isRemark(terms) &&
+    !swapsAbove(terms, reading.entries) &&
     !(reading.inAdvice && has(terms, 'verb'))
   )
     return false;
@@ -69,6 +78,9 @@ function takeReference(
   if (slots.length > 0) reading.entries.push({ slots, days: null, lead: null });
   reading.sameAs = {
     kind: only(opening, 'meal')[0]?.meal ?? null,
+    nth: has(opening, 'dayWord')
+      ? null
+      : (only(opening, 'ordinal', 'number')[0]?.value ?? null),
     days: daysIn(opening),
     exact: !namesCountedFood(terms.slice(0, terms.length - added.length)),
     without: has(terms, 'not') ? only(terms, 'food') : [],

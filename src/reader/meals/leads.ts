@@ -66,7 +66,9 @@ export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
   const label = upTo(terms, term => is(term, 'colon'));
   if (
     label.length < LONGEST_LABEL &&
-    has(label, 'occasion') &&
+    label.some(
+      term => is(term, 'occasion') || /ys[ae]n(iz)?$/.test(term.text),
+    ) &&
     !holdsAmount(label)
   )
     return { lead: 'option', terms };

@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
-import { isMainMeal } from '../outline/sittings';
 import { flagAll, groupOf, rowsIn, type Slot } from '../rows/row';
+import { isMainMeal } from '../vocabulary/calendar';
 
 import type { Menu } from './menus';
 import type { Planned } from './plan';

@@ -1,8 +1,7 @@
-import { fold } from '../../../core/helpers/text.helper';
 import type { Section } from '../outline/heading';
-import { flagAll, type Row, rowsIn, type Slot } from '../rows/row';
-import type { FoodTerm } from '../words/terms';
+import { flagAll, type Row } from '../rows/row';
 
+import { isAmong } from './asides';
 import type { Body, Entry, Reference } from './body';
 
 export type ReadSection = Section & { body: Body };
@@ -11,31 +10,21 @@ export type ReadSection = Section & { body: Body };
 const REACH = 100;
 
 function sourceOf(
-  { kind, days }: Reference,
+  { kind, nth, days }: Reference,
   section: Section,
   earlier: ReadSection[],
 ): ReadSection | undefined {
   const wanted = kind ?? section.heading.sittings[0]?.kind;
   const day = (days ?? section.days)?.named[0];
-  return earlier
+  const candidates = earlier
     .slice(-REACH)
     .filter(other =>
       other.heading.sittings.some(sitting => sitting.kind === wanted),
     )
     .filter(
       other => day === undefined || (other.days?.named.includes(day) ?? true),
-    )
-    .pop();
-}
-
-function isAmong(slot: Slot, foods: FoodTerm[]): boolean {
-  const [row] = rowsIn([slot]);
-  // The last letter may have softened: ekmek, ekmeği.
-  return foods.some(({ text, food }) =>
-    row?.name
-      ? fold(row.name).includes(text.slice(0, Math.max(3, text.length - 1)))
-      : row?.group === food.group,
-  );
+    );
+  return candidates[(nth ?? candidates.length) - 1];
 }
 
 /** A reference to a meal that is not there is a row for a person to fill in. */

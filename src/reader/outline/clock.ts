@@ -89,7 +89,8 @@ function spokenMinutes(
     at > 0 &&
     (!after || isMark(after) || is(after, 'number')) &&
     (value >= EARLIEST_BARE_HOUR || /^[a-z]/.test(text));
-  if (!isCued && !standsAlone) return null;
+  const countsMeal = is(before, 'meal') && before.meal === 'any';
+  if (!isCued && (!standsAlone || countsMeal)) return null;
   // In Turkish, "yarım" is half past twelve.
   const minutes = value * 60 + (value < 1 ? HALF_DAY : 0);
   return (

@@ -19,7 +19,15 @@ function numberBelongs(terms: Term[], at: number): boolean {
     clockAt(terms, at) !== null ||
     isMinutes(terms, at) ||
     !!term?.text.includes(':');
-  return isTime || countsMeal || is(after, 'clock', 'otherUnit', 'meal');
+  // A heading's own number may be garbled: "1ı Kahvaltı".
+  const numbersLine =
+    at === 0 && after?.text.length === 1 && is(terms[2], 'meal');
+  return (
+    isTime ||
+    numbersLine ||
+    countsMeal ||
+    is(after, 'clock', 'otherUnit', 'meal')
+  );
 }
 
 function belongs(terms: Term[], at: number, head: Term[]): boolean {

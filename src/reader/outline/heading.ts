@@ -67,6 +67,15 @@ function formByName(
   const copies = has(rest, 'same') && has(rest, 'meal', 'day');
   if (rest.length === 0 || has(head, 'colon') || copies) return 'title';
 
+  // "Öğlen et yediyseniz: …" is a case of another meal.
+  if (
+    has(rest, 'colon') &&
+    has(
+      upTo(rest, term => is(term, 'colon')),
+      'sometimes',
+    )
+  )
+    return null;
   const isSetApart =
     hasTime ||
     brackets.length > 0 ||
@@ -95,6 +104,18 @@ function formByName(
       : 'title';
 }
 
+/** "Ders arası" and "Dizi izlerken" say when, though not by the clock. */
+function saysWhen({ head, rest }: Head): boolean {
+  const words = head.filter(term => !isMark(term));
+  return (
+    rest.length === 0 &&
+    has(words, 'unknown') &&
+    /^(arasi|oncesi|sonrasi|donusu|cikisi|vakti|\w+rken)$/.test(
+      words[words.length - 1]?.text ?? '',
+    )
+  );
+}
+
 function formByTime({ head, rest }: Head): Form | null {
   const isTime = head.some(
     term => /^(\d\d?[:.]\d\d|saat)$/.test(term.text) || is(term, 'am', 'pm'),
@@ -110,7 +131,7 @@ export function readHeading(line: Line): Heading | null {
   if (
     !line.terms.some(
       term =>
-        is(term, 'meal', 'clock', 'am', 'pm') ||
+        is(term, 'meal', 'clock', 'am', 'pm', 'unknown') ||
         (is(term, 'number') && term.text.length > 3),
     )
   )
@@ -123,7 +144,7 @@ export function readHeading(line: Line): Heading | null {
     ? formByName(meal, parts, line, clocks.length > 0)
     : clocks.length > 0
       ? formByTime({ ...parts, head: [...head, ...brackets.flat()] })
-      : null;
+      : saysWhen(parts) && 'guess';
   if (!form) return null;
 
   const all = [...head, ...brackets.flat()];

@@ -52,7 +52,12 @@ function endsMeal(
     return false;
   const [first] = section.lines;
   if (isGroupTitle(line))
-    return !!first && !groupNamedBy(first.terms.find(term => !isMark(term)));
+    return (
+      !!next &&
+      opensTable(next) &&
+      !!first &&
+      !groupNamedBy(first.terms.find(term => !isMark(term)))
+    );
   // A meal of a plan may be given as a recipe.
   if (has(words, 'recipe'))
     return (

@@ -1,5 +1,5 @@
 import { tidy } from '../rows/wording';
-import type { MealKind } from '../vocabulary/calendar';
+import { isMainMeal, type MealKind } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term, type TermOf } from '../words/terms';
 
 import { type Clock, clockAt } from './clock';
@@ -12,10 +12,6 @@ export type Sitting = {
   key: string;
   clock: Clock | null;
 };
-
-export function isMainMeal(kind: MealKind): boolean {
-  return kind === 'breakfast' || kind === 'lunch' || kind === 'dinner';
-}
 
 /** Times, calories and days are no part of a name; "İftardan 2 saat sonra" is one whole. */
 function isNamePart(head: Term[], at: number, kind: MealKind): boolean {

@@ -5,6 +5,8 @@ import type { Section } from './heading';
 
 /** "1 ekmek = 1 ince dilim" */
 function defines({ terms }: Line): boolean {
+  if (terms.some(term => term.text === '=') && only(terms, 'food').length > 1)
+    return true;
   const [first, ...others] = terms.slice(
     terms.findIndex(term => !isMark(term)),
   );
@@ -33,6 +35,7 @@ export function headsTable(terms: Term[]): boolean {
   return (
     isGroups ||
     is(last, 'instead') ||
+    !!last?.text.endsWith('yerine gecenler') ||
     (last?.text === '?' &&
       words.some(word => /^(ne|nedir|kac|what|how)$/.test(word.text)))
   );

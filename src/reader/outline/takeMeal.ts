@@ -1,11 +1,11 @@
 import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
 import { upTo } from '../runs';
+import { isMainMeal } from '../vocabulary/calendar';
 import { has, is } from '../words/terms';
 
 import { type Heading, readHeading, type Section } from './heading';
 import type { Place } from './place';
-import { isMainMeal } from './sittings';
 
 /** More lines than this between two meals are a chapter of their own, and no remark. */
 const LONGEST_ASIDE = 12;

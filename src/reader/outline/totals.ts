@@ -41,6 +41,13 @@ function totalIn({ named, amounts }: Phrase): Total[] {
   ];
 }
 
+/** "Yıldızlı meyveler" are not the whole group. */
+function isNarrowed({ words, named }: Phrase): boolean {
+  return words.some(
+    word => is(word, 'unknown') && word.end + 1 === named?.term.start,
+  );
+}
+
 /** The groups and counts on a line that gives nothing else to eat. */
 function totalsOn({ terms }: Line): Total[] {
   if (
@@ -57,7 +64,8 @@ function totalsOn({ terms }: Line): Total[] {
   const isAdvice =
     has(terms, 'verb', 'not') ||
     terms.some(term => term.text === 'en az') ||
-    totals.length < phrases.length;
+    totals.length < phrases.length ||
+    phrases.some(isNarrowed);
   return isAdvice && totals.length < SURE_NUMBER ? [] : totals;
 }
 

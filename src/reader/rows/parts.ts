@@ -21,7 +21,7 @@ import {
 } from './row';
 import { shareAmounts } from './series';
 import { isCount, slotOf } from './servings';
-import { applyCounts } from './stated';
+import { applyCounts, withStatedCounts } from './stated';
 import { textOf, tidy } from './wording';
 
 type Inside = { bracket: Bracket; slots: Slot[]; statesCounts: boolean };
@@ -72,7 +72,7 @@ function isPlainAddition({ bracket, slots }: Inside): boolean {
 
 function readBracket(bracket: Bracket, context: Context): Inside[] {
   const parts = toParts(bracket.terms, context, true);
-  const slots = joinOptions(parts);
+  const slots = joinOptions(withStatedCounts(parts, context));
   const statesCounts = parts.every(part => part.isNote || isCount(part.phrase));
   return slots.length > 0 ? [{ bracket, slots, statesCounts }] : [];
 }

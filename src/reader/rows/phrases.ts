@@ -155,9 +155,9 @@ export function isOnlyAmount(phrase: Phrase): boolean {
   );
 }
 
-/** "Haftada 2 gün balık, diğer günler tavuk" offers a choice. */
-function isOtherDays(atom: Atom | undefined): boolean {
-  return is(atom, 'day') && atom.days.length === 0;
+/** "Haftada 2 gün balık, diğer günler tavuk" and "yumurta, yerine peynir" offer a choice. */
+function opensAlternative(atom: Atom | undefined): boolean {
+  return is(atom, 'instead') || (is(atom, 'day') && atom.days.length === 0);
 }
 
 function joinerAfter(atom: Atom | undefined): Joiner {
@@ -191,9 +191,10 @@ export function toPhrases(terms: Term[]): Phrase[] {
 
   const add = (atoms: Atom[]): void => {
     if (atoms.every(isMark)) return;
+    if (is(atoms[0], 'colon')) joiner = 'explains';
     const [last, next] = [
       phrases[phrases.length - 1],
-      phraseOf(atoms, isOtherDays(atoms[0]) ? 'or' : joiner),
+      phraseOf(atoms, opensAlternative(atoms[0]) ? 'or' : joiner),
     ];
     if (last && goesOn(last, next))
       phrases.splice(-1, 1, phraseOf([...last.atoms, ...atoms], last.joiner));

@@ -13,6 +13,11 @@ it.each([
   ['Salata (1 tatlı kaşığı zeytinyağı ile)', 'fat 1'],
   ['Omlet: 2 yumurta, 1 tk tereyağı', 'meat 2, fat 1'],
   ['1 tost (2 dilim ekmek + 20 g kaşar)', 'bread 2, meat 1'],
+  [
+    '1 kase çorba, pilav yerine 4 yk bulgur, 1 süt',
+    'bread 1, bread 2 !unclearPlace, milk 1',
+  ],
+  ['2 dilim ekmek\nEkmek yerine 4 yk pilav', 'bread 2'],
   ['60 g kıymadan 2 köfte', 'meat 2'],
   ['1 dilim peynir + çırpılmış yumurta', 'meat 1, meat 1 !missingAmount'],
 ])('pairs the amounts and foods of "%s"', (line, expected) => {

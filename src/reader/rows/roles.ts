@@ -117,15 +117,21 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   return forbidsAnother && atoms[0] === amounts[0] ? 'aside' : 'note';
 }
 
+function opensWithInstead({ atoms }: Phrase): boolean {
+  return is(atoms[0], 'instead');
+}
+
 function rolesInSentence(phrases: Phrase[]): Role[] {
   const sentence = sentenceOf(phrases);
-  let isSwapAdvice = false;
+  const instead = phrases.findIndex(({ words }) => has(words, 'instead'));
+  const advisesSwap =
+    instead >= 0 && phrases.some(({ words }) => has(words, 'verb'));
   // "1 porsiyon meyve: elma, armut" lists what the portion can be.
   let listed: Group | null = null;
   return phrases.map((phrase, at) => {
     const next = phrases[at + 1];
     const group = phrase.named?.food.group ?? null;
-    isSwapAdvice ||= has(phrase.words, 'instead');
+
     if (isMeasured(phrase))
       listed =
         is(phrase.named?.food, 'group') && next?.joiner !== 'and'
@@ -133,15 +139,27 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
           : null;
     else if (listed && group === listed) return 'note';
 
-    if (sentence.isGeneral || isSwapAdvice || isFreeFood(phrase)) return 'note';
+    if (
+      sentence.isGeneral ||
+      (advisesSwap && at >= instead) ||
+      (at === instead && !opensWithInstead(phrase)) ||
+      isFreeFood(phrase)
+    )
+      return 'note';
     if (
       labelsNext(phrase, next) ||
       sumsUp(phrase, phrases.slice(Math.max(0, at - MOST_INGREDIENTS), at))
     )
       return 'label';
-    return isMeasured(phrase)
+    const role = isMeasured(phrase)
       ? roleWithAmount(phrase, sentence)
       : roleWithoutAmount(phrase, sentence);
+    // "Pilav yerine 4 kaşık bulgur" may be the meal's food, or only a way to swap one.
+    return role === 'item' &&
+      instead >= 0 &&
+      (at === instead || at === instead + 1)
+      ? 'aside'
+      : role;
   });
 }
 

@@ -30,6 +30,7 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
   const permits = words.some(
     word => is(word, 'verb') && word.text.includes('bilir'),
   );
+  const isHabit = has(leading, 'habit', 'daily');
   const hasPreamble =
     has(words, 'verb') && only(leading, 'unknown').length > (permits ? 0 : 1);
   return {
@@ -38,10 +39,11 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
     isGeneral:
       asks ||
       hasPrice ||
-      has(leading, 'habit', 'daily', 'instead') ||
+      (isHabit && has(words, 'verb', 'not', 'unknown')) ||
       has(words, 'equals') ||
       is(words[0], 'not'),
-    isOccasional: has(leading, 'sometimes', 'dayWord') || hasPreamble,
+    isOccasional:
+      isHabit || has(leading, 'sometimes', 'dayWord') || hasPreamble,
     namesFree:
       has([...words, ...remarks], 'free') ||
       phrases.some(

@@ -26,6 +26,10 @@ export const MEAL_NAMES = {
 };
 export type MealKind = keyof typeof MEAL_NAMES;
 
+export function isMainMeal(kind: MealKind): boolean {
+  return kind === 'breakfast' || kind === 'lunch' || kind === 'dinner';
+}
+
 export const DAY_NAMES: [readonly Weekday[], string][] = [
   [[1], 'pazartesi, pzt, ptesi, p tesi, pts, monday, mon'],
   [[2], 'salı, sal, tuesday, tue, tues'],

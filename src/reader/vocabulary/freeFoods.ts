@@ -16,7 +16,7 @@ export const FREE_FOODS = `su, suyu, maden suyu, soda, limonlu su, limon suyu, d
 
 /** Free by itself, but not once it is made of a counted food: "patates salatası". */
 export const SALADS = `salata, çoban salata, çoban salatası, mevsim salata, mevsim salatası, yeşil salata, çoban,
-  gavurdağı, salad, side salad, tossed salad, garden salad`;
+  gavurdağı, soğan piyazı, salad, side salad, tossed salad, garden salad`;
 
 /** Table foods that are free when eaten raw, whatever the amount. */
 export const SALAD_VEGETABLES = `domates, kiraz-domates, salatalik, acur, sivri-biber, carliston-biber,

@@ -25,7 +25,7 @@ export const MARKER_NAMES = {
     same as, as for, repeat, like`,
   total: `toplam, toplamı, top değişim, özet, limit, limitler, limitleriniz, gün sonu, total, totals, summary, allowance`,
   daily: `günlük, bir günde, gün toplamı, genel toplam, daily, per day, a day, each day`,
-  habit: `günde, gün boyu, gün boyunca, gün içinde, gün içerisinde, her öğün, her öğünde, öğünlerde,
+  habit: `günde, çantanızda, yanınızda, gün boyu, gün boyunca, gün içinde, gün içerisinde, her öğün, her öğünde, öğünlerde,
     yemeklerde, yemeklere, yemeklerinize, yemeklerinizi, yemeklerinizde, yemekler, yemekleri, ayda`,
   equals: `eşittir, eşdeğer, eşdeğerdir, denktir, içerir, içermektedir, contains, çıkarın, çıkartın, çıkarınız, azaltın, azaltınız, eksiltin, eksiltiniz, düşün, düşünüz,
     dediğim, demek, demektir, sayılır, equals`,
@@ -88,7 +88,8 @@ export const MARKER_NAMES = {
     whole grain, whole wheat, wholemeal, wholewheat`,
   verb: `olsun, olabilir, olacak, olmalı, olur, yiyin, yiyiniz, yeyin, ye, alın, açın, yapın, edin, koyun,
     ekleyin, ekle, tüketin, tüket, pişirin, kullanın, seçin, bekleyin, ölçün, kalkın, tartın, sürün,
-    karıştırın, başlayın, yürüyün, çiğneyin, yeter, yeterli, yakışır, var, yedim, içtim, dedi, eat, swap, aim, try, drink,
+    karıştırın, bulundurun, taşıyın, gezdirin, serpin, atın, katın, kırın, ezin, sıkın, gelin,
+    başlayın, yürüyün, çiğneyin, yeter, yeterli, yakışır, var, yedim, içtim, dedi, eat, swap, aim, try, drink,
     have, take, use, add, choose, may, should, is, are`,
 };
 export type Marker = keyof typeof MARKER_NAMES;

@@ -36,7 +36,7 @@ export const UNIT_NAMES = {
   gram: 'gram, gr, g, grm, gm, ml, cc, mililitre, millilitre, milliliter',
   kilo: 'kg, kilo, kilogram, litre, lt, liter',
   ounce: 'oz, ounce, fl oz',
-  exchange: `değişim, değişimi, dğş, değ, değş, dğşm, değiş, dg, d, birim, hak, hakkı, exchange, exch,
+  exchange: `değişim, değişimi, dğş, döş, değ, değş, dğşm, değiş, dg, d, birim, hak, hakkı, exchange, exch,
     ex, choice`,
 };
 export type Unit = keyof typeof UNIT_NAMES;

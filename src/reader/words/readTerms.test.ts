@@ -62,6 +62,9 @@ it.each([
   ['kiigiik', ['kucuk']],
   ['AK$AM', ['aksam']],
   ['yu murta', ['yumurta']],
+  ['1zgara', ['izgara']],
+  ['ekmek1', ['ekmek', '1']],
+  ['yoðurt', ['yogurt']],
   ['lyumurta', ['1', 'yumurta']],
   ['strawberries', ['strawberry']],
 ])('finds the words of %s', (text, words) => {

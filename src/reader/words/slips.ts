@@ -1,3 +1,6 @@
+import { fold } from '../../../core/helpers/text.helper';
+
+import { knownStems } from './lexicon';
 import type { Span } from './tokens';
 
 const DIGIT_FOR: Record<string, string> = {
@@ -24,6 +27,19 @@ const NUMBER =
 const IN_WORD =
   /[05$§!](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
 
+const WORD_WITH_ONE =
+  /(?<![\p{L}\d])(?=\p{L}{0,12}1)[\p{L}1]{4,14}(?![\p{L}\d])/gu;
+
+/** "1zgara" and "portaka1" are words, while "1elma" and "ekmek1" hold a count. */
+function withoutOnes(written: string): string {
+  const isKnown = (word: string): boolean => knownStems(fold(word)).length > 0;
+  if (isKnown(written.replace(/^1+|1+$/g, ''))) return written;
+  return (
+    ['i', 'l'].map(letter => written.replace(/1/g, letter)).find(isKnown) ??
+    written
+  );
+}
+
 function toDigits(written: string): string {
   return written.replace(
     /[^\d:.]/g,
@@ -45,6 +61,7 @@ export function mendSlips(text: string): { text: string; doubts: Span[] } {
   };
   return {
     text: text
+      .replace(WORD_WITH_ONE, withoutOnes)
       .replace(CLOCK, mend)
       .replace(NUMBER, mend)
       .replace(IN_WORD, slip => LETTER_FOR[slip] ?? slip),

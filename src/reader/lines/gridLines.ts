@@ -1,0 +1,163 @@
+import { sumOf } from '../../../core/helpers/decimal.helper';
+import type { FlagReason } from '../../../core/schemas/list.schema';
+import { groupNamedBy, has, is, isMark, only } from '../words/terms';
+
+import {
+  type Cell,
+  isBlank,
+  isTime,
+  isValue,
+  namesGroup,
+  namesMeal,
+  namesTotal,
+  NO_CELL,
+} from './cells';
+import { joinUp, type Line, lineOf } from './line';
+
+type Value = { text: string; count: number; flag: FlagReason | null };
+type MealColumn = { column: number; heading: Line; flag: FlagReason | null };
+
+/** A column of larger numbers holds grams or calories. */
+const MOST_IN_A_CELL = 6;
+
+function valueIn(cell: Cell): Value | null {
+  const text = cell.text.trim().replace(/^[lIıİi!\]]\.?$/, '1');
+  if (/^[\s0Oo~.,'"_=—–-]*$/.test(text)) return null;
+  const terms = cell.terms.filter(
+    term =>
+      !isMark(term) &&
+      !(is(term, 'unit') && /exchange|portion/.test(term.unit)),
+  );
+  const [number] = terms;
+  if (
+    terms.length === 1 &&
+    is(number, 'number') &&
+    Number.isFinite(number.value)
+  )
+    return {
+      text: cell.text.slice(number.start, number.end),
+      count: number.value,
+      flag: number.doubtful ? 'doubtfulNumber' : null,
+    };
+  const count = only(terms, 'number')[0]?.value || 1;
+  return {
+    text: String(count),
+    count,
+    flag: text === '1' && cell.doubts.length === 0 ? null : 'doubtfulNumber',
+  };
+}
+
+/** The words around a count are the reader's own, so that the next stages read it like any list. */
+function countLine(
+  prefix: string,
+  value: Value,
+  label: Cell,
+  more: Partial<Line>,
+): Line {
+  const food = label.terms.find(groupNamedBy) ?? only(label.terms, 'food')[0];
+  return lineOf(
+    {
+      text: `${prefix} ${value.text} exchange ${label.text.slice(food?.start, food?.end)}`,
+      doubts: [],
+    },
+    more,
+  );
+}
+
+/** A column whose heading can't be read is still a meal, if it has a time or stands by one and holds counts. */
+function mealAt(column: number, header: Cell[], rows: Cell[][]): MealColumn[] {
+  const [top = NO_CELL, ...cells] = [header, ...rows].map(
+    row => row[column] ?? NO_CELL,
+  );
+  const title = [top, ...cells.slice(0, 2)].filter(
+    cell => namesMeal(cell) || isTime(cell),
+  );
+  const isUnread =
+    !title.some(namesMeal) &&
+    has(top.terms, 'unknown') &&
+    !has(top.terms, 'unit', 'otherUnit', 'total', 'daily');
+  const flag = isUnread ? 'unclearPlace' : null;
+  if (title.length > 0)
+    return [{ column, heading: lineOf(joinUp(title, ' ')), flag }];
+
+  const isByMeal = [header[column - 1], header[column + 1]].some(
+    cell => cell && namesMeal(cell),
+  );
+  const holdsCounts = cells.every(
+    cell => isValue(cell) && (valueIn(cell)?.count ?? 0) <= MOST_IN_A_CELL,
+  );
+  return isUnread && isByMeal && holdsCounts
+    ? [
+        {
+          column,
+          heading: lineOf({ text: `${column}. öğün`, doubts: [] }),
+          flag,
+        },
+      ]
+    : [];
+}
+
+function cellLines(
+  label: Cell,
+  cell: Cell,
+  flagOf: (value: Value) => FlagReason | null,
+): Line[] {
+  const value = valueIn(cell);
+  if (!value) return [];
+  if (has(cell.terms, 'food')) return [cell];
+  const isWorded =
+    has(cell.terms, 'free', 'not') ||
+    cell.terms.some(
+      term => is(term, 'unit') && !/exchange|portion/.test(term.unit),
+    );
+  return [
+    isWorded
+      ? lineOf(joinUp([label, cell], ': '))
+      : countLine('', value, label, {
+          source: cell.source,
+          flag: cell.flag ?? flagOf(value),
+        }),
+  ];
+}
+
+/** The lines of a grid that has a column for each meal and a row for each group. Totals are checked. */
+export function linesOf([header = [], ...rows]: Cell[][]): Line[] {
+  const meals = header.flatMap((_, column) =>
+    column > 0 ? mealAt(column, header, rows) : [],
+  );
+  const totalColumn = header.findIndex(
+    (cell, column) =>
+      column > 0 && (namesTotal(cell) || (meals.length === 0 && isBlank(cell))),
+  );
+  const groups = rows
+    .filter(([label = NO_CELL]) => namesGroup(label))
+    .map(row => {
+      const written = row[totalColumn] ?? NO_CELL;
+      const total = has(written.terms, 'number') ? valueIn(written) : null;
+      const sum = sumOf(
+        meals,
+        ({ column }) => valueIn(row[column] ?? NO_CELL)?.count ?? 0,
+      );
+      const flagOf = (value: Value): FlagReason | null =>
+        total?.count === sum
+          ? null
+          : (value.flag ?? (total && 'totalMismatch'));
+      return { row, label: row[0] ?? NO_CELL, total, flagOf };
+    });
+
+  return [
+    ...meals.flatMap(({ column, heading, flag }) => [
+      heading,
+      ...groups.flatMap(({ row, label, flagOf }) =>
+        cellLines(
+          label,
+          row[column] ?? NO_CELL,
+          value => flag ?? flagOf(value),
+        ),
+      ),
+    ]),
+    ...groups.flatMap(({ label, total }) =>
+      total ? [countLine('daily', total, label, {})] : [],
+    ),
+  ];
+}

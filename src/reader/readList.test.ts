@@ -168,6 +168,16 @@ it('breaks a long remark into notes that fit, losing no word', () => {
   expect(notes.join(' ')).toBe(remark);
 });
 
+it('gives a list far past the limit enough rows to be refused', () => {
+  const { meals } = readText(
+    'Ara öğün\n1 elma\n'.repeat(4 * LIMITS.itemsPerList),
+  );
+
+  expect(sumOf(meals, meal => meal.items.length)).toBeGreaterThan(
+    LIMITS.itemsPerList,
+  );
+});
+
 it.each([
   '',
   ' \n\t\n',

@@ -2,7 +2,7 @@ import type { PortionSize } from '../../core/schemas/basics.schema';
 import type { ParsedList, SourceLine } from '../types/parsedList.type';
 
 import { cleanLines } from './lines/cleanLines';
-import { withGroupsSpelled } from './lines/legend';
+import { withGroupsSpelled, withSlashesSettled } from './lines/legend';
 import { rewrap } from './lines/rewrap';
 import { splitAtMeals } from './lines/splitAtMeals';
 import { unfoldTables } from './lines/tables';
@@ -21,7 +21,9 @@ export function readLines(
   portionSize: PortionSize = 'classic',
 ): ParsedList {
   const lines = rewrap(unfoldTables(cleanLines(sourceLines)));
-  const outline = outlineOf(withGroupsSpelled(lines).flatMap(splitAtMeals));
+  const outline = outlineOf(
+    withSlashesSettled(withGroupsSpelled(lines)).flatMap(splitAtMeals),
+  );
   const privacy = privacyOf(outline.header);
   const planned = withoutEmpty(planOf(outline, portionSize, privacy));
   const meals = finishMeals(withoutOverlap(mergeRepeats(planned)), privacy);

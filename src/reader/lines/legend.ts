@@ -1,6 +1,6 @@
 import { USUAL_LETTERS } from '../vocabulary/tableFoods';
 import { readTerms } from '../words/readTerms';
-import { groupNamedBy, is, isMark, type Term } from '../words/terms';
+import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
 import type { Line } from './line';
 
@@ -8,25 +8,27 @@ const LONGEST_LETTERS = 3;
 
 /** "E = Ekmek, S = Süt" */
 function legendOf(lines: Line[]): Map<string, Term> {
-  const entries = lines.flatMap(({ terms }) =>
-    terms.flatMap((term, at): [string, Term][] => {
-      const [mark, group, after] = [
-        terms[at + 1],
-        terms[at + 2],
-        terms[at + 3],
-      ];
-      const isLetters =
-        term.text.length <= LONGEST_LETTERS && is(term, 'unknown', 'unit');
-      return isLetters &&
-        is(mark, 'colon') &&
-        group &&
-        groupNamedBy(group) &&
-        !is(after, 'number') &&
-        !is(terms[at - 1], 'number')
-        ? [[term.text, group]]
-        : [];
-    }),
-  );
+  const entries = lines
+    .filter(({ terms }) => has(terms, 'colon'))
+    .flatMap(({ terms }) =>
+      terms.flatMap((term, at): [string, Term][] => {
+        const [mark, group, after] = [
+          terms[at + 1],
+          terms[at + 2],
+          terms[at + 3],
+        ];
+        const isLetters =
+          term.text.length <= LONGEST_LETTERS && is(term, 'unknown', 'unit');
+        return isLetters &&
+          is(mark, 'colon') &&
+          group &&
+          groupNamedBy(group) &&
+          !is(after, 'number') &&
+          !is(terms[at - 1], 'number')
+          ? [[term.text, group]]
+          : [];
+      }),
+    );
   return new Map(entries);
 }
 
@@ -70,4 +72,32 @@ export function withGroupsSpelled(lines: Line[]): Line[] {
           }),
         },
   );
+}
+
+function slashesBetweenCounts({ terms }: Line): Term[] {
+  const isAllCounts =
+    only(terms, 'food').every(groupNamedBy) && !has(terms, 'plus', 'comma');
+  return isAllCounts
+    ? terms.filter(
+        (term, at) =>
+          is(term, 'slash') &&
+          has(terms.slice(at + 1, at + 4), 'food') &&
+          has(terms.slice(at + 1, at + 4), 'number'),
+      )
+    : [];
+}
+
+/** "1 meyve / 1 süt" is a choice, unless the list also writes whole meals as "2 ekmek / 1 et / 1 yağ". */
+export function withSlashesSettled(lines: Line[]): Line[] {
+  const slashes = lines.map(line =>
+    has(line.terms, 'slash') ? slashesBetweenCounts(line) : [],
+  );
+  if (slashes.every(found => found.length < 2)) return lines;
+  const commas = new Set(slashes.flat());
+  return lines.map(line => ({
+    ...line,
+    terms: line.terms.map(term =>
+      commas.has(term) ? { ...term, kind: 'comma' } : term,
+    ),
+  }));
 }

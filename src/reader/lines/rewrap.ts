@@ -56,7 +56,8 @@ function dangles(terms: Term[], next: Term[]): boolean {
 /** "… sebze" and "yemeği" are one name. */
 function splitsName(line: Line, next: Line): boolean {
   const [last, first] = [line.terms[line.terms.length - 1], next.terms[0]];
-  if (!last || !first || isMark(last) || is(first, 'number')) return false;
+  if (!last || !first || isMark(last) || is(first, 'number', 'or'))
+    return false;
   const before = line.text.slice(last.start, last.end);
   const [term] = readTerms({
     text: `${before} ${next.text.slice(first.start, first.end)}`,

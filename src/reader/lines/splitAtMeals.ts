@@ -35,6 +35,7 @@ function startsMeal(terms: Term[], at: number): boolean {
 
 /** Gives each meal of a running text a line of its own. */
 export function splitAtMeals(line: Line): Line[] {
+  if (line.terms.length < 4) return [line];
   const starts = [0];
   let [depth, sawFood] = [0, false];
   line.terms.forEach((term, at) => {

@@ -1,7 +1,7 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import { headsTable } from '../outline/tail';
-import { type Row, rowsIn, type Slot } from '../rows/row';
+import { firstServings, type Row, rowsIn, type Slot } from '../rows/row';
 import { upTo } from '../runs';
 import {
   type FoodTerm,
@@ -98,4 +98,24 @@ export function swapsAbove(terms: Term[], above: { slots: Slot[] }[]): boolean {
         foods.length === 0 ||
         slots.slice(0, GROUPS.length).some(slot => isAmong(slot, foods)),
     );
+}
+
+/** The name of a dish with no amount, if the next line measures its food: "Nohutlu salata", then "8 kaşık nohut". */
+export function titleOver(
+  slots: Slot[],
+  above: { slots: Slot[] } | undefined,
+): string | undefined {
+  const [title] =
+    above?.slots.length === 1 && above.slots[0]?.length === 1
+      ? firstServings(above.slots).flat()
+      : [];
+  const [first] = firstServings(slots.slice(0, 1)).flat();
+  const isTitle =
+    title?.flagReason === 'missingAmount' &&
+    title.foodId !== null &&
+    title.foodId === first?.foodId &&
+    first.amountText;
+  return isTitle
+    ? [title.amountText, title.name, title.note].join(' ').trim()
+    : undefined;
 }

@@ -15,6 +15,7 @@ import {
   isUnknownTitle,
   opensWithMeal,
   swapsAbove,
+  titleOver,
 } from './asides';
 import { type Lead, splitLead } from './leads';
 
@@ -109,6 +110,12 @@ function takeFoods(reading: Reading, line: Line): void {
     return;
   }
   for (const note of notes) reading.notes.push(note);
+  const above = entries[entries.length - 1];
+  const title = !lead && titleOver(slots, above);
+  if (above && title) {
+    above.slots = [];
+    reading.notes.push(title);
+  }
   const isStray = reading.isAside || (dated && !isDay) || opensWithMeal(terms);
   if (slots.length > 0 || isStructure)
     entries.push({

@@ -1,6 +1,9 @@
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
+import { sumOf } from '../../../core/helpers/decimal.helper';
+import { LIMITS } from '../../../core/limits';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { type Days, weekdaysResolver } from '../outline/days';
+import type { Section } from '../outline/heading';
 import type { Outline } from '../outline/place';
 import type { Sitting } from '../outline/sittings';
 
@@ -17,6 +20,9 @@ export type Planned = Sitting & {
 };
 
 type Resolve = (days: Days | null) => Weekday[] | null;
+
+/** A list this far past the limit will be refused whole, so the rest of it is not worth the wait. */
+const HOPELESS = 3 * LIMITS.itemsPerList;
 
 /** Day names inside a meal make it a meal for each set of days that eat the same. */
 function byWeekdays(
@@ -79,23 +85,33 @@ function inOrderOfDay(groups: Planned[][]): Planned[] {
   return [...ordered, ...waiting.map(({ meal }) => meal)];
 }
 
+function readSections(
+  sections: Section[],
+  size: PortionSize,
+  privacy: Privacy,
+): ReadSection[] {
+  const read: ReadSection[] = [];
+  let slots = 0;
+  for (const { heading, days, lines: written } of sections) {
+    const lines = written.filter(line => !privacy.hidesLine(line));
+    const section = withCopy(
+      { heading, days, lines, body: readBody({ heading, days, lines }, size) },
+      read,
+    );
+    read.push(section);
+    slots += sumOf(section.body.entries, entry => entry.slots.length);
+    if (slots > HOPELESS) break;
+  }
+  return read;
+}
+
 /** Reads each section, and gives a meal for each of its sittings and sets of days. */
 export function planOf(
   { sections, repeatedDays }: Outline,
   size: PortionSize,
   privacy: Privacy,
 ): Planned[] {
-  const read: ReadSection[] = [];
-  for (const section of sections) {
-    const lines = section.lines.filter(line => !privacy.hidesLine(line));
-    read.push(
-      withCopy(
-        { ...section, body: readBody({ ...section, lines }, size) },
-        read,
-      ),
-    );
-  }
-
+  const read = readSections(sections, size, privacy);
   const headings = [
     ...new Set([
       ...read.flatMap(section => section.days ?? []),

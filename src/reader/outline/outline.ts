@@ -40,6 +40,7 @@ function endsMeal(
   next: Line | undefined,
   { section, headed }: Place,
 ): boolean {
+  if (!has(line.terms, 'section', 'recipe', 'group', 'unit')) return false;
   const words = upTo(line.terms, term => is(term, 'open')).filter(
     term => !isMark(term),
   );

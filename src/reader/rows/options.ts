@@ -7,7 +7,6 @@ import {
   type Slot,
   waysToFill,
 } from './row';
-import { isCount } from './servings';
 
 /** What a phrase gave: its own food, foods added in brackets, and counts stated for it. */
 export type Part = {
@@ -27,7 +26,7 @@ function slashesList(parts: Part[]): boolean {
       part.phrase.joiner === 'slash' &&
       groupOf(part.slots[0]) !== groupOf(parts[at - 1]?.slots[0]),
   );
-  return across.length > 1 || across.some(part => isCount(part.phrase));
+  return across.length > 1;
 }
 
 /**

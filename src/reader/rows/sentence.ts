@@ -39,7 +39,10 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
     isGeneral:
       asks ||
       hasPrice ||
-      (isHabit && has(words, 'verb', 'not', 'unknown')) ||
+      (isHabit &&
+        only(words, 'verb', 'not', 'unknown').some(
+          word => word.text !== 'var',
+        )) ||
       has(words, 'equals') ||
       is(words[0], 'not'),
     isOccasional:

@@ -42,7 +42,7 @@ const PATTERNS: [Token['kind'] | null, string][] = [
     'digits',
     `(?:\\d+(?:[.,]\\d+|:\\d\\d(?!\\d)| ?[/⁄] ?\\d+(?![.:]\\d))?|[¼-¾⅐-⅞])${SUFFIX}`,
   ],
-  ['word', `\\p{L}[\\p{L}\\p{M}]*${SUFFIX}|×`],
+  ['word', `${/\p{L}[\p{L}\p{M}]*/u.source}${SUFFIX}|×`],
   ...Object.entries(MARKS).map(([mark, { source }]): [Mark, string] => [
     mark as Mark,
     source,

@@ -17,7 +17,7 @@ import { Icon } from '../Icon';
 import { FoodRow } from './FoodRow';
 
 /** Drawn with the keystroke; the rows under the fold follow when there is time. */
-const FIRST_SCREEN = 10;
+const FIRST_SCREEN = 8;
 /** Of a search across the groups, only the best matches are drawn unasked. */
 const BEST_MATCHES = 24;
 const NONE: Food[] = [];

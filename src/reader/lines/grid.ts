@@ -1,4 +1,3 @@
-import { holdsAmount } from '../counts/amounts';
 import { isMainMeal } from '../vocabulary/calendar';
 import { groupNamedBy, has, namesCountedFood, only } from '../words/terms';
 
@@ -26,21 +25,20 @@ export type Unfolded = { lines: Line[]; next: number };
 const MOST_COLUMNS = 40;
 const MOST_ROWS = 100;
 
+function cellsIn(line: Line, split: Cell[], isSpaced: boolean): Cell[] {
+  const isOneValue = (cell: Cell): boolean =>
+    (isValue(cell) || split.length > 2) &&
+    only(cell.terms, 'number').length < 2;
+  return isRuled(line) ||
+    (isSpaced && split.length > 1 && split.slice(1).every(isOneValue))
+    ? split
+    : rowWordsOf(line);
+}
+
+/** A line's cells under the header's. If they can't be lined up, they are flagged. */
 function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
   const split = cellsOf(line);
-  const written =
-    isRuled(line) ||
-    (isSpaced &&
-      split.length > 1 &&
-      split
-        .slice(1)
-        .every(
-          cell =>
-            (isValue(cell) || split.length > 2) &&
-            only(cell.terms, 'number').length < 2,
-        ))
-      ? split
-      : rowWordsOf(line);
+  const written = cellsIn(line, split, isSpaced);
   const [first = NO_CELL, second = NO_CELL, ...others] = written;
   const hasLabel = isBlank(first)
     ? written.length >= header.length
@@ -87,20 +85,44 @@ function headsMeals(
   );
 }
 
+/** One misread heading may look like a number. */
+function headsGroups({ terms }: Line): boolean {
+  return (
+    terms.filter(groupNamedBy).length >= 3 &&
+    only(terms, 'number').length < 2 &&
+    only(terms, 'colon').length < 2
+  );
+}
+
+function mayHeadMeals({ terms }: Line): boolean {
+  const times = terms.filter(term => /^\d\d?[:.]\d\d$/.test(term.text));
+  return (
+    (only(terms, 'meal').length > 1 || times.length > 2) &&
+    !namesCountedFood(terms)
+  );
+}
+
+function isGridRow(
+  [label = NO_CELL, ...values]: Cell[],
+  line: Line,
+  groupsAcross: boolean,
+): boolean {
+  const isKnown = groupsAcross
+    ? namesMeal(label) || isTime(label)
+    : namesGroup(label);
+  const holdsValues =
+    values.length > 0 && values.filter(isValue).length * 2 >= values.length;
+  if (isKnown) return holdsValues || isRuled(line);
+  return (
+    holdsValues && !label.flag && values.length > 1 && !has(line.terms, 'food')
+  );
+}
+
 /** Reads a grid of groups by meals, in either direction, if one starts at this line. */
 export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   const top = lines[at] as Line;
-  const groupsAcross =
-    top.terms.filter(groupNamedBy).length >= 3 &&
-    !holdsAmount(top.terms) &&
-    only(top.terms, 'colon').length < 2;
-  if (
-    !groupsAcross &&
-    ((only(top.terms, 'meal').length < 2 &&
-      top.terms.filter(term => /^\d\d?[:.]\d\d$/.test(term.text)).length < 3) ||
-      namesCountedFood(top.terms))
-  )
-    return null;
+  const groupsAcross = headsGroups(top);
+  if (!groupsAcross && !mayHeadMeals(top)) return null;
   const split = cellsOf(top);
   const isSpaced = split.length > 2;
   const cells = isSpaced ? split : headerWordsOf(top);
@@ -110,37 +132,15 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   )
     return null;
   const [corner = NO_CELL] = cells;
-  const header = (
-    groupsAcross
-      ? namesGroup(corner)
-      : namesMeal(corner) || (!isSpaced && namesTotal(corner))
-  )
-    ? [NO_CELL, ...cells]
-    : cells;
+  const lacksCorner = groupsAcross
+    ? namesGroup(corner)
+    : namesMeal(corner) || (!isSpaced && namesTotal(corner));
+  const header = lacksCorner ? [NO_CELL, ...cells] : cells;
 
   const rows: Cell[][] = [];
-  for (
-    let line = lines[at + 1];
-    line && rows.length < MOST_ROWS;
-    line = lines[at + 1 + rows.length]
-  ) {
+  for (const line of lines.slice(at + 1, at + 1 + MOST_ROWS)) {
     const row = fit(header, line, isSpaced);
-    const [label = NO_CELL, ...values] = row;
-    const isKnown = groupsAcross
-      ? namesMeal(label) || isTime(label)
-      : namesGroup(label);
-    const holdsValues =
-      values.length > 0 && values.filter(isValue).length * 2 >= values.length;
-    if (
-      !(isKnown && (holdsValues || isRuled(line))) &&
-      !(
-        holdsValues &&
-        !label.flag &&
-        values.length > 1 &&
-        !has(line.terms, 'food')
-      )
-    )
-      break;
+    if (!isGridRow(row, line, groupsAcross)) break;
     rows.push(row);
   }
   const table = [header, ...rows];

@@ -54,13 +54,22 @@ function countLine(
   label: Cell,
   more: Partial<Line>,
 ): Line {
-  const food = label.terms.find(groupNamedBy) ?? only(label.terms, 'food')[0];
+  const food =
+    label.terms.find(groupNamedBy) ?? only(label.terms, 'food', 'unknown')[0];
   return lineOf(
     {
-      text: `${prefix} ${value.text} exchange ${label.text.slice(food?.start, food?.end)}`,
+      text: `${prefix} ${value.text} exchange ${food ? label.text.slice(food.start, food.end) : ''}`,
       doubts: [],
     },
     more,
+  );
+}
+
+function holdsCount(cell: Cell): boolean {
+  return (
+    isValue(cell) &&
+    !isTime(cell) &&
+    (valueIn(cell)?.count ?? 0) <= MOST_IN_A_CELL
   );
 }
 
@@ -83,9 +92,7 @@ function mealAt(column: number, header: Cell[], rows: Cell[][]): MealColumn[] {
   const isByMeal = [header[column - 1], header[column + 1]].some(
     cell => cell && namesMeal(cell),
   );
-  const holdsCounts = cells.every(
-    cell => isValue(cell) && (valueIn(cell)?.count ?? 0) <= MOST_IN_A_CELL,
-  );
+  const holdsCounts = cells.every(holdsCount);
   return isUnread && isByMeal && holdsCounts
     ? [
         {
@@ -95,6 +102,20 @@ function mealAt(column: number, header: Cell[], rows: Cell[][]): MealColumn[] {
         },
       ]
     : [];
+}
+
+/** Counts under a label that can't be read are kept, as rows with no group. */
+function isUnreadGroup(row: Cell[], meals: MealColumn[]): boolean {
+  const [label = NO_CELL] = row;
+  const cells = meals.map(({ column }) => row[column] ?? NO_CELL);
+  const isUnread =
+    !isBlank(label) &&
+    label.terms.every(term => isMark(term) || is(term, 'unknown', 'number'));
+  return (
+    isUnread &&
+    cells.some(cell => has(cell.terms, 'number')) &&
+    cells.every(holdsCount)
+  );
 }
 
 function cellLines(
@@ -107,9 +128,10 @@ function cellLines(
   if (has(cell.terms, 'food')) return [cell];
   const isWorded =
     has(cell.terms, 'free', 'not') ||
-    cell.terms.some(
-      term => is(term, 'unit') && !/exchange|portion/.test(term.unit),
-    );
+    (has(cell.terms, 'number') &&
+      cell.terms.some(
+        term => is(term, 'unit') && !/exchange|portion/.test(term.unit),
+      ));
   return [
     isWorded
       ? lineOf(joinUp([label, cell], ': '))
@@ -130,7 +152,7 @@ export function linesOf([header = [], ...rows]: Cell[][]): Line[] {
       column > 0 && (namesTotal(cell) || (meals.length === 0 && isBlank(cell))),
   );
   const groups = rows
-    .filter(([label = NO_CELL]) => namesGroup(label))
+    .filter(row => namesGroup(row[0] ?? NO_CELL) || isUnreadGroup(row, meals))
     .map(row => {
       const written = row[totalColumn] ?? NO_CELL;
       const total = has(written.terms, 'number') ? valueIn(written) : null;

@@ -45,6 +45,19 @@ it('keeps, flagged, the meal of a grid whose name cannot be read', () => {
   ]);
 });
 
+it('keeps, with no group, the counts of a grid under a group that cannot be read', () => {
+  expect(
+    outline(
+      readText(
+        'Öğün\tEkmek\tBı\tSüt\tYağ\nSabah\t2\t3\t0\tc\nAkşam\t1\t0\t1\t0',
+      ),
+    ),
+  ).toEqual([
+    'Sabah: bread 2, null 3 !unknownFood, fat 1 !doubtfulNumber',
+    'Akşam: bread 1, milk 1',
+  ]);
+});
+
 it('flags a row of a grid whose empty cells were lost', () => {
   expect(outline(readText('Sabah Öğle Akşam\nEt 1 3 2\nSüt 1'))[0]).toBe(
     'Sabah: meat 1, milk 1 !unclearPlace',

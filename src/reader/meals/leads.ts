@@ -75,5 +75,13 @@ export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
   const opening = upTo(terms, term => is(term, 'food') || /\d/.test(term.text));
   if (has(opening, 'pickOne') && !holdsAmount(terms.slice(opening.length)))
     return { lead: 'pickOne', terms };
+  // "Şunlardan biri: 1 elma, 3 kayısı"
+  if (label.length < terms.length && has(label, 'pickOne'))
+    return {
+      lead: null,
+      terms: terms.map(term =>
+        is(term, 'comma') ? { ...term, kind: 'or' } : term,
+      ),
+    };
   return { lead: has(opening, 'with') ? 'with' : null, terms };
 }

@@ -1,4 +1,4 @@
-import { flagAll, groupOf, type Slot, waysToFill } from '../rows/row';
+import { flagAll, groupOf, rowsIn, type Slot, waysToFill } from '../rows/row';
 import { cutBefore, upTo } from '../runs';
 
 import type { Entry } from './body';
@@ -85,15 +85,15 @@ function byOr(entries: Entry[]): Entry[][] {
 
 /** Numbered lines that each make a meal are options, even where the list doesn't say so. */
 function areNumberedMenus(entries: Entry[]): boolean {
-  const areLettered =
-    entries.every(({ lead }) => lead === 'lettered') &&
-    entries.some(({ slots }) => slots.length > 1);
+  const combinations = entries.filter(
+    ({ slots }) =>
+      slots.length > 1 || rowsIn(slots)[0]?.sourceLine.includes('+'),
+  ).length;
+  const areAll = (kind: Entry['lead']): boolean =>
+    entries.length > 1 && entries.every(({ lead }) => lead === kind);
   return (
-    entries.length > 1 &&
-    (areLettered ||
-      entries.every(
-        ({ lead, slots }) => lead === 'numbered' && slots.length > 1,
-      ))
+    (areAll('lettered') && combinations > 0) ||
+    (areAll('numbered') && combinations * 2 > entries.length)
   );
 }
 

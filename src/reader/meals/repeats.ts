@@ -5,7 +5,7 @@ import { isMainMeal } from '../vocabulary/calendar';
 import type { Menu } from './menus';
 import type { Planned } from './plan';
 
-export function slotsOn({ before, options, after }: Menu): Slot[] {
+function slotsOn({ before, options, after }: Menu): Slot[] {
   return [...before, ...options.flat(), ...after];
 }
 

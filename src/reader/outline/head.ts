@@ -40,10 +40,16 @@ function belongs(terms: Term[], at: number, head: Term[]): boolean {
       !has([...head, ...terms.slice(at, at + 3)], 'colon', 'same') ||
       is(terms[at + 1], 'colon', 'number')
     );
+  // At a set time, English "tea" is a meal.
+  if (term?.text === 'tea') return at === 0 && clockAt(terms, 1) !== null;
   if (is(term, 'ordinal')) return !has(head, 'meal');
   if (is(term, 'same')) return is(terms[at - 1], 'number');
   if (is(term, 'and', 'plus', 'or', 'through', 'with'))
-    return is(terms[at + 1], 'meal') || clockAt(terms, at + 1) !== null;
+    return (
+      (at === 0 && is(term, 'plus')) ||
+      is(terms[at + 1], 'meal') ||
+      clockAt(terms, at + 1) !== null
+    );
   if (is(term, 'day', 'dayWord')) return !has(head, 'colon', 'cell');
   return (
     isMark(term) ||

@@ -11,6 +11,7 @@ it.each([
   ['1ı Kahyaltı - 06:45', 'Kahyaltı', '06:45'],
   ['Ara öğün 1000', 'Ara öğün', '10:00'],
   ['Öğlen yarımda', 'Öğlen', '12:30'],
+  ['##8 Breakfast (8:30 AM)', 'Breakfast', '08:30'],
   ['0700 Breakfast', 'Breakfast', '07:00'],
   ['2. Ara Öğün – 15.45', '2. Ara Öğün', '15:45'],
   ['Akşam 7 buçukta', 'Akşam', '19:30'],

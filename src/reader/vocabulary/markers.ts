@@ -47,7 +47,7 @@ export const MARKER_NAMES = {
   section: `notlar, fikirleri, örnekleri, tarifleri, içindekiler, değeri, değerleri, tablosu, grupları, ideas,
     öneriler, önerileri, önerilerim, tavsiyeler, uyarılar, kurallar, kuralları, ilkeler,
     ilkeleri, açıklamalar, hatırlatmalar, yasaklar, yasaklananlar, yasak yiyecekler, yasak besinler,
-    yiyecekler, besinler, gıdalar, edilecekler, edilmesi, gerekenler, hususlar, noktalar, bilgiler,
+    yiyecekler, besinler, gıdalar, edilecekler, yapılacaklar, sorular, edilmesi, gerekenler, hususlar, noktalar, bilgiler,
     değişim listesi, değişim listeleri, değişim tablosu, değişim tabloları, besin değişimleri, ölçüler,
     ölçüleri, ölçüm, ölçümleri, takibi, çizelgesi, randevular, ilaçlar, ilaçlarınız, takviyeler, düşerse,
     hipoglisemi, yapılışı, hazırlanışı, tarifler, sonuçları, notes, tips, guidelines, advice,

@@ -2,7 +2,7 @@ import { type Stem, stemsOf, verbKindOf } from './endings';
 import { knownStems, matchName, WORDS } from './lexicon';
 
 /** A written word, or one of several that were run together. No stems means unknown. */
-export type Piece = { length: number; stems: Stem[]; guessed: boolean };
+type Piece = { length: number; stems: Stem[]; guessed: boolean };
 
 const LONGEST_WORD = 40;
 const SHORTEST_GUESS = 5;

@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { Client } from 'pg';
+
 import { dateIn, shiftDate } from '../../core/helpers/calendar.helper';
 import { queryOnce } from '../../dev/database';
 import { selectFollowedLists } from '../../src/store/follows.slice';
@@ -34,42 +36,52 @@ const today = () => dateIn(ISTANBUL, Date.now());
 const ROWS = Array.from({ length: 30 }, (_, n) => item(`row${n}`, 'bread', 1));
 const LONG = list('long', [meal('meal', '08:00', ROWS)]);
 
+/** Holds the next write up inside the database, and does the harm while it waits there. */
+async function harmNextWrite(
+  startWriting: () => Promise<unknown>,
+  harm: () => Promise<unknown>,
+) {
+  const blocker = new Client(database.url).on('error', () => undefined);
+  await blocker.connect();
+  await blocker.query('begin; lock table receipts in share mode');
+  const writing = startWriting();
+  const waiting = `select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid)) and not granted`;
+  while ((await blocker.query(waiting)).rowCount === 0) await sleep(10);
+
+  await harm();
+  await blocker.end();
+  await writing;
+}
+
 test.each([
-  ['the server is killed', () => first.crashAndRestart(), [60]],
-  [
-    'its database connections are cut',
-    () => cutConnections(database.url),
-    [20, 60, 100, 140],
-  ],
-])('no acknowledged edit is lost when %s mid-write', async (_, harm, after) => {
+  ['the server is killed', () => first.crashAndRestart()],
+  ['its database connections are cut', () => cutConnections(database.url)],
+])('no acknowledged edit is lost when %s mid-write', async (_, harm) => {
   const accounts = await Promise.all(
     Array.from({ length: 8 }, () => newAccount(first, LONG)),
   );
-  const harms: Promise<unknown>[] = [];
-  let acknowledged = 0;
-  let failures = 0;
+  const at = Date.now();
 
   // As a device does: an edit is sent until it is acknowledged, and never after.
-  async function tickAll({ backend }: (typeof accounts)[number]) {
-    for (const row of ROWS) {
-      const edit = stamped(tick(LONG, row.id, today()), Date.now());
-      while (!(await backend.sync.send([edit]).catch(() => null))) {
-        failures += 1;
-        await sleep(50);
-      }
-      if (after.includes(++acknowledged)) harms.push(harm());
-    }
-  }
-  await Promise.all(accounts.map(tickAll));
-  await Promise.all(harms);
+  const tickAll = (rows: typeof ROWS) =>
+    Promise.all(
+      accounts.map(async ({ backend }) => {
+        for (const row of rows) {
+          const edit = stamped(tick(LONG, row.id, dateIn(ISTANBUL, at)), at);
+          while (!(await backend.sync.send([edit]).catch(() => null)))
+            await sleep(50);
+        }
+      }),
+    );
+  await tickAll(ROWS.slice(0, 15));
+  await harmNextWrite(() => tickAll(ROWS.slice(15)), harm);
 
-  expect(failures).toBeGreaterThan(0);
   for (const account of accounts) {
-    const { days } = await account.copy();
-    expect(days.flatMap(day => day.rows)).toMatchObject(
+    const { rows, stamps } = (await account.copy()).days[0]!;
+    expect(rows).toMatchObject(
       ROWS.map(row => ({ itemId: row.id, eaten: true })),
     );
-    expect(days.flatMap(day => Object.keys(day.stamps))).toHaveLength(30);
+    expect(Object.keys(stamps)).toHaveLength(ROWS.length);
   }
 });
 

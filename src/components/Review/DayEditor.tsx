@@ -1,9 +1,15 @@
 import { nanoid } from 'nanoid';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import {
+  memo,
+  type ReactNode,
+  startTransition,
+  useEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addMeal, isWeekly, mealsOn } from '../../store/draft/meals';
-import { pagesOf, type Position } from '../../store/draft/outline';
+import { pagesOf, type Position, type Slice } from '../../store/draft/outline';
 import { MEALS_ID } from '../../store/draft/problems';
 import type { Draft } from '../../types/draft.type';
 import { Box } from '../Box';
@@ -35,33 +41,56 @@ const AddMealButton = memo(function AddMealButton({
   );
 });
 
-type Props = Position & { draft: Draft };
+type MealsProps = Pick<Position, 'day'> & {
+  draft: Draft;
+  slices: Slice[];
+  atOnce: boolean;
+};
+
+/** The first screenful shows while the rest is drawn below it, unless all is needed at once. */
+function PageMeals({ draft, day, slices, atOnce }: MealsProps): ReactNode {
+  const [isDrawn, setDrawn] = useState(false);
+  useEffect(() => startTransition(() => setDrawn(true)), []);
+  const shown =
+    isDrawn || atOnce
+      ? slices
+      : slices
+          .slice(0, 1)
+          .map(slice => ({ ...slice, to: slice.from + FIRST_LINES }));
+  return shown.map(slice => (
+    <MealEditor
+      key={slice.meal.id}
+      {...slice}
+      day={day}
+      weekly={isWeekly(draft)}
+      portionSize={draft.portionSize}
+    />
+  ));
+}
+
+type Props = Position & { draft: Draft; targetId?: string };
 
 /** The meals of the day in view. A plain list has the same ones every day. */
-export function DayEditor({ draft, day, page: wanted }: Props): ReactNode {
-  const weekly = isWeekly(draft);
+export function DayEditor({
+  draft,
+  day,
+  page: wanted,
+  targetId = MEALS_ID,
+}: Props): ReactNode {
   const pages = pagesOf(mealsOn(draft, day));
   const page = Math.min(wanted, pages.length - 1);
-  // The first screenful shows at once, while the rest is drawn below it.
-  const isWhole = useDeferredValue(true, false);
-  const whole = pages[page] ?? [];
-  const slices = isWhole
-    ? whole
-    : whole.slice(0, 1).map(slice => ({ ...slice, to: FIRST_LINES }));
   return (
     <Box ref={useSpot(MEALS_ID)} tabIndex={-1} gap="s">
-      {weekly && <DraftDays draft={draft} day={day} />}
+      {isWeekly(draft) && <DraftDays draft={draft} day={day} />}
       <DayWarnings draft={draft} day={day} />
       <Pager page={page} pages={pages.length} />
-      {slices.map(slice => (
-        <MealEditor
-          key={slice.meal.id}
-          {...slice}
-          day={day}
-          weekly={weekly}
-          portionSize={draft.portionSize}
-        />
-      ))}
+      <PageMeals
+        key={`${day} ${page}`}
+        draft={draft}
+        day={day}
+        slices={pages[page] ?? []}
+        atOnce={targetId !== MEALS_ID}
+      />
       <Pager page={page} pages={pages.length} />
       <AddMealButton day={day} />
     </Box>

@@ -99,7 +99,12 @@ const DraftContent = memo(function DraftContent({
             portionSize={draft.portionSize}
             sizeKnown={draft.sizeKnown}
           />
-          <DayEditor draft={draft} day={day} page={page} />
+          <DayEditor
+            draft={draft}
+            day={day}
+            page={page}
+            targetId={target?.id}
+          />
           <LimitsCard limits={draft.limits} sums={sums} weekly={weekly} />
           {isUnfinished(draft) && (
             <DiscardButton what={draft.base ? 'changes' : 'list'} />

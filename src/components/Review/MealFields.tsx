@@ -48,7 +48,7 @@ export function MealFields({
           control={control}
           name="name"
           label={t('review.meal.name')}
-          placeholder={t('review.meal.name')}
+          placeholder={t('review.meal.nameShort')}
           onChange={text => onChange({ name: text })}
           outerStyle={[styles.name, { flexBasis: 100 * textScale }]}
           style={styles.nameText}

@@ -33,6 +33,7 @@ export const review = {
   note: { label: 'Note', add: 'Add a note' },
   meal: {
     name: 'Meal name',
+    nameShort: 'Name',
     unnamed: 'New meal',
     unread: 'First meal',
     time: 'Time: {{name}}',

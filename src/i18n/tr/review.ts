@@ -35,6 +35,7 @@ export const review: typeof english = {
   note: { label: 'Not', add: 'Not ekle' },
   meal: {
     name: 'Öğünün adı',
+    nameShort: 'Adı',
     unnamed: 'Yeni öğün',
     unread: 'İlk öğün',
     time: 'Saat: {{name}}',

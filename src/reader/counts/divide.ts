@@ -1,4 +1,4 @@
-import { findFood, type Food, type Portion } from '../../../core/foods/foods';
+import type { Food, Portion } from '../../../core/foods/foods';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import {
   GRAMS,
@@ -138,14 +138,6 @@ function byRuleOfThumb(quantity: Quantity, food: Food): Share | null {
   return null;
 }
 
-/** The classic hand-out has one yogurt, whatever its fat. It counts what a lighter one's own amount doesn't divide. */
-function countedAs(quantity: Quantity, food: Food, size: PortionSize): Food {
-  if (size !== 'classic' || !food.id.startsWith('yogurt-')) return food;
-  return Number.isInteger(byPortion(quantity, food, size)?.exchanges)
-    ? food
-    : (findFood('yogurt') ?? food);
-}
-
 /**
  * The classic hand-out lacks these fruits, and the table scales their weight down for swaps. A
  * dietitian who names one has the published weight in mind, but the two differ, so it is flagged.
@@ -157,10 +149,9 @@ function isScaledDown({ group, portions }: Food): boolean {
 /** Divides a quantity by one exchange: the list's size of it, else the other size, else a rule of thumb. */
 export function divide(
   quantity: Quantity,
-  tableFood: Food,
+  food: Food,
   size: PortionSize,
 ): Share {
-  const food = countedAs(quantity, tableFood, size);
   const published =
     size === 'classic' &&
     isScaledDown(food) &&

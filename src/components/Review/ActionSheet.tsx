@@ -4,7 +4,7 @@ import type { IconName } from '../../constants/icons';
 import { RowCard } from '../RowCard';
 import { Sheet } from '../Sheet';
 
-export type Action = {
+type Action = {
   icon: IconName;
   title: string;
   text?: string;

@@ -14,7 +14,7 @@ import type { Dish } from './rows';
 /** How a dish stands to the one before it in a choice. */
 export type Link = 'first' | 'or' | 'and';
 
-export type DishLine = {
+type DishLine = {
   kind: 'dish';
   id: string;
   dish: Dish;

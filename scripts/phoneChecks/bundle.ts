@@ -9,7 +9,7 @@ const NOT_FOR_PHONES =
 
 /** Browsers and Node have these, so neither the type checker nor a test misses them. */
 const NOT_ON_PHONES =
-  /(\bstructuredClone\(|\bcrypto\.(?:randomUUID|subtle)|\bIntl\.(?:ListFormat|PluralRules|RelativeTimeFormat|Segmenter)|\.throwIfAborted\(|\bAbortSignal\.\w+\(|\.toSorted\(|\blocalStorage\.)/g;
+  /(\bstructuredClone\(|\bcrypto\.(?:randomUUID|subtle)|\bIntl\.(?:ListFormat|PluralRules|RelativeTimeFormat|Segmenter)|\.throwIfAborted\(|\bAbortSignal\.\w+\(|\.toSorted\(|\bnew (?:TextDecoder|DOMException)\b|\b(?:localStorage|sessionStorage|document|navigator)\.\w+)/g;
 
 export function bundleFaults(
   root: string,

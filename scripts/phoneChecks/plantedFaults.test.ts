@@ -42,6 +42,7 @@ test.each([
     xcodeFaults,
   ],
   ['project.pbxproj', 'path = MealCard', 'path = Card', xcodeFaults],
+  ['Info.plist', '.SceneDelegate', '.Scene', xcodeFaults],
   ['NotificationChannels.kt', 'channel_meals', 'meals', resourceFaults],
   ['PageReaderModule.kt', 'index: Double', 'index: Int', modules],
   ['PageReaderModule.mm', 'side:(double)', 'size:(double)', modules],

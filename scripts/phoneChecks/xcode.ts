@@ -3,7 +3,7 @@ import { basename, join, resolve } from 'node:path';
 
 import { PBXFileReference, XcodeProject } from '@bacons/xcode';
 
-import { filesIn, read } from './files';
+import { filesIn, found, read } from './files';
 
 const BUILT_FROM = /\.(swift|mm|storyboard|wav|xcprivacy)$/;
 
@@ -36,6 +36,7 @@ export function xcodeFaults(root: string): string[] {
   };
   const targets = membersOf(ios);
   const info = read(join(ios, 'Denk/Info.plist'));
+  const [scene] = found(info, /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g);
 
   return [
     ...Object.entries(needed).flatMap(([target, paths]) =>
@@ -50,5 +51,8 @@ export function xcodeFaults(root: string): string[] {
     ...fonts
       .filter(path => !info.includes(`>${basename(path)}<`))
       .map(path => `${path} is not in UIAppFonts`),
+    ...(needed.Denk.includes(join(ios, `Denk/${scene}.swift`))
+      ? []
+      : ['Info.plist names no scene delegate that exists']),
   ];
 }

@@ -5,6 +5,7 @@ import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
 import { precompress } from './scripts/precompress.mts';
+import { rendererParts } from './scripts/rendererParts.mts';
 
 // React Native libraries ship their browser halves as `.web` files.
 const extensions = [
@@ -46,6 +47,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
+    modulePreload: { polyfill: false },
     rolldownOptions: {
       input: ['index.html', 'reader.html'].map(page =>
         resolve(import.meta.dirname, 'web', page),
@@ -54,6 +56,7 @@ export default defineConfig(({ mode }) => ({
   },
   plugins: [
     react(),
+    rendererParts(),
     VitePWA({
       injectRegister: 'script-defer',
       manifest: {

@@ -4,6 +4,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { act, render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Circle, G, Path, Svg } from 'react-native-svg';
 import { Provider } from 'react-redux';
 
 import { MessageHost } from '../src/components/MessageHost';
@@ -52,7 +53,13 @@ export async function renderScreen<Name extends keyof Routes>(
   await translator.changeLanguage('en');
   render(
     <ServicesContext
-      value={{ textScale: 1, TimeField: TypedTimeField } as Services}
+      value={
+        {
+          svg: { Svg, G, Path, Circle },
+          textScale: 1,
+          TimeField: TypedTimeField,
+        } as Services
+      }
     >
       <Provider store={store}>
         <I18nextProvider i18n={translator}>

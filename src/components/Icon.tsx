@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
 
 import { type IconName, ICONS } from '../constants/icons';
 import type { Tone } from '../constants/theme';
+import { useServices } from '../context/services';
 import { useTheme } from '../context/theme';
 
 type Props = { name: IconName; tone?: Tone; size?: number };
@@ -14,6 +14,7 @@ export const Icon = memo(function Icon({
   tone = 'action',
   size = 22,
 }: Props): ReactNode {
+  const { Svg, Path } = useServices().svg;
   return (
     <Svg
       aria-hidden

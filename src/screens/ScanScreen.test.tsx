@@ -4,6 +4,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Text } from 'react-native';
+import { Circle, G, Path, Svg } from 'react-native-svg';
 import { Provider } from 'react-redux';
 
 import { fixedReader, pageFile } from '../../test/pages';
@@ -38,7 +39,11 @@ async function openScan(scan: () => Promise<PageFile[]>) {
     .addResourceBundle('en', 'translation', texts)
     .changeLanguage('en');
   render(
-    <ServicesContext value={{ textScale: 1, reading } as Services}>
+    <ServicesContext
+      value={
+        { svg: { Svg, G, Path, Circle }, textScale: 1, reading } as Services
+      }
+    >
       <Provider store={configureStore({ reducer: rootReducer })}>
         <I18nextProvider i18n={translator}>
           <MessageHost>

@@ -4,6 +4,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { Circle, G, Path, Svg } from 'react-native-svg';
 import { Provider } from 'react-redux';
 
 import { EMPTY_COPY } from '../../core/rules/copy';
@@ -58,7 +59,9 @@ async function openToday(intents: Intent[], time = '03-10 07:00') {
     .changeLanguage('en');
 
   render(
-    <ServicesContext value={{ textScale: 1 } as Services}>
+    <ServicesContext
+      value={{ svg: { Svg, G, Path, Circle }, textScale: 1 } as Services}
+    >
       <Provider store={store}>
         <I18nextProvider i18n={translator}>
           <MessageHost>

@@ -1,4 +1,3 @@
-import type { AxiosInstance } from 'axios';
 import * as v from 'valibot';
 
 import {
@@ -7,13 +6,10 @@ import {
 } from '../../core/schemas/share.schema';
 import type { FollowService } from '../types/share.type';
 
-import { replyAs } from './http';
+import { type Http, noReply, replyAs } from './http';
 import type { Watch } from './stream';
 
-export function followService(
-  http: AxiosInstance,
-  watch: Watch,
-): FollowService {
+export function followService(http: Http, watch: Watch): FollowService {
   return {
     list: () => http.get('/follows').then(replyAs(v.array(FollowSchema))),
     join: join => http.post('/follow', join).then(replyAs(FollowSchema)),
@@ -22,6 +18,6 @@ export function followService(
       watch(`/follow/${id}/stream`, FollowedViewSchema, listener),
     setNotify: (id, notify) =>
       http.put(`/follows/${id}`, { notify }).then(replyAs(FollowSchema)),
-    end: id => http.delete(`/follows/${id}`),
+    end: id => http.delete(`/follows/${id}`).then(noReply),
   };
 }

@@ -1,4 +1,4 @@
-import axios, { type AxiosError, type AxiosInstance } from 'axios';
+import type { AxiosError, AxiosRequestConfig } from 'axios';
 import * as v from 'valibot';
 
 import { ProblemSchema } from '../../core/schemas/problem.schema';
@@ -14,35 +14,50 @@ export async function bearerHeaders(
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-/** The app's one axios instance. */
+type Reply = Promise<{ data: unknown }>;
+
+export type Http = Record<
+  'get' | 'post' | 'put' | 'delete',
+  (url: string, data?: unknown) => Reply
+> & { request: (config: AxiosRequestConfig) => Reply };
+
+/** Every request of the app's goes through here. */
 export function createHttp(
   baseURL: string,
   currentBearer: () => Bearer | null,
-): AxiosInstance {
-  const http = axios.create({ baseURL, timeout: REQUEST_TIMEOUT_MS });
-  // A late 401 must reach the account that asked, not one that signed in since.
-  const askedBy = new WeakMap<object, Bearer | null>();
+): Http {
+  async function send(
+    config: AxiosRequestConfig,
+    bearer: Bearer | null,
+  ): Reply {
+    // No first screen waits for axios. The token is read at once, since signing out erases it.
+    const [headers, { default: axios }] = await Promise.all([
+      bearerHeaders(bearer),
+      import('axios'),
+    ]);
+    return axios({ baseURL, timeout: REQUEST_TIMEOUT_MS, headers, ...config });
+  }
 
-  http.interceptors.request.use(async config => {
+  function request(config: AxiosRequestConfig): Reply {
+    // A late 401 must reach the account that asked, not one that signed in since.
     const bearer = currentBearer();
-    askedBy.set(config, bearer);
-    config.headers.set(await bearerHeaders(bearer));
-    return config;
-  });
-
-  http.interceptors.response.use(
-    undefined,
-    ({ config, response }: AxiosError) => {
-      if (config && response?.status === 401) askedBy.get(config)?.onExpired();
+    return send(config, bearer).catch(({ response }: AxiosError) => {
+      if (response?.status === 401) bearer?.onExpired();
       const problem = v.safeParse(ProblemSchema, response?.data);
       throw new RequestError(
         response?.status ?? null,
         problem.success ? problem.output.code : 'unreachable',
       );
-    },
-  );
+    });
+  }
 
-  return http;
+  return {
+    request,
+    get: url => request({ method: 'GET', url }),
+    post: (url, data) => request({ method: 'POST', url, data }),
+    put: (url, data) => request({ method: 'PUT', url, data }),
+    delete: url => request({ method: 'DELETE', url }),
+  };
 }
 
 /** Checks a reply's body against its schema: `http.get(path).then(replyAs(Schema))`. */
@@ -51,3 +66,6 @@ export function replyAs<Data>(
 ): (response: { data: unknown }) => Data {
   return response => v.parse(schema, response.data);
 }
+
+/** For a call whose success is all that its reply says. */
+export const noReply = (): void => undefined;

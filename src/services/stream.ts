@@ -12,7 +12,7 @@ export type Watch = <Data>(
   listener: StreamListener<Data>,
 ) => Unsubscribe;
 
-/** Does for streams what the axios instance does for requests: token, 401 and checked data. */
+/** Does for streams what `createHttp` does for requests: token, 401 and checked data. */
 export function createWatch(
   address: string,
   openStream: OpenStream,

@@ -1,10 +1,10 @@
-import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 
 import { UpdateSchema } from '../../core/schemas/copy.schema';
 import { type Edit, EditReplySchema } from '../../core/schemas/edit.schema';
 import type { SyncService } from '../types/sync.type';
 
-import { replyAs } from './http';
+import { type Http, replyAs } from './http';
 import type { Watch } from './stream';
 
 function routeOf(edit: Edit): AxiosRequestConfig {
@@ -34,7 +34,7 @@ function requestFor(edits: Edit[]): AxiosRequestConfig {
     : { method: 'POST', url: '/edits', data: { edits } };
 }
 
-export function syncService(http: AxiosInstance, watch: Watch): SyncService {
+export function syncService(http: Http, watch: Watch): SyncService {
   return {
     send: edits =>
       http
@@ -44,7 +44,7 @@ export function syncService(http: AxiosInstance, watch: Watch): SyncService {
         })
         .then(replyAs(EditReplySchema)),
     fetch: since =>
-      http.get('/sync', { params: { since } }).then(replyAs(UpdateSchema)),
+      http.get(`/sync?since=${since}`).then(replyAs(UpdateSchema)),
     watch: (since, listener) =>
       watch(`/stream?since=${since}`, UpdateSchema, listener),
   };

@@ -7,6 +7,7 @@ import type { Device, Tabs, TokenVault } from './device.type';
 import type { Files } from './files.type';
 import type { Reading } from './reading.type';
 import type { LiveCountdown, Reminders } from './reminders.type';
+import type { SvgElements } from './svg.type';
 
 export type StoreServices = {
   backend: Backend;
@@ -35,6 +36,7 @@ export type Services = StoreServices & {
   reminders: Reminders;
   /** Offers a message to the user's other apps; null where there is no share sheet. */
   sendText: ((text: string) => Promise<void>) | null;
+  svg: SvgElements;
   TimeField: ComponentType<TimeFieldProps>;
   /** The user's text size, where the system does not apply it by itself. */
   textScale: number;

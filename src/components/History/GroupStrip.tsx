@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
 
 import type { Group } from '../../../core/schemas/basics.schema';
 import { DARK } from '../../constants/theme';
+import { useServices } from '../../context/services';
 import { type PastDay, standingOf, STANDINGS } from '../../export/visit';
 
 const PITCH = 11;
@@ -30,6 +30,7 @@ function bar(slot: number, share: number): string {
 /** A bar a day on the dark card. Height and shape carry the meaning; colour only names the group. */
 export function GroupStrip({ group, days }: Props): ReactNode {
   const { t } = useTranslation();
+  const { Svg, Path } = useServices().svg;
   const slots = days.map(({ menu, recorded }, slot) => ({
     ...menu.totals[group],
     recorded,

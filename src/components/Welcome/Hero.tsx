@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Path, Svg } from 'react-native-svg';
 
 import { LIGHT, SPACE } from '../../constants/theme';
+import { useServices } from '../../context/services';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
@@ -18,6 +18,7 @@ const SHAPES = {
 };
 
 export function Hero(): ReactNode {
+  const { Svg, Path } = useServices().svg;
   const { isWide } = useLayout();
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, G, Path, Svg } from 'react-native-svg';
 
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import { ICONS } from '../../constants/icons';
 import { DARK, LIGHT, RADIUS } from '../../constants/theme';
+import { useServices } from '../../context/services';
 
 const ORBIT = 57;
 
@@ -21,6 +21,7 @@ type Props = { size: number; raised?: boolean };
 
 /** The six groups round an equals sign. The plate is white in both themes. */
 export function Plate({ size, raised }: Props): ReactNode {
+  const { Svg, G, Path, Circle } = useServices().svg;
   return (
     <View aria-hidden style={[styles.plate, raised && styles.raised]}>
       <Svg width={size} height={size} viewBox="-100 -100 200 200">

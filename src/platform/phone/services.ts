@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { Circle, G, Path, Svg } from 'react-native-svg';
 
 import { createBackend } from '../../services/backend';
 import type { Services } from '../../types/services.type';
@@ -33,6 +34,7 @@ export function startPhoneServices(): Services {
     reading: phoneReading,
     reminders: phoneReminders,
     sendText,
+    svg: { Svg, G, Path, Circle },
     TimeField: PickedTimeField,
     textScale: 1,
     webAddress: ADDRESS,

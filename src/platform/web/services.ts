@@ -28,6 +28,7 @@ export function webServices(): Services {
     reading: browserReading,
     reminders: browserReminders,
     sendText,
+    svg: { Svg: 'svg', G: 'g', Path: 'path', Circle: 'circle' },
     TimeField: TypedTimeField,
     textScale:
       parseFloat(getComputedStyle(document.documentElement).fontSize) /

@@ -52,7 +52,7 @@ export const scan = {
   fault: {
     blank: 'No print was found on it. Remove it, or take it again from closer.',
     blurred:
-      'It is too blurred to read, or is handwritten. Hold still and take it again in good light.',
+      'It is too blurred to read, or is handwritten. Take it again in good light, holding it straight and still.',
     corrupt:
       'It is damaged, or of a kind that cannot be opened here. Use a JPEG, PNG or PDF.',
     locked:

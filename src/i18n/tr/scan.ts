@@ -56,7 +56,7 @@ export const scan: typeof english = {
     blank:
       'Üzerinde yazı bulunamadı. Sayfayı çıkarın ya da daha yakından yeniden çekin.',
     blurred:
-      'Çok bulanık ya da el yazısı. İyi ışıkta, cihazı sabit tutarak yeniden çekin.',
+      'Çok bulanık ya da el yazısı. İyi ışıkta, cihazı düz ve sabit tutarak yeniden çekin.',
     corrupt:
       'Bozuk ya da burada açılamayan bir türde. JPEG, PNG veya PDF kullanın.',
     locked:

@@ -1,6 +1,6 @@
 import type { Box } from '../../types/recognition.type';
 
-import { boundsOf, runsOf, shareOf } from './geometry';
+import { boundsOf, heightOf, median, runsOf, shareOf } from './geometry';
 import {
   dealt,
   findColumns,
@@ -65,8 +65,17 @@ function findPageColumn(
       ? areLabels(column) && column.slice(1).some(isHeading)
       : column.some(isHeading),
   );
-  if (headed)
-    return Math.max(boundsOf(headed).left, boundsOf(rows.flat()).left + 1);
+  if (headed) {
+    // Lines above and below these rows may start a little further left.
+    const { left } = boundsOf(headed);
+    return (
+      left -
+      Math.min(
+        2 * median(headed.map(({ box }) => heightOf(box))),
+        (left - boundsOf(first).left) / 4,
+      )
+    );
+  }
   if (isLabelled) return null;
 
   const sides = sidesOf(rows.flat(), x);
@@ -81,7 +90,7 @@ function findPageColumn(
 
 function columnLines(phrases: Phrase[], x: number, setting: Setting): Line[] {
   const [left] = sidesOf(phrases, x);
-  const margin = Math.max(boundsOf(left).right, x - 3 * setting.textHeight);
+  const margin = Math.max(boundsOf(left).right, x - 2 * setting.textHeight);
   const readDown = (part: Phrase[]): Line[] =>
     sidesOf(part, x).flatMap((side, index) =>
       flowLines(side, index === 0 ? { ...setting, margin } : setting),

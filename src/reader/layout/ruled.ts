@@ -9,10 +9,9 @@ import {
   overlapX,
   overlapY,
   runsOf,
-  widthOf,
 } from './geometry';
-import { isHeading, isLabel } from './labels';
-import { inRows, joined, type Phrase } from './phrases';
+import { isFigure, isHeading, isLabel } from './labels';
+import { asOne, inRows, joined, type Phrase } from './phrases';
 import type { Cell, Table } from './table';
 
 type Place = { phrase: Phrase; top: number; left: number; right: number };
@@ -79,29 +78,26 @@ function touchingSets(rules: Box[], slack: number): Box[][] {
 /** A cell is known by the rules above it and to its left, so a merged cell is in its first row. */
 function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
   const bounds = around(frame);
+  const lines = frame.filter(
+    rule => !phrases.some(({ box }) => underlines(rule, box, textHeight)),
+  );
   const drawn = phrases.map(phrase =>
     placeOf(
       phrase,
-      frame.filter(
-        rule =>
-          passes(rule, phrase.box) && !underlines(rule, phrase.box, textHeight),
-      ),
+      lines.filter(rule => passes(rule, phrase.box)),
       bounds,
     ),
   );
-  // Rules cannot be seen on dark shading: several labels in one cell are parted by the rules beside it.
-  const long = frame.filter(
-    rule => isUpright(rule) || widthOf(rule) > widthOf(bounds) / 2,
-  );
+  // Glare and shading hide stretches of rule, so a gap counts only where it merges the cell of one label.
   const placed = drawn.map(place => {
     const mates = drawn
       .filter(({ top, left }) => top === place.top && left === place.left)
       .map(({ phrase }) => phrase);
-    const headings = mates.filter(isHeading).length;
-    const isRowOfTitles = mates.length > 2 && inRows(mates).length === 1;
-    return isRowOfTitles || headings > Math.max(1, mates.length / 3)
-      ? placeOf(place.phrase, long, bounds)
-      : place;
+    const isMerged =
+      isLabel(asOne(mates)) &&
+      mates.filter(isHeading).length < 2 &&
+      !mates.some(isFigure);
+    return isMerged ? place : placeOf(place.phrase, lines, bounds);
   });
   const along = (edge: 'top' | 'left'): Place[][] =>
     runsOf(

@@ -16,7 +16,8 @@ export function isDoubtful({ text, confidence }: Word): boolean {
 export function toSourceLine(cells: Line): SourceLine {
   const line: SourceLine = { text: '', doubts: [] };
   cells.forEach((words, cell) => {
-    if (cell > 0) line.text += '\t';
+    // A full stop before a wide gap is the first of a row of dots.
+    if (cell > 0) line.text = `${line.text.replace(/([^\d.])\.$/, '$1 ')}\t`;
     words.forEach((word, index) => {
       if (index > 0) line.text += ' ';
       const start = line.text.length;

@@ -6,7 +6,7 @@ import { findMarks } from './marks';
 import { LINE } from './straighten';
 
 /** How far apart neighbouring pixels are in memory, along a rule and across it. */
-type Way = { along: number; across: number };
+type Way = { along: number; across: number; shortest: number };
 type Pixels = Gray['data'];
 
 /** A rule has bare paper at one of these distances, on each side. */
@@ -16,16 +16,17 @@ const FAINTEST_RULE = 10;
 const GRAIN = 25;
 /** A rule drifts sideways by at most one pixel in this many. */
 const STRAIGHT_FOR = 10;
-/** No letter has a straight stroke this long. */
-const SHORTEST_RULE = 1.8 * LINE;
+/** No letter has a stroke this tall, nor do the tops of capitals join up for this long. */
+const SHORTEST_UPRIGHT = 1.8 * LINE;
+const SHORTEST_LEVEL = 3.2 * LINE;
 
 /** Finds the ruled lines and underlines, and rubs them out of `darkness`. */
 export function liftRules(darkness: Gray): Box[] {
   const { width, height } = darkness;
   const soft = smoothed(darkness).data;
   const found = [
-    { along: 1, across: width },
-    { along: width, across: 1 },
+    { along: 1, across: width, shortest: SHORTEST_LEVEL },
+    { along: width, across: 1, shortest: SHORTEST_UPRIGHT },
   ].map(way => ({ way, path: findPaths(soft, way) }));
 
   const maps = found.map(({ way, path }) => {
@@ -56,7 +57,7 @@ function findPaths(data: Pixels, way: Way): number[] {
       value >= (data[at + way.across] ?? 0);
     if (!isCrest || !isThin(data, at, way)) continue;
     const { path, thin } = follow(data, at, way, seen);
-    if (path.length >= SHORTEST_RULE && thin >= 0.8 * path.length)
+    if (path.length >= way.shortest && thin >= 0.8 * path.length)
       paths.push(path);
   }
   return paths.flat();
@@ -81,7 +82,7 @@ function follow(
     if (!isThin(data, at, way)) continue;
     length = path.length;
     strength += (value - strength) / Math.min(++thin, LINE / 2);
-    if (length > SHORTEST_RULE)
+    if (length > way.shortest)
       seen[at - way.across] = seen[at + way.across] = 1;
   }
   return { path: path.slice(0, length), thin };

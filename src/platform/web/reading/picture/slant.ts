@@ -11,6 +11,9 @@ type Slant = { slope: number; fan: number };
 const STEEPEST = 0.3;
 /** A fan must line the ink up this much better than none does. */
 const LEAST_GAIN = 1.015;
+/** Ragged lines can seem to lean by chance, so a lean must do much better. */
+const LEAST_LEAN_GAIN = 1.12;
+const NONE: Slant = { slope: 0, fan: 0 };
 const MOST_POINTS = 30_000;
 
 /**
@@ -27,23 +30,37 @@ export function slantedFrame(
   const mean = (axis: keyof Point): number =>
     points.reduce((sum, point) => sum + point[axis], 0) / points.length;
   const middle = { x: mean('x'), y: mean('y') };
+  const size = Math.max(ink.width, ink.height);
   const { slope, fan } = slantOf(
     points.map(({ x, y }) => ({ x: x - middle.x, y: y - middle.y })),
-    Math.max(ink.width, ink.height),
+    size,
   );
 
-  const onPage = (across: number, down: number): Point => ({
-    x: middle.x + across - slope * down,
-    y: middle.y + down + (slope + fan * down) * across,
-  });
-  const levelled = (x: number, y: number): Box => {
+  // Seen sideways on, margins and upright rules lean just as lines slope.
+  const sideways = ({ x, y }: Point): Point => {
     const across =
       (x - middle.x + slope * (y - middle.y)) / (1 + slope * slope);
-    const down = (y - middle.y - slope * across) / (1 + fan * across);
-    const mirrored = ink.width - 2 * middle.x - across;
     return {
-      left: Math.min(across, mirrored),
-      right: Math.max(across, mirrored),
+      x: (y - middle.y - slope * across) / (1 + fan * across),
+      y: across,
+    };
+  };
+  const lean = leanOf(points.map(sideways), size);
+
+  const onPage = (upright: number, down: number): Point => {
+    const across = upright + (lean.slope + lean.fan * upright) * down;
+    return {
+      x: middle.x + across - slope * down,
+      y: middle.y + down + (slope + fan * down) * across,
+    };
+  };
+  const levelled = (x: number, y: number): Box => {
+    const { x: down, y: across } = sideways({ x, y });
+    const upright = (across - lean.slope * down) / (1 + lean.fan * down);
+    const mirrored = ink.width - 2 * middle.x - upright;
+    return {
+      left: Math.min(upright, mirrored),
+      right: Math.max(upright, mirrored),
       top: down,
       bottom: down,
     };
@@ -63,6 +80,14 @@ export function slantedFrame(
   ];
 }
 
+function leanOf(points: Point[], size: number): Slant {
+  const lean = slantOf(points, size);
+  return sharpnessOf(points, lean, size) >
+    LEAST_LEAN_GAIN * sharpnessOf(points, NONE, size)
+    ? lean
+    : NONE;
+}
+
 function slantOf(points: Point[], size: number): Slant {
   const sharpness = (slant: Slant): number => sharpnessOf(points, slant, size);
   const improve = (
@@ -79,7 +104,7 @@ function slantOf(points: Point[], size: number): Slant {
       .reduce((best, next) => (next.score > best.score ? next : best)).slant;
 
   const even = improve(
-    improve({ slope: 0, fan: 0 }, 'slope', STEEPEST / 30, 30),
+    improve(NONE, 'slope', STEEPEST / 30, 30),
     'slope',
     0.001,
     10,

@@ -66,12 +66,18 @@ function withWords(paper: Quad, ink: Gray): Survey {
     ({ box }) => heightOf(box) >= 5 && heightOf(box) < SURVEY_SIZE / 12,
   );
   const words = chainMarks(letters, height => 0.5 * height)
-    .filter(chain => chain.length > 1)
+    .filter(looksLikeLetters)
     .map(boundsOf)
     .filter(
       box => widthOf(box) > 2.5 * heightOf(box) && isOnBarePaper(box, ink),
     );
   return { paper, ink, marks, words };
+}
+
+/** Several marks, and not the long streaks of wood or cloth. */
+function looksLikeLetters(chain: Mark[]): boolean {
+  const shape = median(chain.map(({ box }) => widthOf(box) / heightOf(box)));
+  return chain.length > 1 && shape > 0.35 && shape < 6;
 }
 
 /** The grain of a table top makes marks too, but leaves no clean space between them. */

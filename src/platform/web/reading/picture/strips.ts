@@ -108,7 +108,11 @@ function merged(strips: Strip[], uprights: Box[]): Strip[] {
 function isScrapOfRule({ box, area }: Mark, rules: Box[]): boolean {
   if (heightOf(box) > 1.3 * LINE && area < 0.12 * widthOf(box) * heightOf(box))
     return true;
+  // The box of a slanted rule is wide enough to hold real letters.
+  const isStroke = Math.min(widthOf(box), heightOf(box)) < LINE / 5;
   return rules.some(rule => {
+    if (!isStroke && Math.min(widthOf(rule), heightOf(rule)) > LINE / 2)
+      return false;
     const reach = padded(rule, 5, 5);
     return (
       overlapX(reach, box) >= widthOf(box) &&

@@ -9,17 +9,28 @@ import { isDash, type Strip } from '../picture/strips';
 import type { Engines, Model } from './engine';
 import { repaired, withHalves } from './lookAlikes';
 import { type Opinion, textOf, vote } from './vote';
-import { bestSpelt, toWords, withComma, withDividers } from './words';
+import {
+  bestSpelt,
+  isGarbled,
+  isKnown,
+  toWords,
+  withComma,
+  withDividers,
+  withNumberDoubted,
+} from './words';
 
 export const AS_IT_IS: Treatment = { stretch: 1, sharpen: 0 };
 const SHARPER: Treatment = { stretch: 1.1, sharpen: 1.5 };
 const WIDER: Treatment = { stretch: 1.3, sharpen: 1.5 };
 const WIDEST: Treatment = { stretch: 1.35, sharpen: 0 };
+const SOFTER: Treatment = { stretch: 1.15, sharpen: -0.7 };
+const SHARPEST: Treatment = { stretch: 1.05, sharpen: 3.5 };
 const SURE = 0.9;
 
 /**
  * Reads one line. Unless that gives plain, sure words, the English model reads
- * it too, and where the two see different numbers, both look again.
+ * it too, and where the two see different numbers, both look again. A word
+ * that is garbled even then gets two last tries.
  */
 export async function readStrip(
   strip: Strip,
@@ -43,7 +54,12 @@ export async function readStrip(
   }
 
   const first = await ask('tur', AS_IT_IS);
-  const isSure = first.glyphs.every(glyph => glyph.confidence > SURE);
+  // A weak letter does no harm in a word that the vocabulary knows.
+  const weak = first.glyphs.filter(glyph => glyph.confidence <= SURE);
+  const isSure =
+    weak.length === 0 ||
+    (weak.every(({ text }) => /\p{L}/u.test(text)) &&
+      toWords(first.glyphs, box).every(isKnown));
   if (isSure && !numbersIn(first) && !isLone) return toWords(first.glyphs, box);
   const second = await ask('eng', SHARPER);
   const isSettled =
@@ -56,13 +72,24 @@ export async function readStrip(
       ? other
       : { ...other, glyphs: withHalves(other.glyphs) },
   );
-  const rivals = [first, ...others].flatMap(({ glyphs }) =>
-    toWords(glyphs, box),
+  const wordsOf = (opinions: Opinion[]): Word[] =>
+    opinions.flatMap(({ glyphs }) => toWords(glyphs, box));
+  const voted = withDividers(
+    toWords(repaired(vote(first, others), isLone), box),
+    dividersOf(strip),
+  ).map(word => withComma(word, strip));
+  const rivals = wordsOf([first, ...others]);
+  const spelt = (): Word[] =>
+    voted.map(word => bestSpelt(word, rivals, voted.length === 1));
+  const hasGarble = (): boolean =>
+    spelt().some(word => isGarbled(word, rivals));
+  if (isSettled || !hasGarble()) return spelt();
+
+  rivals.push(
+    ...wordsOf(await Promise.all([ask('tur', SOFTER), ask('tur', SHARPEST)])),
   );
-  const words = toWords(repaired(vote(first, others), isLone), box).map(word =>
-    withComma(bestSpelt(word, rivals), strip),
-  );
-  return withDividers(words, dividersOf(strip));
+  // The garbled word may have been a unit, so the numbers beside it cannot be trusted.
+  return hasGarble() ? spelt().map(withNumberDoubted) : spelt();
 }
 
 function numbersIn(opinion: Opinion): string {

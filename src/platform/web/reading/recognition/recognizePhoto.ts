@@ -1,11 +1,6 @@
 import { PageError } from '../../../../reader/layout/failures';
-import { boundsOf, shareOf, widthOf } from '../../../../reader/layout/geometry';
-import { isDoubtful } from '../../../../reader/layout/sourceLine';
-import type {
-  Box,
-  RecognizedPage,
-  Word,
-} from '../../../../types/recognition.type';
+import { shareOf, widthOf } from '../../../../reader/layout/geometry';
+import type { Box, RecognizedPage } from '../../../../types/recognition.type';
 import { cutOut } from '../picture/cutOut';
 import { type Gray, upsideDown } from '../picture/gray';
 import { darknessOf, evened } from '../picture/ink';
@@ -15,14 +10,15 @@ import { LINE, straightened } from '../picture/straighten';
 import { findStrips, type Strip } from '../picture/strips';
 
 import type { Engines } from './engine';
+import { onPaper } from './onPaper';
 import { AS_IT_IS, readStrip } from './readStrip';
 
 type Sheet = { ink: Gray; rules: Box[]; strips: Strip[] };
 
 const SAMPLED_STRIPS = 4;
-const SAMPLE_WIDTH = 10 * LINE;
+const SAMPLE_WIDTH = 8 * LINE;
 /** With this share of its sample read surely, a page is the right way up. */
-const UPRIGHT_SHARE = 0.85;
+const UPRIGHT_SHARE = 0.8;
 
 export async function recognizePhoto(
   photo: Gray,
@@ -32,21 +28,7 @@ export async function recognizePhoto(
   const lines = await Promise.all(
     strips.map(strip => readStrip(strip, ink, engines)),
   );
-  return {
-    width: ink.width,
-    height: ink.height,
-    words: lines.filter(line => !isOffPaper(line, ink)).flat(),
-    rules,
-  };
-}
-
-/** Print has a margin around it, so marks at the very edge that spell nothing are the table top's. */
-function isOffPaper(line: Word[], { width, height }: Gray): boolean {
-  const { left, top, right, bottom } = boundsOf(line);
-  return (
-    Math.min(left, top, width - right, height - bottom) < LINE &&
-    !line.some(word => /\p{L}{3}/u.test(word.text) && !isDoubtful(word))
-  );
+  return onPaper(lines, rules, ink);
 }
 
 function prepared(photo: Gray): Sheet {

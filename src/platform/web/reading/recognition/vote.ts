@@ -14,7 +14,7 @@ const TURKISH_ONLY = /[çğıöşüâÇĞİÖŞÜ]/;
 const DIGIT = /\d/;
 const WITHIN_NUMBER = /[\d.,:/-]/;
 /** The confidence given to a number that the readings disagree about. */
-const DISPUTED = 0.5;
+export const DISPUTED = 0.5;
 
 export const textOf = ({ glyphs }: Pick<Opinion, 'glyphs'>): string =>
   glyphs.map(({ text }) => text).join('');

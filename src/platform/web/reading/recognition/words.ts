@@ -13,6 +13,7 @@ import { LINE } from '../picture/straighten';
 import type { Strip } from '../picture/strips';
 
 import type { Glyph } from './engine';
+import { DISPUTED } from './vote';
 
 export function toWords(glyphs: Glyph[], line: Box): Word[] {
   const words = runsOf(glyphs, ({ text }) => text !== ' ')
@@ -55,13 +56,14 @@ function confidenceOf(word: Glyph[]): number {
 }
 
 /** Where the vote gave no known word but one of the readings did, that reading wins. */
-export function bestSpelt(word: Word, rivals: Word[]): Word {
-  const isWordy = ({ text }: Word): boolean => /^\D*\p{L}{3}\D*$/u.test(text);
+export function bestSpelt(word: Word, rivals: Word[], isAlone: boolean): Word {
+  const isWordy = ({ text }: Word): boolean => /^\D*\p{L}{2}\D*$/u.test(text);
   if (!isWordy(word) || isKnown(word)) return word;
   const better = rivals.find(
     rival =>
       overlapX(rival.box, word.box) > widthOf(word.box) / 2 &&
-      areAlike(fold(rival.text), fold(word.text)) &&
+      (areAlike(fold(rival.text), fold(word.text)) ||
+        (isAlone && rival.text.length === word.text.length)) &&
       isWordy(rival) &&
       isKnown(rival),
   );
@@ -77,7 +79,7 @@ function areAlike(a: string, b: string): boolean {
   return start + end >= Math.max(2, a.length - 2, b.length - 2);
 }
 
-function isKnown({ text }: Word): boolean {
+export function isKnown({ text }: Word): boolean {
   return readTerms({ text, doubts: [] }).every(
     term => term.kind !== 'unknown' && !term.doubtful,
   );
@@ -99,4 +101,18 @@ export function withComma(word: Word, { box, marks }: Strip): Word {
   const lacksComma =
     /^\d5$/.test(word.text) && widthOf(box) < 2 * LINE && marks.some(isComma);
   return lacksComma ? { ...word, text: [...word.text].join(',') } : word;
+}
+
+/** No known word, and not what most of the readings saw. */
+export function isGarbled(word: Word, rivals: Word[]): boolean {
+  const lettersOf = ({ text }: Word): string =>
+    fold(text).replace(/[^a-z]/g, '');
+  const backers = rivals.filter(rival => lettersOf(rival) === lettersOf(word));
+  return lettersOf(word).length > 1 && backers.length < 3 && !isKnown(word);
+}
+
+export function withNumberDoubted(word: Word): Word {
+  return /\d/.test(word.text)
+    ? { ...word, confidence: Math.min(DISPUTED, word.confidence ?? 1) }
+    : word;
 }

@@ -1,16 +1,22 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { Draft, GridMeal, Offer } from '../../types/draft.type';
 import { accountClosed } from '../session.slice';
 
-type DraftState = {
+/** What was typed on the way to Review. */
+export type Typed = { pasted: string; grid: Record<number, GridMeal> };
+
+type DraftState = Typed & {
   /** Undefined until the device's storage has been read. */
   current: Draft | null | undefined;
   /** Waits here until Review takes it, which asks first if that would lose a draft. */
   offer: Offer | null;
-  /** What was typed on the way to Review. Neither is written to storage. */
-  pasted: string;
-  grid: Record<number, GridMeal>;
+  /** The pasted text has become a draft, and has not changed since. */
+  isRead: boolean;
 };
 
 const initialState: DraftState = {
@@ -18,6 +24,7 @@ const initialState: DraftState = {
   offer: null,
   pasted: '',
   grid: {},
+  isRead: false,
 };
 
 export const draftSlice = createSlice({
@@ -28,6 +35,8 @@ export const draftSlice = createSlice({
       state.offer = payload;
     },
     offerTaken: (state, { payload }: PayloadAction<Draft>) => {
+      state.isRead ||=
+        state.offer?.kind === 'reading' && payload.source === 'text';
       state.current = payload;
       state.offer = null;
     },
@@ -39,6 +48,11 @@ export const draftSlice = createSlice({
     },
     textPasted: (state, { payload }: PayloadAction<string>) => {
       state.pasted = payload;
+      state.isRead = false;
+    },
+    typedRestored: (state, { payload }: PayloadAction<Typed | null>) => {
+      state.pasted ||= payload?.pasted ?? '';
+      state.grid = { ...payload?.grid, ...state.grid };
     },
     gridChanged: (
       state,
@@ -56,6 +70,15 @@ export const draftSlice = createSlice({
     selectOffer: state => state.offer,
     selectPasted: state => state.pasted,
     selectGrid: state => state.grid,
+    /** What a restart must not lose. A page's text may name its patient, so it is kept only until it is read. */
+    selectTyped: createSelector(
+      [
+        (state: DraftState) => (state.isRead ? '' : state.pasted),
+        (state: DraftState) => state.grid,
+      ],
+      (pasted, grid): Typed | null =>
+        pasted || Object.keys(grid).length > 0 ? { pasted, grid } : null,
+    ),
   },
 });
 
@@ -65,8 +88,14 @@ export const {
   offerDeclined,
   draftChanged,
   textPasted,
+  typedRestored,
   gridChanged,
   draftClosed,
 } = draftSlice.actions;
-export const { selectDraft, selectOffer, selectPasted, selectGrid } =
-  draftSlice.selectors;
+export const {
+  selectDraft,
+  selectOffer,
+  selectPasted,
+  selectGrid,
+  selectTyped,
+} = draftSlice.selectors;

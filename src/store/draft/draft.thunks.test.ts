@@ -1,4 +1,4 @@
-import { newAccount } from '../../../test/account';
+import { newAccount, type TestAccount } from '../../../test/account';
 import { signedInDevice, type TestDevice } from '../../../test/device';
 import { dishAt } from '../../../test/drafts';
 import { LIST_A } from '../../../test/lists';
@@ -7,8 +7,16 @@ import { readText } from '../../reader/readList';
 import { selectActiveList } from '../selectors';
 import { signOut } from '../session.thunks';
 
-import { listOffered, selectDraft } from './draft.slice';
+import {
+  gridChanged,
+  listOffered,
+  selectDraft,
+  selectGrid,
+  selectPasted,
+  textPasted,
+} from './draft.slice';
 import { changeDraft, growDraft, saveDraft, takeOffer } from './draft.thunks';
+import { EMPTY_GRID_MEAL, withFood } from './grid';
 import { addMeal } from './meals';
 import { changeRows } from './rows';
 
@@ -27,6 +35,23 @@ afterAll(async () => {
   await server.close();
 });
 
+function review(device: TestDevice): void {
+  const reading = readText(TEXT);
+  device.dispatch(
+    listOffered({ kind: 'reading', reading, source: 'text', pages: 0 }),
+  );
+  device.dispatch(takeOffer('en', 'Meal'));
+}
+
+async function restart(device: TestDevice, account: TestAccount) {
+  device.setVisible(false);
+  const restarted = await signedInDevice(server, account, {
+    storage: device.storage,
+  });
+  devices.push(restarted);
+  return restarted;
+}
+
 /** A device with reminders on for every meal, and a new list open in Review. */
 async function reviewing() {
   const meals = LIST_A.meals.map(meal => ({
@@ -37,15 +62,7 @@ async function reviewing() {
   const account = await newAccount(server, { ...LIST_A, meals });
   const device = await signedInDevice(server, account);
   devices.push(device);
-  device.dispatch(
-    listOffered({
-      kind: 'reading',
-      reading: readText(TEXT),
-      source: 'text',
-      pages: 0,
-    }),
-  );
-  device.dispatch(takeOffer('en', 'Meal'));
+  review(device);
   return { account, device };
 }
 
@@ -81,17 +98,28 @@ test('a thirteenth meal is refused, and the twelve stay', async () => {
 test('the last keystroke before leaving the app outlives a restart', async () => {
   const { account, device } = await reviewing();
   device.dispatch(mistype);
-  device.setVisible(false);
-  const restarted = await signedInDevice(server, account, {
-    storage: device.storage,
-  });
-  devices.push(restarted);
+  const restarted = await restart(device, account);
   expect(restarted.select(selectDraft)).toEqual(device.select(selectDraft));
+});
+
+test('the manual grid outlives a restart, and so does pasted text until it is read', async () => {
+  const { account, device } = await reviewing();
+  const meal = withFood(EMPTY_GRID_MEAL, 'elma', 1.5);
+  device.dispatch(textPasted(TEXT));
+  device.dispatch(gridChanged({ index: 2, meal }));
+  const second = await restart(device, account);
+  expect(second.select(selectPasted)).toBe(TEXT);
+
+  review(second);
+  const third = await restart(second, account);
+  expect(third.select(selectPasted)).toBe('');
+  expect(third.select(selectGrid)).toEqual({ 2: meal });
 });
 
 test('signing out in the middle of typing leaves no draft on the device', async () => {
   const { device } = await reviewing();
   device.dispatch(mistype);
+  device.dispatch(textPasted(TEXT));
   await device.dispatch(signOut());
   device.setVisible(false);
   expect((await device.storage.getAllKeys()).join()).not.toContain('draft');

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMessages } from '../../context/messages';
@@ -13,6 +13,8 @@ export function useExport(): (job: Job) => Promise<void> {
   const { files } = useServices();
   const { toast } = useMessages();
   const running = useRef(false);
+  // Leaving the screen, as signing out does too, leaves no copy of the list in the page.
+  useEffect(() => () => files.release?.(), [files]);
 
   return async job => {
     if (running.current) return;

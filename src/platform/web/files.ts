@@ -1,7 +1,12 @@
 import type { Files } from '../../types/files.type';
 
 /** Browsers read a file only once the user has answered their dialog, and not all say when. */
-const DIALOG_MS = 5 * 60_000;
+let dropHeld: (() => void) | undefined;
+
+function release(): void {
+  dropHeld?.();
+  dropHeld = undefined;
+}
 
 function next(target: EventTarget, event: string): Promise<unknown> {
   return new Promise(resolve =>
@@ -10,22 +15,27 @@ function next(target: EventTarget, event: string): Promise<unknown> {
 }
 
 export const browserFiles: Files = {
+  release,
+
   async saveJson(name, json) {
+    release();
     const link = document.createElement('a');
     link.download = `${name}.json`;
     link.href = URL.createObjectURL(
       new Blob([json], { type: 'application/json' }),
     );
     link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), DIALOG_MS);
+    dropHeld = () => URL.revokeObjectURL(link.href);
   },
 
   async savePdf(name, html) {
+    release();
     const frame = document.createElement('iframe');
     // Firefox prints a blank page from a frame that is not laid out.
     frame.style.cssText = 'position:fixed;width:0;height:0;visibility:hidden';
     frame.srcdoc = html;
     document.body.append(frame);
+    dropHeld = () => frame.remove();
     await next(frame, 'load');
 
     // The print dialog names the file after the tab.
@@ -33,7 +43,6 @@ export const browserFiles: Files = {
     document.title = name;
     frame.contentWindow?.print();
     document.title = title;
-    setTimeout(() => frame.remove(), DIALOG_MS);
   },
 
   async pickJson() {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { mealsOn, shareMenu } from '../../store/draft/meals';
 import { emptyDays, flagsIn } from '../../store/draft/problems';
-import { clashingFruits } from '../../store/draft/totals';
+import { clashingFruits, limitsOffSum, sumsOn } from '../../store/draft/totals';
 import type { Draft } from '../../types/draft.type';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -24,6 +24,7 @@ export function DraftDays({ draft, day }: Props): ReactNode {
     other =>
       empty.includes(other) ||
       mealsOn(draft, other).some(meal => flagsIn(meal).length > 0) ||
+      limitsOffSum(draft.limits, sumsOn(draft, other)).length > 0 ||
       clashingFruits(draft, other).length > 0,
   );
   const show = useCallback((other: Weekday) => goTo({ day: other }), [goTo]);

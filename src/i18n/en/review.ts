@@ -19,7 +19,7 @@ export const review = {
   },
   flags_one: '1 row needs a look',
   flags_other: '{{count}} rows need a look',
-  goToIt: 'Go to it',
+  goToIt: 'Show me',
   nextFlag: 'Next flag',
   leftOut:
     'Denk holds one week, so these were left out: {{menus}}. Add them as a new list when their turn comes.',

@@ -20,14 +20,19 @@ function resized(
   if (row.countSource !== 'worked') return { ...row, tableCount: null };
   const [before, after] = [read(row, from), read(row, to)];
   if (before.group !== row.group || row.amountText === '') return row;
-  const newDoubt = after.flagReason !== before.flagReason && after.flagReason;
-  if (before.count === after.count && !newDoubt) return row;
+  const { count, flagReason } = after;
+  const hasSameDoubt = flagReason === before.flagReason;
+  if (before.count === count && hasSameDoubt) return row;
   if (before.count !== parseDecimal(row.count))
     return { ...row, ...NOT_RECOUNTED };
+  // A doubt that came with one size goes with it. Any other flag stays.
+  const flagFollows =
+    !hasSameDoubt &&
+    (flagReason !== null || row.flagReason === before.flagReason);
   return {
     ...row,
-    count: formatDecimal(after.count, language),
-    ...(newDoubt && { flagged: true, flagReason: newDoubt }),
+    count: formatDecimal(count, language),
+    ...(flagFollows && { flagged: flagReason !== null, flagReason }),
   };
 }
 

@@ -176,3 +176,21 @@ describe('changing the portion size', () => {
     expect(dishAt(larger).every(row => row.flagged)).toBe(true);
   });
 });
+
+test('a count held by a weight in brackets is flagged when only the measure changes', () => {
+  const two = reword(lunch('1 kutu (200 ml) süt'), {
+    amountText: '2 kutu (200 ml)',
+  });
+  expect(dishAt(two)).toMatchObject([{ count: '1', flagged: true }]);
+  expect(dishAt(reword(two, { amountText: '2 kutu (400 ml)' }))).toMatchObject([
+    { count: '2', flagged: false },
+  ]);
+});
+
+test('a doubt that the larger size raises goes when the size is changed back', () => {
+  const larger = setPortionSize(lunch('2-3 hurma'), 'current', 'en');
+  expect(dishAt(larger)).toMatchObject([{ flagReason: 'range' }]);
+  expect(dishAt(setPortionSize(larger, 'classic', 'en'))).toMatchObject([
+    { count: '1', flagged: false },
+  ]);
+});

@@ -79,6 +79,21 @@ function renamed(
     : { ...row, flagged: true, flagReason: 'countMismatch' };
 }
 
+/** "1 kutu (200 ml)" made "2 kutu (200 ml)": the weight still gives the count, but is likely out of date. */
+function isHeldByBracket(before: DraftRow, after: DraftRow): boolean {
+  const [was, now] = [before, after].map(({ amountText }) =>
+    /^([^(]*)\(.*\d/.exec(amountText)?.[1]?.replace(/\D/g, ''),
+  );
+  return (
+    after.countSource === 'worked' &&
+    !after.flagged &&
+    after.count === before.count &&
+    was !== undefined &&
+    now !== undefined &&
+    was !== now
+  );
+}
+
 export function setWords(
   draft: Draft,
   dish: Dish,
@@ -102,7 +117,10 @@ export function setWords(
         flagged: true,
         flagReason: 'missingAmount',
       };
-    return recounted(edited, size, language);
+    const counted = recounted(edited, size, language);
+    return isHeldByBracket(row, counted)
+      ? { ...counted, ...NOT_RECOUNTED }
+      : counted;
   });
 }
 

@@ -25,7 +25,8 @@ function missingFrom(
 
 /**
  * Only what changed, so that two devices' edits to different fields both
- * stand. Equal lists give `{}`. An item never moves to another meal.
+ * stand. Equal lists give `{}`. An item that moves to another meal is removed
+ * and added, under the same id.
  */
 export function diffLists(before: DietList, after: DietList): ListPatch {
   const parts: Required<Omit<ListPatch, 'portionSize'>> = {

@@ -1,4 +1,3 @@
-import { nanoid } from 'nanoid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,9 +27,8 @@ export default function MoveSheet({ dish, onClose }: Props): ReactNode {
           title: `${shortened(meal.name) || t('review.meal.unnamed')} ${meal.time}`,
           text: wordDays(meal.weekdays ?? [], t),
           run: () => {
-            const id = nanoid();
-            change(draft => moveDish(draft, dish, meal.id, id));
-            goTo({ id });
+            change(draft => moveDish(draft, dish, meal.id));
+            goTo({ id: dish[0].id });
           },
         }))}
     />

@@ -65,17 +65,11 @@ export function addRow(draft: Draft, mealId: string, row: DraftRow): Draft {
   return changeMeal(draft, mealId, ({ rows }) => ({ rows: [...rows, row] }));
 }
 
-/** A saved item never changes its meal, so the dish arrives under new ids, the first being `id`. */
-export function moveDish(
-  draft: Draft,
-  dish: Dish,
-  mealId: string,
-  id: string,
-): Draft {
-  const moved = dish.map((row, index) => ({
+/** The rows keep their ids, so their ticks and swaps go with them. */
+export function moveDish(draft: Draft, dish: Dish, mealId: string): Draft {
+  const moved = dish.map(row => ({
     ...row,
     ...(row.flagReason === 'unclearPlace' && UNFLAGGED),
-    id: index === 0 ? id : nanoid(),
     choiceId: null,
     option: 0,
     mealOption: null,
@@ -193,22 +187,15 @@ export function shareMenu(draft: Draft, from: Weekday, to: Weekday): Draft {
   return { ...draft, meals };
 }
 
-/** Gives one day a copy of a meal that it shared with others, to be changed by itself. */
-export function splitMeal(
-  draft: Draft,
-  mealId: string,
-  day: Weekday,
-  copyId: string,
-): Draft {
+function copyOf(meal: DraftMeal, id: string): DraftMeal {
   const links = new Map<string, string>();
-  const relinked = (id: string | null): string | null => {
-    if (id !== null && !links.has(id)) links.set(id, nanoid());
-    return links.get(id ?? '') ?? null;
+  const relinked = (link: string | null): string | null => {
+    if (link !== null && !links.has(link)) links.set(link, nanoid());
+    return links.get(link ?? '') ?? null;
   };
-  const copyOf = (meal: DraftMeal): DraftMeal => ({
+  return {
     ...meal,
-    id: copyId,
-    weekdays: [day],
+    id,
     notes: meal.notes.map(note => newNote(note.text)),
     rows: meal.rows.map(row => ({
       ...row,
@@ -216,17 +203,25 @@ export function splitMeal(
       dishId: relinked(row.dishId),
       choiceId: relinked(row.choiceId),
     })),
+  };
+}
+
+/**
+ * Parts one day's meal from the days that shared it, to be changed by itself.
+ * The side that is served today keeps the ids, and with them today's ticks and swaps.
+ */
+export function splitMeal(
+  draft: Draft,
+  mealId: string,
+  { day, today }: { day: Weekday; today: Weekday },
+  copyId: string,
+): Draft {
+  const meals = draft.meals.flatMap(meal => {
+    if (meal.id !== mealId) return meal;
+    const copy = copyOf(meal, copyId);
+    const [own, shared] = day === today ? [meal, copy] : [copy, meal];
+    const others = daysOf(meal).filter(other => other !== day);
+    return [onDays(shared, others), onDays(own, [day])];
   });
-  const meals = draft.meals.flatMap(meal =>
-    meal.id === mealId
-      ? [
-          onDays(
-            meal,
-            daysOf(meal).filter(other => other !== day),
-          ),
-          copyOf(meal),
-        ]
-      : meal,
-  );
   return { ...draft, meals };
 }

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
+import { gather } from '../../../core/helpers/gather.helper';
 import type {
   Draft,
   DraftMeal,
@@ -35,19 +36,6 @@ export type Line = DishLine | OptionLine | ({ kind: 'note' } & DraftNote);
 /** A long day is shown a page at a time, which keeps typing quick. */
 const PAGE_LINES = 40;
 
-function groupBy<Member>(
-  members: Member[],
-  keyOf: (member: Member) => string,
-): [Member, ...Member[]][] {
-  const groups = new Map<string, [Member, ...Member[]]>();
-  for (const member of members) {
-    const group = groups.get(keyOf(member));
-    if (group) group.push(member);
-    else groups.set(keyOf(member), [member]);
-  }
-  return [...groups.values()];
-}
-
 function choiceLines(dishes: Dish[]): DishLine[] {
   const isChoice = new Set(dishes.map(([row]) => row.option)).size > 1;
   return dishes
@@ -66,12 +54,10 @@ function choiceLines(dishes: Dish[]): DishLine[] {
 }
 
 function dishLines(rows: DraftRow[]): DishLine[] {
-  const dishes = groupBy(rows, row =>
+  const dishes = gather(rows, row =>
     row.dishId ? `${row.dishId} ${row.choiceId} ${row.option}` : row.id,
   );
-  return groupBy(dishes, ([row]) => row.choiceId ?? row.id).flatMap(
-    choiceLines,
-  );
+  return gather(dishes, ([row]) => row.choiceId ?? row.id).flatMap(choiceLines);
 }
 
 function optionLines(

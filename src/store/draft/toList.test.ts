@@ -5,6 +5,8 @@ import {
   type DietList,
 } from '../../../core/schemas/list.schema';
 import { dishAt, lunch, pasted } from '../../../test/drafts';
+import { swap, tick } from '../../../test/intents';
+import { Ledger } from '../../../test/ledger';
 import { LIST_A, MANUAL } from '../../../test/lists';
 import { RICH_LIST } from '../../../test/richList';
 import type { Draft } from '../../types/draft.type';
@@ -81,18 +83,40 @@ describe('saving', () => {
     });
   });
 
-  test('a row moved to another meal is removed and added, never both kept', () => {
-    const manual = { ...LIST_A, ...MANUAL };
-    const draft = editing(manual);
-    expect(
-      intentOf(moveDish(draft, dishAt(draft), 'aksam', 'moved'), manual),
-    ).toMatchObject({
-      patch: {
-        removedIds: ['ekmek'],
-        addedItems: [{ mealId: 'aksam', item: { id: 'moved', count: 2 } }],
-      },
+  test.each([
+    ['locked', LIST_A],
+    ['manual', { ...LIST_A, ...MANUAL }],
+  ])('a row moved in a %s list takes its tick and swap along', (_, list) => {
+    const ledger = new Ledger(list);
+    ledger.apply(swap(list, 'ekmek', { simit: 2 }));
+    ledger.apply(tick(list, 'ekmek'));
+    const draft = editing(list);
+    const moved = moveDish(draft, dishAt(draft), 'aksam');
+
+    expect(ledger.apply(intentOf(moved, list)!)).toBeNull();
+    expect(ledger.box('bread')).toBe('2/3');
+    expect(ledger.menu().earlier).toEqual([]);
+    expect(ledger.menu().meals[3]!.rows[1]!.record).toMatchObject({
+      eaten: true,
+      swap: { parts: [{ foodId: 'simit' }] },
     });
   });
+
+  test.each([3, 4] as const)(
+    'a meal changed for weekday %d only keeps Wednesday’s ticks',
+    day => {
+      const ledger = new Ledger(LIST_A);
+      ledger.apply(tick(LIST_A, 'ekmek'));
+      const split = splitMeal(
+        editing(LIST_A),
+        'sabah',
+        { day, today: 3 },
+        'copy',
+      );
+      expect(ledger.apply(intentOf(split, LIST_A)!)).toBeNull();
+      expect(ledger.menu().meals[0]!.rows[0]!.record.eaten).toBe(true);
+    },
+  );
 
   test('a correction keeps its ids, and a time that was changed meanwhile', () => {
     const [first, ...others] = RICH_LIST.meals;
@@ -161,7 +185,7 @@ describe('options', () => {
 describe('weekdays', () => {
   test('a day’s own copy of a meal shares no id with it', () => {
     const draft = editing(RICH_LIST);
-    const split = splitMeal(draft, 'ara', 4, 'copy');
+    const split = splitMeal(draft, 'ara', { day: 4, today: 3 }, 'copy');
     const copy = listOf(split, 'new').meals.filter(meal => meal.id === 'copy');
     expect(copy).toMatchObject([{ weekdays: [4] }]);
     expect(

@@ -10,5 +10,10 @@ export default defineConfig({
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  use: { launchOptions: chromiumOptions(), actionTimeout: 15_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 15_000,
+    // It fetches the whole app for each new device. Tests of offline work allow it.
+    serviceWorkers: 'block',
+  },
 });

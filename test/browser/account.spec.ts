@@ -5,18 +5,18 @@ import { outcomeOf } from '../client';
 import { LIST_A } from '../lists';
 
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, field, signIn } from './support/forms';
+import { box, button, field } from './support/locators';
 import { offlineReady, storedEntries } from './support/session';
+import { signIn } from './support/steps';
 
-const bread = (page: Page) => page.getByRole('group', { name: /^Bread:/ });
 const stored = async (page: Page) => JSON.stringify(await storedEntries(page));
 
 async function tickBreadOffline(page: Page) {
-  await expect(bread(page)).toContainText('0 / 3');
+  await expect(box(page, 'Bread')).toContainText('0 / 3');
   await offlineReady(page);
   await page.context().setOffline(true);
   await page.getByRole('checkbox', { name: 'tam buğday ekmeği' }).click();
-  await expect(bread(page)).toContainText('2 / 3');
+  await expect(box(page, 'Bread')).toContainText('2 / 3');
 }
 
 test('registering names each mistake beside its field and keeps what was typed', async ({
@@ -79,7 +79,7 @@ test('scenario 17: signing out warns of unsent edits, then leaves nothing for th
   server,
 }) => {
   const account = await newAccount(server, LIST_A);
-  const page = await open({ account });
+  const page = await open({ account, serviceWorkers: 'allow' });
   await tickBreadOffline(page);
   async function chooseSignOut() {
     await button(page, 'Settings').click();
@@ -93,7 +93,7 @@ test('scenario 17: signing out warns of unsent edits, then leaves nothing for th
   await expectAccessible(page);
   await button(page, 'Cancel').click();
   await button(page, 'Back').click();
-  await expect(bread(page)).toContainText('2 / 3');
+  await expect(box(page, 'Bread')).toContainText('2 / 3');
 
   await chooseSignOut();
   await button(page, 'Sign out anyway').click();
@@ -114,7 +114,7 @@ test('a password changed on one device signs out the other, which says why and k
   server,
 }) => {
   const account = await newAccount(server, LIST_A);
-  const kitchen = await open({ account });
+  const kitchen = await open({ account, serviceWorkers: 'allow' });
   const laptop = await open({ account, path: 'settings' });
   await laptop.getByRole('radio', { name: 'Dark' }).click();
   await expect(kitchen.getByRole('main')).toHaveCSS(
@@ -143,9 +143,9 @@ test('a password changed on one device signs out the other, which says why and k
   await button(kitchen, 'Sign in').click();
   await expect(field(kitchen, 'E-mail')).toHaveValue(account.email);
   await signIn(kitchen, { email: account.email, password: 'a newer password' });
-  await expect(bread(kitchen)).toContainText('2 / 3');
+  await expect(box(kitchen, 'Bread')).toContainText('2 / 3');
   await laptop.goto('/app/today');
-  await expect(bread(laptop)).toContainText('2 / 3');
+  await expect(box(laptop, 'Bread')).toContainText('2 / 3');
 });
 
 test('someone who arrives signed out can delete their account, leaving nothing on the device', async ({

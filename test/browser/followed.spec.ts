@@ -2,9 +2,10 @@ import { swap, tick } from '../intents';
 import { istanbul, LIST_A } from '../lists';
 import { newFollower, newOwner } from '../sharing';
 
-import { button, chooseFood, expectBoxes, heading, row, show } from './day';
 import { expect, test } from './support/fixtures';
+import { button, heading, radio, row } from './support/locators';
 import { offlineReady, storedEntries } from './support/session';
+import { chooseFood, expectBoxes } from './support/steps';
 
 test('scenario 3: a follower in Berlin sees the owner’s day, and never an old copy as today', async ({
   server,
@@ -19,6 +20,7 @@ test('scenario 3: a follower in Berlin sees the owner’s day, and never an old 
   await expectBoxes(owner, { Fruit: '1 / 2' });
 
   const cook = await open({
+    serviceWorkers: 'allow',
     account: await newFollower(server, account.code),
     timezoneId: 'Europe/Berlin',
   });
@@ -55,7 +57,6 @@ test('scenario 19: with its stream down, a followed list keeps up by polling', a
   const owner = await newOwner(server, LIST_A);
   const cook = await open({
     account: await newFollower(server, owner.code),
-    serviceWorkers: 'block',
   });
   await expect(cook.getByText('Live', { exact: true })).toBeVisible();
   await owner.edit(swap(LIST_A, 'bulgur', { makarna: 1 }));
@@ -108,7 +109,7 @@ test('a pasted week follows the day, and the cook sees a swap in the list’s la
   await button(owner, /^Paste text/).click();
   await owner.getByRole('textbox').fill(WEEK);
   await button(owner, 'Read the list').click();
-  await show(owner, '85');
+  await radio(owner, '85').click();
   await button(owner, 'Save list').click();
   await button(owner, 'Choose a food: Fruit').click();
   await chooseFood(owner, 'Banana');
@@ -116,7 +117,7 @@ test('a pasted week follows the day, and the cook sees a swap in the list’s la
   for (const page of [owner, cook]) {
     await expect(row(page, 'Banana')).toContainText(/85\sg/);
     await expect(page.getByRole('checkbox')).toHaveText([/yumurta/, /Banana/]);
-    await show(page, 'Tomorrow');
+    await radio(page, 'Tomorrow').click();
     await expect(page.getByRole('checkbox')).toHaveText([/kefir/, /Apple/]);
   }
 });

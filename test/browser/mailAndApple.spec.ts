@@ -5,7 +5,7 @@ import { LIST_A } from '../lists';
 import { type ServerWithStandIns, startServerWithStandIns } from '../standIns';
 
 import { test as base, expect, expectAccessible } from './support/fixtures';
-import { button, field } from './support/forms';
+import { button, field } from './support/locators';
 
 const test = base.extend<object, { standIns: ServerWithStandIns }>({
   standIns: [

@@ -1,8 +1,9 @@
 import { newAccount } from '../account';
 import { LIST_A } from '../lists';
 
-import { button, heading, row, signIn } from './day';
 import { expect, test } from './support/fixtures';
+import { button, heading, row } from './support/locators';
+import { signIn } from './support/steps';
 
 test('an address asked for while signed out opens after sign-in, with Today behind it', async ({
   server,
@@ -55,7 +56,7 @@ test('with no list, sign-in leads to Import, but only once the server has said s
   open,
 }) => {
   const account = await newAccount(server);
-  const page = await open({ path: 'sign-in', serviceWorkers: 'block' });
+  const page = await open({ path: 'sign-in' });
   await page.route(/\/(sync|stream)\?/, route => route.abort());
   await signIn(page, account);
   await expect(heading(page, 'has not reached this device')).toBeVisible();

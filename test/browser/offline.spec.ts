@@ -5,8 +5,10 @@ import { swap } from '../intents';
 import { istanbul, LIST_A } from '../lists';
 
 import { expect, test } from './support/fixtures';
+import { box, row } from './support/locators';
 import { offlineReady, storedEntries } from './support/session';
-import { box, tickOf } from './support/today';
+
+test.use({ serviceWorkers: 'allow' });
 
 function badge(page: Page) {
   return page.getByRole('status').filter({ hasText: 'Offline' });
@@ -38,7 +40,7 @@ test('acceptance 11: offline, the last copy opens, and a tick reaches another de
   await cutNetwork(phone);
   await phone.reload();
   await expect(badge(phone)).toBeVisible();
-  await tickOf(phone, 'ekmeği').click();
+  await row(phone, 'ekmeği').click();
   await expectQueued(phone, 1);
   await phone.reload();
   await expect(box(phone, 'Bread')).toContainText('2 / 3');
@@ -93,12 +95,12 @@ test('scenario 2: offline ticks keep the day they were made on', async ({
   const page = await open({ account });
   await cutNetwork(page);
   await travelTo(istanbul('03-10 23:55'));
-  await tickOf(page, 'elma').click();
+  await row(page, 'elma').click();
   await travelTo(istanbul('03-11 00:10'));
   await expect(page.getByRole('heading', { level: 1 })).toContainText(
     '11 March',
   );
-  await tickOf(page, 'armut').click();
+  await row(page, 'armut').click();
   await expectQueued(page, 2);
   await travelTo(istanbul('03-11 08:00'));
   await page.context().setOffline(false);
@@ -125,10 +127,10 @@ test('scenario 15: two devices’ edits of one day both stand', async ({
   const [phone, web] = [await open({ account }), await open({ account })];
   await cutNetwork(phone);
   await travelTo(istanbul('03-10 08:05'));
-  await tickOf(phone, 'peynir').click();
+  await row(phone, 'peynir').click();
   await travelTo(istanbul('03-10 12:05'));
   await account.edit(swap(LIST_A, 'bulgur', { makarna: 1 }));
-  await tickOf(web, 'yoğurt').click();
+  await row(web, 'yoğurt').click();
   await travelTo(istanbul('03-10 12:30'));
   await phone.context().setOffline(false);
 
@@ -136,7 +138,7 @@ test('scenario 15: two devices’ edits of one day both stand', async ({
     await expect(box(page, 'Meat')).toContainText('1 / 1');
     await expect(box(page, 'Milk')).toContainText('1 / 1');
     await expect(box(page, 'Bread')).toContainText('0 / 3');
-    await expect(tickOf(page, 'Pasta')).toBeVisible();
+    await expect(row(page, 'Pasta')).toBeVisible();
   }
 });
 
@@ -148,7 +150,7 @@ test('scenario 16: a 401 hides the list, and the kept tick is sent after signing
   const account = await newAccount(server, LIST_A);
   const page = await open({ account });
   await cutNetwork(page);
-  await tickOf(page, 'ekmeği').click();
+  await row(page, 'ekmeği').click();
   const { token } = JSON.parse((await storedEntries(page))['denk.token']!);
   await request.post(`${server.address}/auth/logout`, {
     headers: { Authorization: `Bearer ${token}` },
@@ -174,7 +176,7 @@ test('scenario 18: a tick whose reply never came counts once', async ({
   const page = await open({ account });
   await offlineReady(page);
   await page.context().route('**/intake/*', route => route.fetch());
-  await tickOf(page, 'ekmeği').click();
+  await row(page, 'ekmeği').click();
   await expect(box(page, 'Bread')).toContainText('2 / 3');
   await expect(
     page.getByRole('progressbar', { name: 'Syncing' }),
@@ -183,7 +185,7 @@ test('scenario 18: a tick whose reply never came counts once', async ({
 
   await cutNetwork(page);
   await page.context().unrouteAll({ behavior: 'ignoreErrors' });
-  await tickOf(page, 'yoğurt').click();
+  await row(page, 'yoğurt').click();
   await expectQueued(page, 2);
   await page.reload();
   await expect(badge(page)).toBeVisible();
@@ -205,8 +207,8 @@ test('two tabs share one queue offline, and a closed tab’s tick is still sent'
   await cutNetwork(first);
   const second = await first.context().newPage();
   await second.goto('/app/');
-  await tickOf(second, 'yoğurt').click();
-  await tickOf(first, 'ekmeği').click();
+  await row(second, 'yoğurt').click();
+  await row(first, 'ekmeği').click();
   await expect(box(first, 'Milk')).toContainText('1 / 1');
   await expect(box(second, 'Bread')).toContainText('2 / 3');
 

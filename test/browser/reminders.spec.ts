@@ -5,6 +5,8 @@ import { istanbul, LIST_A } from '../lists';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 const LUNCH = { name: 'Reminder: Öğle, 12:00' };
 
 /** Notes each notification that the tab shows, once the browser has taken it. */

@@ -4,16 +4,9 @@ import { save, swap, tick } from '../intents';
 import { istanbul, LIST_A } from '../lists';
 
 import { expect, expectAccessible, test } from './support/fixtures';
-import {
-  box,
-  button,
-  choose,
-  field,
-  part,
-  paste,
-  saveList,
-} from './support/review';
+import { box, button, field, part } from './support/locators';
 import { storedEntries } from './support/session';
+import { choose, paste, saveList } from './support/steps';
 
 test('acceptance 3: a flagged row that is edited is stored without its flag', async ({
   server,
@@ -22,7 +15,7 @@ test('acceptance 3: a flagged row that is edited is stored without its flag', as
   const account = await newAccount(server);
   const page = await open({ account, path: 'import/paste' });
   await paste(page, 'Sabah 08:00\n2 ince dilim ekmek\nBeyaz peynir');
-  await button(page, '1 row needs a look').click();
+  await button(page, /1 row needs a look/).click();
   const cheese = part(page, 'Beyaz peynir');
   await expect(cheese).toBeFocused();
   await expect(cheese).toContainText('No amount is given here.');
@@ -31,8 +24,8 @@ test('acceptance 3: a flagged row that is edited is stored without its flag', as
   await expectAccessible(page);
 
   await field(cheese, 'Amount').pressSequentially('2 kibrit kutusu');
-  await expect(field(cheese, 'Exchanges')).toHaveValue('2');
-  await expect(button(page, 'needs a look')).toBeHidden();
+  await expect(field(cheese, /^Exchanges/)).toHaveValue('2');
+  await expect(button(page, /needs a look/)).toBeHidden();
   const { meals } = await saveList(page, account);
   expect(meals[0]!.items[1]).toMatchObject({
     amountText: '2 kibrit kutusu',
@@ -43,8 +36,8 @@ test('acceptance 3: a flagged row that is edited is stored without its flag', as
 });
 
 for (const [language, correct, count, saving] of [
-  ['en', 'Correct the reading', 'Exchanges', 'Save list'],
-  ['tr', 'Okunanı düzelt', 'Değişim sayısı', 'Listeyi kaydet'],
+  ['en', /^Correct the reading/, /^Exchanges/, 'Save list'],
+  ['tr', /^Okunanı düzelt/, /^Değişim sayısı/, 'Listeyi kaydet'],
 ] as const) {
   test(`scenario 5: a count takes a comma or a dot, and zero blocks Save (${language})`, async ({
     server,
@@ -86,19 +79,19 @@ test('scenario 7: decimal commas in one line give three rows, and the draft outl
     .toContain('12:7');
   await page.reload();
   await expect(field(page, /^Time:/)).toHaveValue('12:7');
-  await expect(button(page, 'a time from 00:00 to 23:59')).toBeVisible();
+  await expect(button(page, /a time from 00:00 to 23:59/)).toBeVisible();
   await expect(button(page, 'Save list')).toBeDisabled();
 
   await page.goto('/app/import');
-  await expect(button(page, 'Continue where you left off')).toContainText(
+  await expect(button(page, /Continue where you left off/)).toContainText(
     '1 meal and 3 items',
   );
-  await button(page, 'Paste text').click();
+  await button(page, /Paste text/).click();
   await paste(page, 'Akşam 19:00\n1 küçük elma');
   await expect(
     page.getByRole('heading', { name: 'You have unsaved work' }),
   ).toBeVisible();
-  await button(page, 'Continue where you left off').click();
+  await button(page, /Continue where you left off/).click();
   await expect(field(page, /^Time:/)).toHaveValue('12:7');
 });
 
@@ -110,7 +103,7 @@ test('correcting the reading keeps ticks and swaps, and a refused correction can
   await account.edit(tick(LIST_A, 'ekmek'));
   await account.edit(swap(LIST_A, 'elma', { portakal: 1 }));
   const page = await open({ account, path: 'settings' });
-  await button(page, 'Correct the reading').click();
+  await button(page, /Correct the reading/).click();
   await field(part(page, 'bulgur pilavı'), 'Amount').fill('4 yemek kaşığı');
   expect(await saveList(page, account)).toMatchObject({ locked: true });
   await expect(box(page, 'Bread')).toContainText('2 / 4');
@@ -120,7 +113,7 @@ test('correcting the reading keeps ticks and swaps, and a refused correction can
   await expect(page.getByRole('checkbox', { name: 'Orange' })).toBeVisible();
 
   await button(page, 'Settings').click();
-  await button(page, 'Correct the reading').click();
+  await button(page, /Correct the reading/).click();
   await field(page, 'Bread: daily limit').fill('3');
   await expect(
     page.getByText('the limit is 3, but the rows add up to 4'),
@@ -150,7 +143,7 @@ test('options, dishes, unknown foods and deletions are settled in Review', async
     'Sabah 08:00\n1 porsiyon menemen\n2 adet zırvana\nİkindi 16:00\n1 küçük elma veya 1 su bardağı süt',
   );
   await expect(button(page, 'Save list')).toBeDisabled();
-  await button(page, 'A row has no group yet').click();
+  await button(page, /A row has no group yet/).click();
   await expect(part(page, 'zırvana')).toBeFocused();
   await button(page, 'Keep as a note').click();
   await expect(part(page, 'menemen')).toContainText('One dish, several groups');
@@ -233,7 +226,7 @@ test('a weekly list leaves no day empty, and its portion size recounts it', asyn
   await choose(page, 'Sabah', 'Use 07:30 on the other days too');
 
   await expect(button(page, 'Save list')).toBeDisabled();
-  await button(page, 'Sunday has no menu').click();
+  await button(page, /Sunday has no menu/).click();
   await expectAccessible(page);
   await button(page, 'Same as Saturday').click();
   const list = await saveList(page, account);

@@ -7,6 +7,7 @@ import type { ReaderMessage } from '../../src/types/readerPage.type';
 import { newAccount } from '../account';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/locators';
 import { offlineReady } from './support/session';
 
 const TYPES: Record<string, string> = {
@@ -26,9 +27,6 @@ const file = (
 /** The first is turned in its EXIF data; the second, a table, in its pixels. */
 const [FIRST, SECOND] = [file('page-1.jpg'), file('page-2.jpg')];
 const READING = { timeout: 60_000 };
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function pick(
   page: Page,
@@ -66,7 +64,10 @@ test('acceptance 1: two scanned pages become the day’s six boxes, and neither 
   open,
   server,
 }) => {
-  const page = await open({ account: await newAccount(server) });
+  const page = await open({
+    serviceWorkers: 'allow',
+    account: await newAccount(server),
+  });
   const sent: string[] = [];
   const copies: string[] = [];
   page.context().on('request', request => {
@@ -224,6 +225,7 @@ test('offers Retry until the reader has been downloaded once, and then reads off
   server,
 }) => {
   const page = await open({
+    serviceWorkers: 'allow',
     account: await newAccount(server),
     path: 'import/pages',
   });
@@ -260,7 +262,7 @@ test('offers Retry until the reader has been downloaded once, and then reads off
 test('the page that phones load answers a JPEG with its words', async ({
   open,
 }) => {
-  const page = await open({ path: 'icon.svg', serviceWorkers: 'block' });
+  const page = await open({ path: 'icon.svg' });
   const messages: ReaderMessage[] = [];
   await page.exposeFunction('toPhone', (json: string) =>
     messages.push(JSON.parse(json)),

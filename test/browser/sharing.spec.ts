@@ -5,13 +5,12 @@ import { LIST_A } from '../lists';
 import { FOUR_BREADS } from '../menus';
 import { newFollower, newOwner } from '../sharing';
 
-import { button, chooseFood, heading, row, show, signIn } from './day';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field, heading, radio, row } from './support/locators';
 import { storedEntries } from './support/session';
+import { chooseFood, confirm, signIn } from './support/steps';
 
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 
 async function copied(page: Page, by: string): Promise<string> {
   await button(page, by).click();
@@ -22,10 +21,6 @@ async function enterCode(page: Page, code: string): Promise<void> {
   await field(page, 'Share code').fill(code);
   await field(page, 'Your name').fill('Cook');
   await page.keyboard.press('Enter');
-}
-
-function confirm(page: Page, name: string): Promise<void> {
-  return page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 test('acceptance 9: a follower sees the list read-only, and a swap as it is made', async ({
@@ -60,9 +55,9 @@ test('acceptance 9: a follower sees the list read-only, and a swap as it is made
   await chooseFood(owner, 'Pasta');
   await expect(row(cook, 'Pasta')).toBeVisible({ timeout: 5000 });
 
-  await show(cook, 'My list');
+  await radio(cook, 'My list').click();
   await expect(row(cook, 'simit')).toBeEnabled();
-  await show(cook, 'Mum');
+  await radio(cook, 'Mum').click();
   await expect(row(cook, 'Pasta')).toBeVisible();
 });
 
@@ -127,7 +122,10 @@ test('an invitation’s link fills the code in, puts it in no address, and survi
 }) => {
   const { code } = await newOwner(server, LIST_A);
   const account = await newAccount(server, FOUR_BREADS);
-  const page = await open({ permissions: ['notifications'] });
+  const page = await open({
+    permissions: ['notifications'],
+    serviceWorkers: 'allow',
+  });
   const addresses: string[] = [];
   page.on('request', request => addresses.push(request.url()));
 

@@ -4,9 +4,7 @@ import { newAccount } from '../account';
 import { item, list, LIST_A, meal } from '../lists';
 
 import { expect, expectAccessible, test } from './support/fixtures';
-
-// On a busy machine the sheet can slide between a click's press and its release.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+import { box, row } from './support/locators';
 
 function controls(page: Page) {
   const sheet = page.getByRole('dialog');
@@ -14,8 +12,6 @@ function controls(page: Page) {
     sheet,
     save: sheet.getByRole('button', { name: 'Save swap' }),
     toastUndo: page.getByRole('status').getByRole('button', { name: 'Undo' }),
-    row: (name: string) => page.getByRole('checkbox', { name }),
-    box: (group: string) => page.getByRole('group', { name: `${group}:` }),
     part: (name: string) => sheet.getByRole('group', { name }),
     openSwap: (name: string) =>
       page.getByRole('button', { name: `Swap ${name}` }).click(),
@@ -34,7 +30,7 @@ test('acceptance 5: a swap keeps its count, and Undo brings the food back', asyn
     list('one', [meal('lunch', '12:00', [bread], { notes: ['Bol salata'] })]),
   );
   const page = await open({ account });
-  const { sheet, save, toastUndo, row, openSwap, pick } = controls(page);
+  const { sheet, save, toastUndo, openSwap, pick } = controls(page);
   const stored = async () => (await account.copy()).days[0]?.rows[0]?.swap;
 
   await openSwap('ekmek');
@@ -44,13 +40,15 @@ test('acceptance 5: a swap keeps its count, and Undo brings the food back', asyn
   await pick(/^Rice pilaf/);
   await expectAccessible(page);
   await save.click();
-  await expect(row('Rice pilaf')).toContainText(/Bread\s×3.*6\stablespoons/);
+  await expect(row(page, 'Rice pilaf')).toContainText(
+    /Bread\s×3.*6\stablespoons/,
+  );
   await expect
     .poll(stored)
     .toMatchObject({ parts: [{ foodId: 'pirinc-pilavi', count: 3 }] });
 
   await toastUndo.click();
-  await expect(row('ekmek')).toContainText('3 ince dilim');
+  await expect(row(page, 'ekmek')).toContainText('3 ince dilim');
   await expect.poll(stored).toMatchObject({ undone: true });
 });
 
@@ -67,9 +65,9 @@ test('acceptance 6: a second starred fruit is refused, by swap or by Undo', asyn
       list('two', [meal('Ara', '10:00', fruits)]),
     ),
   });
-  const { sheet, save, toastUndo, row, openSwap, pick } = controls(page);
+  const { sheet, save, toastUndo, openSwap, pick } = controls(page);
 
-  await row('muz').click();
+  await row(page, 'muz').click();
   await openSwap('uzum');
   await pick(/^Watermelon/);
   await expect(sheet.getByRole('alert')).toContainText(
@@ -80,10 +78,10 @@ test('acceptance 6: a second starred fruit is refused, by swap or by Undo', asyn
 
   await sheet.getByRole('button', { name: 'Choose Apple instead' }).click();
   await save.click();
-  await row('Apple').click();
+  await row(page, 'Apple').click();
   await toastUndo.click();
   await expect(page.getByText('The swap was not undone.')).toBeVisible();
-  await expect(row('Apple')).toBeChecked();
+  await expect(row(page, 'Apple')).toBeChecked();
 });
 
 test('scenario 8: starred halves add up to the day’s one portion', async ({
@@ -91,7 +89,7 @@ test('scenario 8: starred halves add up to the day’s one portion', async ({
   open,
 }) => {
   const page = await open({ account: await newAccount(server, LIST_A) });
-  const { sheet, save, row, box, part, openSwap, pick, add } = controls(page);
+  const { sheet, save, part, openSwap, pick, add } = controls(page);
 
   await openSwap('elma');
   await pick(/^Split/);
@@ -99,9 +97,9 @@ test('scenario 8: starred halves add up to the day’s one portion', async ({
   await add(/^Orange 1/);
   await expectAccessible(page);
   await save.click();
-  await expect(row('Banana')).toContainText('25 g');
-  await row('Banana').click();
-  await expect(box('Fruit')).toContainText('1 / 2');
+  await expect(row(page, 'Banana')).toContainText('25 g');
+  await row(page, 'Banana').click();
+  await expect(box(page, 'Fruit')).toContainText('1 / 2');
 
   await openSwap('armut');
   await pick(/^Grapes/);
@@ -112,8 +110,8 @@ test('scenario 8: starred halves add up to the day’s one portion', async ({
   await pick(/^Split/);
   await add(/^Strawberry/);
   await save.click();
-  await row('Grapes').click();
-  await expect(box('Fruit')).toContainText('2 / 2');
+  await row(page, 'Grapes').click();
+  await expect(box(page, 'Fruit')).toContainText('2 / 2');
 
   await openSwap('Banana');
   await expect(part('Banana')).toContainText('25 g');
@@ -129,9 +127,9 @@ test('scenario 23: a split can be read and made at 320 points with 200% text', a
     viewport: { width: 320, height: 568 },
     textScale: 2,
   });
-  const { sheet, save, row, box, part, openSwap, pick, add } = controls(page);
+  const { sheet, save, part, openSwap, pick, add } = controls(page);
 
-  await row('beyaz peynir').click();
+  await row(page, 'beyaz peynir').click();
   for (const group of ['Meat', 'Milk', 'Vegetable', 'Fruit', 'Bread', 'Fat']) {
     await box(group).scrollIntoViewIfNeeded();
     await expect(box(group)).toBeInViewport({ ratio: 0.99 });
@@ -163,7 +161,7 @@ test('scenario 23: a split can be read and made at 320 points with 200% text', a
     expect(Math.round(Math.min(width, height))).toBeGreaterThanOrEqual(44);
   }
   await save.click();
-  await expect(row('Rice pilaf + Pasta')).toContainText('3 tablespoons');
+  await expect(row(page, 'Rice pilaf + Pasta')).toContainText('3 tablespoons');
 });
 
 test('the sheet uses the list’s portion size, and a drag closes it unsaved', async ({
@@ -175,7 +173,7 @@ test('the sheet uses the list’s portion size, and a drag closes it unsaved', a
     portionSize: 'current',
   });
   const page = await open({ account });
-  const { sheet, row, openSwap, pick } = controls(page);
+  const { sheet, openSwap, pick } = controls(page);
 
   await openSwap('elma');
   await expect(sheet.getByRole('radio').last()).toContainText(
@@ -187,6 +185,6 @@ test('the sheet uses the list’s portion size, and a drag closes it unsaved', a
   await page.mouse.move(150, 600, { steps: 12 });
   await page.mouse.up();
   await expect(sheet).toBeHidden();
-  await expect(row('elma')).toBeVisible();
+  await expect(row(page, 'elma')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Swap elma' })).toBeFocused();
 });

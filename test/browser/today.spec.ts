@@ -3,8 +3,9 @@ import { save, tick } from '../intents';
 import { istanbul, item, list, LIST_A, meal } from '../lists';
 import { FOUR_BREADS, FULL_LIST } from '../menus';
 
-import { button, chooseFood, expectBoxes, heading, row, show } from './day';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, heading, radio, row } from './support/locators';
+import { chooseFood, expectBoxes } from './support/steps';
 
 test('acceptance 4: a tick past a locked limit is blocked, and the box stays full', async ({
   server,
@@ -83,7 +84,7 @@ test('scenario 1: Today rolls over at midnight, open or in the background', asyn
   await travelTo(istanbul('03-10 23:50'));
   await row(page, 'ekmeği').click();
   await expect.poll(async () => (await account.copy()).days).toHaveLength(1);
-  await show(page, 'Tomorrow');
+  await radio(page, 'Tomorrow').click();
 
   await travelTo(istanbul('03-11 00:01'));
   await expect(heading(page, 'Thursday 11 March')).toBeVisible();
@@ -113,19 +114,19 @@ test('yesterday can be finished, and tomorrow planned but not ticked', async ({
   const page = await open({ account, width: 1280 });
   await expect(page.getByText('in 1 h')).toBeVisible();
 
-  await show(page, 'Yesterday');
+  await radio(page, 'Yesterday').click();
   await expect(heading(page, 'Tuesday 9 March')).toBeVisible();
   await button(page, 'Tick the whole meal: Sabah').click();
   await expectBoxes(page, { Bread: '2 / 3', Meat: '1 / 1' });
 
-  await show(page, 'Tomorrow');
+  await radio(page, 'Tomorrow').click();
   await expect(row(page, 'yoğurt')).toBeDisabled();
   await button(page, 'Swap bulgur pilavı').click();
   await chooseFood(page, 'Pasta');
   await expect(row(page, 'Pasta')).toBeVisible();
   await expectAccessible(page);
 
-  await show(page, 'Today');
+  await radio(page, 'Today').click();
   await expect(row(page, 'bulgur pilavı')).toBeEnabled();
   await expectBoxes(page, { Bread: '0 / 3' });
   await expect
@@ -138,7 +139,7 @@ test('a tick that the server refuses is told, and what a former list allowed sti
   open,
 }) => {
   const account = await newAccount(server, FOUR_BREADS);
-  const page = await open({ account, path: 'tables', serviceWorkers: 'block' });
+  const page = await open({ account, path: 'tables' });
   // Going offline does not end a stream that is open already.
   await page.route('**/stream?*', route => route.abort());
   await page.goto('/app/today');

@@ -117,7 +117,10 @@ export const test = base.extend<
 const LONGEST_SKIP_MS = 2 ** 31 - 1;
 
 export async function expectAccessible(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The other mode opens a second page for each check, to gather frames of other origins.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
   expect(
     violations.map(
       ({ id, nodes }) =>

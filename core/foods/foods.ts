@@ -1,5 +1,6 @@
 import type { Group, Language, PortionSize } from '../schemas/basics.schema';
 
+import { FAST_SUGAR_IDS } from './fastSugar';
 import table from './foods.json';
 import type { Basis, Unit } from './units';
 
@@ -37,7 +38,6 @@ type PortionEntry = {
 type FoodEntry = Record<Language, string> & {
   id: string;
   group: Group;
-  fastSugar?: boolean;
   discouraged?: boolean;
   classic: PortionEntry;
   /** Left out where the two sizes agree. */
@@ -65,7 +65,7 @@ export const FOODS: Food[] = (table as FoodEntry[]).map(entry => ({
   id: entry.id,
   group: entry.group,
   name: { tr: entry.tr, en: entry.en },
-  fastSugar: entry.fastSugar ?? false,
+  fastSugar: FAST_SUGAR_IDS.has(entry.id),
   discouraged: entry.discouraged ?? false,
   portions: {
     classic: toPortion(entry.classic),

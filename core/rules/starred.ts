@@ -1,4 +1,4 @@
-import { findFood } from '../foods/foods';
+import { FAST_SUGAR_IDS } from '../foods/fastSugar';
 import { sumOf } from '../helpers/decimal.helper';
 import type { RowRecord } from '../schemas/day.schema';
 
@@ -13,7 +13,7 @@ export function starredCount(record: RowRecord): number {
     record,
   ) ?? [record];
   return sumOf(parts, part =>
-    findFood(part.foodId)?.fastSugar ? part.count : 0,
+    FAST_SUGAR_IDS.has(part.foodId) ? part.count : 0,
   );
 }
 

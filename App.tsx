@@ -13,18 +13,18 @@ import type { Services } from './src/types/services.type';
 
 type Props = {
   services: Services;
-  /** A platform's own parts that need the theme or the language. */
+  /** A platform's own parts that need the theme, the language or a toast. */
   children?: ReactNode;
 };
 
 export default function App({ services, children }: Props): ReactNode {
-  const app = useLaunch(services);
+  const { app, retry } = useLaunch(services);
   if (!app) return null;
 
   return (
     <ServicesContext value={services}>
       {app === 'failed' ? (
-        <LaunchFailure />
+        <LaunchFailure onRetry={retry} />
       ) : (
         <Provider store={app.store}>
           <I18nextProvider i18n={app.translator}>
@@ -32,8 +32,8 @@ export default function App({ services, children }: Props): ReactNode {
               <ThemeProvider>
                 <MessageHost>
                   <RootStack />
+                  {children}
                 </MessageHost>
-                {children}
               </ThemeProvider>
             </SafeAreaProvider>
           </I18nextProvider>

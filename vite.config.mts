@@ -58,7 +58,7 @@ export default defineConfig(({ mode }) => ({
     react(),
     rendererParts(),
     VitePWA({
-      injectRegister: 'script-defer',
+      injectRegister: false,
       manifest: {
         name: 'Denk',
         short_name: 'Denk',

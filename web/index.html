@@ -11,6 +11,24 @@
     <title>Denk</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link
+      rel="preload"
+      as="font"
+      href="./fonts/Literata-Regular.woff2"
+      crossorigin
+    />
+    <link
+      rel="preload"
+      as="font"
+      href="./fonts/Literata-SemiBold.woff2"
+      crossorigin
+    />
+    <link
+      rel="preload"
+      as="font"
+      href="./fonts/Literata-Bold.woff2"
+      crossorigin
+    />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

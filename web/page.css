@@ -32,6 +32,15 @@ body,
 html {
   color-scheme: light dark;
   background: light-dark(#f7faf8, #0f172a);
+  text-rendering: geometricPrecision;
+  word-spacing: 0.08em;
+}
+
+button,
+input,
+textarea {
+  text-rendering: inherit;
+  word-spacing: inherit;
 }
 
 #root {

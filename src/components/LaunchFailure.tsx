@@ -4,22 +4,27 @@ import { useServices } from '../context/services';
 import { useTheme } from '../context/theme';
 
 import { Box } from './Box';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 // Worded here, since the translations may be what failed to load.
 const WORDS = {
   en: {
     title: 'Denk could not start',
-    text: 'Nothing you saved is lost. Check that Denk is up to date and may store data on this device, then open it again.',
+    text: 'Nothing you saved is lost. Check your connection, and that Denk is up to date and may store data on this device.',
+    retry: 'Retry',
   },
   tr: {
     title: 'Denk açılamadı',
-    text: 'Kaydettikleriniz yerinde duruyor. Denk’in güncel olduğunu ve bu cihazda veri saklayabildiğini kontrol edip yeniden açın.',
+    text: 'Kaydettikleriniz yerinde duruyor. Bağlantınızı, Denk’in güncel olduğunu ve bu cihazda veri saklayabildiğini kontrol edin.',
+    retry: 'Yeniden dene',
   },
 };
 
-export function LaunchFailure(): ReactNode {
-  const words = WORDS[useServices().device.language()];
+type Props = { onRetry: () => void };
+
+export function LaunchFailure({ onRetry }: Props): ReactNode {
+  const { retry, ...words } = WORDS[useServices().device.language()];
   return (
     <Box
       role="main"
@@ -28,7 +33,9 @@ export function LaunchFailure(): ReactNode {
       justify="center"
       style={{ backgroundColor: useTheme().background }}
     >
-      <EmptyState icon="warning" {...words} />
+      <EmptyState icon="warning" {...words}>
+        <Button label={retry} onPress={onRetry} />
+      </EmptyState>
     </Box>
   );
 }

@@ -31,6 +31,7 @@ export async function speak(
   translator: i18n,
   language: Language,
 ): Promise<void> {
+  if (translator.language === language) return;
   translator.addResourceBundle(
     language,
     'translation',

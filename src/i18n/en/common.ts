@@ -19,6 +19,7 @@ export const common = {
     'Denk could not be reached. Check your connection and try again.',
   diskFailed:
     'This device could not store your latest changes. Free some space, and keep Denk open until you are online.',
+  newRelease: { text: 'A new version of Denk is ready.', action: 'Update' },
   screenFailed: {
     title: 'This screen could not be opened',
     text: 'Nothing you saved is lost. Check your connection and try again.',

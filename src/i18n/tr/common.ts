@@ -20,6 +20,7 @@ export const common: typeof english = {
   unreachable: 'Denk’e ulaşılamadı. Bağlantınızı kontrol edip yeniden deneyin.',
   diskFailed:
     'Son değişiklikleriniz bu cihaza kaydedilemedi. Biraz yer açın ve internete bağlanana kadar Denk’i kapatmayın.',
+  newRelease: { text: 'Denk’in yeni sürümü hazır.', action: 'Güncelle' },
   screenFailed: {
     title: 'Bu ekran açılamadı',
     text: 'Kaydettikleriniz yerinde duruyor. Bağlantınızı kontrol edip yeniden deneyin.',

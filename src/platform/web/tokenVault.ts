@@ -13,3 +13,7 @@ export const browserTokens: TokenVault = {
     localStorage.setItem(KEY, JSON.stringify({ userId, token })),
   clear: async () => localStorage.removeItem(KEY),
 };
+
+export function holdsToken(): boolean {
+  return localStorage.getItem(KEY) !== null;
+}

@@ -24,6 +24,8 @@ export type TimeFieldProps = {
   value: string;
   invalid?: boolean;
   onChange: (time: string) => void;
+  /** Enter, where the time is typed. */
+  onSubmit?: () => void;
 };
 
 /** All that differs between platforms. Each entry point hands in its own. */

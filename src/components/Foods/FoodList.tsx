@@ -71,6 +71,8 @@ export function FoodList({
     );
 
   const isChoice = chosenId !== undefined;
+  // Radio buttons are one stop for Tab, so Save is next. The arrow keys move among them.
+  const tabStop = shown.find(food => food.id === chosenId) ?? shown[0];
   return (
     <Box gap="xs">
       <Box horizontal wraps gap="xs" justify="space-between">
@@ -105,6 +107,7 @@ export function FoodList({
             groupName={group ? undefined : t(`common.group.${food.group}`)}
             stacked={isCramped}
             chosen={isChoice ? food.id === chosenId : undefined}
+            skipsTab={isChoice && food !== tabStop}
             onPress={onPress}
           />
         ))}

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Food } from '../../../core/foods/foods';
 import type { Language } from '../../../core/schemas/basics.schema';
@@ -20,6 +20,7 @@ type Props = {
   stacked: boolean;
   /** Given where one of the rows stays chosen. */
   chosen?: boolean;
+  skipsTab?: boolean;
   onPress?: (food: Food) => void;
 };
 
@@ -37,6 +38,7 @@ export const FoodRow = memo(function FoodRow({
   groupName,
   stacked,
   chosen,
+  skipsTab,
   onPress,
 }: Props): ReactNode {
   const theme = useTheme();
@@ -73,6 +75,8 @@ export const FoodRow = memo(function FoodRow({
     <Touch
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
+      // On Android it would hide the row from the arrow keys too.
+      tabIndex={skipsTab && Platform.OS === 'web' ? -1 : 0}
       onPress={() => onPress(food)}
       style={style}
     >

@@ -21,6 +21,8 @@ export type MealFieldsHandle = { focusName: () => void };
 type Props = Heading & {
   ref?: Ref<MealFieldsHandle>;
   onChange: (fields: Partial<Heading>) => void;
+  /** Enter, in either field. */
+  onSubmit?: () => void;
   /** A button after the time. */
   children?: ReactNode;
 };
@@ -30,6 +32,7 @@ export function MealFields({
   name,
   time,
   onChange,
+  onSubmit,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +53,7 @@ export function MealFields({
           label={t('review.meal.name')}
           placeholder={t('review.meal.nameShort')}
           onChange={text => onChange({ name: text })}
+          onSubmitEditing={onSubmit}
           outerStyle={[styles.name, { flexBasis: 100 * textScale }]}
           style={styles.nameText}
         />
@@ -60,6 +64,7 @@ export function MealFields({
           value={time}
           invalid={Boolean(errors.time)}
           onChange={text => onChange({ time: text })}
+          onSubmit={onSubmit}
         />
         {children}
       </Box>

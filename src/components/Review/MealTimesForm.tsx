@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 
 import { weekdayOf } from '../../../core/helpers/calendar.helper';
@@ -54,6 +55,7 @@ export function MealTimesForm({ list }: Props): ReactNode {
     ...base,
     meals: meals.map(meal => ({ ...meal, name: meal.name.trim() })),
   });
+  const canSave = invalid.length === 0 && patch.meals !== undefined;
   const guard = useLeaveGuard(patch.meals !== undefined);
 
   function change(id: string, fields: Partial<Meal>): void {
@@ -85,11 +87,7 @@ export function MealTimesForm({ list }: Props): ReactNode {
       footer={
         <>
           {refusal && <Notice urgent text={whyRefused(refusal, t, language)} />}
-          <Button
-            label={t('common.save')}
-            disabled={invalid.length > 0 || !patch.meals}
-            onPress={save}
-          />
+          <Button label={t('common.save')} disabled={!canSave} onPress={save} />
         </>
       }
     >
@@ -123,6 +121,8 @@ export function MealTimesForm({ list }: Props): ReactNode {
               name={name}
               time={time}
               onChange={fields => change(id, fields)}
+              // On a phone, Return only puts the keyboard away.
+              onSubmit={canSave && Platform.OS === 'web' ? save : undefined}
             />
           ))}
       </Box>

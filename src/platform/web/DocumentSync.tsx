@@ -3,6 +3,8 @@ import { type ReactNode, useEffect } from 'react';
 import { useTheme } from '../../context/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 
+import { moveAmongRadios } from './radioKeys';
+
 /** Tells the browser the app's language and theme, for screen readers, scroll bars and its own bar. */
 export function DocumentSync(): ReactNode {
   const language = useLanguage();
@@ -16,5 +18,9 @@ export function DocumentSync(): ReactNode {
       .querySelector('meta[name="theme-color"]')
       ?.setAttribute('content', background);
   }, [language, isDark, background]);
+  useEffect(() => {
+    document.addEventListener('keydown', moveAmongRadios);
+    return () => document.removeEventListener('keydown', moveAmongRadios);
+  }, []);
   return null;
 }

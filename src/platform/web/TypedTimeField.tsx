@@ -11,6 +11,7 @@ export function TypedTimeField({
   value,
   invalid,
   onChange,
+  onSubmit,
 }: TimeFieldProps): ReactNode {
   // What is being typed stays as typed until the field is left.
   const [typed, setTyped] = useState<string | null>(null);
@@ -29,6 +30,7 @@ export function TypedTimeField({
         setTyped(text);
         onChange(parseTime(text) ?? text);
       }}
+      onSubmitEditing={onSubmit}
       onBlur={() => setTyped(null)}
       outerStyle={{ width: 54 + 48 * useLayout().textScale }}
     />

@@ -63,3 +63,10 @@ test('a swap gives its parts until it is undone', () => {
     'elma · 1 küçük',
   );
 });
+
+test('the table gives no amount where the list’s portion size is not known', () => {
+  const banana = item('row', 'fruit', 1, { name: '', foodId: 'muz' });
+  expect(servingsOf(banana, null, 'en')).toMatchObject([
+    { name: 'Banana', amount: '' },
+  ]);
+});

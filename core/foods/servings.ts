@@ -31,7 +31,7 @@ const UNNAMED: Record<Group, Record<Language, string>> = {
 
 function servingOf(
   row: Written,
-  size: PortionSize,
+  size: PortionSize | null,
   language: Language,
 ): Serving {
   const example = !row.foodId && !row.name && !row.amountText;
@@ -39,7 +39,8 @@ function servingOf(
   return {
     name: row.name || (food?.name ?? UNNAMED[row.group])[language],
     amount:
-      row.amountText || (food ? amountOf(food, row.count, size, language) : ''),
+      row.amountText ||
+      (food && size ? amountOf(food, row.count, size, language) : ''),
     starred: food?.fastSugar ?? false,
     example,
   };
@@ -47,11 +48,12 @@ function servingOf(
 
 /**
  * What to eat for a list's item or a day's record: the parts of the swap in force, else
- * the row's one food. The dietitian's words stand; the table fills in what they leave out.
+ * the row's one food. The dietitian's words stand; the table fills in what they leave out,
+ * but gives no amount where the portion size of the row's list is not known.
  */
 export function servingsOf(
   row: Written & Partial<Pick<RowRecord, 'swap'>>,
-  size: PortionSize,
+  size: PortionSize | null,
   language: Language,
 ): Serving[] {
   const swapped = swappedParts({ swap: row.swap ?? null })?.map(part => ({

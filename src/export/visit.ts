@@ -24,13 +24,20 @@ export function averageOf(days: PastDay[], group: Group): Total {
 }
 
 export const STANDINGS = ['under', 'even', 'over'] as const;
+type Standing = (typeof STANDINGS)[number];
 
-export function standingOf({
-  eaten,
-  allowed,
-}: Total): (typeof STANDINGS)[number] {
+export function standingOf({ eaten, allowed }: Total): Standing {
   if (eaten === allowed) return 'even';
   return eaten < allowed ? 'under' : 'over';
+}
+
+export function standingsOf(
+  days: PastDay[],
+  group: Group,
+): Record<Standing, number> {
+  const tally = { under: 0, even: 0, over: 0 };
+  for (const { menu } of days) tally[standingOf(menu.totals[group])] += 1;
+  return tally;
 }
 
 type MissedMeal = {
@@ -70,9 +77,8 @@ type UsualSwap = { group: Group; from: string; to: string; times: number };
 
 /** Swaps that were also ticked, the most often first. */
 export function usualSwaps(days: PastDay[], language: Language): UsualSwap[] {
-  // Names are the same in both portion sizes.
   const foodsOf = (record: RowRecord): string =>
-    servingsOf(record, 'classic', language)
+    servingsOf(record, null, language)
       .flatMap(({ name, example }) => (example ? [] : name))
       .sort()
       .join(' + ');

@@ -9,8 +9,8 @@ import {
   countedDays,
   missedMeals,
   type PastDay,
-  standingOf,
   STANDINGS,
+  standingsOf,
   usualSwaps,
 } from './visit';
 
@@ -19,11 +19,11 @@ const MOST_RANKED = 5;
 
 function averages(days: PastDay[], { t, language }: Wording): Html {
   const rows = GROUPS.map(group => {
-    const standings = days.map(day => standingOf(day.menu.totals[group]));
+    const standings = standingsOf(days, group);
     return html`<tr>
       <th>${t(`common.group.${group}`)}</th>
       <td><b>${formatTotal(averageOf(days, group), language)}</b></td>
-      ${STANDINGS.map(kind => html`<td>${standings.filter(standing => standing === kind).length}</td>`)}
+      ${STANDINGS.map(kind => html`<td>${standings[kind]}</td>`)}
     </tr>`;
   });
   return html`<h2>${t('exports.visit.averages')}</h2>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Group } from '../../../core/schemas/basics.schema';
 import { DARK } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { type PastDay, standingOf, STANDINGS } from '../../export/visit';
+import { type PastDay, standingOf, standingsOf } from '../../export/visit';
 
 const PITCH = 11;
 const BAR = 8;
@@ -17,6 +17,8 @@ type Props = {
   group: Group;
   /** Oldest first. */
   days: PastDay[];
+  /** The days that the spoken figures rest on, as the visit's do. */
+  counted: PastDay[];
 };
 
 function block(slot: number, top: number, height: number, width = BAR): string {
@@ -28,7 +30,7 @@ function bar(slot: number, share: number): string {
 }
 
 /** A bar a day on the dark card. Height and shape carry the meaning; colour only names the group. */
-export function GroupStrip({ group, days }: Props): ReactNode {
+export function GroupStrip({ group, days, counted }: Props): ReactNode {
   const { t } = useTranslation();
   const { Svg, Path } = useServices().svg;
   const slots = days.map(({ menu, recorded }, slot) => ({
@@ -37,9 +39,7 @@ export function GroupStrip({ group, days }: Props): ReactNode {
     slot,
   }));
   const known = slots.filter(({ recorded }) => recorded);
-  const [under = [], even = [], over = []] = STANDINGS.map(kind =>
-    known.filter(day => standingOf(day) === kind),
-  );
+  const over = known.filter(day => standingOf(day) === 'over');
 
   const tracks = known.map(({ slot }) => bar(slot, 1));
   const bars = known
@@ -58,9 +58,7 @@ export function GroupStrip({ group, days }: Props): ReactNode {
       role="img"
       aria-label={t('history.chart.row', {
         group: t(`common.group.${group}`),
-        under: under.length,
-        even: even.length,
-        over: over.length,
+        ...standingsOf(counted, group),
       })}
     >
       <Svg

@@ -61,7 +61,7 @@ export function MonthChart({ days, today }: Props): ReactNode {
                 }),
               )}
           </Box>
-          <GroupStrip group={group} days={inOrder} />
+          <GroupStrip group={group} days={inOrder} counted={counted} />
         </Box>
       ))}
       <Box aria-hidden horizontal justify="space-between">

@@ -44,6 +44,10 @@ export async function renderScreen<Name extends keyof Routes>(
   name: Name,
   component: ComponentType<ScreenProps<Name>>,
   store: AppStore,
+  {
+    services,
+    params,
+  }: { services?: Partial<Services>; params?: Routes[Name] } = {},
 ) {
   const translator = createTranslator().addResourceBundle(
     'en',
@@ -58,6 +62,7 @@ export async function renderScreen<Name extends keyof Routes>(
           svg: { Svg, G, Path, Circle },
           textScale: 1,
           TimeField: TypedTimeField,
+          ...services,
         } as Services
       }
     >
@@ -69,6 +74,7 @@ export async function renderScreen<Name extends keyof Routes>(
                 <Stack.Screen
                   name={name}
                   component={component as ComponentType}
+                  initialParams={params}
                 />
               </Stack.Navigator>
             </NavigationContainer>

@@ -1,25 +1,12 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { configureStore } from '@reduxjs/toolkit';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { Circle, G, Path, Svg } from 'react-native-svg';
-import { Provider } from 'react-redux';
 
 import { fixedReader, pageFile } from '../../test/pages';
-import { MessageHost } from '../components/MessageHost';
-import { ServicesContext } from '../context/services';
-import { texts } from '../i18n/en';
-import { createTranslator } from '../i18n/translator';
-import { rootReducer } from '../store/root';
+import { bareStore, renderScreen } from '../../test/renderScreen';
 import type { PageFile, Reading } from '../types/reading.type';
-import type { Routes } from '../types/routes.type';
-import type { Services } from '../types/services.type';
 
 import ScanScreen from './ScanScreen';
 
-const Stack = createNativeStackNavigator<Routes>();
 const LETTER = pageFile('letter.jpg');
 
 async function openScan(scan: () => Promise<PageFile[]>) {
@@ -34,33 +21,10 @@ async function openScan(scan: () => Promise<PageFile[]>) {
     },
     Host: () => <Text>Host</Text>,
   };
-  const translator = createTranslator();
-  await translator
-    .addResourceBundle('en', 'translation', texts)
-    .changeLanguage('en');
-  render(
-    <ServicesContext
-      value={
-        { svg: { Svg, G, Path, Circle }, textScale: 1, reading } as Services
-      }
-    >
-      <Provider store={configureStore({ reducer: rootReducer })}>
-        <I18nextProvider i18n={translator}>
-          <MessageHost>
-            <NavigationContainer>
-              <Stack.Navigator>
-                <Stack.Screen
-                  name="Scan"
-                  component={ScanScreen}
-                  initialParams={{ from: 'camera' }}
-                />
-              </Stack.Navigator>
-            </NavigationContainer>
-          </MessageHost>
-        </I18nextProvider>
-      </Provider>
-    </ServicesContext>,
-  );
+  await renderScreen('Scan', ScanScreen, bareStore(), {
+    services: { reading },
+    params: { from: 'camera' },
+  });
   await screen.findByText('Host');
   return discarded;
 }

@@ -16,7 +16,7 @@ type Row = Parameters<typeof servingsOf>[0] & Pick<RowRecord, 'dishId'>;
 /** A line for each food to eat. The rows of a dish share one, until one of them is swapped. */
 export function foodLinesOf(
   rows: Row[],
-  size: PortionSize,
+  size: PortionSize | null,
   language: Language,
 ): FoodLine[] {
   const lines = new Map<unknown, FoodLine>();
@@ -40,9 +40,8 @@ export function foodLinesOf(
   return [...lines.values()];
 }
 
-/** A food's name is the same in either portion size. */
 export function nameOfRows(rows: Row[], language: Language): string {
-  return foodLinesOf(rows, 'classic', language)
+  return foodLinesOf(rows, null, language)
     .map(line => line.name)
     .join(' + ');
 }

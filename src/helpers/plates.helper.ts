@@ -1,8 +1,10 @@
 import { dequal } from 'dequal/lite';
 
+import { gather } from '../../core/helpers/gather.helper';
 import type { Menu, MenuChoice, MenuMeal } from '../../core/rules/menu';
 import { isHeld } from '../../core/rules/row';
 import type { RowRecord } from '../../core/schemas/day.schema';
+import type { MealItem } from '../../core/schemas/list.schema';
 
 /** What one tick stands for: a row, or all the rows of a mixed dish. */
 export type Plate = {
@@ -10,27 +12,31 @@ export type Plate = {
   records: [RowRecord, ...RowRecord[]];
   notes: string[];
   flagged: boolean;
+  /** What the list says now, where a tick or a swap holds a row as it was before. */
+  changedTo: MealItem[];
 };
 
 /** A plate on its own, or the chosen option's plates with their alternatives. */
 export type Course = { id: string; plates: Plate[]; choice?: MenuChoice };
 
-type Row = { record: RowRecord; item?: { note: string; flagged: boolean } };
+type Row = { record: RowRecord; item?: MealItem };
+
+const SHOWN_FACTS = ['group', 'count', 'name', 'foodId', 'amountText'] as const;
+
+function plateIdOf({ record }: Row): string {
+  return record.dishId ? `dish ${record.dishId}` : `row ${record.itemId}`;
+}
 
 export function platesOf(rows: Row[]): Plate[] {
-  const plates = new Map<string, Plate>();
-  for (const { record, item } of rows) {
-    const id = record.dishId ? `dish ${record.dishId}` : `row ${record.itemId}`;
-    const held = plates.get(id);
-    const notes = [...(held?.notes ?? []), ...(item?.note ? [item.note] : [])];
-    plates.set(id, {
-      id,
-      records: held ? [...held.records, record] : [record],
-      notes: [...new Set(notes)],
-      flagged: Boolean(held?.flagged || item?.flagged),
-    });
-  }
-  return [...plates.values()];
+  return gather(rows, plateIdOf).map(parts => ({
+    id: plateIdOf(parts[0]),
+    records: [parts[0].record, ...parts.slice(1).map(part => part.record)],
+    notes: [...new Set(parts.flatMap(({ item }) => item?.note || []))],
+    flagged: parts.some(({ item }) => item?.flagged),
+    changedTo: parts.flatMap(({ item, record }) =>
+      item && SHOWN_FACTS.some(fact => item[fact] !== record[fact]) ? item : [],
+    ),
+  }));
 }
 
 export function coursesOf({ rows, choices }: MenuMeal): Course[] {

@@ -1,80 +1,23 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { configureStore } from '@reduxjs/toolkit';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { Circle, G, Path, Svg } from 'react-native-svg';
-import { Provider } from 'react-redux';
 
 import { EMPTY_COPY } from '../../core/rules/copy';
 import type { Intent } from '../../core/schemas/edit.schema';
 import { save, swap, tick } from '../../test/intents';
-import {
-  ISTANBUL,
-  istanbul,
-  item,
-  list,
-  LIST_A,
-  MANUAL,
-  meal,
-} from '../../test/lists';
+import { istanbul, item, list, LIST_A, MANUAL, meal } from '../../test/lists';
 import { FULL_LIST } from '../../test/menus';
-import { MessageHost } from '../components/MessageHost';
-import { ServicesContext } from '../context/services';
-import { texts } from '../i18n/en';
-import { createTranslator } from '../i18n/translator';
-import { clockRead } from '../store/clock.slice';
+import { bareStore, renderScreen } from '../../test/renderScreen';
 import { replyReceived, selectQueue } from '../store/copy.slice';
 import { submitEdit } from '../store/edit.thunks';
-import { rootReducer, type Tools } from '../store/root';
-import type { Services } from '../types/services.type';
 
 import TodayScreen from './TodayScreen';
 
-const Stack = createNativeStackNavigator();
-
-/** Today on the real rules and queue, with nothing sent. */
 async function openToday(intents: Intent[], time = '03-10 07:00') {
-  const now = istanbul(time);
-  const tools = {
-    device: { now: () => now, timeZone: () => ISTANBUL },
-  } as Tools;
-  const store = configureStore({
-    reducer: rootReducer,
-    middleware: defaults =>
-      defaults({
-        thunk: { extraArgument: tools },
-        immutableCheck: false,
-        serializableCheck: false,
-      }),
-  });
-  store.dispatch(clockRead({ now, timeZone: ISTANBUL }));
+  const store = bareStore(istanbul(time));
   intents.forEach(intent =>
     expect(store.dispatch(submitEdit(intent))).toBeNull(),
   );
-  const translator = createTranslator();
-  await translator
-    .addResourceBundle('en', 'translation', texts)
-    .changeLanguage('en');
-
-  render(
-    <ServicesContext
-      value={{ svg: { Svg, G, Path, Circle }, textScale: 1 } as Services}
-    >
-      <Provider store={store}>
-        <I18nextProvider i18n={translator}>
-          <MessageHost>
-            <NavigationContainer>
-              <Stack.Navigator>
-                <Stack.Screen name="Today" component={TodayScreen} />
-              </Stack.Navigator>
-            </NavigationContainer>
-          </MessageHost>
-        </I18nextProvider>
-      </Provider>
-    </ServicesContext>,
-  );
+  await renderScreen('Today', TodayScreen, store);
   await screen.findByText('Daily exchanges');
   return store;
 }
@@ -180,4 +123,44 @@ test('a refused list is told until dismissed, and can be opened again', async ()
   expect(button('Open that list again')).toBeOnTheScreen();
   await press(button('Got it'));
   expect(button('Open that list again')).toBeNull();
+});
+
+test('what was eaten from the previous list keeps that list’s portion size', async () => {
+  await openToday([
+    save(LIST_A),
+    swap(LIST_A, 'elma', { muz: 1 }),
+    tick(LIST_A, 'elma'),
+    save(
+      list('B', [meal('Lunch', '12:00', [item('kivi', 'fruit', 1)])], {
+        portionSize: 'current',
+      }),
+    ),
+  ]);
+  expect(row('Banana')).toHaveTextContent(/\b50 g/);
+});
+
+test('a swapped row keeps its count through a correction, and says what the list gives now', async () => {
+  const corrected = list('B', [
+    meal('sabah', '08:00', [
+      item('ekmek', 'bread', 1, { amountText: '1 dilim' }),
+    ]),
+  ]);
+  await openToday([
+    save(LIST_A),
+    swap(LIST_A, 'ekmek', { makarna: 2 }),
+    save(corrected, 'A'),
+  ]);
+  expect(screen.getByRole('checkbox')).toHaveTextContent(
+    /Bread ×2.*changed to: ekmek · Bread ×1 · 1 dilim/,
+  );
+
+  await press(button(/^Undo the swap/));
+  expect(row('ekmek')).toHaveTextContent(/^ekmekBread ×1 · 1 dilim$/);
+});
+
+test('the day before the first list shows no allowance', async () => {
+  await openToday([save(LIST_A)]);
+  await press(screen.getByRole('radio', { name: /^Yesterday/ }));
+  expect(screen.getByText('There is no list for this day')).toBeOnTheScreen();
+  expect(screen.queryByText('Daily exchanges')).toBeNull();
 });

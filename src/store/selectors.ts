@@ -9,7 +9,10 @@ import {
 } from '../../core/rules/copy';
 import { type Menu, menuOn } from '../../core/rules/menu';
 import { planOn } from '../../core/rules/plan';
-import type { ThemeChoice } from '../../core/schemas/basics.schema';
+import type {
+  PortionSize,
+  ThemeChoice,
+} from '../../core/schemas/basics.schema';
 import type { Copy } from '../../core/schemas/copy.schema';
 import type { Day } from '../../core/schemas/day.schema';
 import type { Edit } from '../../core/schemas/edit.schema';
@@ -52,6 +55,18 @@ export function selectActiveList(state: RootState): DietList | null {
 export function selectPlan(state: RootState, date: string): DietList | null {
   return planOn(selectCopy(state).versions, date, selectToday(state));
 }
+
+/** The portion size of each list that the device holds, by its id. */
+export const selectListSizes = createSelector(
+  [
+    (state: RootState) => selectCopy(state).versions,
+    (state: RootState) => selectCopy(state).lists,
+  ],
+  (versions, lists): ReadonlyMap<string, PortionSize> =>
+    new Map(
+      [...versions, ...lists].map(({ list }) => [list.id, list.portionSize]),
+    ),
+);
 
 export function selectDay(state: RootState, date: string): Day | undefined {
   return findDay(selectCopy(state), date);

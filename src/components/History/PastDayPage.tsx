@@ -5,7 +5,12 @@ import { isRecorded } from '../../../core/rules/menu';
 import { formatDate } from '../../helpers/format.helper';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectDay, selectMenu, selectPlan } from '../../store/selectors';
+import {
+  selectDay,
+  selectListSizes,
+  selectMenu,
+  selectPlan,
+} from '../../store/selectors';
 import { EmptyState } from '../EmptyState';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
@@ -20,6 +25,7 @@ export function PastDayPage({ date }: Props): ReactNode {
   const plan = useAppSelector(state => selectPlan(state, date));
   const menu = useAppSelector(state => selectMenu(state, date));
   const recorded = useAppSelector(state => isRecorded(selectDay(state, date)));
+  const listSizes = useAppSelector(selectListSizes);
   const header = <TitleBar caption={t('history.title')} title={title} />;
 
   return plan || recorded ? (
@@ -27,7 +33,8 @@ export function PastDayPage({ date }: Props): ReactNode {
       title={title}
       header={header}
       menu={menu}
-      portionSize={plan?.portionSize ?? 'classic'}
+      plan={plan}
+      listSizes={listSizes}
       recorded={recorded}
     >
       {!recorded && (

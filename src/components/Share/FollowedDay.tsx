@@ -59,7 +59,7 @@ export function FollowedDay({ follow, view, live }: Props): ReactNode {
       }
       date={date}
       menu={menu}
-      portionSize={view.list?.portionSize ?? 'classic'}
+      plan={view.list}
       recorded={day === 'today'}
       next={useNextMeal(isOld ? null : view, date)}
       after={<FollowSettings follow={follow} />}

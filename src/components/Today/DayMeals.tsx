@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type Menu, rowsOf } from '../../../core/rules/menu';
 import { starredCount } from '../../../core/rules/starred';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
+import type { DietList } from '../../../core/schemas/list.schema';
 import type { Blocked } from '../../context/dayActions';
 import type { NextMeal } from '../../hooks/useNextMeal';
 import { AppText } from '../AppText';
@@ -17,14 +18,18 @@ const CROWDED_ROWS = 60;
 
 export type DayMealsProps = {
   menu: Menu;
-  portionSize: PortionSize;
+  /** Null on a day before the first list. */
+  plan: DietList | null;
+  /** Of the owner's earlier lists, which a follower does not have. */
+  listSizes?: ReadonlyMap<string, PortionSize>;
   next?: NextMeal;
   blocked?: Blocked;
 };
 
 export function DayMeals({
   menu,
-  portionSize,
+  plan,
+  listSizes,
   next,
   blocked,
 }: DayMealsProps): ReactNode {
@@ -35,23 +40,31 @@ export function DayMeals({
   return (
     <>
       {menu.meals.length === 0 && (
-        <EmptyState icon="calendar" title={t('today.noMeals')} />
+        <EmptyState
+          icon="calendar"
+          title={t(plan ? 'today.noMeals' : 'today.noListThen')}
+        />
       )}
-      {menu.meals.map(served => {
-        const { id } = served.meal;
-        const start = id === openId ? 'open' : 'folded';
-        return (
-          <MealCard
-            key={id}
-            served={served}
-            size={portionSize}
-            next={next?.mealId === id ? next : undefined}
-            crowded={rows.length > CROWDED_ROWS ? start : undefined}
-            blocked={blocked}
-          />
-        );
-      })}
-      <EarlierCard menu={menu} size={portionSize} blocked={blocked} />
+      {plan &&
+        menu.meals.map(served => {
+          const { id } = served.meal;
+          const start = id === openId ? 'open' : 'folded';
+          return (
+            <MealCard
+              key={id}
+              served={served}
+              size={plan.portionSize}
+              next={next?.mealId === id ? next : undefined}
+              crowded={rows.length > CROWDED_ROWS ? start : undefined}
+              blocked={blocked}
+            />
+          );
+        })}
+      <EarlierCard
+        menu={menu}
+        sizeOf={id => (id === plan?.id ? plan.portionSize : listSizes?.get(id))}
+        blocked={blocked}
+      />
       {rows.some(row => starredCount(row.record) > 0) && (
         <AppText variant="caption" tone="muted">
           {t('today.starNote')}

@@ -38,11 +38,13 @@ export function DayPage({
   const summary = (
     <>
       {children}
-      <DaySummary
-        totals={day.menu.totals}
-        size={day.portionSize}
-        recorded={recorded}
-      />
+      {day.plan && (
+        <DaySummary
+          totals={day.menu.totals}
+          size={day.plan.portionSize}
+          recorded={recorded}
+        />
+      )}
     </>
   );
   const meals = (

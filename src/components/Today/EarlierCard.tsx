@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { gather } from '../../../core/helpers/gather.helper';
 import { type Menu, rowsOf } from '../../../core/rules/menu';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { RowRecord } from '../../../core/schemas/day.schema';
@@ -26,15 +27,18 @@ function useKeptRows(menu: Menu): RowRecord[] {
     .map(row => eaten.get(row.itemId) ?? { ...row, eaten: false });
 }
 
-type Props = { menu: Menu; size: PortionSize; blocked?: Blocked };
+type Props = {
+  menu: Menu;
+  sizeOf: (listId: string) => PortionSize | undefined;
+  blocked?: Blocked;
+};
 
-export function EarlierCard({ menu, size, blocked }: Props): ReactNode {
+export function EarlierCard({ menu, sizeOf, blocked }: Props): ReactNode {
   const { t } = useTranslation();
   const kept = useKeptRows(menu);
   const rows = useDayActions() ? kept : menu.earlier;
   if (rows.length === 0) return null;
 
-  const plates = platesOf(rows.map(record => ({ record })));
   return (
     <Box card gap="xs">
       <AppText variant="strong" level={2}>
@@ -44,12 +48,17 @@ export function EarlierCard({ menu, size, blocked }: Props): ReactNode {
         {t('today.earlier.text')}
       </AppText>
       <Box>
-        <MealRows
-          courses={plates.map(plate => ({ id: plate.id, plates: [plate] }))}
-          size={size}
-          blocked={blocked}
-          swappable={false}
-        />
+        {gather(rows, row => row.listId).map(records => (
+          <MealRows
+            key={records[0].listId}
+            courses={platesOf(records.map(record => ({ record }))).map(
+              plate => ({ id: plate.id, plates: [plate] }),
+            )}
+            size={sizeOf(records[0].listId) ?? null}
+            blocked={blocked}
+            swappable={false}
+          />
+        ))}
       </Box>
     </Box>
   );

@@ -17,7 +17,7 @@ const PAGE = 25;
 
 type Props = {
   courses: Course[];
-  size: PortionSize;
+  size: PortionSize | null;
   blocked?: Blocked;
   swappable?: boolean;
 };

@@ -18,7 +18,11 @@ import { Touch } from '../Touch';
 import { FoodLines } from './FoodLines';
 import { TICK_SIZE } from './TickMark';
 
-type Props = { choice: MenuChoice; size: PortionSize; wholeMeal?: boolean };
+type Props = {
+  choice: MenuChoice;
+  size: PortionSize | null;
+  wholeMeal?: boolean;
+};
 
 /** The dietitian's alternatives to what is on the menu. One tap puts one in its place. */
 export const OtherOptions = memo(function OtherOptions({

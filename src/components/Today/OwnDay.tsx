@@ -11,7 +11,7 @@ import { useOwnTimetable } from '../../hooks/useOwnTimetable';
 import { useShownDay } from '../../hooks/useShownDay';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/clock.slice';
-import { selectMenu, selectPlan } from '../../store/selectors';
+import { selectListSizes, selectMenu, selectPlan } from '../../store/selectors';
 import { Notice } from '../Notice';
 import { onNeed } from '../onNeed';
 
@@ -34,6 +34,7 @@ export function OwnDay(): ReactNode {
   const { day, date, show } = useShownDay(today);
   const plan = useAppSelector(state => selectPlan(state, date));
   const menu = useAppSelector(state => selectMenu(state, date));
+  const listSizes = useAppSelector(selectListSizes);
   const [swapping, setSwapping] = useState<Swapping>();
   const { actions, blocked } = useDayEditing(date, setSwapping);
 
@@ -52,12 +53,15 @@ export function OwnDay(): ReactNode {
         }
         date={date}
         menu={menu}
-        portionSize={plan?.portionSize ?? 'classic'}
+        plan={plan}
+        listSizes={listSizes}
         recorded={actions.canTick}
         next={next}
         blocked={blocked}
         after={
-          timetable.list?.locked === false && (
+          // An edit never reaches back to yesterday's menu.
+          day !== 'yesterday' &&
+          plan?.locked === false && (
             <EditListButton kind="secondary" label={t('today.editList')} />
           )
         }
@@ -65,7 +69,7 @@ export function OwnDay(): ReactNode {
         <ListSwitcher />
         <RefusedEdits />
         <DayStrip today={today} days={DAYS} shown={day} onShow={show} />
-        {day !== 'today' && (
+        {plan && day !== 'today' && (
           <Notice
             tone="accent"
             icon="calendar"

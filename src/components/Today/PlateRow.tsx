@@ -78,7 +78,7 @@ function SwapButtons({
 
 type Props = {
   plate: Plate;
-  size: PortionSize;
+  size: PortionSize | null;
   blocked?: Blocked;
   swappable?: boolean;
 };
@@ -100,7 +100,7 @@ export const PlateRow = memo(function PlateRow({
   return (
     <>
       <Box horizontal wraps gap="xs" justify="flex-end">
-        <PlateTick ref={tick} plate={plate} lines={lines} />
+        <PlateTick ref={tick} plate={plate} lines={lines} size={size} />
         {actions && swappable && (
           <Box
             horizontal

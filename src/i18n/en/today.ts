@@ -8,6 +8,7 @@ export const today = {
   tables: 'Tables',
   editList: 'Edit the list',
   noMeals: 'The list has no meals for this day',
+  noListThen: 'There is no list for this day',
   starNote: '* Raises blood sugar fast: 1 portion a day.',
   lists: { label: 'Whose list', own: 'My list', add: 'Add my own list' },
   days: {
@@ -62,6 +63,8 @@ export const today = {
     example: 'An example: any food of this group will do',
     insteadOf: 'Instead of {{name}}',
     partOf: 'Swapped, so leave it out of {{name}}: {{group}}',
+    changed: 'The list has since changed to: {{listed}}',
+    followChange: 'To follow it, clear this row’s tick and undo any swap.',
     flagged: 'Reading not checked',
     correct: 'Correct',
     correctRow: 'Correct {{name}}',

@@ -10,6 +10,7 @@ export const today: typeof english = {
   tables: 'Tablolar',
   editList: 'Listeyi düzenle',
   noMeals: 'Listede bu gün için öğün yok',
+  noListThen: 'Bu gün için bir liste yok',
   starNote: '* Kan şekerini hızlı yükseltir: günde 1 porsiyon.',
   lists: { label: 'Kimin listesi', own: 'Listem', add: 'Kendi listemi ekle' },
   days: { label: 'Gün', yesterday: 'Dün', today: 'Bugün', tomorrow: 'Yarın' },
@@ -60,6 +61,9 @@ export const today: typeof english = {
     example: 'Örnektir; bu gruptan başka bir besin de olur',
     insteadOf: '{{name}} yerine',
     partOf: '{{group}} kısmı değişti; {{name}} içine ayrıca konmaz',
+    changed: 'Liste sonradan değişti: {{listed}}',
+    followChange:
+      'Yenisine geçmek için işareti kaldırın; besini değiştirdiyseniz geri alın.',
     flagged: 'Kontrol edilmedi',
     correct: 'Düzelt',
     correctRow: 'Düzelt: {{name}}',

@@ -93,7 +93,8 @@ export function isOnBarePaper(box: Box, ink: Gray): boolean {
 
 function isClearOfEdges(box: Box, { width, height }: Gray): boolean {
   return (
-    Math.min(box.left, box.top, width - box.right, height - box.bottom) > 2
+    Math.min(box.left, box.top, width - box.right, height - box.bottom) >
+    SURVEY_SIZE / 80
   );
 }
 

@@ -55,7 +55,7 @@ export function findStrips(ink: Gray, rules: Box[]): Strip[] {
     ...loose.filter(isDash).map(mark => [mark]),
   ]
     .map(toStrip)
-    .filter(({ box }) => isOnBarePaper(box, ink))
+    .filter(({ box }) => !isInMargin(box, ink) && isOnBarePaper(box, ink))
     .sort((a, b) => a.box.top - b.box.top);
 }
 
@@ -83,6 +83,13 @@ function toStrip(marks: Mark[]): Strip {
     box: boundsOf(marks),
     marks: [...marks].sort((a, b) => a.box.left - b.box.left),
   };
+}
+
+/** A straightened page has a margin around its print, and what shows there is the table top. */
+function isInMargin(box: Box, { width, height }: Gray): boolean {
+  const isAtSide =
+    Math.min(box.left, width - box.right) < LINE / 4 && widthOf(box) < 3 * LINE;
+  return isAtSide || Math.min(box.top, height - box.bottom) < LINE / 4;
 }
 
 function isWalledOff(before: Box, after: Box, uprights: Box[]): boolean {

@@ -26,9 +26,14 @@ export default function ReminderWork(): ReactNode {
     () =>
       services.reminders.onTap(followId => {
         if (!selectUserId(store.getState())) return;
-        if (followId)
-          navigation.navigate('Followed', { followId }, { pop: true });
-        else navigation.navigate('Today', undefined, { pop: true });
+        // Afresh, since the screen may have been left on yesterday or tomorrow.
+        navigation.reset({
+          routes: [
+            followId
+              ? { name: 'Followed', params: { followId } }
+              : { name: 'Today' },
+          ],
+        });
       }),
     [services, store, navigation],
   );

@@ -1,4 +1,5 @@
 import {
+  getActionFromState,
   getPathFromState,
   getStateFromPath,
   type LinkingOptions,
@@ -80,6 +81,11 @@ export function linksFor(
       const link = Platform.OS === 'web' ? path + location.hash : path;
       return { routes: [destinationOf(link, signedIn)] };
     },
+    // With no action the stack is reset, so the countdown's link opens today, and only once.
+    getActionFromState: (state, config) =>
+      state.routes[0]?.name === 'Today'
+        ? undefined
+        : getActionFromState(state, config),
     // A code lives only in the fragment, which reaches no server.
     getPathFromState: (state, config) =>
       state.routes.at(-1)?.name === 'Code'

@@ -28,6 +28,12 @@ export async function type(label: string, text: string) {
   ui.fireEvent.changeText(await ui.screen.findByLabelText(label), text);
 }
 
+export function openLink(url: string) {
+  const { Linking } = require('react-native');
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  onLink({ url });
+}
+
 export async function signIn({ email, password }: TestAccount) {
   openApp();
   await press('button', 'Sign in');

@@ -20,6 +20,7 @@ import {
 } from '../../../../test/phone/notificationCentre';
 import {
   find,
+  openLink,
   press,
   server,
   signIn,
@@ -79,6 +80,25 @@ test('acceptance 8: at 11:45 a notification lists the exchanges of the 12:00 mea
   expect(ui.screen.queryByRole('checkbox', { name: /yoğurt/ })).toBeNull();
   tapNotification(came[0]!);
   await find('checkbox', /yoğurt/);
+});
+
+test('a tap on a reminder or on the countdown opens today, though the app was left on another day', async () => {
+  await startWith(reminding(['ogle']));
+  const showing = (name: RegExp) =>
+    ui.screen.findByRole('radio', { name, checked: true });
+
+  await press('radio', /^Tomorrow/);
+  await showing(/^Tomorrow/);
+  moveApp('background');
+  await settle();
+  const [reminder] = await passTimeTo(istanbul('03-10 11:50'));
+  tapNotification(reminder!);
+  await showing(/^Today/);
+
+  await press('radio', /^Tomorrow/);
+  await showing(/^Tomorrow/);
+  openLink('denk://app/today');
+  await showing(/^Today/);
 });
 
 test('a tap on a followed list’s reminder opens that list, from a cold start', async () => {

@@ -1,3 +1,5 @@
+import escapeHtml from 'escape-html';
+
 /** Markup that is safe to print as it stands. */
 export type Html = { markup: string };
 
@@ -7,10 +9,7 @@ function toMarkup(content: Content): string {
   if (content === false || content === null || content === undefined) return '';
   if (Array.isArray(content)) return content.map(toMarkup).join('');
   if (typeof content === 'object') return content.markup;
-  return String(content).replace(
-    /[&<>"']/g,
-    sign => `&#${sign.charCodeAt(0)};`,
-  );
+  return escapeHtml(String(content));
 }
 
 /** A template that escapes all that is put into it, other templates aside. */

@@ -112,5 +112,5 @@ test('what the user wrote stays text in both', () => {
     listPdf(plan, TODAY, wording) +
     visitPdf(history([[], [eaten('row', 'kivi', plan)]], plan), TODAY, wording);
   expect(pages).not.toContain('<img');
-  expect(pages.match(/&#60;img/g)).toHaveLength(7);
+  expect(pages.match(/&lt;img/g)).toHaveLength(7);
 });

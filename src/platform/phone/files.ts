@@ -12,7 +12,10 @@ import type { Files } from '../../types/files.type';
 import { pickFile } from './pickFile';
 import { discard, scratchFile } from './scratch';
 
-/** In points. Android takes its margins from the page's own style. */
+/**
+ * In points. The page's own style gives Android its margins, and both their
+ * backgrounds: `shouldPrintBackgrounds` would call WebKit off the main thread.
+ */
 const A4 = { width: 595, height: 842, padding: 36, bgColor: '#ffffff' };
 
 /** Android reports a share as done when its app is chosen, before that app has read the file. */
@@ -49,9 +52,7 @@ export const phoneFiles: Files = {
     ),
   savePdf: (name, html) =>
     offer(`${name}.pdf`, 'application/pdf', async url => {
-      const { filePath } = await inTurn(() =>
-        generatePDF({ html, ...A4, shouldPrintBackgrounds: true }),
-      );
+      const { filePath } = await inTurn(() => generatePDF({ html, ...A4 }));
       await FileSystem.mv(filePath, url);
     }),
   pickJson: async () => {

@@ -15,6 +15,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Hermes has none of these.
+delete Intl.ListFormat;
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+
 // react-native-webview says this of itself each time it is loaded.
 const { warn } = console;
 console.warn = (...parts) =>

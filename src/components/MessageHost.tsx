@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
+  KeyboardAvoidingView,
   Platform,
   StyleSheet,
   Text,
@@ -75,7 +76,12 @@ export function MessageHost({ children }: PropsWithChildren): ReactNode {
       <View role="status" style={styles.unseen}>
         <Text key={spoken.turn}>{spoken.text}</Text>
       </View>
-      <View role="status" style={[styles.dock, { bottom: bottom + SPACE.m }]}>
+      <KeyboardAvoidingView
+        role="status"
+        behavior="padding"
+        keyboardVerticalOffset={SPACE.s}
+        style={[styles.dock, { bottom: bottom + SPACE.m }]}
+      >
         {toast && (
           <Box
             horizontal
@@ -107,7 +113,7 @@ export function MessageHost({ children }: PropsWithChildren): ReactNode {
             />
           </Box>
         )}
-      </View>
+      </KeyboardAvoidingView>
     </MessagesContext>
   );
 }

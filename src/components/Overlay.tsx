@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
 } from 'react-native';
@@ -19,6 +20,27 @@ type Props = {
   children: ReactNode;
 };
 
+const DISMISSAL_MS = 150;
+let freeFrom = 0;
+
+/** iOS never shows a modal that is asked for while another is still leaving. */
+function useTurn(): boolean {
+  const [hasTurn, setHasTurn] = useState(
+    () => Platform.OS !== 'ios' || Date.now() >= freeFrom,
+  );
+  useEffect(() => {
+    freeFrom = Infinity;
+    const timer = hasTurn
+      ? undefined
+      : setTimeout(() => setHasTurn(true), DISMISSAL_MS);
+    return () => {
+      clearTimeout(timer);
+      freeFrom = Date.now() + DISMISSAL_MS;
+    };
+  }, [hasTurn]);
+  return hasTurn;
+}
+
 /** The dimmed ground of a sheet or dialog. It holds the focus, and Escape or Back closes it. */
 export function Overlay({
   label,
@@ -30,6 +52,7 @@ export function Overlay({
   return (
     <Modal
       aria-label={label}
+      visible={useTurn()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,6 +1,12 @@
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -18,6 +24,8 @@ import { Box } from './Box';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 
+/** Of the window, so that over a keyboard the sheet takes all that is left. */
+const TALL_SHARE = 0.85;
 const RISE = 60;
 const CLOSING_DRAG = 100;
 const CLOSING_SPEED = 900;
@@ -47,6 +55,7 @@ export function Sheet({
   const theme = useTheme();
   const { isWide, isCramped } = useLayout();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const [translateY] = useState(() => new Animated.Value(isWide ? 0 : RISE));
   useEffect(() => {
     glide(translateY, 0);
@@ -75,7 +84,7 @@ export function Sheet({
         style={[
           styles.sheet,
           isWide && styles.dialog,
-          tall && (isCramped ? styles.whole : styles.tall),
+          tall && { height: isCramped ? height : height * TALL_SHARE },
           {
             backgroundColor: theme.card,
             paddingBottom: bottom,
@@ -135,8 +144,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   dialog: { borderRadius: RADIUS.sheet, paddingTop: SPACE.xs },
-  tall: { height: '85%' },
-  whole: { height: '100%' },
   root: { flexGrow: 1, flexShrink: 1 },
   head: { gap: SPACE.s, paddingHorizontal: SPACE.m, paddingTop: SPACE.s },
   handle: {

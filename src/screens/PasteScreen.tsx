@@ -10,6 +10,7 @@ import { Notice } from '../components/Notice';
 import { StepPage } from '../components/StepPage';
 import { TextField } from '../components/TextField';
 import { useMessages } from '../context/messages';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { useLanguage } from '../hooks/useLanguage';
 import { useOpenReview } from '../hooks/useOpenReview';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
@@ -24,6 +25,7 @@ export default function PasteScreen(): ReactNode {
   const { toast } = useMessages();
   const dispatch = useAppDispatch();
   const review = useOpenReview();
+  const isTyping = useKeyboardShown();
   const scrollRef = useRef<ScrollView>(null);
   const text = useAppSelector(selectPasted);
   const [failure, setFailure] = useState<Problem | null>(null);
@@ -107,10 +109,15 @@ export default function PasteScreen(): ReactNode {
         hint={t('importing.paste.privacy')}
         value={text}
         onChangeText={type}
-        style={styles.field}
+        onLayout={() => isTyping && scrollRef.current?.scrollToEnd()}
+        style={isTyping ? styles.overKeyboard : styles.field}
       />
     </StepPage>
   );
 }
 
-const styles = StyleSheet.create({ field: { height: 360 } });
+const styles = StyleSheet.create({
+  field: { height: 360 },
+  // The text scrolls inside the field, so all of the field must stay in view.
+  overKeyboard: { height: 150 },
+});

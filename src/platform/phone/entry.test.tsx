@@ -12,6 +12,7 @@ import { handset } from '../../../test/phone/handset';
 import { NATIVE_MODULES } from '../../../test/phone/nativeModules';
 import {
   find,
+  openLink,
   press,
   server,
   signIn,
@@ -94,6 +95,24 @@ test('the entry point goes from sign-in through import to a tick, which a restar
   await ui.screen.findByLabelText(/^Milk: 1/);
 });
 
+test('the pasted text makes room for the keyboard, and a sheet can lead to another', async () => {
+  await signIn(await newAccount(server));
+  await press('button', /Paste text/);
+  await type('The list’s text', TEXT);
+  const endCoordinates = { screenX: 0, screenY: 400, width: 375, height: 267 };
+  handset.emit('keyboardDidShow', { endCoordinates });
+  await ui.waitFor(() =>
+    expect(
+      ui.screen.getByLabelText('The list’s text').props.style,
+    ).toContainEqual({ height: 150 }),
+  );
+
+  await press('button', 'Read the list');
+  await press('button', /^More: .*yoğurt/);
+  await press('button', /^Pick the food/);
+  await ui.screen.findByRole('searchbox');
+});
+
 test('a launch deletes the photos that a crash left, and an earlier install’s token', async () => {
   handset.files.set(`${SCRATCH}/scanner/1.jpg`, 'pixels');
   handset.files.set(`${SCRATCH}/rn_image_picker_lib_temp_1.jpg`, 'pixels');
@@ -111,10 +130,8 @@ test('each screen opens from its link, and none fails or logs an error', async (
   await press('button', 'Swap bulgur pilavı');
   await press('button', 'Close');
 
-  const { Linking } = require('react-native');
   for (const [path, name] of Object.entries(HEADINGS)) {
-    const [, onLink] = Linking.addEventListener.mock.lastCall;
-    onLink({ url: `denk://app/${path}` });
+    openLink(`denk://app/${path}`);
     await ui.screen.findAllByRole('heading', { name });
     expect(bareTexts()).toEqual([]);
   }

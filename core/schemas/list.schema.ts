@@ -29,6 +29,7 @@ export const FLAG_REASONS = [
   'unclearPlace',
   'countMismatch',
   'totalMismatch',
+  'changedLater',
 ] as const;
 export type FlagReason = (typeof FLAG_REASONS)[number];
 

@@ -2,12 +2,21 @@ import type { PortionSize } from '../../core/schemas/basics.schema';
 import type { ParsedList, SourceLine } from '../types/parsedList.type';
 
 import { cleanLines } from './lines/cleanLines';
+import { withLabelsNumbered } from './lines/labels';
 import { withGroupsSpelled, withSlashesSettled } from './lines/legend';
+import { withMealsFirst } from './lines/mealsLast';
 import { rewrap } from './lines/rewrap';
 import { splitAtMeals } from './lines/splitAtMeals';
+import { withRowsWhole } from './lines/spreadsheets';
 import { unfoldTables } from './lines/tables';
-import { isPlan, limitsOf, withTotalsChecked } from './meals/checks';
+import {
+  isPlan,
+  limitsOf,
+  withTotalsChecked,
+  dailyTotals,
+} from './meals/checks';
 import { finishMeals } from './meals/finish';
+import { inOrderOfDay } from './meals/order';
 import { privacyOf } from './meals/personal';
 import { planOf } from './meals/plan';
 import { mergeRepeats, withoutEmpty, withoutOverlap } from './meals/repeats';
@@ -20,13 +29,19 @@ export function readLines(
   sourceLines: SourceLine[],
   portionSize: PortionSize = 'classic',
 ): ParsedList {
-  const lines = rewrap(unfoldTables(cleanLines(sourceLines)));
+  const written = cleanLines(withRowsWhole(sourceLines));
+  const lines = withMealsFirst(rewrap(unfoldTables(written)));
   const outline = outlineOf(
-    withSlashesSettled(withGroupsSpelled(lines)).flatMap(splitAtMeals),
+    withSlashesSettled(withGroupsSpelled(lines))
+      .map(withLabelsNumbered)
+      .flatMap(splitAtMeals),
   );
   const privacy = privacyOf(outline.header);
   const planned = withoutEmpty(planOf(outline, portionSize, privacy));
-  const meals = finishMeals(withoutOverlap(mergeRepeats(planned)), privacy);
+  const meals = finishMeals(
+    inOrderOfDay(withoutOverlap(mergeRepeats(planned))),
+    privacy,
+  );
 
   // One sentence that names a meal and a food is an article's, or a recipe's.
   const isMention =
@@ -36,9 +51,10 @@ export function readLines(
     );
   if (isMention || !isPlan(meals))
     return { meals: [], dayLimits: {}, leftOut: [] };
+  const totals = dailyTotals(outline.totals, meals);
   return {
-    meals: withTotalsChecked(meals, outline.totals),
-    dayLimits: limitsOf(outline.totals),
+    meals: withTotalsChecked(meals, totals),
+    dayLimits: limitsOf(totals),
     leftOut: [...new Set(outline.leftOut)],
   };
 }
@@ -49,7 +65,7 @@ export function readText(
 ): ParsedList {
   const lines = text
     .normalize()
-    .split(/[\r\n\f\v\u2028\u2029]+/)
+    .split(/\r\n|[\r\n\f\v\u2028\u2029]/)
     .map(line => ({ text: line, doubts: [] }));
   return readLines(lines, portionSize);
 }

@@ -109,6 +109,8 @@ export const review = {
       'It is not clear which meal or day this belongs to. Is it in the right place?',
     countMismatch:
       'The stated exchanges do not fit this food and amount. Which is right?',
+    changedLater:
+      'A later line of the list seems to add or change this. Is it shown right?',
     totalMismatch:
       'The rows of this group do not add up to the list’s total. Is this count right?',
     notRecounted:

@@ -110,6 +110,8 @@ export const review: typeof english = {
       'Hangi öğüne ya da güne ait olduğu anlaşılmadı. Yeri doğru mu?',
     countMismatch:
       'Yazan değişim, bu besin ve miktarla uyuşmuyor. Hangisi doğru?',
+    changedLater:
+      'Listenin devamında bu satırla ilgili bir ekleme ya da düzeltme var. Doğru görünüyor mu?',
     totalMismatch:
       'Bu grubun satırları listedeki toplamı tutmuyor. Bu sayı doğru mu?',
     notRecounted:

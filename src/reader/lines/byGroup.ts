@@ -1,81 +1,153 @@
+import { fold } from '../../../core/helpers/text.helper';
+import { holdsAmount } from '../counts/amounts';
+import { cutBefore, upTo, onFrom } from '../runs';
 import { MEAL_NAMES } from '../vocabulary/calendar';
-import { groupNamedBy, is, only } from '../words/terms';
+import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
-import { type Line, lineOf } from './line';
+import { type Line, lineSaying, wordsIn } from './line';
 
-type Share = { meal: string; rank: number; count: string };
+/** What a group gives one meal. `rank` is the meal's place in the day. */
+type Share = { meal: string; rank: number; line: Line };
+
+/** A group's shares and daily total, and how many lines they take. */
+type Block = { shares: Share[]; total: Line[]; height: number };
 
 const KINDS = Object.keys(MEAL_NAMES);
 const MOST_MEALS = 12;
+const LONGEST_LINE = 80;
 
-/** "Ekmek: sabah 2, öğle 3" */
-function sharesOn({ terms, text }: Line): Share[] {
-  if (!groupNamedBy(terms[0]) || only(terms, 'food').length > 1) return [];
+function textOf(terms: Term[], { text }: Line): string {
+  return text.slice(terms[0]?.start, terms[terms.length - 1]?.end);
+}
+
+/** "sabah 2, öğle 3" or "2 sabah, 3 öğle", a meal to a piece. */
+function piecesOf(terms: Term[]): Term[][] {
+  const words = wordsIn(upTo(terms, term => is(term, 'total'))).filter(
+    term => !is(term, 'and'),
+  );
+  const isName = (at: number): boolean => is(words[at], 'meal', 'ordinal');
+  return cutBefore(
+    words,
+    (_, at) =>
+      at > 0 && isName(at) === isName(0) && isName(at - 1) !== isName(0),
+  );
+}
+
+/** None unless every piece is a meal with a count, or with a food of the group. */
+function sharesIn(
+  terms: Term[],
+  line: Line,
+  group: Term,
+  before: Share[],
+): Share[] {
   const shares: Share[] = [];
-  terms.forEach((term, at) => {
-    if (!is(term, 'meal')) return;
-    const count = terms.slice(at + 1, at + 3).find(next => is(next, 'number'));
-    const { start } = is(terms[at - 1], 'ordinal')
-      ? (terms[at - 1] ?? term)
-      : term;
-    const rank =
-      term.meal === 'snack'
-        ? (shares[shares.length - 1]?.rank ?? KINDS.indexOf('lunch')) + 0.5
-        : KINDS.indexOf(term.meal);
-    if (count)
-      shares.push({
-        meal: text.slice(start, term.end),
-        rank,
-        count: text.slice(count.start, count.end),
-      });
-  });
-  return shares.length === only(terms, 'meal').length &&
-    shares.length <= MOST_MEALS
-    ? shares
+  for (const piece of piecesOf(terms)) {
+    const meal = only(piece, 'meal').pop();
+    const amount = piece.filter(term => !is(term, 'meal', 'ordinal'));
+    const foods = only(amount, 'food');
+    const fits =
+      foods.length > 0
+        ? foods.every(({ food }) => food.group === groupNamedBy(group))
+        : only(amount, 'number').length === 1 &&
+          !amount.some(term => /\d\d/.test(term.text));
+    if (!meal || !holdsAmount(amount) || !fits || has(piece, 'verb', 'not'))
+      return [];
+    const last = [...before, ...shares].pop()?.rank ?? KINDS.indexOf('lunch');
+    shares.push({
+      meal: textOf(only(piece, 'meal', 'ordinal'), line),
+      rank: meal.meal === 'snack' ? last + 0.5 : KINDS.indexOf(meal.meal),
+      line: lineSaying(
+        `${textOf(amount, line)} ${foods.length > 0 ? '' : group.text}`,
+        {
+          source: line.source,
+          // Nothing says which of the day's snacks a bare "ara" is.
+          flag:
+            line.doubts.length > 0
+              ? 'doubtfulNumber'
+              : meal.meal === 'snack' &&
+                  only(piece, 'meal', 'ordinal').length === 1
+                ? 'unclearPlace'
+                : null,
+        },
+      ),
+    });
+  }
+  return shares;
+}
+
+/** The count beside a group's name, or after "toplam" at the end of its line. */
+function totalOn(line: Line, title: Term[], group: Term): Line[] {
+  const closing = onFrom(line.terms, term => is(term, 'total'));
+  const words = [title, closing].find(holdsAmount) ?? [];
+  const counts = only(words, 'number');
+  return counts.length === 1 &&
+    only(words, 'unit').every(({ unit }) => /exchange|portion/.test(unit))
+    ? [lineSaying(`daily ${textOf(counts, line)} ${group.text}`)]
     : [];
 }
 
-function gridOf(rows: Line[]): Line[] {
-  const shares = rows.map(sharesOn);
-  const meals = [
-    ...new Set(
-      shares
-        .flat()
-        .sort((a, b) => a.rank - b.rank)
-        .map(({ meal }) => meal),
-    ),
-  ];
-  if (rows.length < 2 || meals.length < 2 || meals.length > MOST_MEALS)
-    return rows;
-  const tabbed = (cells: string[], more?: Partial<Line>): Line =>
-    lineOf({ text: cells.join('\t'), doubts: [] }, more);
+/** "Ekmek (günde 5): sabah 2, öğle 3", with the shares on the group's line or on those below it. */
+function blockAt(lines: Line[], at: number): Block | null {
+  const top = lines[at];
+  if (!top || top.terms.length > LONGEST_LINE) return null;
+  const lead = upTo(
+    top.terms,
+    (term, place) => is(term, 'meal') || (place > 0 && is(term, 'ordinal')),
+  );
+  const [group] = only(lead, 'food');
+  if (!group || !groupNamedBy(group)) return null;
+  const countLeads = is(wordsIn(top.terms).pop(), 'meal');
+  const title = countLeads
+    ? lead.slice(0, lead.map(term => term.kind).lastIndexOf('number'))
+    : lead;
+  const shares = sharesIn(top.terms.slice(title.length), top, group, []);
+  let height = 1;
+  // Under "1 meyve", "Gece: 1 elma" is only the next meal.
+  if (!has(top.terms, 'meal') && !is(title[0], 'number'))
+    for (const line of lines.slice(at + 1, at + 1 + MOST_MEALS)) {
+      const more = sharesIn(line.terms, line, group, shares);
+      if (
+        more.length === 0 ||
+        (holdsAmount(title) &&
+          !has(title, 'group', 'daily', 'habit') &&
+          has(line.terms, 'food'))
+      )
+        break;
+      shares.push(...more);
+      height++;
+    }
+  const total = totalOn(top, title, group);
+  return shares.length > 0 ? { shares, total, height } : null;
+}
+
+function byMeal(blocks: Block[]): Line[] {
+  const meals = new Map<string, Line[]>();
+  const shares = blocks
+    .flatMap(block => block.shares)
+    .sort((a, b) => a.rank - b.rank);
+  for (const { meal, line } of shares) {
+    const lines = meals.get(fold(meal)) ?? [lineSaying(meal)];
+    lines.push(line);
+    meals.set(fold(meal), lines);
+  }
   return [
-    tabbed(['', 'total', ...meals]),
-    ...rows.map(({ terms, text, source, doubts }, row) => {
-      const [first] = only(terms, 'number', 'meal');
-      const total = is(first, 'number')
-        ? text.slice(first.start, first.end)
-        : '';
-      const counts = meals.map(
-        meal => shares[row]?.find(share => share.meal === meal)?.count ?? '',
-      );
-      return tabbed([terms[0]?.text ?? '', total, ...counts], {
-        source,
-        flag: doubts.length > 0 ? 'doubtfulNumber' : null,
-      });
-    }),
+    ...[...meals.values()].flat(),
+    ...blocks.flatMap(block => block.total),
   ];
 }
 
-/** A line for each group, sharing it out over the meals, is a grid in words. */
-export function withSharesAsGrid(lines: Line[]): Line[] {
-  const runs: Line[][] = [];
-  let inRun = false;
-  for (const line of lines) {
-    const isShared = sharesOn(line).length > 0;
-    if (isShared && inRun) runs[runs.length - 1]?.push(line);
-    else runs.push([line]);
-    inRun = isShared;
+/** Rewrites a list that goes group by group, sharing each out over the meals, to go meal by meal. */
+export function withGroupsByMeal(lines: Line[]): Line[] {
+  const rewritten: Line[][] = [];
+  for (let at = 0; at < lines.length;) {
+    const blocks: Block[] = [];
+    let next = at;
+    for (let block = blockAt(lines, at); block; block = blockAt(lines, next)) {
+      blocks.push(block);
+      next += block.height;
+    }
+    rewritten.push(blocks.length > 1 ? byMeal(blocks) : [lines[at] as Line]);
+    at = blocks.length > 1 ? next : at + 1;
   }
-  return runs.flatMap(run => (run.length > 1 ? gridOf(run) : run));
+  return rewritten.flat();
 }

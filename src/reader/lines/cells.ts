@@ -1,13 +1,25 @@
 import { holdsAmount } from '../counts/amounts';
 import { has, is, isMark, namesCountedFood, only } from '../words/terms';
+import { type Span } from '../words/tokens';
 
-import { cutOut, type Line, lineOf } from './line';
+import {
+  cutOut,
+  type Line,
+  lineOf,
+  lineSaying,
+  outsideBrackets,
+  wordsIn,
+} from './line';
 
-/** `middle` is its place on the line, for tables that are laid out with spaces. */
-export type Cell = Line & { middle: number };
+/** Its span is its place on the line, for tables that are laid out with spaces. */
+export type Cell = Line & Span;
 
-export const NO_CELL: Cell = { ...lineOf({ text: '', doubts: [] }), middle: 0 };
+/** The lines that say what a table says, and the place of the first line after it. */
+export type Unfolded = { lines: Line[]; next: number };
 
+export const NO_CELL: Cell = { ...lineSaying(''), start: 0, end: 0 };
+
+export const MOST_COLUMNS = 40;
 const LONGEST_ROW = 4000;
 
 function cellAt(line: Line, start: number, end: number): Cell {
@@ -16,7 +28,8 @@ function cellAt(line: Line, start: number, end: number): Cell {
       source: line.source,
       flag: line.flag,
     }),
-    middle: (start + end) / 2,
+    start,
+    end,
   };
 }
 
@@ -44,7 +57,7 @@ export function isRuled({ text }: Line): boolean {
 
 export function cellsOf(line: Line): Cell[] {
   const { text } = line;
-  if (text.length > LONGEST_ROW) return [{ ...line, middle: 0 }];
+  if (text.length > LONGEST_ROW) return [{ ...NO_CELL, ...line }];
   if (text.includes('\t')) return split(line, /\t/g);
   const [from, to] = [
     text.length - text.trimStart().length,
@@ -96,13 +109,14 @@ export function rowWordsOf(line: Line): Cell[] {
   return end > 0 ? [cellAt(line, 0, end), ...values] : values;
 }
 
-/** Puts each cell of a spaced row under the nearest heading. */
+/** Puts each cell of a spaced row under the nearest heading, whether set left, right or centred. */
 export function alignUnder(header: Cell[], cells: Cell[]): Cell[] | null {
   const row = header.map(() => NO_CELL);
   for (const cell of cells) {
-    const distances = header.map(({ middle }) =>
-      Math.abs(middle - cell.middle),
-    );
+    const distances = header.map(({ start, end }) => {
+      const [left, right] = [start - cell.start, end - cell.end];
+      return Math.min(...[left, right, (left + right) / 2].map(Math.abs));
+    });
     const column = distances.indexOf(Math.min(...distances));
     if (row[column] !== NO_CELL) return null;
     row[column] = cell;
@@ -126,16 +140,24 @@ export function namesMeal({ terms }: Line): boolean {
 }
 
 export function isTime({ terms }: Line): boolean {
-  const [first] = terms.filter(term => !isMark(term));
+  const [first, second] = wordsIn(terms).filter(term => !is(term, 'clock'));
+  const isClock = is(first, 'number')
+    ? /^\d\d?[:.]\d\d$/.test(first.text) || is(second, 'am', 'pm')
+    : first?.text === 'noon';
+  return isClock && !has(terms, 'food');
+}
+
+export function namesDay({ terms }: Line): boolean {
   return (
-    is(first, 'number') &&
-    /^\d\d?[:.]\d\d$/.test(first.text) &&
-    !has(terms, 'food')
+    !has(terms, 'food') &&
+    (has(terms, 'day') ||
+      (has(terms, 'dayWord') && has(terms, 'ordinal', 'number')))
   );
 }
 
+/** A bracket may say what one exchange is: "Süt (1 su bardağı)". */
 export function namesGroup({ terms }: Line): boolean {
-  return namesCountedFood(terms) && !holdsAmount(terms);
+  return namesCountedFood(terms) && !holdsAmount(outsideBrackets(terms));
 }
 
 export function namesTotal({ terms }: Line): boolean {
@@ -152,10 +174,16 @@ export function namesTotal({ terms }: Line): boolean {
 export function isValue(cell: Line): boolean {
   return (
     isBlank(cell) ||
-    cell.text.trim().length <= 3 ||
+    cell.text.replace(/"/g, '').trim().length <= 3 ||
     is(
       cell.terms.find(term => !isMark(term)),
       'number',
     )
+  );
+}
+
+export function numbersRows({ terms, text }: Line): boolean {
+  return (
+    text.trim() === '#' || terms.some(term => /^(no|sira)$/.test(term.text))
   );
 }

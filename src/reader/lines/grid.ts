@@ -1,3 +1,5 @@
+import { listsFood } from '../counts/amounts';
+import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { groupNamedBy, has, namesCountedFood, only } from '../words/terms';
 
@@ -15,20 +17,19 @@ import {
   namesTotal,
   NO_CELL,
   rowWordsOf,
+  MOST_COLUMNS,
+  type Unfolded,
 } from './cells';
 import { linesOf } from './gridLines';
-import { joinUp, type Line, lineOf } from './line';
+import { joinUp, type Line, lineOf, outsideBrackets } from './line';
 
-/** The lines that say what a table says, and the place of the first line after it. */
-export type Unfolded = { lines: Line[]; next: number };
-
-const MOST_COLUMNS = 40;
 const MOST_ROWS = 100;
+const SAMPLE_ROWS = 5;
 
 function cellsIn(line: Line, split: Cell[], isSpaced: boolean): Cell[] {
   const isOneValue = (cell: Cell): boolean =>
     (isValue(cell) || split.length > 2) &&
-    only(cell.terms, 'number').length < 2;
+    (only(cell.terms, 'number').length < 2 || has(cell.terms, 'unit'));
   return isRuled(line) ||
     (isSpaced && split.length > 1 && split.slice(1).every(isOneValue))
     ? split
@@ -40,12 +41,13 @@ function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
   const split = cellsOf(line);
   const written = cellsIn(line, split, isSpaced);
   const [first = NO_CELL, second = NO_CELL, ...others] = written;
-  const hasLabel = isBlank(first)
-    ? written.length >= header.length
-    : !isValue(first) ||
-      namesGroup(first) ||
-      namesMeal(first) ||
-      (isTime(first) && !isTime(second));
+  const hasLabel =
+    isBlank(first) || written.length === header.length
+      ? written.length >= header.length
+      : !isValue(first) ||
+        namesGroup(first) ||
+        namesMeal(first) ||
+        (isTime(first) && !isTime(second));
   const ownsTime = written.length === header.length + 1 && isTime(second);
   const cells = ownsTime
     ? [{ ...first, ...lineOf(joinUp([first, second], ' ')) }, ...others]
@@ -86,7 +88,8 @@ function headsMeals(
 }
 
 /** One misread heading may look like a number. */
-function headsGroups({ terms }: Line): boolean {
+function headsGroups(line: Line): boolean {
+  const terms = outsideBrackets(line.terms);
   return (
     terms.filter(groupNamedBy).length >= 3 &&
     only(terms, 'number').length < 2 &&
@@ -114,15 +117,82 @@ function isGridRow(
     values.length > 0 && values.filter(isValue).length * 2 >= values.length;
   if (isKnown) return holdsValues || isRuled(line);
   return (
-    holdsValues && !label.flag && values.length > 1 && !has(line.terms, 'food')
+    holdsValues &&
+    !label.flag &&
+    values.length > 1 &&
+    !listsFood(label.terms) &&
+    !values.some(cell => has(cell.terms, 'food'))
   );
+}
+
+/** A grid's labels may stand in any column, after a row number or a total. This moves them to the first. */
+function withLabelsFirst(
+  lines: Line[],
+  isLabel: (cell: Cell) => boolean,
+): Line[] {
+  const [header = [], ...sample] = lines.slice(0, SAMPLE_ROWS).map(cellsOf);
+  const under = (cells: Cell[], line: Line): Cell[] =>
+    (isRuled(line) || cells.length === header.length
+      ? cells
+      : alignUnder(header, cells)) ?? [];
+  const [column = 0] = sample
+    .map(cells => under(cells, lines[0] as Line).findIndex(isLabel))
+    .filter(found => found >= 0);
+  if (column === 0 || header.length < 3) return lines;
+  return upTo(lines, line => cellsOf(line).length < 2).map(line => {
+    const cells = under(cellsOf(line), line);
+    const moved = [
+      cells[column] ?? NO_CELL,
+      ...cells.filter((_, at) => at !== column),
+    ];
+    return lineOf(joinUp(moved, '\t'), { source: line.source });
+  });
+}
+
+/** One line that is no row, such as a subtitle, doesn't end a grid whose rows go on below it. */
+function rowsUnder(
+  header: Cell[],
+  lines: Line[],
+  isSpaced: boolean,
+  groupsAcross: boolean,
+): Cell[][] {
+  const rowOf = (line: Line | undefined): Cell[] | null => {
+    const row = line && fit(header, line, isSpaced);
+    return row && isGridRow(row, line, groupsAcross) ? row : null;
+  };
+  const rows: Cell[][] = [];
+  for (const [at, line] of lines.entries()) {
+    const row = rowOf(line);
+    const isSubtitle = (): boolean => {
+      const [label] = rowOf(lines[at + 1]) ?? [];
+      return (
+        !!label &&
+        !label.flag &&
+        !has(line.terms, 'number', 'meal', 'day', 'total', 'daily') &&
+        cellsOf(lines[at + 1] as Line).length === header.length &&
+        !rows.some(([above]) => above?.terms[0]?.text === label.terms[0]?.text)
+      );
+    };
+    if (!row && !isSubtitle()) break;
+    rows.push(row ?? []);
+  }
+  return rows;
 }
 
 /** Reads a grid of groups by meals, in either direction, if one starts at this line. */
 export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
-  const top = lines[at] as Line;
-  const groupsAcross = headsGroups(top);
-  if (!groupsAcross && !mayHeadMeals(top)) return null;
+  const groupsAcross = headsGroups(lines[at] as Line);
+  if (!groupsAcross && !mayHeadMeals(lines[at] as Line)) return null;
+  const [first = NO_CELL, second = NO_CELL, ...others] = lines.slice(
+    at,
+    at + MOST_ROWS,
+  );
+  const timesLead =
+    !groupsAcross && !has(first.terms, 'meal') && mayHeadMeals(second);
+  const [top = NO_CELL, ...below] = withLabelsFirst(
+    timesLead ? [second, first, ...others] : [first, second, ...others],
+    groupsAcross ? namesMeal : namesGroup,
+  );
   const split = cellsOf(top);
   const isSpaced = split.length > 2;
   const cells = isSpaced ? split : headerWordsOf(top);
@@ -134,15 +204,10 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   const [corner = NO_CELL] = cells;
   const lacksCorner = groupsAcross
     ? namesGroup(corner)
-    : namesMeal(corner) || (!isSpaced && namesTotal(corner));
+    : namesMeal(corner) || isTime(corner) || (!isSpaced && namesTotal(corner));
   const header = lacksCorner ? [NO_CELL, ...cells] : cells;
 
-  const rows: Cell[][] = [];
-  for (const line of lines.slice(at + 1, at + 1 + MOST_ROWS)) {
-    const row = fit(header, line, isSpaced);
-    if (!isGridRow(row, line, groupsAcross)) break;
-    rows.push(row);
-  }
+  const rows = rowsUnder(header, below, isSpaced, groupsAcross);
   const table = [header, ...rows];
   if (
     rows.length === 0 ||

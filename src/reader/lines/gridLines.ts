@@ -11,8 +11,10 @@ import {
   namesMeal,
   namesTotal,
   NO_CELL,
+  numbersRows,
+  namesDay,
 } from './cells';
-import { joinUp, type Line, lineOf } from './line';
+import { joinUp, type Line, lineOf, lineSaying } from './line';
 
 type Value = { text: string; count: number; flag: FlagReason | null };
 type MealColumn = { column: number; heading: Line; flag: FlagReason | null };
@@ -73,34 +75,35 @@ function holdsCount(cell: Cell): boolean {
   );
 }
 
-/** A column whose heading can't be read is still a meal, if it has a time or stands by one and holds counts. */
+/** A column whose heading can't be read is still a meal, if it has a time or stands near one and holds counts. */
 function mealAt(column: number, header: Cell[], rows: Cell[][]): MealColumn[] {
-  const [top = NO_CELL, ...cells] = [header, ...rows].map(
-    row => row[column] ?? NO_CELL,
-  );
-  const title = [top, ...cells.slice(0, 2)].filter(
-    cell => namesMeal(cell) || isTime(cell),
+  const under = (row: Cell[]): Cell => row[column] ?? NO_CELL;
+  const top = under(header);
+  const titleRows = rows.filter(([label = NO_CELL]) => !namesGroup(label));
+  const title = [top, ...titleRows.map(under)].filter(
+    cell => namesDay(cell) || namesMeal(cell) || isTime(cell),
   );
   const isUnread =
     !title.some(namesMeal) &&
-    has(top.terms, 'unknown') &&
-    !has(top.terms, 'unit', 'otherUnit', 'total', 'daily');
+    !isBlank(top) &&
+    !isTime(top) &&
+    !has(top.terms, 'unit', 'otherUnit', 'total', 'daily', 'column') &&
+    !namesGroup(top) &&
+    !numbersRows(top);
   const flag = isUnread ? 'unclearPlace' : null;
-  if (title.length > 0)
-    return [{ column, heading: lineOf(joinUp(title, ' ')), flag }];
+  if (title.length > 0) {
+    const dayFirst = [
+      ...title.filter(namesDay),
+      ...title.filter(cell => !namesDay(cell)),
+    ];
+    return [{ column, heading: lineOf(joinUp(dayFirst, ' ')), flag }];
+  }
 
-  const isByMeal = [header[column - 1], header[column + 1]].some(
-    cell => cell && namesMeal(cell),
-  );
-  const holdsCounts = cells.every(holdsCount);
-  return isUnread && isByMeal && holdsCounts
-    ? [
-        {
-          column,
-          heading: lineOf({ text: `${column}. öğün`, doubts: [] }),
-          flag,
-        },
-      ]
+  const isNearMeal = header
+    .slice(Math.max(0, column - 2), column + 3)
+    .some(namesMeal);
+  return isUnread && isNearMeal && rows.map(under).every(holdsCount)
+    ? [{ column, heading: lineSaying(`${column}. öğün`), flag }]
     : [];
 }
 

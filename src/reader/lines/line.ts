@@ -1,7 +1,7 @@
 import type { FlagReason } from '../../../core/schemas/list.schema';
 import type { SourceLine } from '../../types/parsedList.type';
 import { readTerms } from '../words/readTerms';
-import type { Term } from '../words/terms';
+import { type Term, is, isMark } from '../words/terms';
 
 /** The terms of a line, or some of them. Their places count from the start of `text`. */
 export type Line = SourceLine & {
@@ -10,6 +10,8 @@ export type Line = SourceLine & {
   source: string;
   /** It is no part of the plan, whatever foods it names: a reply in a chat, say. */
   isRemark: boolean;
+  /** A blank line stands above it. */
+  followsGap: boolean;
   /** A doubt about everything on the line. */
   flag: FlagReason | null;
 };
@@ -24,6 +26,7 @@ export function lineOf(
     terms: readTerms({ text, doubts }),
     source: text,
     isRemark: false,
+    followsGap: false,
     flag: null,
     ...more,
   };
@@ -56,4 +59,25 @@ export function joinUp(lines: SourceLine[], separator: string): SourceLine {
     return moved;
   });
   return { text: lines.map(line => line.text).join(separator), doubts };
+}
+
+/** A line in the reader's own words, which the next stages read like any other. */
+export function lineSaying(text: string, more?: Partial<Line>): Line {
+  return lineOf({ text, doubts: [] }, more);
+}
+
+export function wordsIn(terms: Term[]): Term[] {
+  return terms.filter(term => !isMark(term));
+}
+
+export function outsideBrackets(terms: Term[]): Term[] {
+  let depth = 0;
+  return terms.filter(term => {
+    const wasInside = depth > 0;
+    depth = Math.max(
+      0,
+      depth + Number(is(term, 'open')) - Number(is(term, 'close')),
+    );
+    return depth === 0 && !wasInside;
+  });
 }

@@ -2,42 +2,17 @@ import { onFrom } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
-import { isTime, isValue, namesGroup, namesMeal, namesTotal } from './cells';
+import {
+  isTime,
+  isValue,
+  namesGroup,
+  namesMeal,
+  namesTotal,
+  namesDay,
+} from './cells';
 import { cutOut, joinUp, type Line, lineOf } from './line';
 
 const MOST_COLUMNS = 16;
-
-function commaCells({ text }: Line): string[] {
-  return (`${text},`.match(/(?:"[^"]{0,80}"|[^,]*),/g) ?? []).map(cell =>
-    cell.replace(/^"|"?,$/g, ''),
-  );
-}
-
-/** A spreadsheet saved with commas: a row of meals or groups, then rows of as many cells. */
-export function withCommasAsTabs(lines: Line[]): Line[] {
-  let width = 0;
-  return lines.map((line, at) => {
-    if (!line.text.includes(',') || line.text.includes(';')) return line;
-    const cells = commaCells(line);
-    const headings = Math.max(
-      line.terms.filter(groupNamedBy).length,
-      only(line.terms, 'meal').length,
-    );
-    if (cells.length !== width)
-      width =
-        headings > 2 &&
-        cells.length > 3 &&
-        !line.text.includes('\t') &&
-        (!line.text.includes(', ') ||
-          /^[^,]+(, [\d.:-]*){3,}$/.test(lines[at + 1]?.text ?? '')) &&
-        cells.every(cell => !/^\d+ ?[a-z]/.test(cell))
-          ? cells.length
-          : 0;
-    return width > 0
-      ? lineOf({ text: cells.join('\t'), doubts: [] }, { source: line.source })
-      : line;
-  });
-}
 
 function runOf(
   lines: Line[],
@@ -85,14 +60,32 @@ function stackedRows(lines: Line[], at: number): Line[][] {
   }
 }
 
+/** A week's table, a cell to a line: its headings, then each label with one line for each of them. */
+function stackedMenus(lines: Line[], at: number): Line[][] {
+  const [heads, labels] = namesDay(lines[at] as Line)
+    ? [namesDay, namesMeal]
+    : [namesMeal, namesDay];
+  const header = runOf(lines, at, line => heads(line) && !labels(line));
+  if (header.length < 3) return [];
+  const rows = [header];
+  for (let next = at + header.length; ; next += 1 + header.length) {
+    const label = lines[next];
+    if (!label || !labels(label)) return rows.length > 2 ? rows : [];
+    const cells = runOf(lines, next + 1, line => !labels(line));
+    if (cells.length < header.length) return [];
+    rows.push([label, ...cells.slice(0, header.length)]);
+  }
+}
+
 /** A grid copied out of a PDF comes a cell to a line. Empty cells are lost, so its rows are only spaced. */
 export function restack(lines: Line[]): Line[] {
   const whole: Line[] = [];
   for (let at = 0; at < lines.length;) {
-    const rows = stackedRows(lines, at);
+    const grid = stackedRows(lines, at);
+    const rows = grid.length > 0 ? grid : stackedMenus(lines, at);
     if (rows.length === 0) whole.push(lines[at++] as Line);
     for (const row of rows) {
-      whole.push(lineOf(joinUp(row, ' ')));
+      whole.push(lineOf(joinUp(row, rows === grid ? ' ' : '\t')));
       at += row.length;
     }
   }

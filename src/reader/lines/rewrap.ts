@@ -121,6 +121,7 @@ export function rewrap(lines: Line[]): Line[] {
       const more = {
         source: `${last.source} ${line.source}`,
         isRemark: last.isRemark,
+        followsGap: last.followsGap,
         flag: last.flag,
       };
       whole[whole.length - 1] = lineOf(joined, more);

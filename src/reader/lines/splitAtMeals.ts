@@ -1,10 +1,10 @@
 import { holdsAmount } from '../counts/amounts';
-import { has, is, namesCountedFood, type Term } from '../words/terms';
+import { onFrom, upTo } from '../runs';
+import { has, is, namesCountedFood, type Term, isMark } from '../words/terms';
 
 import type { Line } from './line';
 
-/** In terms. A longer line that opens with unknown words is a title run together with the plan. */
-const LONGEST_LINE_OF_ONE_MEAL = 20;
+const LONGEST_LEAD = 4;
 
 /** Whether a meal's name in the middle of a line starts that meal: "… 2 dilim ekmek. Öğle: 3 köfte". */
 function startsMeal(terms: Term[], at: number): boolean {
@@ -19,12 +19,21 @@ function startsMeal(terms: Term[], at: number): boolean {
       holdsAmount(terms.slice(at + 1, at + 5)) &&
       namesCountedFood(terms.slice(at, at + 9))
     );
-  if (!is(term, 'meal') || is(before, 'meal', 'same') || term.meal === 'any')
+  if (!is(term, 'meal') || is(before, 'meal', 'same') || before?.text === 'as')
     return false;
+  if (term.meal === 'any')
+    return (
+      is(before, 'ordinal') ||
+      (is(terms[at + 1], 'number') && is(terms[at + 2], 'colon'))
+    );
   const ahead = terms.slice(at + 1, at + 9);
   const [after] = ahead.filter(next => !is(next, 'meal', 'clock', 'filler'));
   if (is(after, 'colon')) return true;
-  const opens = is(after, 'number', 'open', 'dash') || is(before, 'stop');
+  const opensSentence = is(
+    terms[at - (is(before, 'filler', 'clock') ? 2 : 1)],
+    'stop',
+  );
+  const opens = is(after, 'number', 'open', 'dash') || opensSentence;
   return (
     opens &&
     has(ahead, 'number') &&
@@ -33,30 +42,51 @@ function startsMeal(terms: Term[], at: number): boolean {
   );
 }
 
+/** A meal's number and day stand before its name. */
+function leadBefore(terms: Term[], at: number): number {
+  const lead = upTo(
+    terms.slice(Math.max(0, at - LONGEST_LEAD), at).reverse(),
+    term => !is(term, 'ordinal', 'day', 'dayWord', 'colon', 'dash'),
+  );
+  return onFrom(lead.reverse(), term => !isMark(term)).length;
+}
+
 /** Gives each meal of a running text a line of its own. */
 export function splitAtMeals(line: Line): Line[] {
-  if (line.terms.length < 4) return [line];
+  const { terms } = line;
+  if (terms.length < 4) return [line];
   const starts = [0];
   let [depth, sawFood] = [0, false];
-  line.terms.forEach((term, at) => {
+  terms.forEach((term, at) => {
     depth = Math.max(
       0,
       depth + Number(is(term, 'open')) - Number(is(term, 'close')),
     );
-    sawFood ||=
-      is(term, 'food', 'verb') ||
-      (at > 0 &&
-        !has(line.terms.slice(0, 2), 'meal') &&
-        starts.length === 1 &&
-        line.terms.length > LONGEST_LINE_OF_ONE_MEAL &&
-        is(line.terms[0], 'unknown'));
-    if (!sawFood || depth > 0 || !startsMeal(line.terms, at)) return;
-    starts.push(is(line.terms[at - 1], 'ordinal') ? at - 1 : at);
+    sawFood ||= is(term, 'food', 'verb');
+    if (!sawFood || depth > 0 || !startsMeal(terms, at)) return;
+    starts.push(at - leadBefore(terms, at));
     sawFood = false;
   });
   if (starts.length === 1) return [line];
+
+  // Whatever words come before the first of several meals only introduce them.
+  const opening = upTo(
+    terms.slice(0, starts[1]),
+    (term, at) => is(term, 'meal') || startsMeal(terms, at),
+  );
+  if (
+    opening.length < (starts[1] ?? 0) &&
+    has(opening, 'unknown', 'filler', 'daily', 'colon') &&
+    !opening.some(term => /^\d+[:.]\d\d$/.test(term.text))
+  )
+    starts.splice(
+      1,
+      0,
+      opening.length - Number(is(opening[opening.length - 1], 'ordinal')),
+    );
   return starts.map((from, at) => ({
     ...line,
-    terms: line.terms.slice(from, starts[at + 1]),
+    followsGap: line.followsGap && at === 0,
+    terms: terms.slice(from, starts[at + 1]),
   }));
 }

@@ -1,6 +1,6 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { GROUPS } from '../../../core/schemas/basics.schema';
-import { headsTable } from '../outline/tail';
+import { headsTable, mayBeTitle } from '../outline/tail';
 import { firstServings, type Row, rowsIn, type Slot } from '../rows/row';
 import { upTo } from '../runs';
 import {
@@ -12,8 +12,6 @@ import {
   type Term,
 } from '../words/terms';
 
-const LONGEST_TITLE = 6;
-
 /** "Not: …" and "Dikkat! …" are remarks, whatever foods they name. */
 export function isRemark([first, second]: Term[]): boolean {
   const isLabel =
@@ -24,18 +22,13 @@ export function isRemark([first, second]: Term[]): boolean {
 
 /** A title that the reader doesn't know, or a heading that it couldn't read. What follows may belong elsewhere. */
 export function isUnknownTitle(terms: Term[]): boolean {
-  if (headsTable(terms)) return true;
-  if (
-    terms.length > LONGEST_TITLE ||
-    has(terms, 'food', 'with', 'verb', 'not', 'open')
-  )
-    return false;
-  return (
-    has(terms, 'meal') ||
-    (is(terms[terms.length - 1], 'colon') &&
-      has(terms, 'unknown', 'sometimes')) ||
-    (terms.length === 1 && is(terms[0], 'unknown') && terms[0].text.length > 3)
-  );
+  return headsTable(terms) || (mayBeTitle(terms) && !has(terms, 'otherUnit'));
+}
+
+/** "Gecf: 1 süt" may be a meal's line whose name can't be read. */
+export function opensWithLabel(terms: Term[]): boolean {
+  const label = upTo(terms, term => is(term, 'colon'));
+  return label.length < terms.length && mayBeTitle(label);
 }
 
 /** Foods that follow another meal's name, on a line that is no heading, may be that meal's. */

@@ -1,13 +1,12 @@
 import type { PortionSize } from '../../../core/schemas/basics.schema';
+import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
-import { type Days, daysIn, readDays } from '../outline/days';
+import { type Days, readDays } from '../outline/days';
 import type { Section } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
-import { onFrom, upTo } from '../runs';
-import type { MealKind } from '../vocabulary/calendar';
-import { type FoodTerm, has, is, namesCountedFood, only } from '../words/terms';
+import { has, namesCountedFood } from '../words/terms';
 
 import {
   isExample,
@@ -16,23 +15,13 @@ import {
   opensWithMeal,
   swapsAbove,
   titleOver,
+  opensWithLabel,
 } from './asides';
 import { type Lead, splitLead } from './leads';
+import { readReference, type Reference } from './reference';
 
 /** The foods of one line, and what the line says about where they go. */
 export type Entry = { slots: Slot[]; days: Days | null; lead: Lead };
-
-/** "Öğle yemeğinin aynısı". It is `exact` unless the line goes on to change something. */
-export type Reference = {
-  kind: MealKind | null;
-  /** Which of that kind: 2 for "2. ara öğün". */
-  nth: number | null;
-  days: Days | null;
-  exact: boolean;
-  /** The foods that it leaves out. */
-  without: FoodTerm[];
-  words: string[];
-};
 
 export type Body = {
   entries: Entry[];
@@ -44,6 +33,8 @@ export type Body = {
 type Reading = Body & {
   size: PortionSize;
   days: Days | null;
+  /** The meal's foods start on its heading's line. */
+  isOneLine: boolean;
   isAside: boolean;
   inAdvice: boolean;
 };
@@ -58,35 +49,28 @@ function takeRemark(reading: Reading, line: Line): boolean {
   )
     return false;
   reading.notes.push(...noteOf(terms, line.text));
-  reading.isAside ||= terms.length <= 2 && isRemark(terms);
+  reading.isAside ||=
+    reading.entries.length > 0 && terms.length <= 2 && isRemark(terms);
   return true;
 }
 
 function takeReference(
   reading: Reading,
-  { terms, text, source }: Line,
+  line: Line,
+  isAlone: boolean,
 ): boolean {
-  const opening = upTo(terms, term => is(term, 'food'));
-  const refers =
-    has(opening, 'same') &&
-    has(opening, 'meal', 'day', 'dayWord') &&
-    !has(opening, 'not', 'clock', 'habit');
-  if (!refers || reading.sameAs || reading.entries.length > 0) return false;
-  const added = has(terms, 'not', 'instead')
-    ? []
-    : onFrom(terms, term => is(term, 'plus', 'and'));
-  const { slots } = readContent(added, { text, source, size: reading.size });
+  const { text, source } = line;
+  const read = reading.sameAs
+    ? null
+    : readReference(line, isAlone, reading.entries.length > 0);
+  if (!read) return false;
+  const { slots } = readContent(read.added, {
+    text,
+    source,
+    size: reading.size,
+  });
   if (slots.length > 0) reading.entries.push({ slots, days: null, lead: null });
-  reading.sameAs = {
-    kind: only(opening, 'meal')[0]?.meal ?? null,
-    nth: has(opening, 'dayWord')
-      ? null
-      : (only(opening, 'ordinal', 'number')[0]?.value ?? null),
-    days: daysIn(opening),
-    exact: !namesCountedFood(terms.slice(0, terms.length - added.length)),
-    without: has(terms, 'not') ? only(terms, 'food') : [],
-    words: noteOf(terms, text),
-  };
+  reading.sameAs = read;
   return true;
 }
 
@@ -116,6 +100,8 @@ function takeFoods(reading: Reading, line: Line): void {
     above.slots = [];
     reading.notes.push(title);
   }
+  reading.isAside ||=
+    reading.isOneLine && !!above && !lead && opensWithLabel(terms);
   const isStray = reading.isAside || (dated && !isDay) || opensWithMeal(terms);
   if (slots.length > 0 || isStructure)
     entries.push({
@@ -140,11 +126,18 @@ export function readBody({ heading, lines }: Section, size: PortionSize): Body {
     sameAs: null,
     size,
     days: null,
+    isOneLine: heading.rest.length > 0,
     isAside: heading.form === 'guess',
     inAdvice: false,
   };
+  const hasOwnFoods = lines
+    .slice(1)
+    .some(line => !line.isRemark && listsFood(line.terms));
   for (const line of lines)
-    if (!takeRemark(reading, line) && !takeReference(reading, line))
+    if (
+      !takeRemark(reading, line) &&
+      !takeReference(reading, line, line === lines[0] && !hasOwnFoods)
+    )
       takeFoods(reading, line);
   return reading;
 }

@@ -1,11 +1,46 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import { COUNT_STEP, LIMITS } from '../../../core/limits';
-import type { DayLimits } from '../../../core/schemas/list.schema';
+import { type Group, GROUPS } from '../../../core/schemas/basics.schema';
+import { type DayLimits, isServedOn } from '../../../core/schemas/list.schema';
 import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
-import type { Total } from '../outline/place';
+import { type Total, type Totals } from '../outline/place';
 
 /** So many exchanges of one food are bought or cooked, and not eaten at a sitting. */
 const BULK = 10;
+
+/** How far counts that nothing calls daily may be from the meals' sums, as a share of the counts. */
+const TOLERANCE = 1 / 3;
+
+/** A group's exchanges on the first day, with each first option. */
+function servedOf(group: Group, meals: ParsedMeal[]): number {
+  const day = meals.find(meal => meal.weekdays)?.weekdays?.[0] ?? 1;
+  return sumOf(
+    meals.filter(meal => isServedOn(meal, day)).flatMap(meal => meal.items),
+    item =>
+      item.group === group && item.option === 0 && !item.mealOption
+        ? item.count
+        : 0,
+  );
+}
+
+/** Counts that the list doesn't call daily may be one meal's sum or page numbers, so the meals must bear them out. */
+export function dailyTotals(all: Totals[], meals: ParsedMeal[]): Total[] {
+  const served = new Map(
+    GROUPS.map(group => [group, all.length > 0 ? servedOf(group, meals) : 0]),
+  );
+  return all.flatMap(({ called, counts }) => {
+    const gaps = counts.map(
+      ({ group, count }) => count - (served.get(group) ?? 0),
+    );
+    const off = sumOf(gaps, gap =>
+      called === 'total' ? Math.max(0, -gap) : Math.abs(gap),
+    );
+    const isBorneOut = off <= TOLERANCE * sumOf(counts, total => total.count);
+    return called === 'daily' || (called !== 'past' && isBorneOut)
+      ? counts
+      : [];
+  });
+}
 
 /** A group given two different totals has them by meal or by day, and so has no limit of its own. */
 export function limitsOf(totals: Total[]): DayLimits {
@@ -29,12 +64,14 @@ export function isPlan(meals: ParsedMeal[]): boolean {
     item =>
       item.group &&
       item.flagReason !== 'unusualCount' &&
+      item.flagReason !== 'missingAmount' &&
       item.count < BULK &&
       (item.amountText || item.countSource === 'stated'),
   );
   return (
     (measured.length > 1 || measured.some(item => !item.flagged)) &&
     measured.length * 4 >= items.length &&
+    measured.length * 2 >= items.filter(item => !item.group).length &&
     measured.length > items.filter(item => item.count >= BULK).length
   );
 }
@@ -45,18 +82,11 @@ export function withTotalsChecked(
   totals: Total[],
 ): ParsedMeal[] {
   const limits = limitsOf(totals);
-  const served = meals
-    .flatMap(meal => meal.items)
-    .filter(item => item.option === 0 && !item.mealOption);
   const doubted = [
     ...new Set(
       totals.filter(total => total.doubtful).map(total => total.group),
     ),
-  ].filter(
-    group =>
-      limits[group] !==
-      sumOf(served, item => (item.group === group ? item.count : 0)),
-  );
+  ].filter(group => limits[group] !== servedOf(group, meals));
   if (doubted.length === 0) return meals;
   const check = (item: ParsedItem): ParsedItem =>
     doubted.some(group => group === item.group)

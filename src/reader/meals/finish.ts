@@ -1,18 +1,10 @@
 import { LIMITS } from '../../../core/limits';
 import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
-import { timeOf } from '../outline/clock';
 import type { Row, Serving, Slot } from '../rows/row';
-import type { MealKind } from '../vocabulary/calendar';
 
+import { type Timed } from './order';
 import type { Privacy } from './personal';
 import type { Planned } from './plan';
-
-/** The earliest that a meal with no time is likely to be, for telling 4 in the morning from 16:00 after it. */
-const USUAL_TIMES: Partial<Record<MealKind, string>> = {
-  breakfast: '06:00',
-  lunch: '12:00',
-  dinner: '17:00',
-};
 
 const PIECE = new RegExp(
   `\\S[^]{0,${LIMITS.fieldCharacters - 1}}(?=\\s|$)|\\S{1,${LIMITS.fieldCharacters}}`,
@@ -105,25 +97,12 @@ function contentOf(
   return { items, notes: [...remarks].flatMap(inPieces) };
 }
 
-/** Gives meals their times and ids, and makes every field fit. */
-export function finishMeals(
-  planned: Planned[],
-  privacy: Privacy,
-): ParsedMeal[] {
+/** Gives dishes and choices their ids, and makes every field fit. */
+export function finishMeals(meals: Timed[], privacy: Privacy): ParsedMeal[] {
   let ids = 0;
   const newId = (): string => `r${++ids}`;
-  let previous: { time: string | null; days: string } = {
-    time: null,
-    days: '',
-  };
-  return planned.map(meal => {
-    const { name, kind, clock, weekdays } = meal;
-    const before = previous.days === String(weekdays) ? previous.time : null;
-    const time = clock && timeOf(clock, kind, before);
-    previous = {
-      time: time ?? USUAL_TIMES[kind] ?? before,
-      days: String(weekdays),
-    };
+  return meals.map(meal => {
+    const { name, time, weekdays } = meal;
     const { items, notes } = contentOf(meal, newId, privacy);
     return { name: clip(name || (time ?? '')), time, weekdays, notes, items };
   });

@@ -42,6 +42,21 @@ function optionLength([first, second, third, fourth]: Term[]): number {
     : 1;
 }
 
+/** "Ya da şöyle:" */
+function isTitle(terms: Term[]): boolean {
+  return is(terms[terms.length - 1], 'colon') && !has(terms, 'food', 'pickOne');
+}
+
+/** "Diğer seçenek:", and "Haftada 3 gün:", which names no day. */
+function labelsOption(label: Term[]): boolean {
+  return (
+    label.length < LONGEST_LABEL &&
+    !has(label, 'food', 'example') &&
+    ((has(label, 'option') && !label.some(term => term.text === 'menu')) ||
+      (is(label[0], 'sometimes') && has(label, 'dayWord', 'otherUnit')))
+  );
+}
+
 export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
   const terms = afterMarks(line);
   const [first] = terms;
@@ -56,7 +71,9 @@ export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
   if (is(first, 'or'))
     return optionLength(rest) > 1
       ? splitLead(rest)
-      : { lead: rest.length > 0 ? 'or' : 'loneOr', terms: rest };
+      : rest.length > 0 && !isTitle(rest)
+        ? { lead: 'or', terms: rest }
+        : { lead: 'loneOr', terms: [] };
   if (is(first, 'ordinal'))
     return {
       lead: /^[a-h]$/.test(first.text) ? 'lettered' : 'numbered',
@@ -71,6 +88,8 @@ export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
     ) &&
     !holdsAmount(label)
   )
+    return { lead: 'option', terms };
+  if (label.length < terms.length && labelsOption(label))
     return { lead: 'option', terms };
   const opening = upTo(terms, term => is(term, 'food') || /\d/.test(term.text));
   if (has(opening, 'pickOne') && !holdsAmount(terms.slice(opening.length)))

@@ -2,15 +2,16 @@ import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import { LIMITS } from '../../../core/limits';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
-import { type Days, weekdaysResolver } from '../outline/days';
+import { weekdaysResolver } from '../outline/days';
 import type { Section } from '../outline/heading';
 import type { Outline } from '../outline/place';
 import type { Sitting } from '../outline/sittings';
 
 import { type Entry, readBody } from './body';
+import { withAmendments, withRepeatsFlagged } from './doubts';
 import { type Menu, menuOf } from './menus';
 import type { Privacy } from './personal';
-import { type ReadSection, withCopy } from './sameAs';
+import { type ReadSection, withCopy, withLaterCopies } from './sameAs';
 
 export type Planned = Sitting & {
   weekdays: Weekday[] | null;
@@ -19,17 +20,14 @@ export type Planned = Sitting & {
   isOption: boolean;
 };
 
-type Resolve = (days: Days | null) => Weekday[] | null;
-
 /** A list this far past the limit will be refused whole, so the rest of it is not worth the wait. */
 const HOPELESS = 3 * LIMITS.itemsPerList;
 
 /** Day names inside a meal make it a meal for each set of days that eat the same. */
 function byWeekdays(
-  { days, body }: ReadSection,
-  resolve: Resolve,
+  { body }: ReadSection,
+  own: Weekday[] | null,
 ): { weekdays: Weekday[] | null; entries: Entry[] }[] {
-  const own = resolve(days);
   if (body.entries.every(entry => !entry.days))
     return [{ weekdays: own, entries: body.entries }];
   const within = weekdaysResolver(
@@ -51,67 +49,41 @@ function byWeekdays(
   );
 }
 
-/** A meal that shares an earlier one's heading ("Öğle ve akşam") comes after the snack between them. */
-function inOrderOfDay(groups: Planned[][]): Planned[] {
-  const ordered: Planned[] = [];
-  let waiting: { meal: Planned; passed: number }[] = [];
-  for (const [first, ...later] of groups) {
-    if (!first) continue;
-    const isDue = ({ meal, passed }: (typeof waiting)[number]): boolean => {
-      if (
-        String(meal.weekdays) !== String(first.weekdays) &&
-        first.kind === 'breakfast'
-      )
-        return true;
-      if (meal.clock && first.clock)
-        return (
-          first.clock.minutes > meal.clock.minutes || passed > WEEKDAYS.length
-        );
-      return (
-        first.kind === 'night' ||
-        first.kind === 'dinner' ||
-        (passed > 0 && first.kind !== 'afternoon') ||
-        passed > WEEKDAYS.length
-      );
-    };
-    ordered.push(...waiting.filter(isDue).map(({ meal }) => meal), first);
-    waiting = [
-      ...waiting
-        .filter(entry => !isDue(entry))
-        .map(({ meal, passed }) => ({ meal, passed: passed + 1 })),
-      ...later.map(meal => ({ meal, passed: 0 })),
-    ];
-  }
-  return [...ordered, ...waiting.map(({ meal }) => meal)];
-}
-
 function readSections(
-  sections: Section[],
+  { sections, amendments }: Outline,
   size: PortionSize,
   privacy: Privacy,
 ): ReadSection[] {
   const read: ReadSection[] = [];
   let slots = 0;
-  for (const { heading, days, lines: written } of sections) {
-    const lines = written.filter(line => !privacy.hidesLine(line));
-    const section = withCopy(
-      { heading, days, lines, body: readBody({ heading, days, lines }, size) },
+  for (const written of sections) {
+    const section = {
+      ...written,
+      lines: written.lines.filter(line => !privacy.hidesLine(line)),
+    };
+    const { body } = withCopy(
+      { ...section, body: readBody(section, size) },
       read,
     );
-    read.push(section);
-    slots += sumOf(section.body.entries, entry => entry.slots.length);
+    read.push({
+      ...section,
+      body: withAmendments(body, amendments.get(written) ?? []),
+    });
+    slots +=
+      sumOf(body.entries, entry => entry.slots.length) + Number(!!body.sameAs);
     if (slots > HOPELESS) break;
   }
-  return read;
+  return withLaterCopies(read);
 }
 
 /** Reads each section, and gives a meal for each of its sittings and sets of days. */
 export function planOf(
-  { sections, repeatedDays }: Outline,
+  outline: Outline,
   size: PortionSize,
   privacy: Privacy,
 ): Planned[] {
-  const read = readSections(sections, size, privacy);
+  const { repeatedDays } = outline;
+  const read = readSections(outline, size, privacy);
   const headings = [
     ...new Set([
       ...read.flatMap(section => section.days ?? []),
@@ -124,24 +96,36 @@ export function planOf(
     read.every(section => section.days?.named.length === 1);
   const resolveOwn = weekdaysResolver(headings);
   const repeats = repeatedDays.slice(0, WEEKDAYS.length);
-  const resolve: Resolve = days => {
+  const given = new Set(
+    read.flatMap(
+      ({ days, heading }) =>
+        (repeats.length > 0 &&
+          resolveOwn(days)?.map(
+            day => `${heading.sittings[0]?.kind} ${day}`,
+          )) ||
+        [],
+    ),
+  );
+  // A day that is the same as another has that day's meals, but for any of its own.
+  const resolve = ({ days, heading }: Section): Weekday[] | null => {
     const own = isOneDay ? null : resolveOwn(days);
     const added = repeats
       .filter(({ sameAs }) => own?.some(day => day === sameAs.named[0]))
-      .flatMap(repeat => resolveOwn(repeat.days) ?? []);
+      .flatMap(repeat => resolveOwn(repeat.days) ?? [])
+      .filter(day => !given.has(`${heading.sittings[0]?.kind} ${day}`));
     return (
       own && WEEKDAYS.filter(day => own.includes(day) || added.includes(day))
     );
   };
 
-  return inOrderOfDay(
-    read.flatMap(section => {
-      const { sittings, isOption } = section.heading;
-      const notes = [...section.heading.notes, ...section.body.notes].filter(
-        note => !privacy.hidesText(note),
-      );
-      return byWeekdays(section, resolve).map(({ weekdays, entries }) => {
-        const menu = menuOf(entries);
+  return read.flatMap(section => {
+    const { sittings, isOption } = section.heading;
+    const notes = [...section.heading.notes, ...section.body.notes].filter(
+      note => !privacy.hidesText(note),
+    );
+    return byWeekdays(section, resolve(section)).flatMap(
+      ({ weekdays, entries }) => {
+        const menu = withRepeatsFlagged(menuOf(entries));
         return sittings.map(sitting => ({
           ...sitting,
           name:
@@ -151,7 +135,7 @@ export function planOf(
           notes,
           isOption,
         }));
-      });
-    }),
-  );
+      },
+    );
+  });
 }

@@ -1,4 +1,5 @@
 import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
+import { LIMITS } from '../../../core/limits';
 import { flagAll, groupOf, rowsIn, type Slot } from '../rows/row';
 import { isMainMeal } from '../vocabulary/calendar';
 
@@ -17,14 +18,37 @@ function asOptions({ before, options, after }: Menu): Slot[][] {
   ]);
 }
 
+/** A list may give its times apart from its foods, as headings with nothing under them. */
+function timetableOf(meals: Planned[]): Map<string, Planned['clock'][]> {
+  const times = new Map<string, Planned['clock'][]>();
+  for (const { kind, clock, menu, notes } of meals.slice(
+    0,
+    LIMITS.itemsPerList,
+  ))
+    if (clock && slotsOn(menu).length + notes.length === 0)
+      times.set(kind, [...(times.get(kind) ?? []), clock]);
+  return times.size > 1 ? times : new Map();
+}
+
 /** A heading with nothing to count is no meal. Its words go to the meal before it, or else the one after. */
 export function withoutEmpty(meals: Planned[]): Planned[] {
   const kept: Planned[] = [];
+  const times = timetableOf(meals);
   let waiting: string[] = [];
   for (const meal of meals) {
     const last = kept[kept.length - 1];
     if (slotsOn(meal.menu).length > 0) {
-      kept.push({ ...meal, notes: [...waiting, ...meal.notes] });
+      const listed = times.get(meal.kind) ?? [];
+      const clock =
+        meal.clock ??
+        (isMainMeal(meal.kind)
+          ? listed.length === 1 && listed[0]
+          : listed.shift());
+      kept.push({
+        ...meal,
+        clock: clock || null,
+        notes: [...waiting, ...meal.notes],
+      });
       waiting = [];
     } else if (
       last?.key !== meal.key ||
@@ -75,6 +99,16 @@ function merge(first: Planned, again: Planned, isNext: boolean): void {
   for (const note of again.notes) first.notes.push(note);
 }
 
+/** "Ara öğün (seçenek 2)", right under the same snack. */
+function offersAnother(above: Planned, meal: Planned): boolean {
+  return (
+    meal.isOption &&
+    meal.name === above.name &&
+    String(meal.weekdays) === String(above.weekdays) &&
+    (!meal.clock || meal.clock.minutes === above.clock?.minutes)
+  );
+}
+
 /** A snack that only the second menu has cannot be an option of anything. */
 function asNote({ name, menu, notes }: Planned): string {
   const foods = new Set(
@@ -94,6 +128,16 @@ export function mergeRepeats(meals: Planned[]): Planned[] {
   let lastMain = { id: '', startsAgain: false, snacks: 0 };
   for (const meal of meals) {
     const isMain = isMainMeal(meal.kind);
+    const above = kept[kept.length - 1];
+    if (
+      above &&
+      !isMain &&
+      !lastMain.startsAgain &&
+      offersAnother(above, meal)
+    ) {
+      merge(above, meal, false);
+      continue;
+    }
     const id = isMain
       ? `${String(meal.weekdays)} ${meal.key}`
       : `${lastMain.id} ${String(meal.weekdays)} ${lastMain.snacks++}`;

@@ -1,6 +1,7 @@
 import { parseTime } from '../../../core/helpers/time.helper';
+import { upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
-import { is, isMark, type Term, type TermOf } from '../words/terms';
+import { is, isMark, type Term, type TermOf, has } from '../words/terms';
 
 /** Minutes since midnight. An hour with no leading zero and no "am" may mean the afternoon. */
 export type Clock = { minutes: number; mayBeLater: boolean };
@@ -165,6 +166,11 @@ export function timeOf(
 
 /** The times among the first `length` terms, leaving out the end of each range. */
 export function clocksIn(terms: Term[], length: number): Clock[] {
+  const all = terms
+    .slice(0, length)
+    .flatMap((_, at) => clockAt(terms, at) ?? []);
+  // Three times make no ranges.
+  if (all.length % 2 === 1) return all;
   return terms.slice(0, length).flatMap((_, at) => {
     const start = at - (is(terms[at - 2], 'am', 'pm') ? 3 : 2);
     const endsRange =
@@ -175,12 +181,20 @@ export function clocksIn(terms: Term[], length: number): Clock[] {
 }
 
 /** A time that closes a meal's line: "… 1 süt (saat 08:00)". */
-export function closingClock(terms: Term[]): Clock[] {
+function closingClock(terms: Term[]): Clock[] {
   const at = terms.length - (is(terms[terms.length - 1], 'close') ? 2 : 1);
   const isSetApart = isMark(terms[at - 1]) || terms[at - 1]?.text === 'saat';
   const clock =
     isSetApart &&
-    /^\d\d?[:.]\d\d$/.test(terms[at]?.text ?? '') &&
+    /^\d\d?[:.]\d[05]$/.test(terms[at]?.text ?? '') &&
     clockAt(terms, at);
   return clock && !terms.some(term => is(term, 'stop')) ? [clock] : [];
+}
+
+/** The time of a meal whose name is not followed by one: "Öğle için önerilenler (12:30): …". */
+export function laterClock(terms: Term[]): Clock[] {
+  const label = upTo(terms, term => is(term, 'food', 'verb', 'not'));
+  const at = label.findIndex(term => /^\d\d?[:.]\d[05]$/.test(term.text));
+  const clock = at >= 0 && !has(label, 'relative') && clockAt(terms, at);
+  return clock ? [clock] : closingClock(terms);
 }

@@ -1,6 +1,6 @@
 import { listsFood } from '../counts/amounts';
 import { upTo } from '../runs';
-import { has, is, isMark, type Term } from '../words/terms';
+import { has, is, isMark, type Term, only } from '../words/terms';
 
 import { clockAt, isMinutes } from './clock';
 
@@ -32,13 +32,26 @@ function numberBelongs(terms: Term[], at: number): boolean {
 
 function belongs(terms: Term[], at: number, head: Term[]): boolean {
   const term = terms[at];
-  if (is(term, 'number')) return numberBelongs(terms, at);
+  // In "15:00: 10:00 ile aynı", the second time is only referred to.
+  if (is(term, 'number'))
+    return (
+      numberBelongs(terms, at) &&
+      !(
+        has(head, 'colon') &&
+        has(head, 'number') &&
+        has(terms.slice(at, at + 3), 'same')
+      )
+    );
   // In "Akşam öğle gibi", the second meal is only referred to.
+  if (is(term, 'meal') && terms[at - 1]?.text === 'as') return false;
   if (is(term, 'meal'))
     return (
       !has(head, 'meal') ||
       !has([...head, ...terms.slice(at, at + 3)], 'colon', 'same') ||
-      is(terms[at + 1], 'colon', 'number')
+      is(terms[at + 1], 'colon', 'number') ||
+      terms[at + 1]?.text === 'arasi' ||
+      (only(head, 'meal').every(({ meal }) => meal === 'any') &&
+        !has(terms.slice(0, at + 4), 'same'))
     );
   // At a set time, English "tea" is a meal.
   if (term?.text === 'tea') return at === 0 && clockAt(terms, 1) !== null;

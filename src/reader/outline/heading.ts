@@ -1,10 +1,11 @@
 import { listsFood } from '../counts/amounts';
-import type { Line } from '../lines/line';
+import { type Line, wordsIn } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
+import { type MealKind } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
-import { clockAt, clocksIn, closingClock } from './clock';
+import { clockAt, clocksIn, laterClock } from './clock';
 import { type Days, daysIn } from './days';
 import { type Head, MOST_UNKNOWN_WORDS, splitHead } from './head';
 import { type Sitting, sittingsIn } from './sittings';
@@ -48,7 +49,8 @@ function onlyMentions(meal: Term, head: Term[]): boolean {
     (meal.ending === 'from' && !has(head, 'relative')) ||
     lead.length > (isBare && !has(before, 'colon') ? 1 : 0) ||
     unknownIn(head).length > (meal.doubtful ? 0 : MOST_UNKNOWN_WORDS) ||
-    (isUnnamed && !(isBare && has(head, 'ordinal', 'number')))
+    (isUnnamed &&
+      !((isBare || has(head, 'clock')) && has(head, 'ordinal', 'number')))
   );
 }
 
@@ -104,23 +106,28 @@ function formByName(
       : 'title';
 }
 
-/** "Ders arası" and "Dizi izlerken" say when, though not by the clock. */
-function saysWhen({ head, rest }: Head): boolean {
-  const words = head.filter(term => !isMark(term));
-  return (
-    rest.length === 0 &&
-    has(words, 'unknown') &&
-    /^(arasi|oncesi|sonrasi|donusu|cikisi|vakti|\w+rken)$/.test(
-      words[words.length - 1]?.text ?? '',
-    )
+/** "2 saat sonra" says when, though not by the clock. So, less surely, do "Ders arası" and "Dizi izlerken". */
+function formByMoment({ head, rest }: Head): Form | null {
+  const words = wordsIn(head);
+  const last = words[words.length - 1];
+  if (!last || (rest.length > 0 && !has(head, 'colon', 'cell'))) return null;
+  if (is(last, 'relative') && words.some(term => term.text === 'saat'))
+    return 'title';
+  const saysWhen = /^(arasi|oncesi|sonrasi|donusu|cikisi|vakti|\w+rken)$/.test(
+    last.text,
   );
+  return saysWhen && has(words, 'unknown', 'participle') ? 'guess' : null;
 }
 
 function formByTime({ head, rest }: Head): Form | null {
   const isTime = head.some(
     term => /^(\d\d?[:.]\d\d|saat)$/.test(term.text) || is(term, 'am', 'pm'),
   );
-  if (!isTime || (rest.length > 0 && !listsFood(rest)) || has(head, 'code'))
+  if (
+    !isTime ||
+    (rest.length > 0 && !listsFood(rest) && !has(rest, 'same')) ||
+    has(head, 'code')
+  )
     return null;
   if (unknownIn(head).length > 0) return 'guess';
   return rest.length > 0 && has(head, 'cell') ? 'row' : 'title';
@@ -144,7 +151,7 @@ export function readHeading(line: Line): Heading | null {
     ? formByName(meal, parts, line, clocks.length > 0)
     : clocks.length > 0
       ? formByTime({ ...parts, head: [...head, ...brackets.flat()] })
-      : saysWhen(parts) && 'guess';
+      : formByMoment(parts);
   if (!form) return null;
 
   const all = [...head, ...brackets.flat()];
@@ -170,7 +177,7 @@ export function readHeading(line: Line): Heading | null {
   return {
     sittings: sittingsIn(
       head,
-      clocks.length > 0 ? clocks : closingClock(rest),
+      clocks.length > 0 ? clocks : laterClock(rest),
       line.text,
     ),
     form,
@@ -186,4 +193,8 @@ export function readHeading(line: Line): Heading | null {
     notes: remarks.flatMap(inner => noteOf(inner, line.text)),
     rest: rest.length > 0 ? rest : only(all, 'pickOne').slice(0, 1),
   };
+}
+
+export function kindOf({ heading }: Section): MealKind {
+  return heading.sittings[0]?.kind ?? 'any';
 }

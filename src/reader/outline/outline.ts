@@ -1,15 +1,22 @@
+import { GROUPS } from '../../../core/schemas/basics.schema';
 import { holdsAmount, listsFood } from '../counts/amounts';
-import type { Line } from '../lines/line';
+import { type Line, wordsIn } from '../lines/line';
 import { onFrom, upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
+import { hints } from '../vocabulary/cues';
 import { groupNamedBy, has, is, isMark } from '../words/terms';
 
+import { takeAmendment } from './amendments';
+import { menusBy } from './dayTitles';
+import { withoutPreamble, withSnacksShared } from './extras';
 import { readHeading } from './heading';
 import { LONGEST_TITLE, type Outline, type Place } from './place';
 import { markTail } from './tail';
 import { takeDay, takeWeek } from './takeDay';
 import { takeMeal } from './takeMeal';
 import { takeTotals } from './totals';
+
+const LONGEST_NAME = 4;
 
 function isGroupTitle({ terms }: Line): boolean {
   const words = terms.filter(term => !isMark(term) && !is(term, 'ordinal'));
@@ -67,16 +74,34 @@ function endsMeal(
         .slice(0, LONGEST_TITLE)
         .some(({ terms }) => listsFood(terms))
     );
+  // Right under a heading, "Yiyecekler:" opens the meal's own foods.
+  if (
+    !first &&
+    next &&
+    listsFood(next.terms) &&
+    !has(next.terms, 'verb', 'meal', 'relative')
+  )
+    return false;
   const title = onFrom(words, term => is(term, 'section'));
   return title.length > 0 && !has(title, 'food', 'verb', 'not', 'free');
 }
 
-function headedKinds(lines: Line[]): Set<MealKind> {
-  const headings = lines
-    .flatMap(line => readHeading(line) ?? [])
-    .filter(({ form }) => form === 'title' || form === 'row');
-  return new Set(
-    headings.flatMap(({ sittings }) => sittings.map(({ kind }) => kind)),
+/** The kinds of meal that a line is a proper heading of. */
+function kindsHeaded(line: Line): MealKind[] {
+  const heading = line.isRemark ? null : readHeading(line);
+  return heading?.form === 'title' || heading?.form === 'row'
+    ? heading.sittings.map(({ kind }) => kind)
+    : [];
+}
+
+/** The title just above the first meal may show the meals to be a food diary or a shopping list. */
+function isSomethingElse({ outline, inRecall }: Place): boolean {
+  const title = outline.header[outline.header.length - 1];
+  return (
+    !!title &&
+    wordsIn(title.terms).length <= LONGEST_NAME &&
+    !has(title.terms, 'food', 'verb', 'not') &&
+    ((inRecall && has(title.terms, 'recall')) || hints(title.text, 'shopping'))
   );
 }
 
@@ -87,8 +112,10 @@ export function outlineOf(lines: Line[]): Outline {
     sections: [],
     repeatedDays: [],
     totals: [],
+    amendments: new Map(),
     leftOut: [],
   };
+  const kinds = lines.map(kindsHeaded);
   const place: Place = {
     outline,
     section: null,
@@ -99,16 +126,20 @@ export function outlineOf(lines: Line[]): Outline {
     inRecall: false,
     aside: [],
     keys: new Set(),
-    headed: headedKinds(lines),
+    headed: new Set(kinds.flat()),
+    headingsLeft: kinds.flat().length,
+    menusBy: menusBy(lines),
   };
   const headerTexts = new Set<string>();
   lines.forEach((line, at) => {
+    place.headingsLeft -= kinds[at]?.length ?? 0;
     const ahead = lines.slice(at + 1, at + 4);
     if (
       takeWeek(place, line) ||
       takeDay(place, line, ahead) ||
-      takeMeal(place, line, ahead[0]) ||
-      takeTotals(place, line, ahead[0])
+      takeAmendment(place, line) ||
+      takeMeal(place, line, ahead) ||
+      takeTotals(place, line, lines.slice(at + 1, at + 1 + GROUPS.length))
     )
       return;
     if (outline.sections.length === 0) {
@@ -122,6 +153,9 @@ export function outlineOf(lines: Line[]): Outline {
       place.section = null;
     (place.section?.lines ?? place.aside).push(line);
   });
-  markTail(outline.sections);
-  return outline;
+  const sections = isSomethingElse(place)
+    ? []
+    : withSnacksShared(withoutPreamble(outline.sections));
+  markTail(sections);
+  return { ...outline, sections };
 }

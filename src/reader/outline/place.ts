@@ -13,13 +13,21 @@ export type Total = {
   doubtful: boolean;
 };
 
+/** Counts that stand together, and what the list calls them. */
+export type Totals = {
+  called: 'daily' | 'total' | 'past' | null;
+  counts: Total[];
+};
+
 export type Outline = {
   /** The lines above the first meal. */
   header: Line[];
   sections: Section[];
   /** "Perşembe: pazartesi ile aynı". */
   repeatedDays: { days: Days; sameAs: Days }[];
-  totals: Total[];
+  totals: Totals[];
+  /** The later lines that may change each meal. */
+  amendments: Map<Section, Line[]>;
   leftOut: string[];
 };
 
@@ -40,6 +48,9 @@ export type Place = {
   keys: Set<string>;
   /** The kinds of meal that have a proper heading somewhere in the list. */
   headed: Set<MealKind>;
+  headingsLeft: number;
+  /** What tells the list's menus apart, if it has several. */
+  menusBy: 'day' | 'date' | null;
 };
 
 /** In terms. */

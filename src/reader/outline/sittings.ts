@@ -1,4 +1,5 @@
-import { tidy } from '../rows/wording';
+import { tidy, noteOf } from '../rows/wording';
+import { upTo } from '../runs';
 import { isMainMeal, type MealKind } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term, type TermOf } from '../words/terms';
 
@@ -39,8 +40,18 @@ function nameAround(
   return tidy(text.slice(head[from]?.start, head[to]?.end));
 }
 
+/** "Öğle ile akşam arası" */
+function isBetween(head: Term[]): boolean {
+  return (
+    head.some(
+      (term, at) => /^arasi(nda)?$/.test(term.text) && is(head[at - 1], 'meal'),
+    ) && only(head, 'meal').length > 1
+  );
+}
+
 function kindOf(meals: TermOf<'meal'>[], head: Term[]): MealKind {
   const kinds = meals.map(term => term.meal);
+  if (isBetween(head)) return 'snack';
   if (kinds.includes('snack') || has(head, 'relative'))
     return (
       kinds.find(kind => kind === 'afternoon' || kind === 'night') ?? 'snack'
@@ -52,14 +63,22 @@ function kindOf(meals: TermOf<'meal'>[], head: Term[]): MealKind {
 function namesSeveral(meals: TermOf<'meal'>[], head: Term[]): boolean {
   const kinds = new Set(meals.map(term => term.meal));
   const areDistinct =
-    kinds.size === meals.length &&
-    !kinds.has('snack') &&
-    !kinds.has('any') &&
-    !kinds.has('waking');
+    kinds.size === meals.length && !kinds.has('snack') && !kinds.has('waking');
   return (
     meals.length > 1 &&
     areDistinct &&
+    !isBetween(head) &&
     has(head, 'and', 'dash', 'slash', 'comma', 'plus')
+  );
+}
+
+/** "Öğün saati: 08:00" and "Zaman: 08:00" name nothing. */
+function isTimeLabel(head: Term[]): boolean {
+  const label = upTo(head, term => is(term, 'number')).filter(
+    term => !isMark(term),
+  );
+  return /^((ogun|meal) (saati|time)|zaman)$/.test(
+    label.map(term => term.text).join(' '),
   );
 }
 
@@ -72,8 +91,12 @@ export function sittingsIn(
   const meals = only(head, 'meal').filter(
     term => !clockAt(head, head.indexOf(term)),
   );
-  if (namesSeveral(meals, head))
-    return meals.map((term, at) => ({
+  const named = meals.filter(term => term.meal !== 'any');
+  if (
+    namesSeveral(named, head) ||
+    (named.length > 2 && named.length === clocks.length)
+  )
+    return named.map((term, at) => ({
       name: text.slice(term.start, term.end),
       kind: term.meal,
       key: term.text,
@@ -84,9 +107,16 @@ export function sittingsIn(
   const core =
     meals[0] ??
     head.find((term, at) => is(term, 'unknown') && isNamePart(head, at, kind));
-  const name = core ? nameAround(core, head, kind, text) : '';
+  const name = isBetween(head)
+    ? noteOf(only(head, 'meal', 'clock'), text).join()
+    : core && !isTimeLabel(head)
+      ? nameAround(core, head, kind, text)
+      : '';
   const key = meals.map(term => term.text).join(' ');
   const times =
-    kind === 'snack' && clocks.length > 1 ? clocks : [clocks[0] ?? null];
+    clocks.length > 1 &&
+    (kind === 'snack' || (!name && has(head, 'and', 'comma')))
+      ? clocks
+      : [clocks[0] ?? null];
   return times.map(clock => ({ name, kind, key, clock }));
 }

@@ -1,9 +1,11 @@
 import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
+import { LIMITS } from '../../../core/limits';
 import type { Line } from '../lines/line';
 import { noteOf } from '../rows/wording';
-import { has, is, isMark, type Term } from '../words/terms';
+import { has, is, isMark, type Term, only } from '../words/terms';
 
-import { type Days, readDays } from './days';
+import { readDayTitle } from './dayTitles';
+import { type Days, readDays, daysIn } from './days';
 import { readHeading } from './heading';
 import { LONGEST_TITLE, type Place } from './place';
 import { openMeal } from './takeMeal';
@@ -49,9 +51,38 @@ function dayCopiedBy(terms: Term[]): Days | undefined {
     : undefined;
 }
 
+/** "Cuma günü salı listesini uygulayın", or under a day, "Diğer öğünler hafta içi ile aynı". */
+function takeRepeatedDay(place: Place, { terms }: Line): boolean {
+  if (
+    !place.days ||
+    place.skips ||
+    !has(terms, 'same', 'verb') ||
+    has(terms, 'food', 'not', 'number')
+  )
+    return false;
+  const [source, ...others] = only(terms, 'day').reverse();
+  const meals = only(terms, 'meal');
+  const isGiven = place.outline.sections
+    .slice(-LIMITS.mealsPerDay * WEEKDAYS.length)
+    .some(({ days }) => days?.named[0] === source?.days[0]);
+  if (!source || !isGiven || meals.some(({ meal }) => meal !== 'any'))
+    return false;
+  const days = daysIn(others) ?? (meals.length > 0 ? place.days : null);
+  if (!days || (has(terms, 'colon') && others.length > 0)) return false;
+  place.outline.repeatedDays.push({
+    days,
+    sameAs: { named: [...source.days], between: [] },
+  });
+  return true;
+}
+
 /** A day's heading is one with meals under it. Any other is part of the meal that it stands in. */
-export function takeDay(place: Place, line: Line, ahead: Line[]): boolean {
-  const read = readDays(line.terms);
+function openDay(
+  place: Place,
+  line: Line,
+  ahead: Line[],
+  read: ReturnType<typeof readDays>,
+): boolean {
   if (!read) return false;
   const { days, rest } = read;
   const isTitle =
@@ -99,4 +130,12 @@ export function takeDay(place: Place, line: Line, ahead: Line[]): boolean {
     [place.days, place.section] = [days, null];
   if (heading) openMeal(place, line, heading);
   return true;
+}
+
+export function takeDay(place: Place, line: Line, ahead: Line[]): boolean {
+  return (
+    takeRepeatedDay(place, line) ||
+    openDay(place, line, ahead, readDays(line.terms)) ||
+    openDay(place, line, ahead, readDayTitle(place, line, ahead))
+  );
 }

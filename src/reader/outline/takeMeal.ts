@@ -5,10 +5,12 @@ import { isMainMeal } from '../vocabulary/calendar';
 import { has, is } from '../words/terms';
 
 import { type Heading, readHeading, type Section } from './heading';
+import { looseHeading, unreadHeading } from './looseHeading';
 import type { Place } from './place';
 
 /** More lines than this between two meals are a chapter of their own, and no remark. */
 const LONGEST_ASIDE = 12;
+const MOST_STRAY_FOODS = 4;
 
 /** A time can stand on a line of its own, above or below the name. */
 function completed(
@@ -73,6 +75,20 @@ function headless({ header }: Place['outline'], next: Heading): Section[] {
   ];
 }
 
+/** What a title cut off from a meal is advice. A plain food or two may still be the meal's own. */
+function asRemarks(aside: Line[]): Line[] {
+  const foods = aside.filter(
+    ({ terms }) =>
+      listsFood(terms) &&
+      !has(terms, 'verb', 'not', 'colon', 'instead', 'habit', 'sometimes'),
+  );
+  return aside.map(line =>
+    foods.length <= MOST_STRAY_FOODS && foods.includes(line)
+      ? { ...line, flag: 'unclearPlace' }
+      : { ...line, isRemark: true },
+  );
+}
+
 export function openMeal(place: Place, line: Line, heading: Heading): void {
   if (place.skips) return;
   const { section, outline } = place;
@@ -101,9 +117,7 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
         })),
       );
     else if (place.aside.length <= LONGEST_ASIDE)
-      last.lines.push(
-        ...place.aside.map(remark => ({ ...remark, isRemark: true })),
-      );
+      last.lines.push(...asRemarks(place.aside));
     place.section = { heading, days: heading.days ?? place.days, lines };
     outline.sections.push(place.section);
   }
@@ -112,13 +126,24 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
   for (const { key } of heading.sittings) place.keys.add(key);
 }
 
+/** Nobody sets a meal at 14:32: on its own, such a time is a message's or a printout's. */
+function isStamp({ sittings: [sitting], rest }: Heading): boolean {
+  return (
+    rest.length === 0 &&
+    !sitting?.name &&
+    (sitting?.clock?.minutes ?? 0) % 5 > 0
+  );
+}
+
 /** Among proper headings, a sentence about a meal is advice, unless nothing else gives that meal. */
-export function takeMeal(
-  place: Place,
-  line: Line,
-  next: Line | undefined,
-): boolean {
-  const heading = line.isRemark ? null : readHeading(line);
+export function takeMeal(place: Place, line: Line, ahead: Line[]): boolean {
+  if (line.isRemark) return false;
+  const [next] = ahead;
+  const heading =
+    readHeading(line) ??
+    looseHeading(place, line, ahead) ??
+    unreadHeading(place, line, next);
+  if (heading && isStamp(heading) && place.headed.size > 1) return true;
   // Under a meal's heading, "Aç karnına 2 ceviz" is one of its lines.
   if (
     !heading ||

@@ -1,22 +1,60 @@
+import { sumOf } from '../../../core/helpers/decimal.helper';
 import { statedIn } from '../counts/weigh';
-import type { Line } from '../lines/line';
+import { type Line, outsideBrackets } from '../lines/line';
 import { type Phrase, toPhrases } from '../rows/phrases';
 import { shareAmounts } from '../rows/series';
+import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
-import { has, is, namesCountedFood } from '../words/terms';
+import { hints } from '../vocabulary/cues';
+import {
+  has,
+  is,
+  namesCountedFood,
+  only,
+  groupNamedBy,
+  type Term,
+} from '../words/terms';
 
 import { readHeading } from './heading';
-import type { Place, Total } from './place';
+import { type Place, type Total, type Totals } from './place';
 
 /** So many counts in one line are the day's, even in a sentence. */
 const SURE_NUMBER = 3;
 
-/** Whether a line says that what it gives is for the whole day: "Günlük", "Toplam". */
-function announcesTotals({ terms }: Line): boolean {
-  const lead = upTo(terms, term => is(term, 'number'));
+/** No meal has so many exchanges. */
+const MORE_THAN_A_MEAL = 17;
+
+/** What a line calls the counts on it or below it. */
+function calledBy({ terms }: Line): Totals['called'] {
+  const lead = upTo(terms, term => is(term, 'food'));
+  const beforeCount = upTo(terms, term => is(term, 'number'));
+  const isPerDay =
+    has(outsideBrackets(terms), 'daily') ||
+    has(beforeCount, 'daily') ||
+    [...lead, ...beforeCount].some(term => term.text === 'gunde') ||
+    terms.some((term, at) => is(term, 'dayWord') && is(terms[at - 1], 'slash'));
+  if (isPerDay) return 'daily';
+  return has(beforeCount, 'total') ? 'total' : null;
+}
+
+/** "Yetişkinler günde 3 porsiyon süt tüketmelidir" is said to anyone. */
+function isGeneralAdvice({ terms }: Line): boolean {
   return (
-    has(lead, 'total', 'daily') || lead.some(term => term.text === 'gunde')
+    has(terms, 'verb') &&
+    only(terms, 'unit').some(({ unit }) => unit === 'portion') &&
+    is(terms[0], 'unknown')
   );
+}
+
+/** Without what introduces the counts: "1 günde:", "1600 kkal (". */
+function countsIn(terms: Term[]): Term[] {
+  const lead = upTo(terms, term => is(term, 'food'));
+  const kinds = lead.map(term => term.kind);
+  const bracket =
+    kinds.lastIndexOf('open') > kinds.lastIndexOf('close')
+      ? kinds.lastIndexOf('open')
+      : -1;
+  return terms.slice(Math.max(bracket, kinds.lastIndexOf('colon')) + 1);
 }
 
 function totalIn({ named, amounts }: Phrase): Total[] {
@@ -49,14 +87,21 @@ function isNarrowed({ words, named }: Phrase): boolean {
 }
 
 /** The groups and counts on a line that gives nothing else to eat. */
-function totalsOn({ terms }: Line): Total[] {
+function totalsOn({ terms, text }: Line): Total[] {
   if (
     !has(terms, 'food') ||
     !has(terms, 'number') ||
-    has(terms, 'equals', 'instead')
+    has(terms, 'equals', 'instead') ||
+    hints(
+      noteOf(terms, text)
+        .join()
+        .replace(/\([^()]*\)/g, ''),
+      'past',
+      'weekly',
+    )
   )
     return [];
-  const phrases = shareAmounts(toPhrases(terms)).filter(
+  const phrases = shareAmounts(toPhrases(countsIn(terms))).filter(
     ({ named, joiner, amounts }) =>
       named && joiner !== 'or' && amounts.some(amount => amount.number),
   );
@@ -69,29 +114,60 @@ function totalsOn({ terms }: Line): Total[] {
   return isAdvice && totals.length < SURE_NUMBER ? [] : totals;
 }
 
-/** Counts are the day's totals where a line or its title says so, or where they stand above the first meal. */
-export function takeTotals(
-  place: Place,
-  line: Line,
-  next: Line | undefined,
-): boolean {
-  const announces = announcesTotals(line);
-  if (!announces && !place.inTotals && place.outline.sections.length > 0)
+/** Whether this line, or the run of counts that it heads, is too much for one meal. */
+function startsWholeDay(line: Line, ahead: Line[]): boolean {
+  const run = has(line.terms, 'food')
+    ? [line]
+    : upTo(ahead, next => !has(next.terms, 'food') || has(next.terms, 'meal'));
+  const numbers = run.flatMap(({ terms }) =>
+    terms.some(groupNamedBy) ? only(terms, 'number') : [],
+  );
+  if (numbers.length <= SURE_NUMBER) return false;
+  const totals = run.flatMap(totalsOn);
+  return (
+    totals.length > SURE_NUMBER &&
+    new Set(totals.map(total => total.label)).size === totals.length &&
+    sumOf(totals, total => total.count) >= MORE_THAN_A_MEAL
+  );
+}
+
+/**
+ * Counts may be the day's totals where a line or its title says so, where they stand above the
+ * first meal, or where they are too many for a meal.
+ */
+export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
+  const { outline, inTotals } = place;
+  const [next] = ahead;
+  const called = calledBy(line);
+  const announces = !!called || startsWholeDay(line, ahead);
+  if (line.isRemark || (!announces && !inTotals && outline.sections.length > 0))
     return false;
   const totals = totalsOn(line);
   const goOn = (): boolean =>
     !!next && totalsOn(next).length > 0 && !readHeading(next);
-  if (
+  const counts =
     totals.length > 0 &&
-    (announces || place.inTotals || totals.length >= SURE_NUMBER || goOn())
-  ) {
-    for (const total of totals) place.outline.totals.push(total);
-    place.inTotals = true;
-    return true;
-  }
+    (announces || inTotals || totals.length >= SURE_NUMBER || goOn());
   // "Sebze: serbest" can stand among the totals.
   place.inTotals =
-    (place.inTotals || (announces && !namesCountedFood(line.terms))) && goOn();
-  if (place.inTotals) place.section = null;
-  return place.inTotals && place.outline.sections.length > 0;
+    counts ||
+    ((inTotals
+      ? has(line.terms, 'food') || announces
+      : announces && !namesCountedFood(line.terms)) &&
+      goOn());
+  if (!place.inTotals) return false;
+  if (!inTotals || !has(line.terms, 'food'))
+    outline.totals.push({
+      called:
+        hints(line.text, 'past') && !counts
+          ? 'past'
+          : isGeneralAdvice(line)
+            ? null
+            : called,
+      counts: [],
+    });
+  for (const total of totals)
+    outline.totals[outline.totals.length - 1]?.counts.push(total);
+  if (!counts) place.section = null;
+  return counts || outline.sections.length > 0;
 }

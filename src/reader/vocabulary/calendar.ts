@@ -3,24 +3,25 @@ import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 export const MEAL_NAMES = {
   waking: `uyanınca, uyanır uyanmaz, kalkınca, aç karnına, uyanış, kalkış, uyandığınızda, güne başlarken,
     on waking, upon waking, early morning, wake up`,
-  breakfast: `kahvaltı, kahv, sabah, sbh, sabahleyin, sabah kahvaltısı, sabah öğünü, sahur, sahur yemeği,
-    brunch, breakfast, bkfst, bfast, morning, morning meal`,
-  midMorning: `kuşluk, kuşluk vakti, öğleden önce, mid morning, midmorning, elevenses`,
-  lunch: `öğle, öğlen, öğl, öğln, öğleyin, öğle yemeği, öğlen yemeği, öğle öğünü, lunch, luncheon, noon,
+  breakfast: `kahvaltı, kahv, sabah, sab, sbh, sabahleyin, sabah kahvaltısı, sabah öğünü, sahur, sahur yemeği,
+    brunch, breakfast, bkfst, bfast, brkfst, morning, morning meal`,
+  midMorning: `kuşluk, kuşluk vakti, öğleden önce, mid morning, midmorning, elevenses, mid am,
+    morning tea, morning coffee`,
+  lunch: `öğle, öğlen, öğl, öğln, öğleyin, öğle yemeği, öğlen yemeği, öyle yemeği, gün ortası, öğle öğünü, lunch, luncheon, noon,
     midday, noon meal, midday meal, lunchtime`,
   afternoon: `ikindi, ikindi vakti, ikindi kahvaltısı, ikindi çayı, öğleden sonra, akşamüstü, akşam üstü,
     akşamüzeri, akşam üzeri, beş çayı, çay saati, afternoon, mid afternoon, midafternoon, teatime,
-    tea time, afternoon tea`,
+    tea time, afternoon tea, mid pm`,
   dinner: `akşam, akş, akşm, akşamleyin, akşam yemeği, akşam öğünü, iftar, iftar yemeği, dinner, supper,
     evening, evening meal`,
   night: `gece, geceleyin, gece yemeği, gece öğünü, yatarken, yatmadan, yatmadan önce, yatsı, uyumadan,
     uyumadan önce, uyku öncesi,  yatmadan evvel, yatma saati, teravih sonrası, teravihten, uykudan,
-    yatma öncesi, yatış öncesi, bedtime, bed time, before bed, night, hs`,
-  snack: `ara, aramız, ara öğün, ara öğünü, ara ö, a ö, aö, atıştırma, atıştırmalık, antrenman öncesi,
+    yatma öncesi, yatış öncesi, bedtime, bed time, before bed, bed, last thing at night, night, hs`,
+  snack: `ara, arada, aramız, ara öğün, ara öğünü, ara ö, a ö, aö, atıştırma, atıştırmalık, antrenman öncesi,
     antrenman sonrası, spor öncesi, spor sonrası, egzersiz öncesi, egzersiz sonrası, spordan, antrenmandan, antremandan, antreman öncesi,
     antreman sonrası, antrenman bitince, idmandan, idman öncesi, idman sonrası, egzersizden, okuldan,
     beslenme saati, beslenme çantası, teneffüs,
-    okul dönüşü, okul sonrası, okul çıkışı, iş çıkışı, mola, snack, pre workout, post workout,
+    yürüyüş öncesi, yürüyüş sonrası, okul dönüşü, okul sonrası, okul çıkışı, iş çıkışı, mola, snack, snk, late snack, pre workout, post workout,
     after school`,
   any: 'öğün, ilk öğün, son öğün, ana öğün, meal',
 };
@@ -29,6 +30,18 @@ export type MealKind = keyof typeof MEAL_NAMES;
 export function isMainMeal(kind: MealKind): boolean {
   return kind === 'breakfast' || kind === 'lunch' || kind === 'dinner';
 }
+
+/** The initials of a day's meals, and the name that each part of the pattern stands for. */
+export const MEAL_INITIALS: [RegExp, string[]][] = [
+  [
+    /^([sk])([ka])?(o)([ia])?(a)([gay])?$/,
+    ['Sabah', 'Ara', 'Öğle', 'Ara', 'Akşam', 'Gece'],
+  ],
+  [
+    /^(b)(s)?(l)(s)?(d)(s)?$/,
+    ['Breakfast', 'Snack', 'Lunch', 'Snack', 'Dinner', 'Snack'],
+  ],
+];
 
 export const DAY_NAMES: [readonly Weekday[], string][] = [
   [[1], 'pazartesi, pzt, ptesi, p tesi, pts, monday, mon'],

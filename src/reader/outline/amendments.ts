@@ -1,0 +1,92 @@
+import { listsFood } from '../counts/amounts';
+import type { Line } from '../lines/line';
+import { noteOf } from '../rows/wording';
+import { onFrom } from '../runs';
+import { hints } from '../vocabulary/cues';
+import { has, is, namesCountedFood, only } from '../words/terms';
+
+import { readHeading, type Section } from './heading';
+import type { Place } from './place';
+
+/** An afterthought is about one of the day's meals. */
+const REACH = 12;
+
+function sectionNamed(
+  { outline, days }: Place,
+  { terms }: Line,
+): Section | undefined {
+  const kinds = only(terms, 'meal')
+    .filter(term => !term.doubtful && term.ending !== 'from')
+    .map(term => term.meal);
+  const kind = kinds.includes('snack')
+    ? 'snack'
+    : kinds.find(named => named !== 'any');
+  return outline.sections
+    .slice(-REACH)
+    .filter(
+      section =>
+        section.days === days &&
+        section.heading.sittings.some(sitting => sitting.kind === kind),
+    )
+    .pop();
+}
+
+/**
+ * Takes a line that goes back on a meal above it: "Pardon, öğlen 2 dilim olacak". The reader
+ * doesn't apply it, but the rows that it may change are flagged, and a food that it adds is too.
+ */
+export function takeAmendment(place: Place, line: Line): boolean {
+  const { terms } = line;
+  if (
+    line.isRemark ||
+    !has(terms, 'unknown', 'verb', 'not', 'participle') ||
+    !namesCountedFood(terms)
+  )
+    return false;
+  if (has(terms, 'sometimes', 'question', 'occasion', 'day', 'same'))
+    return false;
+  const named = sectionNamed(place, line);
+  const lead = noteOf(terms.slice(0, 3), line.text).join();
+  const corrects = hints(named ? line.text : lead, 'correction');
+  const section =
+    named ?? (corrects && !has(terms, 'meal') ? place.section : null);
+  if (!section) return false;
+
+  const heading = readHeading(line);
+  const isOwnHeading =
+    heading &&
+    (heading.form !== 'prose' ||
+      heading.sittings[0]?.kind === 'snack' ||
+      place.headed.size < 2);
+  const adds =
+    hints(line.text, 'addition') && listsFood(terms) && !has(terms, 'not');
+  if (isOwnHeading && !hints(lead, 'correction', 'addition')) return false;
+  if (
+    !corrects &&
+    !adds &&
+    (section === place.section ||
+      !place.section ||
+      !has(terms, 'verb') ||
+      !has(terms, 'number'))
+  )
+    return false;
+
+  if (adds && !corrects) {
+    const foods = onFrom(
+      terms,
+      (term, at) =>
+        is(term, 'number', 'food') && !has(terms.slice(at, at + 3), 'meal'),
+    );
+    section.lines.push({
+      ...line,
+      terms: foods.filter(term => !is(term, 'clock', 'meal')),
+      flag: 'changedLater',
+      followsGap: false,
+    });
+  } else
+    place.outline.amendments.set(
+      section,
+      [...(place.outline.amendments.get(section) ?? []), line].slice(-REACH),
+    );
+  return true;
+}

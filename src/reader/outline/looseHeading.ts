@@ -1,0 +1,100 @@
+import { listsFood } from '../counts/amounts';
+import { type Line, wordsIn } from '../lines/line';
+import { upTo } from '../runs';
+import { isMainMeal } from '../vocabulary/calendar';
+import { has, namesCountedFood, only, type Term, is } from '../words/terms';
+
+import { clockAt, clocksIn } from './clock';
+import { type Heading, readHeading } from './heading';
+import { LONGEST_TITLE, type Place } from './place';
+import { sittingsIn } from './sittings';
+
+/** All of a line with no food, or what comes before the last colon ahead of its foods. */
+function labelOf(terms: Term[]): Term[] {
+  if (!namesCountedFood(terms)) return terms;
+  const lead = upTo(terms, term => namesCountedFood([term]));
+  return lead.slice(0, lead.map(term => term.kind).lastIndexOf('colon') + 1);
+}
+
+/**
+ * A title in any wording: "Öğle için önerilen besinler". It is one if foods follow it, and it
+ * names a meal that has no other heading.
+ */
+export function looseHeading(
+  { headed }: Place,
+  line: Line,
+  ahead: Line[],
+): Heading | null {
+  if (!has(line.terms, 'meal')) return null;
+  const label = labelOf(line.terms);
+  const meals = only(label, 'meal').filter(
+    term => term.meal !== 'any' && !term.doubtful,
+  );
+  const rest = line.terms.slice(label.length);
+  if (
+    meals.length === 0 ||
+    wordsIn(label).length > LONGEST_TITLE ||
+    has(label, 'not', 'same', 'sometimes', 'instead', 'comma') ||
+    meals.filter(({ meal }) => isMainMeal(meal)).length > 1 ||
+    meals.some(({ ending }) => ending === 'plural' || ending === 'from')
+  )
+    return null;
+  const sittings = sittingsIn(meals, clocksIn(label, label.length), line.text);
+  const hasTime = label.some((_, at) => clockAt(label, at));
+  const isNew = sittings.every(({ kind }) =>
+    kind === 'snack'
+      ? hasTime || !has(label, 'section', 'verb')
+      : !headed.has(kind),
+  );
+  const below = upTo(ahead, readHeading).map(next => next.terms);
+  return isNew && [rest, ...below].some(listsFood)
+    ? {
+        sittings,
+        form: 'title',
+        days: null,
+        isOption: has(label, 'option'),
+        notes: [],
+        rest,
+      }
+    : null;
+}
+
+/** Between two meals, a word or two that stand just as the headings do are a heading, misread or unusual. */
+export function unreadHeading(
+  { section, headingsLeft }: Place,
+  line: Line,
+  next: Line | undefined,
+): Heading | null {
+  const label = labelOf(line.terms);
+  const rest = line.terms.slice(label.length);
+  const words = wordsIn(label);
+  if (
+    !section ||
+    headingsLeft === 0 ||
+    words.length > 2 ||
+    !has(words, 'unknown') ||
+    !words.every(term => is(term, 'unknown', 'ordinal', 'cooked'))
+  )
+    return null;
+  const { heading, lines } = section;
+  const standsAlike =
+    rest.length > 0
+      ? listsFood(heading.rest) && lines.length === 1 && listsFood(rest)
+      : line.followsGap &&
+        lines.length > 0 &&
+        !lines[lines.length - 1]?.followsGap &&
+        !!next &&
+        !next.followsGap &&
+        listsFood(next.terms) &&
+        !readHeading(next);
+  return standsAlike
+    ? {
+        sittings: sittingsIn(label, [], line.text),
+        form: 'guess',
+        days: null,
+        isOption: false,
+        notes: [],
+        rest,
+      }
+    : null;
+}

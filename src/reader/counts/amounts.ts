@@ -1,4 +1,5 @@
 import type { Size, Unit } from '../vocabulary/units';
+import { rangeOf } from '../words/numbers';
 import { is, namesCountedFood, type Term, type TermOf } from '../words/terms';
 import type { Span } from '../words/tokens';
 
@@ -8,6 +9,8 @@ export type Amount = Span & {
   number: TermOf<'number'> | null;
   size: Size | null;
   unit: Unit | null;
+  /** An unknown word may be its unit, or part of it: "2 kürek pilav", "1 tatlu kaşığı". */
+  guessed: boolean;
 };
 
 /** How many describing words can stand inside an amount: "1 çok ince dilim". */
@@ -19,6 +22,7 @@ function measuresSomethingElse(
 ): boolean {
   return (
     !Number.isFinite(number.value) ||
+    next?.text === 'gunde' ||
     /^(\d\d|[5-9])\.[0-5][05]$/.test(number.text) ||
     is(
       next,
@@ -45,14 +49,76 @@ function accepts(amount: Amount, term: Term): boolean {
     return (
       amount.unit === null || amount.unit === 'piece' || term.text === 'adet'
     );
-  return is(term, 'measured');
+  return is(term, 'measured') || (is(term, 'share') && amount.unit !== null);
 }
 
 function extend(amount: Amount, term: Term): void {
   amount.end = term.end;
+  // "1 çay bardağının yarısı"
+  if (is(term, 'share'))
+    amount.number = {
+      ...term,
+      kind: 'number',
+      value: term.value * (amount.number?.value ?? 1),
+    };
   if (is(term, 'size', 'unit')) amount.size ??= term.size ?? null;
   if (is(term, 'unit') && (amount.unit === null || amount.unit === 'piece'))
     amount.unit = term.unit;
+}
+
+/** "Orta boy 1 elma", "2 x 30 g", "5 6 zeytin". Gives the number of terms taken. */
+function takeSecondNumber(
+  amount: Amount,
+  second: Term | undefined,
+  third: Term | undefined,
+): number {
+  const { number } = amount;
+  if (number && is(second, 'times')) {
+    if (!is(third, 'number')) return 1;
+    amount.number = {
+      ...number,
+      value: number.value * third.value,
+      upTo: undefined,
+    };
+    extend(amount, third);
+    return 2;
+  }
+  if (
+    !is(second, 'number') ||
+    amount.unit ||
+    measuresSomethingElse(second, third)
+  )
+    return 0;
+  if (number && (number.upTo || second.value !== number.value + 1)) {
+    // A number broken in two, or a stray one: "1 20 g".
+    amount.number = { ...number, doubtful: number.value !== second.value };
+    return 0;
+  }
+  amount.number = number ? rangeOf(number, second) : second;
+  extend(amount, second);
+  return 1;
+}
+
+/** What is left of "tatlı kaşığı" or "çay bardağı" after a typo would read as the larger spoon or glass. */
+function guessUnit(amount: Amount, { text }: Term): void {
+  if (amount.unit !== 'tablespoon' && amount.unit !== 'glass') return;
+  amount.guessed = true;
+  if (amount.unit === 'tablespoon' && /^t[at]/.test(text))
+    amount.unit = 'dessertSpoon';
+  else if (amount.unit === 'glass' && /^[cg].?[yv]/.test(text))
+    amount.unit = 'teaGlass';
+}
+
+/** Nobody measures "3/4 kaşık" or "2,3 dilim": these are ranges, hastily typed. */
+function mayBeRange({ text }: Term, unit: Unit | null): boolean {
+  return (
+    /^[2-8][/,.]\d$/.test(text) &&
+    Number(text[2]) === Number(text[0]) + 1 &&
+    (unit === null ||
+      unit === 'piece' ||
+      unit === 'slice' ||
+      unit === 'tablespoon')
+  );
 }
 
 /** Reads the amount that starts at `from`, and says where the terms go on. */
@@ -68,32 +134,12 @@ function readAmount(
     number: is(first, 'number') ? first : null,
     size: null,
     unit: null,
+    guessed: false,
   };
   extend(amount, first);
-  let next = from + 1;
-  const [second, factor] = [terms[next], terms[next + 1]];
-  if (
-    is(first, 'size') &&
-    is(second, 'number') &&
-    !measuresSomethingElse(second, factor)
-  ) {
-    // "orta boy 1 elma"
-    amount.number = second;
-    extend(amount, second);
-    next++;
-  } else if (amount.number && is(second, 'times')) {
-    // "2 x 30 g", or "2x ekmek".
-    next++;
-    if (is(factor, 'number')) {
-      amount.number = {
-        ...amount.number,
-        value: amount.number.value * factor.value,
-        upTo: undefined,
-      };
-      extend(amount, factor);
-      next++;
-    }
-  }
+  let next =
+    from + 1 + takeSecondNumber(amount, terms[from + 1], terms[from + 2]);
+  let skipped: Term | null = null;
   for (let at = next; at < next + REACH; at++) {
     const term = terms[at];
     if (
@@ -102,13 +148,15 @@ function readAmount(
       (at === next || amount.unit === null || amount.unit === 'piece')
     ) {
       extend(amount, term);
+      if (skipped) guessUnit(amount, skipped);
       next = at + 1;
-    } else if (
-      !is(term, 'filler') &&
-      !(is(term, 'unknown') && amount.number && !amount.unit)
-    )
-      break;
+    } else if (is(term, 'unknown') && amount.number && !amount.unit)
+      skipped = term;
+    else if (!is(term, 'filler')) break;
   }
+  if (skipped && !amount.unit && !amount.size) amount.guessed = true;
+  if (amount.number && mayBeRange(amount.number, amount.unit))
+    amount.number = { ...amount.number, doubtful: true };
   return { amount, next };
 }
 
@@ -126,7 +174,10 @@ export function withAmounts(terms: Term[]): (Term | Amount)[] {
       const describes =
         !amount.number &&
         !amount.size &&
-        ['piece', 'leaf', 'scoop', 'part', 'gram'].includes(amount.unit ?? '');
+        (term.ending === 'other' ||
+          ['piece', 'leaf', 'scoop', 'part', 'gram'].includes(
+            amount.unit ?? '',
+          ));
       // "15 g karbonhidrat" weighs no food.
       const isNutrient = amount.unit === 'gram' && is(terms[next], 'otherUnit');
       read.push(

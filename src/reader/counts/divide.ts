@@ -19,7 +19,7 @@ export type Quantity = {
 };
 
 /** Not yet rounded. It is `sure` where no measure had to be guessed. */
-type Share = { exchanges: number; sure: boolean };
+export type Share = { exchanges: number; sure: boolean };
 
 const UNEVEN = new Set(namesIn(UNEVEN_FOODS));
 const DRY = new Set(namesIn(WEIGHED_DRY));
@@ -68,7 +68,10 @@ function sized(
   food: Food,
 ): Share {
   const even = !UNEVEN.has(food.id) || !expected;
-  if (!size) return { exchanges, sure: even };
+  if (!size) return { exchanges, sure: even && expected !== 'large' };
+  // A small spoon or glass is another measure altogether.
+  if (size === 'small' && (unit === 'tablespoon' || unit === 'glass'))
+    return { exchanges: exchanges / (unit === 'glass' ? 2 : 3), sure: false };
   const steps = SIZE_STEPS[size] - SIZE_STEPS[expected ?? 'medium'];
   if (Math.abs(steps) === 2)
     return { exchanges: exchanges * 2 ** Math.sign(steps), sure: false };

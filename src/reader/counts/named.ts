@@ -1,9 +1,6 @@
-import { findFood } from '../../../core/foods/foods';
-import { fold } from '../../../core/helpers/text.helper';
 import type { Group } from '../../../core/schemas/basics.schema';
 import { SALAD_VEGETABLES } from '../vocabulary/freeFoods';
 import { namesIn } from '../vocabulary/names';
-import { VARIANTS } from '../vocabulary/tableFoods';
 import {
   type FoodTerm,
   has,
@@ -11,14 +8,16 @@ import {
   isFree,
   type KnownFood,
   only,
+  tableIdOf,
   type Term,
 } from '../words/terms';
 
 import type { Amount } from './amounts';
+import { impliedBy, variantOf } from './variants';
 
 /** The food that some words come down to. */
 export type Named = {
-  term: FoodTerm;
+  term: Term;
   food: KnownFood;
   /** The other groups in it: meat, for "kıymalı ıspanak". */
   mixedWith: Group[];
@@ -29,37 +28,8 @@ export type Named = {
 
 const SALAD_IDS = new Set(namesIn(SALAD_VEGETABLES));
 
-export function tableIdOf(food: KnownFood): string {
-  return 'like' in food ? food.like.id : '';
-}
-
 export function isSaladVegetable(food: KnownFood): boolean {
   return SALAD_IDS.has(tableIdOf(food));
-}
-
-const VARIANT_IDS = new Map(
-  VARIANTS.flatMap(([food, words, becomes]) =>
-    namesIn(fold(words)).map(word => [`${food} ${word}`, becomes]),
-  ),
-);
-const VARIANT_WORDS = new Set(
-  VARIANTS.flatMap(([, words]) => namesIn(fold(words))),
-);
-
-/** Whether a word can change how a food is counted, and so belongs in its name: "light", "çiğ". */
-export function qualifies(word: Term): boolean {
-  return is(word, 'dry') || VARIANT_WORDS.has(word.text);
-}
-
-function variantOf(food: KnownFood, words: Term[]): KnownFood {
-  for (const word of words.filter(qualifies)) {
-    const like = findFood(
-      VARIANT_IDS.get(`${tableIdOf(food)} ${word.text}`) ?? null,
-    );
-    if (like && (food.kind === 'table' || food.group === 'milk'))
-      return { kind: 'table', group: like.group, like };
-  }
-  return food;
 }
 
 /** Soups, breads and biscuits count as bread, and cheeses as meat, whatever flavours them. */
@@ -88,19 +58,27 @@ function measuredPart(
   if (head.food.kind === 'dish')
     return parts.find(
       part =>
-        unit === 'piece' &&
-        tableIdOf(part.food) === 'yumurta' &&
-        head.food.group === 'meat',
+        part.food.group === head.food.group &&
+        (part.ending === 'from'
+          ? unit
+          : unit === 'piece' && tableIdOf(part.food) === 'yumurta'),
     );
   if (!isFree(head.food)) return undefined;
-  const bySpoon =
-    unit === 'dessertSpoon' || unit === 'tablespoon' || unit === 'teaSpoon';
-  return parts.find(
-    part =>
-      (head.food.kind === 'salad' || part.kind === 'ingredient') &&
-      (!isGarnish(part.food) || (bySpoon && part.food.group === 'fat')) &&
-      (part.food.group !== 'vegetable' || (part.kind === 'food' && bySpoon)),
-  );
+  const bySpoon = /poon/.test(unit ?? '');
+  return parts.find(({ food, kind }) => {
+    if (head.food.kind !== 'salad' && head.text !== 'sos')
+      // Fruit only flavours a tea, while its "suyu" is juice.
+      return food.group === 'fruit'
+        ? head.text === 'suyu'
+        : kind === 'ingredient' &&
+            !isGarnish(food) &&
+            food.group !== 'vegetable';
+    if (food.group === 'fat') return unit !== 'gram' || !isGarnish(food);
+    return (
+      !isGarnish(food) &&
+      (food.group !== 'vegetable' || (kind === 'food' && bySpoon))
+    );
+  });
 }
 
 /** What else is in a dish whose eggs are counted. An omelette's fat is only cooking oil. */
@@ -130,8 +108,34 @@ function isRenamed(
   );
 }
 
+function impliedIn(words: Term[], [amount]: Amount[]): Named | null {
+  for (const term of words) {
+    const food = amount && impliedBy(term, amount);
+    if (food)
+      return { term, food, mixedWith: [], guessed: true, saysGroup: false };
+  }
+  return null;
+}
+
+/** Whether a food in the name changes the whole in a way that is not counted: "ballı süt", "ıspanak köftesi". */
+function alters(
+  part: FoodTerm,
+  food: KnownFood,
+  isMeasuredPart: boolean,
+): boolean {
+  if (part.food.kind === 'ungrouped') return true;
+  if (part.food.group === food.group) return isMeasuredPart;
+  return (
+    part.kind === 'food' &&
+    part.food.group === 'vegetable' &&
+    !hidesIngredients(food)
+  );
+}
+
 /** The last food named is the one meant, in Turkish and English alike; those before it are in it. */
 export function nameOf(words: Term[], amounts: Amount[]): Named | null {
+  const implied = has(words, 'food') ? null : impliedIn(words, amounts);
+  if (implied) return implied;
   const foods = only(words, 'food', 'ingredient');
   const head =
     only(foods, 'food').pop() ??
@@ -152,14 +156,13 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
       ...(term === head ? [] : groupsBesideEggs(head.food)),
     ]),
   ].filter(group => group !== food.group);
-  const isSweetened = parts.some(part => part.food.kind === 'ungrouped');
   return {
     term,
     food,
     mixedWith,
     guessed:
       term.doubtful ||
-      isSweetened ||
+      parts.some(part => part !== term && alters(part, food, term !== head)) ||
       (term !== head && isFree(head.food) && food.group !== 'fat') ||
       isRenamed({ ...head, food }, words[words.indexOf(head) + 1], words),
     saysGroup: has(words, 'group'),

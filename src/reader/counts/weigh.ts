@@ -7,14 +7,15 @@ import { USUAL_SERVING } from '../vocabulary/dishes';
 import {
   type Dish,
   has,
-  type MeasuredFood,
-  only,
+  type KnownFood,
+  tableIdOf,
   type Term,
 } from '../words/terms';
 
 import type { Amount } from './amounts';
-import { divide, type Quantity, timesOf } from './divide';
+import { type Quantity, timesOf } from './divide';
 import type { Named } from './named';
+import { FEWEST_GRAMS, quantitiesOf, weighFood } from './quantities';
 
 /** More than this in one row is more often a misreading than a prescription. */
 const MOST_IN_A_ROW: Record<Group, number> = {
@@ -68,45 +69,18 @@ export function statedIn(
         (saysExchange && !size && (unit ?? 'piece') === 'piece') ||
         (isGroup &&
           !size &&
-          (unit === null || (unit === 'portion' && inPortions)))),
+          ((unit === null && number.value < FEWEST_GRAMS) ||
+            (unit === 'portion' && inPortions)))),
   );
-}
-
-function quantitiesOf(amounts: Amount[], words: Term[]): Quantity[] {
-  const share = only(words, 'share')[0]?.value ?? 1;
-  const loneUnit = amounts.find(({ number, unit }) => !number && unit)?.unit;
-  const loneSize =
-    amounts.find(({ number, unit }) => !number && !unit)?.size ?? null;
-  const state = has(words, 'dry')
-    ? 'dry'
-    : has(words, 'cooked')
-      ? 'cooked'
-      : null;
-  const numbered = amounts.filter(amount => amount.number);
-  const quantities = (numbered.length > 0 ? numbered : amounts.slice(0, 1)).map(
-    ({ number, unit, size }): Quantity => ({
-      value: (number?.value ?? 1) * share,
-      unit: unit ?? loneUnit ?? 'piece',
-      size: size ?? loneSize,
-      state,
-    }),
-  );
-  return quantities.length > 0
-    ? quantities
-    : [
-        {
-          value: share,
-          unit: share < 1 ? 'piece' : 'portion',
-          size: null,
-          state,
-        },
-      ];
 }
 
 function weighDish(
   { exchanges, serving }: Dish,
-  quantity: Quantity,
+  quantities: Quantity[],
 ): RowReading[] {
+  const quantity =
+    quantities.find(each => timesOf(each, serving)) ??
+    (quantities[0] as Quantity);
   const servings =
     timesOf(quantity, serving) ??
     timesOf(quantity, USUAL_SERVING) ??
@@ -119,27 +93,6 @@ function weighDish(
       parts.length > 1 ? 'mixedDish' : 'guessedFood',
     ),
   );
-}
-
-function weighFood(
-  food: MeasuredFood,
-  quantities: Quantity[],
-  size: PortionSize,
-): { exchanges: number; flag: FlagReason | null } {
-  const shares = quantities.map(quantity => divide(quantity, food.like, size));
-  const [first, ...others] = shares.filter(share => share.sure);
-  if (!first)
-    return { exchanges: shares[0]?.exchanges ?? 1, flag: 'guessedUnit' };
-  const disagree = others.some(({ exchanges }) => {
-    const gap = Math.abs(exchanges - first.exchanges);
-    return (
-      gap > Math.max(first.exchanges / 4, 0.75 * Math.min(1, first.exchanges))
-    );
-  });
-  return {
-    exchanges: first.exchanges,
-    flag: disagree ? 'countMismatch' : null,
-  };
 }
 
 function weighStated(
@@ -167,6 +120,32 @@ function weighStated(
   });
 }
 
+/** In "1 bardak 1,5 yağlı süt", the bare number is no count: the measure beside it says otherwise. */
+function isBelied(
+  stated: Amount,
+  amounts: Amount[],
+  named: Named | null,
+  size: PortionSize,
+): boolean {
+  const measures = amounts.filter(({ number, unit }) => number && unit);
+  if (stated.unit || measures.length === 0 || named?.food.kind !== 'group')
+    return false;
+  const { exchanges, flag } = weighFood(
+    named.food,
+    quantitiesOf(measures, []),
+    size,
+  );
+  return !flag && roundToStep(exchanges) !== stated.number?.value;
+}
+
+/** An unknown word may make the food another: "120 g pane tavuk". Any soup or bread counts alike. */
+function hasOddName(words: Term[], food: KnownFood): boolean {
+  return (
+    !/corba|ekme[kg]/.test(tableIdOf(food)) &&
+    words.some(({ kind, text }) => kind === 'unknown' && text.length > 1)
+  );
+}
+
 /** What amounts of a food come to: one reading, or one for each group of a mixed dish. */
 export function weigh(
   amounts: Amount[],
@@ -180,29 +159,35 @@ export function weigh(
       ? 'guessedFood'
       : null;
   const stated = statedIn(amounts, named);
-  if (stated) return [weighStated(stated, named, doubt)];
+  if (stated)
+    return [
+      weighStated(
+        stated,
+        named,
+        doubt ??
+          (isBelied(stated, amounts, named, size) ? 'countMismatch' : null),
+      ),
+    ];
   const food = named?.food;
   if (!named || !food?.group) return [reading(null, 1, 'unknownFood')];
 
   const quantities = quantitiesOf(amounts, words);
-  if (food.kind === 'dish') return weighDish(food, quantities[0] as Quantity);
+  if (food.kind === 'dish') return weighDish(food, quantities);
 
   const { exchanges, flag } = weighFood(food, quantities, size);
   const measured = amounts.some(amount => amount.number) || has(words, 'share');
   const mixed = named.mixedWith.length > 0 ? 'mixedDish' : null;
-  // In "2 kürek pilav", the unknown word may be the unit.
-  const oddUnit =
-    words[0]?.kind === 'unknown' &&
-    amounts.every(({ unit, size: written }) => !unit && !written)
-      ? 'guessedUnit'
-      : null;
+  const oddUnit = amounts.some(({ guessed }) => guessed) ? 'guessedUnit' : null;
+  const oddName = hasOddName(words, food) ? 'guessedFood' : null;
   const rough = food.kind === 'rough' ? 'guessedFood' : null;
   return [
     reading(
       food.group,
       amounts.length === 0 && food.kind === 'group' ? 1 : exchanges,
       mixed ??
-        (measured ? (doubt ?? rough ?? flag ?? oddUnit) : 'missingAmount'),
+        (measured
+          ? (doubt ?? rough ?? flag ?? oddUnit ?? oddName)
+          : 'missingAmount'),
       {
         foodId: food.kind === 'table' ? food.like.id : null,
       },

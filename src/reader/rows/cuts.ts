@@ -1,12 +1,22 @@
 import { fold } from '../../../core/helpers/text.helper';
 import type { Amount } from '../counts/amounts';
+import { isSaladVegetable } from '../counts/named';
+import { HEAD_WORDS, KIND_WORDS } from '../vocabulary/compounds';
 import { namesIn } from '../vocabulary/names';
-import { HEAD_WORDS } from '../vocabulary/tableFoods';
-import { type FoodTerm, is, isFree, isMark, type Term } from '../words/terms';
+import {
+  type FoodTerm,
+  is,
+  isFree,
+  isMark,
+  isMixed,
+  tableIdOf,
+  type Term,
+} from '../words/terms';
 
 type Atom = Term | Amount | { kind: 'bracket' };
 
 const HEADS = new Set(namesIn(fold(HEAD_WORDS)));
+const KINDS = new Set(namesIn(fold(KIND_WORDS)));
 
 function isNumbered(atom: Atom | undefined): boolean {
   return is(atom, 'amount') && atom.number !== null;
@@ -28,21 +38,28 @@ function isCompound(
   if (between.some(isMark)) return false;
   // "Pırasa gibi bir sebze"
   if (between.some(atom => is(atom, 'same'))) return true;
-  if (second.food.kind === 'dish')
-    return !between.some(
-      atom =>
-        is(atom, 'unknown', 'verb') ||
-        (is(atom, 'participle') && atom.text.endsWith('p')),
+  const isKin = first.food.group === second.food.group;
+  if (second.food.kind === 'dish' && (isKin || isMixed(second.food)))
+    return (
+      first.ending !== 'with' &&
+      !between.some(atom => is(atom, 'unknown', 'verb', 'participle'))
     );
+  // "Köri soslu tavuk"
+  if (is(between[0], 'ingredient') && between[0].text === 'sos') return true;
   if (between.some(atom => !is(atom, 'filler', 'cooked', 'dry'))) return false;
-  const owned =
-    second.ending === 'owned' || /(?:suyu|[gs]i)$/.test(second.text);
-  if (isFree(second.food)) return owned || second.text === 'salad';
+  if (second.ending === 'owned' || second.text === 'suyu') return true;
+  if (isFree(second.food))
+    return (
+      second.text === 'salad' ||
+      (second.text.endsWith('si') && (isKin || isSaladVegetable(first.food)))
+    );
+  if (HEADS.has(second.text) || tableIdOf(second.food).includes('corba'))
+    return true;
   return (
-    owned ||
-    HEADS.has(second.text) ||
-    ([first, second].some(({ food }) => food.kind === 'group') &&
-      first.food.group === second.food.group)
+    isKin &&
+    (KINDS.has(second.text) ||
+      / \w+[iu]$/.test(second.text) ||
+      [first, second].some(({ food }) => food.kind === 'group'))
   );
 }
 

@@ -4,6 +4,7 @@ import {
   is,
   isFree,
   isMark,
+  tableIdOf,
   type Term,
 } from '../words/terms';
 import type { Span } from '../words/tokens';
@@ -15,6 +16,7 @@ import {
   type Context,
   firstServings,
   flagAll,
+  groupOf,
   type Row,
   rowsIn,
   type Slot,
@@ -25,6 +27,8 @@ import { applyCounts, withStatedCounts } from './stated';
 import { textOf, tidy } from './wording';
 
 type Inside = { bracket: Bracket; slots: Slot[]; statesCounts: boolean };
+
+const STANDS_FOR = /^(yerine|denk|es|karsilik|sayilir)/;
 
 /** "Peynir (et) 2": the bracket gives the group, so a bare number is the count. */
 function regroup(phrase: Phrase, context: Context): Slot | null {
@@ -70,16 +74,32 @@ function isPlainAddition({ bracket, slots }: Inside): boolean {
   );
 }
 
-function readBracket(bracket: Bracket, context: Context): Inside[] {
-  const parts = toParts(bracket.terms, context, true);
+/** "(3 et yerine)" and "(2 dilim ekmeğe denk)" state a count, as "(3 et)" does. */
+function readBracket(
+  bracket: Bracket,
+  outer: Phrase,
+  context: Context,
+): Inside[] {
+  const last = bracket.terms[bracket.terms.length - 1];
+  const equates = is(last, 'instead', 'equals') && STANDS_FOR.test(last.text);
+  const parts = toParts(
+    equates ? bracket.terms.slice(0, -1) : bracket.terms,
+    context,
+    outer,
+  );
   const slots = joinOptions(withStatedCounts(parts, context));
-  const statesCounts = parts.every(part => part.isNote || isCount(part.phrase));
-  return slots.length > 0 ? [{ bracket, slots, statesCounts }] : [];
+  const statesCounts =
+    parts.every(part => part.isNote || isCount(part.phrase)) ||
+    ((equates || bracket.terms[0]?.text === '=') &&
+      rowsIn(slots).every(row => row.group === outer.named?.food.group));
+  return slots.length > 0 && (statesCounts || !equates)
+    ? [{ bracket, slots, statesCounts }]
+    : [];
 }
 
 function partOf(phrase: Phrase, role: Role, context: Context): Part {
   const insides = phrase.brackets.flatMap(bracket =>
-    readBracket(bracket, context),
+    readBracket(bracket, phrase, context),
   );
   const stating = insides.filter(
     inside => inside.statesCounts && !isCount(phrase),
@@ -134,7 +154,17 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
       row => row.group !== 'fat' || food?.group === 'fat',
     ),
   );
-  if (isRecipe && (!food || food.kind === 'dish' || !isMeasured(phrase)))
+  // "1 kase yoğurt (4 kaşık yoğurt + 12 çilek)" spells out the whole.
+  const isSpelledOut = added.some(
+    inside =>
+      !addsFood(inside, phrase) &&
+      inside.slots.some(slot => groupOf(slot) !== food?.group) &&
+      has(inside.bracket.terms, 'plus'),
+  );
+  if (
+    isRecipe &&
+    (!food || food.kind === 'dish' || !isMeasured(phrase) || isSpelledOut)
+  )
     return {
       ...part,
       isNote: food?.kind !== 'group',
@@ -160,22 +190,39 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
   };
 }
 
-/** Reads each phrase with its brackets. In a bracket, only a known food with an amount counts. */
+/** In a bracket, a food counts only with an amount, or as a salad's oil; an unknown one only among known ones. */
+function countsInBracket(
+  { named, amounts, words }: Phrase,
+  outer: Phrase,
+  isList: boolean,
+): boolean {
+  if (!named)
+    return (
+      isList &&
+      has(words, 'unknown') &&
+      amounts.some(({ number, unit }) => number && unit)
+    );
+  return (
+    amounts.some(({ number }) => number) ||
+    (outer.named?.food.kind === 'salad' &&
+      tableIdOf(named.food) === 'zeytinyagi')
+  );
+}
+
+/** Reads each phrase with its brackets. `outer` is the phrase whose bracket holds these terms. */
 export function toParts(
   terms: Term[],
   context: Context,
-  inBracket = false,
+  outer?: Phrase,
 ): Part[] {
   if (terms.every(isMark)) return [];
   const phrases = shareAmounts(toPhrases(terms));
   const roles = rolesOf(phrases);
+  const isList = phrases.some(({ named }) => named);
   return phrases.map((phrase, at) => {
     const role = roles[at] ?? 'note';
     const counts =
-      !inBracket ||
-      (role === 'item' &&
-        phrase.amounts.some(amount => amount.number) &&
-        phrase.named);
+      !outer || (role === 'item' && countsInBracket(phrase, outer, isList));
     return partOf(phrase, counts ? role : 'note', context);
   });
 }

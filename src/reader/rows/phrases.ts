@@ -1,9 +1,11 @@
 import { type Amount, withAmounts } from '../counts/amounts';
-import { type Named, nameOf, qualifies } from '../counts/named';
+import { type Named, nameOf } from '../counts/named';
+import { qualifies } from '../counts/variants';
 import { has, is, isMark, only, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import { cutsIn } from './cuts';
+import { withDescribers } from './describers';
 
 export type Bracket = Span & { kind: 'bracket'; terms: Term[] };
 export type Atom = Term | Amount | Bracket;
@@ -208,7 +210,7 @@ export function toPhrases(terms: Term[]): Phrase[] {
     chunk = [];
   };
 
-  for (const atom of toAtoms(terms)) {
+  for (const atom of toAtoms(withDescribers(terms))) {
     const separator = SEPARATORS[atom.kind];
     if (separator || chunk.length >= LONGEST_PHRASE) endChunk();
     if (!separator) chunk.push(atom);

@@ -28,7 +28,7 @@ it.each([
   ['3 yk bulgur (1 ekmek)', 'bread 1'],
   ['(2 et) 8 yk mercimek', 'meat 2'],
   ['2 et: 1 yumurta, 30 g peynir', 'meat 2'],
-  ['1 yumurta + 30 g peynir = 2 et', 'meat 2'],
+  ['1 yumurta + 30 g peynir = 2 et', 'meat 1, meat 1'],
   ['1 küçük elma + 2 ceviz (1 meyve + 1 yağ)', 'fruit 1, fat 1'],
   ['Tas kebabı (3 et + 1 yağ)', 'meat 3 + fat 1'],
   ['1 dilim ekmek (4 ekmek)', 'bread 4 !countMismatch'],

@@ -7,10 +7,11 @@ import { upTo } from '../runs';
 import { readTerms } from '../words/readTerms';
 import { has, is, only, type Term } from '../words/terms';
 
+import { withDescribers } from './describers';
 import { endOf } from './wording';
 
 function atomsOf(text: string): (Term | Amount)[] {
-  return withAmounts(readTerms({ text, doubts: [] }));
+  return withAmounts(withDescribers(readTerms({ text, doubts: [] })));
 }
 
 /**

@@ -1,12 +1,19 @@
 import { LIMITS } from '../../../core/limits';
 import type { Group } from '../../../core/schemas/basics.schema';
-import { isSaladVegetable, tableIdOf } from '../counts/named';
+import { isSaladVegetable } from '../counts/named';
 import { statedIn } from '../counts/weigh';
-import { cutBefore } from '../runs';
-import { has, is, isFree, only } from '../words/terms';
+import { cutBefore, onFrom } from '../runs';
+import { has, is, isFree, only, tableIdOf } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
-import { labelsNext, type Sentence, sentenceOf, sumsUp } from './sentence';
+import {
+  isEquated,
+  labelsNext,
+  reckons,
+  type Sentence,
+  sentenceOf,
+  sumsUp,
+} from './sentence';
 
 /**
  * `aside` is a food that may be advice and not part of the meal. A `label` names what the foods
@@ -16,16 +23,33 @@ export type Role = 'item' | 'aside' | 'label' | 'note';
 
 const LONGEST_UNKNOWN_NAME = 3;
 const MOST_INGREDIENTS = 4;
+const FORBIDS_EATING = /^(yok|yasak|ye|ic|tuket|al|haric|disinda|degil|kullan)/;
 
 function isFreeFood({ named, amounts, words }: Phrase): boolean {
   if (!named || statedIn(amounts, named)) return false;
+  // "1 kase domates aşı" is no tomato.
+  if (
+    named.guessed &&
+    !named.term.doubtful &&
+    named.food.group &&
+    amounts.some(
+      ({ unit }) =>
+        unit === 'bowl' || unit === 'ladle' || unit === 'tablespoon',
+    )
+  )
+    return false;
   const isMeasuredIn = (...units: string[]): boolean =>
     amounts.some(({ unit }) => units.includes(unit ?? ''));
   if (named.food.group !== 'vegetable' || named.mixedWith.length > 0)
     return isFree(named.food);
   if (has(words, 'cooked'))
     return isSaladVegetable(named.food) && !isMeasuredIn('tablespoon');
-  return isSaladVegetable(named.food) || isMeasuredIn('handful', 'leaf');
+  const isRaw =
+    amounts.length === 0 &&
+    words.some(word => is(word, 'dry') || word.text === 'sogus');
+  return (
+    isRaw || isSaladVegetable(named.food) || isMeasuredIn('handful', 'leaf')
+  );
 }
 
 /** "Protein: 60 g, yağ: 40 g" */
@@ -60,7 +84,14 @@ function roleWithoutAmount(
     brackets.some(
       ({ terms }) => terms.length === 1 && has(terms, 'not', 'free'),
     );
-  if (!isBare || isRuledOn || only(words, 'unknown').length > 1) return 'note';
+  // "Çorbalar unsuz" is about every soup.
+  const isKind =
+    term.end - term.start - term.text.length >= 'ler'.length &&
+    term === words[0] &&
+    words.length > 1 &&
+    term.ending !== 'none';
+  if (!isBare || isKind || isRuledOn || only(words, 'unknown').length > 1)
+    return 'note';
   const isCooked =
     has(words, 'cooked', 'ingredient') ||
     food.kind === 'dish' ||
@@ -75,18 +106,25 @@ function roleOfUnknown(
   { words, amounts, atoms }: Phrase,
   sentence: Sentence,
 ): Role {
-  if (has(words, 'not')) return 'note';
+  // "Hedef 4 kilo", "1 su bardağı = 200 ml"
+  const isNoFood =
+    amounts.some(({ unit }) => unit === 'kilo') ||
+    (amounts.length > 1 &&
+      words.length > 0 &&
+      words.every(word => word.text === '='));
+  if (has(words, 'not') || isNoFood) return 'note';
   const isProse =
     sentence.tells || has(words, 'meal', 'code', 'number', 'otherUnit');
-  const unknown = only(words, 'unknown').filter(
-    word => word.text.length > 2,
+  const unknown = words.filter(
+    word => word.doubtful || (is(word, 'unknown') && word.text.length > 2),
   ).length;
-  if (amounts.some(amount => amount.number && amount.unit))
-    return isProse && unknown !== 1 ? 'note' : 'item';
-  const leads =
-    atoms[0] === amounts[0] &&
-    (amounts[0]?.number?.value ?? Infinity) <= LIMITS.count;
-  return leads && !isProse && unknown > 0 && unknown <= LONGEST_UNKNOWN_NAME
+  const isNamed =
+    atoms[0] === amounts[0] && unknown > 0 && unknown <= LONGEST_UNKNOWN_NAME;
+  if (amounts.some(({ number, unit, size }) => number && (unit ?? size)))
+    return isProse && unknown !== 1 && !isNamed ? 'note' : 'item';
+  return isNamed &&
+    !isProse &&
+    (amounts[0]?.number?.value ?? Infinity) <= LIMITS.count
     ? 'item'
     : 'note';
 }
@@ -109,11 +147,16 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
     )
   )
     return 'note';
-  if (!has(words, 'not')) return sentence.isOccasional ? 'aside' : 'item';
-  // In "2 yumurta sarısını yemeyin", what is forbidden may be something else.
-  const forbidsAnother = only(words, 'unknown', 'filler').some(
-    word => word.start > named.term.start,
-  );
+  const [not] = only(words, 'not');
+  // A treat for now and then is no part of the day's menu.
+  if (sentence.isRare && !named.food.group) return 'note';
+  if (!not) return sentence.isOccasional ? 'aside' : 'item';
+  // "2 yumurta sarısını yemeyin" and "120 g balık kızartmayın" forbid something else than the food.
+  const forbidsAnother =
+    !FORBIDS_EATING.test(not.text) ||
+    only(words, 'unknown', 'filler').some(
+      word => word.start > named.term.start,
+    );
   return forbidsAnother && atoms[0] === amounts[0] ? 'aside' : 'note';
 }
 
@@ -126,6 +169,12 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
   const instead = phrases.findIndex(({ words }) => has(words, 'instead'));
   const advisesSwap =
     instead >= 0 && phrases.some(({ words }) => has(words, 'verb'));
+  const clauses = cutBefore(phrases, ({ joiner }) => joiner === 'comma');
+  const reckoned = clauses.filter(clause => clause.some(reckons)).flat();
+  const compares = reckoned.some(isMeasured);
+  const reckoning = new Set(
+    compares ? onFrom(phrases, phrase => phrase === reckoned[0]) : reckoned,
+  );
   // "1 porsiyon meyve: elma, armut" lists what the portion can be.
   let listed: Group | null = null;
   return phrases.map((phrase, at) => {
@@ -133,14 +182,19 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
     const group = phrase.named?.food.group ?? null;
 
     if (isMeasured(phrase))
-      listed =
-        is(phrase.named?.food, 'group') && next?.joiner !== 'and'
-          ? group
-          : null;
+      listed = (
+        is(phrase.named?.food, 'group')
+          ? next?.joiner !== 'and'
+          : is(phrase.atoms[phrase.atoms.length - 1], 'colon')
+      )
+        ? group
+        : null;
     else if (listed && group === listed) return 'note';
 
     if (
       sentence.isGeneral ||
+      reckoning.has(phrase) ||
+      isEquated(phrases[at - 1], phrase) ||
       (advisesSwap && at >= instead) ||
       (at === instead && !opensWithInstead(phrase)) ||
       isFreeFood(phrase)
@@ -155,9 +209,8 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
       ? roleWithAmount(phrase, sentence)
       : roleWithoutAmount(phrase, sentence);
     // "Pilav yerine 4 kaşık bulgur" may be the meal's food, or only a way to swap one.
-    return role === 'item' &&
-      instead >= 0 &&
-      (at === instead || at === instead + 1)
+    const isSwap = instead >= 0 && (at === instead || at === instead + 1);
+    return role === 'item' && (isSwap || compares || isEquated(phrase, next))
       ? 'aside'
       : role;
   });

@@ -1,5 +1,7 @@
 import { isSaladVegetable } from '../counts/named';
-import { has, is, isFree, only } from '../words/terms';
+import { statedIn } from '../counts/weigh';
+import { mayEndSentence } from '../words/endings';
+import { has, is, isFree, isMixed, only, type Term } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
 
@@ -8,13 +10,40 @@ export type Sentence = {
   forbids: boolean;
   /** It has a verb, or reads as advice in some other way. */
   tells: boolean;
-  /** It is about no one meal: a daily habit, an equivalence, a price, a question. */
+  /** It is about no one meal: a daily habit, a recipe, a price, a question. */
   isGeneral: boolean;
   /** Its food is for some days or some cases only. */
   isOccasional: boolean;
+  isRare: boolean;
   namesFree: boolean;
   givesNutrients: boolean;
 };
+
+function endsInVerb(words: Term[]): boolean {
+  const last = words[words.length - 1];
+  return (
+    words.length > 1 &&
+    (last?.text === 'icin' ||
+      (is(last, 'unknown') && mayEndSentence(last.text)))
+  );
+}
+
+/** "1 kg sebzeye 2 kaşık yağ" is for the pot. */
+function isForThePot({ named, amounts, words }: Phrase): boolean {
+  const isSolid = named?.food.group && named.food.group !== 'milk';
+  return (
+    amounts.some(
+      ({ unit, number }) =>
+        isSolid && unit === 'kilo' && (number?.value ?? 1) >= 0.5,
+    ) ||
+    words.some(
+      ({ text }, at) =>
+        /^tencere(ye| yemege)?$/.test(text) ||
+        (text === 'kisilik' &&
+          !/^(1|tek|bir)$/.test(words[at - 1]?.text ?? '')),
+    )
+  );
+}
 
 export function sentenceOf(phrases: Phrase[]): Sentence {
   const words = phrases.flatMap(phrase => phrase.words);
@@ -34,8 +63,19 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
   const hasPreamble =
     has(words, 'verb') && only(leading, 'unknown').length > (permits ? 0 : 1);
   return {
-    forbids: has(words, 'not'),
-    tells: has(words, 'verb', 'sometimes', 'habit', 'instead', 'relative'),
+    forbids: has(words, 'not', 'excluded'),
+    tells:
+      has(
+        words,
+        'verb',
+        'sometimes',
+        'habit',
+        'instead',
+        'relative',
+        'health',
+      ) ||
+      (firstAmount === Infinity &&
+        (endsInVerb(words) || has(words, 'remark', 'section', 'option'))),
     isGeneral:
       asks ||
       hasPrice ||
@@ -43,19 +83,59 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
         only(words, 'verb', 'not', 'unknown').some(
           word => word.text !== 'var',
         )) ||
-      has(words, 'equals') ||
+      (has(leading, 'health') && has(words, 'sometimes', 'section')) ||
+      phrases.some(isForThePot) ||
+      phrases.filter((phrase, at) => isEquated(phrase, phrases[at + 1]))
+        .length > 1 ||
       is(words[0], 'not'),
     isOccasional:
-      isHabit || has(leading, 'sometimes', 'dayWord') || hasPreamble,
+      isHabit || has(leading, 'sometimes', 'dayWord', 'health') || hasPreamble,
+    isRare: has(leading, 'sometimes'),
     namesFree:
       has([...words, ...remarks], 'free') ||
       phrases.some(
         ({ named }) =>
           named && (isFree(named.food) || isSaladVegetable(named.food)),
       ),
-    givesNutrients:
-      has(words, 'otherUnit') && words.some(word => word.text === 'protein'),
+    givesNutrients: (has(words, 'otherUnit') ? words : leading).some(
+      word => word.text === 'protein',
+    ),
   };
+}
+
+/** "1 dilim ekmek = 2 kaşık pilav" gives two measures of one exchange, and no count. */
+export function isEquated(
+  phrase: Phrase | undefined,
+  next: Phrase | undefined,
+): boolean {
+  if (
+    !phrase?.named ||
+    !next?.named ||
+    phrase.named.food.group !== next.named.food.group
+  )
+    return false;
+  const sign = phrase.atoms[phrase.atoms.length - 1];
+  return (
+    is(sign, 'colon') &&
+    sign.text === '=' &&
+    [phrase, next].every(
+      side =>
+        isMeasured(side) &&
+        side.named?.food.kind !== 'dish' &&
+        !statedIn(side.amounts, side.named),
+    )
+  );
+}
+
+/** "1 dilim ekmek sayılır" and "1 dilim çıkarın" prescribe nothing, while "derisini çıkarın" is said of a meal's food. */
+export function reckons({ words }: Phrase): boolean {
+  return words.some((word, at) => {
+    const before = words[at - 1];
+    return (
+      is(word, 'equals') &&
+      !(is(before, 'filler', 'unknown') && /n[iu]$/.test(before.text))
+    );
+  });
 }
 
 /** "Omlet: 2 yumurta", "Et grubu - 60 g peynir", "Yağı alınmış 90 g et". */
@@ -70,7 +150,8 @@ export function labelsNext(phrase: Phrase, next: Phrase | undefined): boolean {
   return (
     isRecipe ||
     food.group === next.named.food.group ||
-    is(phrase.atoms[phrase.atoms.length - 1], 'participle')
+    is(phrase.atoms[phrase.atoms.length - 1], 'participle') ||
+    phrase.words[phrase.words.length - 1]?.text === 'olarak'
   );
 }
 
@@ -88,13 +169,10 @@ export function sumsUp(
   if (
     has(words, 'madeWith') ||
     (joiner === 'none' &&
-      ingredient.named?.term.ending === 'from' &&
-      ingredient.named.food.kind !== 'group')
+      (ingredient.named?.term.ending === 'from' ||
+        is(ingredient.atoms[ingredient.atoms.length - 1], 'measured')) &&
+      ingredient.named?.food.kind !== 'group')
   )
     return true;
-  return (
-    amounts.length === 0 &&
-    food.kind === 'dish' &&
-    Object.keys(food.exchanges).length > 1
-  );
+  return amounts.length === 0 && isMixed(food);
 }

@@ -1,5 +1,5 @@
 import { isSaladVegetable, nameOf } from '../counts/named';
-import { has, isFree } from '../words/terms';
+import { has, isFree, tableIdOf } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
 
@@ -63,8 +63,21 @@ function isForEach({ amounts }: Phrase): boolean {
   return hasSuffix || /^(?!quart).*[ae]r$/.test(number.text);
 }
 
-function borrow(phrase: Phrase, { amounts }: Phrase): Phrase {
-  return { ...phrase, amounts, named: nameOf(phrase.words, amounts) };
+function isDriedFruit({ named }: Phrase): boolean {
+  return named?.food.group === 'fruit' && named.term.text.startsWith('kuru ');
+}
+
+function borrow(phrase: Phrase, lender: Phrase): Phrase {
+  const { amounts } = lender;
+  const named = nameOf(phrase.words, amounts);
+  // In "3 kuru kayısı veya erik", the plums may be dried too.
+  if (
+    named?.food.group === 'fruit' &&
+    isDriedFruit(lender) &&
+    !tableIdOf(named.food).includes('kuru')
+  )
+    named.guessed = true;
+  return { ...phrase, amounts, named };
 }
 
 /** Alternatives share an amount that is written once: "1 bardak süt veya kefir", "Süt / yoğurt: 1 bardak". */

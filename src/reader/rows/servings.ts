@@ -1,8 +1,8 @@
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { Amount } from '../counts/amounts';
-import { type Named, nameOf, tableIdOf } from '../counts/named';
+import { type Named, nameOf } from '../counts/named';
 import { statedIn, weigh } from '../counts/weigh';
-import { has } from '../words/terms';
+import { has, tableIdOf } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import type { Phrase } from './phrases';

@@ -49,11 +49,23 @@ function restateAll(serving: Serving, counts: Row[]): Serving {
   );
 }
 
-/** Gives foods the counts stated for them. Several foods under one count are one row, in `words`. */
+function addsUp(slots: Slot[], { group, count }: Row): boolean {
+  const rows = firstServings(slots).flat();
+  return (
+    rows.every(row => row.group === group) &&
+    sumOf(rows, row => row.count) === count
+  );
+}
+
+/**
+ * Gives foods the counts stated for them. Several foods under one count are one row, in `words`,
+ * unless they are to be kept apart and their own counts add up to it.
+ */
 export function applyCounts(
   counts: Row[],
   slots: Slot[],
   words: string,
+  keepsApart = false,
 ): Slot[] {
   const isOneFood = (slot: Slot): boolean =>
     slot.every(option => option.length === 1);
@@ -64,14 +76,15 @@ export function applyCounts(
 
   const isCovered = (slot: Slot): boolean =>
     counts.length === 1 || counts.some(({ group }) => group === groupOf(slot));
-  const stated = counts.map((count): Slot => {
+  const stated = counts.flatMap((count): Slot[] => {
     const own = slots.filter(
       slot => counts.length === 1 || groupOf(slot) === count.group,
     );
-    const [slot] = own;
-    return slot && own.length === 1 && isOneFood(slot)
-      ? restated(slot, [count])
-      : [[[{ ...count, name: words }]]];
+    if (own.length === 1 && own.every(isOneFood))
+      return own.map(slot => restated(slot, [count]));
+    return keepsApart && addsUp(own, count)
+      ? own
+      : [[[[{ ...count, name: words }]]]];
   });
   return [...stated, ...slots.filter(slot => !isCovered(slot))];
 }
@@ -99,7 +112,12 @@ function runFrom(
   return end < 0 ? ahead : ahead.slice(0, end);
 }
 
-function merged(foods: Part[], counts: Row[], { text }: Context): Slot[] {
+function merged(
+  foods: Part[],
+  counts: Row[],
+  { text }: Context,
+  keepsApart = false,
+): Slot[] {
   const [first, last] = [foods[0]?.phrase, foods[foods.length - 1]?.phrase];
   const end = last?.brackets[0]?.start ?? last?.end;
   const slots = joinOptions(foods.map(part => ({ ...part, extras: [] })));
@@ -107,7 +125,12 @@ function merged(foods: Part[], counts: Row[], { text }: Context): Slot[] {
     .flatMap(part => part.extras)
     .filter(slot => !counts.some(({ group }) => group === groupOf(slot)));
   return [
-    ...applyCounts(counts, slots, tidy(text.slice(first?.start, end))),
+    ...applyCounts(
+      counts,
+      slots,
+      tidy(text.slice(first?.start, end)),
+      keepsApart,
+    ),
     ...extras,
   ];
 }
@@ -216,7 +239,7 @@ export function withStatedCounts(parts: Part[], context: Context): Part[] {
       ...done.splice(done.length - coveredBy(counts, food, done)),
       food,
     ];
-    add(foods[0] ?? food, merged(foods, counts, context));
+    add(foods[0] ?? food, merged(foods, counts, context, true));
     at += trailing.length;
   }
   return done;

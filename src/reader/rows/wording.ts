@@ -46,6 +46,7 @@ function isNameWord(atom: Atom | undefined): boolean {
     'filler',
     'cooked',
     'participle',
+    'excluded',
     'madeWith',
     'dry',
     'unknown',

@@ -63,6 +63,7 @@ export const RULES_OF_THUMB: {
 }[] = [
   { foods: 'kofte', usual: { piece: 1 }, rough: { portion: 1 / 4 } },
   { foods: 'yumurta-aki', rough: { piece: 2 } },
+  { foods: 'karides', rough: { piece: 5 } },
   {
     foods: 'ton-baligi-konserve-light, sardalya-konserve',
     rough: { pack: 1 / 2, piece: 1 / 2 },
@@ -115,6 +116,11 @@ export const RULES_OF_THUMB: {
   },
   { foods: 'tost-ekmegi, glutensiz-ekmek', usual: { slice: 1 } },
   { foods: 'etimek-kizarmis-kuru-ekmek', usual: { slice: 2, piece: 2 } },
+  {
+    foods: 'tam-bugday-makarna, esmer-pirinc, patates-puresi',
+    rough: { tablespoon: 2 },
+  },
+  { foods: 'ramazan-pidesi', rough: { piece: 1 / 8 } },
   { foods: 'leblebi', rough: { handful: 1, piece: 40 } },
   {
     foods: 'biskuvi-tuzlu-diyet, tuzlu-biskuvi, kepekli-tatli-biskuvi',
@@ -149,6 +155,7 @@ export const RULES_OF_THUMB: {
     foods: 'kuru-uzum, kuru-dut, kuru-kayisi',
     rough: { handful: 1 / 2, piece: 20 },
   },
+  { foods: 'hunnap-taze', rough: { piece: 6 } },
   { foods: 'dut, yaban-mersini, kizilcik', rough: { piece: 20, handful: 2 } },
   {
     foods: 'fruit',

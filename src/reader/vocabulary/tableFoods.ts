@@ -6,9 +6,12 @@ export const GROUP_NAMES: Record<Group, { food: string; names: string }> = {
   milk: { food: 'sut-tam-yagli', names: 'süt, milk, dairy' },
   vegetable: {
     food: 'sebze-yemegi-pismis',
-    names: 'sebze, sbz, vegetable, veg, veggie',
+    names: 'sebze, sbz, kış sebzesi, vegetable, veg, veggie',
   },
-  fruit: { food: 'elma', names: 'meyve, meyva, myv, fruit' },
+  fruit: {
+    food: 'elma',
+    names: 'meyve, meyva, myv, yaş meyve, kış meyvesi, fruit',
+  },
   bread: {
     food: 'beyaz-ekmek',
     names:
@@ -21,15 +24,15 @@ export const GROUP_NAMES: Record<Group, { food: string; names: string }> = {
 export const OTHER_NAMES: Record<string, string> = {
   'sut-tam-yagli': 'inek sütü, whole milk',
   'sut-yagsiz': 'skim, skim milk',
-  yogurt: 'yoghurt',
+  yogurt: 'yoghurt, yoort, yğrt, yourt',
   'probiyotik-yogurt-sade': 'activia',
-  kofte: 'ızgara köfte, dana köfte',
+  kofte: 'ızgara köfte, dana köfte, kft',
   'kusbasi-et': `kuşbaşı, kırmızı et, dana, dana eti, sığır eti, dana kuşbaşı, et şiş, beef, red meat, veal`,
   kiyma: 'dana kıyma, mince, ground beef',
   biftek: 'bonfile, antrikot, kontrfile, steak, sirloin',
   pirzola: 'kuzu pirzola, lamb chop',
   'tavuk-gogsu-derisiz': `tavuk, tavuk eti, tavuk göğüs, göğüs eti, göğüs, piliç, beyaz et, tavuk şiş,
-    tavuk fileto, tavuk bonfile, chicken`,
+    tavuk fileto, tavuk bonfile, chicken, tvk`,
   'tavuk-baget-kemiksiz':
     'baget, but, tavuk but, tavuk budu, drumstick, chicken thigh, chicken leg',
   'hindi-eti-derisiz': 'hindi, hindi göğsü, hindi göğüs, turkey breast',
@@ -40,10 +43,10 @@ export const OTHER_NAMES: Record<string, string> = {
   'ton-baligi-konserve-light': 'ton, tonbalığı, tuna fish',
   'kuzu-eti-but': 'kuzu, koyun eti, kuzu şiş',
   'dana-cigeri': 'ciğer, karaciğer, liver',
-  yumurta: 'yum, ymrt, tavuk yumurtası',
+  yumurta: 'yum, ymrt, tavuk yumurtası, omega 3 yumurta',
   'yumurta-aki': 'yumurta beyazı, yumurtanın beyazı, yumurtanın akı',
   'beyaz-peynir':
-    'peynir, b peynir, peyn, inek peyniri, feta, feta cheese, cheese',
+    'peynir, b peynir, peyn, inek peyniri, feta, feta cheese, cheese, penir',
   'kasar-peyniri': 'kaşar, eski kaşar, taze kaşar',
   'lor-peyniri': 'lor',
   cokelek: 'çökelek peyniri',
@@ -56,9 +59,9 @@ export const OTHER_NAMES: Record<string, string> = {
   'gravyer-peyniri': 'gravyer',
   mozzarella: 'mozarella, mozzarella peyniri, mozzarella cheese',
   'tam-bugday-ekmegi': `tam buğday, tb ekmeği, t b ekmeği, t buğday ekmeği, buğday ekmeği, whole wheat bread,
-    wholewheat bread, whole wheat toast, wholemeal toast`,
+    wholewheat bread, whole wheat toast, wholemeal toast, tbe, tam buğday unlu ekmek`,
   'cavdar-ekmegi': 'çavdar, tam çavdar, tam çavdar ekmeği, rye toast',
-  'kepekli-ekmek': 'kepek ekmeği',
+  'kepekli-ekmek': 'kepek ekmeği, kepek',
   'tost-ekmegi': 'toast',
   lavas: 'lavaş ekmeği, tam buğday lavaş',
   'hamburger-ekmegi-kucuk': 'bun, hamburger bun, sandwich bun',
@@ -72,9 +75,10 @@ export const OTHER_NAMES: Record<string, string> = {
   leblebi: 'sarı leblebi, beyaz leblebi',
   'patlamis-misir-yagsiz': 'mısır patlağı, patlak mısır',
   'patates-puresi': 'püre',
-  'yulaf-ezmesi': 'yulaf, oat, oatmeal',
+  'yulaf-ezmesi': 'yulaf, oat, oatmeal, porridge oat',
   'bugday-unu': 'un, tam buğday unu, flour',
-  'pirinc-pilavi': 'pilav, pirinç, rice',
+  'pirinc-pilavi': `pilav, pirinç, rice, basmati pirinç, basmati pirinç pilavı, basmati pilavı, basmati rice,
+    baldo pirinç, yasemin pirinci`,
   'bulgur-pilavi': 'bulgur',
   makarna: 'spagetti, spaghetti, penne, macaroni',
   eriste: 'noodle',
@@ -90,7 +94,8 @@ export const OTHER_NAMES: Record<string, string> = {
   kinoa: 'kinoa pilavı',
   karabugday: 'greçka, kara buğday, karabuğday pilavı',
   'esmer-pirinc': 'kepekli pirinç, esmer pirinç pilavı',
-  'tam-bugday-makarna': 'kepekli makarna, whole wheat pasta',
+  'tam-bugday-makarna': `kepekli makarna, whole wheat pasta, tam tahıllı makarna, wholemeal pasta,
+    wholewheat pasta`,
   'bezelye-ic': 'pea',
   'misir-taze': 'süt mısır, corn, sweetcorn',
   'sebze-yemegi-pismis': 'sebze yem, sebze y',
@@ -106,11 +111,13 @@ export const OTHER_NAMES: Record<string, string> = {
   'beyaz-lahana': 'lahana, kapuska, cabbage',
   'kirmizi-lahana': 'mor lahana',
   'bruksel-lahanasi': 'brüksel',
-  kabak: 'sakız kabağı, zucchini, squash',
+  kabak:
+    'sakız kabağı, zucchini, squash, kabak spagetti, kabak makarnası, courgette',
   'bal-kabagi': 'balkabağı',
   'kirmizi-pancar': 'pancar, beet',
   patlican: 'eggplant',
-  'taze-fasulye': 'yeşil fasulye, t fasulye, ayşe kadın, green bean',
+  'taze-fasulye':
+    'yeşil fasulye, t fasulye, ayşe kadın, green bean, taze fasülye, çalı fasulyesi',
   mantar: 'mushroom',
   'taze-bakla': 'bakla',
   'enginar-canak': 'enginar çanağı, enginar kalbi, artichoke',
@@ -124,17 +131,19 @@ export const OTHER_NAMES: Record<string, string> = {
   'murdum-erigi': 'mürdüm, mor erik',
   'kirmizi-erik': 'plum',
   kavun: 'cantaloupe, honeydew',
-  uzum: 'grape',
+  uzum: 'grape, yaş üzüm',
   ahududu: 'frambuaz',
   dut: 'karadut, kara dut',
   'yaban-mersini': 'yabanmersini',
   yenidunya: 'yeni dünya, malta eriği',
   'trabzon-hurmasi': 'cennet hurması, cennet elması',
   'hurma-kuru': 'kuru hurma, medine hurması, date',
-  'kuru-kayisi':
-    'gün kurusu, günkurusu, gün kurusu kayısı, kayısı kurusu, k kayısı',
-  'kuru-uzum': 'üzüm kurusu, kuru siyah üzüm, raisin, sultana',
-  'kuru-erik': 'erik kurusu, kuru mürdüm, kuru mürdüm eriği, prune, dried plum',
+  'kuru-kayisi': `gün kurusu, günkurusu, gün kurusu kayısı, kayısı kurusu, k kayısı, kuru kaysı,
+    sarı kuru kayısı`,
+  'kuru-uzum':
+    'üzüm kurusu, kuru siyah üzüm, raisin, sultana, kuş üzümü, currant, k üzüm',
+  'kuru-erik':
+    'erik kurusu, kuru mürdüm, kuru mürdüm eriği, prune, dried plum, k erik',
   zeytinyagi: 'zeytinyağ, zeytin yağı, z yağı, zyağı, zyağ, zy, zyt yağı',
   'sivi-yag-bitkisel': 'sıvıyağ, bitkisel yağ, oil',
   'aycicek-yagi': 'ayçiçeği yağı, ayçiçekyağı',
@@ -151,6 +160,15 @@ export const OTHER_NAMES: Record<string, string> = {
   'chia-tohumu': 'chia, çiya, çiya tohumu',
   'fistik-ezmesi': 'yer fıstığı ezmesi',
   mayonez: 'mayo',
+  kayisi: 'kaysı',
+  pirasa: 'prasa',
+  karnabahar:
+    'karnıbahar, karnabahar pilavı, karnabahar püresi, cauliflower rice',
+  'kuru-incir': 'k incir',
+  corba: 'çrb, çor',
+  muz: 'ham muz',
+  avokado: 'avokado ezmesi',
+  'incir-taze': 'yaş incir',
 };
 
 /** Foods that the table lacks, but that dietitians measure just like one that it has. */
@@ -159,21 +177,24 @@ export const COUNTED_ALIKE: Record<string, string> = {
     köy ekmeği, siyez, siyez ekmeği, ekşi maya, ekşi maya ekmek, ekşi mayalı ekmek, karabuğday ekmeği,
     karakılçık ekmeği, ruşeymli ekmek, trabzon ekmeği, sourdough, brown bread, multigrain bread`,
   'beyaz-peynir': `köy peyniri, urfa peyniri, antep peyniri, çerkez peyniri, sepet peyniri, mihaliç,
-    mihaliç peyniri, tel peynir, civil peyniri, kaşkaval, gouda, edam, rokfor, swiss cheese, string cheese`,
+    mihaliç peyniri, tel peynir, civil peyniri, kaşkaval, gouda, edam, rokfor, swiss cheese, string cheese,
+    burgu peyniri, yörük peyniri, lavaş peyniri, abaza peyniri, van peyniri, brie, emmental`,
   'kasar-peyniri': 'parmesan, tost peyniri',
   'lor-peyniri': 'ricotta, cottage cheese',
   kofte: 'tavuk köfte, hindi köfte, inegöl köfte, kasap köfte, turkey meatball',
-  'kusbasi-et': 'rosto, döner, kavurma, tandır, pork, ham, roast beef',
+  'kusbasi-et': `rosto, döner, kavurma, tandır, pork, ham, roast beef, külbastı, nuar, incik, keçi eti`,
   balik: `sardalye, çinekop, dil balığı, tekir, orkinos, kılıç balığı, kalamar, cod, tilapia, haddock,
-    halibut, prawn`,
+    halibut, prawn, mercan, karagöz, sarıkanat, zargana, lagos, minekop, kolyoz, fener balığı, ahtapot, sole,
+    hake, herring`,
   corba: `sebze çorbası, tavuk çorbası, tavuk suyu çorba, et suyu çorba, brokoli çorbası, mantar çorbası,
-    kabak çorbası, düğün çorbası, ayran aşı, toyga, minestrone`,
+    kabak çorbası, düğün çorbası, ayran aşı, toyga, minestrone, tavuk suyu çorbası, arabaşı, arabaşı çorbası,
+    mahluta`,
   'bulgur-pilavi':
     'şehriye, arpa şehriye, şehriye pilavı, firik, firik pilavı, basmati, barley',
-  nohut:
-    'baklagil, kurubaklagil, kuru baklagil, bakliyat, kuru bakliyat, meksika fasulyesi, maş, maş fasulyesi, legume',
-  'sebze-yemegi-pismis':
-    'türlü, şakşuka, ot yemeği, ot kavurması, madımak, şevketi bostan, ratatouille',
+  nohut: `baklagil, kurubaklagil, kuru baklagil, bakliyat, kuru bakliyat, meksika fasulyesi, maş,
+    maş fasulyesi, legume, butter bean, black bean, baked bean, cannellini`,
+  'sebze-yemegi-pismis': `türlü, şakşuka, ot yemeği, ot kavurması, madımak, şevketi bostan, ratatouille,
+    sebze püresi, sebze garnitür, kenger, radika, turp otu, arapsaçı, cibes`,
   'yulaf-ezmesi': 'yulaf kepeği, yulaf unu',
   'sut-tam-yagli': 'buttermilk',
   'sivi-yag-bitkisel':
@@ -183,7 +204,7 @@ export const COUNTED_ALIKE: Record<string, string> = {
 
 /** Foods that are only roughly like one of the table's. Their rows are flagged. */
 export const ROUGHLY_ALIKE: Record<string, string> = {
-  'taze-fasulye': 'fasulye',
+  'taze-fasulye': 'fasulye, fasülye',
   yogurt: 'meyveli yoğurt, quark, kuark, skyr, greek yogurt',
   'suzme-yogurt': 'haydari, tzatziki',
   'krem-peynir': 'labne, labne peyniri, labneh',
@@ -194,25 +215,40 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
     'granola, gevrek, kahvaltılık gevrek, tahıl gevreği, nesfit, cereal, bran flakes',
   lavas:
     'tortilla, corn tortilla, pita, pitta, chapati, roti, roll, dinner roll, roll ekmek',
-  'yulaf-ezmesi': 'yulaf lapası, porridge, grits',
+  'yulaf-ezmesi': `yulaf lapası, porridge, grits, ruşeym, buğday ruşeymi, buğday kepeği, lifalif, overnight oat`,
   nohut: 'humus, fava, piyaz, hummus, edamame',
-  badem: 'kuruyemiş, kuru yemiş, çerez, nut, seed',
+  badem: 'kuruyemiş, kuru yemiş, çerez, nut, seed, kayısı çekirdeği',
   'kuru-kayisi': 'kuru meyve, meyve kurusu, dried fruit',
-  'kuru-uzum': 'kuş üzümü, turna yemişi, kuru yaban mersini, cranberry',
-  'portakal-suyu':
-    'meyve suyu, vişne suyu, üzüm suyu, greyfurt suyu, şeftali suyu, kayısı suyu, juice',
+  'kuru-uzum':
+    'kuş üzümü, turna yemişi, kuru yaban mersini, cranberry, goji, goji berry',
+  'portakal-suyu': `meyve suyu, vişne suyu, üzüm suyu, greyfurt suyu, şeftali suyu, kayısı suyu, juice,
+    mandalina suyu, karpuz suyu, ananas suyu, karadut suyu`,
   'yaban-mersini': 'orman meyvesi, kırmızı meyve, berry',
-  'keten-tohumu':
-    'hindistan cevizi, haşhaş, zeytin ezmesi, coconut, dressing, salad dressing, vinaigrette, sour cream',
+  'keten-tohumu': `hindistan cevizi, haşhaş, zeytin ezmesi, coconut, dressing, salad dressing, vinaigrette,
+    sour cream, pesto, pesto sos, badem unu, fındık unu, hindistan cevizi unu, kenevir tohumu, guacamole`,
   pastirma: 'füme, hindi füme, füme hindi, füme et, dana füme, jambon, salam',
   kereviz: 'yer elması, yerelması',
+  'havuc-suyu': 'sebze suyu, pancar suyu',
+  elma: 'elma püresi, meyve püresi, ejder meyvesi, pitaya, çarkıfelek, passion fruit',
+  yenidunya: 'muşmula, kumkuat, kamkat, liçi, lychee',
+  kiraz: 'iğde, alıç, altın çilek',
+  ananas: 'pomelo',
+  'kuru-incir':
+    'medjoul, medjool, medjoul hurma, medjool hurma, kudüs hurması, medjool date',
+  'kuru-elma': 'elma cipsi, meyve cipsi',
+  galeta: 'weetabix, ryvita',
+  'ceviz-ici':
+    'pekan, pekan cevizi, pikan cevizi, brezilya cevizi, makademya, pecan, brazil nut',
+  hamsi: 'midye, mussel',
+  'tavuk-baget-kemiksiz':
+    'kanat, tavuk kanat, nugget, chicken nugget, chicken wing, fish finger',
+  'tofu-sert': 'soya kıyması, tempeh, seitan',
+  yumurta: 'yumurta sarısı, egg yolk',
+  'sut-tam-yagli':
+    'kakaolu süt, protein süt, proteinli süt, aromalı süt, chocolate milk',
+  'sebze-yemegi-pismis': `sulu yemek, ana yemek, ev yemeği, pirinçli ıspanak, pirinçli pırasa,
+    pirinçli semizotu, bulgurlu ıspanak, bulgurlu semizotu, portakallı kereviz, tencere yemeği`,
 };
-
-/** After another food, these name what the whole is: "brokoli çorbası", "chicken soup". */
-export const HEAD_WORDS = `çorba, ekmek, pilav, makarna, köfte, döner, pirzola, biftek, bonfile, kıyma, kuşbaşı, füme, but, ciğer, kavurma, salam, jambon, külbastı, tortilla, grissini, etimek, simit, yufka, bazlama, erişte, pide, wasa,
-  lavaş, yoğurt, salata, çay, kahve, bisküvi, kraker, galeta, gevrek,
-  kek, bar, reçel, turşu, sos, soup, bread, toast, salad, tea, juice, oil, cracker, cereal, cake, pie,
-  jam, yogurt, cheese, meatball, steak, chop`;
 
 /** What a group's initials most often mean, in a list that gives no key. Such rows are flagged. */
 export const USUAL_LETTERS = {
@@ -225,26 +261,3 @@ export const USUAL_LETTERS = {
   mey: 'meyve',
   y: 'yağ',
 };
-
-const HALF_FAT =
-  'yarım yağlı, y yağlı, yarı yağlı, az yağlı, low fat, lowfat, half fat, reduced fat, semi skimmed';
-const FAT_FREE =
-  'yağsız, light, layt, diyet, nonfat, non fat, fat free, skimmed';
-const DRIED = 'kuru, kurutulmuş, kurusu, dried';
-
-/** Words that, before or after a table food, make it another: "kaşar (light)", "kurutulmuş incir". */
-export const VARIANTS: [food: string, words: string, becomes: string][] = [
-  ['sut-tam-yagli', HALF_FAT, 'sut-yarim-yagli'],
-  ['sut-tam-yagli', FAT_FREE, 'sut-yagsiz'],
-  ['sut-tam-yagli', 'tam yağlı, whole', 'sut-tam-yagli'],
-  ['yogurt', HALF_FAT, 'yogurt-yarim-yagli'],
-  ['yogurt', FAT_FREE, 'yogurt-yagsiz'],
-  ['beyaz-peynir', `${HALF_FAT}, light`, 'beyaz-peynir-yarim-yagli'],
-  ['kasar-peyniri', `${HALF_FAT}, ${FAT_FREE}`, 'kasar-peyniri-light'],
-  ['kayisi', DRIED, 'kuru-kayisi'],
-  ['incir-taze', DRIED, 'kuru-incir'],
-  ['uzum', DRIED, 'kuru-uzum'],
-  ['yesil-erik', DRIED, 'kuru-erik'],
-  ['dut', DRIED, 'kuru-dut'],
-  ['elma', DRIED, 'kuru-elma'],
-];

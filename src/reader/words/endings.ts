@@ -8,11 +8,11 @@ const ENDINGS = {
     'i u si su yi yu leri lari ni nu ini unu sini sunu niz nuz iniz unuz miz muz imiz umuz',
   at: 'de da te ta nde nda inde inda unde unda sinde sinda lerde larda lerinde larinda nizda nizde inizde',
   from: 'den dan ten tan nden ndan inden indan unden undan sinden sindan lerden lardan lerinden larindan',
-  with: 'le la yle yla iyle iyla uyla siyle siyla lerle larla',
+  with: 'le la yle yla iyle iyla uyla siyle siyla lerle larla nizle nizla inizle inizla unuzle unuzla',
   having: 'li lu',
   lacking: 'siz suz',
   other: `e a ye ya ne na ine ina una sine sina lere lara in un nin nun inin unun sinin lerin larin nizi
-    inizi unuzu niza nize inize unuza deki daki teki taki ndeki ndaki indeki sindaki ki`,
+    inizi nizin inizin unuzun unuzu niza nize inize unuza deki daki teki taki ndeki ndaki indeki sindaki ki`,
 };
 export type Ending = keyof typeof ENDINGS | 'none';
 
@@ -64,12 +64,19 @@ const VERB_ENDINGS: [RegExp, VerbKind][] = [
   ],
   // alalım, tüketiniz, deneyin, almak
   [
-    /..([ae]lim|[iu]n[iu]z|[ae]yin|[dt][iu][rm]|[iu]rs[iu]n|(?<!ek|ye)m[ae]k)$/,
+    /..([ae]lim|[iu]n[iu]z|[ae]yin|[dt][iu][rm]|[aeiu]rs[iu]n([iu]z)?|(?<!ek|ye)m[ae]k)$/,
     'verb',
   ],
+  // kremasız, mayasız
+  [/...s[iu]z$/, 'filler'],
   // soyulmuş, doğrayıp, eklemeden
   [/...(m[iu]s|[iu]p|[ae]r[ae]k|m[ae]d[ae]n)$/, 'participle'],
 ];
+
+/** These endings show a verb only at the end of a sentence: bekletilir, pişsin, kestik, ayıklayın. */
+export function mayEndSentence(word: string): boolean {
+  return /...([^aeiou][aeiu]r|[iu]n|[dt][iu]k?)$/.test(word.slice(-8));
+}
 
 export function verbKindOf(word: string): VerbKind | null {
   const tail = word.slice(-16);

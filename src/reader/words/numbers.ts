@@ -17,7 +17,7 @@ function isSpelled(term: Term): boolean {
   return /^[a-z]/.test(term.text);
 }
 
-function rangeOf(low: NumberTerm, high: NumberTerm): NumberTerm {
+export function rangeOf(low: NumberTerm, high: NumberTerm): NumberTerm {
   return {
     ...low,
     end: high.end,
@@ -130,7 +130,7 @@ export function joinNumbers(terms: Term[]): Term[] {
     // English "egg on toast", not the Turkish ten.
     else if (
       term.text === 'on' &&
-      is(last, 'food') &&
+      (is(last, 'food') || /^(the|a|your)$/.test(next?.text ?? '')) &&
       !is(next, 'number', 'unit')
     )
       joined.push({ ...term, kind: 'with' });

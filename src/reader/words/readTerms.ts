@@ -41,7 +41,7 @@ function mendBreaks(tokens: Token[]): Token[] {
       token.kind === 'word' &&
       (isUnknown(last.text) || isUnknown(token.text));
     const text = mayBeOne ? last.text + token.text : '';
-    if (last && text.length > 4 && isWholeWord(text, last.text))
+    if (last && text.length > 3 && isWholeWord(text, last.text))
       mended.splice(-1, 1, { ...last, text, end: token.end });
     else mended.push(token);
   }
@@ -50,7 +50,9 @@ function mendBreaks(tokens: Token[]): Token[] {
 
 function isWholeWord(joined: string, firstPart: string): boolean {
   return knownStems(joined).some(
-    ({ word }) => word.length > firstPart.length + 1,
+    ({ word }) =>
+      word.length > firstPart.length + 1 ||
+      (word === joined && knownStems(firstPart).length === 0),
   );
 }
 

@@ -1,6 +1,6 @@
 import { fold } from '../../../core/helpers/text.helper';
 
-import { knownStems } from './lexicon';
+import { knownStems, matchName } from './lexicon';
 import type { Span } from './tokens';
 
 const DIGIT_FOR: Record<string, string> = {
@@ -15,6 +15,9 @@ const LETTER_FOR: Record<string, string> = {
   '0': 'o',
   '1': 'i',
   '5': 's',
+  '6': 'o',
+  '9': 'g',
+  '¢': 'c',
   $: 's',
   '§': 's',
   '!': 'i',
@@ -25,17 +28,29 @@ const CLOCK =
 const NUMBER =
   /(?<![\p{L}\d])(?:[Ilıİ](?=\/\d|,5)|[IlıİSZ][\dOo]{1,2}|\d{1,2}[OoS]{1,2}|\d[OoIl]\d)(?=(?:gr?|ml|GR?|ML)?(?![\p{L}\d]|\.\p{L}))/gu;
 const IN_WORD =
-  /[05$§!](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
+  /[05$§!¢](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
 
-const WORD_WITH_ONE =
-  /(?<![\p{L}\d])(?=\p{L}{0,12}1)[\p{L}1]{4,14}(?![\p{L}\d])/gu;
+const GRAMS = /(?<=\d[05] )[9qe]r(?!\p{L})/gu;
+const MILLILITRES = /(?<=\d[05] ?)m[1iI|](?![\p{L}\d?])/gu;
 
-/** "1zgara" and "portaka1" are words, while "1elma" and "ekmek1" hold a count. */
-function withoutOnes(written: string): string {
+const WORD_WITH_DIGIT =
+  /(?<![\p{L}\d])(?=\p{L}{0,12}[169])[\p{L}169]{3,14}(?![\p{L}\d])/gu;
+
+/** "1zgara" and "yo9urt" are words, while "1elma" and "ekmek1" hold a count. */
+function withoutDigits(written: string): string {
   const isKnown = (word: string): boolean => knownStems(fold(word)).length > 0;
-  if (isKnown(written.replace(/^1+|1+$/g, ''))) return written;
+  const letters = written.replace(/^\d+|\d+$/g, '');
+  if (
+    letters.length < 2 ||
+    matchName(at => (at === 0 ? knownStems(fold(letters)) : []))
+  )
+    return written;
+  const lettered = written.replace(
+    /[69]/g,
+    digit => LETTER_FOR[digit] ?? digit,
+  );
   return (
-    ['i', 'l'].map(letter => written.replace(/1/g, letter)).find(isKnown) ??
+    ['i', 'l'].map(letter => lettered.replace(/1/g, letter)).find(isKnown) ??
     written
   );
 }
@@ -61,9 +76,11 @@ export function mendSlips(text: string): { text: string; doubts: Span[] } {
   };
   return {
     text: text
-      .replace(WORD_WITH_ONE, withoutOnes)
+      .replace(WORD_WITH_DIGIT, withoutDigits)
       .replace(CLOCK, mend)
       .replace(NUMBER, mend)
+      .replace(GRAMS, 'gr')
+      .replace(MILLILITRES, 'ml')
       .replace(IN_WORD, slip => LETTER_FOR[slip] ?? slip),
     doubts,
   };

@@ -13,8 +13,25 @@ function shapeOf(word: string): string {
   return word
     .replace(/rn/g, 'm')
     .replace(/ii|[lu]/g, 'i')
-    .replace(/[gq]/g, 'c');
+    .replace(/[gq]/g, 'c')
+    .replace(/v/g, 'y');
 }
+
+/** Slips that leave no doubt of the word, once undone: a doubled key, "ri" for n, "d" for ğ. */
+const UNDOINGS: [RegExp, string][] = [
+  [/l$/, 'i'],
+  [/rn/g, 'm'],
+  [/c(?=[^c]*$)/, 'e'],
+  [/(?<=..)in(?=..)/, 'm'],
+  [/(?<=.)h/, 'li'],
+  [/(?<=[aeiou])d/, 'g'],
+  [/(?<=...)g|(?<=.)g(?=..)/, 's'],
+  [/ri(?!.*ri)/, 'n'],
+  [/ri/, 'n'],
+  [/lc/, 'k'],
+  [/(?<=.)ti/, 'u'],
+  [/(.)\1/, '$1'],
+];
 
 type Index = { byShape: Map<string, string>; byEdge: Map<string, string[]> };
 let index: Index | undefined;
@@ -57,12 +74,9 @@ function isOneSlipFrom(a: string, b: string): boolean {
 }
 
 function byShape(word: string, { byShape: known }: Index): Stem[] {
-  return [
-    word,
-    word.replace(/l$/, 'i').replace(/rn/g, 'm'),
-    word.replace(/c(?=[^c]*$)/, 'e'),
-    word.replace(/(?<=..)in(?=..)/, 'm'),
-  ]
+  const undone = UNDOINGS.map(([slip, right]) => word.replace(slip, right));
+  return [...new Set([word, ...undone])]
+    .filter(reading => reading.length > 2)
     .flatMap(stemsOf)
     .filter(
       stem => stem.ending === 'none' || stem.word.length >= SHORTEST_GUESS,
@@ -87,7 +101,7 @@ function pieceOf(word: string): Piece {
   return { length: word.length, stems: knownStems(word), guessed: false };
 }
 
-/** "incedilim" is two words. Only the last may have an ending, and few are shorter than three letters. */
+/** "incedilim" is two words. Only the last may have a case ending, and few are shorter than three letters. */
 function unglue(word: string, piecesLeft = 4): Piece[] | null {
   const whole = pieceOf(word);
   if (whole.stems.some(stem => stem.word.length > 2 || word === 'et'))
@@ -95,8 +109,12 @@ function unglue(word: string, piecesLeft = 4): Piece[] | null {
   for (let cut = word.length - 2; piecesLeft > 1 && cut >= 2; cut--) {
     const first = word.slice(0, cut);
     if (
-      !WORDS.has(first) ||
-      (cut === 2 && !/su|on|gr|yk|tk|sb|kk|uc|ml/.test(first))
+      !(
+        WORDS.has(first) ||
+        (/(l[iu]|s[iu]z)$/.test(first) &&
+          knownStems(first).some(stem => stem.word.length > 2))
+      ) ||
+      (cut === 2 && !/su|on|gr|yk|tk|sb|kk|uc|ml|cc/.test(first))
     )
       continue;
     const rest = unglue(word.slice(cut), piecesLeft - 1);
@@ -128,16 +146,18 @@ function work(word: string): Piece[] {
     whole.stems.length > 0 ||
     word.length > LONGEST_WORD ||
     word.length < 3 ||
-    verbKindOf(word)
+    // "Ckmek" and "yeşilmercimek" only look like verbs.
+    (verbKindOf(word) && !/(m[ae][kz]|m[iu]s|s[iu]z)$/.test(word))
   )
     return [whole];
   index ??= buildIndex();
   const shaped = byShape(word, index);
   if (shaped.length > 0) return [{ ...whole, stems: shaped }];
-  return (
-    withLeadingDigit(word) ??
-    unglue(word) ?? [{ ...whole, stems: bySlip(word, index), guessed: true }]
-  );
+  const guess = { ...whole, stems: bySlip(word, index), guessed: true };
+  // "Mondalina" is a fruit, though it comes apart into known words too.
+  const isFood =
+    matchName(at => (at === 0 ? guess.stems : []))?.meaning.kind === 'food';
+  return withLeadingDigit(word) ?? (isFood ? null : unglue(word)) ?? [guess];
 }
 
 const remembered = new Map<string, Piece[]>();

@@ -38,7 +38,16 @@ export type Meaning =
       upTo?: { value: number; gap: Span };
     }
   | { kind: 'ordinal' | 'share'; value: number }
-  | { kind: Marker | Mark | 'otherUnit' | 'code' | 'participle' | 'unknown' };
+  | {
+      kind:
+        | Marker
+        | Mark
+        | 'otherUnit'
+        | 'code'
+        | 'participle'
+        | 'excluded'
+        | 'unknown';
+    };
 
 /** A word, phrase, number or mark, with what it means. */
 export type Term = Meaning &
@@ -95,6 +104,14 @@ export function isMark(term: { kind: string } | undefined): boolean {
 
 export function isFree(food: KnownFood): boolean {
   return food.kind === 'free' || food.kind === 'salad';
+}
+
+export function tableIdOf(food: KnownFood): string {
+  return 'like' in food ? food.like.id : '';
+}
+
+export function isMixed(food: KnownFood): boolean {
+  return food.kind === 'dish' && Object.keys(food.exchanges).length > 1;
 }
 
 /** The group that a bare word such as "ekmek" or "fruit" names. */

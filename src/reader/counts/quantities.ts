@@ -1,0 +1,109 @@
+import type { PortionSize } from '../../../core/schemas/basics.schema';
+import type { FlagReason } from '../../../core/schemas/list.schema';
+import { has, type MeasuredFood, only, type Term } from '../words/terms';
+
+import type { Amount } from './amounts';
+import { divide, type Quantity, type Share } from './divide';
+
+/** A bare number this high is more often grams than pieces or exchanges: "Tavuk 120". */
+export const FEWEST_GRAMS = 20;
+const MOST_EXCHANGES_IN_PIECES = 8;
+
+/** Each measure that a row gives of its food. With none, that is one portion. */
+export function quantitiesOf(amounts: Amount[], words: Term[]): Quantity[] {
+  const share = only(words, 'share')[0]?.value ?? 1;
+  const loneUnit = amounts.find(({ number, unit }) => !number && unit)?.unit;
+  const loneSize =
+    amounts.find(({ number, unit }) => !number && !unit)?.size ?? null;
+  const state = has(words, 'dry')
+    ? 'dry'
+    : has(words, 'cooked')
+      ? 'cooked'
+      : null;
+  const numbered = amounts.filter(amount => amount.number);
+  const quantities = (numbered.length > 0 ? numbered : amounts.slice(0, 1)).map(
+    ({ number, unit, size }): Quantity => ({
+      value: (number?.value ?? 1) * share,
+      unit: unit ?? loneUnit ?? 'piece',
+      size: size ?? loneSize,
+      state,
+    }),
+  );
+  return quantities.length > 0
+    ? quantities
+    : [
+        {
+          value: share,
+          unit: share < 1 ? 'piece' : 'portion',
+          size: null,
+          state,
+        },
+      ];
+}
+
+function shareOf(
+  quantity: Quantity,
+  { like, group }: MeasuredFood,
+  size: PortionSize,
+): Share {
+  const share = divide(quantity, like, size);
+  const { unit, value } = quantity;
+  if (
+    unit === 'piece' &&
+    value >= FEWEST_GRAMS &&
+    share.exchanges > MOST_EXCHANGES_IN_PIECES
+  )
+    return {
+      ...divide({ ...quantity, unit: 'gram' }, like, size),
+      sure: false,
+    };
+  // "ÇK" is a çorba kaşığı to some, and only fats are measured by the çay kaşığı.
+  return unit === 'teaSpoon' && group !== 'fat'
+    ? { ...share, sure: false }
+    : share;
+}
+
+function agree(one: number, other: number): boolean {
+  return Math.abs(other - one) <= Math.max(one / 4, 0.75 * Math.min(1, one));
+}
+
+/** What the measures of one food come to together: "1 kase (200 g)". The first sure one counts. */
+export function weighFood(
+  food: MeasuredFood,
+  quantities: Quantity[],
+  size: PortionSize,
+): { exchanges: number; flag: FlagReason | null } {
+  const shares = quantities.map(quantity => ({
+    quantity,
+    ...shareOf(quantity, food, size),
+  }));
+  const weight = shares.find(({ quantity }) => quantity.unit === 'gram');
+  const several = shares.find(
+    ({ quantity }) =>
+      quantity.value > 1 && /piece|slice|pack|portion/.test(quantity.unit),
+  );
+  // In "2 kutu süt (200 ml)", the weight is that of each.
+  if (
+    weight &&
+    several?.sure === false &&
+    !agree(several.exchanges, weight.exchanges) &&
+    agree(several.exchanges, weight.exchanges * several.quantity.value)
+  )
+    return {
+      exchanges: weight.exchanges * several.quantity.value,
+      flag: 'guessedUnit',
+    };
+
+  const [first, ...others] = shares.filter(share => share.sure);
+  if (!first)
+    return {
+      exchanges: (weight ?? shares[0])?.exchanges ?? 1,
+      flag: 'guessedUnit',
+    };
+  const agreed = others.every(({ exchanges, quantity }) =>
+    quantity.unit === 'piece' && first.quantity.unit === 'piece'
+      ? exchanges === first.exchanges
+      : agree(first.exchanges, exchanges),
+  );
+  return { exchanges: first.exchanges, flag: agreed ? null : 'countMismatch' };
+}

@@ -88,6 +88,14 @@ test('the countdown moves on once its meal is eaten', async () => {
   expect(screen.getByText('in 4 h 25 min')).toBeOnTheScreen();
 });
 
+test('a countdown that runs past midnight shows on Tomorrow’s box', async () => {
+  const early = meal('Sahur', '04:30', [item('ekmek', 'bread', 1)]);
+  await openToday([save(list('early', [early]))], '03-10 22:00');
+  expect(screen.getByRole('radio', { name: /^Tomorrow/ })).toHaveTextContent(
+    /Next meal: in 6 h 30 min/,
+  );
+});
+
 test('a very long menu opens one meal, a page at a time', async () => {
   const rows = (prefix: string) =>
     Array.from({ length: 40 }, (_, index) =>

@@ -32,6 +32,7 @@ export function FollowedDay({ follow, view, live }: Props): ReactNode {
   const dated = formatDate(date, 'long', useLanguage());
   const isOld =
     view.today < dateIn(view.timeZone, useAppSelector(selectServerNow));
+  const { next, otherDay } = useNextMeal(isOld ? null : view, date);
   const menu = useMemo(
     () =>
       menuOn(
@@ -61,7 +62,7 @@ export function FollowedDay({ follow, view, live }: Props): ReactNode {
       menu={menu}
       plan={view.list}
       recorded={day === 'today'}
-      next={useNextMeal(isOld ? null : view, date)}
+      next={next}
       after={<FollowSettings follow={follow} />}
     >
       <ListSwitcher followId={follow.id} />
@@ -73,6 +74,7 @@ export function FollowedDay({ follow, view, live }: Props): ReactNode {
         today={view.today}
         days={DAYS}
         shown={day}
+        countdown={otherDay}
         datesOnly={isOld}
         onShow={show}
       />

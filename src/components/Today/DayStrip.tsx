@@ -7,10 +7,13 @@ import { useTheme } from '../../context/theme';
 import { formatDate } from '../../helpers/format.helper';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLayout } from '../../hooks/useLayout';
+import type { OtherDayCountdown } from '../../hooks/useNextMeal';
 import { dateOf, type NearDay } from '../../hooks/useShownDay';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
 import { Touch } from '../Touch';
+
+import { wordWait } from './MealHeader';
 
 const NARROWEST_BOX = 86;
 
@@ -18,6 +21,7 @@ type Props = {
   today: string;
   days: readonly NearDay[];
   shown: NearDay;
+  countdown?: OtherDayCountdown;
   /** For an old copy, whose days must not be called today and tomorrow. */
   datesOnly?: boolean;
   onShow: (day: NearDay) => void;
@@ -27,6 +31,7 @@ export const DayStrip = memo(function DayStrip({
   today,
   days,
   shown,
+  countdown,
   datesOnly,
   onShow,
 }: Props): ReactNode {
@@ -73,6 +78,14 @@ export const DayStrip = memo(function DayStrip({
               <AppText variant="caption" tone={chosen ? 'onFill' : 'muted'}>
                 {formatDate(date, 'short', language)}
               </AppText>
+            )}
+            {countdown?.date === date && day !== 'today' && (
+              <AppText
+                variant="caption"
+                weight="semibold"
+                tone="action"
+                centered
+              >{`${t('reminders.countdown.next')}: ${wordWait(countdown.minutes, t)}`}</AppText>
             )}
           </Touch>
         );

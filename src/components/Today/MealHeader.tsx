@@ -20,7 +20,7 @@ function iconAt(time: string): IconName {
   return time >= '21:00' || time < '05:00' ? 'night' : 'snack';
 }
 
-function wordWait(wait: number | null, t: TFunction): string {
+export function wordWait(wait: number | null, t: TFunction): string {
   if (wait === null) return t('today.meal.next');
   if (wait === 0) return t('today.meal.now');
   const hours = Math.floor(wait / minutesInHour);

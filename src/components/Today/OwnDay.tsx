@@ -39,7 +39,7 @@ export function OwnDay(): ReactNode {
   const { actions, blocked } = useDayEditing(date, setSwapping);
 
   const timetable = useOwnTimetable();
-  const next = useNextMeal(timetable, date);
+  const { next, otherDay } = useNextMeal(timetable, date);
 
   return (
     <DayActionsContext value={actions}>
@@ -68,7 +68,13 @@ export function OwnDay(): ReactNode {
       >
         <ListSwitcher />
         <RefusedEdits />
-        <DayStrip today={today} days={DAYS} shown={day} onShow={show} />
+        <DayStrip
+          today={today}
+          days={DAYS}
+          shown={day}
+          countdown={otherDay}
+          onShow={show}
+        />
         {plan && day !== 'today' && (
           <Notice
             tone="accent"

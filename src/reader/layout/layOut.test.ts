@@ -93,6 +93,23 @@ describe('from boxes alone', () => {
     ]);
   });
 
+  test('does not take a cell that opens with an option for a label', () => {
+    expect(
+      read(`
+      Sabah     Seçenek 1
+                1 yumurta
+                5 zeytin
+      Öğle      90 g tavuk`),
+    ).toEqual([
+      'Sabah',
+      'Seçenek 1',
+      '1 yumurta',
+      '5 zeytin',
+      'Öğle',
+      '90 g tavuk',
+    ]);
+  });
+
   test('keeps a food beside its amount', () => {
     expect(
       read(`

@@ -1,5 +1,12 @@
 import { shareOf } from './geometry';
-import { areTitles, isFigure, isLabel, namesDay, namesFood } from './labels';
+import {
+  areTitles,
+  isFigure,
+  isLabel,
+  isWholeRow,
+  namesDay,
+  namesFood,
+} from './labels';
 import { asOne, inRows, type Phrase } from './phrases';
 import type { Line } from './sourceLine';
 import { unwrapped } from './wrapping';
@@ -105,7 +112,7 @@ function countLabelColumns(rows: Table): number {
   const isLabels = (column: number): boolean =>
     shareOf(
       rows.flatMap(row => row.slice(column, column + 1)).filter(isFilled),
-      cell => isLabel(whole(cell)),
+      cell => isLabel(whole(cell)) && !cell.phrases.some(isWholeRow),
     ) >= 0.5;
   let columns = 0;
   while (isLabels(columns)) columns++;

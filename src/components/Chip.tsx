@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { RADIUS, SPACE } from '../constants/theme';
@@ -9,9 +9,14 @@ import { AppText } from './AppText';
 import { Box } from './Box';
 import { Icon } from './Icon';
 
-type Props = { text: string; icon?: IconName; tone?: 'accent' | 'warning' };
+type Props = {
+  text: string;
+  icon?: IconName;
+  tone?: 'accent' | 'warning';
+  busy?: boolean;
+};
 
-export function Chip({ text, icon, tone = 'accent' }: Props): ReactNode {
+export function Chip({ text, icon, tone = 'accent', busy }: Props): ReactNode {
   const theme = useTheme();
   return (
     <Box
@@ -24,6 +29,7 @@ export function Chip({ text, icon, tone = 'accent' }: Props): ReactNode {
         },
       ]}
     >
+      {busy && <ActivityIndicator aria-hidden color={theme[tone]} />}
       {icon && <Icon name={icon} tone={tone} size={16} />}
       <AppText variant="caption" weight="bold" tone={tone}>
         {text}

@@ -38,6 +38,7 @@ export function MessageHost({ children }: PropsWithChildren): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
   const [spoken, setSpoken] = useState({ text: '', turn: 0 });
+  const [clearance, setClearance] = useState(0);
 
   const messages = useMemo<Messages>(
     () => ({
@@ -50,6 +51,10 @@ export function MessageHost({ children }: PropsWithChildren): ReactNode {
         Platform.OS === 'web'
           ? setSpoken(({ turn }) => ({ text, turn: turn + 1 }))
           : AccessibilityInfo.announceForAccessibility(text),
+      keepClear: height => {
+        setClearance(kept => kept + height);
+        return () => setClearance(kept => kept - height);
+      },
     }),
     [],
   );
@@ -79,8 +84,8 @@ export function MessageHost({ children }: PropsWithChildren): ReactNode {
       <KeyboardAvoidingView
         role="status"
         behavior="padding"
-        keyboardVerticalOffset={SPACE.s}
-        style={[styles.dock, { bottom: bottom + SPACE.m }]}
+        keyboardVerticalOffset={clearance + SPACE.s}
+        style={[styles.dock, { bottom: bottom + clearance + SPACE.m }]}
       >
         {toast && (
           <Box

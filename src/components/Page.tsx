@@ -11,10 +11,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '../constants/theme';
 import { useTheme } from '../context/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useLayout } from '../hooks/useLayout';
 import { useAppSelector } from '../hooks/useStore';
 import { selectDiskFailed } from '../store/connection.slice';
 
 import { Notice } from './Notice';
+import { PageFooter } from './PageFooter';
 import { SyncBadge } from './SyncBadge';
 import { TitleBar } from './TitleBar';
 
@@ -51,6 +53,8 @@ export function Page({
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const column = [styles.column, wide && styles.wide];
+  const head = header ?? <TitleBar title={title}>{actions}</TitleBar>;
+  const headScrolls = useLayout().isShort && !ownScroll;
   const diskWarning = useAppSelector(selectDiskFailed) && (
     <Notice urgent text={t('common.diskFailed')} />
   );
@@ -61,10 +65,12 @@ export function Page({
       style={[styles.fill, { backgroundColor: theme.background }]}
     >
       <SafeAreaView style={styles.fill}>
-        <View style={[column, styles.header]}>
-          {header ?? <TitleBar title={title}>{actions}</TitleBar>}
-          <SyncBadge />
-        </View>
+        {!headScrolls && (
+          <>
+            <View style={[column, styles.header]}>{head}</View>
+            <SyncBadge place="rule" />
+          </>
+        )}
         {ownScroll ? (
           <View style={[column, styles.content, styles.fill]}>
             {diskWarning}
@@ -78,19 +84,16 @@ export function Page({
             contentContainerStyle={[column, styles.content, styles.scrolled]}
             keyboardShouldPersistTaps="handled"
           >
+            {headScrolls && head}
             {diskWarning}
             {children}
           </ScrollView>
         )}
+        {headScrolls && <SyncBadge place="foot" />}
         {footer ? (
-          <View
-            style={[
-              styles.foot,
-              { backgroundColor: theme.card, borderColor: theme.rule },
-            ]}
-          >
+          <PageFooter>
             <View style={[column, styles.footer]}>{footer}</View>
-          </View>
+          </PageFooter>
         ) : null}
       </SafeAreaView>
     </KeyboardAvoidingView>
@@ -107,8 +110,7 @@ const styles = StyleSheet.create({
   },
   wide: { maxWidth: SIZE.wideColumn },
   header: { paddingTop: SPACE.m },
-  content: { gap: 12, paddingTop: 12 },
+  content: { gap: 12, paddingTop: SPACE.m },
   scrolled: { flexGrow: 1, paddingBottom: SPACE.xl },
-  foot: { borderTopWidth: 1 },
   footer: { gap: SPACE.xs, paddingVertical: SPACE.s },
 });

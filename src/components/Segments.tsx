@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.xs,
+    padding: SPACE.xs,
     borderRadius: RADIUS.sheet,
   },
 });

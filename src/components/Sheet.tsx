@@ -53,7 +53,8 @@ export function Sheet({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { isWide, isCramped } = useLayout();
+  const { isWide, isCramped, isShort } = useLayout();
+  const isTight = isCramped || isShort;
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [translateY] = useState(() => new Animated.Value(isWide ? 0 : RISE));
@@ -74,7 +75,7 @@ export function Sheet({
   });
 
   const subtitleText = subtitle ? (
-    <AppText tone="muted" numberOfLines={isCramped ? undefined : 3}>
+    <AppText tone="muted" numberOfLines={isTight ? undefined : 3}>
       {subtitle}
     </AppText>
   ) : null;
@@ -84,7 +85,7 @@ export function Sheet({
         style={[
           styles.sheet,
           isWide && styles.dialog,
-          tall && { height: isCramped ? height : height * TALL_SHARE },
+          tall && { height: isTight ? height : height * TALL_SHARE },
           {
             backgroundColor: theme.card,
             paddingBottom: bottom,
@@ -105,11 +106,11 @@ export function Sheet({
                 />
               )}
               <Box horizontal gap="s" align="flex-start">
-                <Box fills>
-                  <AppText variant={isCramped ? 'strong' : 'title'} level={2}>
+                <Box fills style={styles.titles}>
+                  <AppText variant={isTight ? 'strong' : 'title'} level={2}>
                     {title}
                   </AppText>
-                  {!isCramped && subtitleText}
+                  {!isTight && subtitleText}
                 </Box>
                 <IconButton
                   icon="close"
@@ -119,16 +120,20 @@ export function Sheet({
               </Box>
             </View>
           </GestureDetector>
-          {/* With large text, only the title stays put, or nothing would be left to scroll in. */}
+          {/* With large text or a low window, only the title stays put, or nothing would be left to scroll in. */}
           <ScrollView
             ref={scrollRef}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >
-            {isCramped && subtitleText}
+            {isTight && subtitleText}
             {children}
           </ScrollView>
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, { borderColor: theme.rule }]}>
+              {footer}
+            </View>
+          ) : null}
         </GestureHandlerRootView>
       </Animated.View>
     </Overlay>
@@ -145,12 +150,24 @@ const styles = StyleSheet.create({
   },
   dialog: { borderRadius: RADIUS.sheet, paddingTop: SPACE.xs },
   root: { flexGrow: 1, flexShrink: 1 },
-  head: { gap: SPACE.s, paddingHorizontal: SPACE.m, paddingTop: SPACE.s },
+  head: {
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingTop: SPACE.s,
+    paddingBottom: SPACE.xs,
+  },
+  titles: { alignSelf: 'center' },
   handle: {
     alignSelf: 'center',
     width: 40,
     height: 4,
     borderRadius: RADIUS.pill,
   },
-  content: { gap: SPACE.s, padding: SPACE.m, paddingTop: SPACE.s },
+  content: { gap: SPACE.s, padding: SPACE.m, paddingTop: SPACE.xs },
+  footer: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderTopWidth: 1,
+  },
 });

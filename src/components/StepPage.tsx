@@ -8,32 +8,16 @@ import { BackButton } from './BackButton';
 import { Box } from './Box';
 import { Meter } from './Meter';
 import { Page, type PageProps } from './Page';
+import { HeaderRow } from './TitleBar';
 
 const STEPS = 3;
 
-type TitleProps = { title: string; subtitle?: string };
+type Props = Omit<PageProps, 'header' | 'actions' | 'ownScroll'> & {
+  step: 1 | 2 | 3;
+  subtitle?: string;
+};
 
-export function StepTitle({ title, subtitle }: TitleProps): ReactNode {
-  return (
-    <Box>
-      <AppText
-        variant={useLayout().isCramped ? 'heading' : 'display'}
-        level={1}
-      >
-        {title}
-      </AppText>
-      {subtitle ? <AppText tone="muted">{subtitle}</AppText> : null}
-    </Box>
-  );
-}
-
-type Props = Omit<PageProps, 'header' | 'actions'> &
-  TitleProps & { step: 1 | 2 | 3 };
-
-/**
- * A step of adding a list: choose a way, give the list, check it. With
- * `ownScroll`, the content puts `StepTitle` at the head of its own list.
- */
+/** A step of adding a list: choose a way, give the list, check it. */
 export function StepPage({
   step,
   subtitle,
@@ -41,11 +25,12 @@ export function StepPage({
   ...page
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isCramped } = useLayout();
   return (
     <Page
       {...page}
       header={
-        <Box horizontal gap="s">
+        <HeaderRow>
           <BackButton />
           <Box fills>
             <Meter
@@ -53,10 +38,15 @@ export function StepPage({
               label={t('common.step', { step, steps: STEPS })}
             />
           </Box>
-        </Box>
+        </HeaderRow>
       }
     >
-      {!page.ownScroll && <StepTitle title={page.title} subtitle={subtitle} />}
+      <Box>
+        <AppText variant={isCramped ? 'heading' : 'display'} level={1}>
+          {page.title}
+        </AppText>
+        {subtitle ? <AppText tone="muted">{subtitle}</AppText> : null}
+      </Box>
       {children}
     </Page>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../context/theme';
@@ -7,6 +7,20 @@ import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { Box } from './Box';
+
+/** A header's line, with the rule under it. */
+export function HeaderRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Box
+      horizontal
+      wraps
+      gap="s"
+      style={[styles.bar, { borderColor: useTheme().rule }]}
+    >
+      {children}
+    </Box>
+  );
+}
 
 type Props = {
   title: string;
@@ -25,16 +39,12 @@ export function TitleBar({
   children,
 }: Props): ReactNode {
   const { isCramped, textScale } = useLayout();
+  const titleRoom = Math.min(title.length * 10, 110) * Math.min(textScale, 2);
   return (
-    <Box
-      horizontal
-      wraps
-      gap="s"
-      style={[styles.bar, { borderColor: useTheme().rule }]}
-    >
+    <HeaderRow>
       {!isHome && <BackButton />}
       {/* The buttons move to a line of their own before they squeeze the title. */}
-      <Box fills style={{ minWidth: 110 * Math.min(textScale, 2) }}>
+      <Box fills style={{ minWidth: titleRoom }}>
         {caption ? (
           <AppText variant="caption" tone="muted">
             {caption}
@@ -53,7 +63,7 @@ export function TitleBar({
           {children}
         </Box>
       ) : null}
-    </Box>
+    </HeaderRow>
   );
 }
 

@@ -10,6 +10,8 @@ export type Messages = {
   toast: (toast: Toast) => void;
   /** Tells a screen reader what others can see has changed. */
   announce: (text: string) => void;
+  /** Keeps toasts off this much of the screen's foot, until the result is called. */
+  keepClear: (height: number) => () => void;
 };
 
 export const MessagesContext = createContext<Messages | null>(null);

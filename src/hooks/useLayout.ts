@@ -4,6 +4,7 @@ import { SIZE } from '../constants/theme';
 import { useServices } from '../context/services';
 
 const CRAMPED_BELOW = 300;
+const SHORT_BELOW = 440;
 
 export type Layout = {
   /** How much larger than usual the user's text is. */
@@ -13,10 +14,12 @@ export type Layout = {
   isWide: boolean;
   /** What usually stands side by side must stack. */
   isCramped: boolean;
+  /** What usually stays put must scroll, or little would be left to scroll in. */
+  isShort: boolean;
 };
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const textScale = fontScale * useServices().textScale;
   const room = width / textScale;
   return {
@@ -24,5 +27,6 @@ export function useLayout(): Layout {
     room,
     isWide: width >= SIZE.wideScreen,
     isCramped: room < CRAMPED_BELOW,
+    isShort: height / textScale < SHORT_BELOW,
   };
 }

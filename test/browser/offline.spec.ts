@@ -179,7 +179,7 @@ test('scenario 18: a tick whose reply never came counts once', async ({
   await row(page, 'ekmeği').click();
   await expect(box(page, 'Bread')).toContainText('2 / 3');
   await expect(
-    page.getByRole('progressbar', { name: 'Syncing' }),
+    page.getByRole('status').filter({ hasText: 'Syncing' }),
   ).toBeVisible();
   await expect(badge(page)).toBeVisible();
 

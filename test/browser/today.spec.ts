@@ -151,8 +151,10 @@ test('a tick that the server refuses is told, and what a former list allowed sti
     await account.edit(tick(FOUR_BREADS, bread));
   await page.unrouteAll();
   await page.context().setOffline(false);
-  const notice = page.getByText('Not counted on Wednesday 10 March: makarna');
+  const words = 'Not counted on Wednesday 10 March: makarna';
+  const notice = page.getByRole('alert').getByText(words);
   await expect(notice).toBeVisible();
+  await expect(page.getByRole('status').getByText(words)).toBeInViewport();
   await expectBoxes(page, { Bread: '3 / 3' });
   await button(page, 'Got it').click();
   await expect(notice).toBeHidden();

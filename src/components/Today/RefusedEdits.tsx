@@ -1,6 +1,7 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMessages } from '../../context/messages';
 import { whatWasRefused, whyRefused } from '../../helpers/refusal.helper';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenReview } from '../../hooks/useOpenReview';
@@ -20,6 +21,16 @@ export const RefusedEdits = memo(function RefusedEdits(): ReactNode {
   const dispatch = useAppDispatch();
   const review = useOpenReview();
   const refused = useAppSelector(selectRefused);
+
+  // The notices are at the top of the page, out of sight of someone looking at dinner.
+  const { toast } = useMessages();
+  const told = useRef(refused.length);
+  useEffect(() => {
+    const fresh = refused[told.current];
+    told.current = refused.length;
+    if (fresh) toast({ text: whatWasRefused(fresh.edit, t, language) });
+  }, [refused, toast, t, language]);
+
   return (
     <>
       {refused.slice(0, AT_ONCE).map(({ edit, refusal }) => (

@@ -38,7 +38,7 @@ export default function WelcomeScreen({
             >
               {t('account.welcome.promise')}
             </AppText>
-            <SyncBadge />
+            <SyncBadge place="foot" />
           </Box>
           <ExpiredNotice />
           <WaysIn />

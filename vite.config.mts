@@ -47,6 +47,8 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
+    // Inlined, the pictures of a header that is never shown would be in the first download.
+    assetsInlineLimit: 0,
     modulePreload: { polyfill: false },
     rolldownOptions: {
       input: ['index.html', 'reader.html'].map(page =>

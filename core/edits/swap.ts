@@ -1,4 +1,4 @@
-import { findFood } from '../foods/foods';
+import { FOOD_GROUPS } from '../foods/groups';
 import { sumOf } from '../helpers/decimal.helper';
 import { swappedParts } from '../rules/row';
 import { mayBeEaten, mayBeSwappedIn } from '../rules/starred';
@@ -16,7 +16,7 @@ export function isEvenSwap(
   parts: SwapPart[],
 ): boolean {
   return (
-    parts.every(part => findFood(part.foodId)?.group === row.group) &&
+    parts.every(part => FOOD_GROUPS.get(part.foodId) === row.group) &&
     new Set(parts.map(part => part.foodId)).size === parts.length &&
     sumOf(parts, part => part.count) === row.count
   );

@@ -2,6 +2,7 @@ import type { Group, Language, PortionSize } from '../schemas/basics.schema';
 
 import { FAST_SUGAR_IDS } from './fastSugar';
 import table from './foods.json';
+import { FOOD_GROUPS } from './groups';
 import type { Basis, Unit } from './units';
 
 /** A household measure. `upTo` is the far end of a range, else `quantity` again. */
@@ -37,7 +38,6 @@ type PortionEntry = {
 
 type FoodEntry = Record<Language, string> & {
   id: string;
-  group: Group;
   discouraged?: boolean;
   classic: PortionEntry;
   /** Left out where the two sizes agree. */
@@ -63,7 +63,7 @@ function toPortion({ measures = [], weight }: PortionEntry): Portion {
 
 export const FOODS: Food[] = (table as FoodEntry[]).map(entry => ({
   id: entry.id,
-  group: entry.group,
+  group: FOOD_GROUPS.get(entry.id) as Group,
   name: { tr: entry.tr, en: entry.en },
   fastSugar: FAST_SUGAR_IDS.has(entry.id),
   discouraged: entry.discouraged ?? false,

@@ -3,7 +3,6 @@ import { getISODay } from 'date-fns/getISODay';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 /** Monday is 1. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
@@ -11,9 +10,22 @@ export type Weekday = (typeof WEEKDAYS)[number];
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 
+// Making a formatter costs far more than using one.
+const calendars = new Map<string, Intl.DateTimeFormat>();
+
 /** The calendar date that an instant falls on in a time zone. */
 export function dateIn(timeZone: string, instant: number): string {
-  return lightFormat(toZonedTime(instant, timeZone), DATE_FORMAT);
+  const calendar =
+    calendars.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  calendars.set(timeZone, calendar);
+  const [month, day, year] = calendar.format(instant).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 export function shiftDate(date: string, days: number): string {

@@ -1,5 +1,3 @@
-import { EventSourceParserStream } from 'eventsource-parser/stream';
-
 import type { OpenStream } from '../../types/stream.type';
 
 /** The browser's EventSource takes no headers, and a token must stay out of the address. */
@@ -8,7 +6,10 @@ export const fetchStream: OpenStream = (url, headers, { onEvent, onEnd }) => {
   const { signal } = controller;
 
   async function read(): Promise<number | null> {
-    const response = await fetch(url, { headers, signal, cache: 'no-store' });
+    const [response, { EventSourceParserStream }] = await Promise.all([
+      fetch(url, { headers, signal, cache: 'no-store' }),
+      import('eventsource-parser/stream'),
+    ]);
     if (!response.ok || !response.body) return response.status;
     const events = response.body
       .pipeThrough(new TextDecoderStream())

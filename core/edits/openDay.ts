@@ -58,9 +58,9 @@ export function openDay(
   function trusted(row: RowFacts): RowFacts {
     const item =
       plan?.locked && plan.id === row.listId
-        ? plan.meals
-            .flatMap(meal => meal.items)
-            .find(({ id }) => id === row.itemId)
+        ? plan.meals.flatMap(({ items }) =>
+            items.filter(({ id }) => id === row.itemId),
+          )[0]
         : undefined;
     return factsOf(item ? untouchedRecord(row.listId, item) : row);
   }

@@ -44,6 +44,7 @@ function resolveChoice(
   field: 'option' | 'mealOption',
   { records, picks }: Lookup,
 ): MenuChoice[] {
+  if (alternatives.every(item => item[field] === null)) return [];
   const options = gather(alternatives, item => item[field])
     .flatMap(items => {
       const option = items[0][field];
@@ -69,10 +70,13 @@ function resolveMeal(listId: string, meal: Meal, lookup: Lookup): MenuMeal {
       item.mealOption === null ||
       wholeMeal.every(({ chosen }) => chosen === item.mealOption),
   );
-  const rowChoices = gather(served, item => item.choiceId).flatMap(items => {
-    const [{ choiceId }] = items;
-    return choiceId ? resolveChoice(choiceId, items, 'option', lookup) : [];
-  });
+  const withChoice = served.filter(item => item.choiceId);
+  const rowChoices = gather(withChoice, item => item.choiceId).flatMap(
+    items => {
+      const [{ choiceId }] = items;
+      return choiceId ? resolveChoice(choiceId, items, 'option', lookup) : [];
+    },
+  );
   const chosen = new Map<string | null, number>(
     rowChoices.map(choice => [choice.id, choice.chosen]),
   );
@@ -108,23 +112,22 @@ export function menuOnWeekday(
           a.order - b.order,
       )
       .map(meal => resolveMeal(list.id, meal, lookup)) ?? [];
-  const rows = meals.flatMap(meal => meal.rows);
-  const onMenu = new Set(rows.map(row => row.item.id));
   const eaten = intake?.rows.filter(record => record.eaten) ?? [];
+  const offMenu = new Set(eaten);
 
   const totals = Object.fromEntries(
     GROUPS.map(group => [group, { eaten: 0, allowed: 0 }]),
   ) as Menu['totals'];
-  for (const { item } of rows) totals[item.group].allowed += item.count;
+  for (const { rows } of meals)
+    for (const { item, record } of rows) {
+      totals[item.group].allowed += item.count;
+      if (record.eaten) offMenu.delete(record);
+    }
   for (const record of eaten) totals[record.group].eaten += record.count;
   for (const group of GROUPS)
     totals[group].allowed = list?.dayLimits[group] ?? totals[group].allowed;
 
-  return {
-    meals,
-    earlier: eaten.filter(record => !onMenu.has(record.itemId)),
-    totals,
-  };
+  return { meals, earlier: [...offMenu], totals };
 }
 
 /** The day's menu. Screens, limits, reminders, followers and exports all read it here. */

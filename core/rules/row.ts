@@ -9,8 +9,16 @@ export function factsOf(row: RowFacts): RowFacts {
 }
 
 export function untouchedRecord(listId: string, item: MealItem): RowRecord {
+  const { id: itemId, group, count, name, foodId, amountText, dishId } = item;
   return {
-    ...factsOf({ ...item, itemId: item.id, listId }),
+    itemId,
+    listId,
+    group,
+    count,
+    name,
+    foodId,
+    amountText,
+    dishId,
     eaten: false,
     swap: null,
   };

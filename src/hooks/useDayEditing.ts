@@ -12,7 +12,7 @@ import { nameOfRows } from '../helpers/foodLines.helper';
 import { isEaten, notesFor, type Plate } from '../helpers/plates.helper';
 import { whyRefused } from '../helpers/refusal.helper';
 import { selectToday } from '../store/clock.slice';
-import { submitEdit } from '../store/edit.thunks';
+import { submitEdit, submitEdits } from '../store/edit.thunks';
 import type { RootState } from '../store/root';
 import { selectMenu } from '../store/selectors';
 
@@ -63,16 +63,22 @@ export function useDayEditing(
     }
 
     function setEaten(at: string, plates: Plate[], eaten: boolean): void {
-      const counted: Plate[] = [];
-      const refused: Blocked['refused'] = [];
-      for (const plate of plates.filter(one => isEaten(one) !== eaten)) {
-        const rows = plate.records.map(factsOf);
-        const refusal = dispatch(
-          submitEdit({ kind: 'tick', date, rows, eaten }),
-        );
-        if (refusal) refused.push({ plate, refusal });
-        else counted.push(plate);
-      }
+      const changing = plates.filter(plate => isEaten(plate) !== eaten);
+      const refusals = dispatch(
+        submitEdits(
+          changing.map(({ records }) => ({
+            kind: 'tick',
+            date,
+            rows: records.map(factsOf),
+            eaten,
+          })),
+        ),
+      );
+      const counted = changing.filter((_, position) => !refusals[position]);
+      const refused = changing.flatMap((plate, position) => {
+        const refusal = refusals[position];
+        return refusal ? { plate, refusal } : [];
+      });
       const done = t(eaten ? 'today.said.ticked' : 'today.said.unticked', {
         name: nameOfRows(
           counted.flatMap(plate => plate.records),

@@ -1,4 +1,9 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import { mergeCopy, pruneCopy } from '../../core/rules/copy';
 import type { Copy } from '../../core/schemas/copy.schema';
@@ -11,6 +16,11 @@ import { accountClosed, accountOpened } from './session.slice';
 /** The rules build new values, so they are spared Immer's proxies. */
 function plain(draft: LocalCopy): LocalCopy {
   return original(draft) ?? draft;
+}
+
+/** Immer walks all of a new value unless its top is frozen, and a month of ticks is a long walk. */
+function sealed<Value>(value: Value): Value {
+  return freeze(value, false);
 }
 
 export function revisionsIn({
@@ -28,13 +38,17 @@ export const copySlice = createSlice({
   name: 'copy',
   initialState: EMPTY_LOCAL_COPY,
   reducers: {
-    editQueued: (draft, { payload }: PayloadAction<QueuedEdit>) => {
-      const others = plain(draft).queue.filter(
-        ({ edit }) => edit.id !== payload.edit.id,
-      );
-      draft.queue = [...others, payload].sort(
-        (a, b) => a.sequence - b.sequence,
-      );
+    editQueued: {
+      prepare: (...payload: QueuedEdit[]) => ({ payload }),
+      reducer: (draft, { payload }: PayloadAction<QueuedEdit[]>) => {
+        const ids = new Set(payload.map(({ edit }) => edit.id));
+        const others = plain(draft).queue.filter(
+          ({ edit }) => !ids.has(edit.id),
+        );
+        draft.queue = [...others, ...payload].sort(
+          (a, b) => a.sequence - b.sequence,
+        );
+      },
     },
     replyReceived: (
       draft,
@@ -44,7 +58,7 @@ export const copySlice = createSlice({
       const verdicts = new Map(
         payload.verdicts.map(({ editId, refusal }) => [editId, refusal]),
       );
-      draft.confirmed = mergeCopy(confirmed, payload.changes);
+      draft.confirmed = sealed(mergeCopy(confirmed, payload.changes));
       draft.queue = queue.filter(({ edit }) => !verdicts.has(edit.id));
       for (const { edit } of queue) {
         const refusal = verdicts.get(edit.id);
@@ -52,7 +66,7 @@ export const copySlice = createSlice({
       }
     },
     changesReceived: (draft, { payload }: PayloadAction<Copy>) => {
-      draft.confirmed = mergeCopy(plain(draft).confirmed, payload);
+      draft.confirmed = sealed(mergeCopy(plain(draft).confirmed, payload));
     },
     /** The server's whole copy replaces ours, but for what replies have brought since it was asked for. */
     wholeCopyReceived: (
@@ -69,16 +83,14 @@ export const copySlice = createSlice({
         versions: versions.filter(stands),
         days: days.filter(stands),
       };
-      draft.confirmed = mergeCopy(kept, payload.copy);
+      draft.confirmed = sealed(mergeCopy(kept, payload.copy));
     },
     copyPruned: (
       draft,
       { payload }: PayloadAction<{ today: string; now: number }>,
     ) => {
-      draft.confirmed = pruneCopy(
-        plain(draft).confirmed,
-        payload.today,
-        payload.now,
+      draft.confirmed = sealed(
+        pruneCopy(plain(draft).confirmed, payload.today, payload.now),
       );
     },
     clockCompared: (draft, { payload }: PayloadAction<number>) => {
@@ -91,7 +103,7 @@ export const copySlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(accountOpened, (_, { payload }) => payload.copy);
+    builder.addCase(accountOpened, (_, { payload }) => sealed(payload.copy));
     builder.addCase(accountClosed, () => EMPTY_LOCAL_COPY);
   },
   selectors: {

@@ -47,3 +47,9 @@ textarea {
   display: flex;
   overflow: hidden;
 }
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition: none !important;
+  }
+}

@@ -1,9 +1,32 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 
 import { RADIUS, type Tone } from '../constants/theme';
 import { useTheme } from '../context/theme';
-import { glide } from '../helpers/motion.helper';
+import { CSS_GLIDE, glide } from '../helpers/motion.helper';
+
+type BarProps = { filled: number; color: string };
+
+function AnimatedBar({ filled, color }: BarProps): ReactNode {
+  const [scaleX] = useState(() => new Animated.Value(filled));
+  useEffect(() => {
+    glide(scaleX, filled);
+  }, [scaleX, filled]);
+  const look = { backgroundColor: color, transform: [{ scaleX }] };
+  return <Animated.View style={[styles.bar, look]} />;
+}
+
+function CssBar({ filled: scaleX, color }: BarProps): ReactNode {
+  const look = {
+    ...CSS_GLIDE,
+    backgroundColor: color,
+    transform: [{ scaleX }],
+  };
+  return <View style={[styles.bar, look]} />;
+}
+
+// In a browser Animated draws each frame in JavaScript, and the next tick would wait for it.
+const Bar = Platform.OS === 'web' ? CssBar : AnimatedBar;
 
 type Props = {
   /** From 0 to 1. */
@@ -22,10 +45,6 @@ export function Meter({
 }: Props): ReactNode {
   const theme = useTheme();
   const filled = Math.min(1, Math.max(0, share));
-  const [scaleX] = useState(() => new Animated.Value(filled));
-  useEffect(() => {
-    glide(scaleX, filled);
-  }, [scaleX, filled]);
 
   return (
     <View
@@ -41,12 +60,7 @@ export function Meter({
         : { 'aria-hidden': true })}
       style={[styles.track, { backgroundColor: theme[track] }]}
     >
-      <Animated.View
-        style={[
-          styles.bar,
-          { backgroundColor: theme[tone], transform: [{ scaleX }] },
-        ]}
-      />
+      <Bar filled={filled} color={theme[tone]} />
     </View>
   );
 }

@@ -2,7 +2,14 @@ import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
 const DURATION_MS = 220;
 
-/** Every animation goes through here, so that none ignores the wish for reduced motion. */
+/** A style for browsers, which then glide a transform off the main thread. The page stills it for reduced motion. */
+export const CSS_GLIDE = {
+  transitionProperty: 'transform',
+  transitionDuration: `${DURATION_MS}ms`,
+  transitionTimingFunction: 'ease-out',
+};
+
+/** Every other animation goes through here, so that none ignores the wish for reduced motion. */
 export async function glide(
   value: Animated.Value,
   toValue: number,

@@ -6,6 +6,7 @@ export class Shelf {
   private readonly prefix: string;
   private unwritten = new Map<string, unknown>();
   private lastTurn: Promise<unknown> = Promise.resolve();
+  private lastWrite = this.lastTurn;
 
   constructor(storage: AsyncStorage, prefix: string) {
     this.storage = storage;
@@ -14,14 +15,14 @@ export class Shelf {
 
   /** The type is taken on trust: only Denk writes here, in the format that `upgradeStorage` ensures. */
   read<Value>(key: string): Promise<Value | null> {
-    return this.inTurn(async () =>
+    return this.afterWrites(async () =>
       JSON.parse((await this.storage.getItem(this.prefix + key)) ?? 'null'),
     );
   }
 
   /** Every value whose key starts with `folder/`. */
   readFolder<Value>(folder: string): Promise<Value[]> {
-    return this.inTurn(async () => {
+    return this.afterWrites(async () => {
       const texts = await this.storage.getMany(
         await this.keysUnder(`${folder}/`),
       );
@@ -75,9 +76,18 @@ export class Shelf {
     );
   }
 
+  /** Reads see every earlier write, but need not wait for each other. */
+  private afterWrites<Result>(work: () => Promise<Result>): Promise<Result> {
+    const reading = this.lastWrite.then(work, work);
+    const finish = (): Promise<unknown> => reading.catch(() => undefined);
+    this.lastTurn = this.lastTurn.then(finish, finish);
+    return reading;
+  }
+
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
     const turn = this.lastTurn.then(work, work);
     this.lastTurn = turn;
+    this.lastWrite = turn;
     return turn;
   }
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Menu, rowsOf } from '../../../core/rules/menu';
@@ -15,6 +15,8 @@ import { MealCard } from './MealCard';
 
 /** Past this many rows, only one meal starts open. */
 const CROWDED_ROWS = 60;
+/** Drawn with the page; the meals under the fold follow right after. */
+const FIRST_MEALS = 2;
 
 export type DayMealsProps = {
   menu: Menu;
@@ -35,6 +37,7 @@ export function DayMeals({
 }: DayMealsProps): ReactNode {
   const { t } = useTranslation();
   const rows = rowsOf(menu);
+  const drawn = useDeferredValue(Infinity, FIRST_MEALS);
   const openId = next?.mealId ?? menu.meals[0]?.meal.id;
 
   return (
@@ -46,7 +49,7 @@ export function DayMeals({
         />
       )}
       {plan &&
-        menu.meals.map(served => {
+        menu.meals.slice(0, drawn).map(served => {
           const { id } = served.meal;
           const start = id === openId ? 'open' : 'folded';
           return (

@@ -24,7 +24,7 @@ export function withoutBullet(strip: Strip, ink: Gray): Strip {
 }
 
 /** As wide as it is tall, and either solid or an empty ring. Digits are narrower. */
-function isBullet({ box, area }: Mark, ink: Gray): boolean {
+export function isBullet({ box, area }: Mark, ink: Gray): boolean {
   const [width, height] = [widthOf(box), heightOf(box)];
   if (width < 0.86 * height || width > 1.25 * height) return false;
   const pixels = pixelsIn(ink, box).map(value => value > INKED);

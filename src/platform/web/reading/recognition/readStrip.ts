@@ -1,6 +1,6 @@
 import { widthOf } from '../../../../reader/layout/geometry';
 import type { Word } from '../../../../types/recognition.type';
-import { dividersOf, withoutBullet } from '../picture/bullets';
+import { dividersOf, isBullet, withoutBullet } from '../picture/bullets';
 import { cutOut, SIDE_MARGIN, type Treatment } from '../picture/cutOut';
 import type { Gray } from '../picture/gray';
 import { LINE } from '../picture/straighten';
@@ -38,6 +38,7 @@ export async function readStrip(
   engines: Engines,
 ): Promise<Word[]> {
   if (isDash(strip)) return [{ text: '-', box: strip.box, confidence: 1 }];
+  if (strip.marks.every(mark => isBullet(mark, ink))) return [];
   const { box } = withoutBullet(strip, ink);
   const isLone = widthOf(box) < LINE;
 

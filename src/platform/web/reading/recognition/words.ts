@@ -25,7 +25,7 @@ export function toWords(glyphs: Glyph[], line: Box): Word[] {
   // The models place characters only roughly, so words are held to their order and to a space apart.
   let end = line.left;
   return words.map((word, index) => {
-    const start = Math.min(...word.map(({ left }) => left), end + 0.8 * LINE);
+    const start = Math.min(...word.map(({ left }) => left), end + 0.4 * LINE);
     const left = index === 0 ? end : Math.max(end, start);
     end = Math.max(
       left + 1,

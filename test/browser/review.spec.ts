@@ -37,7 +37,7 @@ test('acceptance 3: a flagged row that is edited is stored without its flag', as
 
 for (const [language, correct, count, saving] of [
   ['en', /^Correct the reading/, /^Exchanges/, 'Save list'],
-  ['tr', /^Okunanı düzelt/, /^Değişim sayısı/, 'Listeyi kaydet'],
+  ['tr', /^Yanlış okunanı düzelt/, /^Değişim sayısı/, 'Listeyi kaydet'],
 ] as const) {
   test(`scenario 5: a count takes a comma or a dot, and zero blocks Save (${language})`, async ({
     server,

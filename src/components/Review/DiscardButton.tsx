@@ -26,7 +26,7 @@ export const DiscardButton = memo(function DiscardButton({
       />
       {asking && (
         <ConfirmCard
-          title={t(`review.discard.${what}`)}
+          title={t('review.discard.question')}
           text={t('review.discard.text')}
           action={t('review.discard.action')}
           destructive

@@ -27,7 +27,7 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
     release: () => void (released.current = true),
     question: held && (
       <ConfirmCard
-        title={t('review.discard.changes')}
+        title={t('review.discard.question')}
         text={t('review.discard.text')}
         action={t('review.discard.action')}
         destructive

@@ -3,7 +3,6 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   continue: 'Continue',
-  delete: 'Delete',
   dismiss: 'Got it',
   retry: 'Retry',
   save: 'Save',

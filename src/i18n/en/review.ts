@@ -183,6 +183,7 @@ export const review = {
   discard: {
     list: 'Discard this list',
     changes: 'Discard my changes',
+    question: 'Leave without saving?',
     text: 'What you have not saved will be lost. Anything saved earlier stays as it is.',
     action: 'Discard',
   },

@@ -42,7 +42,7 @@ export const scan = {
     text: 'Your pages are still here. Try again, or paste your list as text.',
   },
   noPlan: {
-    title: 'No meal plan was found',
+    title: 'No meal plan found',
     text: 'Denk looks for meals, such as breakfast and lunch, with their foods. Check that these are the right pages.',
   },
   nothing: 'No page could be read',

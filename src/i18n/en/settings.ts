@@ -44,7 +44,7 @@ export const settings = {
     },
     seen: {
       title: 'Who can see your list',
-      text: 'No other user, until you start sharing. Someone with your code sees the name you chose, your list with its notes, and today’s swaps and ticks. They never see your e-mail address, history or earlier lists. You can stop sharing or remove a follower at any time.',
+      text: 'No other user, until you start sharing. Someone with your code sees the name you chose, your list with its notes, your swaps for today and tomorrow, and today’s ticks. They never see your e-mail address, history or earlier lists. You can stop sharing or remove a follower at any time.',
     },
     device: {
       title: 'On your device',

@@ -34,13 +34,13 @@ export const tables = {
         'Swap only within a group, and keep the count.',
         'Cheese and eggs count as meat. Legumes, potato, peas, corn and soups count as bread. Olives, nuts and avocado count as fat.',
         'Soups, pilafs and dishes cooked in oil usually hold about one fat exchange too.',
-        'Hand-outs come in two portion sizes, which differ most in fruit. Denk uses the size of your list.',
+        'Lists come in two portion sizes, which differ most in fruit. Denk uses the size of your list.',
       ],
     },
     stars: {
       title: 'Starred fruit',
       points: [
-        'A star (*) marks fruit that hand-outs limit because it can raise blood sugar fast: banana, fig, grapes, mulberry, melon, watermelon, dried fruit and juice.',
+        'A star (*) marks fruit that dietitians’ lists limit because it can raise blood sugar fast: banana, fig, grapes, mulberry, melon, watermelon, dried fruit and juice.',
         'Together they are limited to 1 portion, that is one exchange, a day. Two halves make one portion.',
         'A fruit with no star still counts. For some, such as mango and persimmon, the sources say nothing either way: ask your dietitian.',
       ],
@@ -64,7 +64,7 @@ export const tables = {
       ],
     },
     habits: {
-      title: 'What hand-outs commonly say',
+      title: 'What lists commonly advise',
       points: [
         'Eat every meal on your list, at about the same times each day.',
         'Keep to the amounts. Eating less can make blood sugar fall too low.',
@@ -82,9 +82,9 @@ export const tables = {
     sources: {
       title: 'Sources',
       points: [
-        'Classic portions and stars: a six-group dietitian’s hand-out, as transcribed in the DiyetDegisim project.',
+        'Classic portions and stars: a six-group dietitian’s list, as transcribed in the DiyetDegisim project.',
         'Larger portions: the exchange lists of Ayba Derslik, Diyet Asistanı, Chia and NutriBase, and a copy of Kayseri City Hospital’s diabetes education list.',
-        'Foods that no list gives were worked out from TürKomp and USDA nutrient data. A fruit that the classic hand-out lacks takes 70% of its larger portion.',
+        'Foods that no list gives were worked out from TürKomp and USDA nutrient data. A fruit that the classic list lacks takes 70% of its larger portion.',
         'Measures and general notes: these lists, Türkiye Beslenme Rehberi (TÜBER) 2022, and patient education pages and press articles.',
       ],
     },

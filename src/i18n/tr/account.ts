@@ -41,7 +41,7 @@ export const account: typeof english = {
     send: 'Kod gönder',
     haveCode: 'Kodum zaten var',
     sentTitle: 'E-postanıza bakın',
-    sent: '{{email}} adresiyle açılmış şifreli bir hesap varsa kod birazdan gelir. Kod {{minutes}} dakika geçerlidir. Gereksiz (spam) klasörüne de bakın.',
+    sent: '{{email}} adresi ve bir şifreyle hesap açtıysanız kod birazdan gelir. Kod {{minutes}} dakika geçerlidir. Gereksiz (spam) klasörüne de bakın.',
     code: 'E-postadaki kod',
     save: 'Kaydet ve giriş yap',
     askAgain: 'Yeni kod iste',
@@ -60,9 +60,9 @@ export const account: typeof english = {
     final: 'Bu işlem geri alınamaz',
     text: 'Denk hesabınız, listeleriniz, geçmişiniz, paylaşım kodunuz ve takipleriniz hemen silinir. Sizi takip edenler listenizi artık göremez.',
     exportFirst:
-      'Listenizin bir kopyası sizde kalsın isterseniz önce Ayarlar’dan dışa aktarın.',
+      'Listenizin bir kopyası sizde kalsın isterseniz önce Ayarlar’dan yedekleyin.',
     signInFirst:
-      'Hesabın sizin olduğunu anlayabilmemiz için önce giriş yapın. Ardından doğrudan bu sayfaya döneceksiniz.',
+      'Hesabın sizin olduğundan emin olmamız için önce giriş yapın. Ardından doğrudan bu sayfaya döneceksiniz.',
     word: 'SİL',
     type: 'Onaylamak için {{word}} yazın',
     action: 'Kalıcı olarak sil',

@@ -5,7 +5,6 @@ export const common: typeof english = {
   cancel: 'Vazgeç',
   close: 'Kapat',
   continue: 'Devam et',
-  delete: 'Sil',
   dismiss: 'Anladım',
   retry: 'Yeniden dene',
   save: 'Kaydet',
@@ -15,15 +14,15 @@ export const common: typeof english = {
   more: 'Artır: {{name}}',
   loading: 'Yükleniyor',
   offline: 'Çevrimdışı',
-  syncing: 'Eşitleniyor',
+  syncing: 'Güncelleniyor',
   step: 'Adım {{step}} / {{steps}}',
   unreachable: 'Denk’e ulaşılamadı. Bağlantınızı kontrol edip yeniden deneyin.',
   diskFailed:
-    'Son değişiklikleriniz bu cihaza kaydedilemedi. Biraz yer açın ve internete bağlanana kadar Denk’i kapatmayın.',
+    'Son yaptıklarınız bu cihaza kaydedilemedi. Biraz yer açın ve internete bağlanana kadar Denk’i kapatmayın.',
   newRelease: { text: 'Denk’in yeni sürümü hazır.', action: 'Güncelle' },
   screenFailed: {
     title: 'Bu ekran açılamadı',
-    text: 'Kaydettikleriniz yerinde duruyor. Bağlantınızı kontrol edip yeniden deneyin.',
+    text: 'Bilgileriniz yerinde duruyor. Bağlantınızı kontrol edip yeniden deneyin.',
   },
   disclaimer:
     'Denk tıbbi cihaz değildir. Tanı koymaz, tedavi etmez, diyet hazırlamaz. Tablolar ve kurallar genel bilgidir; diyetisyeninizin verdiği miktarlar geçerlidir.',

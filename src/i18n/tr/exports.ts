@@ -2,12 +2,12 @@ import type { exports as english } from '../en/exports';
 
 export const exports: typeof english = {
   pdf: {
-    title: 'PDF olarak dışa aktar',
-    text: 'Listeniz, buzdolabına asmak için A4 boyunda',
+    title: 'PDF olarak kaydet',
+    text: 'Yazdırıp buzdolabına asmak için',
   },
   json: {
-    title: 'JSON olarak dışa aktar',
-    text: 'Listeniz ve geçmişiniz, saklayabileceğiniz bir dosyada',
+    title: 'Dosyaya yedekle (JSON)',
+    text: 'Listeniz ve geçmişiniz tek dosyada',
   },
   failed: 'Dosya oluşturulamadı. Lütfen yeniden deneyin.',
   list: {
@@ -27,18 +27,18 @@ export const exports: typeof english = {
     counted: 'Hesaba katılan gün: {{counted}} / {{days}}',
     basis:
       'Denk yalnızca işaretlenenleri bilir; işaretlenmeden ya da liste dışında yenenler burada yer almaz. Hiç işaret olmayan günler ve henüz bitmeyen bugün, ortalamalara ve sayımlara katılmadı.',
-    averages: 'İşaretlenen / izin verilen değişim',
+    averages: 'İşaretlenen değişim / günlük sınır',
     average: 'Günlük ortalama',
     under: 'Eksik kalan gün',
     even: 'Tam olan gün',
     over: 'Aşılan gün',
     missed: 'En sık atlanan öğünler (işaretsiz)',
     missedOn: '{{missed}} / {{served}} gün',
-    swaps: 'Sık yapılan değişiklikler',
+    swaps: 'Sık değiştirilen besinler',
     once: '1 kez',
     times: '{{times}} kez',
     none: 'Yok.',
-    dayByDay: 'Gün gün işaretlenen / izin verilen',
+    dayByDay: 'Gün gün işaretlenen / günlük sınır',
     group: {
       meat: 'Et',
       milk: 'Süt',

@@ -13,7 +13,7 @@ export const history: typeof english = {
   },
   unknown: {
     title: 'Bu tarih geçmişinizde yok',
-    text: 'Geçmişte son {{days}} gün saklanır.',
+    text: 'Yalnızca son {{days}} gün saklanır.',
     action: 'Geçmişi aç',
   },
   chart: {
@@ -21,11 +21,11 @@ export const history: typeof english = {
     average: 'ortalama {{total}}',
     legend:
       'Her çubuk bir gündür; dolu çubuk, o günkü hakkınızın tamamını işaretlediğinizi gösterir. Nokta, kaydı olmayan gündür. Kayıtsız günler ve bugün ortalamaya katılmaz.',
-    over: 'Çubuğun üstündeki çizgi, günlük hakkın aşıldığını gösterir.',
+    over: 'Çubuğun üstündeki çizgi, günlük sınırın aşıldığını gösterir.',
     row: '{{group}}. Tam olan gün: {{even}}. Eksik kalan gün: {{under}}. Aşılan gün: {{over}}.',
   },
   visit: {
-    title: 'Diyetisyeniniz için PDF',
-    text: 'Kontrol için tek sayfalık özet',
+    title: 'Diyetisyen için PDF',
+    text: 'Kontrole götürmek için tek sayfalık özet',
   },
 };

@@ -14,7 +14,10 @@ export const importing: typeof english = {
     noDiet: 'Kendi diyetiniz yok mu?',
     follow: 'Kodla takip et',
   },
-  camera: { title: 'Tara', text: 'Basılı sayfaların fotoğrafını çekin' },
+  camera: {
+    title: 'Kamerayla tara',
+    text: 'Basılı sayfaların fotoğrafını çekin',
+  },
   photos: {
     title: 'Fotoğraf seç',
     text: 'Galerinizden en fazla {{pages}} fotoğraf',
@@ -51,12 +54,12 @@ export const importing: typeof english = {
   },
   manual: {
     title: 'Elle gir',
-    text: 'El yazısı listeler için en iyi yol',
+    text: 'El yazısıyla yazılmış listeler için',
     subtitle:
       'Her öğünün değişim sayılarını yazın ya da besinlerini seçin. Olmayan öğünleri boş bırakın; adlar ve saatler sonraki adımda.',
     pick: 'Besin seç',
     onTop: 'Yukarıdaki sayılara ek olarak:',
-    empty: 'Henüz bir şey yok',
+    empty: 'Henüz bir şey girmediniz',
     mistyped: '{{name}}: düzeltilmesi gereken bir sayı var.',
     meals: {
       breakfast: 'Kahvaltı',
@@ -69,18 +72,18 @@ export const importing: typeof english = {
   },
   file: {
     title: 'Denk dosyası aç',
-    text: 'JSON olarak dışa aktardığınız liste',
+    text: 'Daha önce yedeklediğiniz liste (JSON)',
     failed: 'Bu dosya kullanılamadı',
     another: 'Başka dosya seç',
     problem: {
       tooLarge: 'Denk en fazla {{megabytes}} MB boyutunda dosya açabilir.',
       notJson:
-        'Bu, eksiksiz bir JSON dosyası değil. Denk’ten dışa aktardığınız dosyayı seçin.',
-      notDenk: 'Bu dosya Denk’ten dışa aktarılmamış.',
+        'Dosya eksik ya da başka türde. Denk’ten aldığınız yedek dosyasını seçin.',
+      notDenk: 'Bu dosya bir Denk yedeği değil.',
       laterVersion:
         'Dosya Denk’in daha yeni bir sürümünden geliyor. Uygulamayı güncelleyip yeniden deneyin.',
       damaged:
-        'Dosya dışa aktarıldıktan sonra değişmiş ya da bozulmuş. Listeyi yeniden dışa aktarın.',
+        'Dosya sonradan değişmiş ya da bozulmuş. Listeyi yeniden yedekleyin.',
       unreadable: 'Dosya bu cihazdan okunamadı.',
     },
   },
@@ -99,16 +102,16 @@ export const importing: typeof english = {
   },
   restore: {
     title: 'Önceki listeyi geri yükle',
-    kept: 'Yerine yenisi gelen liste {{days}} gün saklanır.',
+    kept: 'Eski listeleriniz {{days}} gün saklanır.',
     none: 'Önceki bir listeniz yok',
     added: '{{date}} tarihli liste',
-    replaced: 'Kullanımdan kalktı: {{date}}',
+    replaced: 'Yerine yenisi geldi: {{date}}',
     daysLeft_one: 'Son gün',
     daysLeft_other: '{{count}} gün kaldı',
     action: 'Geri yükle',
     question: 'Bu liste geri yüklensin mi?',
     effect:
-      'Şu anki listenizin yerine geçer; o liste de {{days}} gün saklanır. Bugün işaretledikleriniz sayılmaya devam eder.',
+      'Şu anki listenizin yerine geçer; o liste de {{days}} gün saklanır. Bugün yedikleriniz sayılmaya devam eder.',
     done: 'Liste geri yüklendi.',
   },
 };

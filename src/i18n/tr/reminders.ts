@@ -34,10 +34,10 @@ export const reminders: typeof english = {
   },
   countdown: {
     title: 'Kilit ekranında geri sayım',
-    text: 'Sıradaki öğüne 7 saatten az kalınca başlar, öğün saatinde yiyecekleri gösterir.',
+    text: 'Sıradaki öğüne 7 saatten az kalınca başlar, öğün saatinde besinleri gösterir.',
     blocked: 'Geri sayım engellenmiş',
     next: 'Sıradaki öğün',
     now: 'Öğün vakti',
-    more: 've {{number}} yiyecek daha',
+    more: 've {{number}} besin daha',
   },
 };

@@ -4,13 +4,13 @@ export const review: typeof english = {
   title: {
     check: 'Listeyi kontrol edin',
     edit: 'Listeyi düzenle',
-    correct: 'Okunanı düzelt',
+    correct: 'Yanlış okunanı düzelt',
   },
   subtitle: {
     pages_one: '1 sayfadan {{size}} okundu.',
     pages_other: '{{count}} sayfadan {{size}} okundu.',
     correct:
-      'Diyetisyeninizin kâğıdına göre düzeltin. İşaretleriniz, değiştirdiğiniz besinler ve hatırlatmalar korunur.',
+      'Diyetisyeninizin kâğıdına göre düzeltin. İşaretleriniz, değiştirdiğiniz besinler ve hatırlatmalar silinmez.',
   },
   size: {
     both: '{{meals}} ve {{items}}',
@@ -44,7 +44,7 @@ export const review: typeof english = {
     everyDay: 'Her gün aynı',
     add: 'Öğün ekle',
     delete: 'Bu öğünü sil',
-    noteHint: 'Bir açıklama ya da çay gibi serbest bir şey',
+    noteHint: 'Açıklama ya da çay gibi serbest besinler',
     addOption: 'Bu öğüne başka bir menü ekle',
     addOptionHint: 'Her gün içlerinden birini yersiniz',
     option: '{{place}}. seçenek',
@@ -99,28 +99,28 @@ export const review: typeof english = {
     guessedUnit: 'Bu ölçünün büyüklüğü tahmin edildi. Değişim sayısı doğru mu?',
     missingAmount: 'Bunun miktarı yazılmamış. Değişim sayısı doğru mu?',
     unusualCount:
-      'Bu sayı tek satır için alışılmışın dışında. Listenizde de böyle mi?',
+      'Tek bir besinde bu sayıya pek rastlanmaz. Listenizde de böyle mi?',
     mixedDish:
       'Bu karışık bir yemek; tarifi evden eve değişir. Grupları ve sayıları doğru mu?',
     range:
-      'Listede bir aralık verilmiş. İki ucunu da seçenek olarak tutun ya da yalnızca geçerli olanı bırakın.',
+      'Listede bir aralık verilmiş. İki miktar da seçenek olarak kalabilir; size uymayanı silebilirsiniz.',
     unclearOptions:
       'Diğerleriyle birlikte mi, onların yerine mi yeneceği anlaşılmadı. Böyle doğru mu?',
     unclearPlace:
       'Hangi öğüne ya da güne ait olduğu anlaşılmadı. Yeri doğru mu?',
     countMismatch:
-      'Yazan değişim, bu besin ve miktarla uyuşmuyor. Hangisi doğru?',
+      'Listede yazan değişim sayısı bu miktarı tutmuyor. Hangisi doğru?',
     changedLater:
       'Listenin devamında bu satırla ilgili bir ekleme ya da düzeltme var. Doğru görünüyor mu?',
     totalMismatch:
       'Bu grubun satırları listedeki toplamı tutmuyor. Bu sayı doğru mu?',
     notRecounted:
-      'Denk bu besin ve miktarı hesaplayamadı; sayı yanlış olabilir. Lütfen kontrol edin.',
+      'Denk bunun kaç değişim ettiğini bulamadı; sayı yanlış olabilir. Lütfen kontrol edin.',
   },
   problem: {
     name: 'Öğüne bir ad verin.',
     time: 'Öğüne 00:00 ile 23:59 arasında bir saat verin.',
-    group: 'Grubu seçilmemiş bir satır var.',
+    group: 'Bir besinin grubu seçilmemiş.',
     count: 'Sayı 0,5 ile {{most}} arasında, tam ya da buçuklu olmalı.',
     limit:
       '0 ile {{most}} arasında tam ya da buçuklu bir sayı yazın veya boş bırakın.',
@@ -138,7 +138,7 @@ export const review: typeof english = {
     choose: 'Günlerini seç',
     chooseHint: 'Günden güne değişen menüler için',
     question: 'Bu öğün hangi günler yenecek? En az bir gün seçin.',
-    apply: 'Bu günleri kullan',
+    apply: 'Tamam',
     split: 'Yalnızca {{day}} için değiştir',
     splitHint: 'Diğer günlerde olduğu gibi kalır',
     shareTime: 'Diğer günlerde de {{time}} olsun',
@@ -153,7 +153,7 @@ export const review: typeof english = {
     dontKnow: 'Bilmiyorum',
     classic: 'Klasik porsiyon: bulgur 2 yemek kaşığı.',
     current: 'Büyük porsiyon: bulgur 3 yemek kaşığı.',
-    unknown: 'O zaman daha küçük olan klasik porsiyon kullanılır.',
+    unknown: 'Bilmiyorsanız klasik (küçük) porsiyon kullanılır.',
     recounted_one: '1 satırın sayısı değişti',
     recounted_other: '{{count}} satırın sayısı değişti',
     recount: '{{name}}: {{from}} yerine {{to}}',
@@ -163,16 +163,16 @@ export const review: typeof english = {
   limits: {
     title: 'Günlük sınırlar',
     label: 'günlük sınır',
-    hint: 'Her sınır, satırlarının toplamıdır. Yalnızca listenizde ayrıca yazıyorsa değiştirin.',
+    hint: 'Her sınır, o gruptaki besinlerin toplamıdır. Yalnızca listenizde ayrıca yazıyorsa değiştirin.',
     weeklyHint:
-      'Her sınır, o günün satırlarının toplamıdır. Yalnızca listenizde ayrıca yazıyorsa değiştirin; yazdığınız sınır her gün geçerli olur.',
+      'Her sınır, o günkü besinlerin toplamıdır. Yalnızca listenizde ayrıca yazıyorsa değiştirin; yazdığınız sınır her gün geçerli olur.',
     offSum: 'Sınır ile toplam birbirini tutmuyor',
     differs: '{{group}}: sınır {{limit}}, satırların toplamı ise {{sum}}.',
     limitCounts: 'Denk sınırı esas alır.',
   },
   starred: {
     title: 'Meyveleri diyetisyeninize sorun',
-    text: 'Aynı günde birden fazla yıldızlı meyve var: {{fruits}}. Kan şekerini hızlı yükselttikleri için günde yalnızca bir porsiyon işaretleyebilirsiniz.',
+    text: 'Aynı günde birden fazla yıldızlı meyve var: {{fruits}}. Kan şekerini hızlı yükselttikleri için Denk günde yalnızca 1 porsiyona izin verir.',
   },
   refused: {
     title: 'Liste kaydedilmedi',
@@ -180,13 +180,14 @@ export const review: typeof english = {
     offer:
       'Yazdıklarınız duruyor. İsterseniz şu anki listenin yerine yeni liste olarak kaydedebilirsiniz.',
     saveAsNew: 'Yeni liste olarak kaydet',
-    goOn: 'Düzenlemeye dön',
+    goOn: 'Listeye dön',
   },
   discard: {
-    list: 'Bu taslağı sil',
-    changes: 'Değişikliklerimi sil',
-    text: 'Kaydetmedikleriniz silinir. Daha önce kaydettikleriniz olduğu gibi kalır.',
-    action: 'Sil',
+    list: 'Bu listeden vazgeç',
+    changes: 'Kaydetmeden çık',
+    question: 'Kaydetmeden çıkılsın mı?',
+    text: 'Burada yazdıklarınız silinir. Daha önce kaydettiğiniz her şey yerinde kalır.',
+    action: 'Evet, çık',
   },
   resume: {
     title: 'Kaldığım yerden devam et',
@@ -195,10 +196,11 @@ export const review: typeof english = {
   },
   clash: {
     title: 'Yarım kalan bir listeniz var',
-    subtitle: 'Denk aynı anda tek bir taslak saklar. Hangisiyle devam edelim?',
+    subtitle:
+      'Denk, yarım kalan tek bir listeyi saklayabilir. Hangisiyle devam edelim?',
     replace: 'Yeni listeyle devam et',
     edit: 'Kullandığım listeyi aç',
-    replaceHint: 'Yarım kalan taslak silinir',
+    replaceHint: 'Yarım kalan liste silinir',
   },
   none: {
     title: 'Kontrol bekleyen liste yok',

@@ -4,10 +4,10 @@ export const scan: typeof english = {
   title: 'Sayfalarınız',
   advice:
     'Sayfayı aydınlık, düz bir yere koyup tamamını çekin. Denk basılı yazıyı okur, el yazısını okuyamaz.',
-  order: 'Sıralarını kontrol edin, sonra okutun.',
+  order: 'Sayfaların sırası doğruysa “Listeyi oku” düğmesine basın.',
   privacy:
     'Fotoğraflarınız bu cihazdan çıkmaz. Okuma bitince Denk kendi kopyalarını siler.',
-  drop: 'Fotoğrafları ya da PDF’yi bu pencereye sürükleyip bırakabilirsiniz.',
+  drop: 'Fotoğrafları ya da PDF’i bu pencereye sürükleyip bırakabilirsiniz.',
   add: { camera: 'Sayfa tara', photos: 'Fotoğraf ekle', pdf: 'PDF ekle' },
   unopened: {
     camera:

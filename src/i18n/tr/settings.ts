@@ -6,11 +6,11 @@ export const settings: typeof english = {
     list: 'Listeniz',
     people: 'Yakınlarınız',
     look: 'Görünüm',
-    data: 'Siz ve verileriniz',
+    data: 'Hesap ve gizlilik',
   },
   theme: 'Tema',
   language: 'Dil',
-  choice: { system: 'Sistem', light: 'Açık', dark: 'Koyu' },
+  choice: { system: 'Otomatik', light: 'Açık', dark: 'Koyu' },
   tables: {
     title: 'Değişim tabloları',
     text: 'Hangi besinin ne kadarı bir değişim eder',
@@ -27,7 +27,7 @@ export const settings: typeof english = {
     action: 'Çıkış yap',
     anyway: 'Yine de çıkış yap',
     title: 'Bu cihazdan çıkış yapılsın mı?',
-    text: 'Listeniz ve hatırlatmalarınız bu cihazdan kaldırılır. Hesabınıza kaydedilenler yerinde kalır.',
+    text: 'Listeniz ve hatırlatmalar bu cihazdan kaldırılır. Hesabınıza kaydedilenler yerinde kalır.',
     unsent_one: '{{count}} değişiklik henüz gönderilmedi',
     unsent_other: '{{count}} değişiklik henüz gönderilmedi',
     draft: 'Kontrol ettiğiniz liste henüz kaydedilmedi; çıkarsanız silinir.',
@@ -49,7 +49,7 @@ export const settings: typeof english = {
     },
     seen: {
       title: 'Listenizi kimler görebilir',
-      text: 'Siz paylaşımı başlatmadıkça başka hiçbir kullanıcı göremez. Kodunuzu giren kişi seçtiğiniz adı, notlarıyla birlikte listenizi, bugün değiştirdiklerinizi ve işaretlediklerinizi görür. E-posta adresinizi, geçmişinizi ve eski listelerinizi göremez. İstediğiniz zaman paylaşımı durdurabilir ya da bir takipçiyi çıkarabilirsiniz.',
+      text: 'Siz paylaşımı başlatmadıkça başka hiçbir kullanıcı göremez. Kodunuzu giren kişi seçtiğiniz adı, notlarıyla birlikte listenizi, bugün ve yarın için değiştirdiğiniz besinleri ve bugün neleri yediğinizi görür. E-posta adresinizi, geçmişinizi ve eski listelerinizi göremez. İstediğiniz zaman paylaşımı durdurabilir ya da bir takipçiyi çıkarabilirsiniz.',
     },
     device: {
       title: 'Cihazınızda',
@@ -57,7 +57,7 @@ export const settings: typeof english = {
     },
     safety: {
       title: 'Güvenlik',
-      text: 'Şifreniz geri okunamayacak biçimde saklanır. Şifre tahminini önlemek için her ağ adresinden gelen denemeler kısa bir süre sayılır. Size yalnızca şifre yenileme kodu istediğinizde e-posta göndeririz.',
+      text: 'Şifreniz kimsenin okuyamayacağı biçimde saklanır. Şifre tahminini önlemek için her ağ adresinden gelen denemeler kısa bir süre sayılır. Size yalnızca şifre yenileme kodu istediğinizde e-posta göndeririz.',
     },
     time: {
       title: 'Ne kadar saklanır',
@@ -65,7 +65,7 @@ export const settings: typeof english = {
     },
     rights: {
       title: 'Veriler sizindir',
-      text: 'Listenizi Ayarlar’dan dışa aktarabilir, hesabınızı içindeki her şeyle birlikte dilediğiniz zaman silebilirsiniz.',
+      text: 'Listenizi Ayarlar’dan yedekleyebilir, hesabınızı içindeki her şeyle birlikte dilediğiniz zaman silebilirsiniz.',
     },
     contact: 'Verilerinizle ilgili sorularınız için: {{contact}}',
   },

@@ -3,7 +3,7 @@ import type { share as english } from '../en/share';
 export const share: typeof english = {
   title: 'Paylaşım',
   intro:
-    'Paylaşım kapalı. Yemeğinizi hazırlayan yakınınıza vereceğiniz kodu almak için başlatın.',
+    'Paylaşım kapalı. Başlatınca size bir kod verilir; onu yemeğinizi hazırlayan yakınınıza gönderirsiniz.',
   start: 'Paylaşımı başlat',
   toggle: 'Listemi paylaş',
   nameHint: 'Takipçileriniz bu adı görür.',
@@ -13,7 +13,7 @@ export const share: typeof english = {
   name: {
     label: 'Adınız',
     missing: 'Bir ad yazın.',
-    long: 'En çok {{most}} karakter olabilir.',
+    long: 'En fazla {{most}} karakter olabilir.',
   },
   on: {
     title: 'Paylaşım açık',
@@ -27,7 +27,7 @@ export const share: typeof english = {
   },
   sees: {
     title: 'Takipçileriniz neleri görür?',
-    text: 'Seçtiğiniz adı, notları ve seçenekleriyle listenizi, bugün ve yarın için değiştirdiğiniz besinleri ve bugün işaretlediklerinizi. Hiçbir şeyi değiştiremezler.',
+    text: 'Seçtiğiniz adı, notları ve seçenekleriyle listenizi, bugün ve yarın için değiştirdiğiniz besinleri ve bugün neleri yediğinizi. Hiçbir şeyi değiştiremezler.',
   },
   hidden: {
     title: 'Neleri göremezler?',
@@ -73,7 +73,7 @@ export const share: typeof english = {
     nameHint: 'Listenin sahibi bu adı görür.',
     follow: 'Listeyi takip et',
     needsAccount:
-      'Takip etmek için bir hesap gerekir. Kodu yeniden girmeyeceksiniz.',
+      'Takip etmek için bir hesap gerekir. Kodu yeniden yazmanız gerekmez.',
     register: 'Hesap oluştur',
     signIn: 'Giriş yap',
   },
@@ -83,19 +83,19 @@ export const share: typeof english = {
     tooManyTries: 'Çok fazla deneme yapıldı. 15 dakika sonra yeniden deneyin.',
     tooManyFollowers: 'Bu liste {{followers}} takipçi sınırına ulaşmış.',
     tooManyFollows:
-      'En çok {{follows}} liste takip edebilirsiniz. Yenisini eklemek için birini bırakın.',
+      'En fazla {{follows}} liste takip edebilirsiniz. Yenisini eklemek için birini bırakın.',
   },
   followed: {
-    readOnly: 'Yalnızca görüntüleme',
+    readOnly: 'Yalnızca görebilirsiniz',
     reminders: 'Öğün hatırlatmaları',
     remindersText: 'Bu listenin öğün saatlerinde gelir.',
   },
   age: {
-    live: 'Canlı',
-    unknown: 'Canlı değil',
-    now: 'Canlı değil · az önce güncellendi',
-    minutes: 'Canlı değil · {{minutes}} dk önce güncellendi',
-    at: 'Canlı değil · son güncelleme {{moment}}',
+    live: 'Güncel',
+    unknown: 'Güncel olmayabilir',
+    now: 'Son güncelleme: az önce',
+    minutes: 'Son güncelleme: {{minutes}} dk önce',
+    at: 'Son güncelleme: {{moment}}',
   },
   old: {
     caption: 'Eski kopya',
@@ -116,7 +116,7 @@ export const share: typeof english = {
   },
   leave: {
     open: 'Takibi bırak',
-    title: 'Bu listenin takibi bırakılsın mı?',
+    title: 'Takibi bırakıyor musunuz?',
     text: 'Yeniden takip etmek için kod girmeniz gerekir.',
     action: 'Bırak',
   },

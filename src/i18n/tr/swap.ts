@@ -6,7 +6,7 @@ export const swap: typeof english = {
   modes: 'Değiştirme biçimi',
   mode: { one: 'Tek besin', split: 'Bölüştür' },
   addAnother: 'Başka besin ekleyin',
-  full: 'En çok {{most}} besine bölüştürebilirsiniz. Birini çıkarmak için sıfıra indirin.',
+  full: 'En fazla {{most}} besine bölüştürebilirsiniz. Birini çıkarmak için sıfıra indirin.',
   sum: {
     tooFew: 'En az iki besin seçin',
     even: '{{sum}} / {{total}} değişim',

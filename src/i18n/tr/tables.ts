@@ -10,9 +10,9 @@ export const tables: typeof english = {
   exchanges: '{{total}} değişim',
   showAll: 'Tümünü göster',
   noFood: 'Besin bulunamadı',
-  noFoodHint: 'Yazımı kontrol edin ya da daha kısa bir sözcük deneyin.',
+  noFoodHint: 'Yazdığınızı kontrol edin ya da daha kısa bir kelime deneyin.',
   noFoodInGroup:
-    'Burada yalnızca {{group}} grubu aranır. Yazımı kontrol edin ya da başka bir besin deneyin.',
+    'Burada yalnızca {{group}} grubu aranır. Yazdığınızı kontrol edin ya da başka bir besin deneyin.',
   starLegend: '* Kan şekerini hızlı yükseltir: günde 1 porsiyon.',
   discouraged: 'Genellikle önerilmez',
   footnote:
@@ -34,7 +34,7 @@ export const tables: typeof english = {
         'Besinler altı gruba ayrılır: et, süt, sebze, meyve, ekmek ve yağ.',
         'Bir değişim, bir besinin belirli bir miktarıdır. Aynı gruptaki değişimlerin enerjisi ve besin değeri birbirine yakındır; birinin yerine öteki yenebilir.',
         'Yalnızca aynı grubun içinde değiştirin, değişim sayısını koruyun.',
-        'Peynir ve yumurta et; kuru baklagiller, patates, bezelye, mısır ve çorbalar ekmek; zeytin, kuruyemiş ve avokado yağ sayılır.',
+        'Peynir ve yumurta et grubundadır. Kuru baklagiller, patates, bezelye, mısır ve çorbalar ekmek grubuna girer. Zeytin, kuruyemiş ve avokado ise yağ sayılır.',
         'Çorba, pilav ve yağla pişen yemeklerde çoğunlukla bir değişim kadar yağ da bulunur.',
         'Listelerde iki ayrı porsiyon ölçüsü kullanılır; fark en çok meyvelerdedir. Denk, sizin listenizin ölçüsünü kullanır.',
       ],

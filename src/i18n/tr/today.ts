@@ -15,14 +15,14 @@ export const today: typeof english = {
   lists: { label: 'Kimin listesi', own: 'Listem', add: 'Kendi listemi ekle' },
   days: { label: 'Gün', yesterday: 'Dün', today: 'Bugün', tomorrow: 'Yarın' },
   otherDay: {
-    yesterday: 'Dünün menüsü. Burada işaretledikleriniz düne yazılır.',
+    yesterday: 'Dünün menüsü. Burada koyduğunuz işaretler düne yazılır.',
     tomorrow:
-      'Yarının menüsü. Şimdiden seçip değiştirebilir, yarın işaretlersiniz.',
+      'Yarının menüsü. Besinleri şimdiden seçebilirsiniz; işaretleme yarın açılır.',
   },
   empty: {
     title: 'Henüz listeniz yok',
     text: 'Bir kez ekleyin; ne yiyeceğinizi ve ne kadar hakkınız kaldığını her gün görün.',
-    add: 'Diyetisyeninizin listesini ekleyin',
+    add: 'Diyet listemi ekle',
     follow: 'Kodla takip et',
     tables: 'Tablolara göz at',
   },
@@ -36,8 +36,9 @@ export const today: typeof english = {
     over: '{{amount}} fazla',
     done: 'Tamam',
     none: 'Listede yok',
-    spoken: '{{group}}: günlük hak {{allowed}}, yenen {{eaten}}. {{standing}}',
-    spokenAllowance: '{{group}}: günlük hak {{allowed}}',
+    spoken:
+      '{{group}}: günlük sınır {{allowed}}, yenen {{eaten}}. {{standing}}',
+    spokenAllowance: '{{group}}: günlük sınır {{allowed}}',
   },
   meal: {
     next: 'Sıradaki',
@@ -46,9 +47,9 @@ export const today: typeof english = {
     inHours: '{{hours}} saat sonra',
     inBoth: '{{hours}} sa {{minutes}} dk sonra',
     show: 'Göster: {{name}}',
-    hide: 'Daralt: {{name}}',
+    hide: 'Gizle: {{name}}',
     more: 'Devamını göster ({{left}} satır daha)',
-    tickAll: 'Öğünün hepsini işaretle',
+    tickAll: 'Hepsini işaretle',
     untickAll: 'İşaretleri kaldır',
     notCounted: 'Sayılmadı: {{names}}',
   },
@@ -69,7 +70,7 @@ export const today: typeof english = {
     correctRow: 'Düzelt: {{name}}',
     otherFruit: 'Başka meyve seç',
   },
-  option: { or: 'veya', orMeal: 'veya öğünün tamamı yerine', pick: 'Bunu seç' },
+  option: { or: 'veya', orMeal: 'veya bu menünün yerine', pick: 'Bunu seç' },
   earlier: {
     title: 'Önceki listeden yenenler',
     text: 'Burada işaretli olanlar da günün toplamına sayılır.',
@@ -77,7 +78,7 @@ export const today: typeof english = {
   said: {
     ticked: '{{name}} işaretlendi. {{totals}}',
     unticked: '{{name}} için işaret kaldırıldı. {{totals}}',
-    total: '{{group}}: günlük hak {{allowed}}, yenen {{eaten}}.',
+    total: '{{group}}: günlük sınır {{allowed}}, yenen {{eaten}}.',
     blocked: '{{name}}: değişiklik yapılmadı. {{why}}',
     picked: 'Menüde artık {{name}} var.',
     undone: '{{name}} yeniden menüde.',
@@ -97,17 +98,18 @@ export const today: typeof english = {
     more: 'Kaydedilmeyen {{left}} değişiklik daha var',
   },
   why: {
-    atLimit: '{{group}} sınırı doldu: günlük hak {{allowed}}, yenen {{eaten}}.',
+    atLimit:
+      '{{group}} hakkınız doldu: günlük sınır {{allowed}}, yediğiniz {{eaten}}.',
     pastLimit:
-      'Bununla {{group}} sınırı aşılır: günlük hak {{allowed}}, yenen {{eaten}}.',
+      '{{group}} hakkınız buna yetmiyor: günlük sınır {{allowed}}, yediğiniz {{eaten}}.',
     starred:
-      'Yıldızlı meyveler kan şekerini hızlı yükseltir; günde en çok 1 porsiyon yenir.',
+      'Yıldızlı meyveler kan şekerini hızlı yükseltir; günde en fazla 1 porsiyon yenir.',
     badSwap:
       'Seçtiğiniz besinler artık satırın grubuna ya da sayısına uymuyor.',
     dayClosed:
       'O gün artık değiştirilemiyor. Cihazınızın tarihini kontrol edin.',
     optionTicked: 'Başka bir seçenek yendi olarak işaretlenmiş.',
-    otherOption: 'O gün için başka bir seçenek seçilmiş.',
+    otherOption: 'O gün için başka bir seçim yapılmış.',
     outdated:
       'Daha sonra başka bir cihazda değiştirilmiş; o değişiklik geçerli.',
     locked: 'Diyetisyeninizin listesi kilitli; ekleme ya da artırma yapılamaz.',
@@ -117,7 +119,7 @@ export const today: typeof english = {
     newerList:
       'Başka bir cihazda daha yeni bir liste kaydedilmiş. Sizinkini Ayarlar’dan geri yükleyebilirsiniz.',
     tooLarge:
-      'Bir liste en çok günde {{meals}} öğün, {{items}} satır ve 1 MB olabilir.',
+      'Bir listede günde en fazla {{meals}} öğün, toplam {{items}} besin olabilir; boyutu da 1 MB’ı geçemez.',
     invalid: 'Denk bu değişikliği okuyamadı. Lütfen yeniden yapın.',
   },
 };

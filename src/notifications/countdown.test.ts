@@ -70,6 +70,6 @@ test('a meal at the limits still fits a Live Activity', async () => {
   const foods = await foodsOf(
     at('03-10 12:00', [], list('L', [meal('m', '12:00', items)])),
   );
-  expect(foods.at(-1)).toBe('ve 76 yiyecek daha');
+  expect(foods.at(-1)).toBe('ve 76 besin daha');
   expect(Buffer.byteLength(JSON.stringify(foods))).toBeLessThan(2000);
 });

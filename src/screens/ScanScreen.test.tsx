@@ -32,7 +32,7 @@ async function openScan(scan: () => Promise<PageFile[]>) {
 test('keeps pages that hold no plan until the screen is left', async () => {
   const discarded = await openScan(async () => [LETTER]);
   fireEvent.press(await screen.findByText('Read the list'));
-  await screen.findByText('No meal plan was found');
+  await screen.findByText('No meal plan found');
   expect(discarded).toEqual([]);
   screen.unmount();
   expect(discarded).toEqual([LETTER]);

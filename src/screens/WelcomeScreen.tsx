@@ -31,6 +31,7 @@ export default function WelcomeScreen({
       >
         <Box gap="s" padding="m" style={styles.column}>
           <Box style={styles.promise}>
+            <SyncBadge place="foot" />
             <AppText
               variant={isCramped ? 'caption' : isWide ? 'display' : 'title'}
               weight="bold"
@@ -38,7 +39,6 @@ export default function WelcomeScreen({
             >
               {t('account.welcome.promise')}
             </AppText>
-            <SyncBadge place="foot" />
           </Box>
           <ExpiredNotice />
           <WaysIn />

@@ -36,10 +36,12 @@ test('acceptance 5: a swap keeps its count, and Undo brings the food back', asyn
   await openSwap('ekmek');
   await expect(sheet).toContainText('Bol salata');
   await expect(save).toBeDisabled();
-  await sheet.getByRole('searchbox').fill('pirinc');
-  await pick(/^Rice pilaf/);
+  // By keyboard: the foods are one stop for Tab, and Save is the next.
+  await sheet.getByRole('searchbox').fill('pilaf');
+  await expect(sheet.getByRole('radio')).toHaveText([/^Bulgur/, /^Rice/]);
+  for (const key of ['Tab', 'ArrowDown', 'Tab']) await page.keyboard.press(key);
   await expectAccessible(page);
-  await save.click();
+  await page.keyboard.press('Enter');
   await expect(row(page, 'Rice pilaf')).toContainText(
     /Bread\s×3.*6\stablespoons/,
   );

@@ -71,7 +71,7 @@ export function FoodList({
     );
 
   const isChoice = chosenId !== undefined;
-  // Radio buttons are one stop for Tab, so Save is next. The arrow keys move among them.
+  // The foods are one stop for Tab, so Save is next. The arrow keys move among them.
   const tabStop = shown.find(food => food.id === chosenId) ?? shown[0];
   return (
     <Box gap="xs">
@@ -94,7 +94,7 @@ export function FoodList({
         </AppText>
       )}
       <View
-        role={isChoice ? 'radiogroup' : onPress ? 'group' : 'list'}
+        role={isChoice ? 'radiogroup' : onPress ? 'toolbar' : 'list'}
         aria-label={title}
       >
         {/* Keyed by place, so that typing rewords the rows and builds none anew. */}
@@ -107,7 +107,7 @@ export function FoodList({
             groupName={group ? undefined : t(`common.group.${food.group}`)}
             stacked={isCramped}
             chosen={isChoice ? food.id === chosenId : undefined}
-            skipsTab={isChoice && food !== tabStop}
+            skipsTab={food !== tabStop}
             onPress={onPress}
           />
         ))}

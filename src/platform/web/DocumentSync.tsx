@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTheme } from '../../context/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 
-import { moveAmongRadios } from './radioKeys';
+import { moveByArrow } from './arrowKeys';
 
 /** Tells the browser the app's language and theme, for screen readers, scroll bars and its own bar. */
 export function DocumentSync(): ReactNode {
@@ -19,8 +19,8 @@ export function DocumentSync(): ReactNode {
       ?.setAttribute('content', background);
   }, [language, isDark, background]);
   useEffect(() => {
-    document.addEventListener('keydown', moveAmongRadios);
-    return () => document.removeEventListener('keydown', moveAmongRadios);
+    document.addEventListener('keydown', moveByArrow);
+    return () => document.removeEventListener('keydown', moveByArrow);
   }, []);
   return null;
 }

@@ -27,6 +27,9 @@ export function wordMeasure(
   return [counts.join(' + '), amount].filter(Boolean).join(' · ');
 }
 
+/** After "Fat ×1", a "5" alone would read as another count of exchanges. */
+const BARE_NUMBER = /^[\d\s.,/½¼¾–-]+$/;
+
 type Props = { lines: FoodLine[]; light?: boolean };
 
 export function FoodLines({ lines, light }: Props): ReactNode {
@@ -55,6 +58,7 @@ export function FoodLines({ lines, light }: Props): ReactNode {
           </AppText>
         ))}
         {amount && ` · ${amount}`}
+        {BARE_NUMBER.test(amount) && ` ${name}`}
       </AppText>
     </Box>
   ));

@@ -14,6 +14,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { Box } from '../Box';
 import { Button, IconButton } from '../Button';
 
+import { ChangedNotice } from './ChangedNotice';
 import { FlagMark } from './FlagMark';
 import { LimitNotice } from './LimitNotice';
 import { PlateTick } from './PlateTick';
@@ -100,7 +101,7 @@ export const PlateRow = memo(function PlateRow({
   return (
     <>
       <Box horizontal wraps gap="xs" justify="flex-end">
-        <PlateTick ref={tick} plate={plate} lines={lines} size={size} />
+        <PlateTick ref={tick} plate={plate} lines={lines} />
         {actions && swappable && (
           <Box
             horizontal
@@ -128,6 +129,9 @@ export const PlateRow = memo(function PlateRow({
           </Box>
         )}
       </Box>
+      {plate.changedTo.length > 0 && (
+        <ChangedNotice items={plate.changedTo} size={size} />
+      )}
       {plate.flagged && <FlagMark name={lines[0]?.name ?? ''} />}
       {blocked && <LimitNotice blocked={blocked} onLeave={focusRow} />}
     </>

@@ -3,14 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { factsOf, swappedParts } from '../../../core/rules/row';
-import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useDayActions } from '../../context/dayActions';
-import {
-  type FoodLine,
-  foodLinesOf,
-  nameOfRows,
-} from '../../helpers/foodLines.helper';
+import { type FoodLine, nameOfRows } from '../../helpers/foodLines.helper';
 import { isEaten, type Plate } from '../../helpers/plates.helper';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLayout } from '../../hooks/useLayout';
@@ -24,24 +19,16 @@ import { TickMark } from './TickMark';
 /** The row's buttons move to a line of their own before the food gets less room than this. */
 const NARROWEST = { oneFood: 170, several: 240 };
 
-type Props = {
-  plate: Plate;
-  lines: FoodLine[];
-  size: PortionSize | null;
-  ref: Ref<View>;
-};
+type Props = { plate: Plate; lines: FoodLine[]; ref: Ref<View> };
 
 /** The tick and its foods, all of it one checkbox. */
-export function PlateTick({ plate, lines, size, ref }: Props): ReactNode {
+export function PlateTick({ plate, lines, ref }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const actions = useDayActions();
   const wordsId = useId();
   const eaten = isEaten(plate);
   const replaced = plate.records.filter(swappedParts).map(factsOf);
-  const listed = foodLinesOf(plate.changedTo, size, language)
-    .map(line => `${line.name} · ${wordMeasure(line, t, language)}`)
-    .join(' + ');
   const remarks = [
     replaced.length > 0 &&
       t(plate.records.length > 1 ? 'today.row.partOf' : 'today.row.insteadOf', {
@@ -49,8 +36,6 @@ export function PlateTick({ plate, lines, size, ref }: Props): ReactNode {
         group: replaced.map(row => t(`common.group.${row.group}`)).join(', '),
       }),
     lines.some(line => line.example) && t('today.row.example'),
-    listed && t('today.row.changed', { listed }),
-    listed && actions && t('today.row.followChange'),
     ...plate.notes,
   ].filter(Boolean);
 

@@ -18,15 +18,16 @@ type Kept<Value> = {
   key: string;
   select: (state: RootState) => Value | null | undefined;
   restored: (stored: Value | null) => Action;
-  isBeingTyped: (value: Value) => boolean;
+  /** For a value too large to write on each keystroke. */
+  waitsForPause?: (value: Value) => boolean;
 };
 
-/** Reads a value from the account's shelf, and writes it back whenever typing pauses. */
+/** Reads a value from the account's shelf, and writes it back as it changes. */
 function keep<Value>({
   key,
   select,
   restored,
-  isBeingTyped,
+  waitsForPause,
 }: Kept<Value>): Task {
   return (store, { device, disk }) => {
     const userId = selectUserId(store.getState()) ?? '';
@@ -59,7 +60,7 @@ function keep<Value>({
         if (!isOpen()) return;
         latest = value;
         clearTimeout(timer);
-        if (value && isBeingTyped(value))
+        if (value && waitsForPause?.(value))
           timer = setTimeout(write, TYPING_PAUSE_MS);
         else write();
       }),
@@ -75,13 +76,12 @@ const TASKS = [
     key: 'draft',
     select: selectDraft,
     restored: draftChanged,
-    isBeingTyped: draft => draft.touched,
+    waitsForPause: draft => draft.touched,
   }),
   keep({
     key: 'draft/typed',
     select: selectTyped,
     restored: typedRestored,
-    isBeingTyped: () => true,
   }),
 ];
 

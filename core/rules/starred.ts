@@ -6,7 +6,7 @@ import { type Menu, rowsOf } from './menu';
 import { swappedParts } from './row';
 
 /** Fruits that raise blood sugar fast: one exchange a day, halves adding up. */
-const DAILY_PORTION = 1;
+export const DAILY_PORTION = 1;
 
 export function starredCount(record: RowRecord): number {
   const parts: { foodId: string | null; count: number }[] = swappedParts(

@@ -58,3 +58,9 @@ test('a mixed dish is one flag, settled by one tap', async () => {
   await press('Looks right');
   expect(screen.queryByText('1 row needs a look')).toBeNull();
 });
+
+test('the totals above Save are what Today will allow', async () => {
+  await openReview('Öğle 12:00\n4 ekmek\n2 et');
+  await type('Bread: daily limit', '3');
+  expect(screen.getByText(/^Meat\s2 · Bread\s3$/)).toBeOnTheScreen();
+});

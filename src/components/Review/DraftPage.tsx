@@ -7,6 +7,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { isWeekly } from '../../store/draft/meals';
 import { isUnfinished } from '../../store/draft/open';
 import { firstProblem, flagsIn, nextFlag } from '../../store/draft/problems';
+import { numbersByGroup } from '../../store/draft/toList';
 import { sumsOn } from '../../store/draft/totals';
 import type { Draft } from '../../types/draft.type';
 import { Box } from '../Box';
@@ -62,7 +63,8 @@ const DraftContent = memo(function DraftContent({
   const weekly = isWeekly(draft);
   const flags = draft.meals.flatMap(meal => flagsIn(meal));
   const sums = sumsOn(draft, day);
-  const totals = wordTotals(group => sums[group] ?? 0, t, language);
+  const allowed = { ...sums, ...numbersByGroup(draft.limits) };
+  const totals = wordTotals(group => allowed[group] ?? 0, t, language);
 
   return (
     <EditorContext value={editor}>

@@ -1,3 +1,5 @@
+import { nanoid } from 'nanoid';
+
 import {
   formatDecimal,
   parseDecimal,
@@ -9,7 +11,7 @@ import type {
 import type { Draft, DraftRow } from '../../types/draft.type';
 
 import { NOT_RECOUNTED, read } from './recount';
-import { wordsOf } from './rows';
+import { UNFLAGGED, wordsOf } from './rows';
 
 function resized(
   row: DraftRow,
@@ -36,6 +38,27 @@ function resized(
   };
 }
 
+/** "7-8 adet" can be one count in one size and two in the other. Its ends are then two options. */
+function withEnds(
+  row: DraftRow,
+  size: PortionSize,
+  language: Language,
+): DraftRow[] {
+  const [, low, high, unit] =
+    /^([\d.,]+) ?[-–] ?([\d.,]+)(\D*)$/.exec(row.amountText) ?? [];
+  if (!low || row.flagReason !== 'range' || row.choiceId || row.dishId)
+    return [row];
+  const choiceId = nanoid();
+  return [low, high].map((end, option) => {
+    const ended = { ...row, amountText: `${end}${unit}`, choiceId, option };
+    return {
+      ...ended,
+      count: formatDecimal(read(ended, size).count, language),
+      ...(option > 0 && { id: nanoid(), ...UNFLAGGED }),
+    };
+  });
+}
+
 export function setPortionSize(
   draft: Draft,
   portionSize: PortionSize,
@@ -44,9 +67,9 @@ export function setPortionSize(
   if (portionSize === draft.portionSize) return draft;
   const meals = draft.meals.map(meal => ({
     ...meal,
-    rows: meal.rows.map(row =>
-      resized(row, draft.portionSize, portionSize, language),
-    ),
+    rows: meal.rows
+      .map(row => resized(row, draft.portionSize, portionSize, language))
+      .flatMap(row => withEnds(row, portionSize, language)),
   }));
   return { ...draft, portionSize, meals };
 }

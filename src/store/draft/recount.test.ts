@@ -2,6 +2,7 @@ import { findFood, FOODS } from '../../../core/foods/foods';
 import { dishAt, lunch } from '../../../test/drafts';
 import type { Draft } from '../../types/draft.type';
 
+import { dishLinesOf } from './outline';
 import { recountsBetween, setPortionSize } from './portionSize';
 import {
   followAmount,
@@ -178,19 +179,32 @@ describe('changing the portion size', () => {
 });
 
 test('a count held by a weight in brackets is flagged when only the measure changes', () => {
-  const two = reword(lunch('1 kutu (200 ml) süt'), {
-    amountText: '2 kutu (200 ml)',
+  const two = reword(lunch('1 tabak (8 yemek kaşığı) barbunya'), {
+    amountText: '2 tabak (8 yemek kaşığı)',
   });
-  expect(dishAt(two)).toMatchObject([{ count: '1', flagged: true }]);
-  expect(dishAt(reword(two, { amountText: '2 kutu (400 ml)' }))).toMatchObject([
-    { count: '2', flagged: false },
+  expect(dishAt(two)).toMatchObject([
+    { count: '2', flagged: true, flagReason: null },
   ]);
+  expect(
+    dishAt(reword(two, { amountText: '2 tabak (16 yemek kaşığı)' })),
+  ).toMatchObject([{ count: '4', flagged: false }]);
 });
 
 test('a doubt that the larger size raises goes when the size is changed back', () => {
-  const larger = setPortionSize(lunch('2-3 hurma'), 'current', 'en');
-  expect(dishAt(larger)).toMatchObject([{ flagReason: 'range' }]);
+  const larger = setPortionSize(lunch('1 büyük mandalina'), 'current', 'en');
+  expect(dishAt(larger)).toMatchObject([{ flagReason: 'guessedUnit' }]);
   expect(dishAt(setPortionSize(larger, 'classic', 'en'))).toMatchObject([
     { count: '1', flagged: false },
+  ]);
+});
+
+test('a range whose ends part in the larger size becomes two options', () => {
+  const larger = setPortionSize(lunch('7-8 adet zeytin'), 'current', 'en');
+  expect(dishLinesOf(larger.meals[0]!)).toMatchObject([
+    {
+      link: 'first',
+      dish: [{ amountText: '7 adet', count: '0.5', flagged: true }],
+    },
+    { link: 'or', dish: [{ amountText: '8 adet', count: '1' }] },
   ]);
 });

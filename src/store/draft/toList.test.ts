@@ -209,6 +209,9 @@ describe('weekdays', () => {
 
 test.each([
   [['100 g muz'], 0],
+  [['1 küçük muz veya 15 adet üzüm'], 0],
+  [['1 küçük muz', '1 küçük elma veya 15 adet üzüm'], 2],
+  [['25 g muz', '40 g taze incir', '25 g muz'], 3],
   [['25 g muz', '40 g taze incir'], 0],
   [['1 küçük muz', '1 küçük elma', '1 adet taze incir'], 2],
 ])('%j has %i starred fruits to ask about', (lines, length) => {

@@ -30,7 +30,7 @@ test('acceptance 5: a swap keeps its count, and Undo brings the food back', asyn
     list('one', [meal('lunch', '12:00', [bread], { notes: ['Bol salata'] })]),
   );
   const page = await open({ account });
-  const { sheet, save, toastUndo, openSwap, pick } = controls(page);
+  const { sheet, save, toastUndo, openSwap } = controls(page);
   const stored = async () => (await account.copy()).days[0]?.rows[0]?.swap;
 
   await openSwap('ekmek');

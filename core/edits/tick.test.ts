@@ -1,4 +1,4 @@
-import { rowOf, save, tick, TODAY, untick } from '../../test/intents';
+import { rowOf, save, swap, tick, TODAY, untick } from '../../test/intents';
 import { Ledger } from '../../test/ledger';
 import { item, list, LIST_A, MANUAL, meal } from '../../test/lists';
 
@@ -82,6 +82,15 @@ describe('a list replaced at noon', () => {
     expect(ledger.apply(tick(PASTA, 'makarna'))).toBe('limit');
     expect(ledger.apply(untick(LIST_A, 'ekmek'))).toBeNull();
     expect(ledger.box('bread')).toBe('1/2');
+  });
+
+  test('holds a late tick to the list it was made on, not to one that a swap of its row was', () => {
+    const roomier = { ...LIST_A, id: 'A2', dayLimits: { bread: 2 } };
+    const ledger = new Ledger({ ...LIST_A, dayLimits: { bread: 1 } });
+    ledger.apply(save(roomier, 'A'));
+    ledger.apply(swap(roomier, 'ekmek', { makarna: 2 }));
+    ledger.at('03-10 12:00').apply(save({ ...PASTA, dayLimits: { bread: 1 } }));
+    expect(ledger.apply(tick(LIST_A, 'ekmek'), '03-10 08:05')).toBe('limit');
   });
 
   test('still counts a morning tick that arrives in the evening', () => {

@@ -3,7 +3,7 @@ import { findList } from '../rules/copy';
 import { type Menu, menuOn } from '../rules/menu';
 import { mayBeEaten } from '../rules/starred';
 import type { Copy } from '../schemas/copy.schema';
-import type { RowRecord } from '../schemas/day.schema';
+import type { RowFacts } from '../schemas/day.schema';
 import type { EditOf } from '../schemas/edit.schema';
 import type { DietList } from '../schemas/list.schema';
 
@@ -35,15 +35,15 @@ function replacedSince(
 function allowance(
   copy: Copy,
   open: OpenDay,
-  record: RowRecord,
+  { listId, group }: Pick<RowFacts, 'listId' | 'group'>,
   at: number,
 ): number {
-  const former = replacedSince(copy, record.listId, at);
+  const former = replacedSince(copy, listId, at);
   if (!open.plan?.locked || former?.locked === false) return Infinity;
   const menus = former
     ? [open.menu, menuOn(former, open.day.date, open.day)]
     : [open.menu];
-  return Math.max(...menus.map(menu => menu.totals[record.group].allowed));
+  return Math.max(...menus.map(menu => menu.totals[group].allowed));
 }
 
 export function applyTick(
@@ -68,7 +68,7 @@ export function applyTick(
       const sofar = sumOf(rows, other =>
         other.eaten && other.group === group ? other.count : 0,
       );
-      const allowed = allowance(copy, open, before, edit.at);
+      const allowed = allowance(copy, open, { ...row, group }, edit.at);
       if (isUnchosenOption(open.menu, row.itemId)) return refuse('otherOption');
       if (sofar + count > allowed) {
         return {

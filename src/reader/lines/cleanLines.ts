@@ -13,8 +13,11 @@ const DASHED_NUMBER = /^\s{0,12}(\d\d?)( ?)-( ?)(\d*)/;
 const SPACED_OUT =
   /(?<![\p{L}\d])(?:(?:\p{L} ){2,12}\p{L}|\d ?\d ?: ?[0-5] ?[05]|\d ?: ?[03]0|[012]\d ?\. ?[03]0(?! ?(?:g|ml))|\d ?, 5(?= (?:su|dilim|kase)))(?![\p{L}\d])|(?<![\d.,])\d , 5(?= )/giu;
 
+/** What is left of a form's dotted line, on each side of what was filled in: "..2..". */
+const FORM_DOTS = /(?<!\.)\.\.(?=\d)|(?<=\d)\.\.(?!\.)/g;
 const SECONDS = /(?<=\d:\d\d):00(?![\d\]])/g;
 const HOUR_SIGN = /(?<=\b[012]?\d)h(?=[0-5][05]\b)/gi;
+const SHORT_FOR_SAAT = /(?<=[ (])s[.:](?=\d\d[:.]\d\d)/gi;
 const NUMBER_SIGN =
   /(?<=(?:snack|meal|opt[iİ]on|day|men[uü]|[uü]n|se[cç]enek) ?)#/gi;
 
@@ -23,6 +26,8 @@ function closeUp(line: SourceLine): SourceLine {
     .replace(/[\u00a0\u2000-\u200a\u202f\ufeff]/g, ' ')
     .replace(SECONDS, '\u200b'.repeat(3))
     .replace(HOUR_SIGN, ':')
+    .replace(SHORT_FOR_SAAT, ' \u200b')
+    .replace(FORM_DOTS, ' \u200b')
     .replace(NUMBER_SIGN, ' ')
     .replace(SPACED_OUT, written =>
       written.replace(/ /g, '').padEnd(written.length, '\u200b'),

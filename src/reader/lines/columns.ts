@@ -24,8 +24,24 @@ type Row = { labels: Cell[]; cells: Cell[] };
 
 const DITTO = /^\s*(?:["“”〃]|''|-?\/\/-?|" ")\s*$/;
 
-function namesOption({ terms }: Line): boolean {
-  return has(terms, 'option') && terms.length > 1 && !has(terms, 'food');
+/** "Seçenek 2", "Dışarıda", "2. hafta", "1500 kcal", "B". */
+function namesOption({ terms, text }: Line): boolean {
+  const isNumbered =
+    terms.length > 1 &&
+    (has(terms, 'option') ||
+      (has(terms, 'weekWord', 'otherUnit') && has(terms, 'number', 'ordinal')));
+  return (
+    !has(terms, 'food', 'example') &&
+    (isNumbered || has(terms, 'occasion') || /^\s*[a-d]\s*$/i.test(text))
+  );
+}
+
+function asTitle(cell: Cell, heads: Test): Line[] {
+  return heads === namesOption &&
+    namesOption(cell) &&
+    !has(cell.terms, 'option', 'occasion')
+    ? [lineSaying('option'), { ...cell, isRemark: true }]
+    : [cell];
 }
 
 /** A meal, a day or a time on a row of its own, across a table whose columns are something else. */
@@ -121,7 +137,9 @@ function labelsOf(band: Row[]): Line[] {
 export function unfoldColumns(lines: Line[], at: number): Unfolded | null {
   const top = lines[at] as Line;
   if (
-    only(top.terms, 'meal', 'day', 'dayWord', 'option').length < 2 ||
+    (only(top.terms, 'meal', 'day', 'dayWord', 'option').length < 2 &&
+      top.terms[0]?.text !== 'ogun' &&
+      top.terms[0]?.text !== 'meal') ||
     has(top.terms, 'food')
   )
     return null;
@@ -154,7 +172,10 @@ export function unfoldColumns(lines: Line[], at: number): Unfolded | null {
         ])
       : bands.flatMap(band => [
           ...labelsOf(band),
-          ...titles.flatMap((title, column) => [title, ...under(band, column)]),
+          ...titles.flatMap((title, column) => [
+            ...asTitle(title, heads),
+            ...under(band, column),
+          ]),
         ]);
   return {
     lines: unfolded

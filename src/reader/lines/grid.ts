@@ -115,7 +115,11 @@ function isGridRow(
     : namesGroup(label);
   const holdsValues =
     values.length > 0 && values.filter(isValue).length * 2 >= values.length;
-  if (isKnown) return holdsValues || isRuled(line);
+  if (isKnown)
+    return (
+      (holdsValues && !values.every(isTime)) ||
+      (isRuled(line) && values.length > 1)
+    );
   return (
     holdsValues &&
     !label.flag &&
@@ -168,7 +172,8 @@ function rowsUnder(
       return (
         !!label &&
         !label.flag &&
-        !has(line.terms, 'number', 'meal', 'day', 'total', 'daily') &&
+        !has(line.terms, 'number', 'day', 'total', 'daily') &&
+        (rows.length === 0 || !has(line.terms, 'meal')) &&
         cellsOf(lines[at + 1] as Line).length === header.length &&
         !rows.some(([above]) => above?.terms[0]?.text === label.terms[0]?.text)
       );

@@ -14,7 +14,7 @@ import {
   numbersRows,
   namesDay,
 } from './cells';
-import { joinUp, type Line, lineOf, lineSaying } from './line';
+import { joinUp, type Line, lineOf, lineSaying, outsideBrackets } from './line';
 
 type Value = { text: string; count: number; flag: FlagReason | null };
 type MealColumn = { column: number; heading: Line; flag: FlagReason | null };
@@ -112,8 +112,9 @@ function isUnreadGroup(row: Cell[], meals: MealColumn[]): boolean {
   const [label = NO_CELL] = row;
   const cells = meals.map(({ column }) => row[column] ?? NO_CELL);
   const isUnread =
-    !isBlank(label) &&
-    label.terms.every(term => isMark(term) || is(term, 'unknown', 'number'));
+    has(label.terms, 'unknown', 'number') &&
+    !has(label.terms, 'total', 'daily', 'otherUnit', 'unit', 'clock', 'meal') &&
+    !numbersRows(label);
   return (
     isUnread &&
     cells.some(cell => has(cell.terms, 'number')) &&
@@ -128,7 +129,7 @@ function cellLines(
 ): Line[] {
   const value = valueIn(cell);
   if (!value) return [];
-  if (has(cell.terms, 'food')) return [cell];
+  if (has(outsideBrackets(cell.terms), 'food')) return [cell];
   const isWorded =
     has(cell.terms, 'free', 'not') ||
     (has(cell.terms, 'number') &&

@@ -1,3 +1,4 @@
+import { isMainMeal } from '../vocabulary/calendar';
 import { is, isMark, type Term } from '../words/terms';
 
 import type { Line } from './line';
@@ -18,13 +19,39 @@ function numberAt(terms: Term[], at: number): number {
     : 0;
 }
 
+/** "Meal 2 - 4 pm" holds a number and a time, and no range. */
+function withoutRange(term: Term, at: number, terms: Term[]): Term[] {
+  const before = terms[at - 1];
+  if (
+    !is(term, 'number') ||
+    !term.upTo ||
+    !is(before, 'meal') ||
+    isMainMeal(before.meal)
+  )
+    return [term];
+  const { value, gap } = term.upTo;
+  return gap.end - gap.start > 1 && is(terms[at + 1], 'am', 'pm')
+    ? [
+        { ...term, end: gap.start, upTo: undefined },
+        {
+          ...term,
+          start: gap.end,
+          text: String(value),
+          value,
+          upTo: undefined,
+        },
+      ]
+    : [term];
+}
+
 export function withLabelsNumbered(line: Line): Line {
   const numbers = line.terms.map((_, at) => numberAt(line.terms, at));
-  if (!numbers.some(Boolean)) return line;
   const terms = line.terms.flatMap((term, at): Term[] => {
     const value = numbers[at];
     if (value) return [{ ...term, kind: 'ordinal', value }];
-    return numbers[at - 1] && isMark(term) ? [] : [term];
+    return numbers[at - 1] && isMark(term)
+      ? []
+      : withoutRange(term, at, line.terms);
   });
   return { ...line, terms };
 }

@@ -64,7 +64,7 @@ function splitsName(line: Line, next: Line): boolean {
     doubts: [],
   });
   return (
-    is(term, 'food', 'unit') &&
+    is(term, 'food', 'unit', 'meal') &&
     term.end > before.length &&
     (first.kind !== 'food' || first.ending === 'owned' || first.text === 'suyu')
   );

@@ -1,6 +1,8 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { GROUPS } from '../../../core/schemas/basics.schema';
-import { headsTable, mayBeTitle } from '../outline/tail';
+import { listsFood } from '../counts/amounts';
+import { type Line } from '../lines/line';
+import { headsTable, mayBeTitle } from '../outline/titles';
 import { firstServings, type Row, rowsIn, type Slot } from '../rows/row';
 import { upTo } from '../runs';
 import {
@@ -18,6 +20,33 @@ export function isRemark([first, second]: Term[]): boolean {
     is(first, 'remark', 'section', 'subtotal', 'total') ||
     first?.text === 'not';
   return isLabel && (!second || isMark(second) || second.text === 'not');
+}
+
+/** "Çorba:" and "Ana yemek" only announce the food on the next line. */
+export function announcesCourse(
+  { terms }: Line,
+  next: Line | undefined,
+): boolean {
+  const isLabel =
+    is(terms[terms.length - 1], 'colon') ||
+    (terms.length === 1 && terms[0]?.text === 'ana yemek');
+  return (
+    isLabel &&
+    terms.length <= 3 &&
+    has(terms, 'food') &&
+    !has(terms, 'number', 'or') &&
+    !!next &&
+    listsFood(next.terms)
+  );
+}
+
+/** A line of a form that was not filled in: "…… değişim meyve". */
+export function isLeftBlank({ terms }: Line): boolean {
+  return (
+    /^(\.{3}|…)/.test(terms[0]?.text ?? '') &&
+    is(terms[1], 'unit') &&
+    !has(terms, 'number')
+  );
 }
 
 /** A title that the reader doesn't know, or a heading that it couldn't read. What follows may belong elsewhere. */

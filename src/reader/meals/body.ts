@@ -6,7 +6,7 @@ import type { Section } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
-import { has, namesCountedFood } from '../words/terms';
+import { has, namesCountedFood, is } from '../words/terms';
 
 import {
   isExample,
@@ -16,12 +16,19 @@ import {
   swapsAbove,
   titleOver,
   opensWithLabel,
+  announcesCourse,
+  isLeftBlank,
 } from './asides';
 import { type Lead, splitLead } from './leads';
 import { readReference, type Reference } from './reference';
 
 /** The foods of one line, and what the line says about where they go. */
-export type Entry = { slots: Slot[]; days: Days | null; lead: Lead };
+export type Entry = {
+  slots: Slot[];
+  days: Days | null;
+  lead: Lead;
+  followsGap?: boolean;
+};
 
 export type Body = {
   entries: Entry[];
@@ -39,11 +46,17 @@ type Reading = Body & {
   inAdvice: boolean;
 };
 
-function takeRemark(reading: Reading, line: Line): boolean {
+function takeRemark(
+  reading: Reading,
+  line: Line,
+  next: Line | undefined,
+): boolean {
   const { terms } = line;
   if (
     !line.isRemark &&
     !isRemark(terms) &&
+    !isLeftBlank(line) &&
+    !announcesCourse(line, next) &&
     !swapsAbove(terms, reading.entries) &&
     !(reading.inAdvice && has(terms, 'verb'))
   )
@@ -77,7 +90,13 @@ function takeReference(
 function takeFoods(reading: Reading, line: Line): void {
   const { text, source } = line;
   const { entries, size } = reading;
-  const dated = readDays(line.terms);
+  // Inside a meal, "3 gün:" says how often.
+  const dated =
+    is(line.terms[0], 'number') &&
+    is(line.terms[1], 'dayWord') &&
+    is(line.terms[2], 'colon')
+      ? null
+      : readDays(line.terms);
   const isDay =
     dated &&
     !has(dated.rest, 'verb', 'not') &&
@@ -108,6 +127,7 @@ function takeFoods(reading: Reading, line: Line): void {
       slots: flagAll(slots, line.flag ?? (isStray ? 'unclearPlace' : null)),
       days: isDay ? dated.days : reading.days,
       lead,
+      followsGap: line.followsGap,
     });
 
   const hasBegun = entries.length > 0;
@@ -133,9 +153,9 @@ export function readBody({ heading, lines }: Section, size: PortionSize): Body {
   const hasOwnFoods = lines
     .slice(1)
     .some(line => !line.isRemark && listsFood(line.terms));
-  for (const line of lines)
+  for (const [at, line] of lines.entries())
     if (
-      !takeRemark(reading, line) &&
+      !takeRemark(reading, line, lines[at + 1]) &&
       !takeReference(reading, line, line === lines[0] && !hasOwnFoods)
     )
       takeFoods(reading, line);

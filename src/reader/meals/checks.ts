@@ -23,7 +23,7 @@ function servedOf(group: Group, meals: ParsedMeal[]): number {
   );
 }
 
-/** Counts that the list doesn't call daily may be one meal's sum or page numbers, so the meals must bear them out. */
+/** Counts may be one meal's sum, or page numbers. The less a list calls them the day's, the closer its meals must come to them. */
 export function dailyTotals(all: Totals[], meals: ParsedMeal[]): Total[] {
   const served = new Map(
     GROUPS.map(group => [group, all.length > 0 ? servedOf(group, meals) : 0]),
@@ -33,12 +33,12 @@ export function dailyTotals(all: Totals[], meals: ParsedMeal[]): Total[] {
       ({ group, count }) => count - (served.get(group) ?? 0),
     );
     const off = sumOf(gaps, gap =>
-      called === 'total' ? Math.max(0, -gap) : Math.abs(gap),
+      called ? Math.max(0, -gap) : Math.abs(gap),
     );
-    const isBorneOut = off <= TOLERANCE * sumOf(counts, total => total.count);
-    return called === 'daily' || (called !== 'past' && isBorneOut)
-      ? counts
-      : [];
+    const allowed =
+      (called === 'daily' ? 1 : TOLERANCE) *
+      sumOf(counts, total => total.count);
+    return called !== 'past' && off <= allowed ? counts : [];
   });
 }
 
@@ -69,7 +69,8 @@ export function isPlan(meals: ParsedMeal[]): boolean {
       (item.amountText || item.countSource === 'stated'),
   );
   return (
-    (measured.length > 1 || measured.some(item => !item.flagged)) &&
+    (measured.length > 1 ||
+      (measured.some(item => !item.flagged) && meals.length === 1)) &&
     measured.length * 4 >= items.length &&
     measured.length * 2 >= items.filter(item => !item.group).length &&
     measured.length > items.filter(item => item.count >= BULK).length

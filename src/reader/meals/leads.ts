@@ -1,6 +1,6 @@
 import { holdsAmount } from '../counts/amounts';
 import { onFrom, upTo } from '../runs';
-import { has, is, isMark, type Term } from '../words/terms';
+import { has, is, isMark, type Term, only } from '../words/terms';
 
 /**
  * How a line opens. `option` starts a whole-meal option, `or` offers an alternative to what is
@@ -53,7 +53,8 @@ function labelsOption(label: Term[]): boolean {
     label.length < LONGEST_LABEL &&
     !has(label, 'food', 'example') &&
     ((has(label, 'option') && !label.some(term => term.text === 'menu')) ||
-      (is(label[0], 'sometimes') && has(label, 'dayWord', 'otherUnit')))
+      (is(label[0], 'sometimes') && has(label, 'dayWord', 'otherUnit')) ||
+      (is(label[0], 'number') && is(label[1], 'dayWord')))
   );
 }
 
@@ -86,12 +87,23 @@ export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
     label.some(
       term => is(term, 'occasion') || /ys[ae]n(iz)?$/.test(term.text),
     ) &&
-    !holdsAmount(label)
+    !holdsAmount(label) &&
+    !is(label[label.length - 1], 'verb')
   )
     return { lead: 'option', terms };
   if (label.length < terms.length && labelsOption(label))
     return { lead: 'option', terms };
   const opening = upTo(terms, term => is(term, 'food') || /\d/.test(term.text));
+  // "Ana yemek (birini seçin)" names no food of its own.
+  if (
+    has(terms.slice(opening.length), 'pickOne') &&
+    !has(terms, 'number') &&
+    only(terms, 'food').length === 1
+  )
+    return {
+      lead: 'pickOne',
+      terms: onFrom(terms, term => is(term, 'pickOne')),
+    };
   if (has(opening, 'pickOne') && !holdsAmount(terms.slice(opening.length)))
     return { lead: 'pickOne', terms };
   // "Şunlardan biri: 1 elma, 3 kayısı"

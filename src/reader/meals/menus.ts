@@ -136,7 +136,12 @@ export function menuOf(entries: Entry[]): Menu {
   );
   if (picks.length > 0) {
     const choices = picks.flatMap(block => {
-      const cut = upTo(block, entry => entry.lead === 'with').length;
+      const cut = upTo(
+        block,
+        (entry, at) =>
+          entry.lead === 'with' ||
+          (at > 2 && entry.followsGap && !block[2]?.followsGap),
+      ).length;
       return block.map((entry, at): Entry => ({
         ...entry,
         lead: at > 1 && at < cut ? 'or' : null,

@@ -1,9 +1,13 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { listsFood } from '../counts/amounts';
-import type { Line } from '../lines/line';
+import { type Line, lineSaying } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { namesIn } from '../vocabulary/names';
-import { PERSONAL_LABELS, PERSONAL_WORDS } from '../vocabulary/personal';
+import {
+  PERSONAL_LABELS,
+  PERSONAL_WORDS,
+  FIRST_NAMES,
+} from '../vocabulary/personal';
 import { has, is } from '../words/terms';
 
 /** Tells what identifies someone from what a list says about food. */
@@ -20,10 +24,14 @@ function anyOf(list: string): string {
 const NUMBERS =
   /@\w|www\.|https?:|\d{7}|\d[\d*]{9}\d|\d{3}\)?[ -]\d{3}[ -]\d\d|\b(?:sayfa|page) ?\d|^[\W\d]{1,9}$/;
 const FIELD = new RegExp(
-  `${anyOf(`${PERSONAL_WORDS}, ${PERSONAL_LABELS}`)}(?: no)? ?:`,
+  `${anyOf(`${PERSONAL_WORDS}, ${PERSONAL_LABELS}`)}(?: no)? ?:|\\b(?:tip|type) ?[12] (?:seker|diyabet|diabetes|dm)`,
 );
 const PERSONAL = new RegExp(
-  [anyOf(PERSONAL_WORDS), FIELD.source, NUMBERS.source].join('|'),
+  [
+    anyOf(`${PERSONAL_WORDS}, ${FIRST_NAMES}`),
+    FIELD.source,
+    NUMBERS.source,
+  ].join('|'),
 );
 
 const HEADER_LINES = 40;
@@ -45,6 +53,14 @@ function namesOn({ terms, text }: Line): string[] {
     .filter(word => word.length > 2);
 }
 
+/** Two or three unknown words, each with a capital. */
+function looksLikeName(text: string): boolean {
+  return (
+    /^\p{Lu}\p{Ll}+(?: \p{Lu}\p{L}+){1,2}$/u.test(text) &&
+    lineSaying(text).terms.every(term => is(term, 'unknown') || term.doubtful)
+  );
+}
+
 /** It knows the usual labels, and it knows the lines above the first meal when they come again, as on a second page. */
 export function privacyOf(header: Line[]): Privacy {
   const top = header
@@ -62,13 +78,22 @@ export function privacyOf(header: Line[]): Privacy {
     const shared = words.filter(word => names.has(word)).length;
     return (
       PERSONAL.test(fold(text)) ||
+      looksLikeName(text) ||
       lines.has(words.join(' ')) ||
       shared > 1 ||
       (shared > 0 && words.length <= 2)
     );
   };
   const hidesLine = ({ terms, text }: Line): boolean => {
-    if (!has(terms, 'colon') && listsFood(terms)) return false;
+    // A dish may bear a name: "Ali Nazik".
+    if (
+      terms.every(
+        term => is(term, 'food') && !term.doubtful && term.text.includes(' '),
+      )
+    )
+      return false;
+    if (is(terms[0], 'number') && !has(terms, 'colon') && listsFood(terms))
+      return false;
     const written = noteOf(terms, text).join();
     return listsFood(terms) ? FIELD.test(fold(written)) : hidesText(written);
   };

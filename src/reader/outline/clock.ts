@@ -8,6 +8,9 @@ export type Clock = { minutes: number; mayBeLater: boolean };
 
 const HALF_DAY = 12 * 60;
 
+/** Two times further apart than this are two meals'. */
+const LONGEST_RANGE = 3 * 60;
+
 /** The hours that, for each kind of meal, can only be after noon. */
 const AFTER_NOON: Partial<Record<MealKind, [from: number, to: number]>> = {
   lunch: [1, 5],
@@ -89,7 +92,7 @@ function spokenMinutes(
   const standsAlone =
     at > 0 &&
     (!after || isMark(after) || is(after, 'number')) &&
-    (value >= EARLIEST_BARE_HOUR || /^[a-z]/.test(text));
+    (value >= EARLIEST_BARE_HOUR || !!hour.upTo || /^[a-z]/.test(text));
   const countsMeal = is(before, 'meal') && before.meal === 'any';
   if (!isCued && (!standsAlone || countsMeal)) return null;
   // In Turkish, "yarım" is half past twelve.
@@ -166,17 +169,12 @@ export function timeOf(
 
 /** The times among the first `length` terms, leaving out the end of each range. */
 export function clocksIn(terms: Term[], length: number): Clock[] {
-  const all = terms
-    .slice(0, length)
-    .flatMap((_, at) => clockAt(terms, at) ?? []);
-  // Three times make no ranges.
-  if (all.length % 2 === 1) return all;
   return terms.slice(0, length).flatMap((_, at) => {
-    const start = at - (is(terms[at - 2], 'am', 'pm') ? 3 : 2);
-    const endsRange =
-      is(terms[at - 1], 'dash', 'through', 'with', 'slash') &&
-      clockAt(terms, start);
-    return (!endsRange && clockAt(terms, at)) || [];
+    const clock = clockAt(terms, at);
+    if (!clock || !is(terms[at - 1], 'dash', 'through', 'with', 'slash'))
+      return clock ?? [];
+    const start = clockAt(terms, at - (is(terms[at - 2], 'am', 'pm') ? 3 : 2));
+    return start && clock.minutes - start.minutes <= LONGEST_RANGE ? [] : clock;
   });
 }
 

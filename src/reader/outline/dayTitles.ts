@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { listsFood } from '../counts/amounts';
 import { type Line, wordsIn } from '../lines/line';
 import { upTo } from '../runs';
@@ -17,6 +18,15 @@ function namedDays(title: Term[]): Days | null {
   if (has(title, 'day')) return daysIn(title);
   const at = title.findIndex(term => is(term, 'dayWord'));
   if (at < 0) return null;
+  const [word, count] = [title[at - 2], title[at - 1]];
+  if (is(count, 'number') && word && /^(ilk|first)$/.test(word.text))
+    return { named: WEEKDAYS.filter(day => day <= count.value), between: [] };
+  if (
+    is(count, 'number') &&
+    word &&
+    /^(son|sonraki|kalan|diger|next|last)$/.test(word.text)
+  )
+    return { named: [], between: [] };
   return daysIn(
     is(title[at - 1], 'ordinal')
       ? title.slice(at - 1, at + 1)

@@ -29,6 +29,8 @@ export function daysIn(terms: Term[]): Days | null {
     names.length > 0
       ? names.flatMap(term => term.days)
       : [...numbers.map(term => term.value), ...(range ? [range.value] : [])];
+  if (terms.some(term => /^(haric|disinda|except)$/.test(term.text)))
+    return { named: WEEKDAYS.filter(day => !named.includes(day)), between: [] };
   const [first = 0, last = 0] = named;
   if (named.length !== 2 || names.length === 1) return { named, between: [] };
   const isSpan = terms.some(

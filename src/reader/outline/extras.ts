@@ -1,14 +1,12 @@
-import { LIMITS } from '../../../core/limits';
 import { listsFood } from '../counts/amounts';
+import { type Line } from '../lines/line';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { has } from '../words/terms';
 
 import { kindOf, type Section } from './heading';
 
-function hasFoods({ lines }: Section): boolean {
-  return lines.some(({ terms }) => listsFood(terms));
-}
+const LONGEST_POOL = 40;
 
 /** Above breakfast, a meal that is only talked about, and comes again below, is advice. */
 export function withoutPreamble(sections: Section[]): Section[] {
@@ -32,30 +30,73 @@ export function withoutPreamble(sections: Section[]): Section[] {
 export function withSnacksShared(sections: Section[]): Section[] {
   const above = sections.slice(0, -1);
   const [last, pool] = sections.slice(-2);
+  if (!last || !pool || kindOf(pool) !== 'snack') return sections;
+  const { sittings, rest, days } = pool.heading;
+  if (
+    sittings[0]?.clock ||
+    !above.some(section => kindOf(section) === 'dinner')
+  )
+    return sections;
+
+  const isPlural =
+    has(rest, 'pickOne') || /(ler|snacks)$/i.test(sittings[0]?.name ?? '');
   const snacks = above.filter(
     section => !isMainMeal(kindOf(section)) && kindOf(section) !== 'waking',
   );
-  if (!last || !pool || kindOf(pool) !== 'snack' || snacks.length === 0)
+  const empty = snacks.filter(
+    ({ lines }) =>
+      !lines.some(({ terms }) => has(terms, 'food', 'same', 'not')),
+  );
+  if (empty.length > (isPlural ? 0 : 1)) {
+    const lines = pool.lines.slice(0, LONGEST_POOL);
+    for (const snack of empty) snack.lines = lines;
+    return above;
+  }
+  if (
+    !isPlural ||
+    snacks.some(
+      ({ heading }) =>
+        has(heading.rest, 'pickOne') ||
+        (heading.sittings[0]?.name === sittings[0]?.name &&
+          !has(rest, 'pickOne')),
+    )
+  )
     return sections;
-  const [{ name = '', clock = null } = {}] = pool.heading.sittings;
-  const isPool =
-    pool.heading.rest.some(term =>
-      /^(secenek|alternatif)ler|^options/.test(term.text),
-    ) || /(ler|snacks)$/i.test(name);
-  if (!isPool || clock || !above.some(section => kindOf(section) === 'dinner'))
-    return sections;
-
-  const empty = snacks
-    .filter(section => !hasFoods(section))
-    .slice(0, LIMITS.mealsPerDay);
-  for (const snack of empty) snack.lines = pool.lines;
-  if (empty.length > 0) return above;
-  // Each snack may be headed this way.
-  if (snacks.some(({ heading }) => has(heading.rest, 'pickOne')))
-    return sections;
+  // Under a week's last day, they are every day's.
+  if (snacks.length === 0) return [...above, { ...pool, days }];
+  if (!has(rest, 'pickOne')) return sections;
   last.lines = [
     ...last.lines,
     ...pool.lines.map(line => ({ ...line, isRemark: true })),
   ];
   return above;
+}
+
+/** A food right above "SABAH 2 dilim ekmek" shows that each name stood beside the middle of its meal, so that no meal's start is known. */
+export function withCentredNamesDoubted(
+  sections: Section[],
+  header: Line[],
+): Section[] {
+  const [first] = sections;
+  const [top] = first?.lines ?? [];
+  const above = upTo(
+    header.slice(-LONGEST_POOL).reverse(),
+    ({ terms }) => !listsFood(terms) || has(terms, 'colon', 'verb'),
+  ).reverse();
+  if (
+    !first ||
+    !top ||
+    above.length === 0 ||
+    top.followsGap ||
+    !listsFood(first.heading.rest) ||
+    /\D:/.test(top.text)
+  )
+    return sections;
+  const doubted = (line: Line): Line => ({ ...line, flag: 'unclearPlace' });
+  return sections.map(section => ({
+    ...section,
+    lines: [...(section === first ? above : []), ...section.lines].map(line =>
+      line.terms === section.heading.rest ? line : doubted(line),
+    ),
+  }));
 }

@@ -1,5 +1,6 @@
 import { listsFood } from '../counts/amounts';
 import { upTo } from '../runs';
+import { isMainMeal } from '../vocabulary/calendar';
 import { has, is, isMark, type Term, only } from '../words/terms';
 
 import { clockAt, isMinutes } from './clock';
@@ -15,6 +16,8 @@ function numberBelongs(terms: Term[], at: number): boolean {
   const countsMeal =
     is(before, 'meal', 'dash') &&
     (!after || (isMark(after) && !is(after, 'slash', 'plus')));
+  const numbersSnack =
+    is(before, 'meal') && !isMainMeal(before.meal) && is(after, 'number');
   const isTime =
     clockAt(terms, at) !== null ||
     isMinutes(terms, at) ||
@@ -26,6 +29,7 @@ function numberBelongs(terms: Term[], at: number): boolean {
     isTime ||
     numbersLine ||
     countsMeal ||
+    numbersSnack ||
     is(after, 'clock', 'otherUnit', 'meal')
   );
 }

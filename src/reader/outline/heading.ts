@@ -46,6 +46,8 @@ function onlyMentions(meal: Term, head: Term[]): boolean {
   return (
     // "Bir gece önceden" and "Akşamdan ıslatılmış" say how a food is prepared.
     before.some(term => term.text === 'bir') ||
+    // "15 dk ara" is a pause.
+    (meal.text === 'ara' && is(before[before.length - 1], 'otherUnit')) ||
     (meal.ending === 'from' && !has(head, 'relative')) ||
     lead.length > (isBare && !has(before, 'colon') ? 1 : 0) ||
     unknownIn(head).length > (meal.doubtful ? 0 : MOST_UNKNOWN_WORDS) ||
@@ -181,7 +183,7 @@ export function readHeading(line: Line): Heading | null {
       line.text,
     ),
     form,
-    days: daysIn(only(all, 'day', 'dash')),
+    days: daysIn(only(all, 'day', 'dash', 'not')),
     isOption:
       has([...all, ...rest.slice(0, 2)], 'option', 'occasion') ||
       head.some(

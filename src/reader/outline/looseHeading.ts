@@ -34,8 +34,9 @@ export function looseHeading(
   if (
     meals.length === 0 ||
     wordsIn(label).length > LONGEST_TITLE ||
+    is(label[1], 'otherUnit') ||
     has(label, 'not', 'same', 'sometimes', 'instead', 'comma') ||
-    meals.filter(({ meal }) => isMainMeal(meal)).length > 1 ||
+    new Set(meals.map(({ meal }) => meal).filter(isMainMeal)).size > 1 ||
     meals.some(({ ending }) => ending === 'plural' || ending === 'from')
   )
     return null;

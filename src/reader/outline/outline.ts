@@ -4,11 +4,15 @@ import { type Line, wordsIn } from '../lines/line';
 import { onFrom, upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
-import { groupNamedBy, has, is, isMark } from '../words/terms';
+import { groupNamedBy, has, is, isMark, only } from '../words/terms';
 
 import { takeAmendment } from './amendments';
 import { menusBy } from './dayTitles';
-import { withoutPreamble, withSnacksShared } from './extras';
+import {
+  withoutPreamble,
+  withSnacksShared,
+  withCentredNamesDoubted,
+} from './extras';
 import { readHeading } from './heading';
 import { LONGEST_TITLE, type Outline, type Place } from './place';
 import { markTail } from './tail';
@@ -33,6 +37,14 @@ function isGroupTitle({ terms }: Line): boolean {
   );
 }
 
+/** "Bir porsiyon meyve ölçüleri" */
+function titlesOnePortion({ terms }: Line): boolean {
+  return (
+    is(upTo(terms, isMark).slice(-1)[0], 'section') &&
+    only(terms, 'number').every(({ value }) => value === 1)
+  );
+}
+
 /** Before a heading or another count, "meyve değişimi" is a row that has lost its number. */
 function opensTable(next: Line): boolean {
   const isCount =
@@ -54,7 +66,7 @@ function endsMeal(
   if (
     !section ||
     words.length > LONGEST_TITLE ||
-    holdsAmount(words) ||
+    (holdsAmount(words) && !titlesOnePortion(line)) ||
     has(words, 'pickOne')
   )
     return false;
@@ -155,7 +167,12 @@ export function outlineOf(lines: Line[]): Outline {
   });
   const sections = isSomethingElse(place)
     ? []
-    : withSnacksShared(withoutPreamble(outline.sections));
+    : withSnacksShared(
+        withCentredNamesDoubted(
+          withoutPreamble(outline.sections),
+          outline.header,
+        ),
+      );
   markTail(sections);
   return { ...outline, sections };
 }

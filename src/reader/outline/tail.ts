@@ -1,20 +1,21 @@
 import { listsFood } from '../counts/amounts';
-import { type Line, wordsIn, outsideBrackets } from '../lines/line';
+import { type Line, wordsIn } from '../lines/line';
 import { onFrom, upTo } from '../runs';
+import { hints } from '../vocabulary/cues';
 import {
   groupNamedBy,
   has,
   is,
   isMark,
   only,
-  type Term,
   namesCountedFood,
 } from '../words/terms';
 
-import type { Section } from './heading';
-import { LONGEST_TITLE } from './place';
+import { type Section, kindOf } from './heading';
+import { headsTable, mayBeTitle } from './titles';
 
 const LONGEST_MEAL_WORD = 6;
+const FEWEST_AT_DINNER = 3;
 
 /** "1 ekmek = 1 ince dilim" */
 function defines({ terms }: Line): boolean {
@@ -31,52 +32,8 @@ function defines({ terms }: Line): boolean {
   );
 }
 
-/** A few words with no amount, which may be a title over the lines below. */
-export function mayBeTitle(terms: Term[]): boolean {
-  const words = wordsIn(outsideBrackets(terms));
-  if (
-    words.length > LONGEST_TITLE ||
-    listsFood(terms) ||
-    has(words, 'with', 'pickOne', 'option', 'or')
-  )
-    return false;
-  if (is(terms[terms.length - 1], 'question')) return true;
-  return has(words, 'food')
-    ? has(words, 'remark', 'sometimes', 'section')
-    : has(
-        words,
-        'unknown',
-        'sometimes',
-        'occasion',
-        'relative',
-        'meal',
-        'am',
-        'pm',
-      ) && !has(words, 'verb', 'not');
-}
-
-/** "1 dilim ekmek yerine", "Meyveler" and "1 porsiyon ne kadar?" head an exchange table. */
-export function headsTable(terms: Term[]): boolean {
-  const words = terms.filter(term => !isMark(term));
-  const last = words[words.length - 1];
-  const isGroups =
-    words.length === 1 && !!groupNamedBy(last) && last?.ending === 'plural';
-  return (
-    isGroups ||
-    is(last, 'instead') ||
-    !!last?.text.endsWith('yerine gecenler') ||
-    (last?.text === '?' &&
-      words.some(word => /^(ne|nedir|kac|what|how)$/.test(word.text)))
-  );
-}
-
 /** How the meals before the last are written. */
-type Style = {
-  oneLine: boolean;
-  hasGaps: boolean;
-  defines: boolean;
-  hasTitles: boolean;
-};
+type Style = { oneLine: boolean; hasGaps: boolean; defines: boolean };
 
 function fromFirstFood({ lines }: Section): Line[] {
   return onFrom(lines, line => has(line.terms, 'food', 'same'));
@@ -84,92 +41,109 @@ function fromFirstFood({ lines }: Section): Line[] {
 
 function styleOf(sections: Section[]): Style {
   const later = sections.flatMap(section => fromFirstFood(section).slice(1));
+  const gaps = later.filter(line => line.followsGap && listsFood(line.terms));
   return {
     oneLine:
       sections.every(({ heading }) => heading.rest.length > 0) &&
       !later.some(line => has(line.terms, 'number') && !line.flag),
     hasGaps:
-      later.filter(line => line.followsGap && listsFood(line.terms)).length >
-        1 ||
-      (later.every(line => line.followsGap) && later.length > 0),
+      gaps.length > 1 ||
+      (later.length > 0 && later.every(line => line.followsGap)),
     defines: sections.some(({ lines }) =>
       lines.some(line => has(line.terms.slice(1), 'colon')),
     ),
-    hasTitles: later.some(line => mayBeTitle(line.terms)),
   };
 }
 
-/** "GECF" may be one more meal, misread. */
-function mayBeHeading({ terms }: Line, { heading }: Section): boolean {
-  const words = wordsIn(terms);
-  const [{ kind = 'any' } = {}] = heading.sittings;
-  if (kind === 'night') return false;
+/** "Veya …", "Yanında …", "Salı: …", "Haftada 2 gün: …". */
+function continuesMeal({ terms }: Line): boolean {
   return (
-    (kind !== 'dinner' && kind !== 'snack') ||
-    (words.length <= 2 &&
-      words.every(word => word.text.length <= LONGEST_MEAL_WORD) &&
-      has(words, 'unknown'))
+    has(terms.slice(0, 3), 'or', 'option', 'with', 'plus', 'day') ||
+    has(terms, 'pickOne') ||
+    (has(terms, 'dayWord') && has(terms, 'number') && !has(terms, 'verb'))
   );
 }
 
-/** Whether the plan `ends` at this line, `mayEnd` there, or goes on. */
-function endAt(
-  line: Line,
-  last: Section,
-  style: Style,
-): 'ends' | 'mayEnd' | null {
-  const { terms } = line;
-  if (line.isRemark) return null;
-  if (headsTable(terms)) return 'ends';
-  const isSetApart = (line.followsGap && !style.hasGaps) || style.oneLine;
-  const isPartOfMeal =
-    has(terms.slice(0, 3), 'or', 'option', 'pickOne', 'with', 'plus', 'day') ||
-    has(terms, 'pickOne') ||
-    (has(terms, 'dayWord') && has(terms, 'number'));
-  if (isPartOfMeal || !(isSetApart || mayBeTitle(terms))) return null;
-  const isTitle =
-    !listsFood(upTo(terms, term => is(term, 'colon'))) &&
-    !(listsFood(terms) && namesCountedFood(terms.slice(0, 2)));
-  const isChapter =
-    isSetApart ||
-    (!style.hasTitles &&
-      has(terms, 'occasion', 'sometimes', 'remark', 'question'));
-  if (
-    isTitle &&
-    isChapter &&
-    !mayBeHeading(
-      { ...line, terms: upTo(terms, term => is(term, 'colon')) },
-      last,
-    )
-  )
-    return 'ends';
-  return isTitle || (line.followsGap && !style.hasGaps) ? 'mayEnd' : null;
+function isProse({ terms }: Line): boolean {
+  return (
+    has(terms, 'verb') ||
+    (only(terms, 'unknown').length > 1 && !is(terms[0], 'number'))
+  );
+}
+
+/** Not "GECF" or "Yemekten sonra", which may be one more meal, nor the foot of a page. */
+function titlesChapter({ terms, text }: Line, last: Section): boolean {
+  const title = wordsIn(upTo(terms, term => is(term, 'colon')));
+  const isFood =
+    listsFood(title) ||
+    (is(title[title.length - 1], 'food') &&
+      !has(title, 'unknown') &&
+      !groupNamedBy(title[0]));
+  if (isFood || hints(text, 'page') || title.every(term => is(term, 'number')))
+    return false;
+  const mayBeMeal =
+    has(title, 'relative', 'habit') ||
+    (title.length <= 2 &&
+      title.every(
+        word =>
+          is(word, 'unknown', 'meal') && word.text.length <= LONGEST_MEAL_WORD,
+      ));
+  return kindOf(last) === 'night' || !mayBeMeal;
+}
+
+/** A last snack may be one food, but a day is not over before it has a dinner of several. */
+function completesDay(last: Section, lines: Line[]): boolean {
+  const foods = lines.flatMap(({ terms }) =>
+    terms.filter(term => namesCountedFood([term])),
+  );
+  return (
+    ['night', 'snack'].includes(kindOf(last)) ||
+    (['dinner', 'any'].includes(kindOf(last)) &&
+      foods.length >= FEWEST_AT_DINNER)
+  );
 }
 
 /**
- * Nothing marks where the last meal ends. Lines under it that are written unlike those of the
- * other meals are what comes after the plan: remarks, or at least doubtful.
+ * Nothing marks where the last meal ends. From the first line that stands apart from it, foods are
+ * flagged. From a chapter's title, once the day is complete, they are only remarks.
  */
 export function markTail(sections: Section[]): void {
   const earlier = sections.filter(section => fromFirstFood(section).length > 0);
   const last = earlier.pop();
   if (!last || earlier.length < 2) return;
   const style = styleOf(earlier);
-  const start = last.lines.length - fromFirstFood(last).length;
-  let end: ReturnType<typeof endAt> = null;
-  last.lines = last.lines.map((line, at) => {
+  const { lines } = last;
+  const start = lines.length - fromFirstFood(last).length;
+  const firstThat = (test: (line: Line) => boolean): number =>
+    upTo(
+      lines,
+      (line, at) =>
+        at > start && !line.isRemark && !continuesMeal(line) && test(line),
+    ).length;
+  const followsGap = (line: Line): boolean => line.followsGap && !style.hasGaps;
+  const isStrange = ({ terms }: Line): boolean =>
+    has(terms, 'unknown') && !has(terms, 'number', 'open');
+
+  const doubt = firstThat(
+    line => followsGap(line) || mayBeTitle(line.terms) || isStrange(line),
+  );
+  const chapter = firstThat(
+    line => (followsGap(line) || style.oneLine) && titlesChapter(line, last),
+  );
+  const end = Math.min(
+    firstThat(line => headsTable(line.terms)),
+    completesDay(last, lines.slice(0, chapter)) ? chapter : lines.length,
+  );
+  last.lines = lines.map((line, at) => {
     if (at <= start || line.flag === 'changedLater') return line;
-    if (end !== 'ends') end = endAt(line, last, style) ?? end;
-    const isProse =
-      has(line.terms, 'verb') || only(line.terms, 'unknown').length > 1;
     const isRemark =
-      end === 'ends' ||
-      (isProse && (style.oneLine || !!end)) ||
+      at >= end ||
+      (isProse(line) && (style.oneLine || at >= doubt)) ||
       (defines(line) && !style.defines);
     return {
       ...line,
       isRemark: line.isRemark || isRemark,
-      flag: line.flag ?? (end && 'unclearPlace'),
+      flag: line.flag ?? (at >= doubt ? 'unclearPlace' : null),
     };
   });
 }

@@ -19,7 +19,7 @@ function leaveOut(place: Place, title: string[], what: 'week' | 'day'): void {
 
 /** "2. hafta" over the whole list only dates it. After another week's meals, it starts one too many. */
 export function takeWeek(place: Place, line: Line): boolean {
-  if (!has(line.terms, 'weekWord')) return false;
+  if (line.isRemark || !has(line.terms, 'weekWord')) return false;
   const words = line.terms
     .slice(0, 2 * LONGEST_TITLE)
     .filter(term => !isMark(term));

@@ -11,6 +11,7 @@ import type { Place } from './place';
 /** More lines than this between two meals are a chapter of their own, and no remark. */
 const LONGEST_ASIDE = 12;
 const MOST_STRAY_FOODS = 4;
+const LATEST_BREAKFAST = 10 * 60;
 
 /** A time can stand on a line of its own, above or below the name. */
 function completed(
@@ -53,8 +54,10 @@ function headless({ header }: Place['outline'], next: Heading): Section[] {
     header.slice(-LONGEST_ASIDE).reverse(),
     line => !isFoodLine(line),
   ).reverse();
-  const startsDay = next.sittings.some(({ kind }) =>
-    ['waking', 'breakfast', 'any'].includes(kind),
+  const startsDay = next.sittings.some(({ kind, clock }) =>
+    kind === 'any'
+      ? (clock?.minutes ?? 0) < LATEST_BREAKFAST
+      : kind === 'waking' || kind === 'breakfast',
   );
   if (startsDay || !lines.some(line => listsFood(line.terms))) return [];
   header.length -= lines.length;

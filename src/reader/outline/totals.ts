@@ -21,18 +21,29 @@ import { type Place, type Total, type Totals } from './place';
 /** So many counts in one line are the day's, even in a sentence. */
 const SURE_NUMBER = 3;
 
+const FEWEST_CALORIES = 800;
+
 /** No meal has so many exchanges. */
 const MORE_THAN_A_MEAL = 17;
 
 /** What a line calls the counts on it or below it. */
 function calledBy({ terms }: Line): Totals['called'] {
-  const lead = upTo(terms, term => is(term, 'food'));
-  const beforeCount = upTo(terms, term => is(term, 'number'));
+  const beforeCount = upTo(
+    terms,
+    (term, at) =>
+      is(term, 'number') &&
+      term.value < FEWEST_CALORIES &&
+      !is(terms[at + 1], 'habit'),
+  );
+  // Between an amount and its food, "günlük" means fresh.
+  const afterFoods = upTo(outsideBrackets(terms).reverse(), term =>
+    is(term, 'food'),
+  );
   const isPerDay =
-    has(outsideBrackets(terms), 'daily') ||
-    has(beforeCount, 'daily') ||
-    [...lead, ...beforeCount].some(term => term.text === 'gunde') ||
-    terms.some((term, at) => is(term, 'dayWord') && is(terms[at - 1], 'slash'));
+    [...beforeCount, ...afterFoods].some(
+      term => is(term, 'daily') || term.text === 'gunde',
+    ) ||
+    (has(afterFoods, 'dayWord') && has(afterFoods, 'slash'));
   if (isPerDay) return 'daily';
   return has(beforeCount, 'total') ? 'total' : null;
 }
@@ -91,27 +102,36 @@ function totalsOn({ terms, text }: Line): Total[] {
   if (
     !has(terms, 'food') ||
     !has(terms, 'number') ||
-    has(terms, 'equals', 'instead') ||
-    hints(
-      noteOf(terms, text)
-        .join()
-        .replace(/\([^()]*\)/g, ''),
-      'past',
-      'weekly',
-    )
+    has(terms, 'equals', 'instead')
   )
     return [];
+  const said = noteOf(terms, text)
+    .join()
+    .replace(/\([^()]*\)/g, '');
+  if (hints(said, 'past', 'weekly')) return [];
+  const caps = hints(said, 'cap');
   const phrases = shareAmounts(toPhrases(countsIn(terms))).filter(
     ({ named, joiner, amounts }) =>
-      named && joiner !== 'or' && amounts.some(amount => amount.number),
+      named &&
+      (caps || joiner !== 'or') &&
+      amounts.some(amount => amount.number),
   );
-  const totals = phrases.flatMap(totalIn);
+  const counts = phrases.filter(({ named, amounts }) =>
+    statedIn(amounts, named),
+  );
   const isAdvice =
-    has(terms, 'verb', 'not') ||
-    terms.some(term => term.text === 'en az') ||
-    totals.length < phrases.length ||
+    (!caps && has(countsIn(terms), 'verb', 'not')) ||
+    counts.length < phrases.length ||
     phrases.some(isNarrowed);
-  return isAdvice && totals.length < SURE_NUMBER ? [] : totals;
+  // "En az 3 sebze" is no limit.
+  const wordsOf = (at: number): string =>
+    text.slice(
+      at > 0 ? counts[at]?.start : terms[0]?.start,
+      counts[at + 1]?.start ?? terms[terms.length - 1]?.end,
+    );
+  return isAdvice && counts.length < SURE_NUMBER
+    ? []
+    : counts.filter((_, at) => !hints(wordsOf(at), 'least')).flatMap(totalIn);
 }
 
 /** Whether this line, or the run of counts that it heads, is too much for one meal. */
@@ -143,6 +163,14 @@ export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
   if (line.isRemark || (!announces && !inTotals && outline.sections.length > 0))
     return false;
   const totals = totalsOn(line);
+  // In the middle of the day, "Toplam 3 ekmek" is a row of its meal.
+  if (
+    place.section &&
+    place.headingsLeft > 0 &&
+    totals.length === 1 &&
+    !has(line.terms, 'daily')
+  )
+    return false;
   const goOn = (): boolean =>
     !!next && totalsOn(next).length > 0 && !readHeading(next);
   const counts =

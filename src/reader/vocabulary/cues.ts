@@ -9,6 +9,9 @@ const CUES = {
   past: 'önceki, önceden, geçen ay, geçen hafta, geçen sefer, eski, eskiden, idi, vardı, previous, previously, last month, was, were',
   theRest:
     'gerisi, geri kalanı, kalanı, devamı, diğerleri, the rest, otherwise',
+  page: 'sayfa, sayfada, devamı, devam, www, com, page, continued',
+  cap: `hakkı, hakkınız, hakkın, fazla, geçmeyin, geçmeyiniz, aşmayın, aşmayınız, go over, more than, exceed, at most, limit`,
+  least: 'en az, minimum, ve üzeri, at least, or more',
   weekly: 'haftalık, haftada, aylık, weekly, a week, per week',
   shopping:
     'alışveriş, market, alınacaklar, pazar listesi, sipariş, siparişi, shopping, grocery, groceries',

@@ -1,0 +1,39 @@
+import { listsFood } from '../counts/amounts';
+import { outsideBrackets, wordsIn } from '../lines/line';
+import { groupNamedBy, has, is, isMark, type Term } from '../words/terms';
+
+import { LONGEST_TITLE } from './place';
+
+/** A few words with no amount, which may be a title over the lines below. */
+export function mayBeTitle(terms: Term[]): boolean {
+  const words = wordsIn(outsideBrackets(terms));
+  if (
+    words.length > LONGEST_TITLE ||
+    listsFood(terms) ||
+    has(words, 'with', 'pickOne', 'option', 'or')
+  )
+    return false;
+  if (is(terms[terms.length - 1], 'question')) return true;
+  if (is(words[words.length - 1], 'verb', 'not')) return false;
+  if (has(words, 'food')) return has(words, 'remark', 'sometimes', 'section');
+  return (
+    has(words, 'sometimes', 'occasion') ||
+    (has(words, 'unknown', 'relative', 'meal', 'am', 'pm') &&
+      !has(words, 'verb', 'not'))
+  );
+}
+
+/** "1 dilim ekmek yerine", "Meyveler" and "1 porsiyon ne kadar?" head an exchange table. */
+export function headsTable(terms: Term[]): boolean {
+  const words = terms.filter(term => !isMark(term));
+  const last = words[words.length - 1];
+  const isGroups =
+    words.length === 1 && !!groupNamedBy(last) && last?.ending === 'plural';
+  return (
+    isGroups ||
+    is(last, 'instead') ||
+    !!last?.text.endsWith('yerine gecenler') ||
+    (last?.text === '?' &&
+      words.some(word => /^(ne|nedir|kac|what|how)$/.test(word.text)))
+  );
+}

@@ -170,18 +170,26 @@ export function withAmounts(terms: Term[]): (Term | Amount)[] {
       (is(term, 'number') && !measuresSomethingElse(term, terms[at + 1]))
     ) {
       const { amount, next } = readAmount(terms, at);
-      // Alone, "tam" and "yaprak" describe a food and do not measure it.
+      // "Tam", "yaprak" and the plate of "meyve tabağı" describe a food and do not measure it.
       const describes =
         !amount.number &&
         !amount.size &&
         (term.ending === 'other' ||
+          (term.ending === 'owned' &&
+            is(terms[at - 1], 'food') &&
+            amount.unit !== 'exchange') ||
           ['piece', 'leaf', 'scoop', 'part', 'gram'].includes(
             amount.unit ?? '',
           ));
       // "15 g karbonhidrat" weighs no food.
       const isNutrient = amount.unit === 'gram' && is(terms[next], 'otherUnit');
+      // "100 g kadar bir et"
+      const isArticle =
+        term.text === 'bir' &&
+        next === at + 1 &&
+        is(read[read.length - 1], 'amount');
       read.push(
-        describes || isNutrient
+        describes || isNutrient || isArticle
           ? { ...term, kind: 'filler', end: amount.end }
           : amount,
       );

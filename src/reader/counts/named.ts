@@ -1,4 +1,6 @@
+import { fold } from '../../../core/helpers/text.helper';
 import type { Group } from '../../../core/schemas/basics.schema';
+import { GENERIC_WORDS } from '../vocabulary/compounds';
 import { SALAD_VEGETABLES } from '../vocabulary/freeFoods';
 import { namesIn } from '../vocabulary/names';
 import {
@@ -26,6 +28,7 @@ export type Named = {
   saysGroup: boolean;
 };
 
+const GENERIC = new Set(namesIn(fold(GENERIC_WORDS)));
 const SALAD_IDS = new Set(namesIn(SALAD_VEGETABLES));
 
 export function isSaladVegetable(food: KnownFood): boolean {
@@ -133,14 +136,19 @@ function alters(
 }
 
 /** The last food named is the one meant, in Turkish and English alike; those before it are in it. */
+function headOf(foods: FoodTerm[]): FoodTerm | undefined {
+  const [last, before] = only(foods, 'food').reverse();
+  if (!last) return foods.find(term => !isFree(term.food)) ?? foods[0];
+  return GENERIC.has(last.text) && before?.food.group === last.food.group
+    ? before
+    : last;
+}
+
 export function nameOf(words: Term[], amounts: Amount[]): Named | null {
   const implied = has(words, 'food') ? null : impliedIn(words, amounts);
   if (implied) return implied;
   const foods = only(words, 'food', 'ingredient');
-  const head =
-    only(foods, 'food').pop() ??
-    foods.find(term => !isFree(term.food)) ??
-    foods[0];
+  const head = headOf(foods);
   if (!head) return null;
   const parts = foods.filter(term => term !== head);
   const term = measuredPart(parts, head, amounts[0]) ?? head;

@@ -1,3 +1,4 @@
+import { roundToStep } from '../../../core/helpers/decimal.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { FlagReason } from '../../../core/schemas/list.schema';
 import { has, type MeasuredFood, only, type Term } from '../words/terms';
@@ -7,6 +8,7 @@ import { divide, type Quantity, type Share } from './divide';
 
 /** A bare number this high is more often grams than pieces or exchanges: "Tavuk 120". */
 export const FEWEST_GRAMS = 20;
+const MATCHBOX_GRAMS = 30;
 const MOST_EXCHANGES_IN_PIECES = 8;
 
 /** Each measure that a row gives of its food. With none, that is one portion. */
@@ -57,6 +59,13 @@ function shareOf(
       ...divide({ ...quantity, unit: 'gram' }, like, size),
       sure: false,
     };
+  // Many dietitians reckon any cheese at 30 g, whatever the table says of it.
+  const byHabit =
+    unit === 'gram' &&
+    like.id.includes('peynir') &&
+    value % MATCHBOX_GRAMS === 0;
+  if (byHabit && roundToStep(share.exchanges) !== value / MATCHBOX_GRAMS)
+    return { ...share, sure: false };
   // "ÇK" is a çorba kaşığı to some, and only fats are measured by the çay kaşığı.
   return unit === 'teaSpoon' && group !== 'fat'
     ? { ...share, sure: false }

@@ -44,9 +44,16 @@ function isCompound(
       first.ending !== 'with' &&
       !between.some(atom => is(atom, 'unknown', 'verb', 'participle'))
     );
-  // "Köri soslu tavuk"
-  if (is(between[0], 'ingredient') && between[0].text === 'sos') return true;
+  // "Köri soslu tavuk", "çavdar unlu ekmek"
+  if (is(between[0], 'ingredient') && /^(sos|un)$/.test(between[0].text))
+    return true;
   if (between.some(atom => !is(atom, 'filler', 'cooked', 'dry'))) return false;
+  // "Ekmek çorbanın yanına"
+  if (
+    second.ending === 'with' ||
+    (first.text === 'ekmek' && second.text === 'corba')
+  )
+    return false;
   if (second.ending === 'owned' || second.text === 'suyu') return true;
   if (isFree(second.food))
     return (

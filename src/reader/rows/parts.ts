@@ -9,8 +9,9 @@ import {
 } from '../words/terms';
 import type { Span } from '../words/tokens';
 
+import type { Bracket } from './brackets';
 import { joinOptions, type Part } from './options';
-import { type Bracket, isMeasured, type Phrase, toPhrases } from './phrases';
+import { isAlternative, isMeasured, type Phrase, toPhrases } from './phrases';
 import { type Role, rolesOf } from './roles';
 import {
   type Context,
@@ -118,6 +119,7 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
   if (role === 'label' && counts.length === 0)
     return {
       ...part,
+      extras: others.flatMap(inside => inside.slots),
       isNote: !phrase.words.every(
         word => groupNamedBy(word) || isMark(word) || is(word, 'group'),
       ),
@@ -133,7 +135,9 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
           : others.flatMap(inside => inside.slots),
     };
 
-  const offered = others.filter(({ bracket }) => is(bracket.terms[0], 'or'));
+  const offered = others.filter(
+    ({ bracket }) => is(bracket.terms[0], 'or') || isAlternative(bracket.terms),
+  );
   const added = others.filter(inside => !offered.includes(inside));
   const [example] = added;
   if (isCount(phrase) && example && !example.statesCounts) {

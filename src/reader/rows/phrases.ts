@@ -1,14 +1,19 @@
-import { type Amount, withAmounts } from '../counts/amounts';
+import type { Amount } from '../counts/amounts';
 import { type Named, nameOf } from '../counts/named';
 import { qualifies } from '../counts/variants';
-import { has, is, isMark, only, type Term } from '../words/terms';
+import { has, is, isMark, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
+import {
+  amountsIn,
+  type Atom,
+  type Bracket,
+  isPartOfName,
+  toAtoms,
+  weightsIn,
+} from './brackets';
 import { cutsIn } from './cuts';
 import { withDescribers } from './describers';
-
-export type Bracket = Span & { kind: 'bracket'; terms: Term[] };
-export type Atom = Term | Amount | Bracket;
 
 /** What stands between a phrase and the one before it. */
 type Joiner =
@@ -37,77 +42,6 @@ const SEPARATORS: Partial<Record<Atom['kind'], Joiner>> = {
 
 /** No row has more words than this; a longer run is cut, so that the work stays linear. */
 const LONGEST_PHRASE = 48;
-
-/** Brackets inside brackets are read as part of the outer one. */
-function toAtoms(terms: Term[]): Atom[] {
-  if (!has(terms, 'open')) return withAmounts(terms);
-  const atoms: Atom[][] = [];
-  let from = 0;
-  let depth = 0;
-  const closeAt = (at: number, end: number): void => {
-    const inner = terms
-      .slice(from + 1, at)
-      .filter(term => !is(term, 'open', 'close'));
-    atoms.push([
-      {
-        kind: 'bracket',
-        start: (terms[from] as Term).start,
-        end,
-        terms: inner,
-      },
-    ]);
-    from = at + 1;
-  };
-  terms.forEach((term, at) => {
-    if (term.kind === 'open' && depth++ === 0) {
-      atoms.push(withAmounts(terms.slice(from, at)));
-      from = at;
-    } else if (term.kind === 'close' && depth > 0 && --depth === 0)
-      closeAt(at, term.end);
-    if (depth > 0 && at === terms.length - 1) closeAt(at + 1, term.end);
-  });
-  return [...atoms, withAmounts(terms.slice(from))].flat();
-}
-
-/** "(30 g)" and "(küçük boy)" measure the food beside them. */
-function amountsIn({ terms }: Bracket): Amount[] {
-  const read = withAmounts(terms);
-  const isAll = read.every(
-    atom =>
-      isMark(atom) ||
-      is(atom, 'amount', 'filler', 'cooked', 'dry', 'or', 'total', 'times'),
-  );
-  return isAll ? only(read, 'amount') : [];
-}
-
-/** "(süzünce 80 g kalır)" gives a weight, and is a remark too. */
-function weightsIn({ terms }: Bracket): Amount[] {
-  if (
-    has(
-      terms,
-      'food',
-      'ingredient',
-      'not',
-      'sometimes',
-      'instead',
-      'habit',
-      'daily',
-      'otherUnit',
-    )
-  )
-    return [];
-  return only(withAmounts(terms), 'amount')
-    .filter(({ number, unit }) => number && unit === 'gram')
-    .slice(0, 1);
-}
-
-/** "Makarna (çiğ)" and "kaşar (light)" are counted differently, so the bracket is part of the name. */
-export function isPartOfName({ terms }: Bracket): boolean {
-  return (
-    terms.some(qualifies) &&
-    terms.every(term => isMark(term) || is(term, 'filler', 'dry', 'cooked'))
-  );
-}
 
 function phraseOf(atoms: Atom[], joiner: Joiner): Phrase {
   const amounts: Amount[] = [];
@@ -157,13 +91,19 @@ export function isOnlyAmount(phrase: Phrase): boolean {
   );
 }
 
-/** "Haftada 2 gün balık, diğer günler tavuk" and "yumurta, yerine peynir" offer a choice. */
-function opensAlternative(atom: Atom | undefined): boolean {
-  return is(atom, 'instead') || (is(atom, 'day') && atom.days.length === 0);
+/** "…, diğer günler tavuk", "…, yerine peynir" and "…, yoğurt da olur" offer a choice. */
+export function isAlternative(atoms: Atom[]): boolean {
+  const [first, last] = [atoms[0], atoms[atoms.length - 1]];
+  return (
+    is(first, 'instead', 'option') ||
+    (is(first, 'day') && first.days.length === 0) ||
+    (is(last, 'verb') && /^d[ae] ol/.test(last.text))
+  );
 }
 
 function joinerAfter(atom: Atom | undefined): Joiner {
-  if (is(atom, 'colon', 'cell')) return 'explains';
+  if (is(atom, 'colon', 'cell', 'example')) return 'explains';
+  if (is(atom, 'option')) return 'or';
   return is(atom, 'dash') ? 'dash' : 'none';
 }
 
@@ -174,10 +114,12 @@ function goesOn(last: Phrase, next: Phrase): boolean {
   const offers = next.joiner === 'or' || next.joiner === 'slash';
   if (
     next.joiner === 'comma' &&
-    !isMeasured(last) &&
+    (!isMeasured(last) || next.words.some(qualifies)) &&
     next.atoms.every(atom => is(atom, 'filler', 'cooked', 'dry'))
   )
     return true;
+  // "1 dilim ekmek, doymazsanız 1 dilim daha"
+  if (isMeasured(last) && has(next.words, 'instead', 'sometimes')) return false;
   if (isOnlyAmount(next))
     return next.joiner !== 'and' && (!offers || isMeasured(last));
   const lacksFood =
@@ -193,10 +135,10 @@ export function toPhrases(terms: Term[]): Phrase[] {
 
   const add = (atoms: Atom[]): void => {
     if (atoms.every(isMark)) return;
-    if (is(atoms[0], 'colon')) joiner = 'explains';
+    if (is(atoms[0], 'colon', 'example')) joiner = 'explains';
     const [last, next] = [
       phrases[phrases.length - 1],
-      phraseOf(atoms, opensAlternative(atoms[0]) ? 'or' : joiner),
+      phraseOf(atoms, isAlternative(atoms) ? 'or' : joiner),
     ];
     if (last && goesOn(last, next))
       phrases.splice(-1, 1, phraseOf([...last.atoms, ...atoms], last.joiner));

@@ -1,19 +1,12 @@
 import { LIMITS } from '../../../core/limits';
-import type { Group } from '../../../core/schemas/basics.schema';
 import { isSaladVegetable } from '../counts/named';
 import { statedIn } from '../counts/weigh';
 import { cutBefore, onFrom } from '../runs';
 import { has, is, isFree, only, tableIdOf } from '../words/terms';
 
+import { examplesIn, labelsNext, sumsUp } from './labels';
 import { isMeasured, type Phrase } from './phrases';
-import {
-  isEquated,
-  labelsNext,
-  reckons,
-  type Sentence,
-  sentenceOf,
-  sumsUp,
-} from './sentence';
+import { isEquated, reckons, type Sentence, sentenceOf } from './sentence';
 
 /**
  * `aside` is a food that may be advice and not part of the meal. A `label` names what the foods
@@ -90,7 +83,18 @@ function roleWithoutAmount(
     term === words[0] &&
     words.length > 1 &&
     term.ending !== 'none';
-  if (!isBare || isKind || isRuledOn || only(words, 'unknown').length > 1)
+  const isSaidOf =
+    !has(words, 'cooked') &&
+    only(words, 'unknown').some(
+      word => word.start > term.start && word.text.length > 2,
+    );
+  if (
+    !isBare ||
+    isSaidOf ||
+    isKind ||
+    isRuledOn ||
+    only(words, 'unknown').length > 1
+  )
     return 'note';
   const isCooked =
     has(words, 'cooked', 'ingredient') ||
@@ -112,9 +116,16 @@ function roleOfUnknown(
     (amounts.length > 1 &&
       words.length > 0 &&
       words.every(word => word.text === '='));
-  if (has(words, 'not') || isNoFood) return 'note';
+  // "…, spor günleri 2 dilim"
+  const isForSomeDays =
+    has(words, 'dayWord', 'occasion', 'sometimes', 'instead') &&
+    !words.some(
+      word => is(word, 'unknown') && word.start > (amounts[0]?.start ?? 0),
+    );
+  if (has(words, 'not') || isNoFood || isForSomeDays) return 'note';
   const isProse =
-    sentence.tells || has(words, 'meal', 'code', 'number', 'otherUnit');
+    sentence.tells ||
+    has(words, 'meal', 'day', 'remark', 'code', 'number', 'otherUnit');
   const unknown = words.filter(
     word => word.doubtful || (is(word, 'unknown') && word.text.length > 2),
   ).length;
@@ -150,7 +161,10 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   const [not] = only(words, 'not');
   // A treat for now and then is no part of the day's menu.
   if (sentence.isRare && !named.food.group) return 'note';
-  if (!not) return sentence.isOccasional ? 'aside' : 'item';
+  if (!not)
+    return sentence.isOccasional || is(atoms[0], 'sometimes')
+      ? 'aside'
+      : 'item';
   // "2 yumurta sarısını yemeyin" and "120 g balık kızartmayın" forbid something else than the food.
   const forbidsAnother =
     !FORBIDS_EATING.test(not.text) ||
@@ -175,24 +189,12 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
   const reckoning = new Set(
     compares ? onFrom(phrases, phrase => phrase === reckoned[0]) : reckoned,
   );
-  // "1 porsiyon meyve: elma, armut" lists what the portion can be.
-  let listed: Group | null = null;
+  const examples = examplesIn(phrases);
   return phrases.map((phrase, at) => {
     const next = phrases[at + 1];
-    const group = phrase.named?.food.group ?? null;
-
-    if (isMeasured(phrase))
-      listed = (
-        is(phrase.named?.food, 'group')
-          ? next?.joiner !== 'and'
-          : is(phrase.atoms[phrase.atoms.length - 1], 'colon')
-      )
-        ? group
-        : null;
-    else if (listed && group === listed) return 'note';
-
     if (
       sentence.isGeneral ||
+      examples.has(phrase) ||
       reckoning.has(phrase) ||
       isEquated(phrases[at - 1], phrase) ||
       (advisesSwap && at >= instead) ||

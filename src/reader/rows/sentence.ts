@@ -1,7 +1,7 @@
 import { isSaladVegetable } from '../counts/named';
 import { statedIn } from '../counts/weigh';
 import { mayEndSentence } from '../words/endings';
-import { has, is, isFree, isMixed, only, type Term } from '../words/terms';
+import { has, is, isFree, only, type Term } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
 
@@ -75,7 +75,16 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
         'health',
       ) ||
       (firstAmount === Infinity &&
-        (endsInVerb(words) || has(words, 'remark', 'section', 'option'))),
+        (endsInVerb(words) ||
+          has(
+            words,
+            'remark',
+            'section',
+            'option',
+            'dayWord',
+            'meal',
+            'same',
+          ))),
     isGeneral:
       asks ||
       hasPrice ||
@@ -136,43 +145,4 @@ export function reckons({ words }: Phrase): boolean {
       !(is(before, 'filler', 'unknown') && /n[iu]$/.test(before.text))
     );
   });
-}
-
-/** "Omlet: 2 yumurta", "Et grubu - 60 g peynir", "Yağı alınmış 90 g et". */
-export function labelsNext(phrase: Phrase, next: Phrase | undefined): boolean {
-  const food = phrase.named?.food;
-  if (!food || !next?.named || !isMeasured(next)) return false;
-  const isRecipe = food.kind === 'dish' && next.named.food.kind !== 'dish';
-  if (isMeasured(phrase))
-    return isRecipe && is(phrase.atoms[phrase.atoms.length - 1], 'colon');
-  if (next.joiner !== 'none' && next.joiner !== 'dash')
-    return next.joiner === 'explains';
-  return (
-    isRecipe ||
-    food.group === next.named.food.group ||
-    is(phrase.atoms[phrase.atoms.length - 1], 'participle') ||
-    phrase.words[phrase.words.length - 1]?.text === 'olarak'
-  );
-}
-
-/** "Ekmek ve kaşar ile tost", "60 g kıymadan 2 köfte": the last food is what those before it make. */
-export function sumsUp(
-  { named, amounts, words, joiner }: Phrase,
-  earlier: Phrase[],
-): boolean {
-  if (!named || joiner === 'comma') return false;
-  const { food } = named;
-  const ingredient = earlier.find(
-    phrase => isMeasured(phrase) && phrase.named?.food.group === food.group,
-  );
-  if (!ingredient) return false;
-  if (
-    has(words, 'madeWith') ||
-    (joiner === 'none' &&
-      (ingredient.named?.term.ending === 'from' ||
-        is(ingredient.atoms[ingredient.atoms.length - 1], 'measured')) &&
-      ingredient.named?.food.kind !== 'group')
-  )
-    return true;
-  return amounts.length === 0 && isMixed(food);
 }

@@ -1,9 +1,10 @@
 import { isSaladVegetable, nameOf } from '../counts/named';
-import { has, isFree, tableIdOf } from '../words/terms';
+import { has, is, isFree, tableIdOf } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
 
 const LONGEST_SERIES = 12;
+const HELPING_GRAMS = 90;
 
 function offers({ joiner }: Phrase): boolean {
   return joiner === 'or' || joiner === 'slash';
@@ -80,6 +81,33 @@ function borrow(phrase: Phrase, lender: Phrase): Phrase {
   return { ...phrase, amounts, named };
 }
 
+/** "2 ceviz, 6 badem, 6 fındıktan biri" and "1 elma, 1 armut veya 3 kayısı" list alternatives with commas. */
+function isChoice(phrases: Phrase[]): boolean {
+  const last = phrases[phrases.length - 1];
+  if (!last?.named || phrases.length < 2 || phrases.length > LONGEST_SERIES)
+    return false;
+  const { group } = last.named.food;
+  if (
+    is(last.words[last.words.length - 1], 'pickOne') ||
+    [last.words, last.brackets[0]?.terms ?? []].some(words =>
+      words.some(
+        (word, at) =>
+          is(word, 'pickOne') &&
+          /^(sec|tercih)/.test(words[at + 1]?.text ?? ''),
+      ),
+    )
+  )
+    return true;
+  // An egg and a cheese, or a soup and a bread, are as likely eaten together.
+  const isAlike = ({ named, amounts }: Phrase): boolean =>
+    named?.food.group === group &&
+    (group === 'fruit' ||
+      group === 'milk' ||
+      /ici|badem|fistigi|kaju/.test(tableIdOf(named.food)) ||
+      (amounts[0]?.number?.value ?? 0) >= HELPING_GRAMS);
+  return last.joiner === 'or' && phrases.every(isAlike);
+}
+
 /** Alternatives share an amount that is written once: "1 bardak süt veya kefir", "Süt / yoğurt: 1 bardak". */
 export function shareAmounts(written: Phrase[]): Phrase[] {
   const phrases = [...written];
@@ -103,5 +131,9 @@ export function shareAmounts(written: Phrase[]): Phrase[] {
     phrases[at] = borrow(phrase, after);
     phrases[at + 1] = { ...after, joiner: 'or' };
   }
-  return phrases;
+  return isChoice(written)
+    ? phrases.map(phrase =>
+        phrase.joiner === 'comma' ? { ...phrase, joiner: 'or' } : phrase,
+      )
+    : phrases;
 }

@@ -1,3 +1,4 @@
+import { findFood } from '../../../core/foods/foods';
 import { sumOf } from '../../../core/helpers/decimal.helper';
 
 import { joinOptions, type Part } from './options';
@@ -82,7 +83,9 @@ export function applyCounts(
     );
     if (own.length === 1 && own.every(isOneFood))
       return own.map(slot => restated(slot, [count]));
-    return keepsApart && addsUp(own, count)
+    // The starred-fruit limit needs to know each fruit.
+    const isStarred = rowsIn(own).some(row => findFood(row.foodId)?.fastSugar);
+    return (keepsApart || isStarred) && addsUp(own, count)
       ? own
       : [[[[{ ...count, name: words }]]]];
   });
@@ -164,9 +167,9 @@ function explains(food: Part, next: Part, counts: Row[]): boolean {
     return food.slots.length > 0 || (food.isNote && named !== null);
   const matches = counts.some(({ group }) => group === named?.food.group);
   // "1 kase yoğurt, 1 süt değişimi" says one thing twice.
-  const saysExchange = next.phrase.amounts.some(
-    ({ unit }) => unit === 'exchange',
-  );
+  const saysExchange =
+    next.phrase.amounts.some(({ unit }) => unit === 'exchange') ||
+    next.phrase.words.some(({ text }) => text === 'olarak' || text === 'yani');
   if (matches && saysExchange && (joiner === 'comma' || joiner === 'slash'))
     return countsOf([food])[0]?.count === counts[0]?.count;
   return (

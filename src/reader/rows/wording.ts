@@ -2,7 +2,8 @@ import type { Amount } from '../counts/amounts';
 import { is, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
-import { type Atom, isPartOfName, type Phrase } from './phrases';
+import { type Atom, isPartOfName } from './brackets';
+import type { Phrase } from './phrases';
 
 const EDGE = /[\s,;:.=+*_|/>→•·–—-]/;
 

@@ -6,7 +6,7 @@ export const DESCRIPTION_NAMES = {
     grilled, baked, roasted, roast, steamed, cooked, poached, scrambled, sauteed, broiled, stewed, fried,
     stir fried, fırınlanan, haşlanan, pişen, kağıtta, güveçte, mangalda, teflonda, airfryer, airfryerda,
     çırpılmış, pilaki, seared, braised, jacket, tencerede`,
-  madeWith: 'yapılmış, yapılan, hazırlanmış, hazırlanan, made',
+  madeWith: 'yapılmış, yapılan, hazırlanmış, hazırlanan, made, oluşan',
   dry: 'çiğ, çiğden, kuru, pişmemiş, kurutulmuş, kurusu, raw, dry, dried, uncooked',
   measured: `kadar, büyüklüğünde, büyüklükte, boyutunda, boyunda, boy, kalınlığında, ölçüsünde, dolusu, dolu,
     silme, tepeleme, lik, luk, sized, size, heaped, heaping, level`,
@@ -41,7 +41,11 @@ export const DESCRIPTION_NAMES = {
     peeled, drained, trimmed, organic, homemade, free range, baby, leafy, seeded, granary, multigrain, brown,
     mild, mature, salted, smooth, crunchy, lightly, thinly, finely, warm, any, your, seasonal, preferably,
     up to, chilled, dressed, beyazı, beyazları, akı, akları, whites, çekirdeğini, kılçığını, tuzunu, suyunu,
-    ilaveli, meyhane, garnitür`,
+    ilaveli, meyhane, garnitür, bunu, buna, bunda, bundan, bunun, bunlar, bunları, bunların, bunlardan,
+    yanından, kara, ilikli, erzincan, finike, bergama, kars, edirne, trakya, ayvalık, edremit, malatya, aydın,
+    izmir, bursa, datça, giresun, çengelköy, bodrum, deniz, napolyon, kırkağaç, kökü, yemeğe, yemeğin,
+    düşük yağlı, iyice, görünür, görünen, çekirdeği çıkarılmış, çekirdekleri çıkarılmış, sarısı alınmış,
+    sarısız, her biri, tanesi, hem, ilave edilmemiş, ilave edilmeden, ilave etmeden, in brine, new`,
   verb: `olsun, olabilir, olacak, olmalı, olur, yiyin, yiyiniz, yeyin, ye, alın, açın, yapın, edin, koyun,
     ekleyin, ekle, tüketin, tüket, pişirin, kullanın, seçin, bekleyin, ölçün, kalkın, tartın, sürün, karıştırın,
     bulundurun, taşıyın, gezdirin, serpin, atın, katın, kırın, ezin, sıkın, gelin, başlayın, yürüyün, çiğneyin,
@@ -49,12 +53,20 @@ export const DESCRIPTION_NAMES = {
     may, should, is, are, atlamayın, atlamayınız, asla atlamayın, unutmayın, unutmayınız, aksatmayın,
     ihmal etmeyin, eksik etmeyin, yenir, içilir, haşlayın, bırakın, ayırın, süzün, soyun, kesin, durun, verin,
     bakın, dökün, ilave edin, tercih edin, tercih ediniz, gerek, gerekir, lazım, şart, prefer, keep, trim,
-    remove, watch, weigh, go easy, enjoy, cook, spread, stick to, be, etmek, ezmek, çekmek`,
+    remove, watch, weigh, go easy, enjoy, cook, stick to, be, etmek, ezmek, çekmek, da olur, de olur,
+    da olabilir, de olabilir`,
 };
 
 /** These leave out the food before them: "muz hariç", "şeker ilavesiz". */
-export const WITHOUT_AFTER = `hariç, haricinde, dışında, dışındaki, ilavesiz, katkısız, olmayan, olmadan, içermeyen,
-  eklemeden, eklenmeden, eklenmemiş, koymadan, katmadan, kullanmadan, dökmeden, sürmeden, atmadan`;
+export const WITHOUT_AFTER = `hariç, haricinde, dışında, dışındaki, ilavesiz, katkısız, olmayan, olmadan,
+  içermeyen, eklemeden, eklenmeden, eklenmemiş, koymadan, katmadan, kullanmadan, dökmeden, sürmeden, atmadan,
+  kullanılmadan, konmamış, konulmamış, katılmamış, ilave edilmemiş, ilave edilmeden, ilave etmeden`;
 
 /** And these the food after them. */
 export const WITHOUT_BEFORE = 'without, no, no added, except';
+
+/** Everyday words that would otherwise be taken for a misspelt food or unit. */
+export const LOOKALIKES = `hala, hemen, nasıl, orada, bugün, yavaş, yeterince, kısa, ağır, karın, böbrek, yanma,
+  masa, masada, çanta, kantin, tatil, tatilde, tahlil, kısım, balon, kasa, salon, selam, mutlu, etki, para,
+  risk, süre, dökme, koyma, yapma, dahil, cinsi, yazan, kaplı, pastane, bizim, tatlım, birçok, better, both,
+  good, great, later, rather, since, while`;

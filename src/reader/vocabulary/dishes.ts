@@ -107,7 +107,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { gram: 90 },
   ],
   [
-    'güveç, yahni, orman kebabı, hünkar beğendi, ali nazik, alinazik, fajita, stew, casserole, curry, stir fry, chili',
+    'güveç, yahni, etli yemek, orman kebabı, hünkar beğendi, ali nazik, alinazik, fajita, stew, casserole, curry, stir fry, chili',
     { meat: 2, vegetable: 1, fat: 1 },
     {},
   ],

@@ -22,7 +22,7 @@ export const FREE_FOODS = `su, suyu, maden suyu, soda, limonlu su, limon suyu, d
   glutamin, karnitin, berberin, koenzim, melatonin, propolis, spirulina, metformin, glifor, glukofen, matofin,
   diaformin, levotiron, euthyrox, omega 3, fish oil, supplement, medication, chamomile, coriander, cilantro,
   oregano, thyme, cumin, turmeric, ginger, watercress, balsamic, yeşil yapraklı sebze, beypazarı, lantus,
-  novorapid, humalog, levemir, kış çayı`;
+  novorapid, humalog, levemir, kış çayı, bebek ıspanak, baby ıspanak, çiğ ıspanak, baby spinach`;
 
 /** Free by itself, but not once it is made of a counted food: "patates salatası". */
 export const SALADS = `salata, çoban salata, çoban salatası, mevsim salata, mevsim salatası, yeşil salata,

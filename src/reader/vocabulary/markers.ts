@@ -2,10 +2,11 @@ import { DESCRIPTION_NAMES } from './descriptions';
 
 /** Words that are no food, unit, meal or day, by the part they play in a line. */
 export const MARKER_NAMES = {
-  or: 'veya, ya da, yada, yahut, veyahut, vya, ya, olmazsa, yoksa, or',
+  or: `veya, ya da, yada, yahut, veyahut, vya, ya, olmazsa, yoksa, or, olmadı, ister, alternatif olarak`,
   and: `ve, artı, ayrıca, ardından, and, plus, then`,
   with: `ile, ile birlikte, ile beraber, yanında, yanına, üzerine, üstüne, içine, içerisine, içinde, arasına,
-    eşliğinde, with, w, topped with, on top, on the side, served with`,
+    eşliğinde, with, w, topped with, on top, on the side, served with, cooked in, üzeri, üstü, üzerinde,
+    üstünde, yanı sıra, beraberinde, içerisinde`,
   through: 'ila, to, through, thru',
   andAHalf: 'buçuk, and a half',
   times: 'x, çarpı',
@@ -48,7 +49,7 @@ export const MARKER_NAMES = {
   instead: 'yerine, instead, instead of',
   not: `yok, yasak, yasaktır, hariç, dışında, değil, olmaz, olmasın, olmayacak, olmamalı, asla, sakın, uzak,
     kaçının, kaçınınız, yeme, içme, alma, fazlası, hiç, none, no, not, never, avoid, without, except, skip, don,
-    hayır, sınırlı, kısıtlı, sakıncalı, zararlı, no added, cut out`,
+    hayır, sınırlı, kısıtlı, sakıncalı, zararlı, no added, cut out, yokmuş, yoktur, yasakmış, değildir`,
   free: `serbest, serbesttir, sınırsız, sınır yok, limitsiz, istediğiniz kadar, istediğin kadar,
     dilediğiniz kadar, istenildiği kadar, bol, bolca, bol bol, free, unlimited, as desired, plenty of`,
   question: 'mı, mu, miyim, muyum, mısınız, musunuz',

@@ -63,6 +63,7 @@ export const RULES_OF_THUMB: {
 }[] = [
   { foods: 'kofte', usual: { piece: 1 }, rough: { portion: 1 / 4 } },
   { foods: 'yumurta-aki', rough: { piece: 2 } },
+  { foods: 'kofte, pirzola, tavuk-baget-kemiksiz', rough: { part: 1 } },
   { foods: 'karides', rough: { piece: 5 } },
   {
     foods: 'ton-baligi-konserve-light, sardalya-konserve',
@@ -173,3 +174,12 @@ export const RULES_OF_THUMB: {
 /** Weighed dry unless a list says otherwise. Other foods with a dry weight are served cooked. */
 export const WEIGHED_DRY =
   'yulaf-ezmesi, bugday-unu, misir-unu, pirinc-unu, irmik, nisasta';
+
+/** No helping is cooked in more oil than this. */
+export const MOST_OIL: Measures = {
+  teaSpoon: 6,
+  dessertSpoon: 4,
+  tablespoon: 2,
+  gram: 20,
+  exchange: 4,
+};

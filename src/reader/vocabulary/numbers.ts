@@ -1,5 +1,5 @@
 export const NUMBER_NAMES: [number, string][] = [
-  [1 / 8, 'sekizde bir, sekizde biri'],
+  [1 / 8, 'sekizde bir'],
   [1 / 4, 'çeyrek, dörtte bir, quarter, a quarter, one quarter, quarter of a'],
   [1 / 3, 'üçte bir, a third, one third'],
   [
@@ -47,4 +47,5 @@ export const SHARE_NAMES: [number, string][] = [
   [1 / 2, 'yarısı, yarısını, halves'],
   [1 / 3, 'üçte biri'],
   [1 / 4, 'çeyreği, dörtte biri'],
+  [1 / 8, 'sekizde biri'],
 ];

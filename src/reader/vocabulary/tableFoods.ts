@@ -27,7 +27,8 @@ export const OTHER_NAMES: Record<string, string> = {
   yogurt: 'yoghurt, yoort, yğrt, yourt',
   'probiyotik-yogurt-sade': 'activia',
   kofte: 'ızgara köfte, dana köfte, kft',
-  'kusbasi-et': `kuşbaşı, kırmızı et, dana, dana eti, sığır eti, dana kuşbaşı, et şiş, beef, red meat, veal`,
+  'kusbasi-et': `kuşbaşı, kırmızı et, dana, dana eti, sığır eti, dana kuşbaşı, et şiş, beef, red meat, veal,
+    çöp şiş`,
   kiyma: 'dana kıyma, mince, ground beef',
   biftek: 'bonfile, antrikot, kontrfile, steak, sirloin',
   pirzola: 'kuzu pirzola, lamb chop',
@@ -39,7 +40,7 @@ export const OTHER_NAMES: Record<string, string> = {
   balik: 'balık eti, balık fileto',
   levrek: 'levrek balığı, seabass',
   cipura: 'çupra, sea bream',
-  somon: 'somon balığı, somon fileto, somon füme, salmon fillet',
+  somon: 'somon balığı, somon fileto, somon füme, salmon fillet, füme somon',
   'ton-baligi-konserve-light': 'ton, tonbalığı, tuna fish',
   'kuzu-eti-but': 'kuzu, koyun eti, kuzu şiş',
   'dana-cigeri': 'ciğer, karaciğer, liver',
@@ -108,7 +109,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'kirmizi-biber': 'kapya, kapya biber',
   'kiraz-domates': 'çeri domates, cherry domates, çeri',
   'kara-lahana': 'karalahana, kale, collard greens',
-  'beyaz-lahana': 'lahana, kapuska, cabbage',
+  'beyaz-lahana': 'lahana, kapuska, cabbage, lahana kapuska',
   'kirmizi-lahana': 'mor lahana',
   'bruksel-lahanasi': 'brüksel',
   kabak:
@@ -127,7 +128,7 @@ export const OTHER_NAMES: Record<string, string> = {
   kiraz: 'cherry',
   kivi: 'kiwifruit, kiwi fruit',
   nar: 'nar tanesi',
-  'yesil-erik': 'erik, can erik',
+  'yesil-erik': 'erik, can erik, papaz eriği',
   'murdum-erigi': 'mürdüm, mor erik',
   'kirmizi-erik': 'plum',
   kavun: 'cantaloupe, honeydew',
@@ -160,7 +161,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'chia-tohumu': 'chia, çiya, çiya tohumu',
   'fistik-ezmesi': 'yer fıstığı ezmesi',
   mayonez: 'mayo',
-  kayisi: 'kaysı',
+  kayisi: 'kaysı, şekerpare kayısı',
   pirasa: 'prasa',
   karnabahar:
     'karnıbahar, karnabahar pilavı, karnabahar püresi, cauliflower rice',
@@ -169,6 +170,8 @@ export const OTHER_NAMES: Record<string, string> = {
   muz: 'ham muz',
   avokado: 'avokado ezmesi',
   'incir-taze': 'yaş incir',
+  portakal: 'kan portakalı',
+  'kanola-yagi': 'rapeseed oil',
 };
 
 /** Foods that the table lacks, but that dietitians measure just like one that it has. */
@@ -200,12 +203,14 @@ export const COUNTED_ALIKE: Record<string, string> = {
   'sivi-yag-bitkisel':
     'hindistan cevizi yağı, avokado yağı, susam yağı, ceviz yağı, sadeyağ, coconut oil, ghee',
   'fistik-ezmesi': 'badem ezmesi, fındık ezmesi, almond butter, nut butter',
+  yogurt: 'keçi yoğurdu, koyun yoğurdu, manda yoğurdu',
 };
 
 /** Foods that are only roughly like one of the table's. Their rows are flagged. */
 export const ROUGHLY_ALIKE: Record<string, string> = {
   'taze-fasulye': 'fasulye, fasülye',
-  yogurt: 'meyveli yoğurt, quark, kuark, skyr, greek yogurt',
+  yogurt:
+    'meyveli yoğurt, quark, kuark, skyr, greek yogurt, fruit yogurt, fruit yoghurt',
   'suzme-yogurt': 'haydari, tzatziki',
   'krem-peynir': 'labne, labne peyniri, labneh',
   'biskuvi-tuzlu-diyet': `bisküvi, büsküvi, kraker, form, eti form, altınbaşak, burçak, pötibör, petibör,
@@ -233,8 +238,6 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   yenidunya: 'muşmula, kumkuat, kamkat, liçi, lychee',
   kiraz: 'iğde, alıç, altın çilek',
   ananas: 'pomelo',
-  'kuru-incir':
-    'medjoul, medjool, medjoul hurma, medjool hurma, kudüs hurması, medjool date',
   'kuru-elma': 'elma cipsi, meyve cipsi',
   galeta: 'weetabix, ryvita',
   'ceviz-ici':
@@ -247,7 +250,8 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   'sut-tam-yagli':
     'kakaolu süt, protein süt, proteinli süt, aromalı süt, chocolate milk',
   'sebze-yemegi-pismis': `sulu yemek, ana yemek, ev yemeği, pirinçli ıspanak, pirinçli pırasa,
-    pirinçli semizotu, bulgurlu ıspanak, bulgurlu semizotu, portakallı kereviz, tencere yemeği`,
+    pirinçli semizotu, bulgurlu ıspanak, bulgurlu semizotu, portakallı kereviz, tencere yemeği, zeytinyağlılar`,
+  margarin: 'low fat spread, olive spread',
 };
 
 /** What a group's initials most often mean, in a list that gives no key. Such rows are flagged. */

@@ -2,7 +2,7 @@ export const UNIT_NAMES = {
   piece: `adet, ad, adt, tane, tn, bütün, tam, baş, koçan, fileto, çiçek, piece, pc, pcs, whole,
     each, fillet, ear, link, spear, floret`,
   part: 'parça, lokma, küp, halka, chunk, cube, fındık kadar, fındık büyüklüğünde, knob',
-  slice: 'dilim, dlm, dl, slice, sl, strip, rasher, wedge',
+  slice: 'dilim, dlm, dl, slice, sl, strip, rasher, wedge, ring',
   tablespoon: `yemek kaşığı, çorba kaşığı, kaşık, yk, y k, y kaşığı, yem kaşığı, yemek k, yemek kaş, yem kaş,
     y kaş, ymk kaşığı, ymk, kşk, yemek kşk, tablespoon, tbsp, tbs, tbl, tblsp, spoon, spoonful, çorba k,
     çorba kaş, kaş, yemekkaşığı, yeme kaşığı`,
@@ -15,17 +15,17 @@ export const UNIT_NAMES = {
   coffeeCup: 'fincan, kahve fincanı',
   cup: 'kupa, kupa bardak, çay fincanı, cup, c, mug',
   bowl: 'kase, çorba kasesi, kap, bowl',
-  ladle: 'kepçe, servis kaşığı, ladle, kevgir, tahta kaşık',
-  plate: 'tabak, yemek tabağı, plate',
+  ladle: 'kepçe, servis kaşığı, ladle, kevgir, tahta kaşık, kep',
+  plate: 'tabak, yemek tabağı, plate, tbk',
   portion:
     'porsiyon, pors, por, prs, servis, portion, serving, serve, helping, şiş, skewer',
   matchbox: `kibrit kutusu, kibrit, kk, k k, k kutusu, kib kutusu, kib kut, kibrit k, kibrit kut,
     matchbox`,
   meatball: `köfte kadar, köfte büyüklüğünde, köfte boyutunda, köftelik, köfte büyüklüğü, köfte miktarı,
     köfte miktarında, köfte ölçüsünde, köfte ölçüsü, köfteye denk, köfteye eşdeğer, köfte karşılığı,
-    köfte ebadında, köfte iriliğinde, ızgara köfte kadar, ızgara köfte büyüklüğünde`,
+    köfte ebadında, köfte iriliğinde, ızgara köfte kadar, ızgara köfte büyüklüğünde, köfte k, meatball sized`,
   eggSize:
-    'yumurta kadar, yumurta büyüklüğünde, ceviz kadar, ceviz büyüklüğünde',
+    'yumurta kadar, yumurta büyüklüğünde, ceviz kadar, ceviz büyüklüğünde, egg sized',
   palm: `avuç içi, el ayası, el kadar, el büyüklüğünde, el içi, palm, iskambil destesi, iskambil kağıdı,
     deck of cards`,
   handful: 'avuç, handful, yumruk, tenis topu, fist',
@@ -48,8 +48,8 @@ export type Unit = keyof typeof UNIT_NAMES;
 export type Measures = Partial<Record<Unit, number>>;
 
 export const SIZE_NAMES = {
-  small: 'küçük, küçük boy, k boy, ufak, minik, mini, küç, kçk, small, sm',
-  medium: 'orta, orta boy, o boy, ort, normal boy, medium, med',
+  small: 'küçük, küçük boy, k boy, ufak, minik, mini, küç, kçk, small, sm, k b',
+  medium: 'orta, orta boy, o boy, ort, normal boy, medium, med, o b',
   large: 'büyük, büyük boy, b boy, iri, iri boy, kocaman, large, big, lg',
   thin: 'ince, inc, thin',
   thick: 'kalın, thick',

@@ -11,7 +11,7 @@ const ENDINGS = {
   with: 'le la yle yla iyle iyla uyla siyle siyla lerle larla nizle nizla inizle inizla unuzle unuzla',
   having: 'li lu',
   lacking: 'siz suz',
-  other: `e a ye ya ne na ine ina una sine sina lere lara in un nin nun inin unun sinin lerin larin nizi
+  other: `e a ye ya ne na ine ina una sine sina suna lere lara in un nin nun inin unun sinin lerin larin nizi
     inizi nizin inizin unuzun unuzu niza nize inize unuza deki daki teki taki ndeki ndaki indeki sindaki ki`,
 };
 export type Ending = keyof typeof ENDINGS | 'none';
@@ -25,7 +25,7 @@ const ENDING_OF = new Map(
 );
 const LONGEST_SUFFIX = 8;
 
-// A last consonant softens before a vowel: ekmek, ekmeği.
+// A last consonant softens before a vowel: ekmek, ekmeği. Not so in the shortest words: "suda" is no süt.
 const HARD_FOR: Record<string, string> = { g: 'k', b: 'p', d: 't' };
 
 /** Every way to read a folded word as a stem and an ending, longest stem first. */
@@ -37,7 +37,8 @@ export function stemsOf(word: string): Stem[] {
     if (!ending) continue;
     stems.push({ word: word.slice(0, cut), ending });
     const hard = HARD_FOR[word.charAt(cut - 1)];
-    if (hard) stems.push({ word: word.slice(0, cut - 1) + hard, ending });
+    if (hard && cut > 3)
+      stems.push({ word: word.slice(0, cut - 1) + hard, ending });
   }
   if (word.endsWith('ies'))
     stems.push({ word: `${word.slice(0, -3)}y`, ending: 'plural' });

@@ -1,6 +1,7 @@
 import { findFood, FOODS } from '../../../core/foods/foods';
 import type { Group } from '../../../core/schemas/basics.schema';
 import { DAY_NAMES, MEAL_NAMES } from '../vocabulary/calendar';
+import { LOOKALIKES } from '../vocabulary/descriptions';
 import { DISHES } from '../vocabulary/dishes';
 import { FREE_FOODS, SALADS, UNGROUPED_FOODS } from '../vocabulary/freeFoods';
 import { MARKER_NAMES } from '../vocabulary/markers';
@@ -96,5 +97,6 @@ export function allEntries(): Entry[] {
     ...DAY_NAMES.map(([days, names]): Entry => [names, { kind: 'day', days }]),
     ...foodEntries(),
     ...each(MARKER_NAMES, kind => ({ kind })),
+    [LOOKALIKES, { kind: 'unknown' }],
   ];
 }

@@ -127,6 +127,12 @@ export function joinNumbers(terms: Term[]): Term[] {
         ending: term.ending,
       });
     else if (!is(term, 'number')) joined.push(term);
+    // "Simidin 1/4'ü"
+    else if (
+      /^\d\/\d$/.test(term.text) &&
+      term.end - term.start > term.text.length
+    )
+      joined.push({ ...term, kind: 'share' });
     // English "egg on toast", not the Turkish ten.
     else if (
       term.text === 'on' &&

@@ -75,16 +75,20 @@ function isOneSlipFrom(a: string, b: string): boolean {
 
 function byShape(word: string, { byShape: known }: Index): Stem[] {
   const undone = UNDOINGS.map(([slip, right]) => word.replace(slip, right));
-  return [...new Set([word, ...undone])]
-    .filter(reading => reading.length > 2)
+  const readings = [...new Set([word, ...undone])].filter(
+    reading => reading.length > 2,
+  );
+  const stems = readings
     .flatMap(stemsOf)
     .filter(
       stem => stem.ending === 'none' || stem.word.length >= SHORTEST_GUESS,
-    )
-    .flatMap(stem => {
-      const found = known.get(shapeOf(stem.word));
-      return found ? [{ ...stem, word: found }] : [];
-    });
+    );
+  const exact = stems.filter(stem => WORDS.has(stem.word));
+  if (exact.length > 0) return exact;
+  return stems.flatMap(stem => {
+    const found = known.get(shapeOf(stem.word));
+    return found ? [{ ...stem, word: found }] : [];
+  });
 }
 
 function bySlip(word: string, { byEdge }: Index): Stem[] {

@@ -1,0 +1,88 @@
+import { has, is, isMixed, tableIdOf } from '../words/terms';
+
+import { isMeasured, type Phrase } from './phrases';
+
+/** "Omlet: 2 yumurta", "Et grubu - 60 g peynir", "Yağı alınmış 90 g et". */
+export function labelsNext(phrase: Phrase, next: Phrase | undefined): boolean {
+  const food = phrase.named?.food;
+  if (!food || !next?.named || !isMeasured(next)) return false;
+  const isRecipe = food.kind === 'dish' && next.named.food.kind !== 'dish';
+  if (isMeasured(phrase))
+    return isRecipe && is(phrase.atoms[phrase.atoms.length - 1], 'colon');
+  if (next.joiner !== 'none' && next.joiner !== 'dash')
+    return next.joiner === 'explains';
+  return (
+    isRecipe ||
+    food.group === next.named.food.group ||
+    is(phrase.atoms[phrase.atoms.length - 1], 'participle') ||
+    phrase.words[phrase.words.length - 1]?.text === 'olarak'
+  );
+}
+
+/** "Ekmek ve kaşar ile tost", "60 g kıymadan 2 köfte": the last food is what those before it make. */
+export function sumsUp(
+  { named, amounts, words, joiner }: Phrase,
+  earlier: Phrase[],
+): boolean {
+  if (!named || joiner === 'comma') return false;
+  const { food } = named;
+  const ingredient = earlier.find(
+    phrase => isMeasured(phrase) && phrase.named?.food.group === food.group,
+  );
+  if (!ingredient) return false;
+  if (
+    has(words, 'madeWith') ||
+    (joiner === 'none' &&
+      (ingredient.named?.term.ending === 'from' ||
+        is(
+          ingredient.atoms[ingredient.atoms.length - 1],
+          'measured',
+          'madeWith',
+        )) &&
+      ingredient.named?.food.kind !== 'group')
+  )
+    return true;
+  return (
+    amounts.length === 0 &&
+    food.kind === 'dish' &&
+    (isMixed(food) ||
+      tableIdOf(ingredient.named?.food ?? food).includes('yogurt'))
+  );
+}
+
+/** "Tercihen lor", "omlet olarak" and "ve karnabahar" say more of the measured food of their group before them. */
+function refines({ words, named }: Phrase): boolean {
+  return (
+    (named?.food.group === 'vegetable' && !has(words, 'ingredient')) ||
+    words.some(
+      word =>
+        is(word, 'example', 'same') ||
+        /^(tercihen|preferably|olarak|seklinde|halinde|such as|vb)$/.test(
+          word.text,
+        ),
+    )
+  );
+}
+
+/** The foods that only say what a measured one can be: "1 porsiyon meyve: elma, armut". */
+export function examplesIn(phrases: Phrase[]): Set<Phrase> {
+  const examples = new Set<Phrase>();
+  let measured: Phrase | undefined;
+  let isListing = false;
+  phrases.forEach((phrase, at) => {
+    const { named, atoms } = phrase;
+    if (isMeasured(phrase)) {
+      measured = phrase;
+      isListing = is(named?.food, 'group')
+        ? phrases[at + 1]?.joiner !== 'and'
+        : is(atoms[atoms.length - 1], 'colon');
+    } else if (
+      named?.food.group &&
+      named.food.group === measured?.named?.food.group
+    ) {
+      isListing ||= refines(phrase);
+      if (isListing) examples.add(phrase);
+    }
+  });
+  return examples;
+}

@@ -67,28 +67,31 @@ export function DishEditor({ dish, portionSize }: Props): ReactNode {
           <Chip icon="meal" text={t('review.row.mixedDish')} />
         </Box>
       )}
-      <DishWords control={control} dish={dish} />
-      {dish.map((part, index) => (
-        <DishPart
-          key={part.id}
-          control={control}
-          dish={dish}
-          part={part}
-          index={index}
-          name={name}
-          portionSize={portionSize}
-        />
-      ))}
-      {noteShown && (
-        <WrappingField
-          control={control}
-          name="note"
-          icon="note"
-          label={t('review.note.label')}
-          text={noteOf(dish)}
-          onChange={note => change(draft => setNote(draft, dish, note))}
-        />
-      )}
+      {/* At each keystroke a browser's autofill looks over the field's form, or else the whole page. */}
+      <Box role="form" gap="xs">
+        <DishWords control={control} dish={dish} />
+        {dish.map((part, index) => (
+          <DishPart
+            key={part.id}
+            control={control}
+            dish={dish}
+            part={part}
+            index={index}
+            name={name}
+            portionSize={portionSize}
+          />
+        ))}
+        {noteShown && (
+          <WrappingField
+            control={control}
+            name="note"
+            icon="note"
+            label={t('review.note.label')}
+            text={noteOf(dish)}
+            onChange={note => change(draft => setNote(draft, dish, note))}
+          />
+        )}
+      </Box>
       {errors.counts && <FieldError kind="count" />}
       {(errors.name || errors.amountText || errors.note) && (
         <FieldError kind="tooLong" />

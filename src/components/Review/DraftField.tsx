@@ -29,6 +29,8 @@ export function DraftField<Values extends FieldValues>({
     <TextField
       hideLabel
       autoComplete="off"
+      // Unless Enter is handled, a browser submits the form round the field.
+      onSubmitEditing={() => undefined}
       {...rest}
       ref={field.ref}
       value={field.value ?? ''}

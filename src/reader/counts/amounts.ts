@@ -184,10 +184,12 @@ export function withAmounts(terms: Term[]): (Term | Amount)[] {
       // "15 g karbonhidrat" weighs no food.
       const isNutrient = amount.unit === 'gram' && is(terms[next], 'otherUnit');
       // "100 g kadar bir et"
+      const last = read[read.length - 1];
       const isArticle =
         term.text === 'bir' &&
         next === at + 1 &&
-        is(read[read.length - 1], 'amount');
+        is(last, 'amount') &&
+        last.number !== null;
       read.push(
         describes || isNutrient || isArticle
           ? { ...term, kind: 'filler', end: amount.end }

@@ -137,6 +137,8 @@ function isMeasuredMedium(
     only(before, 'number')[0],
     only(before, 'unit')[0]?.unit,
   ];
+  if (cooked.food.kind === 'dish' && cooked.food.group === food.group)
+    return true;
   if (!number || food.kind === 'free') return false;
   if (food.group === 'milk')
     return unit !== 'gram' || cooked.food.group !== 'meat';

@@ -31,7 +31,10 @@ export function sumsUp(
   );
   if (!ingredient) return false;
   if (
-    has(words, 'madeWith') ||
+    words.some(
+      word =>
+        is(word, 'madeWith') && word.start < (amounts[0] ?? named.term).start,
+    ) ||
     (joiner === 'none' &&
       (ingredient.named?.term.ending === 'from' ||
         is(

@@ -20,21 +20,17 @@ const FORBIDS_EATING = /^(yok|yasak|ye|ic|tuket|al|haric|disinda|degil|kullan)/;
 
 function isFreeFood({ named, amounts, words }: Phrase): boolean {
   if (!named || statedIn(amounts, named)) return false;
-  // "1 kase domates aşı" is no tomato.
-  if (
-    named.guessed &&
-    !named.term.doubtful &&
-    named.food.group &&
-    amounts.some(
-      ({ unit }) =>
-        unit === 'bowl' || unit === 'ladle' || unit === 'tablespoon',
-    )
-  )
-    return false;
   const isMeasuredIn = (...units: string[]): boolean =>
     amounts.some(({ unit }) => units.includes(unit ?? ''));
   if (named.food.group !== 'vegetable' || named.mixedWith.length > 0)
     return isFree(named.food);
+  // "1 kase domates aşı" is no tomato.
+  if (
+    named.guessed &&
+    !named.term.doubtful &&
+    isMeasuredIn('bowl', 'ladle', 'tablespoon')
+  )
+    return false;
   if (has(words, 'cooked'))
     return isSaladVegetable(named.food) && !isMeasuredIn('tablespoon');
   const isRaw =
@@ -107,7 +103,7 @@ function roleWithoutAmount(
 
 /** An amount of something unknown is a row, unless the words around it read as advice. */
 function roleOfUnknown(
-  { words, amounts, atoms }: Phrase,
+  { words, amounts, atoms, joiner }: Phrase,
   sentence: Sentence,
 ): Role {
   // "Hedef 4 kilo", "1 su bardağı = 200 ml"
@@ -118,6 +114,7 @@ function roleOfUnknown(
       words.every(word => word.text === '='));
   // "…, spor günleri 2 dilim"
   const isForSomeDays =
+    joiner === 'comma' &&
     has(words, 'dayWord', 'occasion', 'sometimes', 'instead') &&
     !words.some(
       word => is(word, 'unknown') && word.start > (amounts[0]?.start ?? 0),

@@ -1,7 +1,9 @@
 import english from '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz?url';
 import turkish from '@tesseract.js-data/tur/4.0.0_best_int/tur.traineddata.gz?url';
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
-import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
+import fasterCore from 'tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm.js?url';
+import core from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
+import { relaxedSimd } from 'wasm-feature-detect';
 
 import { ModelMissingError } from '../../../../reader/layout/failures';
 
@@ -9,6 +11,7 @@ import { type Engine, type Engines, type Model, startEngine } from './engine';
 
 /** Everything comes from our own origin; left to itself, tesseract.js would use a CDN. */
 export async function loadEngines(): Promise<Engines> {
+  const corePath = (await relaxedSimd()) ? fasterCore : core;
   const start = (model: Model, file: string): Promise<Engine> =>
     startEngine(model, { workerPath, corePath, langPath: folderOf(file) });
   try {

@@ -1,5 +1,5 @@
 import { stamped } from '../../test/account';
-import { tick, untick } from '../../test/intents';
+import { save, tick, untick } from '../../test/intents';
 import { Ledger } from '../../test/ledger';
 import { LIST_A } from '../../test/lists';
 
@@ -43,3 +43,28 @@ test('a replay gets its first verdict again, with the day as it now stands', () 
   expect(again.changes.days).toEqual(ledger.copy.days);
   expect(ledger.box('fruit')).toBe('0/1');
 });
+
+test.each([
+  ['02-08', 'dayClosed'],
+  ['02-09', null],
+  ['03-11', null],
+  ['07-10', 'dayClosed'],
+])('on 10 March, a tick by a clock that says %s gets %s', (day, verdict) => {
+  const ledger = new Ledger(LIST_A);
+  const ticked = tick(LIST_A, 'elma', `2027-${day}`);
+  expect(ledger.apply(ticked, `${day} 12:00`)).toBe(verdict);
+  expect(ledger.copy.days).toHaveLength(verdict ? 0 : 1);
+});
+
+test.each(['2026-11-01', '2027-07-10'])(
+  'a list saved by a clock that says %s is dated today, and leaves History alone',
+  madeOn => {
+    const ledger = new Ledger(LIST_A);
+    const saved = stamped(save({ ...LIST_A, id: 'B' }), ledger.now);
+    ledger.settle([{ ...saved, madeOn }]);
+    expect(ledger.copy.versions).toMatchObject([
+      { date: '2027-03-08', list: { id: 'A' } },
+      { date: '2027-03-10', list: { id: 'B' } },
+    ]);
+  },
+);

@@ -1,9 +1,11 @@
-import { dateIn } from '../helpers/calendar.helper';
+import { dateIn, shiftDate } from '../helpers/calendar.helper';
+import { KEPT_DAYS } from '../limits';
 import { EMPTY_COPY, mergeCopy, nextRevision } from '../rules/copy';
 import type { Copy, Profile } from '../schemas/copy.schema';
 import type { Edit, EditReply, Refusal, Verdict } from '../schemas/edit.schema';
 
 import { applyEdit } from './applyEdit';
+import { type Moment, type Outcome, refuse } from './outcome';
 
 export type Account = {
   /**
@@ -34,13 +36,44 @@ function subjectOf(copy: Copy, edit: Edit): Partial<Copy> {
     : { lists: copy.lists, versions: copy.versions };
 }
 
+/** Tomorrow can be planned, also from a time zone that is a day ahead. */
+function isKept(date: string, today: string): boolean {
+  return (
+    date === today ||
+    (date > shiftDate(today, -KEPT_DAYS) && date <= shiftDate(today, 2))
+  );
+}
+
+/** Holds an edit to the server's clock, since the device's can be months wrong. */
+function applyOnArrival(
+  copy: Copy,
+  edit: Edit,
+  moment: Moment,
+  timeZone: string,
+): Outcome {
+  // The revision serves as the server's clock here: unlike a process's own, it never runs back.
+  const at = Math.min(edit.at, moment.revision);
+  if ('date' in edit) {
+    return isKept(edit.date, moment.today)
+      ? applyEdit(copy, { ...edit, at }, moment)
+      : refuse('dayClosed');
+  }
+  const dated = dateIn(timeZone, at);
+  const isLikely = [0, -1, 1].some(
+    days => shiftDate(dated, days) === edit.madeOn,
+  );
+  const madeOn = isLikely ? edit.madeOn : dated;
+  return applyEdit(copy, { ...edit, at, madeOn }, moment);
+}
+
 /** A backend's whole judgement of one owner's edits, in their order. */
 export function settleEdits(
   account: Account,
   edits: Edit[],
   now: number,
 ): Settlement {
-  const today = dateIn(account.copy.profile.timeZone, now);
+  const { timeZone } = account.copy.profile;
+  const today = dateIn(timeZone, now);
   const receipts = new Map(account.receipts);
   const verdicts: Verdict[] = [];
   const newReceipts: Verdict[] = [];
@@ -53,13 +86,8 @@ export function settleEdits(
     const isReplay = receipts.has(edit.id);
     if (!isReplay) {
       revision = nextRevision(revision, now);
-      // The revision serves as the server's clock here: unlike a process's own, it never runs back.
-      const at = Math.min(edit.at, revision);
-      const { refusal, changes } = applyEdit(
-        copy,
-        { ...edit, at },
-        { now, today, revision },
-      );
+      const moment = { now, today, revision };
+      const { refusal, changes } = applyOnArrival(copy, edit, moment, timeZone);
       copy = mergeCopy(copy, changes);
       written = mergeCopy(written, changes);
       receipts.set(edit.id, refusal);

@@ -13,6 +13,8 @@ export const LIMITS = {
   swapParts: 4,
   followers: 50,
   follows: 50,
+  /** Of each kind, that one account holds open on one server process. */
+  streams: 50,
 } as const;
 
 /** How long History keeps a day, and Restore an archived list. */

@@ -5,7 +5,7 @@ import { LIMITS } from '../../core/limits';
 import { accountRoutes } from './accounts/accountRoutes';
 import { appLinkRoutes } from './appLinkRoutes';
 import type { Context } from './context';
-import { openDatabase } from './database';
+import { cutHungConnections, openDatabase } from './database';
 import { drain } from './drain';
 import { Failure, sendFailure } from './failures';
 import { healthRoutes } from './healthRoutes';
@@ -56,6 +56,8 @@ export async function createServer({
   };
   app.addHook('onClose', () => context.pool.end());
   await migrate(context.db);
+  // Only now, since a migration may take long.
+  cutHungConnections(context.pool);
 
   const stopRelay = startRelay(context);
   const stopPurging = keepPurging(context);

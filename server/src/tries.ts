@@ -1,6 +1,6 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 
 import { TRY_WINDOW_MINUTES } from '../../core/schemas/account.schema';
@@ -45,6 +45,12 @@ export async function countTry(
 }
 
 /** An IPv6 client counts as its /64, since it may use any address in it. */
+function networkOf(address: string): string {
+  return ipaddr.isValid(address)
+    ? ipaddr.process(address).toByteArray().slice(0, 8).join('.')
+    : address;
+}
+
 export function countAddressTry(
   context: Context,
   scope: string,
@@ -54,7 +60,7 @@ export function countAddressTry(
   return countTry(
     context,
     { scope, limit, windowMs: TRY_WINDOW_MS },
-    normalizeIP(request.ip),
+    networkOf(request.ip),
   );
 }
 

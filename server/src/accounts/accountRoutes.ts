@@ -8,6 +8,8 @@ import {
   RegistrationSchema,
 } from '../../../core/schemas/account.schema';
 import type { Context } from '../context';
+import { changeAndAnnounce, ownerAndFollowers } from '../sharing/announce';
+import { postgresShareStore } from '../sharing/postgresShareStore';
 import { countAddressTry } from '../tries';
 
 import { appleRoutes } from './apple/appleRoutes';
@@ -24,6 +26,7 @@ export async function accountRoutes(
 ): Promise<void> {
   const { mail, apple, contactEmail } = context.settings;
   const guarded = { onRequest: guard(context) };
+  const shareStore = postgresShareStore(context);
   await app.register(resetRoutes, context);
   await app.register(appleRoutes, context);
 
@@ -57,7 +60,16 @@ export async function accountRoutes(
 
   app.delete('/account', guarded, async ({ session }, reply) => {
     const grants = await grantsOf(context, session.userId);
+    const userIds = await ownerAndFollowers(shareStore, session.userId);
     await deleteUser(context, session.userId);
+    // The account is gone whatever comes of this, and followers also ask each minute.
+    await changeAndAnnounce(
+      { ...context, shareStore },
+      userIds,
+      async () => null,
+    ).catch(err =>
+      context.log.warn({ err }, 'Could not tell followers of a deletion'),
+    );
     await revokeGrants(context, grants);
     return reply.code(204).send();
   });

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 
-import { HEARTBEAT_MS } from '../../../core/limits';
+import { HEARTBEAT_MS, LIMITS } from '../../../core/limits';
 import { newAccount } from '../../../test/account';
-import { bearer, follow, listen } from '../../../test/backend/wire';
+import { bearer, call, follow, listen } from '../../../test/backend/wire';
 import { tick } from '../../../test/intents';
 import { istanbul, item, list, LIST_A, meal } from '../../../test/lists';
 import { startTestServer, type TestServer } from '../../../test/server';
@@ -116,4 +116,22 @@ test('nothing piles up for a reader that stops, and it gets the latest when it r
   }
   const events = chunks.join('').match(/^event: update$/gm)!;
   expect(events.length).toBeLessThan(edits / 2);
+});
+
+test('an account past its limit of streams is refused until they close, and no other is', async () => {
+  const { owner, cook, stream, live } = await watched();
+  const more = Array.from({ length: LIMITS.streams - 1 }, () =>
+    listen(server, cook, stream),
+  );
+  await Promise.all(more.map(open => open.next()));
+  expect(await call(server, cook, `GET ${stream}`)).toMatchObject({
+    status: 429,
+    body: { code: 'tooManyStreams', message: expect.stringContaining('50') },
+  });
+  expect((await watched()).live.updates).toHaveLength(1);
+
+  await owner.backend.share.change({ active: false });
+  await Promise.all([live, ...more].map(open => open.ended));
+  await follow(owner, cook);
+  expect((await listen(server, cook, stream).next()).list.id).toBe('A');
 });

@@ -6,6 +6,7 @@ import type { Session } from '../accounts/sessions';
 import type { Backing } from '../backing';
 
 import { EventStream, STREAM_HEADERS } from './eventStream';
+import { streamCap } from './streamCap';
 
 /** How far a viewer has been told: the owner's revision, and the owner's date. */
 type Mark = { revision: number; today: string | null };
@@ -36,6 +37,7 @@ function isSameMark(a: Mark, b: Mark): boolean {
  */
 export class Feed {
   private readonly rooms = new Map<string, Room>();
+  private readonly admit = streamCap();
 
   constructor(
     private readonly app: FastifyInstance,
@@ -55,6 +57,7 @@ export class Feed {
 
   /** Answers with a stream, whose first event follows at once. */
   open(reply: FastifyReply, ownerId: string, since = 0): FastifyReply {
+    this.admit(reply);
     const room = this.rooms.get(ownerId) ?? {
       viewers: new Set(),
       isStale: false,

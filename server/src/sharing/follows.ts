@@ -6,6 +6,7 @@ import { cleanCode } from '../../../core/sharing/code';
 import type { Backing } from '../backing';
 import { Failure } from '../failures';
 
+import { changeAndAnnounce } from './announce';
 import type { FoundFollow, ShareReader, ShareRecord } from './shareStore';
 import { replaceCode } from './shares';
 
@@ -51,16 +52,16 @@ function checkRoom(followers: number, follows: number): void {
 
 /** Entering a code again keeps the one follow, under the name last given. */
 export async function joinByCode(
-  { shareStore, now }: Backing,
+  backing: Backing,
   followerId: string,
   join: Join,
 ): Promise<Follow> {
   const code = cleanCode(join.code);
-  const { ownerId } = await sharedBy(shareStore, code);
+  const { ownerId } = await sharedBy(backing.shareStore, code);
   if (ownerId === followerId)
     throw new Failure(409, 'ownCode', 'This is your own code.');
 
-  return shareStore.change([ownerId, followerId], async writer => {
+  return changeAndAnnounce(backing, [ownerId, followerId], async writer => {
     // The owner may have renewed or stopped it while we waited for our turn.
     const { active, ownerName } = await sharedBy(writer, code);
     const followers = await writer.findFollows('ownerId', ownerId);
@@ -74,7 +75,7 @@ export async function joinByCode(
       followerId,
       followerName: join.name,
       notify: held?.notify ?? false,
-      createdAt: held?.createdAt ?? new Date(now()),
+      createdAt: held?.createdAt ?? new Date(backing.now()),
     };
     await writer.putFollow(follow);
     return followerSide({ ...follow, active, ownerName });
@@ -82,12 +83,12 @@ export async function joinByCode(
 }
 
 export function setNotify(
-  { shareStore }: Backing,
+  backing: Backing,
   followerId: string,
   id: string,
   notify: boolean,
 ): Promise<Follow> {
-  return shareStore.change([followerId], async writer => {
+  return changeAndAnnounce(backing, [followerId], async writer => {
     const follow = { ...(await ownFollow(writer, followerId, id)), notify };
     await writer.putFollow(follow);
     return followerSide(follow);
@@ -96,18 +97,17 @@ export function setNotify(
 
 /** The follower leaves, or the owner removes them. Removing renews the code, or they could rejoin. */
 export async function endFollow(
-  { shareStore, signals, now }: Backing,
+  backing: Backing,
   userId: string,
   id: string,
 ): Promise<void> {
-  const [follow] = await shareStore.findFollows('id', id);
+  const [follow] = await backing.shareStore.findFollows('id', id);
   if (!follow) throw notShared();
   const { ownerId, followerId } = follow;
   if (userId !== ownerId && userId !== followerId) throw notShared();
 
-  await shareStore.change([ownerId, followerId], async writer => {
+  await changeAndAnnounce(backing, [ownerId, followerId], async writer => {
     await writer.deleteFollow(id);
-    if (userId === ownerId) await replaceCode(writer, ownerId, now());
+    if (userId === ownerId) await replaceCode(writer, ownerId, backing.now());
   });
-  signals.send('changed', ownerId);
 }

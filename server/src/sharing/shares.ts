@@ -5,6 +5,7 @@ import type { Share, ShareChange } from '../../../core/schemas/share.schema';
 import { CODE_ALPHABET } from '../../../core/sharing/code';
 import type { Backing } from '../backing';
 
+import { changeAndAnnounce, ownerAndFollowers } from './announce';
 import type { ShareReader, ShareRecord, ShareWriter } from './shareStore';
 
 async function freshCode(
@@ -50,22 +51,21 @@ export async function shareOf(
 
 /** Stopping keeps the code and the followers, so starting again brings both back. */
 export async function changeShare(
-  { shareStore, signals, now }: Backing,
+  backing: Backing,
   ownerId: string,
   change: ShareChange,
 ): Promise<Share> {
-  const changed = await shareStore.change([ownerId], async writer => {
+  const userIds = await ownerAndFollowers(backing.shareStore, ownerId);
+  return changeAndAnnounce(backing, userIds, async writer => {
     const held = await writer.findShare('ownerId', ownerId);
     if (held) {
       await writer.putShare({ ...held, ...change });
     } else if (change.active) {
-      const first = await freshCode(writer, now());
+      const first = await freshCode(writer, backing.now());
       await writer.putShare({ ownerId, ...first, ...change });
     }
     return shareOf(writer, ownerId);
   });
-  signals.send('changed', ownerId);
-  return changed;
 }
 
 export function renewCode(

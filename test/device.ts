@@ -28,8 +28,10 @@ function signal<Value>() {
 /** Kept in the device's storage, so that it survives a restart as a keychain does. */
 function vaultIn(storage: AsyncStorage): TokenVault {
   return {
-    read: () => storage.getItem('token'),
-    write: (_, token) => storage.setItem('token', token),
+    read: async userId =>
+      JSON.parse((await storage.getItem('token')) ?? '{}')[userId] ?? null,
+    write: (userId, token) =>
+      storage.setItem('token', JSON.stringify({ [userId]: token })),
     clear: () => storage.removeItem('token'),
   };
 }

@@ -21,6 +21,14 @@ export type Http = Record<
   (url: string, data?: unknown) => Reply
 > & { request: (config: AxiosRequestConfig) => Reply };
 
+function requestErrorOf({ response }: AxiosError): RequestError {
+  const problem = v.safeParse(ProblemSchema, response?.data);
+  return new RequestError(
+    response?.status ?? null,
+    problem.success ? problem.output.code : 'unreachable',
+  );
+}
+
 /** Every request of the app's goes through here. */
 export function createHttp(
   baseURL: string,
@@ -39,15 +47,13 @@ export function createHttp(
   }
 
   function request(config: AxiosRequestConfig): Reply {
-    // A late 401 must reach the account that asked, not one that signed in since.
     const bearer = currentBearer();
-    return send(config, bearer).catch(({ response }: AxiosError) => {
-      if (response?.status === 401) bearer?.onExpired();
-      const problem = v.safeParse(ProblemSchema, response?.data);
-      throw new RequestError(
-        response?.status ?? null,
-        problem.success ? problem.output.code : 'unreachable',
-      );
+    return send(config, bearer).catch((failure: AxiosError) => {
+      const error = requestErrorOf(failure);
+      // A late 401 must not end a sign-in that was made since.
+      if (error.code === 'signedOut' && bearer === currentBearer())
+        bearer?.onExpired();
+      throw error;
     });
   }
 
@@ -67,5 +73,7 @@ export function replyAs<Data>(
   return response => v.parse(schema, response.data);
 }
 
-/** For a call whose success is all that its reply says. */
-export const noReply = (): void => undefined;
+/** For a call that succeeds with an empty reply. A page in its place is a proxy's. */
+export function noReply({ data }: { data: unknown }): void {
+  if (data) throw new RequestError(null, 'unreachable');
+}

@@ -12,14 +12,13 @@ export type Watch = <Data>(
   listener: StreamListener<Data>,
 ) => Unsubscribe;
 
-/** Does for streams what `createHttp` does for requests: token, 401 and checked data. */
+/** Does for streams what `createHttp` does for requests: the token, and checked data. */
 export function createWatch(
   address: string,
   openStream: OpenStream,
   currentBearer: () => Bearer | null,
 ): Watch {
   return (path, schema, listener) => {
-    const bearer = currentBearer();
     const eventSchema = v.pipe(v.string(), v.parseJson(), schema);
     let closed = false;
     let closeStream: Unsubscribe | undefined;
@@ -33,7 +32,6 @@ export function createWatch(
       if (closed) return;
       close();
       listener.onEnd(status);
-      if (status === 401) bearer?.onExpired();
     }
 
     function onEvent(name: string, data: string): void {
@@ -46,7 +44,7 @@ export function createWatch(
       else onEnd(null);
     }
 
-    bearerHeaders(bearer).then(
+    bearerHeaders(currentBearer()).then(
       headers => {
         if (!closed)
           closeStream = openStream(address + path, headers, { onEvent, onEnd });

@@ -9,6 +9,8 @@ type ConnectionState = {
   hasNetwork: boolean;
   /** The device's storage refused the last write, so a restart would lose unsent edits. */
   diskFailed: boolean;
+  /** The account's revision at the last sign that its sharing or follows changed. */
+  sharingRevision: number;
 };
 
 const initialState: ConnectionState = {
@@ -16,6 +18,7 @@ const initialState: ConnectionState = {
   listening: 'off',
   hasNetwork: true,
   diskFailed: false,
+  sharingRevision: 0,
 };
 
 export const connectionSlice = createSlice({
@@ -44,6 +47,7 @@ export const connectionSlice = createSlice({
       sending === 'busy' || listening === 'connecting',
     selectListening: connection => connection.listening,
     selectDiskFailed: connection => connection.diskFailed,
+    selectSharingRevision: connection => connection.sharingRevision,
   },
 });
 
@@ -53,4 +57,5 @@ export const {
   selectIsWaiting,
   selectListening,
   selectDiskFailed,
+  selectSharingRevision,
 } = connectionSlice.selectors;

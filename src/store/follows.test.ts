@@ -3,6 +3,7 @@ import { LIST_A } from '../../test/lists';
 import { startTestServer } from '../../test/server';
 import { newFollower, newOwner } from '../../test/sharing';
 import { RequestError } from '../services/requestError';
+import type { Backend } from '../types/backend.type';
 
 import {
   accessLost,
@@ -18,6 +19,7 @@ import {
   refreshFollows,
   refreshView,
 } from './follows.thunks';
+import { selectWantsReminders } from './reminders.selectors';
 import type { RootState } from './root';
 import { signOut } from './session.thunks';
 
@@ -73,12 +75,28 @@ test('a reminder toggle made offline outlives a restart, and is sent on reconnec
   ]);
 });
 
-test('a list that is not on screen is cleared on resume once its owner removes the follower', async () => {
+test.each<[string, (owner: Backend, id: string) => Promise<unknown>]>([
+  ['Stop', owner => owner.share.change({ active: false })],
+  ['Remove', (owner, id) => owner.follow.end(id)],
+  ['deletion', owner => owner.account.delete()],
+])(
+  '%s clears a list that is not on screen, and its reminders, at once',
+  async (_, endAccess) => {
+    const { owner, follower, device, id } = await following();
+    await follower.backend.follow.setNotify(id, true);
+    await device.until(selectWantsReminders);
+    await device.dispatch(refreshFollows());
+
+    await endAccess(owner.backend, id);
+    await device.until(state => !selectWantsReminders(state));
+    expect(device.select(followed)?.view).toBeNull();
+  },
+);
+
+test('someone who was removed and is invited again has one follow', async () => {
   const { owner, device, id } = await following();
   await owner.backend.follow.end(id);
-  device.setVisible(true);
   await device.until(state => !followed(state)?.follow.active);
-  expect(device.select(followed)?.view).toBeNull();
 
   const { code } = await owner.backend.share.get();
   await device.dispatch(joinFollow({ code: code!, name: 'Cook' }));

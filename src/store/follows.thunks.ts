@@ -5,7 +5,7 @@ import type {
   FollowedView,
   Join,
 } from '../../core/schemas/share.schema';
-import { statusOf } from '../services/requestError';
+import { codeOf } from '../services/requestError';
 import type { Unsubscribe } from '../types/device.type';
 
 import {
@@ -23,7 +23,7 @@ import { keepLive, type LiveStatus } from './sync/keepLive';
 
 /** For a call whose aim is met if the follow has ended already. */
 export function ignoreNotShared(error: unknown): void {
-  if (statusOf(error) !== 403) throw error;
+  if (codeOf(error) !== 'notShared') throw error;
 }
 
 /** Asks again if sharing changed on this device meanwhile: the first reply could undo that change. */
@@ -109,6 +109,8 @@ export function heldJoin(): Thunk<Promise<Join | null>> {
   };
 }
 
+const UNJUDGED = [null, 'unreachable', 'unavailable', 'internal', 'signedOut'];
+
 export function joinFollow(join: Join): Thunk<Promise<Follow>> {
   return async (dispatch, getState, { backend, disk }) => {
     const userId = selectUserId(getState());
@@ -116,7 +118,7 @@ export function joinFollow(join: Join): Thunk<Promise<Follow>> {
       disk.device.write({ [PENDING_KEY]: null });
     const follow = await backend.follow.join(join).catch(async error => {
       // A code that the server never judged is still worth holding.
-      if (statusOf(error) !== null) await release();
+      if (!UNJUDGED.includes(codeOf(error))) await release();
       throw error;
     });
     await release();

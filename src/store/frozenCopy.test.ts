@@ -92,7 +92,8 @@ test('scenario 20: a build with a changed format opens the copy offline, and sen
     '/queue/',
     '/outbox/',
   )(frozenEntries(account.user.id));
-  const storage = memoryStorage({ ...earlier, token: account.accessToken });
+  const token = JSON.stringify({ [account.user.id]: account.accessToken });
+  const storage = memoryStorage({ ...earlier, token });
   const { upgradeStorage } = format;
   jest
     .spyOn(format, 'upgradeStorage')

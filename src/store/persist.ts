@@ -1,9 +1,11 @@
 import type { Middleware, UnknownAction } from '@reduxjs/toolkit';
 
 import { saveLocalCopy } from '../storage/localCopy';
+import { saveSharingCopy } from '../storage/sharingCopy';
 
 import { connectionChanged } from './connection.slice';
 import { copySlice } from './copy.slice';
+import { followsSlice } from './follows.slice';
 import { PREFERENCES_KEY, preferencesSlice } from './preferences.slice';
 import type { RootState, Tools } from './root';
 import { selectUserId } from './session.slice';
@@ -14,7 +16,7 @@ export function alreadyStored(action: UnknownAction): UnknownAction {
   return { ...action, stored: true };
 }
 
-/** Writes each change of the copy or the preferences to the device, then tells the other tabs. */
+/** Writes each change of the copy, the follows or the preferences to the device, then tells the other tabs. */
 export function persist({ disk, tabs }: Tools): Middleware<object, RootState> {
   function save(
     { type }: UnknownAction,
@@ -25,8 +27,11 @@ export function persist({ disk, tabs }: Tools): Middleware<object, RootState> {
     if (type.startsWith(`${preferencesSlice.name}/`)) {
       return disk.device.write({ [PREFERENCES_KEY]: after.preferences });
     }
-    return userId && type.startsWith(`${copySlice.name}/`)
-      ? saveLocalCopy(disk.account(userId), before.copy, after.copy)
+    if (!userId) return undefined;
+    if (type.startsWith(`${copySlice.name}/`))
+      return saveLocalCopy(disk.account(userId), before.copy, after.copy);
+    return type.startsWith(`${followsSlice.name}/`) && before.follows.loaded
+      ? saveSharingCopy(disk.account(userId), before.follows, after.follows)
       : undefined;
   }
 

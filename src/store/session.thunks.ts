@@ -2,7 +2,12 @@ import type { SignIn, User } from '../../core/schemas/account.schema';
 import { loadLocalCopy } from '../storage/localCopy';
 
 import type { Thunk } from './root';
-import { accountClosed, accountOpened, selectUserId } from './session.slice';
+import {
+  accountClosed,
+  accountOpened,
+  selectExpiredUser,
+  selectUserId,
+} from './session.slice';
 import { tellTabs } from './tabMessages';
 
 const USER_KEY = 'user';
@@ -36,38 +41,62 @@ export function completeSignIn({
     await tokens.write(user.id, accessToken);
     await disk.device.write({ [USER_KEY]: user });
     await dispatch(openStoredAccount());
-    tellTabs(tabs, { about: 'session' });
+    tellTabs(tabs, { about: 'opened' });
   };
 }
 
 /** An expired sign-in only hides the account: its queue waits for that account's next one. */
-function closeAccount(
+type Closing = { expired: boolean };
+
+/** Each tab wipes for itself, since it may have written after the first one's wipe. */
+export function dropAccount(
   userId: string,
-  { expired }: { expired: boolean },
+  { expired }: Closing,
 ): Thunk<Promise<void>> {
-  return async (dispatch, getState, { backend, disk, tabs, tokens }) => {
-    if (selectUserId(getState()) !== userId) return;
-    dispatch(accountClosed({ expired }));
-    await disk.account(userId).wipe(expired ? ONLY_HERE : undefined);
-    backend.actFor(null);
-    await disk.device.write({ [USER_KEY]: null });
-    tellTabs(tabs, { about: 'session' });
-    await tokens.clear();
+  return (dispatch, getState, { backend, disk }) => {
+    // The 401 that follows a sign-out or a deletion can outrun the news of it.
+    const wasOutrun = !expired && selectExpiredUser(getState())?.id === userId;
+    if (selectUserId(getState()) === userId || wasOutrun) {
+      backend.actFor(null);
+      dispatch(accountClosed({ expired }));
+    }
+    return disk.account(userId).wipe(expired ? ONLY_HERE : undefined);
   };
 }
 
-/** Signs out and leaves nothing of the account on the device, unsent edits included. */
-export function forgetAccount(): Thunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const userId = selectUserId(getState());
-    if (userId) await dispatch(closeAccount(userId, { expired: false }));
+/** Signs the account out in every tab, even if the device refuses the wipe. */
+export function closeAccount(
+  userId: string,
+  closing: Closing,
+): Thunk<Promise<void>> {
+  return async (dispatch, _, { disk, tabs, tokens }) => {
+    try {
+      await dispatch(dropAccount(userId, closing));
+    } finally {
+      // Another tab may have signed someone else in by now.
+      if ((await disk.device.read<User>(USER_KEY))?.id === userId)
+        await Promise.all([
+          disk.device.write({ [USER_KEY]: null }),
+          tokens.clear(),
+        ]);
+      tellTabs(tabs, { about: 'closed', userId, ...closing });
+    }
   };
 }
 
 export function signOut(): Thunk<Promise<void>> {
-  return (dispatch, _, { backend }) => {
+  return async (dispatch, getState, { backend }) => {
+    const userId = selectUserId(getState());
+    if (!userId) return;
     // Offline, the token cannot be revoked; it is erased here and expires unused.
     backend.account.logout().catch(() => undefined);
-    return dispatch(forgetAccount());
+    await dispatch(closeAccount(userId, { expired: false }));
+  };
+}
+
+export function deleteAccount(userId: string): Thunk<Promise<void>> {
+  return async (dispatch, _, { backend }) => {
+    await backend.account.delete();
+    await dispatch(closeAccount(userId, { expired: false }));
   };
 }

@@ -3,7 +3,8 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Tabs } from '../types/device.type';
 
 export type TabMessage =
-  | { about: 'session' }
+  | { about: 'opened' }
+  | { about: 'closed'; userId: string; expired: boolean }
   | { about: 'action'; action: UnknownAction; userId: string | undefined };
 
 export function tellTabs(tabs: Tabs, message: TabMessage): void {

@@ -6,7 +6,7 @@ import { fold } from '../../../core/helpers/text.helper';
 import type { User } from '../../../core/schemas/account.schema';
 import { useMessages } from '../../context/messages';
 import { useAppDispatch } from '../../hooks/useStore';
-import { deleteAccount } from '../../store/account.thunks';
+import { deleteAccount } from '../../store/session.thunks';
 
 import { BoundField } from './BoundField';
 import { FormCard } from './FormCard';

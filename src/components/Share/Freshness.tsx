@@ -21,7 +21,9 @@ export function Freshness({ followId, live }: Props): ReactNode {
   const heardAt = useAppSelector(state => selectHeardAt(state, followId));
 
   function age(): string {
-    if (heardAt === undefined) return t('share.age.unknown');
+    // `now` is read once a minute; further behind than that, the clock was set back.
+    if (heardAt === undefined || heardAt > now + 2 * millisecondsInMinute)
+      return t('share.age.unknown');
     const minutes = Math.round((now - heardAt) / millisecondsInMinute);
     if (minutes < 1) return t('share.age.now');
     return minutes < minutesInHour

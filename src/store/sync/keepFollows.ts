@@ -1,19 +1,15 @@
-import {
-  EMPTY_SHARING_COPY,
-  loadSharingCopy,
-  saveSharingCopy,
-} from '../../storage/sharingCopy';
+import { EMPTY_SHARING_COPY, loadSharingCopy } from '../../storage/sharingCopy';
 import type { Unsubscribe } from '../../types/device.type';
-import { connectionChanged } from '../connection.slice';
+import { selectSharingRevision } from '../connection.slice';
 import {
   followsLoaded,
-  followsSlice,
   notifySent,
   selectFollowedLists,
   selectUnsentFollow,
 } from '../follows.slice';
 import { ignoreNotShared, refreshFollows } from '../follows.thunks';
 import { observe, stopAll } from '../observe';
+import { alreadyStored } from '../persist';
 import type { Task } from '../root';
 import { selectUserId } from '../session.slice';
 
@@ -22,24 +18,12 @@ import { retryDelay } from './retry';
 /** Only the list on screen has a stream, but the others' reminders must follow their owners too. */
 const REFRESH_MS = 60_000;
 
-const keepStored: Task = (store, { disk }) => {
-  const shelf = disk.account(selectUserId(store.getState()) ?? '');
-  let stored = followsSlice.selectSlice(store.getState());
-  return observe(store, followsSlice.selectSlice, follows => {
-    // Closing the account empties the slice, which is no reason to write.
-    if (follows === stored || !follows.loaded) return;
-    saveSharingCopy(shelf, stored, follows).catch(() =>
-      store.dispatch(connectionChanged({ diskFailed: true })),
-    );
-    stored = follows;
-  });
-};
-
-/** Sends reminder toggles, then fetches every followed list: at launch, on resume and on reconnecting. */
+/** Sends reminder toggles, then fetches every followed list: at launch, on resume, on reconnecting and when sharing changes. */
 const keepInStep: Task = (store, { backend, device }) => {
   const { dispatch, getState } = store;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastRound = Promise.resolve();
+  let isRoundWaiting = false;
   let failures = 0;
   let stopped = false;
 
@@ -55,7 +39,10 @@ const keepInStep: Task = (store, { backend, device }) => {
   }
 
   function catchUp(): void {
+    if (isRoundWaiting) return;
+    isRoundWaiting = true;
     lastRound = lastRound.then(async () => {
+      isRoundWaiting = false;
       clearTimeout(timer);
       failures = await exchange().then(
         () => 0,
@@ -68,8 +55,8 @@ const keepInStep: Task = (store, { backend, device }) => {
     });
   }
 
-  catchUp();
   return stopAll([
+    observe(store, selectSharingRevision, catchUp),
     observe(store, selectUnsentFollow, unsent => unsent && catchUp()),
     device.onVisibility(visible => visible && catchUp()),
     device.onNetwork(connected => connected && catchUp()),
@@ -83,19 +70,19 @@ const keepInStep: Task = (store, { backend, device }) => {
 export const keepFollows: Task = (store, tools) => {
   const shelf = tools.disk.account(selectUserId(store.getState()) ?? '');
   let stopped = false;
-  let stopTasks: Unsubscribe | undefined;
+  let stopTask: Unsubscribe | undefined;
 
   loadSharingCopy(shelf)
     // The server holds all of it, so an unreadable copy is only fetched again.
     .catch(() => EMPTY_SHARING_COPY)
     .then(stored => {
       if (stopped) return;
-      store.dispatch(followsLoaded(stored));
-      stopTasks = stopAll([keepStored(store, tools), keepInStep(store, tools)]);
+      store.dispatch(alreadyStored(followsLoaded(stored)));
+      stopTask = keepInStep(store, tools);
     });
 
   return () => {
     stopped = true;
-    stopTasks?.();
+    stopTask?.();
   };
 };

@@ -1,8 +1,9 @@
 import { HEARTBEAT_MS } from '../../../core/limits';
 import { REQUEST_TIMEOUT_MS } from '../../constants/timing';
-import { statusOf } from '../../services/requestError';
+import { codeOf } from '../../services/requestError';
 import type { Device, Unsubscribe } from '../../types/device.type';
 import type { StreamListener } from '../../types/stream.type';
+import { stopAll } from '../observe';
 
 import { retryDelay } from './retry';
 
@@ -33,6 +34,7 @@ export function keepLive<Data>(
   let pollTimer: Timer;
   let failures = 0;
   let visible = true;
+  let stopped = false;
 
   function hangUp(): void {
     closeStream?.();
@@ -52,22 +54,23 @@ export function keepLive<Data>(
       source.onStatus('polling');
     } catch (error) {
       if (round === pollTimer)
-        source.onStatus(statusOf(error) === 403 ? 'forbidden' : 'unreachable');
+        source.onStatus(
+          codeOf(error) === 'notShared' ? 'forbidden' : 'unreachable',
+        );
     }
-  }
-
-  function startPolling(): void {
-    if (pollTimer !== undefined) return;
-    pollTimer = setInterval(() => poll(pollTimer), HEARTBEAT_MS);
-    poll(pollTimer);
   }
 
   function onEnd(status: number | null): void {
     hangUp();
     if (visible) streamTimer = setTimeout(connect, retryDelay(failures++));
-    if (status === 403) source.onStatus('forbidden');
-    else if (pollTimer === undefined) source.onStatus('connecting');
-    startPolling();
+    if (pollTimer === undefined) {
+      source.onStatus('connecting');
+      pollTimer = setInterval(() => poll(pollTimer), HEARTBEAT_MS);
+      poll(pollTimer);
+    } else if (status === 401 || status === 403) {
+      // A proxy can answer these too: only a request's reply shows whether the server did.
+      poll(pollTimer);
+    }
   }
 
   function expectWordWithin(milliseconds: number): void {
@@ -88,6 +91,8 @@ export function keepLive<Data>(
   }
 
   function connect(): void {
+    // React Native still calls a listener that was removed during the same event.
+    if (stopped) return;
     if (!visible) return onEnd(null);
     hangUp();
     expectWordWithin(REQUEST_TIMEOUT_MS);
@@ -96,7 +101,7 @@ export function keepLive<Data>(
 
   source.onStatus('connecting');
   connect();
-  const stops = [
+  return stopAll([
     device.onVisibility(isVisible => {
       visible = isVisible;
       connect();
@@ -108,6 +113,8 @@ export function keepLive<Data>(
     }),
     hangUp,
     stopPolling,
-  ];
-  return () => stops.forEach(stop => stop());
+    () => {
+      stopped = true;
+    },
+  ]);
 }

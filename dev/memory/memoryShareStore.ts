@@ -33,6 +33,12 @@ export function memoryShareStore(owners: Owners): ShareStore {
 
   return {
     ...writer,
+    audienceOf: async ownerId => {
+      const share = await writer.findShare('ownerId', ownerId);
+      const found = await writer.findFollows('ownerId', ownerId);
+      const followerIds = found.map(follow => follow.followerId);
+      return share?.active ? { ownerName: share.ownerName, followerIds } : null;
+    },
     // Nothing here waits for the outside, so no other request can come between.
     change: (userIds, work) => {
       for (const [id, owner] of owners)

@@ -1,9 +1,11 @@
 import { CamelCasePlugin, type Kysely } from 'kysely';
 
 import type { AccountTables } from '../accounts/tables';
+import { batched } from '../batched';
 import type { Context } from '../context';
 
 import type {
+  Audience,
   FollowRecord,
   ShareReader,
   ShareRecord,
@@ -65,10 +67,28 @@ function writerOn(db: Kysely<Tables>): ShareWriter {
   };
 }
 
+const OWNERS_AT_ONCE = 100;
+
+/** A prepared statement, since every event for followers passes here. */
+function audienceFinder({ pool }: Context): ShareStore['audienceOf'] {
+  return batched(OWNERS_AT_ONCE, async ownerIds => {
+    const { rows } = await pool.query<Audience & { ownerId: string }>({
+      name: 'find audiences',
+      text: `select s.owner_id as "ownerId", s.owner_name as "ownerName",
+               array(select follower_id from follows where owner_id = s.owner_id) as "followerIds"
+             from shares s
+             where s.active and s.owner_id = any((select $1::uuid[])::uuid[])`,
+      values: [ownerIds],
+    });
+    return ownerIds.map(id => rows.find(row => row.ownerId === id) ?? null);
+  });
+}
+
 export function postgresShareStore(context: Context): ShareStore {
   const db = context.db.withPlugin(new CamelCasePlugin()).withTables<Tables>();
   return {
     ...readerOn(db),
+    audienceOf: audienceFinder(context),
     change: (userIds, work) =>
       db.transaction().execute(async transaction => {
         // Locked in one order, or two people who join each other at once would deadlock.

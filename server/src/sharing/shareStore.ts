@@ -19,6 +19,8 @@ export type FollowRecord = {
 export type FoundFollow = FollowRecord &
   Pick<ShareRecord, 'active' | 'ownerName'>;
 
+export type Audience = { ownerName: string; followerIds: string[] };
+
 export interface ShareReader {
   findShare(
     by: 'ownerId' | 'code',
@@ -39,6 +41,8 @@ export interface ShareWriter extends ShareReader {
 
 /** Where shares and follows are kept. It judges nothing. */
 export interface ShareStore extends ShareReader {
+  /** Who may see an owner's list now; null while it is not shared. */
+  audienceOf(ownerId: string): Promise<Audience | null>;
   /**
    * Does the work all or nothing, with these accounts to itself. It raises
    * their revisions, so that streams find the change even if its signal is lost.

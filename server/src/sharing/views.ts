@@ -24,11 +24,11 @@ export async function readShowing(
     listIds: [],
   });
   // Asked after the read, so that nothing written after a Stop or Remove can get out.
-  const follows = await shareStore.findFollows('ownerId', ownerId);
-  if (!account || !follows[0]?.active) return null;
+  const audience = await shareStore.audienceOf(ownerId);
+  if (!account || !audience) return null;
   return {
-    view: followedView({ ...account, ownerName: follows[0].ownerName }, now()),
-    followerIds: new Set(follows.map(follow => follow.followerId)),
+    view: followedView({ ...account, ownerName: audience.ownerName }, now()),
+    followerIds: new Set(audience.followerIds),
   };
 }
 

@@ -10,18 +10,15 @@ import { type OwnersWrite, writeAccounts } from './writeAccounts';
 const OWNERS_AT_ONCE = 32;
 
 export function postgresSyncStore(pool: Pool): SyncStore {
-  function reader(
-    kind: Scope['kind'],
-    atOnce: number,
-  ): (wanted: Wanted) => Promise<Account | null> {
-    return batched(atOnce, wanted => readAccounts(pool, kind, wanted));
+  const readDays = batched<Wanted, Account | null>(OWNERS_AT_ONCE, wanted =>
+    readAccounts(pool, 'days', wanted),
+  );
+
+  /** A whole copy or all of one's lists can be large, so no one else is made to wait for them. */
+  async function readAlone(wanted: Wanted): Promise<Account | null> {
+    const [account] = await readAccounts(pool, wanted.kind, [wanted]);
+    return account ?? null;
   }
-  // A whole copy or all of one's lists can be large, so no one else is made to wait for them.
-  const readers = {
-    days: reader('days', OWNERS_AT_ONCE),
-    changes: reader('changes', 1),
-    lists: reader('lists', 1),
-  };
 
   /** If a batch fails, each write is tried alone, so that one owner's fault is no one else's. */
   async function writeAll(
@@ -37,7 +34,7 @@ export function postgresSyncStore(pool: Pool): SyncStore {
 
   return {
     read: (ownerId, scope, editIds = []) =>
-      readers[scope.kind]({ ...scope, ownerId, editIds }),
+      (scope.kind === 'days' ? readDays : readAlone)({ ...scope, ownerId, editIds }),
     write: (ownerId, write) => writer({ ownerId, write }),
     heads: async ownerIds => {
       const { rows } = await pool.query<Head>(

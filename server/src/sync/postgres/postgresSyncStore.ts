@@ -34,7 +34,11 @@ export function postgresSyncStore(pool: Pool): SyncStore {
 
   return {
     read: (ownerId, scope, editIds = []) =>
-      (scope.kind === 'days' ? readDays : readAlone)({ ...scope, ownerId, editIds }),
+      (scope.kind === 'days' ? readDays : readAlone)({
+        ...scope,
+        ownerId,
+        editIds,
+      }),
     write: (ownerId, write) => writer({ ownerId, write }),
     heads: async ownerIds => {
       const { rows } = await pool.query<Head>(

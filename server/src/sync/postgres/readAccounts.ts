@@ -84,9 +84,9 @@ function statement({ lists, versions, days }: Conditions): string {
           'theme', o.theme, 'timeZone', o.time_zone,
           'stamps', o.profile_stamps, 'revision', o.profile_revision
         ),
-        'lists', ${rowsOf(`${LISTS} and ${lists}`)},
-        'versions', ${rowsOf(`${VERSIONS} and ${versions}`)},
-        'days', ${rowsOf(`${DAYS} and ${days}`)}
+        'lists', ${rowsOf(`${LISTS} and ${lists} order by l.created_at, l.id`)},
+        'versions', ${rowsOf(`${VERSIONS} and ${versions} order by v.date`)},
+        'days', ${rowsOf(`${DAYS} and ${days} order by d.date`)}
       )
       from owners o
       where o.id = wanted."ownerId"

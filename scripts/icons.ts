@@ -2,6 +2,7 @@
 import { writeFileSync } from 'node:fs';
 
 import * as mdi from '@mdi/js';
+import svgpath from 'svgpath';
 
 const ICONS = {
   account: mdi.mdiAccountOutline,
@@ -16,7 +17,6 @@ const ICONS = {
   breakfast: mdi.mdiCoffee,
   calendar: mdi.mdiCalendarWeek,
   camera: mdi.mdiCameraOutline,
-  chart: mdi.mdiChartBoxOutline,
   check: mdi.mdiCheck,
   checkAll: mdi.mdiCheckAll,
   clock: mdi.mdiClockOutline,
@@ -71,10 +71,16 @@ const ICONS = {
   warning: mdi.mdiAlertOutline,
 };
 
+// The same shapes in relative steps, which are shorter and compress better.
+const paths = Object.entries(ICONS).map(([name, path]) => [
+  name,
+  svgpath(path).rel().round(2).toString(),
+]);
+
 writeFileSync(
   'src/constants/icons.ts',
   `// Written by \`npm run assets\`. Material Design Icons, by Pictogrammers (Apache 2.0).
-export const ICONS = ${JSON.stringify(ICONS, null, 2)};
+export const ICONS = ${JSON.stringify(Object.fromEntries(paths), null, 2)};
 
 export type IconName = keyof typeof ICONS;
 `,

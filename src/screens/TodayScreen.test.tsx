@@ -122,9 +122,12 @@ test('a refused list is told until dismissed, and can be opened again', async ()
     store.dispatch(replyReceived({ verdicts, changes: EMPTY_COPY })),
   );
 
+  // In its notice, and in a toast.
   expect(
-    screen.getByText('The list you saved on Wednesday 10 March is not in use'),
-  ).toBeOnTheScreen();
+    screen.getAllByText(
+      'The list you saved on Wednesday 10 March is not in use',
+    ),
+  ).toHaveLength(2);
   expect(
     screen.getByText('The list was replaced in the meantime.'),
   ).toBeOnTheScreen();

@@ -135,7 +135,7 @@ test('scenario 22: the PDF and the JSON hold the whole list', async ({
   ]);
 
   const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'JSON olarak' }).click();
+  await page.getByRole('button', { name: 'JSON' }).click();
   const download = await downloading;
   expect(download.suggestedFilename()).toBe('denk-liste-2027-03-10.json');
   expect(

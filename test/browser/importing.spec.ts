@@ -174,7 +174,7 @@ test('scenario 6: a manual list keeps its counts through saves in both languages
       '1,5',
       'Süt',
     ],
-    [page, 'Edit the list', 'Save list', 'Exchanges: Yogurt', '1.5', 'Milk'],
+    [page, 'Edit the list', 'Save list', /^Exchanges: Yogurt/, '1.5', 'Milk'],
   ] as const) {
     for (let round = 0; round < 3; round++) {
       await button(device, edit).click();

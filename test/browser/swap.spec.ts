@@ -38,7 +38,12 @@ test('acceptance 5: a swap keeps its count, and Undo brings the food back', asyn
   await expect(save).toBeDisabled();
   // By keyboard: the foods are one stop for Tab, and Save is the next.
   await sheet.getByRole('searchbox').fill('pilaf');
-  await expect(sheet.getByRole('radio')).toHaveText([/^Bulgur/, /^Rice/]);
+  await expect(sheet.getByRole('radio')).toHaveText([
+    'One food',
+    'Split',
+    /^Bulgur/,
+    /^Rice/,
+  ]);
   for (const key of ['Tab', 'ArrowDown', 'Tab']) await page.keyboard.press(key);
   await expectAccessible(page);
   await page.keyboard.press('Enter');
@@ -133,8 +138,8 @@ test('scenario 23: a split can be read and made at 320 points with 200% text', a
 
   await row(page, 'beyaz peynir').click();
   for (const group of ['Meat', 'Milk', 'Vegetable', 'Fruit', 'Bread', 'Fat']) {
-    await box(group).scrollIntoViewIfNeeded();
-    await expect(box(group)).toBeInViewport({ ratio: 0.99 });
+    await box(page, group).scrollIntoViewIfNeeded();
+    await expect(box(page, group)).toBeInViewport({ ratio: 0.99 });
   }
 
   await openSwap('tam buğday ekmeği');

@@ -143,6 +143,11 @@ export function rowsOf(menu: Menu): MenuRow[] {
   return menu.meals.flatMap(meal => meal.rows);
 }
 
+/** All that the day holds: its menu's rows, and what was eaten from an earlier list. */
+export function recordsOf(menu: Menu): RowRecord[] {
+  return [...rowsOf(menu).map(row => row.record), ...menu.earlier];
+}
+
 /** With no tick, Denk knows nothing of a day: it is "Not recorded", not zero. */
 export function isRecorded(day: Pick<Day, 'rows'> | undefined): boolean {
   return day?.rows.some(record => record.eaten) ?? false;

@@ -2,7 +2,7 @@ import { FAST_SUGAR_IDS } from '../foods/fastSugar';
 import { sumOf } from '../helpers/decimal.helper';
 import type { RowRecord } from '../schemas/day.schema';
 
-import { type Menu, rowsOf } from './menu';
+import { type Menu, recordsOf } from './menu';
 import { swappedParts } from './row';
 
 /** Fruits that raise blood sugar fast: one exchange a day, halves adding up. */
@@ -42,6 +42,5 @@ export function mayBeEaten(
 export function mayBeSwappedIn(record: RowRecord, menu: Menu): boolean {
   const own = starredCount(record);
   if (own === 0) return true;
-  const planned = [...rowsOf(menu).map(row => row.record), ...menu.earlier];
-  return starredBesides(record, planned) + own <= DAILY_PORTION;
+  return starredBesides(record, recordsOf(menu)) + own <= DAILY_PORTION;
 }

@@ -2,7 +2,7 @@ import { servingsOf } from '../../core/foods/servings';
 import { sumOf } from '../../core/helpers/decimal.helper';
 import { gather } from '../../core/helpers/gather.helper';
 import { fold } from '../../core/helpers/text.helper';
-import { type Menu, rowsOf, type Total } from '../../core/rules/menu';
+import { type Menu, recordsOf, type Total } from '../../core/rules/menu';
 import { swappedParts } from '../../core/rules/row';
 import type { Group, Language } from '../../core/schemas/basics.schema';
 import type { RowRecord } from '../../core/schemas/day.schema';
@@ -83,10 +83,7 @@ export function usualSwaps(days: PastDay[], language: Language): UsualSwap[] {
       .sort()
       .join(' + ');
   const swaps = days
-    .flatMap(({ menu }) => [
-      ...rowsOf(menu).map(row => row.record),
-      ...menu.earlier,
-    ])
+    .flatMap(({ menu }) => recordsOf(menu))
     .filter(record => record.eaten && swappedParts(record))
     .map(record => ({
       group: record.group,

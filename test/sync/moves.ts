@@ -1,5 +1,5 @@
 import { shiftDate } from '../../core/helpers/calendar.helper';
-import { rowsOf } from '../../core/rules/menu';
+import { recordsOf } from '../../core/rules/menu';
 import { factsOf } from '../../core/rules/row';
 import { type Group, THEME_CHOICES } from '../../core/schemas/basics.schema';
 import type { Intent } from '../../core/schemas/edit.schema';
@@ -90,10 +90,7 @@ export function intentFor(
     from[choice % from.length];
   const date = shiftDate(selectToday(state), day);
   const menu = selectMenu(state, date);
-  const records = [
-    ...rowsOf(menu).map(({ record }) => record),
-    ...menu.earlier,
-  ];
+  const records = recordsOf(menu);
   const record = one(records);
   const row = record && factsOf(record);
   const plan = selectActiveList(state)!;

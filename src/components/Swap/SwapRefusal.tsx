@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { withOtherFruit } from '../../../core/foods/split';
-import { rowsOf } from '../../../core/rules/menu';
+import { recordsOf } from '../../../core/rules/menu';
 import { starredCount } from '../../../core/rules/starred';
 import type { RowRecord, SwapPart } from '../../../core/schemas/day.schema';
 import type { Refusal } from '../../../core/schemas/edit.schema';
@@ -34,10 +34,9 @@ export function SwapRefusal({
   const offer =
     refusal.reason === 'starred' && withOtherFruit(parts, record.foodId);
   const menu = useAppSelector(state => selectMenu(state, date));
-  const starred = [
-    ...rowsOf(menu).map(row => row.record),
-    ...menu.earlier,
-  ].filter(other => other.itemId !== record.itemId && starredCount(other) > 0);
+  const starred = recordsOf(menu).filter(
+    other => other.itemId !== record.itemId && starredCount(other) > 0,
+  );
   const why = [
     whyRefused(refusal, t, language),
     offer &&

@@ -48,6 +48,18 @@ textarea {
   overflow: hidden;
 }
 
+/* Green with a pale edge, to show on every ground. */
+:where(
+  button,
+  [role='checkbox'],
+  [role='radio'],
+  [role='switch']
+):focus-visible {
+  outline: 3px solid light-dark(#15803d, #86efac);
+  outline-offset: 2px;
+  box-shadow: 0 0 0 2px light-dark(#ffffff, #0f172a);
+}
+
 @media (prefers-reduced-motion: reduce) {
   * {
     transition: none !important;

@@ -24,6 +24,7 @@ import {
   type Toast,
 } from '../context/messages';
 import { useTheme } from '../context/theme';
+import { useLayout } from '../hooks/useLayout';
 import { useAppSelector } from '../hooks/useStore';
 import { selectUserId } from '../store/session.slice';
 
@@ -35,6 +36,7 @@ import { Button, IconButton } from './Button';
 export function MessageHost({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
+  const { textScale } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
   const [spoken, setSpoken] = useState({ text: '', turn: 0 });
@@ -93,29 +95,40 @@ export function MessageHost({ children }: PropsWithChildren): ReactNode {
             wraps
             gap="xs"
             justify="flex-end"
-            style={[styles.toast, { backgroundColor: theme.summaryBox }]}
+            style={[
+              styles.toast,
+              {
+                backgroundColor: theme.summaryBox,
+                borderColor: theme.inputBorder,
+              },
+            ]}
           >
-            <AppText tone="onSummary" style={styles.words}>
+            <AppText
+              tone="onSummary"
+              style={[styles.words, { flexBasis: 120 * textScale }]}
+            >
               {toast.text}
             </AppText>
-            {toast.action && (
-              <Button
-                pill
+            <Box horizontal>
+              {toast.action && (
+                <Button
+                  pill
+                  kind="onSummary"
+                  label={toast.action.label}
+                  onPress={() => {
+                    setToast(null);
+                    toast.action?.onPress();
+                  }}
+                />
+              )}
+              <IconButton
+                icon="close"
                 kind="onSummary"
-                label={toast.action.label}
-                onPress={() => {
-                  setToast(null);
-                  toast.action?.onPress();
-                }}
+                label={t('common.close')}
+                onPress={() => setToast(null)}
+                style={styles.close}
               />
-            )}
-            <IconButton
-              icon="close"
-              kind="onSummary"
-              label={t('common.close')}
-              onPress={() => setToast(null)}
-              style={styles.close}
-            />
+            </Box>
           </Box>
         )}
       </KeyboardAvoidingView>
@@ -144,9 +157,10 @@ const styles = StyleSheet.create({
     maxWidth: SIZE.dialog,
     padding: SPACE.xs,
     paddingLeft: SPACE.m,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
     boxShadow: '0 6px 18px rgba(2, 6, 23, 0.35)',
   },
-  words: { flexGrow: 1, flexBasis: 150 },
+  words: { flexGrow: 1 },
   close: { borderWidth: 0 },
 });

@@ -3,10 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '../constants/theme';
 import { useTheme } from '../context/theme';
+import { useLayout } from '../hooks/useLayout';
 
 import { AppText } from './AppText';
 import { Box } from './Box';
 import { Touch } from './Touch';
+
+const ROOM_FOR_SIX = 350;
 
 type Props<Value> = {
   label: string;
@@ -24,6 +27,8 @@ export function Segments<Value extends string | number>({
   onChange,
 }: Props<Value>): ReactNode {
   const theme = useTheme();
+  // Two even rows, not one with a straggler under it.
+  const inThrees = useLayout().room < ROOM_FOR_SIX && options.length === 6;
   return (
     <Box
       role="radiogroup"
@@ -49,6 +54,7 @@ export function Segments<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              inThrees && styles.third,
               chosen && { backgroundColor: theme.action },
             ]}
           >
@@ -69,6 +75,7 @@ export function Segments<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { padding: 3, borderWidth: 1, borderRadius: RADIUS.sheet + 4 },
+  third: { minWidth: '26%' },
   segment: {
     flexGrow: 1,
     maxWidth: '100%',

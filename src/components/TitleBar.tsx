@@ -51,7 +51,7 @@ export function TitleBar({
           </AppText>
         ) : null}
         <AppText
-          variant={isCramped ? 'body' : caption ? 'heading' : 'title'}
+          variant={isCramped ? 'body' : caption || isHome ? 'heading' : 'title'}
           weight="bold"
           level={1}
         >

@@ -18,16 +18,17 @@ export default function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
-  const { isWide, isCramped } = useLayout();
+  const { isWide, isCramped, isShort, room } = useLayout();
+  const sideBySide = isWide || (isShort && room > SIZE.column);
   return (
     <ScrollView
       role="main"
-      contentContainerStyle={[styles.page, isWide && styles.sideBySide]}
+      contentContainerStyle={[styles.page, sideBySide && styles.sideBySide]}
     >
-      <Hero />
+      <Hero beside={sideBySide} />
       <SafeAreaView
         edges={['bottom', 'left', 'right']}
-        style={isWide && styles.half}
+        style={sideBySide && styles.half}
       >
         <Box gap="s" padding="m" style={styles.column}>
           <Box style={styles.promise}>

@@ -15,6 +15,8 @@ import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { Touch } from '../Touch';
 
+const ROOM_FOR_SIX = 375;
+
 type Props = PastDay & { isToday: boolean };
 
 export const DayCard = memo(function DayCard({
@@ -26,7 +28,7 @@ export const DayCard = memo(function DayCard({
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const { isCramped } = useLayout();
+  const { isCramped, room } = useLayout();
   const day = formatDate(date, 'long', language);
 
   return (
@@ -48,7 +50,14 @@ export const DayCard = memo(function DayCard({
         {recorded && (
           <View style={!isCramped && styles.spread}>
             {GROUPS.map(group => (
-              <View key={group} style={isCramped && styles.spread}>
+              <View
+                key={group}
+                style={
+                  isCramped
+                    ? styles.spread
+                    : room < ROOM_FOR_SIX && styles.third
+                }
+              >
                 <AppText variant="caption" weight="semibold" tone={group}>
                   {t(`common.group.${group}`)}
                 </AppText>
@@ -63,6 +72,7 @@ export const DayCard = memo(function DayCard({
 });
 
 const styles = StyleSheet.create({
+  third: { width: '30%' },
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',

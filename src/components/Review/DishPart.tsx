@@ -62,6 +62,7 @@ export function DishPart({
       <GroupButton
         name={name}
         group={part.group}
+        tight={isTight}
         onChoose={group =>
           change(draft => setGroup(draft, dish, part.id, group, language))
         }
@@ -81,7 +82,7 @@ export function DishPart({
           onChange={count =>
             change(draft => setCount(draft, dish, part.id, count))
           }
-          outerStyle={{ width: (isTight ? 10 : 20) + 34 * textScale }}
+          outerStyle={{ width: (isTight ? 12 : 20) + 34 * textScale }}
           style={styles.count}
         />
       </Box>

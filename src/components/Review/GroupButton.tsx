@@ -16,10 +16,16 @@ const GroupSheet = onNeed(() => import('./GroupSheet'));
 type Props = {
   name: string;
   group: Group | null;
+  tight: boolean;
   onChoose: (group: Group) => void;
 };
 
-export function GroupButton({ name, group, onChoose }: Props): ReactNode {
+export function GroupButton({
+  name,
+  group,
+  tight,
+  onChoose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const { textScale } = useLayout();
@@ -32,8 +38,9 @@ export function GroupButton({ name, group, onChoose }: Props): ReactNode {
         onPress={() => setOpen(true)}
         style={[
           styles.button,
+          tight && styles.tight,
           {
-            width: 36 + 80 * textScale,
+            width: (tight ? 26 : 36) + 80 * textScale,
             backgroundColor: theme.input,
             borderColor: theme.inputBorder,
           },
@@ -66,4 +73,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  tight: { paddingLeft: SPACE.xs, paddingRight: 0 },
 });

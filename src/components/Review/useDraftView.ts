@@ -11,6 +11,7 @@ import type { ScrollView, View } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { weekdayOf } from '../../../core/helpers/calendar.helper';
+import { SPACE } from '../../constants/theme';
 import { useMessages } from '../../context/messages';
 import { useAppDispatch } from '../../hooks/useStore';
 import { selectToday } from '../../store/clock.slice';
@@ -92,11 +93,13 @@ export function useDraftView(latest: Draft): DraftView {
 
   useEffect(() => {
     const spot = spots.get(view.target?.id ?? '');
-    if (!spot || !contentRef.current) return;
+    const content = contentRef.current;
+    if (!spot || !content) return;
     spot.focus();
-    // Measured from under the page's title, whose height is then left above the spot.
-    spot.view?.measureLayout(contentRef.current, (_, y) =>
-      scrollRef.current?.scrollTo({ y, animated: false }),
+    content.measure((_, top) =>
+      spot.view?.measureLayout(content, (__, y) =>
+        scrollRef.current?.scrollTo({ y: top + y - SPACE.xl, animated: false }),
+      ),
     );
   }, [spots, view.target]);
 

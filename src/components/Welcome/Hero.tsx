@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIGHT, SPACE } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
 
@@ -17,18 +16,22 @@ const SHAPES = {
   beside: { field: 'M0 0H97L83 100H0Z', stripe: 'M96 0H100L86 100H82Z' },
 };
 
-export function Hero(): ReactNode {
+type Props = {
+  /** Beside the buttons, not above them. */
+  beside: boolean;
+};
+
+export function Hero({ beside }: Props): ReactNode {
   const { Svg, Path } = useServices().svg;
-  const { isWide } = useLayout();
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const { field, stripe } = SHAPES[isWide ? 'beside' : 'above'];
-  const plate = isWide
+  const { field, stripe } = SHAPES[beside ? 'beside' : 'above'];
+  const plate = beside
     ? Math.min(width * 0.28, height * 0.45)
     : Math.min(width * 0.62, height * 0.27);
 
   return (
-    <View style={[isWide ? styles.beside : styles.above, { paddingTop: top }]}>
+    <View style={[beside ? styles.beside : styles.above, { paddingTop: top }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg
           width="100%"
@@ -40,14 +43,14 @@ export function Hero(): ReactNode {
           <Path d={field} fill={LIGHT.brand} />
         </Svg>
       </View>
-      <Box align={isWide ? 'flex-start' : 'flex-end'} style={styles.corner}>
+      <Box align={beside ? 'flex-start' : 'flex-end'} style={styles.corner}>
         <LanguageButton />
       </Box>
       <Box
         align="center"
         justify="center"
         gap="m"
-        style={[styles.mark, isWide && styles.markBeside]}
+        style={[styles.mark, beside && styles.markBeside]}
       >
         <AppText
           variant="display"

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { configureStore } from '@reduxjs/toolkit';
 import { act, render } from '@testing-library/react-native';
-import type { ComponentType } from 'react';
+import { type ComponentType, Fragment } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 import { Provider } from 'react-redux';
@@ -61,6 +61,7 @@ export async function renderScreen<Name extends keyof Routes>(
         {
           svg: { Svg, G, Path, Circle },
           textScale: 1,
+          Form: Fragment,
           TimeField: TypedTimeField,
           ...services,
         } as Services

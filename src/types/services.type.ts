@@ -1,5 +1,5 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { AppleSignIn } from './apple.type';
 import type { Backend } from './backend.type';
@@ -34,6 +34,8 @@ export type Services = StoreServices & {
   /** Null where there is no lock screen. */
   countdown: LiveCountdown | null;
   files: Files;
+  /** Groups the fields that belong together, and draws nothing. */
+  Form: ComponentType<PropsWithChildren>;
   reading: Reading;
   reminders: Reminders;
   /** Offers a message to the user's other apps; null where there is no share sheet. */

@@ -37,6 +37,7 @@ const test = base.extend<{
   site: { address: string; release: () => Promise<void> };
 }>({
   locale: 'en-GB',
+  serviceWorkers: 'allow',
   site: async ({ playwright: _ }, use) => {
     const webRoot = await mkdtemp(join(tmpdir(), 'denk-release-'));
     await cp(String(process.env.TEST_WEB_ROOT), webRoot, {

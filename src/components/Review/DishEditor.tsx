@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { DishFormSchema } from '../../../core/schemas/draft.schema';
 import { RADIUS, SPACE } from '../../constants/theme';
+import { useServices } from '../../context/services';
 import { useTheme } from '../../context/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { type Dish, isBlank, noteOf, setNote } from '../../store/draft/rows';
@@ -41,6 +42,7 @@ export function DishEditor({ dish, portionSize }: Props): ReactNode {
       [dish],
     ),
   );
+  const { Form } = useServices();
   const { errors } = formState;
   const noteShown = dish.some(row => row.noteShown);
   const awaited =
@@ -67,8 +69,7 @@ export function DishEditor({ dish, portionSize }: Props): ReactNode {
           <Chip icon="meal" text={t('review.row.mixedDish')} />
         </Box>
       )}
-      {/* At each keystroke a browser's autofill looks over the field's form, or else the whole page. */}
-      <Box role="form" gap="xs">
+      <Form>
         <DishWords control={control} dish={dish} />
         {dish.map((part, index) => (
           <DishPart
@@ -91,7 +92,7 @@ export function DishEditor({ dish, portionSize }: Props): ReactNode {
             onChange={note => change(draft => setNote(draft, dish, note))}
           />
         )}
-      </Box>
+      </Form>
       {errors.counts && <FieldError kind="count" />}
       {(errors.name || errors.amountText || errors.note) && (
         <FieldError kind="tooLong" />

@@ -29,8 +29,6 @@ export function DraftField<Values extends FieldValues>({
     <TextField
       hideLabel
       autoComplete="off"
-      // Unless Enter is handled, a browser submits the form round the field.
-      onSubmitEditing={() => undefined}
       {...rest}
       ref={field.ref}
       value={field.value ?? ''}

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { Platform } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
@@ -31,6 +32,7 @@ export function startPhoneServices(): Services {
     apple: phoneApple,
     countdown: Platform.OS === 'ios' ? liveActivity() : ongoingCountdown,
     files: phoneFiles,
+    Form: Fragment,
     reading: phoneReading,
     reminders: phoneReminders,
     sendText,

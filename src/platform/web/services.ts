@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createBackend } from '../../services/backend';
 import type { Services } from '../../types/services.type';
 
+import { BareForm } from './BareForm';
 import { TypedTimeField } from './TypedTimeField';
 import { browserApple } from './apple';
 import { browserDevice, browserTabs } from './device';
@@ -25,6 +26,7 @@ export function webServices(): Services {
     apple: browserApple,
     countdown: null,
     files: browserFiles,
+    Form: BareForm,
     reading: browserReading,
     reminders: browserReminders,
     sendText,

@@ -44,7 +44,10 @@ test('acceptance 5: a swap keeps its count, and Undo brings the food back', asyn
     /^Bulgur/,
     /^Rice/,
   ]);
-  for (const key of ['Tab', 'ArrowDown', 'Tab']) await page.keyboard.press(key);
+  // The first Tab reaches the button that clears the search.
+  for (const key of ['Tab', 'Tab', 'ArrowDown', 'Tab'])
+    await page.keyboard.press(key);
+  await expect(save).toBeFocused();
   await expectAccessible(page);
   await page.keyboard.press('Enter');
   await expect(row(page, 'Rice pilaf')).toContainText(

@@ -69,13 +69,11 @@ function measuredPart(
   if (!isFree(head.food)) return undefined;
   const bySpoon = /poon/.test(unit ?? '');
   return parts.find(({ food, kind }) => {
-    if (head.food.kind !== 'salad' && head.text !== 'sos')
-      // Fruit only flavours a tea, while its "suyu" is juice.
-      return food.group === 'fruit'
-        ? head.text === 'suyu'
-        : kind === 'ingredient' &&
-            !isGarnish(food) &&
-            food.group !== 'vegetable';
+    // Fruit only flavours a drink, while milk is counted in it.
+    if (
+      /(^| )(cay|kahve|su$|soda|tursu|sirke|tea|coffee|water)/.test(head.text)
+    )
+      return kind === 'ingredient' && food.group === 'milk';
     if (food.group === 'fat') return unit !== 'gram' || !isGarnish(food);
     return (
       !isGarnish(food) &&
@@ -127,7 +125,16 @@ function alters(
   isMeasuredPart: boolean,
 ): boolean {
   if (part.food.kind === 'ungrouped') return true;
-  if (part.food.group === food.group) return isMeasuredPart;
+  if (part.food.group === food.group)
+    return (
+      isMeasuredPart ||
+      (food.group === 'bread' &&
+        part.kind === 'food' &&
+        part.food.kind === 'table' &&
+        !hidesIngredients(food))
+    );
+  if (part.kind === 'food' && part.food.kind === 'free')
+    return !hidesIngredients(food);
   return (
     part.kind === 'food' &&
     part.food.group === 'vegetable' &&

@@ -45,7 +45,10 @@ function isCompound(
       !between.some(atom => is(atom, 'unknown', 'verb', 'participle'))
     );
   // "Köri soslu tavuk", "çavdar unlu ekmek"
-  if (is(between[0], 'ingredient') && /^(sos|un)$/.test(between[0].text))
+  if (
+    is(between[0], 'ingredient') &&
+    (/^(sos|un)$/.test(between[0].text) || isSaladVegetable(first.food))
+  )
     return true;
   if (between.some(atom => !is(atom, 'filler', 'cooked', 'dry'))) return false;
   // "Ekmek çorbanın yanına"
@@ -54,7 +57,11 @@ function isCompound(
     (first.text === 'ekmek' && second.text === 'corba')
   )
     return false;
-  if (second.ending === 'owned' || second.text === 'suyu') return true;
+  if (
+    second.ending === 'owned' ||
+    (second.text === 'suyu' && second.ending === 'none')
+  )
+    return true;
   if (isFree(second.food))
     return (
       second.text === 'salad' ||
@@ -67,6 +74,22 @@ function isCompound(
     (KINDS.has(second.text) ||
       / \w+[iu]$/.test(second.text) ||
       [first, second].some(({ food }) => food.kind === 'group'))
+  );
+}
+
+/** Herbs and spices don't come by the gram or the bowl: "120 g köri tavuk" is chicken. */
+function lendsAmount(
+  amount: Atom | undefined,
+  first: FoodTerm,
+  second: FoodTerm,
+): boolean {
+  return (
+    first.food.kind === 'free' &&
+    second.food.group !== null &&
+    is(amount, 'amount') &&
+    /gram|tablespoon|bowl|ladle|portion|meatball|matchbox/.test(
+      amount.unit ?? '',
+    )
   );
 }
 
@@ -125,6 +148,7 @@ export function cutsIn(atoms: Atom[]): number[] {
         amounts = isOwn ? [lastAmount] : [];
       } else if (
         food &&
+        !lendsAmount(atoms[lastAmount ?? -1], food.term, atom) &&
         !isCompound(food.term, atom, atoms.slice(food.at + 1, at))
       ) {
         cuts.push(startOfName(atoms, at));

@@ -1,38 +1,35 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { upTo } from '../runs';
 import { WITHOUT_AFTER, WITHOUT_BEFORE } from '../vocabulary/descriptions';
-import { MOST_OIL } from '../vocabulary/measures';
 import { namesIn } from '../vocabulary/names';
 import { knownStems, matchName } from '../words/lexicon';
 import {
-  type FoodTerm,
   groupNamedBy,
   has,
   is,
   isMark,
-  only,
   tableIdOf,
   type Term,
 } from '../words/terms';
+
+import { endOfMedium, leadOf } from './medium';
 
 const AFTER = new Set(namesIn(fold(WITHOUT_AFTER)));
 const BEFORE = new Set(namesIn(fold(WITHOUT_BEFORE)));
 const LONGEST_NAME = 3;
 const LONGEST_SERIES = 6;
 
-/** The words that lead up to a food, nearest first. */
-function leadOf(terms: Term[], at: number): Term[] {
-  return upTo(
-    terms.slice(Math.max(0, at - 2 * LONGEST_NAME), at).reverse(),
-    term => isMark(term) || is(term, 'food', 'and', 'with'),
-  );
-}
-
 /** In "2 dilim ekmek hariç" the amount is the bread's; in "1 tk şeker ilavesiz reçel" it is the jam's. */
 function ownsAmount(terms: Term[], at: number): boolean {
   return (
     has(leadOf(terms, at), 'number', 'unit', 'size') &&
-    !has(upTo(terms.slice(at + 2, at + 2 + LONGEST_NAME), isMark), 'food')
+    !has(
+      upTo(
+        terms.slice(at + 2, at + 2 + LONGEST_NAME),
+        term => isMark(term) || is(term, 'number'),
+      ),
+      'food',
+    )
   );
 }
 
@@ -40,7 +37,11 @@ function opensExclusion(terms: Term[], at: number): boolean {
   const [first, second] = [terms[at], terms[at + 1]];
   if (!first || !second) return false;
   return is(first, 'food', 'ingredient')
-    ? AFTER.has(second.text) && !ownsAmount(terms, at)
+    ? (AFTER.has(second.text) ||
+        (at > 0 &&
+          is(second, 'participle') &&
+          /m[ae]d[ae]n$/.test(second.text))) &&
+        !ownsAmount(terms, at)
     : is(second, 'food') && BEFORE.has(first.text);
 }
 
@@ -117,7 +118,7 @@ function opensSwap(terms: Term[], at: number): boolean {
   ];
   return (
     (is(next, 'instead') || next?.text === 'yoksa') &&
-    is(mark, 'comma', 'open') &&
+    is(mark, 'comma', 'open', 'or') &&
     is(food, 'food') &&
     is(earlier, 'food') &&
     earlier.food.group === food.food.group &&
@@ -125,61 +126,13 @@ function opensSwap(terms: Term[], at: number): boolean {
   );
 }
 
-/** Whether the amount before a cooking medium is its own: "1 tk yağda yumurta", but not "8 kaşık yağda pişmiş sebze". */
-function isMeasuredMedium(
-  terms: Term[],
-  at: number,
-  { food }: FoodTerm,
-  cooked: FoodTerm,
-): boolean {
-  const before = leadOf(terms, at);
-  const [number, unit] = [
-    only(before, 'number')[0],
-    only(before, 'unit')[0]?.unit,
-  ];
-  if (cooked.food.kind === 'dish' && cooked.food.group === food.group)
-    return true;
-  if (!number || food.kind === 'free') return false;
-  if (food.group === 'milk')
-    return unit !== 'gram' || cooked.food.group !== 'meat';
-  if (food.group !== 'fat')
-    return unit === 'gram' || unit === 'tablespoon' || unit === 'exchange';
-  return number.value <= (MOST_OIL[unit ?? 'piece'] ?? 0);
-}
-
-/** Where the food is that was cooked in this one: "suda bekletilmiş zeytin", "yoğurt ile marine edilmiş tavuk". */
-function endOfMedium(terms: Term[], at: number, medium: FoodTerm): number {
-  const { food, ending } = medium;
-  const isMaterial = (ending === 'from' ? /yag|kiyma|unu|sebze/ : /yag/).test(
-    tableIdOf(food),
-  );
-  if (food.kind !== 'free' && food.group !== 'milk' && !isMaterial) return at;
-  const link = upTo(
-    terms.slice(at + 1, at + 2 * LONGEST_NAME),
-    term =>
-      term.text !== 'ile' &&
-      !is(term, 'filler', 'cooked', 'participle', 'madeWith', 'dry'),
-  );
-  const end = at + link.length + 1;
-  const cooked = terms[end];
-  const isLinked =
-    ending === 'at' ||
-    ending === 'from' ||
-    (ending === 'other' && medium.text.endsWith('suyu')) ||
-    link.some(({ text }) => /m[iu]s$/.test(text));
-  return isLinked &&
-    is(cooked, 'food') &&
-    cooked.food.group &&
-    !isMeasuredMedium(terms, at, medium, cooked)
-    ? end
-    : at;
-}
-
-/** "1 tk yağ omlet için", "Tavuk için baharat" */
+/** "1 tk yağ omlet için", "4 kaşık yoğurt cacık olarak", "Tavuk için baharat" */
 function isPurpose(terms: Term[], at: number): boolean {
   return (
-    terms[at + 1]?.text === 'icin' &&
     terms[at]?.ending === 'none' &&
+    (at === 0 ? /^icin$/ : /^(icin|olarak|seklinde|yapin|yapabilir.*)$/).test(
+      terms[at + 1]?.text ?? '',
+    ) &&
     (at === 0 || is(terms[at - 1], 'food'))
   );
 }

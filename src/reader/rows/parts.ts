@@ -36,6 +36,7 @@ function regroup(phrase: Phrase, context: Context): Slot | null {
   const bracket = phrase.brackets.find(
     ({ terms }) =>
       groupNamedBy(terms[0]) &&
+      terms[0]?.ending !== 'with' &&
       terms.slice(1).every(term => is(term, 'group', 'unit', 'instead')),
   );
   const group = groupNamedBy(bracket?.terms[0]);

@@ -35,7 +35,9 @@ function isFreeFood({ named, amounts, words }: Phrase): boolean {
     return isSaladVegetable(named.food) && !isMeasuredIn('tablespoon');
   const isRaw =
     amounts.length === 0 &&
-    words.some(word => is(word, 'dry') || word.text === 'sogus');
+    words.some(
+      word => is(word, 'dry') || /^(sogus|yaprakli|leafy)$/.test(word.text),
+    );
   return (
     isRaw || isSaladVegetable(named.food) || isMeasuredIn('handful', 'leaf')
   );
@@ -145,6 +147,8 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   )
     return 'note';
   if (!named) return roleOfUnknown(phrase, sentence);
+  // "…, etli ise 6 kaşık"
+  if (is(named.term, 'ingredient') && has(words, 'sometimes')) return 'note';
   // "Yumurta haftada 3 adet" is a limit for the week.
   if (
     words.some(
@@ -165,9 +169,8 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   // "2 yumurta sarısını yemeyin" and "120 g balık kızartmayın" forbid something else than the food.
   const forbidsAnother =
     !FORBIDS_EATING.test(not.text) ||
-    only(words, 'unknown', 'filler').some(
-      word => word.start > named.term.start,
-    );
+    atoms.indexOf(not) > atoms.indexOf(named.term) + 1 ||
+    words[words.length - 1] !== not;
   return forbidsAnother && atoms[0] === amounts[0] ? 'aside' : 'note';
 }
 

@@ -106,9 +106,11 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
         ({ named }) =>
           named && (isFree(named.food) || isSaladVegetable(named.food)),
       ),
-    givesNutrients: (has(words, 'otherUnit') ? words : leading).some(
-      word => word.text === 'protein',
-    ),
+    givesNutrients: (has(words, 'otherUnit') ||
+    (phrases.length > 1 && words[words.length - 1]?.text === 'protein')
+      ? words
+      : leading
+    ).some(word => word.text === 'protein'),
   };
 }
 

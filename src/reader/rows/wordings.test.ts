@@ -20,6 +20,11 @@ it.each([
   ['1 çay bardağının yarısı kadar leblebi', 'bread 0.5'],
   ['30 g peynir, tercihen lor', 'meat 1'],
   ['2 yk yulaf yoğurdun içine', 'bread 1'],
+  ['8 yk zy kabak yemeği', 'vegetable 2'],
+  ['2 yk dereotlu yoğurt', 'milk 0.5'],
+  ['4 yk yoğurt cacık olarak', 'milk 1'],
+  ['1 kase çorba ekmek doğramadan', 'bread 1'],
+  ['1 küçük elma (sütle)', 'fruit 1'],
   ['2 ceviz türk kahvesi', 'fat 1'],
 ])(
   'finds the food that "%s" measures, and again in its row',

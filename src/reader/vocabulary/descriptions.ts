@@ -5,7 +5,7 @@ export const DESCRIPTION_NAMES = {
     közde, közleme, pişmiş, pişirilmiş, yemeği, yemeğinden, tava, tavada, sahanda, rafadan, poşe, zyt, boiled,
     grilled, baked, roasted, roast, steamed, cooked, poached, scrambled, sauteed, broiled, stewed, fried,
     stir fried, fırınlanan, haşlanan, pişen, kağıtta, güveçte, mangalda, teflonda, airfryer, airfryerda,
-    çırpılmış, pilaki, seared, braised, jacket, tencerede`,
+    çırpılmış, pilaki, seared, braised, jacket, tencerede, zyt lı`,
   madeWith: 'yapılmış, yapılan, hazırlanmış, hazırlanan, made, oluşan',
   dry: 'çiğ, çiğden, kuru, pişmemiş, kurutulmuş, kurusu, raw, dry, dried, uncooked',
   measured: `kadar, büyüklüğünde, büyüklükte, boyutunda, boyunda, boy, kalınlığında, ölçüsünde, dolusu, dolu,
@@ -45,7 +45,10 @@ export const DESCRIPTION_NAMES = {
     yanından, kara, ilikli, erzincan, finike, bergama, kars, edirne, trakya, ayvalık, edremit, malatya, aydın,
     izmir, bursa, datça, giresun, çengelköy, bodrum, deniz, napolyon, kırkağaç, kökü, yemeğe, yemeğin,
     düşük yağlı, iyice, görünür, görünen, çekirdeği çıkarılmış, çekirdekleri çıkarılmış, sarısı alınmış,
-    sarısız, her biri, tanesi, hem, ilave edilmemiş, ilave edilmeden, ilave etmeden, in brine, new`,
+    sarısız, her biri, tanesi, hem, ilave edilmemiş, ilave edilmeden, ilave etmeden, in brine, new, pembe,
+    fiyonk, burgu, kelebek, buzlu, iced, mayası, kapalı, yağı az, yağı düşük, yağını, kaymağını, her dilim,
+    her türlü, sarısı ile birlikte, sarısıyla, galeta unsuz, sebze yatağında, kısmından, tarafından,
+    ağırlığında, teflon, homojenize, uht, mayhoş, ambalajlı, taş, günün, uygun, granny smith`,
   verb: `olsun, olabilir, olacak, olmalı, olur, yiyin, yiyiniz, yeyin, ye, alın, açın, yapın, edin, koyun,
     ekleyin, ekle, tüketin, tüket, pişirin, kullanın, seçin, bekleyin, ölçün, kalkın, tartın, sürün, karıştırın,
     bulundurun, taşıyın, gezdirin, serpin, atın, katın, kırın, ezin, sıkın, gelin, başlayın, yürüyün, çiğneyin,
@@ -54,7 +57,7 @@ export const DESCRIPTION_NAMES = {
     ihmal etmeyin, eksik etmeyin, yenir, içilir, haşlayın, bırakın, ayırın, süzün, soyun, kesin, durun, verin,
     bakın, dökün, ilave edin, tercih edin, tercih ediniz, gerek, gerekir, lazım, şart, prefer, keep, trim,
     remove, watch, weigh, go easy, enjoy, cook, stick to, be, etmek, ezmek, çekmek, da olur, de olur,
-    da olabilir, de olabilir`,
+    da olabilir, de olabilir, geçirin, çırpın, doğrayın, rendeleyin`,
 };
 
 /** These leave out the food before them: "muz hariç", "şeker ilavesiz". */

@@ -16,13 +16,13 @@ export const FREE_FOODS = `su, suyu, maden suyu, soda, limonlu su, limon suyu, d
   ekinezya, hibiskus, hibisküs, kombucha, kombu çayı, matcha, oolong, yasemin, lavanta, sinameki, sarı kantaron,
   civanperçemi, aslan pençesi, anason, kakule, defne, defne yaprağı, zeytin yaprağı, avokado yaprağı, form çayı,
   elma çayı, ceviz suyu, bamya suyu, turşu suyu, kereviz sapı suyu, limon kabuğu, portakal kabuğu,
-  karnıyarık otu, karbonat, maya, safran, muskat, kişniş, tarhun, zahter, yenibahar, çemen, paprika, stevia,
-  stevya, kola zero, light kola, şekersiz kola, granül kahve, hindiba kahvesi, multivitamin,
-  probiyotik takviyesi, prebiyotik, inülin, demir, çinko, kalsiyum, selenyum, krom, folik asit, kreatin, bcaa,
-  glutamin, karnitin, berberin, koenzim, melatonin, propolis, spirulina, metformin, glifor, glukofen, matofin,
-  diaformin, levotiron, euthyrox, omega 3, fish oil, supplement, medication, chamomile, coriander, cilantro,
-  oregano, thyme, cumin, turmeric, ginger, watercress, balsamic, yeşil yapraklı sebze, beypazarı, lantus,
-  novorapid, humalog, levemir, kış çayı, bebek ıspanak, baby ıspanak, çiğ ıspanak, baby spinach`;
+  karnıyarık otu, karbonat, safran, muskat, kişniş, tarhun, zahter, yenibahar, çemen, paprika, stevia, stevya,
+  kola zero, light kola, şekersiz kola, granül kahve, hindiba kahvesi, multivitamin, probiyotik takviyesi,
+  prebiyotik, inülin, demir, çinko, kalsiyum, selenyum, krom, folik asit, kreatin, bcaa, glutamin, karnitin,
+  berberin, koenzim, melatonin, propolis, spirulina, metformin, glifor, glukofen, matofin, diaformin, levotiron,
+  euthyrox, omega 3, fish oil, supplement, medication, chamomile, coriander, cilantro, oregano, thyme, cumin,
+  turmeric, ginger, watercress, balsamic, beypazarı, lantus, novorapid, humalog, levemir, kış çayı,
+  bebek ıspanak, baby ıspanak, çiğ ıspanak, baby spinach, dereot, çörekot, still tee, çörek ot`;
 
 /** Free by itself, but not once it is made of a counted food: "patates salatası". */
 export const SALADS = `salata, çoban salata, çoban salatası, mevsim salata, mevsim salatası, yeşil salata,

@@ -44,7 +44,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'ton-baligi-konserve-light': 'ton, tonbalığı, tuna fish',
   'kuzu-eti-but': 'kuzu, koyun eti, kuzu şiş',
   'dana-cigeri': 'ciğer, karaciğer, liver',
-  yumurta: 'yum, ymrt, tavuk yumurtası, omega 3 yumurta',
+  yumurta: 'yum, ymrt, tavuk yumurtası, omega 3 yumurta, kayısı yumurta',
   'yumurta-aki': 'yumurta beyazı, yumurtanın beyazı, yumurtanın akı',
   'beyaz-peynir':
     'peynir, b peynir, peyn, inek peyniri, feta, feta cheese, cheese, penir',
@@ -114,7 +114,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'bruksel-lahanasi': 'brüksel',
   kabak:
     'sakız kabağı, zucchini, squash, kabak spagetti, kabak makarnası, courgette',
-  'bal-kabagi': 'balkabağı',
+  'bal-kabagi': 'balkabağı, balkabak',
   'kirmizi-pancar': 'pancar, beet',
   patlican: 'eggplant',
   'taze-fasulye':
@@ -122,7 +122,7 @@ export const OTHER_NAMES: Record<string, string> = {
   mantar: 'mushroom',
   'taze-bakla': 'bakla',
   'enginar-canak': 'enginar çanağı, enginar kalbi, artichoke',
-  semizotu: 'semiz otu, semiz',
+  semizotu: 'semiz otu, semiz, semizot',
   mandalina: 'mandalin, tangerine, clementine, satsuma',
   greyfurt: 'greyfrut',
   kiraz: 'cherry',
@@ -145,7 +145,8 @@ export const OTHER_NAMES: Record<string, string> = {
     'üzüm kurusu, kuru siyah üzüm, raisin, sultana, kuş üzümü, currant, k üzüm',
   'kuru-erik':
     'erik kurusu, kuru mürdüm, kuru mürdüm eriği, prune, dried plum, k erik',
-  zeytinyagi: 'zeytinyağ, zeytin yağı, z yağı, zyağı, zyağ, zy, zyt yağı',
+  zeytinyagi:
+    'zeytinyağ, zeytin yağı, z yağı, zyağı, zyağ, zy, zyt yağı, zeytin yağ',
   'sivi-yag-bitkisel': 'sıvıyağ, bitkisel yağ, oil',
   'aycicek-yagi': 'ayçiçeği yağı, ayçiçekyağı',
   tereyagi: 'tereyağ, tere yağı',
@@ -172,6 +173,9 @@ export const OTHER_NAMES: Record<string, string> = {
   'incir-taze': 'yaş incir',
   portakal: 'kan portakalı',
   'kanola-yagi': 'rapeseed oil',
+  kuskus: 'kuskus makarna, kuskus pilavı',
+  patates: 'elma dilim patates, elma dilimi patates',
+  'beyaz-ekmek': 'somun, somun ekmek, francala, baget ekmek',
 };
 
 /** Foods that the table lacks, but that dietitians measure just like one that it has. */
@@ -252,6 +256,7 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   'sebze-yemegi-pismis': `sulu yemek, ana yemek, ev yemeği, pirinçli ıspanak, pirinçli pırasa,
     pirinçli semizotu, bulgurlu ıspanak, bulgurlu semizotu, portakallı kereviz, tencere yemeği, zeytinyağlılar`,
   margarin: 'low fat spread, olive spread',
+  'yesil-erik': 'çağla, çağla badem',
 };
 
 /** What a group's initials most often mean, in a list that gives no key. Such rows are flagged. */

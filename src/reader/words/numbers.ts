@@ -6,6 +6,7 @@ const MISREAD_DIGITS: Record<string, number> = { t: 1, z: 2, s: 5, b: 8 };
 
 /** "1,5", "1.5", "3/2" and "½" as numbers. A time has no value. */
 export function valueOf(digits: string): number {
+  if (/^\d+$/.test(digits)) return Number(digits);
   const [top = '', bottom = '1'] = digits.normalize('NFKC').split(/[/⁄]/);
   const plain = /^[1-9]\d?\.\d{3}$/.test(top)
     ? top.replace('.', '')

@@ -1,12 +1,12 @@
 import { type Stem, stemsOf, verbKindOf } from './endings';
 import { knownStems, matchName, WORDS } from './lexicon';
+import { remembering } from './remembering';
 
 /** A written word, or one of several that were run together. No stems means unknown. */
 type Piece = { length: number; stems: Stem[]; guessed: boolean };
 
 const LONGEST_WORD = 40;
 const SHORTEST_GUESS = 5;
-const REMEMBERED_WORDS = 5000;
 
 /** The same for the letters that recognition confuses: ü and ii, ç and g, m and rn, ı and l. */
 function shapeOf(word: string): string {
@@ -27,6 +27,7 @@ const UNDOINGS: [RegExp, string][] = [
   [/(?<=[aeiou])d/, 'g'],
   [/(?<=...)g|(?<=.)g(?=..)/, 's'],
   [/ri(?!.*ri)/, 'n'],
+  [/(?<=.)g/g, 's'],
   [/ri/, 'n'],
   [/lc/, 'k'],
   [/(?<=.)ti/, 'u'],
@@ -164,12 +165,5 @@ function work(word: string): Piece[] {
   return withLeadingDigit(word) ?? (isFood ? null : unglue(word)) ?? [guess];
 }
 
-const remembered = new Map<string, Piece[]>();
-
 /** What a folded word can stand for, allowing for endings, typos and recognition slips. */
-export function spell(word: string): Piece[] {
-  if (remembered.size > REMEMBERED_WORDS) remembered.clear();
-  const pieces = remembered.get(word) ?? work(word);
-  remembered.set(word, pieces);
-  return pieces;
-}
+export const spell = remembering(work);

@@ -1,5 +1,7 @@
 import { fold } from '../../../core/helpers/text.helper';
 
+import { remembering } from './remembering';
+
 export type Span = { start: number; end: number };
 
 const MARKS = {
@@ -53,6 +55,18 @@ const TOKEN = new RegExp(
   'gu',
 );
 
+function withoutSuffix(written: string): string {
+  return written.length < 3 ? written : written.replace(/['’`´].*/, '');
+}
+
+const foldWord = remembering(written =>
+  fold(
+    withoutSuffix(written)
+      .normalize('NFKC')
+      .replace(/[ðÐþÞýÝ×]/g, sign => STANDS_FOR[sign.toLowerCase()] ?? sign),
+  ),
+);
+
 /** Words, numbers and punctuation. Emoji, bullets and quotes are passed over. */
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
@@ -60,21 +74,9 @@ export function tokenize(text: string): Token[] {
     const [written] = match;
     const kind = PATTERNS[match.indexOf(written, 1) - 1]?.[0];
     if (!kind) continue;
-    const isPlain = /^[a-z\d]+$/.test(written);
-    const bare = isPlain ? written : written.replace(/['’`´].*/, '');
     tokens.push({
       kind,
-      text:
-        kind === 'word' && !isPlain
-          ? fold(
-              bare
-                .normalize('NFKC')
-                .replace(
-                  /[ðÐþÞýÝ×]/g,
-                  sign => STANDS_FOR[sign.toLowerCase()] ?? sign,
-                ),
-            )
-          : bare,
+      text: kind === 'word' ? foldWord(written) : withoutSuffix(written),
       start: match.index,
       end: match.index + written.length,
     });

@@ -3,6 +3,7 @@ import type { SourceLine } from '../../types/parsedList.type';
 import { type Ending, type Stem, verbKindOf } from './endings';
 import { knownStems, type Match, matchName } from './lexicon';
 import { joinNumbers, valueOf } from './numbers';
+import { remembering } from './remembering';
 import { mendSlips } from './slips';
 import { spell } from './spelling';
 import type { Meaning, Term } from './terms';
@@ -11,6 +12,7 @@ import { type Token, tokenize } from './tokens';
 type Word = Token & { stems: Stem[]; guessed: boolean };
 
 const LONGEST_ABBREVIATION = 4;
+const LONGEST_CELL = 24;
 
 /** Only these are worth a guess at the spelling; any other word may as well stay unknown. */
 const WORTH_GUESSING = new Set<string>([
@@ -153,8 +155,7 @@ function termOf(
   } as Term;
 }
 
-/** A line as the foods, units, numbers, meals and marks that it holds. */
-export function readTerms(line: SourceLine): Term[] {
+function termsOf(line: SourceLine): Term[] {
   const mended = mendSlips(line.text);
   const doubts = [...line.doubts, ...mended.doubts];
   const doubted = doubts.length > 0 ? new Uint8Array(line.text.length) : null;
@@ -194,4 +195,13 @@ export function readTerms(line: SourceLine): Term[] {
     );
   }
   return joinNumbers(terms);
+}
+
+const termsOfCell = remembering(text => termsOf({ text, doubts: [] }));
+
+/** A line as the foods, units, numbers, meals and marks that it holds. */
+export function readTerms(line: SourceLine): Term[] {
+  return line.doubts.length === 0 && line.text.length <= LONGEST_CELL
+    ? [...termsOfCell(line.text)]
+    : termsOf(line);
 }

@@ -1,6 +1,6 @@
 const MOST_WORDS = 5000;
 
-/** Lists repeat their words, so the work on each is done once. */
+/** Lists repeat their words and cells, so the work on each is done once. */
 export function remembering<T>(work: (word: string) => T): (word: string) => T {
   const known = new Map<string, T>();
   return word => {

@@ -1,4 +1,4 @@
-import type { AxiosError, AxiosRequestConfig } from 'axios';
+import type { AxiosError, AxiosRequestConfig, AxiosInstance } from 'axios';
 import * as v from 'valibot';
 
 import { ProblemSchema } from '../../core/schemas/problem.schema';
@@ -34,16 +34,20 @@ export function createHttp(
   baseURL: string,
   currentBearer: () => Bearer | null,
 ): Http {
+  let instance: AxiosInstance | undefined;
+
   async function send(
     config: AxiosRequestConfig,
     bearer: Bearer | null,
   ): Reply {
-    // No first screen waits for axios. The token is read at once, since signing out erases it.
-    const [headers, { default: axios }] = await Promise.all([
-      bearerHeaders(bearer),
-      import('axios'),
-    ]);
-    return axios({ baseURL, timeout: REQUEST_TIMEOUT_MS, headers, ...config });
+    // The token is read at once, since signing out erases it.
+    const headers = await bearerHeaders(bearer);
+    // No first screen waits for axios.
+    instance ??= (await import('axios')).default.create({
+      baseURL,
+      timeout: REQUEST_TIMEOUT_MS,
+    });
+    return instance({ headers, ...config });
   }
 
   function request(config: AxiosRequestConfig): Reply {

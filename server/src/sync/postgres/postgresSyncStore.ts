@@ -2,7 +2,7 @@ import type { Pool } from 'pg';
 
 import type { Account } from '../../../../core/edits/settle';
 import { batched } from '../../batched';
-import type { Head, Scope, SyncStore } from '../syncStore';
+import type { Head, SyncStore } from '../syncStore';
 
 import { readAccounts, type Wanted } from './readAccounts';
 import { type OwnersWrite, writeAccounts } from './writeAccounts';

@@ -1,9 +1,9 @@
 import { heightOf, padded, widthOf } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
-import { smoothed } from './filters';
+import { inverted, smoothed } from './filters';
 import { emptyGray, type Gray } from './gray';
-import { sample } from './warp';
+import { emptyRow, sampled } from './warp';
 
 /** How to present a line: how much wider to draw it, and how much to sharpen it. */
 export type Treatment = { stretch: number; sharpen: number };
@@ -22,18 +22,20 @@ export function cutOut(
   const frame = padded(box, SIDE_MARGIN, TOP_MARGIN);
   const kept = padded(box, SOFT_EDGE, SOFT_EDGE);
   const line = emptyGray(Math.round(widthOf(frame) * stretch), heightOf(frame));
+  const columnAt = (x: number): number => Math.ceil((x - frame.left) * stretch);
+  const first = columnAt(kept.left);
+  const row = emptyRow(columnAt(kept.right) - first);
+  row.xs = row.xs.map((_, at) => frame.left + (first + at) / stretch);
   for (let y = kept.top; y < kept.bottom; y++) {
-    for (let column = 0; column < line.width; column++) {
-      const x = frame.left + column / stretch;
-      if (x < kept.left || x >= kept.right) continue;
-      line.data[(y - frame.top) * line.width + column] = sample(ink, x, y);
-    }
+    row.ys.fill(y);
+    line.data.set(sampled(ink, row), (y - frame.top) * line.width + first);
   }
+  if (sharpen === 0) return inverted(line);
+
   const soft = smoothed(smoothed(smoothed(smoothed(line)))).data;
-  return {
-    ...line,
-    data: line.data.map(
-      (value, at) => 255 - value - sharpen * (value - (soft[at] ?? 0)),
-    ),
-  };
+  for (let at = 0; at < soft.length; at++) {
+    const value = line.data[at] ?? 0;
+    line.data[at] = 255 - value - sharpen * (value - (soft[at] ?? 0));
+  }
+  return line;
 }

@@ -1,19 +1,18 @@
+import { expect, test } from '@jest/globals';
 import fc from 'fast-check';
 
 import { brightest, closed } from './filters';
 import { type Gray, pixelsIn } from './gray';
 
 const side = fc.integer({ min: 1, max: 40 });
-const pictures = fc
-  .tuple(side, side)
-  .chain(([width, height]) =>
-    fc
-      .uint8ClampedArray({
-        minLength: width * height,
-        maxLength: width * height,
-      })
-      .map((data): Gray => ({ width, height, data })),
-  );
+const pictures = fc.tuple(side, side).chain(([width, height]) =>
+  fc
+    .uint8ClampedArray({
+      minLength: width * height,
+      maxLength: width * height,
+    })
+    .map((data): Gray => ({ width, height, data })),
+);
 
 function pixelByPixel(
   picture: Gray,

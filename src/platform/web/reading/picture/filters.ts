@@ -6,12 +6,15 @@ const BAND = 32;
 
 /** Evens out the grain of the sensor. */
 export function smoothed({ width, height, data }: Gray): Gray {
-  const across = data.slice();
+  const across = new Uint8Array(data);
   for (let row = 0; row < data.length; row += width) {
+    let before = data[row] ?? 0;
+    let here = data[row + 1] ?? 0;
     for (let at = row + 1; at < row + width - 1; at++) {
-      across[at] =
-        ((data[at - 1] ?? 0) + 2 * (data[at] ?? 0) + (data[at + 1] ?? 0) + 2) >>
-        2;
+      const after = data[at + 1] ?? 0;
+      across[at] = (before + 2 * here + after + 2) >> 2;
+      before = here;
+      here = after;
     }
   }
   const both = across.slice();
@@ -23,7 +26,7 @@ export function smoothed({ width, height, data }: Gray): Gray {
         2) >>
       2;
   }
-  return { width, height, data: both };
+  return { width, height, data: new Uint8ClampedArray(both.buffer) };
 }
 
 /** Paints over every dark mark narrower than twice the radius, leaving the bare paper. */

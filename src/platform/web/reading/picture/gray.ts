@@ -13,15 +13,27 @@ export function pixelAt({ data, width }: Gray, x: number, y: number): number {
 
 /** The pixels of the part of the box that lies within the picture. */
 export function pixelsIn(picture: Gray, box: Box): number[] {
-  const right = Math.min(picture.width, Math.round(box.right));
-  const bottom = Math.min(picture.height, Math.round(box.bottom));
-  const pixels: number[] = [];
-  for (let y = Math.max(0, Math.round(box.top)); y < bottom; y++) {
-    for (let x = Math.max(0, Math.round(box.left)); x < right; x++) {
-      pixels.push(pixelAt(picture, x, y));
-    }
+  return rowsIn(picture, box).flatMap(row => [...row]);
+}
+
+/** The share of those pixels that are under `level`. */
+export function shareUnder(picture: Gray, box: Box, level: number): number {
+  let [under, all] = [0, 0];
+  for (const row of rowsIn(picture, box)) {
+    all += row.length;
+    for (let x = 0; x < row.length; x++) under += Number((row[x] ?? 0) < level);
   }
-  return pixels;
+  return under / Math.max(1, all);
+}
+
+function rowsIn({ width, height, data }: Gray, box: Box): Gray['data'][] {
+  const within = (place: number, size: number): number =>
+    Math.max(0, Math.min(size, Math.round(place)));
+  const [left, right] = [within(box.left, width), within(box.right, width)];
+  const top = within(box.top, height);
+  return Array.from({ length: within(box.bottom, height) - top }, (_, y) =>
+    data.subarray((top + y) * width + left, (top + y) * width + right),
+  );
 }
 
 export function upsideDown(picture: Gray): Gray {

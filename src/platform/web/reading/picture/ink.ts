@@ -2,7 +2,7 @@ import { median } from '../../../../reader/layout/geometry';
 
 import { brightest, closed, smoothed } from './filters';
 import { emptyGray, type Gray } from './gray';
-import { sample } from './warp';
+import { emptyRow, sampled } from './warp';
 
 /** In an evened picture, a pixel above this is ink. */
 export const INKED = 100;
@@ -22,12 +22,22 @@ export function darknessOf(picture: Gray, strokeRadius: number): Gray {
       return (paper[at] ?? 0) - (data[at] ?? 0);
     }),
   );
-  const darkness = emptyGray(picture.width, picture.height);
-  for (let at = 0; at < data.length; at++) {
-    const ground = paper[at] ?? 0;
-    const depth = ground - (data[at] ?? 0) - 1.5 * grain;
-    if (depth > 0) darkness.data[at] = (255 * depth) / (ground + 8);
-  }
+  return { ...picture, data: depths(data, paper, 1.5 * grain) };
+}
+
+function depths(
+  data: Gray['data'],
+  paper: Gray['data'],
+  floor: number,
+): Gray['data'] {
+  const byGroundAndValue = new Uint8ClampedArray(256 * 256).map((_, pair) => {
+    const ground = pair >> 8;
+    return (255 * (ground - (pair & 255) - floor)) / (ground + 8);
+  });
+  const darkness = new Uint8ClampedArray(data.length);
+  for (let at = 0; at < data.length; at++)
+    darkness[at] =
+      byGroundAndValue[((paper[at] ?? 0) << 8) | (data[at] ?? 0)] ?? 0;
   return darkness;
 }
 
@@ -49,13 +59,14 @@ export function evened(darkness: Gray, tile: number): Gray {
   }
   const strength = brightest(peaks, 1);
   const ink = emptyGray(width, height);
+  const row = emptyRow(Math.ceil(width / 4));
+  row.xs = row.xs.map((_, at) => (4 * at + 1.5) / tile - 0.5);
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const value = data[y * width + x] ?? 0;
-      if (value === 0) continue;
-      ink.data[y * width + x] =
-        (255 * value) / sample(strength, x / tile - 0.5, y / tile - 0.5);
-    }
+    // Strength changes slowly, so one value serves four pixels.
+    row.ys.fill(y / tile - 0.5);
+    const strengths = sampled(strength, row);
+    for (let x = 0, at = y * width; x < width; x++, at++)
+      ink.data[at] = (255 * (data[at] ?? 0)) / (strengths[x >> 2] ?? 1);
   }
   return ink;
 }

@@ -144,7 +144,7 @@ function sharpnessOf(
   const rows = new Uint32Array(4 * size);
   let pairs = 0;
   for (const { x, y } of points) {
-    const row = Math.round((y - slope * x) / (1 + fan * x)) + 2 * size;
+    const row = ((y - slope * x) / (1 + fan * x) + 2 * size + 0.5) | 0;
     const others = rows[row] ?? 0;
     pairs += others;
     rows[row] = others + 1;

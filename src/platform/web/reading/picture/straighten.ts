@@ -3,13 +3,12 @@ import {
   heightOf,
   median,
   padded,
-  shareOf,
   widthOf,
 } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import { findPaper } from './findPaper';
-import { type Gray, pixelsIn, quarterTurned } from './gray';
+import { type Gray, quarterTurned, shareUnder } from './gray';
 import { darknessOf, evened, INKED } from './ink';
 import { chainMarks, findMarks, type Mark } from './marks';
 import { slantedFrame } from './slant';
@@ -83,12 +82,7 @@ function looksLikeLetters(chain: Mark[]): boolean {
 /** The grain of a table top makes marks too, but leaves no clean space between them. */
 export function isOnBarePaper(box: Box, ink: Gray): boolean {
   const margin = Math.max(4, heightOf(box) / 2);
-  return (
-    shareOf(
-      pixelsIn(ink, padded(box, margin, margin)),
-      value => value < INKED / 4,
-    ) > 0.5
-  );
+  return shareUnder(ink, padded(box, margin, margin), INKED / 4) > 0.5;
 }
 
 function isClearOfEdges(box: Box, { width, height }: Gray): boolean {

@@ -5,6 +5,9 @@ export type Point = { x: number; y: number };
 /** Corners, clockwise from the top left. */
 export type Quad = [Point, Point, Point, Point];
 
+/** Points to sample a picture at. Taken a row at a time, no number has to be boxed. */
+type Row = { xs: Float64Array; ys: Float64Array; values: Uint8ClampedArray };
+
 type Perspective = Record<
   'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h',
   number
@@ -46,37 +49,51 @@ export function warped(picture: Gray, quad: Quad, scale: number): Gray {
   const { a, b, c, d, e, f, g, h } = perspectiveOf(
     mapQuad(quad, ({ x, y }) => ({ x: x / factor, y: y / factor })),
   );
+  const row = emptyRow(flat.width);
+  const { xs, ys } = row;
+  const shares = xs.map((_, x) => x / flat.width);
   for (let y = 0; y < flat.height; y++) {
     const v = y / flat.height;
-    for (let x = 0; x < flat.width; x++) {
-      const u = x / flat.width;
+    for (let x = 0; x < shares.length; x++) {
+      const u = shares[x] ?? 0;
       const near = 1 / (g * u + h * v + 1);
-      flat.data[y * flat.width + x] = sample(
-        source,
-        (a * u + b * v + c) * near,
-        (d * u + e * v + f) * near,
-      );
+      xs[x] = (a * u + b * v + c) * near;
+      ys[x] = (d * u + e * v + f) * near;
     }
+    flat.data.set(sampled(source, row), y * flat.width);
   }
   return flat;
 }
 
-/** The value between pixels. Past the picture's edge, that of the edge. */
-export function sample(
+export function emptyRow(length: number): Row {
+  return {
+    xs: new Float64Array(length),
+    ys: new Float64Array(length),
+    values: new Uint8ClampedArray(length),
+  };
+}
+
+/** Fills in the values between pixels. Past the picture's edge, they are those of the edge. */
+export function sampled(
   { width, height, data }: Gray,
-  atX: number,
-  atY: number,
-): number {
-  const x = atX < 0 ? 0 : atX > width - 1.001 ? width - 1.001 : atX;
-  const y = atY < 0 ? 0 : atY > height - 1.001 ? height - 1.001 : atY;
-  const across = x - (x | 0);
-  const down = y - (y | 0);
-  const at = (y | 0) * width + (x | 0);
-  const above = (data[at] ?? 0) * (1 - across) + (data[at + 1] ?? 0) * across;
-  const below =
-    (data[at + width] ?? 0) * (1 - across) +
-    (data[at + width + 1] ?? 0) * across;
-  return above * (1 - down) + below * down;
+  { xs, ys, values }: Row,
+): Row['values'] {
+  const [lastX, lastY] = [width - 1.001, height - 1.001];
+  for (let index = 0; index < values.length; index++) {
+    const atX = xs[index] ?? 0;
+    const atY = ys[index] ?? 0;
+    const x = atX < 0 ? 0 : atX > lastX ? lastX : atX;
+    const y = atY < 0 ? 0 : atY > lastY ? lastY : atY;
+    const across = x - (x | 0);
+    const down = y - (y | 0);
+    const at = (y | 0) * width + (x | 0);
+    const above = (data[at] ?? 0) * (1 - across) + (data[at + 1] ?? 0) * across;
+    const below =
+      (data[at + width] ?? 0) * (1 - across) +
+      (data[at + width + 1] ?? 0) * across;
+    values[index] = above * (1 - down) + below * down;
+  }
+  return values;
 }
 
 /** The projective map from the unit square onto the quad. */

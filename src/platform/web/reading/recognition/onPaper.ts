@@ -5,7 +5,6 @@ import {
   overlapX,
   overlapY,
   padded,
-  shareOf,
 } from '../../../../reader/layout/geometry';
 import { isDoubtful } from '../../../../reader/layout/sourceLine';
 import type {
@@ -13,7 +12,7 @@ import type {
   RecognizedPage,
   Word,
 } from '../../../../types/recognition.type';
-import { type Gray, pixelsIn } from '../picture/gray';
+import { type Gray, shareUnder } from '../picture/gray';
 import { INKED } from '../picture/ink';
 import { LINE } from '../picture/straighten';
 
@@ -42,10 +41,7 @@ export function onPaper(
   const endsRow = (box: Box): boolean =>
     Math.min(box.left, width - box.right) > LINE &&
     spelt.some(line => areLevel(line, box)) &&
-    shareOf(
-      pixelsIn(ink, padded(box, 1.5 * LINE, 0)),
-      value => value < INKED / 2,
-    ) > 0.8;
+    shareUnder(ink, padded(box, 1.5 * LINE, 0), INKED / 2) > 0.8;
   const isKept = (box: Box): boolean =>
     Math.min(box.top, height - box.bottom) > LINE / 2 &&
     (isAmongPrint(box) || endsRow(box));

@@ -12,6 +12,7 @@ import { findStrips, type Strip } from '../picture/strips';
 import type { Engines } from './engine';
 import { onPaper } from './onPaper';
 import { AS_IT_IS, readStrip } from './readStrip';
+import { withWeakPrintDoubted } from './weakPrint';
 
 type Sheet = { ink: Gray; rules: Box[]; strips: Strip[] };
 
@@ -28,7 +29,8 @@ export async function recognizePhoto(
   const lines = await Promise.all(
     strips.map(strip => readStrip(strip, ink, engines)),
   );
-  return onPaper(lines, rules, ink);
+  const page = onPaper(lines, rules, ink);
+  return { ...page, words: withWeakPrintDoubted(page.words) };
 }
 
 function prepared(photo: Gray): Sheet {

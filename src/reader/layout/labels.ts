@@ -51,6 +51,13 @@ export function isLabel(text: Text): boolean {
   return isHeading(text) || namesTime(text) || namesOption(text);
 }
 
+/** As against a page's header or footer. */
+export function speaksOfPlan(text: Text): boolean {
+  return (
+    isLabel(text) || namesFood(text) || opensWith(text, 'weekWord', 'section')
+  );
+}
+
 /** Whether cells side by side are the names of several days, meals or options, and no more. */
 export function areTitles(cells: Text[]): boolean {
   const bare = cells.filter(

@@ -245,3 +245,50 @@ test('loses no food, however the page is laid out', () => {
     { seed: 1, numRuns: 1000 },
   );
 });
+
+describe('a table that runs over a page', () => {
+  const FIRST = `
+    ┼───────┼───────────────┼───────────────┼
+    │       │ Pazartesi     │ Salı          │
+    ┼───────┼───────────────┼───────────────┼
+    │ Sabah │ 1 yumurta     │ 30 g peynir   │
+    ┼───────┼───────────────┼───────────────┼
+    Sayfa 1`;
+  const readAfterFirst = (drawing: string) =>
+    layOut(drawnPage(FIRST), drawnPage(drawing)).map(({ text }) => text);
+
+  test('keeps its columns’ days, and mends a row that was cut in two', () => {
+    expect(
+      readAfterFirst(`
+    ┼───────┼───────────────┼───────────────┼
+    │       │ 5 zeytin      │ 2 ceviz       │
+    ┼───────┼───────────────┼───────────────┼
+    │ Öğle  │ 90 g tavuk    │ 120 g balık   │
+    ┼───────┼───────────────┼───────────────┼`).join(', '),
+    ).toBe(
+      'Sayfa 1, Pazartesi, Sabah, 1 yumurta, 5 zeytin, Öğle, 90 g tavuk, ' +
+        'Salı, Sabah, 30 g peynir, 2 ceviz, Öğle, 120 g balık',
+    );
+  });
+
+  test('takes in a last row that stands alone on its page', () => {
+    expect(
+      readAfterFirst(`
+    ┼───────┼───────────────┼───────────────┼
+    │ Öğle  │ 90 g tavuk    │ 120 g balık   │
+    ┼───────┼───────────────┼───────────────┼`).slice(4, 7),
+    ).toEqual(['Öğle', '90 g tavuk', 'Salı']);
+  });
+
+  test('ends where the next page has a heading of its own', () => {
+    expect(
+      readAfterFirst(`
+    Çarşamba
+    ┼───────┼───────────────┼───────────────┼
+    │ Öğle  │ Tavuk         │ 90 g          │
+    ┼───────┼───────────────┼───────────────┼
+    │ Akşam │ Balık         │ 120 g         │
+    ┼───────┼───────────────┼───────────────┼`).slice(-3),
+    ).toEqual(['Çarşamba', 'Öğle\tTavuk\t90 g', 'Akşam\tBalık\t120 g']);
+  });
+});

@@ -4,6 +4,7 @@ import type { RecognizedPage } from '../../types/recognition.type';
 import { flowLines, type Setting } from './flow';
 import { boundsOf, centreY, heightOf, isUpright, quantile } from './geometry';
 import { levelled } from './level';
+import { type Block, rejoined } from './pageBreaks';
 import { findPhrases, type Phrase } from './phrases';
 import { findRuledTables, type RuledTable } from './ruled';
 import { type Line, toSourceLine } from './sourceLine';
@@ -12,12 +13,29 @@ import { tableLines } from './table';
 // Word processors draw bullets from the private use area.
 const BULLET = /^[.•·●○◦▪■□☐✓✔➢►\uE000-\uF8FF]$/;
 
-/** A page's words as lines in reading order. */
-export function layOut({
-  width,
-  words,
-  rules = [],
-}: RecognizedPage): SourceLine[] {
+type Sheet = { blocks: Block[]; after: Line[] };
+
+/** The words of some pages as lines in reading order. */
+export function layOut(...pages: RecognizedPage[]): SourceLine[] {
+  let loose: Line[] = [];
+  const blocks = pages.map(sheetOf).flatMap(sheet => {
+    const own = sheet.blocks.map(block => ({
+      ...block,
+      before: [...loose.splice(0), ...block.before],
+    }));
+    loose = [...loose, ...sheet.after];
+    return own;
+  });
+  return [
+    ...rejoined(blocks).flatMap(({ before, table }) => [
+      ...before,
+      ...tableLines(table),
+    ]),
+    ...loose,
+  ].map(toSourceLine);
+}
+
+function sheetOf({ width, words, rules = [] }: RecognizedPage): Sheet {
   const printed = words.filter(({ text }) => text.trim() && !BULLET.test(text));
   const textHeight = Math.max(
     1,
@@ -34,24 +52,28 @@ export function layOut({
     textHeight,
     margin: Math.max(right, width - left),
     rules: rules.filter(rule => !isUpright(rule)),
-  }).map(toSourceLine);
+  });
 }
 
 function aroundTables(
   phrases: Phrase[],
   tables: RuledTable[],
   setting: Setting,
-): Line[] {
+): Sheet {
   const framed = new Set(tables.flatMap(table => table.phrases));
   let loose = phrases.filter(phrase => !framed.has(phrase));
-  const lines = tables.flatMap(({ box, table }) => {
+  const blocks = tables.map(({ box, table }, index) => {
     const before = loose.filter(
       phrase =>
         centreY(phrase.box) <
         (phrase.box.right < box.left ? box.bottom : box.top),
     );
     loose = loose.filter(phrase => !before.includes(phrase));
-    return [...flowLines(before, setting), ...tableLines(table)];
+    return {
+      before: flowLines(before, setting),
+      table,
+      opensPage: index === 0,
+    };
   });
-  return [...lines, ...flowLines(loose, setting)];
+  return { blocks, after: flowLines(loose, setting) };
 }

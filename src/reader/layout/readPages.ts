@@ -1,12 +1,11 @@
 import { LIMITS } from '../../../core/limits';
-import type { SourceLine } from '../../types/parsedList.type';
 import type {
   PageFile,
   PageProblem,
   ReadOptions,
   ReadResult,
 } from '../../types/reading.type';
-import type { OpenedFile } from '../../types/recognition.type';
+import type { OpenedFile, RecognizedPage } from '../../types/recognition.type';
 import { readLines } from '../readList';
 
 import { faultOf, ModelMissingError, PageError } from './failures';
@@ -26,7 +25,7 @@ export async function readPages(
   { signal, onProgress }: ReadOptions,
 ): Promise<ReadResult> {
   const entries: Entry[] = [];
-  const read: SourceLine[][] = [];
+  const read: RecognizedPage[] = [];
   const problems: PageProblem[] = [];
 
   async function attempt(
@@ -62,14 +61,14 @@ export async function readPages(
           });
           const recognized = await opened.recognize(index);
           checkLegible(recognized);
-          read.push(layOut(recognized));
+          read.push(recognized);
         });
       }
     }
     stopIfAborted(signal);
     return {
       kind: 'Read',
-      list: readLines(read.flat()),
+      list: readLines(layOut(...read)),
       pages: read.length,
       problems,
     };

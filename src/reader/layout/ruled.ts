@@ -52,8 +52,12 @@ function holdsWholeMeals(table: Table): boolean {
       lines.filter(line => !isLabel(line)).length > 1
     );
   };
+  // A long table may leave just one row for its last page.
+  const [, ...others] = table[0] ?? [];
+  const isRowOfFoods =
+    others.length > 1 && !others.some(({ phrases }) => phrases.some(isHeading));
   return (
-    table.length === 1 ||
+    (table.length === 1 && !isRowOfFoods) ||
     table.flat().filter(isMeal).length > table.flat().length / 3
   );
 }

@@ -124,7 +124,7 @@ function heading(cells: Cell[]): Line[] {
   return words.length > 0 ? [[words]] : [];
 }
 
-const whole = (cell: Cell): Phrase => asOne(cell.phrases);
-const isFilled = (cell: Cell): boolean => cell.phrases.length > 0;
+export const whole = (cell: Cell): Phrase => asOne(cell.phrases);
+export const isFilled = (cell: Cell): boolean => cell.phrases.length > 0;
 const asRow = (row: Cell[]): Line => row.map(cell => whole(cell).words);
 const cellLines = (cell: Cell): Line[] => unwrapped(cell.phrases, cell.margin);

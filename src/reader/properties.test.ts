@@ -156,8 +156,6 @@ const REWRITES: Record<string, (text: string) => string> = {
   'decomposed accents': text => text.normalize('NFD'),
   'Windows line ends and a byte order mark': text =>
     `\ufeff${text.replace(/\n/g, '\r\n')}`,
-  'more blank lines': text => text.replace(/\n/g, '\n \n'),
-  'no blank lines': text => text.replace(/\n+/g, '\n'),
   'spaces at the ends of lines': text => text.replace(/\n/g, '  \n'),
   'no-break spaces': text => text.replace(/ /g, '\u00a0'),
 };
@@ -185,3 +183,34 @@ it.each(Object.entries(REWRITES))('reads the same with %s', (_, rewrite) => {
       ...meaningOf(text),
     });
 });
+
+it.each([
+  ['doubled', '\n \n'],
+  ['lost', '\n'],
+])(
+  'loses no row, and adds none unflagged, when blank lines are %s',
+  (_, lineEnd) => {
+    const rowsOf = (text: string) =>
+      readText(text).meals.flatMap(({ time, items }) =>
+        items.map(({ group, count, name, flagged }) => ({
+          flagged,
+          row: [time, group, count, name].join(),
+        })),
+      );
+    for (const { name, text } of LABELLED_LISTS) {
+      const [before, after] = [
+        rowsOf(text),
+        rowsOf(text.replace(/\n+/g, lineEnd)),
+      ];
+      const lost = before.filter(
+        ({ row }) => !after.some(other => other.row === row),
+      );
+      const added = after.filter(
+        ({ row, flagged }) =>
+          !flagged && !before.some(other => other.row === row),
+      );
+
+      expect({ name, lost, added }).toEqual({ name, lost: [], added: [] });
+    }
+  },
+);

@@ -2,7 +2,7 @@ import type { PortionSize } from '../../core/schemas/basics.schema';
 import type { ParsedList, SourceLine } from '../types/parsedList.type';
 
 import { cleanLines } from './lines/cleanLines';
-import { withLabelsNumbered } from './lines/labels';
+import { withLabelsSettled } from './lines/labels';
 import { withGroupsSpelled, withSlashesSettled } from './lines/legend';
 import { withMealsFirst } from './lines/mealsLast';
 import { rewrap } from './lines/rewrap';
@@ -10,10 +10,11 @@ import { splitAtMeals } from './lines/splitAtMeals';
 import { withRowsWhole } from './lines/spreadsheets';
 import { unfoldTables } from './lines/tables';
 import {
+  dailyTotals,
+  isMention,
   isPlan,
   limitsOf,
   withTotalsChecked,
-  dailyTotals,
 } from './meals/checks';
 import { finishMeals } from './meals/finish';
 import { inOrderOfDay } from './meals/order';
@@ -33,7 +34,7 @@ export function readLines(
   const lines = withMealsFirst(rewrap(unfoldTables(written)));
   const outline = outlineOf(
     withSlashesSettled(withGroupsSpelled(lines))
-      .map(withLabelsNumbered)
+      .map(withLabelsSettled)
       .flatMap(splitAtMeals),
   );
   const privacy = privacyOf(outline.header);
@@ -43,13 +44,7 @@ export function readLines(
     privacy,
   );
 
-  // One sentence that names a meal and a food is an article's, or a recipe's.
-  const isMention =
-    meals.length === 1 &&
-    outline.sections.every(
-      ({ heading }) => heading.form === 'prose' || heading.form === 'guess',
-    );
-  if (isMention || !isPlan(meals))
+  if ((meals.length === 1 && isMention(outline)) || !isPlan(meals))
     return { meals: [], dayLimits: {}, leftOut: [] };
   const totals = dailyTotals(outline.totals, meals);
   return {

@@ -1,6 +1,6 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { holdsAmount } from '../counts/amounts';
-import { cutBefore, upTo, onFrom } from '../runs';
+import { cutBefore, onFrom, upTo } from '../runs';
 import { MEAL_NAMES } from '../vocabulary/calendar';
 import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 

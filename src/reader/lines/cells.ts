@@ -1,12 +1,13 @@
 import { holdsAmount } from '../counts/amounts';
 import { has, is, isMark, namesCountedFood, only } from '../words/terms';
-import { type Span } from '../words/tokens';
+import type { Span } from '../words/tokens';
 
 import {
   cutOut,
   type Line,
   lineOf,
   lineSaying,
+  onceEach,
   outsideBrackets,
   wordsIn,
 } from './line';
@@ -55,7 +56,7 @@ export function isRuled({ text }: Line): boolean {
   return /[\t|│]|;.*;/.test(text);
 }
 
-export function cellsOf(line: Line): Cell[] {
+function splitRow(line: Line): Cell[] {
   const { text } = line;
   if (text.length > LONGEST_ROW) return [{ ...NO_CELL, ...line }];
   if (text.includes('\t')) return split(line, /\t/g);
@@ -72,6 +73,8 @@ export function cellsOf(line: Line): Cell[] {
     );
   return isRuled(line) ? split(line, /;/g) : split(line, /\s{2,}/g, from, to);
 }
+
+export const cellsOf = onceEach(splitRow);
 
 /** A header whose cells are only a space apart: each meal, group or total starts one. */
 export function headerWordsOf(line: Line): Cell[] {

@@ -52,7 +52,7 @@ function labelsOf(lines: SourceLine[]): (Stamp | null)[] {
   });
   const isName = (speaker: string): boolean =>
     !has(
-      lineSaying(speaker).terms,
+      lineSaying(speaker).terms.filter(term => !term.doubtful),
       'day',
       'dayWord',
       'food',

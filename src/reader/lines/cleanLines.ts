@@ -7,7 +7,7 @@ import { cutOut, type Line, lineOf } from './line';
 const MARGIN = /^[^\d|\t]{0,2} {0,3}\|(?=[^|]*$)/;
 const BULLET =
   /^[ \u00a0]{0,12}(?:[*+>•·●▪–—-]{1,3}(?! ?\t| *$)|[oevy«»©®¢](?= {1,3}\d)|\(\d\d?\)(?= ))/i;
-const DASHED_NUMBER = /^\s{0,12}(\d\d?)( ?)-( ?)(\d*)/;
+const DASHED_NUMBER = /^[\s\u200b]{0,24}(\d\d?)( ?)-( ?)(\d*)/;
 
 /** "S A B A H", "12 : 30" and "1 , 5". */
 const SPACED_OUT =
@@ -15,16 +15,28 @@ const SPACED_OUT =
 
 /** What is left of a form's dotted line, on each side of what was filled in: "..2..". */
 const FORM_DOTS = /(?<!\.)\.\.(?=\d)|(?<=\d)\.\.(?!\.)/g;
+/** Markdown's and a chat's marks, and what is left of a web page's. */
+const EMPHASIS = /\*{2,3}|(?<=:)\*|^#{1,6}(?= )|<\/?[a-z]{1,6}>/gi;
 const SECONDS = /(?<=\d:\d\d):00(?![\d\]])/g;
 const HOUR_SIGN = /(?<=\b[012]?\d)h(?=[0-5][05]\b)/gi;
 const SHORT_FOR_SAAT = /(?<=[ (])s[.:](?=\d\d[:.]\d\d)/gi;
 const NUMBER_SIGN =
   /(?<=(?:snack|meal|opt[iİ]on|day|men[uü]|[uü]n|se[cç]enek) ?)#/gi;
 
+const INDENT_OF_NUMBER = /^[ \t]{1,24}(?=\d\d?[.)-][ \t][^\t]*$)/;
+
+/** Every character keeps its place, so that the doubts still point at the same ones. */
+function blanked(text: string): string {
+  return '\u200b'.repeat(text.length);
+}
+
 function closeUp(line: SourceLine): SourceLine {
   const text = line.text
     .replace(/[\u00a0\u2000-\u200a\u202f\ufeff]/g, ' ')
-    .replace(SECONDS, '\u200b'.repeat(3))
+    .replace(SECONDS, blanked)
+    .replace(/<br ?\/?>/gi, tag => ' + '.padEnd(tag.length, '\u200b'))
+    .replace(EMPHASIS, blanked)
+    .replace(INDENT_OF_NUMBER, blanked)
     .replace(HOUR_SIGN, ':')
     .replace(SHORT_FOR_SAAT, ' \u200b')
     .replace(FORM_DOTS, ' \u200b')

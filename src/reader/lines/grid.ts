@@ -1,4 +1,4 @@
-import { listsFood } from '../counts/amounts';
+import { sumOf } from '../../../core/helpers/decimal.helper';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { groupNamedBy, has, namesCountedFood, only } from '../words/terms';
@@ -8,65 +8,23 @@ import {
   type Cell,
   cellsOf,
   headerWordsOf,
-  isBlank,
   isRuled,
   isTime,
-  isValue,
+  MOST_COLUMNS,
+  namesDay,
   namesGroup,
   namesMeal,
   namesTotal,
   NO_CELL,
   rowWordsOf,
-  MOST_COLUMNS,
   type Unfolded,
 } from './cells';
 import { linesOf } from './gridLines';
+import { rowsUnder } from './gridRows';
 import { joinUp, type Line, lineOf, outsideBrackets } from './line';
 
 const MOST_ROWS = 100;
 const SAMPLE_ROWS = 5;
-
-function cellsIn(line: Line, split: Cell[], isSpaced: boolean): Cell[] {
-  const isOneValue = (cell: Cell): boolean =>
-    (isValue(cell) || split.length > 2) &&
-    (only(cell.terms, 'number').length < 2 || has(cell.terms, 'unit'));
-  return isRuled(line) ||
-    (isSpaced && split.length > 1 && split.slice(1).every(isOneValue))
-    ? split
-    : rowWordsOf(line);
-}
-
-/** A line's cells under the header's. If they can't be lined up, they are flagged. */
-function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
-  const split = cellsOf(line);
-  const written = cellsIn(line, split, isSpaced);
-  const [first = NO_CELL, second = NO_CELL, ...others] = written;
-  const hasLabel =
-    isBlank(first) || written.length === header.length
-      ? written.length >= header.length
-      : !isValue(first) ||
-        namesGroup(first) ||
-        namesMeal(first) ||
-        (isTime(first) && !isTime(second));
-  const ownsTime = written.length === header.length + 1 && isTime(second);
-  const cells = ownsTime
-    ? [{ ...first, ...lineOf(joinUp([first, second], ' ')) }, ...others]
-    : hasLabel
-      ? written
-      : [NO_CELL, ...written];
-  if (
-    cells.length === header.length ||
-    (isRuled(line) && cells.slice(header.length).every(isBlank))
-  )
-    return cells;
-  const aligned =
-    isSpaced && split.length > 1 && !isRuled(line)
-      ? alignUnder(header.slice(1), cells.slice(1))
-      : null;
-  return aligned
-    ? [cells[0] ?? NO_CELL, ...aligned]
-    : cells.map(cell => ({ ...cell, flag: 'unclearPlace' }));
-}
 
 /** "Sabah ara öğünü" is one meal's heading, and "Sabah Öğle Akşam" a grid's. */
 function headsMeals(
@@ -101,31 +59,10 @@ function mayHeadMeals({ terms }: Line): boolean {
   const times = terms.filter(term => /^\d\d?[:.]\d\d$/.test(term.text));
   return (
     (only(terms, 'meal').length > 1 || times.length > 2) &&
-    !namesCountedFood(terms)
-  );
-}
-
-function isGridRow(
-  [label = NO_CELL, ...values]: Cell[],
-  line: Line,
-  groupsAcross: boolean,
-): boolean {
-  const isKnown = groupsAcross
-    ? namesMeal(label) || isTime(label)
-    : namesGroup(label);
-  const holdsValues =
-    values.length > 0 && values.filter(isValue).length * 2 >= values.length;
-  if (isKnown)
-    return (
-      (holdsValues && !values.every(isTime)) ||
-      (isRuled(line) && values.length > 1)
-    );
-  return (
-    holdsValues &&
-    !label.flag &&
-    values.length > 1 &&
-    !listsFood(label.terms) &&
-    !values.some(cell => has(cell.terms, 'food'))
+    // Protein and fat may head columns of nutrients.
+    !namesCountedFood(
+      terms.filter(term => !/^(protein|yag|fat)$/.test(term.text)),
+    )
   );
 }
 
@@ -142,7 +79,12 @@ function withLabelsFirst(
   const [column = 0] = sample
     .map(cells => under(cells, lines[0] as Line).findIndex(isLabel))
     .filter(found => found >= 0);
-  if (column === 0 || header.length < 3) return lines;
+  if (
+    column === 0 ||
+    header.length < 3 ||
+    sample.some(([label = NO_CELL]) => namesDay(label))
+  )
+    return lines;
   return upTo(lines, line => cellsOf(line).length < 2).map(line => {
     const cells = under(cellsOf(line), line);
     const moved = [
@@ -153,41 +95,25 @@ function withLabelsFirst(
   });
 }
 
-/** One line that is no row, such as a subtitle, doesn't end a grid whose rows go on below it. */
-function rowsUnder(
-  header: Cell[],
-  lines: Line[],
-  isSpaced: boolean,
-  groupsAcross: boolean,
-): Cell[][] {
-  const rowOf = (line: Line | undefined): Cell[] | null => {
-    const row = line && fit(header, line, isSpaced);
-    return row && isGridRow(row, line, groupsAcross) ? row : null;
-  };
-  const rows: Cell[][] = [];
-  for (const [at, line] of lines.entries()) {
-    const row = rowOf(line);
-    const isSubtitle = (): boolean => {
-      const [label] = rowOf(lines[at + 1]) ?? [];
-      return (
-        !!label &&
-        !label.flag &&
-        !has(line.terms, 'number', 'day', 'total', 'daily') &&
-        (rows.length === 0 || !has(line.terms, 'meal')) &&
-        cellsOf(lines[at + 1] as Line).length === header.length &&
-        !rows.some(([above]) => above?.terms[0]?.text === label.terms[0]?.text)
-      );
-    };
-    if (!row && !isSubtitle()) break;
-    rows.push(row ?? []);
-  }
-  return rows;
+/** Words only a space apart may hide a heading. A first count that sums up the others shows where. */
+function withUnnamedColumn(
+  [corner = NO_CELL, ...named]: Cell[],
+  row: Line,
+): Cell[] {
+  const [first, ...others] = only(row.terms, 'number');
+  const hasTotal =
+    rowWordsOf(row).length === named.length + 2 &&
+    first?.value === sumOf(others, ({ value }) => value);
+  return hasTotal ? [corner, NO_CELL, ...named] : [corner, ...named];
 }
 
 /** Reads a grid of groups by meals, in either direction, if one starts at this line. */
 export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   const groupsAcross = headsGroups(lines[at] as Line);
   if (!groupsAcross && !mayHeadMeals(lines[at] as Line)) return null;
+  const mayBeRow = ({ terms }: Line): boolean =>
+    groupsAcross ? has(terms, 'number') : terms.some(groupNamedBy);
+  if (!lines.slice(at + 1, at + SAMPLE_ROWS).some(mayBeRow)) return null;
   const [first = NO_CELL, second = NO_CELL, ...others] = lines.slice(
     at,
     at + MOST_ROWS,
@@ -208,9 +134,12 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
     return null;
   const [corner = NO_CELL] = cells;
   const lacksCorner = groupsAcross
-    ? namesGroup(corner)
+    ? namesGroup(corner) && !corner.terms[0]?.doubtful
     : namesMeal(corner) || isTime(corner) || (!isSpaced && namesTotal(corner));
-  const header = lacksCorner ? [NO_CELL, ...cells] : cells;
+  const named = lacksCorner ? [NO_CELL, ...cells] : cells;
+  const header = isSpaced
+    ? named
+    : withUnnamedColumn(named, below[0] ?? NO_CELL);
 
   const rows = rowsUnder(header, below, isSpaced, groupsAcross);
   const table = [header, ...rows];

@@ -7,12 +7,12 @@ import {
   isBlank,
   isTime,
   isValue,
+  namesDay,
   namesGroup,
   namesMeal,
   namesTotal,
   NO_CELL,
   numbersRows,
-  namesDay,
 } from './cells';
 import { joinUp, type Line, lineOf, lineSaying, outsideBrackets } from './line';
 
@@ -146,15 +146,44 @@ function cellLines(
   ];
 }
 
+/** The column that sums up the meals in every row, whatever its heading; else the one headed "Toplam". */
+function totalColumnOf(
+  header: Cell[],
+  rows: Cell[][],
+  meals: MealColumn[],
+): number {
+  const groups = rows.filter(([label = NO_CELL]) => namesGroup(label));
+  const countAt = (row: Cell[], column: number): number =>
+    valueIn(row[column] ?? NO_CELL)?.count ?? 0;
+  const sumsUp = (cell: Cell, at: number): boolean =>
+    at > 0 &&
+    groups.length > 2 &&
+    meals.length > 2 &&
+    !namesMeal(cell) &&
+    !isTime(cell) &&
+    groups.every(
+      row =>
+        countAt(row, at) ===
+        sumOf(meals, ({ column }) =>
+          column === at ? 0 : countAt(row, column),
+        ),
+    );
+  const found = header.findIndex(sumsUp);
+  return found > 0
+    ? found
+    : header.findIndex(
+        (cell, at) =>
+          at > 0 && (namesTotal(cell) || (meals.length === 0 && isBlank(cell))),
+      );
+}
+
 /** The lines of a grid that has a column for each meal and a row for each group. Totals are checked. */
 export function linesOf([header = [], ...rows]: Cell[][]): Line[] {
-  const meals = header.flatMap((_, column) =>
+  const columns = header.flatMap((_, column) =>
     column > 0 ? mealAt(column, header, rows) : [],
   );
-  const totalColumn = header.findIndex(
-    (cell, column) =>
-      column > 0 && (namesTotal(cell) || (meals.length === 0 && isBlank(cell))),
-  );
+  const totalColumn = totalColumnOf(header, rows, columns);
+  const meals = columns.filter(({ column }) => column !== totalColumn);
   const groups = rows
     .filter(row => namesGroup(row[0] ?? NO_CELL) || isUnreadGroup(row, meals))
     .map(row => {

@@ -1,4 +1,5 @@
 import { fold } from '../../../core/helpers/text.helper';
+import { cutBefore } from '../runs';
 import { MEAL_INITIALS } from '../vocabulary/calendar';
 
 import { type Line, lineSaying } from './line';
@@ -27,9 +28,12 @@ function spelled(line: Line, letter: RegExp, meals: string[]): Line {
 
 /** "S, Ö, A" or "B, L, D": across the top of a grid, or each at the start of its line. */
 export function withInitialsSpelled(lines: Line[]): Line[] {
-  const down = mealsFor(
-    lines.flatMap(({ text }) => LABEL.exec(text)?.[0] ?? []),
-  );
+  const labels = lines.flatMap(({ text }) => LABEL.exec(text)?.[0] ?? []);
+  const days = cutBefore(
+    labels,
+    (label, at) => at > 0 && label === labels[0],
+  ).map(mealsFor);
+  const down = days.every(Boolean) && days.flatMap(meals => meals ?? []);
   return lines.map(line => {
     if (down && LABEL.test(line.text)) return spelled(line, LABEL, down);
     const across =

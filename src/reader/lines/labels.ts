@@ -9,7 +9,10 @@ const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii'];
 function numberAt(terms: Term[], at: number): number {
   const [term, mark] = [terms[at], terms[at + 1]];
   if (!is(term, 'unknown', 'unit')) return 0;
-  const isSetOff = is(mark, 'stop', 'dash', 'colon');
+  // The dot of "d." has gone, as if it cut "değişim" short.
+  const isSetOff =
+    is(mark, 'stop', 'dash', 'colon') ||
+    (is(term, 'unit') && is(mark, 'number'));
   const next = isSetOff ? terms[at + 2] : mark;
   if (ROMAN.includes(term.text) && is(next, 'dayWord', 'weekWord', 'meal'))
     return ROMAN.indexOf(term.text) + 1;
@@ -44,11 +47,29 @@ function withoutRange(term: Term, at: number, terms: Term[]): Term[] {
     : [term];
 }
 
-export function withLabelsNumbered(line: Line): Line {
+/** The kind that a term takes from its neighbours. */
+function kindAt(terms: Term[], at: number): 'comma' | 'dayWord' | null {
+  const term = terms[at];
+  // "1. günün aynısı", as against "günün çorbası".
+  if (term?.text === 'gunun' && is(terms[at - 1], 'ordinal', 'stop'))
+    return 'dayWord';
+  // In "Sebze: 2   Yağ: -", the gap parts two fields.
+  return is(term, 'cell') &&
+    is(terms[at - 2], 'colon') &&
+    is(terms[at + 1], 'food') &&
+    is(terms[at + 2], 'colon')
+    ? 'comma'
+    : null;
+}
+
+/** Settles the terms that label a line's parts, and mean something else on their own. */
+export function withLabelsSettled(line: Line): Line {
+  if (line.terms.length < 2) return line;
   const numbers = line.terms.map((_, at) => numberAt(line.terms, at));
   const terms = line.terms.flatMap((term, at): Term[] => {
-    const value = numbers[at];
+    const [value, kind] = [numbers[at], kindAt(line.terms, at)];
     if (value) return [{ ...term, kind: 'ordinal', value }];
+    if (kind) return [{ ...term, kind }];
     return numbers[at - 1] && isMark(term)
       ? []
       : withoutRange(term, at, line.terms);

@@ -1,7 +1,7 @@
 import type { FlagReason } from '../../../core/schemas/list.schema';
 import type { SourceLine } from '../../types/parsedList.type';
 import { readTerms } from '../words/readTerms';
-import { type Term, is, isMark } from '../words/terms';
+import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
 /** The terms of a line, or some of them. Their places count from the start of `text`. */
 export type Line = SourceLine & {
@@ -16,6 +16,24 @@ export type Line = SourceLine & {
   flag: FlagReason | null;
 };
 
+/** In "Değişim sayısı", the second word is no misspelt "kayısı". */
+function withoutGuessesInTitle(terms: Term[]): Term[] {
+  const isGuess = (term: Term): boolean =>
+    term.doubtful && term.kind === 'food' && !groupNamedBy(term);
+  const isTitle =
+    terms.some(isGuess) &&
+    !has(terms, 'colon', 'comma') &&
+    only(terms, 'number').every(({ text }) => /[:.]\d\d$/.test(text)) &&
+    terms.some(
+      term =>
+        is(term, 'meal', 'day', 'column', 'total', 'daily') ||
+        (is(term, 'unit') && term.unit === 'exchange'),
+    );
+  return isTitle
+    ? terms.map(term => (isGuess(term) ? { ...term, kind: 'unknown' } : term))
+    : terms;
+}
+
 export function lineOf(
   { text, doubts }: SourceLine,
   more?: Partial<Line>,
@@ -23,7 +41,7 @@ export function lineOf(
   return {
     text,
     doubts,
-    terms: readTerms({ text, doubts }),
+    terms: withoutGuessesInTitle(readTerms({ text, doubts })),
     source: text,
     isRemark: false,
     followsGap: false,
@@ -80,4 +98,14 @@ export function outsideBrackets(terms: Term[]): Term[] {
     );
     return depth === 0 && !wasInside;
   });
+}
+
+/** For what several stages ask of the same line. */
+export function onceEach<T>(read: (line: Line) => T): (line: Line) => T {
+  const known = new WeakMap<Line, { result: T }>();
+  return line => {
+    const entry = known.get(line) ?? { result: read(line) };
+    known.set(line, entry);
+    return entry.result;
+  };
 }

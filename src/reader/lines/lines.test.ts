@@ -83,3 +83,56 @@ it.each([
 ])('reads through %s', (_, text) => {
   expect(outline(readText(text))).toEqual(['Sabah: bread 2, meat 1, fat 1']);
 });
+
+it.each([
+  [
+    'a grid with its labels in a later column',
+    'No,Grup,Sabah,Akşam\n1,Ekmek,2,\n2,Et,1,3',
+  ],
+  [
+    'a grid with columns of nutrients',
+    'Besin\tProtein\tYağ\tSabah\tAkşam\nEkmek (25 g)\t4\t0\t2\t\nEt (30 g)\t24\t20\t1\t3',
+  ],
+  [
+    'a table that names the meal last',
+    'Besin;Miktar;Kalori;Öğün\nEkmek;2 dilim;136;Sabah\nYumurta;1 adet;69;Sabah\nTavuk;90 g;207;Akşam',
+  ],
+  [
+    'a table with a column of examples',
+    'Öğün\tDeğişim\tÖrnek\nSabah\t2 ekmek + 1 et\t2 dilim ekmek + 1 yumurta\nAkşam\t3 et\t',
+  ],
+  ['cells with line breaks', 'Öğün\tMenü\nSabah\t"2 ekmek\n1 et"\nAkşam\t3 et'],
+  [
+    'a list that goes group by group',
+    'EKMEK GRUBU\nSabah: 2 değişim\nET GRUBU\nSabah 1, Akşam 3',
+  ],
+  ['meals named after their foods', '2 ekmek, 1 et (Sabah)\n3 et - Akşam'],
+  ['one paragraph with an opening', 'Diyet: Sabah 2 ekmek, 1 et / Akşam 3 et'],
+  [
+    'Markdown',
+    '### Sabah\n- **Ekmek:** 2\n- **Et:** 1\n### Akşam\n- **Et:** 3',
+  ],
+  [
+    'a chat with only names',
+    'Abla: Sabah 2 ekmek 1 et\nAbla: Akşam 3 et\nKardeş: 2 ekmek aldım',
+  ],
+])('reads %s', (_, text) => {
+  expect(outline(readText(text))).toEqual([
+    'Sabah: bread 2, meat 1',
+    'Akşam: meat 3',
+  ]);
+});
+
+it('takes the column that sums up the meals for the totals, whatever its heading', () => {
+  expect(
+    readText(
+      'Grup\tSayı\tS\tÖ\tA\nEt\t6\t1\t3\t2\nSüt\t2\t1\t\t1\nYağ\t3\t1\t1\t1',
+    ).dayLimits,
+  ).toEqual({ meat: 6, milk: 2, fat: 3 });
+});
+
+it('reads a column of alternatives as options', () => {
+  expect(
+    outline(readText('Öğün\tBesin\tAlternatif\nSabah\t1 yumurta\t60 g peynir')),
+  ).toEqual(['Sabah: meat 1 | meat 2']);
+});

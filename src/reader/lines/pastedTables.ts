@@ -5,10 +5,10 @@ import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 import {
   isTime,
   isValue,
+  namesDay,
   namesGroup,
   namesMeal,
   namesTotal,
-  namesDay,
 } from './cells';
 import { cutOut, joinUp, type Line, lineOf } from './line';
 

@@ -56,7 +56,10 @@ function unitOver({ terms, text }: Cell): string {
 /** Reads a heading row such as "Öğün | Besin | Miktar (g) | Kalori". */
 export function fieldsOn(line: Line): Field[] | null {
   const { terms } = line;
-  if (!has(terms, 'column', 'meal', 'clock') || has(terms, 'number', 'code'))
+  if (
+    !has(terms, 'column', 'meal', 'clock', 'group') ||
+    has(terms, 'number', 'code')
+  )
     return null;
   const cells = cellsOf(line);
   const isHeader = has(terms, 'column') || !has(terms, 'colon', 'food');

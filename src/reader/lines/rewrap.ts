@@ -16,7 +16,8 @@ function isSeparator(term: Term | undefined): boolean {
 
 /** "… 2 ince" and "… veya" cannot end a line. */
 function dangles(terms: Term[], next: Term[]): boolean {
-  if (terms.length === 1) return false;
+  if (terms.length === 1 || is(terms[terms.length - 1], 'question'))
+    return false;
   if (is(terms[terms.length - 1], 'or', 'and', 'plus')) return true;
   const tail = upTo(
     [...terms].reverse(),

@@ -1,6 +1,6 @@
 import { holdsAmount } from '../counts/amounts';
 import { onFrom, upTo } from '../runs';
-import { has, is, namesCountedFood, type Term, isMark } from '../words/terms';
+import { has, is, isMark, namesCountedFood, type Term } from '../words/terms';
 
 import type { Line } from './line';
 
@@ -28,12 +28,24 @@ function startsMeal(terms: Term[], at: number): boolean {
     );
   const ahead = terms.slice(at + 1, at + 9);
   const [after] = ahead.filter(next => !is(next, 'meal', 'clock', 'filler'));
-  if (is(after, 'colon')) return true;
+  const copies = has(
+    upTo(ahead, next => is(next, 'comma', 'stop', 'food')),
+    'same',
+  );
+  if (
+    is(after, 'colon') ||
+    (is(before, 'comma', 'stop') && copies) ||
+    (before?.text === ';' && ahead.length === 0)
+  )
+    return true;
   const opensSentence = is(
     terms[at - (is(before, 'filler', 'clock') ? 2 : 1)],
     'stop',
   );
-  const opens = is(after, 'number', 'open', 'dash') || opensSentence;
+  const opens =
+    is(after, 'number', 'open', 'dash') ||
+    opensSentence ||
+    (is(before, 'comma') && !is(after, 'food') && is(ahead[1], 'number'));
   return (
     opens &&
     has(ahead, 'number') &&

@@ -52,9 +52,19 @@ function isHeader(
   const headings = terms.filter(
     term =>
       groupNamedBy(term) ||
-      is(term, 'meal', 'day', 'dayWord', 'clock', 'column', 'option', 'unit') ||
-      term.text.includes(':0') ||
-      term.text.includes(':3'),
+      is(
+        term,
+        'meal',
+        'day',
+        'dayWord',
+        'clock',
+        'column',
+        'group',
+        'total',
+        'option',
+        'unit',
+      ) ||
+      /^\d\d?:\d\d$/.test(term.text),
   );
   return (
     headings.length > 2 &&

@@ -1,20 +1,25 @@
-import { groupNamedBy, is } from '../words/terms';
+import { groupNamedBy, has, is } from '../words/terms';
 
 import { withGroupsByMeal } from './byGroup';
 import { isBlank } from './cells';
 import { unfoldColumns } from './columns';
 import { unfoldGrid } from './grid';
 import { withInitialsSpelled } from './initials';
-import { type Line, wordsIn } from './line';
+import { joinUp, type Line, lineOf, lineSaying, wordsIn } from './line';
 import { restack, withColumnsParted } from './pastedTables';
 import { type Field, fieldsOn, unfoldRecord } from './records';
 import { withCommasAsTabs } from './spreadsheets';
 
-/** A rule drawn across the page parts two lines as a blank one does. */
+/** A rule drawn across the page parts two lines as a blank one does. A lone "+" leads the line below. */
 function withoutRules(lines: Line[]): Line[] {
   return lines.flatMap((line, at) => {
     if (isBlank(line)) return [];
     const above = lines[at - 1];
+    if (above?.text.trim() === '+')
+      return lineOf(joinUp([above, line], ' '), {
+        source: line.source,
+        isRemark: line.isRemark,
+      });
     return above && isBlank(above) ? { ...line, followsGap: true } : line;
   });
 }
@@ -27,6 +32,13 @@ function withStrayRowFlagged(line: Line): Line {
     values.length > 1 &&
     values.every(term => is(term, 'number'));
   return isRow ? { ...line, flag: 'unclearPlace' } : line;
+}
+
+/** "Besin grubu | Günlük değişim" also says that the day's totals may follow. */
+function titleFrom({ terms }: Line): Line[] {
+  if (has(terms, 'meal', 'clock') || !has(terms, 'group', 'daily', 'total'))
+    return [];
+  return [lineSaying(has(terms, 'daily') ? 'daily' : '')];
 }
 
 /** Rewrites each table as the headings and lines that a plain list would have. */
@@ -46,8 +58,10 @@ export function unfoldTables(written: Line[]): Line[] {
     const table = unfoldGrid(lines, at) ?? unfoldColumns(lines, at);
     const header = table ? null : fieldsOn(line);
     if (table) plain.push(table.lines);
-    else if (header) fields = header;
-    else
+    else if (header) {
+      fields = header;
+      plain.push(titleFrom(line));
+    } else
       plain.push(
         fields ? unfoldRecord(line, fields) : [withStrayRowFlagged(line)],
       );

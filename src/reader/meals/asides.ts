@@ -1,7 +1,7 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import { listsFood } from '../counts/amounts';
-import { type Line } from '../lines/line';
+import type { Line } from '../lines/line';
 import { headsTable, mayBeTitle } from '../outline/titles';
 import { firstServings, type Row, rowsIn, type Slot } from '../rows/row';
 import { upTo } from '../runs';
@@ -34,7 +34,7 @@ export function announcesCourse(
     isLabel &&
     terms.length <= 3 &&
     has(terms, 'food') &&
-    !has(terms, 'number', 'or') &&
+    !has(terms, 'number', 'or', 'dayWord') &&
     !!next &&
     listsFood(next.terms)
   );

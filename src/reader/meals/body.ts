@@ -6,18 +6,18 @@ import type { Section } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
-import { has, namesCountedFood, is } from '../words/terms';
+import { has, is, namesCountedFood } from '../words/terms';
 
 import {
+  announcesCourse,
   isExample,
+  isLeftBlank,
   isRemark,
   isUnknownTitle,
+  opensWithLabel,
   opensWithMeal,
   swapsAbove,
   titleOver,
-  opensWithLabel,
-  announcesCourse,
-  isLeftBlank,
 } from './asides';
 import { type Lead, splitLead } from './leads';
 import { readReference, type Reference } from './reference';
@@ -40,6 +40,7 @@ export type Body = {
 type Reading = Body & {
   size: PortionSize;
   days: Days | null;
+  dayTitle: string[];
   /** The meal's foods start on its heading's line. */
   isOneLine: boolean;
   isAside: boolean;
@@ -104,7 +105,10 @@ function takeFoods(reading: Reading, line: Line): void {
   const { lead, terms } = splitLead(isDay ? dated.rest : line.terms);
   const isStructure =
     lead !== null && lead !== 'numbered' && lead !== 'lettered';
-  if (isDay && terms.length === 0) reading.days = dated.days;
+  if (isDay && terms.length === 0) {
+    reading.days = dated.days;
+    reading.dayTitle = noteOf(line.terms, text);
+  }
   if (isDay || isStructure) reading.isAside = false;
 
   const { slots, notes } = readContent(terms, { text, source, size });
@@ -112,7 +116,9 @@ function takeFoods(reading: Reading, line: Line): void {
     reading.notes.push(...noteOf(line.terms, text));
     return;
   }
-  for (const note of notes) reading.notes.push(note);
+  // A day with only a remark under it has no meal of its own to keep it.
+  for (const note of notes)
+    reading.notes.push([...reading.dayTitle, note].join(': '));
   const above = entries[entries.length - 1];
   const title = !lead && titleOver(slots, above);
   if (above && title) {
@@ -146,6 +152,7 @@ export function readBody({ heading, lines }: Section, size: PortionSize): Body {
     sameAs: null,
     size,
     days: null,
+    dayTitle: [],
     isOneLine: heading.rest.length > 0,
     isAside: heading.form === 'guess',
     inAdvice: false,

@@ -3,7 +3,9 @@ import { COUNT_STEP, LIMITS } from '../../../core/limits';
 import { type Group, GROUPS } from '../../../core/schemas/basics.schema';
 import { type DayLimits, isServedOn } from '../../../core/schemas/list.schema';
 import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
-import { type Total, type Totals } from '../outline/place';
+import { listsFood } from '../counts/amounts';
+import type { Line } from '../lines/line';
+import type { Outline, Total, Totals } from '../outline/place';
 
 /** So many exchanges of one food are bought or cooked, and not eaten at a sitting. */
 const BULK = 10;
@@ -98,4 +100,15 @@ export function withTotalsChecked(
         }
       : item;
   return meals.map(meal => ({ ...meal, items: meal.items.map(check) }));
+}
+
+/** A lone meal that is one sentence, or has more foods above it than under it, is an article's or a table's. */
+export function isMention({ sections, header }: Outline): boolean {
+  const foodsOn = (lines: Line[]): number =>
+    lines.filter(({ terms }) => listsFood(terms)).length;
+  return (
+    sections.every(
+      ({ heading }) => heading.form === 'prose' || heading.form === 'guess',
+    ) || foodsOn(header) > foodsOn(sections.flatMap(section => section.lines))
+  );
 }

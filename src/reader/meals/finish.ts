@@ -2,7 +2,7 @@ import { LIMITS } from '../../../core/limits';
 import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
 import type { Row, Serving, Slot } from '../rows/row';
 
-import { type Timed } from './order';
+import type { Timed } from './order';
 import type { Privacy } from './personal';
 import type { Planned } from './plan';
 

@@ -1,6 +1,6 @@
 import { holdsAmount } from '../counts/amounts';
 import { onFrom, upTo } from '../runs';
-import { has, is, isMark, type Term, only } from '../words/terms';
+import { has, is, isMark, only, type Term } from '../words/terms';
 
 /**
  * How a line opens. `option` starts a whole-meal option, `or` offers an alternative to what is
@@ -47,14 +47,15 @@ function isTitle(terms: Term[]): boolean {
   return is(terms[terms.length - 1], 'colon') && !has(terms, 'food', 'pickOne');
 }
 
-/** "Diğer seçenek:", and "Haftada 3 gün:", which names no day. */
+/** "Diğer seçenek:", "Sebze günü:", and "Haftada 3 gün:", which names no day. */
 function labelsOption(label: Term[]): boolean {
+  if (label.length < LONGEST_LABEL && is(label[label.length - 1], 'dayWord'))
+    return true;
   return (
     label.length < LONGEST_LABEL &&
     !has(label, 'food', 'example') &&
     ((has(label, 'option') && !label.some(term => term.text === 'menu')) ||
-      (is(label[0], 'sometimes') && has(label, 'dayWord', 'otherUnit')) ||
-      (is(label[0], 'number') && is(label[1], 'dayWord')))
+      (is(label[0], 'sometimes') && has(label, 'dayWord', 'otherUnit')))
   );
 }
 
@@ -114,5 +115,8 @@ export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
         is(term, 'comma') ? { ...term, kind: 'or' } : term,
       ),
     };
-  return { lead: has(opening, 'with') ? 'with' : null, terms };
+  return {
+    lead: has(opening, 'with') || is(line[0], 'plus') ? 'with' : null,
+    terms,
+  };
 }

@@ -23,6 +23,11 @@ it.each([
   ['Akşam: öğle yemeğinin aynısı', 'Akşam: meat 3, bread 2'],
   ['Akşam öğle gibi + 1 süt', 'Akşam: meat 3, bread 2, milk 1'],
   ['Akşam: öğle ile aynı, ekmek hariç', 'Akşam: meat 3 !unclearPlace'],
+  ['Akşam: aynı', 'Akşam: meat 3, bread 2'],
+  [
+    'Akşam\n1 süt\nGerisi öğle gibi',
+    'Akşam: meat 3 !unclearPlace, bread 2 !unclearPlace, milk 1',
+  ],
   ['Akşam: kahvaltı gibi', 'Akşam: null 1 !unknownFood'],
 ])('fills in %j', (line, expected) => {
   expect(outline(readText(`Öğle: 3 köfte, 2 dilim ekmek\n${line}`))[1]).toBe(
@@ -71,4 +76,33 @@ it('keeps advice between two meals as notes, and leaves out the tables after the
     ['Öneriler', 'Yavaş yiyin'],
     [],
   ]);
+});
+
+it('flags a meal that has the same food twice', () => {
+  expect(sketch(mealOf('2 dilim ekmek\n1 dilim ekmek').items)).toBe(
+    'bread 2 !unclearOptions, bread 1 !unclearOptions',
+  );
+});
+
+it('gives the snacks listed after dinner to each snack that has none', () => {
+  expect(
+    outline(
+      readText(
+        'Sabah: 1 et\nAra öğün\nAkşam: 2 et\nAra öğün seçenekleri\n1 meyve\n1 süt',
+      ),
+    ),
+  ).toEqual(['Sabah: meat 1', 'Ara öğün: fruit 1 | milk 1', 'Akşam: meat 2']);
+});
+
+it.each([
+  'ZEYNEP KARAKURT',
+  'Nazlıhan Karakurt',
+  'Tip 2 şeker hastalığı, KBY evre 3',
+  'HbA1c 8,2',
+  'Örnek Cad. No: 12',
+])('keeps %j out of a meal, though no header has it', line => {
+  expect(mealOf(`1 yumurta\n${line}`)).toMatchObject({
+    notes: [],
+    items: [{ name: 'yumurta', note: '' }],
+  });
 });

@@ -159,5 +159,8 @@ export function menuOf(entries: Entry[]): Menu {
       options: entries.map(({ slots }) => flagAll(slots, 'unclearOptions')),
       after: [],
     };
-  return withShared([], byOr(entries));
+  const menu = withShared([], byOr(entries));
+  // After one food, "veya" may offer only the next one, and not all that follow.
+  const isDoubtful = menu.options[0]?.length === 1 && menu.options.some(slots => slots.length > 1) && entries.some(({ lead }) => lead === 'loneOr');
+  return { ...menu, options: menu.options.map(slots => flagAll(slots, isDoubtful ? 'unclearOptions' : null)) };
 }

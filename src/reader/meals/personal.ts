@@ -4,9 +4,9 @@ import { type Line, lineSaying } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { namesIn } from '../vocabulary/names';
 import {
+  FIRST_NAMES,
   PERSONAL_LABELS,
   PERSONAL_WORDS,
-  FIRST_NAMES,
 } from '../vocabulary/personal';
 import { has, is } from '../words/terms';
 

@@ -73,7 +73,7 @@ export function readReference(
     clock,
     days: daysIn(opening),
     exact:
-      (saysSame || terms.length === 1) &&
+      (saysSame || terms.length === 1 || has(terms, 'pickOne')) &&
       !followsFood &&
       !namesCountedFood(terms.slice(0, terms.length - added.length)),
     without: has(terms, 'not') ? only(terms, 'food') : [],

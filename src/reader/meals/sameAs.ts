@@ -1,16 +1,16 @@
 import { LIMITS } from '../../../core/limits';
-import { type Section, kindOf } from '../outline/heading';
+import { kindOf, type Section } from '../outline/heading';
 import { flagAll, type Row } from '../rows/row';
 import { isMainMeal, type MealKind } from '../vocabulary/calendar';
 
 import { isAmong } from './asides';
 import type { Body, Entry } from './body';
-import { type Reference } from './reference';
+import type { Reference } from './reference';
 
 export type ReadSection = Section & { body: Body };
 
 /** "Same as lunch" looks no further back than a week of meals, and copies no more lines than a meal has. */
-const REACH = 100;
+const REACH = 50;
 
 /** The main meal that each section is, or else comes after. */
 function mainsOf(sections: Section[]): (MealKind | null)[] {
@@ -43,8 +43,9 @@ function sourceOf(
   if (nth) return alike[nth - 1];
   const main = after ?? (kind ? null : mains[others.length]);
   const found =
-    alike.filter(other => mains[others.indexOf(other)] === main).pop() ??
-    alike.pop();
+    alike
+      .filter(other => main && mains[others.indexOf(other)] === main)
+      .pop() ?? alike.pop();
   // A dinner that is just "aynı" is the same as lunch.
   return (
     found ??

@@ -1,7 +1,7 @@
 import { parseTime } from '../../../core/helpers/time.helper';
 import { upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
-import { is, isMark, type Term, type TermOf, has } from '../words/terms';
+import { has, is, isMark, type Term, type TermOf } from '../words/terms';
 
 /** Minutes since midnight. An hour with no leading zero and no "am" may mean the afternoon. */
 export type Clock = { minutes: number; mayBeLater: boolean };
@@ -10,6 +10,9 @@ const HALF_DAY = 12 * 60;
 
 /** Two times further apart than this are two meals'. */
 const LONGEST_RANGE = 3 * 60;
+
+/** Between one meal and the next. */
+const LONGEST_WAIT = 8 * 60;
 
 /** The hours that, for each kind of meal, can only be after noon. */
 const AFTER_NOON: Partial<Record<MealKind, [from: number, to: number]>> = {
@@ -159,7 +162,8 @@ export function timeOf(
     previous !== null &&
     hour < 12 &&
     format(minutes) < previous &&
-    format(minutes + HALF_DAY) > previous;
+    format(minutes + HALF_DAY) > previous &&
+    format(minutes + HALF_DAY - LONGEST_WAIT) <= previous;
   return format(
     mayBeLater && (follows || (hour >= from && hour <= to))
       ? minutes + HALF_DAY

@@ -1,5 +1,5 @@
 import { listsFood } from '../counts/amounts';
-import { type Line } from '../lines/line';
+import type { Line } from '../lines/line';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { has } from '../words/terms';

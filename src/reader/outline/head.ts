@@ -1,7 +1,7 @@
 import { listsFood } from '../counts/amounts';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { has, is, isMark, type Term, only } from '../words/terms';
+import { has, is, isMark, only, type Term } from '../words/terms';
 
 import { clockAt, isMinutes } from './clock';
 

@@ -2,7 +2,7 @@ import { listsFood } from '../counts/amounts';
 import { type Line, wordsIn } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
-import { type MealKind } from '../vocabulary/calendar';
+import type { MealKind } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
 import { clockAt, clocksIn, laterClock } from './clock';
@@ -49,7 +49,7 @@ function onlyMentions(meal: Term, head: Term[]): boolean {
     // "15 dk ara" is a pause.
     (meal.text === 'ara' && is(before[before.length - 1], 'otherUnit')) ||
     (meal.ending === 'from' && !has(head, 'relative')) ||
-    lead.length > (isBare && !has(before, 'colon') ? 1 : 0) ||
+    lead.length > (isBare && !has(before, 'colon', 'otherUnit') ? 1 : 0) ||
     unknownIn(head).length > (meal.doubtful ? 0 : MOST_UNKNOWN_WORDS) ||
     (isUnnamed &&
       !((isBare || has(head, 'clock')) && has(head, 'ordinal', 'number')))
@@ -125,8 +125,11 @@ function formByTime({ head, rest }: Head): Form | null {
   const isTime = head.some(
     term => /^(\d\d?[:.]\d\d|saat)$/.test(term.text) || is(term, 'am', 'pm'),
   );
+  // "10'da 1 elma", though not "4'te 1 simit", which is a quarter.
+  const isHour =
+    is(head[0], 'number') && head[0].value > 8 && is(rest[0], 'number');
   if (
-    !isTime ||
+    !(isTime || isHour) ||
     (rest.length > 0 && !listsFood(rest) && !has(rest, 'same')) ||
     has(head, 'code')
   )
@@ -141,7 +144,7 @@ export function readHeading(line: Line): Heading | null {
     !line.terms.some(
       term =>
         is(term, 'meal', 'clock', 'am', 'pm', 'unknown') ||
-        (is(term, 'number') && term.text.length > 3),
+        (is(term, 'number') && term.end - term.start > 3),
     )
   )
     return null;

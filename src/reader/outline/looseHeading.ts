@@ -1,12 +1,20 @@
 import { listsFood } from '../counts/amounts';
 import { type Line, wordsIn } from '../lines/line';
+import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { has, namesCountedFood, only, type Term, is } from '../words/terms';
+import {
+  has,
+  is,
+  isMark,
+  namesCountedFood,
+  only,
+  type Term,
+} from '../words/terms';
 
-import { clockAt, clocksIn } from './clock';
+import { clockAt, clocksIn, laterClock } from './clock';
 import { type Heading, readHeading } from './heading';
-import { LONGEST_TITLE, type Place } from './place';
+import { LONGEST_NAME, LONGEST_TITLE, type Place } from './place';
 import { sittingsIn } from './sittings';
 
 /** All of a line with no food, or what comes before the last colon ahead of its foods. */
@@ -20,7 +28,7 @@ function labelOf(terms: Term[]): Term[] {
  * A title in any wording: "Öğle için önerilen besinler". It is one if foods follow it, and it
  * names a meal that has no other heading.
  */
-export function looseHeading(
+function wordyHeading(
   { headed }: Place,
   line: Line,
   ahead: Line[],
@@ -61,7 +69,7 @@ export function looseHeading(
 }
 
 /** Between two meals, a word or two that stand just as the headings do are a heading, misread or unusual. */
-export function unreadHeading(
+function unreadHeading(
   { section, headingsLeft }: Place,
   line: Line,
   next: Line | undefined,
@@ -98,4 +106,56 @@ export function unreadHeading(
         rest,
       }
     : null;
+}
+
+/** Any few words with a time, and foods below them: "Eve gelince (15.30)". */
+function timedHeading(
+  { section }: Place,
+  line: Line,
+  next: Line | undefined,
+): Heading | null {
+  const { terms } = line;
+  const name = upTo(terms, term => isMark(term) || is(term, 'number'));
+  const [clock] = has(terms, 'number')
+    ? laterClock(terms.slice(name.length))
+    : [];
+  if (
+    !section ||
+    !clock ||
+    !next ||
+    !listsFood(next.terms) ||
+    readHeading(next)
+  )
+    return null;
+  if (name.length > LONGEST_NAME || has(terms, 'food', 'code', 'not', 'meal'))
+    return null;
+  const sittings = [
+    {
+      name: noteOf(name, line.text).join(),
+      kind: 'any' as const,
+      key: '',
+      clock,
+    },
+  ];
+  return {
+    sittings,
+    form: 'guess',
+    days: null,
+    isOption: false,
+    notes: [],
+    rest: [],
+  };
+}
+
+/** A line that is a heading only by where it stands. */
+export function looseHeading(
+  place: Place,
+  line: Line,
+  ahead: Line[],
+): Heading | null {
+  return (
+    wordyHeading(place, line, ahead) ??
+    timedHeading(place, line, ahead[0]) ??
+    unreadHeading(place, line, ahead[0])
+  );
 }

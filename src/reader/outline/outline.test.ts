@@ -90,12 +90,36 @@ describe('days', () => {
     expect(daysOf(...headings)).toEqual(weekdays);
   });
 
+  it.each([
+    ['Diyet listesi (1. gün)', 'Diyet listesi (2. gün)'],
+    ['I. GÜN', 'II. GÜN'],
+    ['Mon, May 12', 'Tue, May 13'],
+    ['Pazartesi - 1500 kcal', 'Salı - 1450 kcal'],
+    ['12.05.2025', '13.05.2025'],
+  ])('knows %j and %j by the menus under them', (first, second) => {
+    expect(
+      outline(
+        readText(
+          `${first}\nSabah: 1 et\nÖğle: 3 et\n${second}\nSabah: aynı\nÖğle: 2 et`,
+        ),
+      ),
+    ).toEqual([
+      'Sabah [1]: meat 1',
+      'Öğle [1]: meat 3',
+      'Sabah [2]: meat 1',
+      'Öğle [2]: meat 2',
+    ]);
+  });
+
   it('takes a lone day for the date of a list for every day', () => {
     expect(daysOf('9 Eylül Salı')).toEqual([undefined]);
   });
 
   it.each([
     '\tPazartesi\tSalı\nSabah\t1 yumurta\t1 süt\nAkşam\t90 g et\t2 sebze',
+    'Pazartesi\tSalı\nSabah\n1 yumurta\t1 süt\nAkşam\n90 g et\t2 sebze',
+    'Öğün,1. gün,2. gün\nSabah,1 yumurta,1 süt\nAkşam,90 g et,2 sebze',
+    'Gün;Öğün;Menü\n1;Sabah;1 yumurta\n1;Akşam;90 g et\n2;Sabah;1 süt\n2;Akşam;2 sebze',
     'Gün | Sabah | Akşam\nPazartesi | 1 yumurta | 90 g et\nSalı | 1 süt | 2 sebze',
   ])('reads a table of days by meals: %j', text => {
     expect(outline(readText(text))).toEqual([
@@ -172,6 +196,9 @@ it.each([
   ],
   ['Günde en az 2 porsiyon meyve tüketin', {}],
   ['Öğün toplamı: 2 et', {}],
+  ['Günlük: en az 3 sebze, en fazla 6 ekmek, 2 meyve', { bread: 6, fruit: 2 }],
+  ['Gün toplamı\nEkmek: 2    Et: 2    Yağ: -', { bread: 2, meat: 2 }],
+  ['Not: Günlük ekmek hakkınız 7 değişimdir', { bread: 7 }],
 ])('takes from %j the daily limits %j', (lines, dayLimits) => {
   const list = readText(`Sabah: 2 ekmek\nAkşam: 2 et\n${lines}`);
 
@@ -179,4 +206,62 @@ it.each([
     ['Sabah: bread 2', 'Akşam: meat 2'],
     dayLimits,
   ]);
+});
+
+it.each([
+  'Önceki listenizde günlük 9 ekmek, 5 meyve, 3 süt vardı\nSabah: 2 ekmek\nAkşam: 3 ekmek',
+  'İçindekiler\nSüt grubu 3\nEt grubu 4\nEkmek grubu 5\nSabah: 2 ekmek\nAkşam: 3 ekmek',
+  'Sabah: 2 ekmek, 1 et\nToplam: 2 ekmek, 1 et\nAkşam: 3 ekmek, 3 et',
+])('takes no daily limits from %j', text => {
+  expect(readText(text)).toMatchObject({ meals: [{}, {}] });
+  expect(readText(text).dayLimits).toEqual({});
+});
+
+it.each([
+  ['2 saat sonra', '2 saat sonra: fruit 1'],
+  ['Sabah ile öğle arası', 'Sabah ile öğle arası: fruit 1'],
+  ['Kuşluk için önerilen besinler (10:30):', 'Kuşluk 10:30: fruit 1'],
+  ['Snack #1', 'Snack 1: fruit 1'],
+  ['Eve gelince (10.30) – 15 g KH', 'Eve gelince 10:30: fruit 1 !unclearPlace'],
+  ['Xqzw', 'Xqzw: fruit 1 !unclearPlace'],
+])('opens a meal at %j', (heading, meal) => {
+  expect(
+    outline(readText(`Sabah\n1 et\n\n${heading}\n1 meyve\n\nÖğle\n3 et`)),
+  ).toEqual(['Sabah: meat 1', meal, 'Öğle: meat 3']);
+});
+
+it.each([
+  ['1 süt\n\nHasta olduğunuz günlerde\n2 ekmek', 'milk 1'],
+  ['1 süt\n\nDevamı arka sayfada\n2 ekmek', 'milk 1, bread 2 !unclearPlace'],
+  ['1 süt\n\nYemekten sonra\n1 meyve', 'milk 1, fruit 1 !unclearPlace'],
+  ['\nSağlıklı günler\n2 ekmek', 'bread 2 !unclearPlace'],
+])('ends the plan, or doubts its end, at %j', (tail, rows) => {
+  expect(
+    outline(
+      readText(
+        `Sabah\n1 et\n1 yağ\n\nÖğle\n3 et\n1 yağ\n\nAkşam\n2 et\n1 yağ\n${tail}`,
+      ),
+    )[2],
+  ).toBe(`Akşam: meat 2, fat 1, ${rows}`);
+});
+
+it.each([
+  ['Pardon öğlen ekmek 2 dilim olacak', 'Öğle: bread 3 !changedLater, meat 2'],
+  ['Sorry, make that 1 meat at lunch', 'Öğle: bread 3, meat 2 !changedLater'],
+  [
+    'Öğlene 5 zeytin de ekleyelim',
+    'Öğle: bread 3, meat 2, fat 1 !changedLater',
+  ],
+])('flags what the afterthought %j changes', (line, lunch) => {
+  expect(
+    outline(readText(`Öğle: 3 ekmek, 2 et\nAkşam: 2 et\n${line}`)),
+  ).toEqual([lunch, 'Akşam: meat 2']);
+});
+
+it.each([
+  'Market listesi\nSabah: 2 ekmek, 1 süt\nAkşam: 1 ekmek, 6 yumurta',
+  'Besin tüketim kaydı\nSabah: 1 simit\nAkşam: 4 dilim ekmek',
+  'Dün sabah 2 dilim ekmek yedim. Öğlen 3 köfte yedim.',
+])('finds no plan in %j', text => {
+  expect(readText(text).meals).toEqual([]);
 });

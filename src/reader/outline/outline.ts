@@ -9,18 +9,16 @@ import { groupNamedBy, has, is, isMark, only } from '../words/terms';
 import { takeAmendment } from './amendments';
 import { menusBy } from './dayTitles';
 import {
+  withCentredNamesDoubted,
   withoutPreamble,
   withSnacksShared,
-  withCentredNamesDoubted,
 } from './extras';
 import { readHeading } from './heading';
-import { LONGEST_TITLE, type Outline, type Place } from './place';
+import { LONGEST_NAME, LONGEST_TITLE, type Outline, type Place } from './place';
 import { markTail } from './tail';
 import { takeDay, takeWeek } from './takeDay';
 import { takeMeal } from './takeMeal';
 import { takeTotals } from './totals';
-
-const LONGEST_NAME = 4;
 
 function isGroupTitle({ terms }: Line): boolean {
   const words = terms.filter(term => !isMark(term) && !is(term, 'ordinal'));

@@ -55,3 +55,4 @@ export type Place = {
 
 /** In terms. */
 export const LONGEST_TITLE = 9;
+export const LONGEST_NAME = 4;

@@ -1,4 +1,4 @@
-import { tidy, noteOf } from '../rows/wording';
+import { noteOf, tidy } from '../rows/wording';
 import { upTo } from '../runs';
 import { isMainMeal, type MealKind } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term, type TermOf } from '../words/terms';
@@ -106,7 +106,10 @@ export function sittingsIn(
   const kind = kindOf(meals, head);
   const core =
     meals[0] ??
-    head.find((term, at) => is(term, 'unknown') && isNamePart(head, at, kind));
+    head.find(
+      (term, at) =>
+        is(term, 'unknown', 'relative') && isNamePart(head, at, kind),
+    );
   const name = isBetween(head)
     ? noteOf(only(head, 'meal', 'clock'), text).join()
     : core && !isTimeLabel(head)

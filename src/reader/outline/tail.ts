@@ -7,11 +7,11 @@ import {
   has,
   is,
   isMark,
-  only,
   namesCountedFood,
+  only,
 } from '../words/terms';
 
-import { type Section, kindOf } from './heading';
+import { kindOf, type Section } from './heading';
 import { headsTable, mayBeTitle } from './titles';
 
 const LONGEST_MEAL_WORD = 6;
@@ -122,10 +122,16 @@ export function markTail(sections: Section[]): void {
     ).length;
   const followsGap = (line: Line): boolean => line.followsGap && !style.hasGaps;
   const isStrange = ({ terms }: Line): boolean =>
-    has(terms, 'unknown') && !has(terms, 'number', 'open');
+    (has(terms, 'unknown') ||
+      (has(terms, 'group') && listsFood(lines[start]?.terms ?? []))) &&
+    !has(terms, 'number', 'open');
 
   const doubt = firstThat(
-    line => followsGap(line) || mayBeTitle(line.terms) || isStrange(line),
+    line =>
+      followsGap(line) ||
+      mayBeTitle(line.terms) ||
+      isStrange(line) ||
+      (has(line.terms, 'habit') && !listsFood(line.terms)),
   );
   const chapter = firstThat(
     line => (followsGap(line) || style.oneLine) && titlesChapter(line, last),

@@ -2,10 +2,10 @@ import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { LIMITS } from '../../../core/limits';
 import type { Line } from '../lines/line';
 import { noteOf } from '../rows/wording';
-import { has, is, isMark, type Term, only } from '../words/terms';
+import { has, is, isMark, only, type Term } from '../words/terms';
 
 import { readDayTitle } from './dayTitles';
-import { type Days, readDays, daysIn } from './days';
+import { type Days, daysIn, readDays } from './days';
 import { readHeading } from './heading';
 import { LONGEST_TITLE, type Place } from './place';
 import { openMeal } from './takeMeal';
@@ -86,7 +86,7 @@ function openDay(
   if (!read) return false;
   const { days, rest } = read;
   const isTitle =
-    rest.length < LONGEST_TITLE && !has(rest, 'number', 'verb', 'not');
+    rest.length < LONGEST_TITLE && !has(rest, 'number', 'verb', 'not', 'same');
   const below = isTitle
     ? ahead.find(next => has(next.terms, 'food', 'same') || readHeading(next))
     : undefined;

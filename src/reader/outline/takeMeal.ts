@@ -4,8 +4,9 @@ import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { has, is } from '../words/terms';
 
+import { headsNothing, isStamp, pointsBack } from './falseHeadings';
 import { type Heading, readHeading, type Section } from './heading';
-import { looseHeading, unreadHeading } from './looseHeading';
+import { looseHeading } from './looseHeading';
 import type { Place } from './place';
 
 /** More lines than this between two meals are a chapter of their own, and no remark. */
@@ -129,23 +130,11 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
   for (const { key } of heading.sittings) place.keys.add(key);
 }
 
-/** Nobody sets a meal at 14:32: on its own, such a time is a message's or a printout's. */
-function isStamp({ sittings: [sitting], rest }: Heading): boolean {
-  return (
-    rest.length === 0 &&
-    !sitting?.name &&
-    (sitting?.clock?.minutes ?? 0) % 5 > 0
-  );
-}
-
 /** Among proper headings, a sentence about a meal is advice, unless nothing else gives that meal. */
 export function takeMeal(place: Place, line: Line, ahead: Line[]): boolean {
   if (line.isRemark) return false;
   const [next] = ahead;
-  const heading =
-    readHeading(line) ??
-    looseHeading(place, line, ahead) ??
-    unreadHeading(place, line, next);
+  const heading = readHeading(line) ?? looseHeading(place, line, ahead);
   if (heading && isStamp(heading) && place.headed.size > 1) return true;
   // Under a meal's heading, "Aç karnına 2 ceviz" is one of its lines.
   if (
@@ -154,6 +143,11 @@ export function takeMeal(place: Place, line: Line, ahead: Line[]): boolean {
       heading.rest.length > 0 &&
       heading.sittings[0]?.kind === 'waking' &&
       place.section.heading.rest.length === 0)
+  )
+    return false;
+  if (
+    place.section &&
+    (headsNothing(line, heading, next) || pointsBack(place, line, heading))
   )
     return false;
   // A time under a meal's last food, with no food after it, is that meal's.

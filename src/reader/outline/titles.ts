@@ -1,6 +1,6 @@
 import { listsFood } from '../counts/amounts';
 import { outsideBrackets, wordsIn } from '../lines/line';
-import { groupNamedBy, has, is, isMark, type Term } from '../words/terms';
+import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
 import { LONGEST_TITLE } from './place';
 
@@ -31,7 +31,12 @@ export function headsTable(terms: Term[]): boolean {
     words.length === 1 && !!groupNamedBy(last) && last?.ending === 'plural';
   return (
     isGroups ||
+    (/^(list|liste|tablo|table|ek|bolum)$/.test(words[0]?.text ?? '') &&
+      is(words[1], 'number') &&
+      only(words, 'number', 'unit').length === 1) ||
     is(last, 'instead') ||
+    (words[words.length - 2]?.text === 'yerine' &&
+      /(ler|lar|leriniz)$/.test(last?.text ?? '')) ||
     !!last?.text.endsWith('yerine gecenler') ||
     (last?.text === '?' &&
       words.some(word => /^(ne|nedir|kac|what|how)$/.test(word.text)))

@@ -1,4 +1,5 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
+import { listsFood } from '../counts/amounts';
 import { statedIn } from '../counts/weigh';
 import { type Line, outsideBrackets } from '../lines/line';
 import { type Phrase, toPhrases } from '../rows/phrases';
@@ -6,17 +7,10 @@ import { shareAmounts } from '../rows/series';
 import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
 import { hints } from '../vocabulary/cues';
-import {
-  has,
-  is,
-  namesCountedFood,
-  only,
-  groupNamedBy,
-  type Term,
-} from '../words/terms';
+import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
 import { readHeading } from './heading';
-import { type Place, type Total, type Totals } from './place';
+import type { Place, Total, Totals } from './place';
 
 /** So many counts in one line are the day's, even in a sentence. */
 const SURE_NUMBER = 3;
@@ -102,7 +96,8 @@ function totalsOn({ terms, text }: Line): Total[] {
   if (
     !has(terms, 'food') ||
     !has(terms, 'number') ||
-    has(terms, 'equals', 'instead')
+    has(terms, 'instead') ||
+    (has(terms, 'equals') && !has(terms, 'daily'))
   )
     return [];
   const said = noteOf(terms, text)
@@ -157,7 +152,8 @@ function startsWholeDay(line: Line, ahead: Line[]): boolean {
  */
 export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
   const { outline, inTotals } = place;
-  const [next] = ahead;
+  if (inTotals && line.terms.length === 0) return true;
+  const next = ahead.find(({ terms }) => terms.length > 0);
   const called = calledBy(line);
   const announces = !!called || startsWholeDay(line, ahead);
   if (line.isRemark || (!announces && !inTotals && outline.sections.length > 0))
@@ -181,7 +177,7 @@ export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
     counts ||
     ((inTotals
       ? has(line.terms, 'food') || announces
-      : announces && !namesCountedFood(line.terms)) &&
+      : announces && !listsFood(line.terms)) &&
       goOn());
   if (!place.inTotals) return false;
   if (!inTotals || !has(line.terms, 'food'))

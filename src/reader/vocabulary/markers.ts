@@ -16,7 +16,7 @@ export const MARKER_NAMES = {
     alternatively`,
   pickOne: `birini, biri, birisi, birisini, bir tanesi, bir tanesini, seçenekler, seçenekleri,
     alternatifler, alternatifleri, one of, choose one, pick one, options`,
-  dayWord: 'gün, günü, günler, günleri, day, days',
+  dayWord: 'gün, günü, günle, günkü, gündeki, günler, günleri, day, days',
   weekWord: 'hafta, week',
   clock: `saat, saati, sularında, civarı, civarında, de, da, te, ta, arası, arasında, at, around,
     half past, en geç, o clock, oclock, time`,

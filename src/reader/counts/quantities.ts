@@ -1,6 +1,7 @@
 import { roundToStep } from '../../../core/helpers/decimal.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { FlagReason } from '../../../core/schemas/list.schema';
+import { USUAL_GRAMS } from '../vocabulary/measures';
 import { has, type MeasuredFood, only, type Term } from '../words/terms';
 
 import type { Amount } from './amounts';
@@ -8,7 +9,6 @@ import { divide, type Quantity, type Share } from './divide';
 
 /** A bare number this high is more often grams than pieces or exchanges: "Tavuk 120". */
 export const FEWEST_GRAMS = 20;
-const MATCHBOX_GRAMS = 30;
 const MOST_EXCHANGES_IN_PIECES = 8;
 
 /** Each measure that a row gives of its food. With none, that is one portion. */
@@ -59,12 +59,13 @@ function shareOf(
       ...divide({ ...quantity, unit: 'gram' }, like, size),
       sure: false,
     };
-  // Many dietitians reckon any cheese at 30 g, whatever the table says of it.
-  const byHabit =
+  const [, usual] = USUAL_GRAMS.find(([ids]) => ids.test(like.id)) ?? [];
+  if (
     unit === 'gram' &&
-    like.id.includes('peynir') &&
-    value % MATCHBOX_GRAMS === 0;
-  if (byHabit && roundToStep(share.exchanges) !== value / MATCHBOX_GRAMS)
+    usual &&
+    value % usual === 0 &&
+    roundToStep(share.exchanges) !== value / usual
+  )
     return { ...share, sure: false };
   // "ÇK" is a çorba kaşığı to some, and only fats are measured by the çay kaşığı.
   return unit === 'teaSpoon' && group !== 'fat'

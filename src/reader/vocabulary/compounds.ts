@@ -18,6 +18,7 @@ export const IMPLIED_FOODS: Record<string, string> = {
   'sebze-yemegi-pismis': 'zeytinyağı, zeytinyağ',
   'tam-bugday-ekmegi':
     'kepekli, tahıllı, tam tahıllı, çok tahıllı, ekşi mayalı, esmer',
+  'patates-puresi': 'püre',
   'suzme-yogurt': 'süzme',
 };
 

@@ -22,7 +22,8 @@ export const FREE_FOODS = `su, suyu, maden suyu, soda, limonlu su, limon suyu, d
   berberin, koenzim, melatonin, propolis, spirulina, metformin, glifor, glukofen, matofin, diaformin, levotiron,
   euthyrox, omega 3, fish oil, supplement, medication, chamomile, coriander, cilantro, oregano, thyme, cumin,
   turmeric, ginger, watercress, balsamic, beypazarı, lantus, novorapid, humalog, levemir, kış çayı,
-  bebek ıspanak, baby ıspanak, çiğ ıspanak, baby spinach, dereot, çörekot, still tee, çörek ot`;
+  bebek ıspanak, baby ıspanak, çiğ ıspanak, baby spinach, dereot, çörekot, still tee, çörek ot, köri sos,
+  soya sos, domates sos, limon sos, hardal sos`;
 
 /** Free by itself, but not once it is made of a counted food: "patates salatası". */
 export const SALADS = `salata, çoban salata, çoban salatası, mevsim salata, mevsim salatası, yeşil salata,

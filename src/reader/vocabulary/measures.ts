@@ -183,3 +183,9 @@ export const MOST_OIL: Measures = {
   gram: 20,
   exchange: 4,
 };
+
+/** Many dietitians reckon every cheese and bread at these. Where the table then counts otherwise, it is flagged. */
+export const USUAL_GRAMS: [ids: RegExp, grams: number][] = [
+  [/peynir/, 30],
+  [/ekme[kg]/, 25],
+];

@@ -75,7 +75,6 @@ export const OTHER_NAMES: Record<string, string> = {
   'misir-gevregi-sade': 'corn flakes',
   leblebi: 'sarı leblebi, beyaz leblebi',
   'patlamis-misir-yagsiz': 'mısır patlağı, patlak mısır',
-  'patates-puresi': 'püre',
   'yulaf-ezmesi': 'yulaf, oat, oatmeal, porridge oat',
   'bugday-unu': 'un, tam buğday unu, flour',
   'pirinc-pilavi': `pilav, pirinç, rice, basmati pirinç, basmati pirinç pilavı, basmati pilavı, basmati rice,
@@ -164,8 +163,7 @@ export const OTHER_NAMES: Record<string, string> = {
   mayonez: 'mayo',
   kayisi: 'kaysı, şekerpare kayısı',
   pirasa: 'prasa',
-  karnabahar:
-    'karnıbahar, karnabahar pilavı, karnabahar püresi, cauliflower rice',
+  karnabahar: 'karnıbahar, karnabahar pilavı, cauliflower rice',
   'kuru-incir': 'k incir',
   corba: 'çrb, çor',
   muz: 'ham muz',
@@ -201,7 +199,7 @@ export const COUNTED_ALIKE: Record<string, string> = {
   nohut: `baklagil, kurubaklagil, kuru baklagil, bakliyat, kuru bakliyat, meksika fasulyesi, maş,
     maş fasulyesi, legume, butter bean, black bean, baked bean, cannellini`,
   'sebze-yemegi-pismis': `türlü, şakşuka, ot yemeği, ot kavurması, madımak, şevketi bostan, ratatouille,
-    sebze püresi, sebze garnitür, kenger, radika, turp otu, arapsaçı, cibes`,
+    sebze garnitür, kenger, radika, turp otu, arapsaçı, cibes`,
   'yulaf-ezmesi': 'yulaf kepeği, yulaf unu',
   'sut-tam-yagli': 'buttermilk',
   'sivi-yag-bitkisel':

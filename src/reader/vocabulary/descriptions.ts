@@ -73,4 +73,4 @@ export const WITHOUT_BEFORE = 'without, no, no added, except';
 export const LOOKALIKES = `hala, hemen, nasıl, orada, bugün, yavaş, yeterince, kısa, ağır, karın, böbrek, yanma,
   masa, masada, çanta, kantin, tatil, tatilde, tahlil, kısım, balon, kasa, salon, selam, mutlu, etki, para,
   risk, süre, dökme, koyma, yapma, dahil, cinsi, yazan, kaplı, pastane, bizim, tatlım, birçok, better, both,
-  good, great, later, rather, since, while`;
+  good, great, later, rather, since, while, sayısı, kardeş, alınması, gerisi`;

@@ -179,6 +179,21 @@ describe('with rules', () => {
     ).toEqual(['Sabah\tYumurta\t1 adet', '\tEkmek\t2 dilim']);
   });
 
+  test('gives a cell that is merged over several days to each of them', () => {
+    expect(
+      read(`
+      ┼───────┼────────────┼─────────────┼
+      │       │ Pazartesi  │ Salı        │
+      ┼───────┼────────────┼─────────────┼
+      │ Sabah │ 1 yumurta                │
+      ┼───────┼────────────┼─────────────┼
+      │ Öğle  │ 90 g tavuk │ 120 g balık │
+      ┼───────┼────────────┼─────────────┼`).join(', '),
+    ).toBe(
+      'Pazartesi, Sabah, 1 yumurta, Öğle, 90 g tavuk, Salı, Sabah, 1 yumurta, Öğle, 120 g balık',
+    );
+  });
+
   test('reads boxes that each hold a whole meal', () => {
     expect(
       read(`

@@ -10,11 +10,10 @@ import {
   overlapY,
   runsOf,
 } from './geometry';
-import { isFigure, isHeading, isLabel } from './labels';
+import { isFigure, isHeading, isLabel, namesDay } from './labels';
 import { asOne, inRows, joined, type Phrase } from './phrases';
+import { type Place, sharedByDays } from './sharedCells';
 import type { Cell, Table } from './table';
-
-type Place = { phrase: Phrase; top: number; left: number; right: number };
 
 export type RuledTable = { box: Box; phrases: Phrase[]; table: Table };
 
@@ -92,8 +91,12 @@ function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
       bounds,
     ),
   );
+  const shared = sharedByDays(
+    drawn,
+    phrases.filter(namesDay).map(day => placeOf(day, lines, bounds)),
+  );
   // Glare and shading hide stretches of rule, so a gap counts only where it merges the cell of one label.
-  const placed = drawn.map(place => {
+  const placed = drawn.flatMap(place => {
     const mates = drawn
       .filter(({ top, left }) => top === place.top && left === place.left)
       .map(({ phrase }) => phrase);
@@ -101,7 +104,10 @@ function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
       isLabel(asOne(mates)) &&
       mates.filter(isHeading).length < 2 &&
       !mates.some(isFigure);
-    return isMerged ? place : placeOf(place.phrase, lines, bounds);
+    return (
+      shared.get(place) ??
+      (isMerged ? place : placeOf(place.phrase, lines, bounds))
+    );
   });
   const along = (edge: 'top' | 'left'): Place[][] =>
     runsOf(
@@ -117,7 +123,8 @@ function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
       const { left, right } = places[0] ?? bounds;
       return {
         phrases: within,
-        margin: right - Math.min(textHeight, boundsOf(within).left - left),
+        margin:
+          right - Math.min(textHeight, Math.abs(boundsOf(within).left - left)),
       };
     }),
   );
@@ -143,6 +150,7 @@ function placeOf(phrase: Phrase, rules: Box[], bounds: Box): Place {
   return {
     phrase,
     top: Math.max(bounds.top, ...floors.filter(floor => floor < y)),
+    bottom: Math.min(bounds.bottom, ...floors.filter(floor => floor > y)),
     left: Math.max(bounds.left, ...walls.filter(wall => wall < x)),
     right: Math.min(bounds.right, ...walls.filter(wall => wall > x)),
   };

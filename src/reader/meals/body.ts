@@ -19,6 +19,7 @@ import {
   swapsAbove,
   titleOver,
 } from './asides';
+import { orIllegibleRow } from './illegible';
 import { type Lead, splitLead } from './leads';
 import { readReference, type Reference } from './reference';
 
@@ -111,7 +112,10 @@ function takeFoods(reading: Reading, line: Line): void {
   }
   if (isDay || isStructure) reading.isAside = false;
 
-  const { slots, notes } = readContent(terms, { text, source, size });
+  const { slots, notes } = orIllegibleRow(
+    readContent(terms, { text, source, size }),
+    line,
+  );
   if (isExample(line.terms, slots, entries)) {
     reading.notes.push(...noteOf(line.terms, text));
     return;

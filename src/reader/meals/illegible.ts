@@ -1,0 +1,31 @@
+import { sumOf } from '../../../core/helpers/decimal.helper';
+import type { Line } from '../lines/line';
+import type { Content, Row } from '../rows/row';
+import { has } from '../words/terms';
+
+/** Fewer doubted characters than this are a speck or a bullet. */
+const SHORTEST = 4;
+
+/** A line that recognition mostly guessed at may have been a food, so it is a flagged row and no mere note. */
+export function orIllegibleRow(
+  content: Content,
+  { text, doubts, terms, source }: Line,
+): Content {
+  const doubted = sumOf(doubts, ({ start, end }) => end - start);
+  const isIllegible =
+    doubted >= Math.max(SHORTEST, text.replace(/\s/g, '').length / 3) &&
+    !has(terms, 'food', 'verb', 'meal', 'day', 'option');
+  if (content.slots.length > 0 || !isIllegible) return content;
+  const row: Row = {
+    group: null,
+    count: 1,
+    countSource: 'worked',
+    foodId: null,
+    flagReason: 'unknownFood',
+    name: text.trim(),
+    amountText: '',
+    note: '',
+    sourceLine: source,
+  };
+  return { slots: [[[[row]]]], notes: [] };
+}

@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
   wide: { maxWidth: SIZE.wideColumn },
   header: { paddingTop: SPACE.m },
   content: { gap: 12, paddingTop: SPACE.m },
-  scrolled: { flexGrow: 1, paddingBottom: SPACE.xl },
+  scrolled: { flexGrow: 1, paddingBottom: SPACE.xl + SPACE.m },
   footer: { gap: SPACE.xs, paddingVertical: SPACE.s },
 });

@@ -36,8 +36,12 @@ export function RevealingColumn({ scroll, children }: Props): ReactNode {
         edgesOf(view),
       ]);
       const hidden = bottom - frame.bottom;
-      const y = frame.top - content.top + hidden + SPACE.xl;
-      if (hidden > 0) scroll.current?.scrollTo({ y, animated: false });
+      const y = frame.top - content.top + hidden + SPACE.m;
+      // The page's header may be scrolling above the column.
+      if (hidden > 0)
+        column.current?.measure((_, above) =>
+          scroll.current?.scrollTo({ y: above + y, animated: false }),
+        );
     },
     [scroll],
   );

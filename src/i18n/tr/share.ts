@@ -87,8 +87,8 @@ export const share: typeof english = {
   },
   followed: {
     readOnly: 'Yalnızca görebilirsiniz',
-    reminders: 'Öğün hatırlatmaları',
-    remindersText: 'Bu listenin öğün saatlerinde gelir.',
+    reminders: 'Öğünleri hatırlat',
+    remindersText: 'Bu listenin öğün saatlerinde hatırlatma gelir.',
   },
   age: {
     live: 'Güncel',

@@ -1,11 +1,9 @@
-import type { AxiosError, AxiosRequestConfig, AxiosInstance } from 'axios';
+import type { AxiosRequestConfig, AxiosInstance } from 'axios';
 import * as v from 'valibot';
 
-import { ProblemSchema } from '../../core/schemas/problem.schema';
-import { REQUEST_TIMEOUT_MS } from '../constants/timing';
 import type { Bearer } from '../types/backend.type';
 
-import { RequestError } from './requestError';
+import { codeOf, RequestError } from './requestError';
 
 export async function bearerHeaders(
   bearer: Bearer | null,
@@ -21,14 +19,6 @@ export type Http = Record<
   (url: string, data?: unknown) => Reply
 > & { request: (config: AxiosRequestConfig) => Reply };
 
-function requestErrorOf({ response }: AxiosError): RequestError {
-  const problem = v.safeParse(ProblemSchema, response?.data);
-  return new RequestError(
-    response?.status ?? null,
-    problem.success ? problem.output.code : 'unreachable',
-  );
-}
-
 /** Every request of the app's goes through here. */
 export function createHttp(
   baseURL: string,
@@ -43,21 +33,19 @@ export function createHttp(
     // The token is read at once, since signing out erases it.
     const headers = await bearerHeaders(bearer);
     // No first screen waits for axios.
-    instance ??= (await import('axios')).default.create({
-      baseURL,
-      timeout: REQUEST_TIMEOUT_MS,
-    });
+    instance ??= (await import('./client')).createClient(baseURL);
     return instance({ headers, ...config });
   }
 
   function request(config: AxiosRequestConfig): Reply {
     const bearer = currentBearer();
-    return send(config, bearer).catch((failure: AxiosError) => {
-      const error = requestErrorOf(failure);
+    return send(config, bearer).catch((error: unknown) => {
       // A late 401 must not end a sign-in that was made since.
-      if (error.code === 'signedOut' && bearer === currentBearer())
+      if (codeOf(error) === 'signedOut' && bearer === currentBearer())
         bearer?.onExpired();
-      throw error;
+      throw error instanceof RequestError
+        ? error
+        : new RequestError(null, 'unreachable');
     });
   }
 

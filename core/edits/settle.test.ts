@@ -45,26 +45,30 @@ test('a replay gets its first verdict again, with the day as it now stands', () 
 });
 
 test.each([
-  ['02-08', 'dayClosed'],
-  ['02-09', null],
-  ['03-11', null],
-  ['07-10', 'dayClosed'],
-])('on 10 March, a tick by a clock that says %s gets %s', (day, verdict) => {
+  ['2027-02-08', 'dayClosed'],
+  ['2027-02-09', undefined],
+  ['2027-07-10', undefined],
+  ['2028-07-10', 'dayClosed'],
+])('on 10 March, a tick by a clock that says %s gets %s', (madeOn, reason) => {
   const ledger = new Ledger(LIST_A);
-  const ticked = tick(LIST_A, 'elma', `2027-${day}`);
-  expect(ledger.apply(ticked, `${day} 12:00`)).toBe(verdict);
-  expect(ledger.copy.days).toHaveLength(verdict ? 0 : 1);
+  const ticked = stamped(tick(LIST_A, 'elma', madeOn), ledger.now);
+  const [verdict] = ledger.settle([{ ...ticked, madeOn }]).verdicts;
+  expect(verdict?.refusal?.reason).toBe(reason);
+  expect(ledger.copy.days).toHaveLength(reason ? 0 : 1);
 });
 
-test.each(['2026-11-01', '2027-07-10'])(
-  'a list saved by a clock that says %s is dated today, and leaves History alone',
-  madeOn => {
+test.each([
+  ['2026-11-01', []],
+  ['2027-07-10', ['2027-07-10 B']],
+  ['2028-07-10', []],
+])(
+  'a list saved by a clock that says %s holds from today, and leaves History alone',
+  (madeOn, ahead) => {
     const ledger = new Ledger(LIST_A);
     const saved = stamped(save({ ...LIST_A, id: 'B' }), ledger.now);
     ledger.settle([{ ...saved, madeOn }]);
-    expect(ledger.copy.versions).toMatchObject([
-      { date: '2027-03-08', list: { id: 'A' } },
-      { date: '2027-03-10', list: { id: 'B' } },
-    ]);
+    expect(
+      ledger.copy.versions.map(({ date, list }) => `${date} ${list.id}`),
+    ).toEqual(['2027-03-08 A', '2027-03-10 B', ...ahead]);
   },
 );

@@ -36,11 +36,14 @@ function subjectOf(copy: Copy, edit: Edit): Partial<Copy> {
     : { lists: copy.lists, versions: copy.versions };
 }
 
-/** Tomorrow can be planned, also from a time zone that is a day ahead. */
+/** A day is the device's own date even when that is wrong, within what the purge will reach. */
+const MOST_DAYS_AHEAD = 366;
+
 function isKept(date: string, today: string): boolean {
   return (
     date === today ||
-    (date > shiftDate(today, -KEPT_DAYS) && date <= shiftDate(today, 2))
+    (date > shiftDate(today, -KEPT_DAYS) &&
+      date <= shiftDate(today, MOST_DAYS_AHEAD))
   );
 }
 
@@ -58,11 +61,12 @@ function applyOnArrival(
       ? applyEdit(copy, { ...edit, at }, moment)
       : refuse('dayClosed');
   }
+  // A date that is behind must not rewrite History.
   const dated = dateIn(timeZone, at);
-  const isLikely = [0, -1, 1].some(
-    days => shiftDate(dated, days) === edit.madeOn,
-  );
-  const madeOn = isLikely ? edit.madeOn : dated;
+  const stands =
+    edit.madeOn >= shiftDate(dated, -1) &&
+    edit.madeOn <= shiftDate(dated, MOST_DAYS_AHEAD);
+  const madeOn = stands ? edit.madeOn : dated;
   return applyEdit(copy, { ...edit, at, madeOn }, moment);
 }
 

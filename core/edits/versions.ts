@@ -6,8 +6,7 @@ import type { Moment } from './outcome';
 
 /**
  * The versions to write when the active list changes: one dated by the edit,
- * and never before the previous version. One that a wrong clock dated far
- * ahead is overwritten, not followed, or History would stand still until then.
+ * and never before the previous version.
  */
 export function versionsFor(
   copy: Copy,
@@ -15,14 +14,16 @@ export function versionsFor(
   madeOn: string,
   { today, revision }: Moment,
 ): ListVersion[] {
+  // Only a wrong clock dates anything past tomorrow. Its change holds from today
+  // too, and its version is overwritten, not followed, or History would stand still.
   const tomorrow = shiftDate(today, 1);
-  const later = copy.versions
-    .map(version => version.date)
-    .filter(date => date > madeOn)
-    .sort();
-  const previous = later.filter(date => date <= tomorrow).pop();
-  const farAhead = later.filter(date => date > tomorrow);
-  return [previous ?? madeOn, ...farAhead].map(date => ({
+  const from = madeOn > tomorrow ? today : madeOn;
+  const dates = [
+    ...new Set([madeOn, ...copy.versions.map(({ date }) => date)]),
+  ].sort();
+  const previous = dates.filter(date => date > from && date <= tomorrow).pop();
+  const farAhead = dates.filter(date => date > tomorrow && date >= madeOn);
+  return [previous ?? from, ...farAhead].map(date => ({
     date,
     list,
     revision,

@@ -217,16 +217,16 @@ test('after a 401 the device keeps only unsent edits, and sends them for their o
   expect(eaten(device, 'bread')).toBe(2);
 });
 
-test('a clock set months ahead has its tick announced, and set right shows the real day again', async () => {
+test('a clock set years ahead has its tick announced, and set right shows the real day again', async () => {
   let ahead = 0;
   const { newDevice } = await dieter();
   const device = await newDevice({ now: () => server.clock.now() + ahead });
   device.dispatch(submitEdit(tick(LIST_A, 'elma')));
   await device.synced();
 
-  ahead = istanbul('07-10 07:00') - istanbul('03-10 07:00');
+  ahead = Date.parse('2030-07-10T12:00Z') - istanbul('03-10 07:00');
   device.setVisible(true);
-  device.dispatch(submitEdit(tick(LIST_A, 'armut', '2027-07-10')));
+  device.dispatch(submitEdit(tick(LIST_A, 'armut', '2030-07-10')));
   await device.synced();
   expect(device.select(selectRefused)).toMatchObject([
     { refusal: { reason: 'dayClosed' } },

@@ -71,14 +71,9 @@ function isNumbered(lines: SourceLine[], at: number): boolean {
 
 /** Drops blank lines, chat stamps and bullets, and reads each line's terms. */
 export function cleanLines(sourceLines: SourceLine[]): Line[] {
-  const written = sourceLines.flatMap((line, at) =>
-    line.text.trim()
-      ? {
-          ...closeUp(line),
-          followsGap: sourceLines[at - 1]?.text.trim() === '',
-        }
-      : [],
-  );
+  const isBlank = sourceLines.map(({ text }) => !text.trim());
+  const written = sourceLines.filter((_, at) => !isBlank[at]).map(closeUp);
+  const followsGap = [false, ...isBlank].filter((_, at) => !isBlank[at]);
   const hasMargin =
     written.filter(({ text }) => MARGIN.test(text)).length * 2 >
     written.filter(({ text }) => text.includes('|')).length;
@@ -92,7 +87,7 @@ export function cleanLines(sourceLines: SourceLine[]): Line[] {
       : text.replace(BULLET, bullet => ' '.padStart(bullet.length, '\u00a0'));
     return lineOf(
       { text: bare, doubts },
-      { source: text, followsGap: line.followsGap },
+      { source: text, followsGap: followsGap[at] },
     );
   });
   return withRepliesAsRemarks(lines, stamps);

@@ -1,7 +1,7 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import { listsFood } from '../counts/amounts';
-import type { Line } from '../lines/line';
+import { type Line, outsideBrackets } from '../lines/line';
 import { headsTable, mayBeTitle } from '../outline/titles';
 import { firstServings, type Row, rowsIn, type Slot } from '../rows/row';
 import { upTo } from '../runs';
@@ -23,10 +23,9 @@ export function isRemark([first, second]: Term[]): boolean {
 }
 
 /** "Çorba:" and "Ana yemek" only announce the food on the next line. */
-export function announcesCourse(
-  { terms }: Line,
-  next: Line | undefined,
-): boolean {
+export function announcesCourse(line: Line, next: Line | undefined): boolean {
+  if (listsFood(line.terms) || has(line.terms, 'pickOne')) return false;
+  const terms = outsideBrackets(line.terms);
   const isLabel =
     is(terms[terms.length - 1], 'colon') ||
     (terms.length === 1 && terms[0]?.text === 'ana yemek');

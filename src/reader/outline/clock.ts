@@ -24,6 +24,7 @@ const AFTER_NOON: Partial<Record<MealKind, [from: number, to: number]>> = {
 
 /** Below this, a bare number after a meal's name counts the meal: "Ara öğün 2". */
 const EARLIEST_BARE_HOUR = 5;
+const MOST_MEALS = 7;
 
 function measuresFood(term: Term | undefined): boolean {
   return is(
@@ -89,6 +90,8 @@ function spokenMinutes(
     (/^\d+$/.test(text) && !hour.upTo && hour.end - hour.start > text.length);
   const isCued =
     hasSuffix ||
+    // "19 akşam"; a smaller number counts the meals.
+    (at === 0 && is(after, 'meal') && value > MOST_MEALS) ||
     is(before, 'clock') ||
     is(terms[at - 2], 'clock') ||
     is(after, 'clock', 'am', 'pm', 'same');

@@ -1,5 +1,5 @@
 import { listsFood } from '../counts/amounts';
-import { type Line, wordsIn } from '../lines/line';
+import { type Line, wordsIn, onceEach } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
@@ -138,8 +138,7 @@ function formByTime({ head, rest }: Head): Form | null {
   return rest.length > 0 && has(head, 'cell') ? 'row' : 'title';
 }
 
-/** Reads a meal's name, its time or both from the start of a line. */
-export function readHeading(line: Line): Heading | null {
+function headingOn(line: Line): Heading | null {
   if (
     !line.terms.some(
       term =>
@@ -199,6 +198,9 @@ export function readHeading(line: Line): Heading | null {
     rest: rest.length > 0 ? rest : only(all, 'pickOne').slice(0, 1),
   };
 }
+
+/** Reads a meal's name, its time or both from the start of a line. */
+export const readHeading = onceEach(headingOn);
 
 export function kindOf({ heading }: Section): MealKind {
   return heading.sittings[0]?.kind ?? 'any';

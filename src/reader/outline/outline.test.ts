@@ -163,6 +163,21 @@ describe('days', () => {
     ).toEqual(['Öğle [1,3]: meat 1', 'Öğle [2]: meat 2']);
   });
 
+  it('gives a day the meals that it says are the same', () => {
+    expect(
+      outline(
+        readText(
+          'Pazartesi\nSabah: 1 et\nAra: 1 süt\nÖğle: 3 et\nSalı\nSabah ve ara öğün aynı\nÖğle: 2 et',
+        ),
+      ),
+    ).toEqual([
+      'Sabah [1,2]: meat 1',
+      'Ara [1,2]: milk 1',
+      'Öğle [1]: meat 3',
+      'Öğle [2]: meat 2',
+    ]);
+  });
+
   it('names the days past the seventh, and reads none of them', () => {
     const list = readText(
       Array.from({ length: 9 }, (_, day) => `${day + 1}. gün\nÖğle: 2 et`).join(

@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { LIMITS } from '../../../core/limits';
-import type { Line } from '../lines/line';
+import { type Line, wordsIn } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
@@ -76,6 +76,27 @@ function takeRepeatedDay(place: Place, { terms }: Line): boolean {
   return true;
 }
 
+/** Under a day, "Kahvaltı ve ara öğünler aynı" gives it the other meals of the day before. */
+function takeSameMeals(
+  { days, outline, skips }: Place,
+  { terms }: Line,
+): boolean {
+  const isSame =
+    is(wordsIn(terms).pop(), 'same') &&
+    has(terms, 'and') &&
+    only(terms, 'meal').length > 1 &&
+    !has(terms, 'food', 'day', 'dayWord', 'with');
+  const above =
+    isSame &&
+    outline.sections
+      .slice(-2 * LIMITS.mealsPerDay)
+      .filter(section => section.days !== days)
+      .pop()?.days;
+  if (!days || !above || skips) return false;
+  outline.repeatedDays.push({ days, sameAs: above });
+  return true;
+}
+
 /** A day's heading is one with meals under it. Any other is part of the meal that it stands in. */
 function openDay(
   place: Place,
@@ -135,6 +156,7 @@ function openDay(
 export function takeDay(place: Place, line: Line, ahead: Line[]): boolean {
   return (
     takeRepeatedDay(place, line) ||
+    takeSameMeals(place, line) ||
     openDay(place, line, ahead, readDays(line.terms)) ||
     openDay(place, line, ahead, readDayTitle(place, line, ahead))
   );

@@ -15,7 +15,8 @@ export function mayBeTitle(terms: Term[]): boolean {
     return false;
   if (is(terms[terms.length - 1], 'question')) return true;
   if (is(words[words.length - 1], 'verb', 'not')) return false;
-  if (has(words, 'food')) return has(words, 'remark', 'sometimes', 'section');
+  if (has(words, 'food'))
+    return has(words, 'remark', 'sometimes', 'section') && !has(terms, 'comma');
   return (
     has(words, 'sometimes', 'occasion') ||
     (has(words, 'unknown', 'relative', 'meal', 'am', 'pm') &&

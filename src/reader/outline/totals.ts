@@ -154,6 +154,8 @@ export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
   const { outline, inTotals } = place;
   if (inTotals && line.terms.length === 0) return true;
   const next = ahead.find(({ terms }) => terms.length > 0);
+  if (!inTotals && !has(line.terms, 'food') && !has(next?.terms ?? [], 'food'))
+    return false;
   const called = calledBy(line);
   const announces = !!called || startsWholeDay(line, ahead);
   if (line.isRemark || (!announces && !inTotals && outline.sections.length > 0))

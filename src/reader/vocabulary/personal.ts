@@ -4,10 +4,10 @@ export const PERSONAL_WORDS = `ad soyad, adı soyadı, soyad, soyadı, isim, has
   adres, e posta, eposta, dyt, diyetisyen, diyetisyeni, dr, uzm, prof, doktor, hekim, imza, hastanesi, polikliniği,
   kliniği, merkezi, diyabet, diabetes, dm, hipertansiyon, obezite, hipotiroidi, patient, pt, mrn, dob, diagnosis, dx,
   phone, email, address, mr, mrs, ms, rd, rdn, dietitian, hospital, clinic, hazırlayan, onaylayan, sevgiler,
-  saygılar, saygılarımla, regards, sincerely, teyze, amca, cad, caddesi, mah, mahallesi, sokak, diyabetik, diyabetli,
+  saygılar, saygılarımla, regards, sincerely, teyze, amca, cad, caddesi, mah, mahallesi, sokak, diyabetik diyet, diyabetli,
   diyabeti, diyabetiniz, prediyabet, gestasyonel, hastalığı, hastalığınız, hastası, insülin direnci, hba1c, a1c, pcos, pkos,
   polikistik, haşimato, hashimoto, çölyak, kby, kbh, yetmezliği, yetmezlik, diyaliz, kanser, kemoterapi, hiperlipidemi,
-  yağlanması, gut, reflü, gastrit, anemi, gebelik, t1dm, t2dm, gdm, ckd, diabetic, prediabetes, hypertension, obesity, celiac,
+  yağlanması, gut, reflü, gastrit, anemi, gebelik, t1dm, t2dm, gdm, ckd, diabetic diet, prediabetes, hypertension, obesity, celiac,
   coeliac, disease, cancer`;
 
 /** Common first names that are no everyday word. */

@@ -37,6 +37,8 @@ function mayBeCutShort(word: Word, next: Word | undefined): boolean {
     /\d$/.test(word.text) &&
     next !== undefined &&
     next.text.length <= 2 &&
-    isDoubtful(next)
+    (isDoubtful(next) ||
+      (next.confidence !== null &&
+        /^\d \d+$/.test(`${word.text} ${next.text}`)))
   );
 }

@@ -17,6 +17,9 @@ const IN_A_LINE: Repair[] = [
   [/(?<=^|[(+]|[,:+] )[lIİıi|!\]](?= |[/,.-]\d)/g, { text: '1' }],
   [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
   [/(?<=^|\(|\+ ?)Z(?= \p{Ll})/gu, { text: '2', confidence: GUESSED }],
+  [/^[©€¢](?=\))/g, { text: 'c' }],
+  [/^@(?=\))/g, { text: 'a' }],
+  [/\{(?=\d)/g, { text: '(' }],
   [/\+\+/g, { text: '+' }],
   [/(?<=^| )[YVv]½/g, HALF],
   // A letter that leads into a number, or stands inside one.

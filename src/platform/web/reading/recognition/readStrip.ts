@@ -16,6 +16,7 @@ import {
   toWords,
   withComma,
   withDividers,
+  withFractionDoubted,
   withNumberDoubted,
 } from './words';
 
@@ -78,7 +79,7 @@ export async function readStrip(
   const voted = withDividers(
     toWords(repaired(vote(first, others), isLone), box),
     dividersOf(strip),
-  ).map(word => withComma(word, strip));
+  ).map(word => withFractionDoubted(withComma(word, strip), strip));
   const rivals = wordsOf([first, ...others]);
   const spelt = (): Word[] =>
     voted.map(word => bestSpelt(word, rivals, voted.length === 1));

@@ -2,6 +2,8 @@ import { fold } from '../../../../../core/helpers/text.helper';
 import {
   centreX,
   centreY,
+  heightOf,
+  median,
   overlapX,
   runsOf,
   widthOf,
@@ -10,7 +12,7 @@ import { readTerms } from '../../../../reader/words/readTerms';
 import type { Box, Word } from '../../../../types/recognition.type';
 import type { Mark } from '../picture/marks';
 import { LINE } from '../picture/straighten';
-import type { Strip } from '../picture/strips';
+import { isLetter, type Strip } from '../picture/strips';
 
 import type { Glyph } from './engine';
 import { DISPUTED } from './vote';
@@ -101,6 +103,19 @@ export function withComma(word: Word, { box, marks }: Strip): Word {
   const lacksComma =
     /^\d5$/.test(word.text) && widthOf(box) < 2 * LINE && marks.some(isComma);
   return lacksComma ? { ...word, text: [...word.text].join(',') } : word;
+}
+
+/** Both models can agree that "1½" is "1/2", or "1,5" is "15". A small mark in the ink gives it away. */
+export function withFractionDoubted(word: Word, { marks }: Strip): Word {
+  const baseline = median(marks.filter(isLetter).map(({ box }) => box.bottom));
+  const own = marks.filter(({ box }) => overlapX(box, word.box) > 0);
+  const isRaised = ({ box }: Mark): boolean =>
+    box.bottom < baseline - 0.2 * LINE && heightOf(box) > 0.3 * LINE;
+  const isLow = ({ box }: Mark): boolean => box.top > baseline - 0.25 * LINE;
+  const hidesFraction = /^\d5$/.test(word.text)
+    ? own.some(isLow)
+    : /[1247]$/.test(word.text) && own.some(isRaised);
+  return hidesFraction ? withNumberDoubted(word) : word;
 }
 
 /** No known word, and not what most of the readings saw. */

@@ -1,10 +1,10 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import type { Line } from '../lines/line';
 import type { Content, Row } from '../rows/row';
-import { has } from '../words/terms';
+import { has, namesCountedFood } from '../words/terms';
 
 /** Fewer doubted characters than this are a speck or a bullet. */
-const SHORTEST = 4;
+const SHORTEST = 3;
 
 /** A line that recognition mostly guessed at may have been a food, so it is a flagged row and no mere note. */
 export function orIllegibleRow(
@@ -12,9 +12,13 @@ export function orIllegibleRow(
   { text, doubts, terms, source }: Line,
 ): Content {
   const doubted = sumOf(doubts, ({ start, end }) => end - start);
+  const mayBeFood =
+    namesCountedFood(terms) || (doubted >= SHORTEST && !has(terms, 'food'));
   const isIllegible =
-    doubted >= Math.max(SHORTEST, text.replace(/\s/g, '').length / 3) &&
-    !has(terms, 'food', 'verb', 'meal', 'day', 'option');
+    doubted > 0 &&
+    doubted >= text.replace(/\s/g, '').length / 3 &&
+    mayBeFood &&
+    !has(terms, 'verb', 'meal', 'day', 'option');
   if (content.slots.length > 0 || !isIllegible) return content;
   const row: Row = {
     group: null,

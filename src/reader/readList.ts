@@ -2,7 +2,7 @@ import type { PortionSize } from '../../core/schemas/basics.schema';
 import type { ParsedList, SourceLine } from '../types/parsedList.type';
 
 import { cleanLines } from './lines/cleanLines';
-import { withLabelsSettled } from './lines/labels';
+import { withDatesSettled, withLabelsSettled } from './lines/labels';
 import { withGroupsSpelled, withSlashesSettled } from './lines/legend';
 import { withMealsFirst } from './lines/mealsLast';
 import { rewrap } from './lines/rewrap';
@@ -13,6 +13,7 @@ import {
   dailyTotals,
   isMention,
   isPlan,
+  isPriced,
   limitsOf,
   withTotalsChecked,
 } from './meals/checks';
@@ -30,7 +31,7 @@ export function readLines(
   sourceLines: SourceLine[],
   portionSize: PortionSize = 'classic',
 ): ParsedList {
-  const written = cleanLines(withRowsWhole(sourceLines));
+  const written = withDatesSettled(cleanLines(withRowsWhole(sourceLines)));
   const lines = withMealsFirst(rewrap(unfoldTables(written)));
   const outline = outlineOf(
     withSlashesSettled(withGroupsSpelled(lines))
@@ -44,7 +45,11 @@ export function readLines(
     privacy,
   );
 
-  if ((meals.length === 1 && isMention(outline)) || !isPlan(meals))
+  if (
+    (meals.length === 1 && isMention(outline)) ||
+    isPriced(outline) ||
+    !isPlan(meals)
+  )
     return { meals: [], dayLimits: {}, leftOut: [] };
   const totals = dailyTotals(outline.totals, meals);
   return {

@@ -47,6 +47,11 @@ function reading(
   };
 }
 
+/** "1 porsiyon et" is a helping of several exchanges, while "Et: 2 porsiyon" more likely counts them. */
+function mayBeHelping({ food, saysGroup }: Named): boolean {
+  return food.group === 'meat' && !saysGroup;
+}
+
 /** The amount that gives exchanges outright: "2 değişim", or the bare number of "2 ekmek". */
 export function statedIn(
   amounts: Amount[],
@@ -60,17 +65,20 @@ export function statedIn(
   const saysExchange = amounts.some(
     ({ number, unit }) => !number && unit === 'exchange',
   );
-  // A "porsiyon" of meat is a helping, which is more than one exchange.
-  const inPortions = named?.saysGroup || named?.food.group !== 'meat';
   return amounts.find(
-    ({ number, unit, size }) =>
+    ({ number, unit, size, start }) =>
       number &&
       (unit === 'exchange' ||
-        (saysExchange && !size && (unit ?? 'piece') === 'piece') ||
+        ((saysExchange || (isGroup && named.saysGroup)) &&
+          !size &&
+          (unit ?? 'piece') === 'piece') ||
         (isGroup &&
           !size &&
           ((unit === null && number.value < FEWEST_GRAMS) ||
-            (unit === 'portion' && inPortions)))),
+            (unit === 'portion' &&
+              (!mayBeHelping(named) ||
+                number.value > 1 ||
+                start > named.term.start))))),
   );
 }
 
@@ -109,11 +117,12 @@ function weighStated(
     unit === null &&
     value < 1 &&
     /^[a-z]/.test(number?.text ?? '');
-  const odd = mayBeLoaf
-    ? 'guessedUnit'
-    : value % COUNT_STEP
-      ? 'unusualCount'
-      : null;
+  const odd =
+    mayBeLoaf || (unit === 'portion' && named && mayBeHelping(named))
+      ? 'guessedUnit'
+      : value % COUNT_STEP
+        ? 'unusualCount'
+        : null;
   return reading(group, value, group ? (odd ?? doubt) : 'unknownFood', {
     countSource: 'stated',
     foodId: named?.food.kind === 'table' ? named.food.like.id : null,

@@ -8,6 +8,7 @@ const MARGIN = /^[^\d|\t]{0,2} {0,3}\|(?=[^|]*$)/;
 const BULLET =
   /^[ \u00a0]{0,12}(?:[*+>•·●▪–—-]{1,3}(?! ?\t| *$)|[oevy«»©®¢](?= {1,3}\d)|\(\d\d?\)(?= ))/i;
 const DASHED_NUMBER = /^[\s\u200b]{0,24}(\d\d?)( ?)-( ?)(\d*)/;
+const DOTTED_LETTER = /^( {0,12})([a-h])\.(?= )/i;
 
 /** "S A B A H", "12 : 30" and "1 , 5". */
 const SPACED_OUT =
@@ -25,6 +26,15 @@ const NUMBER_SIGN =
 
 const INDENT_OF_NUMBER = /^[ \t]{1,24}(?=\d\d?[.)-][ \t][^\t]*$)/;
 
+/** "①", "❶" and keycap emoji. Each set of circled digits runs from one to ten. */
+const CIRCLED = /^( {0,12})([①-⑨❶-❾➀-➈➊-➒]) /;
+const KEYCAP = /^( {0,12}\d)\ufe0f\u20e3/;
+
+function digitIn(circled: string): number {
+  const one = circled <= '⑨' ? '①' : '❶';
+  return ((circled.charCodeAt(0) - one.charCodeAt(0)) % 10) + 1;
+}
+
 /** Every character keeps its place, so that the doubts still point at the same ones. */
 function blanked(text: string): string {
   return '\u200b'.repeat(text.length);
@@ -33,6 +43,11 @@ function blanked(text: string): string {
 function closeUp(line: SourceLine): SourceLine {
   const text = line.text
     .replace(/[\u00a0\u2000-\u200a\u202f\ufeff]/g, ' ')
+    .replace(
+      CIRCLED,
+      (_, indent: string, sign: string) => `${indent}${digitIn(sign)})`,
+    )
+    .replace(KEYCAP, '$1)\u200b')
     .replace(SECONDS, blanked)
     .replace(/<br ?\/?>/gi, tag => ' + '.padEnd(tag.length, '\u200b'))
     .replace(EMPHASIS, blanked)
@@ -69,6 +84,17 @@ function isNumbered(lines: SourceLine[], at: number): boolean {
   );
 }
 
+/** "b. peynir" is white cheese, unless the list has an "a." as well. */
+function isLettered(lines: SourceLine[]): boolean {
+  const letters = new Set(
+    lines.map(({ text }) => DOTTED_LETTER.exec(text)?.[2]),
+  );
+  return (
+    (letters.has('a') && letters.has('b')) ||
+    (letters.has('A') && letters.has('B'))
+  );
+}
+
 /** Drops blank lines, chat stamps and bullets, and reads each line's terms. */
 export function cleanLines(sourceLines: SourceLine[]): Line[] {
   const isBlank = sourceLines.map(({ text }) => !text.trim());
@@ -78,6 +104,7 @@ export function cleanLines(sourceLines: SourceLine[]): Line[] {
     written.filter(({ text }) => MARGIN.test(text)).length * 2 >
     written.filter(({ text }) => text.includes('|')).length;
   const stamps = stampsOf(written);
+  const hasLetters = isLettered(written);
   const lines = written.map((line, at) => {
     const margin = hasMargin ? MARGIN.exec(line.text)?.[0] : undefined;
     const { text, doubts } = cutOut(line, (stamps[at] ?? margin)?.length ?? 0);
@@ -86,7 +113,10 @@ export function cleanLines(sourceLines: SourceLine[]): Line[] {
       ? text.replace(/(\d)( ?)-/, '$1)$2')
       : text.replace(BULLET, bullet => ' '.padStart(bullet.length, '\u00a0'));
     return lineOf(
-      { text: bare, doubts },
+      {
+        text: hasLetters ? bare.replace(DOTTED_LETTER, '$1$2)') : bare,
+        doubts,
+      },
       { source: text, followsGap: followsGap[at] },
     );
   });

@@ -1,7 +1,7 @@
 import { isMainMeal } from '../vocabulary/calendar';
 import { is, isMark, type Term } from '../words/terms';
 
-import type { Line } from './line';
+import { type Line, wordsIn } from './line';
 
 const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii'];
 
@@ -75,4 +75,27 @@ export function withLabelsSettled(line: Line): Line {
       : withoutRange(term, at, line.terms);
   });
   return { ...line, terms };
+}
+
+const DAY_AND_MONTH = /^\d\d?\.(0[1-9]|1[0-2])$/;
+
+/** Before one breakfast "12.05" is its time. Where "13.05" stands before the next, both are dates. */
+export function withDatesSettled(lines: Line[]): Line[] {
+  const dates = lines.map(({ terms }, at) => {
+    const [first] = terms;
+    if (!is(first, 'number') || !DAY_AND_MONTH.test(first.text)) return null;
+    const meal = wordsIn(terms)[1] ?? lines[at + 1]?.terms[0];
+    return is(meal, 'meal') && meal.meal === 'breakfast'
+      ? first.value.toFixed(2)
+      : null;
+  });
+  const written = new Set(dates);
+  if (!dates.some(date => date && written.has((Number(date) + 1).toFixed(2))))
+    return lines;
+  return lines.map((line, at) => {
+    const [first, ...rest] = line.terms;
+    return dates[at] && first
+      ? { ...line, terms: [{ ...first, kind: 'code' }, ...rest] }
+      : line;
+  });
 }

@@ -136,3 +136,21 @@ it('reads a column of alternatives as options', () => {
     outline(readText('Öğün\tBesin\tAlternatif\nSabah\t1 yumurta\t60 g peynir')),
   ).toEqual(['Sabah: meat 1 | meat 2']);
 });
+
+it('takes no date before a breakfast for its time', () => {
+  const { meals } = readText(
+    '12.05 Sabah: 1 et. Öğle: 3 et\n13.05 Sabah: 2 et. Öğle: 4 et',
+  );
+
+  expect(meals.map(meal => meal.time)).toEqual([null, null]);
+});
+
+it("flags the foods after a paragraph's unreadable meal name", () => {
+  expect(
+    outline(readText('Sabah: 2 ekmek. Kxşlvq: 1 meyve. Öğle: 3 et')),
+  ).toEqual([
+    'Sabah: bread 2',
+    'Kxşlvq: fruit 1 !unclearPlace',
+    'Öğle: meat 3',
+  ]);
+});

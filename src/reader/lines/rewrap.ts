@@ -43,7 +43,11 @@ function dangles(terms: Term[], next: Term[]): boolean {
   );
   if (
     foodLeads &&
-    (only(terms, 'food').length < 2 || has(terms, 'colon', 'cell'))
+    (only(terms, 'food').length < 2 ||
+      has(terms, 'colon', 'cell') ||
+      (is(next[0], 'food') &&
+        is(next[next.length - 1], 'unit', 'size') &&
+        only(next, 'number').length === 1))
   )
     return false;
   return (

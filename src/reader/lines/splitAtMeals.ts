@@ -19,6 +19,11 @@ function startsMeal(terms: Term[], at: number): boolean {
       holdsAmount(terms.slice(at + 1, at + 5)) &&
       namesCountedFood(terms.slice(at, at + 9))
     );
+  // A name that can't be read still parts the meals around it.
+  if (is(term, 'unknown'))
+    return (
+      (is(before, 'stop') || before?.text === ';') && is(terms[at + 1], 'colon')
+    );
   if (!is(term, 'meal') || is(before, 'meal', 'same') || before?.text === 'as')
     return false;
   if (term.meal === 'any')

@@ -71,6 +71,7 @@ export function isExample(
   [first]: Term[],
   slots: Slot[],
   above: { slots: Slot[] }[],
+  isSummedUp: boolean,
 ): boolean {
   const counts = rowsIn(
     above
@@ -88,7 +89,7 @@ export function isExample(
     counts.some(({ group }) => group === row.group);
   return (
     above.length === 1 &&
-    counts.length > 1 &&
+    (counts.length > 1 || isSummedUp) &&
     slots.length > 0 &&
     rowsIn(slots).every(isCovered)
   );

@@ -44,6 +44,8 @@ type Reading = Body & {
   dayTitle: string[];
   /** The meal's foods start on its heading's line. */
   isOneLine: boolean;
+  /** They do so in a bracket: "Ara (1 meyve)". */
+  isSummedUp: boolean;
   isAside: boolean;
   inAdvice: boolean;
 };
@@ -104,8 +106,8 @@ function takeFoods(reading: Reading, line: Line): void {
     !has(dated.rest, 'verb', 'not') &&
     (dated.rest.length === 0 || namesCountedFood(dated.rest));
   const { lead, terms } = splitLead(isDay ? dated.rest : line.terms);
-  const isStructure =
-    lead !== null && lead !== 'numbered' && lead !== 'lettered';
+  const isPlain = lead === null || lead === 'labelled' || lead === 'someDays';
+  const isStructure = !isPlain && lead !== 'numbered' && lead !== 'lettered';
   if (isDay && terms.length === 0) {
     reading.days = dated.days;
     reading.dayTitle = noteOf(line.terms, text);
@@ -116,7 +118,7 @@ function takeFoods(reading: Reading, line: Line): void {
     readContent(terms, { text, source, size }),
     line,
   );
-  if (isExample(line.terms, slots, entries)) {
+  if (isExample(line.terms, slots, entries, reading.isSummedUp)) {
     reading.notes.push(...noteOf(line.terms, text));
     return;
   }
@@ -124,13 +126,13 @@ function takeFoods(reading: Reading, line: Line): void {
   for (const note of notes)
     reading.notes.push([...reading.dayTitle, note].join(': '));
   const above = entries[entries.length - 1];
-  const title = !lead && titleOver(slots, above);
+  const title = isPlain && titleOver(slots, above);
   if (above && title) {
     above.slots = [];
     reading.notes.push(title);
   }
   reading.isAside ||=
-    reading.isOneLine && !!above && !lead && opensWithLabel(terms);
+    reading.isOneLine && !!above && isPlain && opensWithLabel(terms);
   const isStray = reading.isAside || (dated && !isDay) || opensWithMeal(terms);
   if (slots.length > 0 || isStructure)
     entries.push({
@@ -145,7 +147,7 @@ function takeFoods(reading: Reading, line: Line): void {
     hasBegun &&
     slots.length === 0 &&
     (reading.inAdvice || has(terms, 'habit', 'sometimes', 'daily'));
-  reading.isAside ||= hasBegun && !lead && isUnknownTitle(terms);
+  reading.isAside ||= hasBegun && isPlain && isUnknownTitle(terms);
 }
 
 /** Reads the lines under a meal's heading. */
@@ -158,6 +160,7 @@ export function readBody({ heading, lines }: Section, size: PortionSize): Body {
     days: null,
     dayTitle: [],
     isOneLine: heading.rest.length > 0,
+    isSummedUp: is(heading.rest[0], 'open'),
     isAside: heading.form === 'guess',
     inAdvice: false,
   };

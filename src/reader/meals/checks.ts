@@ -6,6 +6,7 @@ import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
 import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
 import type { Outline, Total, Totals } from '../outline/place';
+import { isPrice } from '../words/terms';
 
 /** So many exchanges of one food are bought or cooked, and not eaten at a sitting. */
 const BULK = 10;
@@ -100,6 +101,14 @@ export function withTotalsChecked(
         }
       : item;
   return meals.map(meal => ({ ...meal, items: meal.items.map(check) }));
+}
+
+/** A café's menu may give meals and amounts just as a list does, but puts a price on them. */
+export function isPriced({ sections }: Outline): boolean {
+  const priced = sections.filter(({ lines }) =>
+    lines.some(({ terms }) => terms.some(isPrice)),
+  );
+  return priced.length > 1 && priced.length * 2 > sections.length;
 }
 
 /** A lone meal that is one sentence, or has more foods above it than under it, is an article's or a table's. */

@@ -14,6 +14,8 @@ export type Lead =
   | 'with'
   | 'numbered'
   | 'lettered'
+  | 'labelled'
+  | 'someDays'
   | null;
 
 const LONGEST_LABEL = 5;
@@ -47,8 +49,14 @@ function isTitle(terms: Term[]): boolean {
   return is(terms[terms.length - 1], 'colon') && !has(terms, 'food', 'pickOne');
 }
 
-/** "Diğer seçenek:", "Sebze günü:", and "Haftada 3 gün:", which names no day. */
+/** "Diğer seçenek:", "Sebze günü:", "Plan B:", and "Haftada 3 gün:", which names no day. */
 function labelsOption(label: Term[]): boolean {
+  if (
+    label.length === 2 &&
+    label.some(isLabel) &&
+    label.some(({ text }) => /^plani?$/.test(text))
+  )
+    return true;
   if (label.length < LONGEST_LABEL && is(label[label.length - 1], 'dayWord'))
     return true;
   return (
@@ -115,8 +123,12 @@ export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
         is(term, 'comma') ? { ...term, kind: 'or' } : term,
       ),
     };
-  return {
-    lead: has(opening, 'with') || is(line[0], 'plus') ? 'with' : null,
-    terms,
-  };
+  if (has(opening, 'with') || is(line[0], 'plus'))
+    return { lead: 'with', terms };
+  if (is(first, 'sometimes') && is(terms[2], 'dayWord', 'otherUnit'))
+    return { lead: 'someDays', terms };
+  const isLabelled =
+    label.length < Math.min(LONGEST_LABEL, terms.length - 1) &&
+    !holdsAmount(label);
+  return { lead: isLabelled ? 'labelled' : null, terms };
 }

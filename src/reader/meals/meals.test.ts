@@ -106,3 +106,14 @@ it.each([
     items: [{ name: 'yumurta', note: '' }],
   });
 });
+
+it.each([
+  'Diyabetik reçel ve çikolata önerilmez',
+  'Diyabet ürünlerini tüketmeyin',
+])('keeps the advice %j, which names no diagnosis', line => {
+  const { meals } = readText(
+    `Diyabetik ürünler önerilmez\nSabah\n1 yumurta\n${line}`,
+  );
+
+  expect(meals[0]?.notes).toEqual([line]);
+});

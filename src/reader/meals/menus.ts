@@ -1,4 +1,4 @@
-import { flagAll, groupOf, rowsIn, type Slot, waysToFill } from '../rows/row';
+import { flagAll, groupOf, type Slot, waysToFill } from '../rows/row';
 import { cutBefore, upTo } from '../runs';
 
 import type { Entry } from './body';
@@ -83,20 +83,6 @@ function byOr(entries: Entry[]): Entry[][] {
   return menus;
 }
 
-/** Numbered lines that each make a meal are options, even where the list doesn't say so. */
-function areNumberedMenus(entries: Entry[]): boolean {
-  const combinations = entries.filter(
-    ({ slots }) =>
-      slots.length > 1 || rowsIn(slots)[0]?.sourceLine.includes('+'),
-  ).length;
-  const areAll = (kind: Entry['lead']): boolean =>
-    entries.length > 1 && entries.every(({ lead }) => lead === kind);
-  return (
-    (areAll('lettered') && combinations > 0) ||
-    (areAll('numbered') && combinations * 2 > entries.length)
-  );
-}
-
 /** "Yanında …" after the last option goes with them all, unless the others have their own. */
 function withShared(before: Entry[], blocks: Entry[][]): Menu {
   const last = blocks[blocks.length - 1] ?? [];
@@ -153,14 +139,17 @@ export function menuOf(entries: Entry[]): Menu {
       after: [],
     };
   }
-  if (areNumberedMenus(entries))
-    return {
-      before: [],
-      options: entries.map(({ slots }) => flagAll(slots, 'unclearOptions')),
-      after: [],
-    };
+
   const menu = withShared([], byOr(entries));
   // After one food, "veya" may offer only the next one, and not all that follow.
-  const isDoubtful = menu.options[0]?.length === 1 && menu.options.some(slots => slots.length > 1) && entries.some(({ lead }) => lead === 'loneOr');
-  return { ...menu, options: menu.options.map(slots => flagAll(slots, isDoubtful ? 'unclearOptions' : null)) };
+  const isDoubtful =
+    menu.options[0]?.length === 1 &&
+    menu.options.some(slots => slots.length > 1) &&
+    entries.some(({ lead }) => lead === 'loneOr');
+  return {
+    ...menu,
+    options: menu.options.map(slots =>
+      flagAll(slots, isDoubtful ? 'unclearOptions' : null),
+    ),
+  };
 }

@@ -1,12 +1,13 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { listsFood } from '../counts/amounts';
-import { type Line, lineSaying } from '../lines/line';
+import { type Line, lineSaying, wordsIn } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { namesIn } from '../vocabulary/names';
 import {
   FIRST_NAMES,
   PERSONAL_LABELS,
   PERSONAL_WORDS,
+  PRODUCT_WORDS,
 } from '../vocabulary/personal';
 import { has, is } from '../words/terms';
 
@@ -34,6 +35,11 @@ const PERSONAL = new RegExp(
   ].join('|'),
 );
 
+const PRODUCT = new RegExp(
+  `\\bdiy?abet\\w*(?: diy?et)? (?=${namesIn(fold(PRODUCT_WORDS)).join('|')})`,
+  'g',
+);
+
 const HEADER_LINES = 40;
 const LONGEST_NAME_LINE = 6;
 
@@ -41,9 +47,20 @@ function wordsOf(text: string): string[] {
   return fold(text).match(/[a-z]{2,}/g) ?? [];
 }
 
+function isPersonal(text: string): boolean {
+  return PERSONAL.test(fold(text).replace(PRODUCT, ''));
+}
+
 /** The words of a header line that may be a name or a diagnosis: those that the vocabulary lacks. */
 function namesOn({ terms, text }: Line): string[] {
-  if (!PERSONAL.test(fold(text)) && wordsOf(text).length > LONGEST_NAME_LINE)
+  // A surname such as "Korkmaz" reads as a verb too, but has a capital if the first name has.
+  const isAdvice =
+    is(wordsIn(terms).pop(), 'verb', 'not') &&
+    /^\P{L}*\p{Lu}\p{Ll}+(?:,? \p{Ll}+){2,}\P{L}*$/u.test(text);
+  if (
+    !isPersonal(text) &&
+    (isAdvice || wordsOf(text).length > LONGEST_NAME_LINE)
+  )
     return [];
   const strange = terms.filter(
     term => is(term, 'unknown', 'verb', 'not', 'participle') || term.doubtful,
@@ -65,7 +82,7 @@ function looksLikeName(text: string): boolean {
 export function privacyOf(header: Line[]): Privacy {
   const top = header
     .slice(0, HEADER_LINES)
-    .filter(line => !listsFood(line.terms) || PERSONAL.test(fold(line.text)));
+    .filter(line => !listsFood(line.terms) || isPersonal(line.text));
   const lines = new Set(
     top
       .map(line => wordsOf(line.text))
@@ -77,7 +94,7 @@ export function privacyOf(header: Line[]): Privacy {
     const words = wordsOf(text);
     const shared = words.filter(word => names.has(word)).length;
     return (
-      PERSONAL.test(fold(text)) ||
+      isPersonal(text) ||
       looksLikeName(text) ||
       lines.has(words.join(' ')) ||
       shared > 1 ||

@@ -12,6 +12,7 @@ import { withAmendments, withRepeatsFlagged } from './doubts';
 import { type Menu, menuOf } from './menus';
 import type { Privacy } from './personal';
 import { type ReadSection, withCopy, withLaterCopies } from './sameAs';
+import { numbersOptions, withUnsaidOptions } from './unsaidOptions';
 
 export type Planned = Sitting & {
   weekdays: Weekday[] | null;
@@ -118,6 +119,7 @@ export function planOf(
     );
   };
 
+  const isNumbered = numbersOptions(read.map(({ body }) => body.entries));
   return read.flatMap(section => {
     const { sittings, isOption } = section.heading;
     const notes = [...section.heading.notes, ...section.body.notes].filter(
@@ -125,7 +127,9 @@ export function planOf(
     );
     return byWeekdays(section, resolve(section)).flatMap(
       ({ weekdays, entries }) => {
-        const menu = withRepeatsFlagged(menuOf(entries));
+        const menu = withRepeatsFlagged(
+          menuOf(withUnsaidOptions(entries, isNumbered)),
+        );
         return sittings.map(sitting => ({
           ...sitting,
           name:

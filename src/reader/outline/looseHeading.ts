@@ -43,7 +43,8 @@ function wordyHeading(
     meals.length === 0 ||
     wordsIn(label).length > LONGEST_TITLE ||
     is(label[1], 'otherUnit') ||
-    has(label, 'not', 'same', 'sometimes', 'instead', 'comma') ||
+    has(label, 'not', 'sometimes', 'instead', 'comma') ||
+    (has(label, 'same') && !listsFood(rest)) ||
     new Set(meals.map(({ meal }) => meal).filter(isMainMeal)).size > 1 ||
     meals.some(({ ending }) => ending === 'plural' || ending === 'from')
   )

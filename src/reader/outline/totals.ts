@@ -20,6 +20,12 @@ const FEWEST_CALORIES = 800;
 /** No meal has so many exchanges. */
 const MORE_THAN_A_MEAL = 17;
 
+function saysPerDay(term: Term): boolean {
+  return (
+    is(term, 'daily') || /^gun(de| icinde| boyu| boyunca)$/.test(term.text)
+  );
+}
+
 /** What a line calls the counts on it or below it. */
 function calledBy({ terms }: Line): Totals['called'] {
   const beforeCount = upTo(
@@ -34,9 +40,7 @@ function calledBy({ terms }: Line): Totals['called'] {
     is(term, 'food'),
   );
   const isPerDay =
-    [...beforeCount, ...afterFoods].some(
-      term => is(term, 'daily') || term.text === 'gunde',
-    ) ||
+    [...beforeCount, ...afterFoods].some(saysPerDay) ||
     (has(afterFoods, 'dayWord') && has(afterFoods, 'slash'));
   if (isPerDay) return 'daily';
   return has(beforeCount, 'total') ? 'total' : null;
@@ -59,7 +63,9 @@ function countsIn(terms: Term[]): Term[] {
     kinds.lastIndexOf('open') > kinds.lastIndexOf('close')
       ? kinds.lastIndexOf('open')
       : -1;
-  return terms.slice(Math.max(bracket, kinds.lastIndexOf('colon')) + 1);
+  return terms
+    .slice(Math.max(bracket, kinds.lastIndexOf('colon')) + 1)
+    .filter(term => !saysPerDay(term));
 }
 
 function totalIn({ named, amounts }: Phrase): Total[] {

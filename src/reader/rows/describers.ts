@@ -126,6 +126,17 @@ function opensSwap(terms: Term[], at: number): boolean {
   );
 }
 
+/** In "2 dilim ekmek pilav yemezseniz", the second food only says when the first is eaten. */
+function opensCondition(terms: Term[], at: number): boolean {
+  const [verb, after] = [terms[at + 1], terms[at + 2]];
+  return (
+    is(terms[at - 1], 'food') &&
+    is(verb, 'instead', 'sometimes', 'or') &&
+    /s[ae](n|niz)?$|digin/.test(verb.text) &&
+    (!after || isMark(after))
+  );
+}
+
 /** "1 tk yağ omlet için", "4 kaşık yoğurt cacık olarak", "Tavuk için baharat" */
 function isPurpose(terms: Term[], at: number): boolean {
   return (
@@ -133,8 +144,21 @@ function isPurpose(terms: Term[], at: number): boolean {
     (at === 0 ? /^icin$/ : /^(icin|olarak|seklinde|yapin|yapabilir.*)$/).test(
       terms[at + 1]?.text ?? '',
     ) &&
-    (at === 0 || is(terms[at - 1], 'food'))
+    (at === 0 ? terms.length > 2 : is(terms[at - 1], 'food'))
   );
+}
+
+/** How many terms spell out the group named at this place: "et-yumurta-peynir grubu". */
+function membersAfter(terms: Term[], at: number): number {
+  const group = groupNamedBy(terms[at]);
+  if (!group) return 0;
+  const { length } = upTo(
+    terms.slice(at + 1, at + 1 + LONGEST_SERIES),
+    term =>
+      !is(term, 'food', 'dash', 'slash', 'comma', 'and') ||
+      (groupNamedBy(term) ?? group) !== group,
+  );
+  return is(terms[at + 1 + length], 'group') ? length : 0;
 }
 
 /** Finds the foods that only describe another: "muz hariç meyve", "domates veya sebze çorbası". */
@@ -143,7 +167,7 @@ export function withDescribers(terms: Term[]): Term[] {
   const mark = (
     from: number,
     to: number,
-    kind: 'excluded' | 'filler' | 'or',
+    kind: 'excluded' | 'filler' | 'or' | 'sometimes' | 'group',
   ): void =>
     terms.slice(from, to).forEach((term, at) => {
       read[from + at] = { ...term, kind };
@@ -152,7 +176,10 @@ export function withDescribers(terms: Term[]): Term[] {
     if (opensExclusion(terms, at))
       mark(startOfExclusion(terms, at, terms[at + 2]), at + 2, 'excluded');
     else if (!is(term, 'food')) return;
+    else if (membersAfter(terms, at) > 0)
+      mark(at + 1, at + 1 + membersAfter(terms, at), 'group');
     else if (opensSwap(terms, at)) mark(at, at + 2, 'or');
+    else if (opensCondition(terms, at)) mark(at, at + 2, 'sometimes');
     else if (isPurpose(terms, at)) mark(at, at + 1, 'filler');
     else mark(startOfSeries(terms, at), endOfMedium(terms, at, term), 'filler');
   });

@@ -9,6 +9,9 @@ export function labelsNext(phrase: Phrase, next: Phrase | undefined): boolean {
   const isRecipe = food.kind === 'dish' && next.named.food.kind !== 'dish';
   if (isMeasured(phrase))
     return isRecipe && is(phrase.atoms[phrase.atoms.length - 1], 'colon');
+  // "Peynir ve yumurtadan toplam 2 değişim"
+  if (has(next.words, 'total') && next.joiner === 'and')
+    return food.group === next.named.food.group;
   if (next.joiner !== 'none' && next.joiner !== 'dash')
     return next.joiner === 'explains';
   return (

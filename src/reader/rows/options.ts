@@ -80,7 +80,16 @@ export function joinOptions(parts: Part[]): Slot[] {
   };
 
   parts.forEach(({ phrase, slots, extras: added }, at) => {
-    if (phrase.joiner === 'comma' || phrase.joiner === 'stop') close();
+    // "12 kiraz, evde yoksa 1 elma"
+    const leadsToOption =
+      !phrase.named &&
+      slots.length === 0 &&
+      parts[at + 1]?.phrase.joiner === 'or';
+    if (
+      (phrase.joiner === 'comma' && !leadsToOption) ||
+      phrase.joiner === 'stop'
+    )
+      close();
     extras.push(added);
     if (slots.length === 0) return;
     const side = sides[sides.length - 1];

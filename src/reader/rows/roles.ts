@@ -2,7 +2,7 @@ import { LIMITS } from '../../../core/limits';
 import { isSaladVegetable } from '../counts/named';
 import { statedIn } from '../counts/weigh';
 import { cutBefore, onFrom } from '../runs';
-import { has, is, isFree, only, tableIdOf } from '../words/terms';
+import { has, is, isFree, isMark, only, tableIdOf } from '../words/terms';
 
 import { examplesIn, labelsNext, sumsUp } from './labels';
 import { isMeasured, type Phrase } from './phrases';
@@ -16,6 +16,7 @@ export type Role = 'item' | 'aside' | 'label' | 'note';
 
 const LONGEST_UNKNOWN_NAME = 3;
 const MOST_INGREDIENTS = 4;
+const MOST_GRAMS = 500;
 const FORBIDS_EATING = /^(yok|yasak|ye|ic|tuket|al|haric|disinda|degil|kullan)/;
 
 function isFreeFood({ named, amounts, words }: Phrase): boolean {
@@ -63,7 +64,7 @@ function roleWithoutAmount(
   // A line of a form that was left blank: "Süt: ____", "[ ] Sebze".
   const isBlank =
     has(words, 'cell', 'colon', 'dash', 'group') ||
-    brackets.some(({ terms }) => terms.length === 0);
+    brackets.some(({ terms }) => terms.every(isMark));
   if (food.kind === 'group' && isBlank) return 'note';
   if (has(words, 'share')) return 'item';
 
@@ -110,7 +111,10 @@ function roleOfUnknown(
 ): Role {
   // "Hedef 4 kilo", "1 su bardağı = 200 ml"
   const isNoFood =
-    amounts.some(({ unit }) => unit === 'kilo') ||
+    amounts.some(
+      ({ unit, number }) =>
+        unit === 'kilo' || (number?.value ?? 0) > MOST_GRAMS,
+    ) ||
     (amounts.length > 1 &&
       words.length > 0 &&
       words.every(word => word.text === '='));
@@ -163,7 +167,9 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   // A treat for now and then is no part of the day's menu.
   if (sentence.isRare && !named.food.group) return 'note';
   if (!not)
-    return sentence.isOccasional || is(atoms[0], 'sometimes')
+    return sentence.isOccasional ||
+      is(atoms[0], 'sometimes') ||
+      is(atoms[atoms.length - 1], 'sometimes')
       ? 'aside'
       : 'item';
   // "2 yumurta sarısını yemeyin" and "120 g balık kızartmayın" forbid something else than the food.

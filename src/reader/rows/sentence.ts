@@ -1,7 +1,7 @@
 import { isSaladVegetable } from '../counts/named';
 import { statedIn } from '../counts/weigh';
 import { mayEndSentence } from '../words/endings';
-import { has, is, isFree, only, type Term } from '../words/terms';
+import { has, is, isFree, isPrice, only, type Term } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
 
@@ -53,9 +53,7 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
     phrase.brackets.flatMap(bracket => bracket.terms),
   );
   const asks = words.some(word => is(word, 'question') && word.text !== '?');
-  const hasPrice = words.some(
-    word => is(word, 'price') || /[₺€£$]/.test(word.text),
-  );
+  const hasPrice = words.some(isPrice);
   const permits = words.some(
     word => is(word, 'verb') && word.text.includes('bilir'),
   );

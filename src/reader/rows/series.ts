@@ -127,9 +127,10 @@ export function shareAmounts(written: Phrase[]): Phrase[] {
     const isKin =
       (['comma', 'dash'].includes(after.joiner) || after.named.saysGroup) &&
       phrase.named?.food.group === after.named.food.group;
-    if (!trails || !(offers(after) || isKin)) continue;
+    const isOption = offers(after) || isKin;
+    if (!trails || !(isOption || isForEach(after))) continue;
     phrases[at] = borrow(phrase, after);
-    phrases[at + 1] = { ...after, joiner: 'or' };
+    if (isOption) phrases[at + 1] = { ...after, joiner: 'or' };
   }
   return isChoice(written)
     ? phrases.map(phrase =>

@@ -6,6 +6,7 @@ import { isMeasured } from './phrases';
 import {
   type Context,
   firstServings,
+  flagAll,
   groupOf,
   type Row,
   rowsIn,
@@ -179,6 +180,26 @@ function explains(food: Part, next: Part, counts: Row[]): boolean {
   );
 }
 
+/** "1 küçük elma, 1 meyve" may say one thing twice. Beside a soup or a pilaf, though, "1 ekmek" is bread. */
+function mayRestate(parts: Part[]): boolean {
+  const [food, count] = parts;
+  if (
+    parts.length !== 2 ||
+    !food ||
+    count?.phrase.joiner !== 'comma' ||
+    !isBareCount(count) ||
+    explains(food, count, countsOf([count]))
+  )
+    return false;
+  const [[own], [stated]] = [countsOf([food]), countsOf([count])];
+  return (
+    own?.countSource === 'worked' &&
+    own.group === stated?.group &&
+    own.count === stated.count &&
+    (own.group !== 'bread' || /ekme[kg]/.test(own.foodId ?? ''))
+  );
+}
+
 /** Pairs stated counts with the foods that they are stated for, before or after them. */
 export function withStatedCounts(parts: Part[], context: Context): Part[] {
   const done: Part[] = [];
@@ -193,6 +214,16 @@ export function withStatedCounts(parts: Part[], context: Context): Part[] {
           slots: [slotOf(part.phrase, part.phrase.brackets, context)],
         };
 
+  if (parts[0] && mayRestate(parts)) {
+    add(
+      parts[0],
+      flagAll(
+        merged([parts[0]], countsOf(parts.slice(1)), context),
+        'unclearOptions',
+      ),
+    );
+    return done;
+  }
   for (let at = 0; at < parts.length; at++) {
     const part = parts[at] as Part;
     if (isBareCount(part)) {

@@ -78,6 +78,9 @@ it.each([
   ['3/4 yk pilav', 'bread 0.5 !doubtfulNumber'],
   ['1 bardak 1,5 yağlı süt', 'milk 1.5 !countMismatch'],
   ['120 gr ızgara', 'meat 4 !guessedFood'],
+  ['2 dilim ekmek pilav yemezseniz', 'bread 2 !unclearPlace'],
+  ['1 küçük elma, 1 meyve', 'fruit 1 !unclearOptions'],
+  ['Et: 2 porsiyon', 'meat 2 !guessedUnit'],
   ['1 dilim peynir ekmek', 'meat 1, bread 1 !missingAmount'],
 ])('flags its guess at "%s"', (line, expected) => {
   expect(read(line)).toBe(expected);

@@ -3,7 +3,7 @@ import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 export const MEAL_NAMES = {
   waking: `uyanınca, uyanır uyanmaz, kalkınca, aç karnına, uyanış, kalkış, uyandığınızda, güne başlarken,
     on waking, upon waking, early morning, wake up`,
-  breakfast: `kahvaltı, kahv, sabah, sab, sbh, sabahleyin, sabah kahvaltısı, sabah öğünü, sahur, sahur yemeği,
+  breakfast: `kahvaltı, kahvaltın, kahv, sabah, sab, sbh, sabahleyin, sabah kahvaltısı, sabah öğünü, sahur, sahur yemeği,
     brunch, breakfast, bkfst, bfast, brkfst, morning, morning meal`,
   midMorning: `kuşluk, kuşluk vakti, öğleden önce, mid morning, midmorning, elevenses, mid am,
     morning tea, morning coffee`,
@@ -23,7 +23,7 @@ export const MEAL_NAMES = {
     antreman sonrası, antrenman bitince, idmandan, idman öncesi, idman sonrası, egzersizden, okuldan,
     beslenme saati, beslenme çantası, teneffüs,
     yürüyüş öncesi, yürüyüş sonrası, okul dönüşü, okul sonrası, okul çıkışı, iş çıkışı, mola, snack, snk, late snack, pre workout, post workout,
-    after school`,
+    after school, between meals, in between`,
   any: 'öğün, ilk öğün, son öğün, ana öğün, meal',
 };
 export type MealKind = keyof typeof MEAL_NAMES;

@@ -11,7 +11,7 @@ const CUES = {
     'gerisi, geri kalanı, kalanı, devamı, diğerleri, the rest, otherwise',
   page: 'sayfa, sayfada, devamı, devam, www, com, page, continued',
   cap: `hakkı, hakkınız, hakkın, fazla, geçmeyin, geçmeyiniz, aşmayın, aşmayınız, go over, more than, exceed, at most,
-    keep to, limit`,
+    keep to, limit, geçmemeli, geçmemelidir, geçmesin, aşmamalı, aşmamalıdır, aşmasın`,
   least: 'en az, minimum, ve üzeri, at least, or more',
   weekly: 'haftalık, haftada, aylık, weekly, a week, per week',
   shopping:

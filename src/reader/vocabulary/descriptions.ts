@@ -5,7 +5,7 @@ export const DESCRIPTION_NAMES = {
     közde, közleme, pişmiş, pişirilmiş, yemeği, yemeğinden, tava, tavada, sahanda, rafadan, poşe, zyt, boiled,
     grilled, baked, roasted, roast, steamed, cooked, poached, scrambled, sauteed, broiled, stewed, fried,
     stir fried, fırınlanan, haşlanan, pişen, kağıtta, güveçte, mangalda, teflonda, airfryer, airfryerda,
-    çırpılmış, pilaki, seared, braised, jacket, tencerede, zyt lı, püre, lapa`,
+    çırpılmış, pilaki, seared, braised, jacket, tencerede, zyt lı, püre, lapa, dish`,
   madeWith: 'yapılmış, yapılan, hazırlanmış, hazırlanan, made, oluşan',
   dry: 'çiğ, çiğden, kuru, pişmemiş, kurutulmuş, kurusu, raw, dry, dried, uncooked',
   measured: `kadar, büyüklüğünde, büyüklükte, boyutunda, boyunda, boy, kalınlığında, ölçüsünde, dolusu, dolu,
@@ -49,7 +49,7 @@ export const DESCRIPTION_NAMES = {
     fiyonk, burgu, kelebek, buzlu, iced, mayası, kapalı, yağı az, yağı düşük, yağını, kaymağını, her dilim,
     her türlü, sarısı ile birlikte, sarısıyla, galeta unsuz, sebze yatağında, kısmından, tarafından,
     ağırlığında, teflon, homojenize, uht, mayhoş, ambalajlı, taş, günün, uygun, granny smith, tinned, gelen,
-    olandan, olanı, olanından, olanlardan, kılçığıyla, kılçıklı`,
+    olandan, olanı, olanından, olanlardan, kılçığıyla, kılçıklı, diyabetik, diabetic`,
   verb: `olsun, olabilir, olacak, olmalı, olur, yiyin, yiyiniz, yeyin, ye, alın, açın, yapın, edin, koyun,
     ekleyin, ekle, tüketin, tüket, pişirin, kullanın, seçin, bekleyin, ölçün, kalkın, tartın, sürün, karıştırın,
     bulundurun, taşıyın, gezdirin, serpin, atın, katın, kırın, ezin, sıkın, gelin, başlayın, yürüyün, çiğneyin,
@@ -73,4 +73,4 @@ export const WITHOUT_BEFORE = 'without, no, no added, except';
 export const LOOKALIKES = `hala, hemen, nasıl, orada, bugün, yavaş, yeterince, kısa, ağır, karın, böbrek, yanma,
   masa, masada, çanta, kantin, tatil, tatilde, tahlil, kısım, balon, kasa, salon, selam, mutlu, etki, para,
   risk, süre, dökme, koyma, yapma, dahil, cinsi, yazan, kaplı, pastane, bizim, tatlım, birçok, better, both,
-  good, great, later, rather, since, while, sayısı, kardeş, alınması, gerisi`;
+  good, great, later, rather, since, while, sayısı, kardeş, alınması, gerisi, günaydın, plan`;

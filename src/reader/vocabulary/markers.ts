@@ -2,7 +2,7 @@ import { DESCRIPTION_NAMES } from './descriptions';
 
 /** Words that are no food, unit, meal or day, by the part they play in a line. */
 export const MARKER_NAMES = {
-  or: `veya, ya da, yada, yahut, veyahut, vya, ya, olmazsa, yoksa, or, olmadı, ister, alternatif olarak`,
+  or: `veya, ya da, yada, yahut, veyahut, vya, ya, olmazsa, yoksa, or, olmadı, ister, alternatif olarak, değilse`,
   and: `ve, artı, ayrıca, ardından, and, plus, then`,
   with: `ile, ile birlikte, ile beraber, yanında, yanına, üzerine, üstüne, içine, içerisine, içinde, arasına,
     eşliğinde, with, w, topped with, on top, on the side, served with, cooked in, üzeri, üstü, üzerinde,
@@ -19,7 +19,8 @@ export const MARKER_NAMES = {
   dayWord: 'gün, günü, günle, günkü, gündeki, günler, günleri, day, days',
   weekWord: 'hafta, week',
   clock: `saat, saati, sularında, civarı, civarında, de, da, te, ta, arası, arasında, at, around,
-    half past, en geç, o clock, oclock, time`,
+    half past, en geç, en erken, no later than, not later than, no earlier than, at the latest,
+    o clock, oclock, time`,
   am: 'am, a m',
   pm: 'pm, p m',
   relative:
@@ -51,7 +52,9 @@ export const MARKER_NAMES = {
     kaçının, kaçınınız, yeme, içme, alma, fazlası, hiç, none, no, not, never, avoid, without, except, skip, don,
     hayır, sınırlı, kısıtlı, sakıncalı, zararlı, no added, cut out, yokmuş, yoktur, yasakmış, değildir`,
   free: `serbest, serbesttir, sınırsız, sınır yok, limitsiz, istediğiniz kadar, istediğin kadar,
-    dilediğiniz kadar, istenildiği kadar, bol, bolca, bol bol, free, unlimited, as desired, plenty of`,
+    dilediğiniz kadar, istenildiği kadar, bol, bolca, bol bol, free, unlimited, as desired, plenty of,
+    as much as you like, as much as you want, as many as you like, dilediğin kadar, dilediğinizce, arzu edildiği kadar,
+    doyana kadar, doyuncaya kadar`,
   question: 'mı, mu, miyim, muyum, mısınız, musunuz',
   remark: `dipnot, dikkat, uyarı, önemli, öneri, ipucu, hatırlatma, açıklama, hedef, tarif, tarifi,
     note, nb, ps, tip, goal`,

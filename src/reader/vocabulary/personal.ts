@@ -10,6 +10,10 @@ export const PERSONAL_WORDS = `ad soyad, adı soyadı, soyad, soyadı, isim, has
   yağlanması, gut, reflü, gastrit, anemi, gebelik, t1dm, t2dm, gdm, ckd, diabetic diet, prediabetes, hypertension, obesity, celiac,
   coeliac, disease, cancer`;
 
+/** After "diyabet" or "diyabetik diyet", these make it a kind of product, and no diagnosis. */
+export const PRODUCT_WORDS =
+  'ürün, gıda, reçel, çikolata, tatlı, bisküvi, helva, ekmek, ekmeğ, product, food';
+
 /** Common first names that are no everyday word. */
 export const FIRST_NAMES = `ahmet, mehmet, mustafa, ali, hüseyin, hasan, ibrahim, ismail, osman, yusuf, murat, ömer, halil,
   süleyman, abdullah, mahmut, recep, salih, fatih, kadir, emre, hakan, adem, kemal, yaşar, bekir, musa, metin, serkan, orhan,

@@ -128,6 +128,15 @@ export function joinNumbers(terms: Term[]): Term[] {
         ending: term.ending,
       });
     else if (!is(term, 'number')) joined.push(term);
+    else if (term.text === '1' && next?.text === 'tanesi') {
+      joined.push({
+        ...term,
+        kind: 'pickOne',
+        text: 'bir tanesi',
+        end: next.end,
+      });
+      at++;
+    }
     // "Simidin 1/4'ü"
     else if (
       /^\d\/\d$/.test(term.text) &&

@@ -102,6 +102,10 @@ export function isMark(term: { kind: string } | undefined): boolean {
   return term !== undefined && MARKS.has(term.kind);
 }
 
+export function isPrice(term: Term): boolean {
+  return term.kind === 'price' || /[₺€£$]/.test(term.text);
+}
+
 export function isFree(food: KnownFood): boolean {
   return food.kind === 'free' || food.kind === 'salad';
 }

@@ -1,0 +1,92 @@
+import { GROUPS } from '../../../core/schemas/basics.schema';
+import { flagAll, rowsIn } from '../rows/row';
+
+import type { Entry } from './body';
+
+function isCombination({ slots }: Entry): boolean {
+  return slots.length > 1 || !!rowsIn(slots)[0]?.sourceLine.includes('+');
+}
+
+function areAll(lead: Entry['lead'], entries: Entry[]): boolean {
+  return entries.length > 1 && entries.every(entry => entry.lead === lead);
+}
+
+/** Every line has several foods, and one group is in them all. Any course may have its own oil, though. */
+function lookLikeMenus(entries: Entry[]): boolean {
+  return (
+    entries.length > 1 &&
+    entries.every(({ slots }) => slots.length > 1) &&
+    GROUPS.some(
+      group =>
+        group !== 'fat' &&
+        entries.every(({ slots }) =>
+          rowsIn(slots).some(row => row.group === group),
+        ),
+    )
+  );
+}
+
+function areNumberedMenus(entries: Entry[]): boolean {
+  if (areAll('numbered', entries))
+    return entries.filter(isCombination).length * 2 > entries.length;
+  return (
+    areAll('lettered', entries) &&
+    entries.some(isCombination) &&
+    entries.some(({ slots }) => rowsIn(slots).some(row => row.name))
+  );
+}
+
+function areNumbered(entries: Entry[]): boolean {
+  return areAll('numbered', entries) || areAll('lettered', entries);
+}
+
+/** Where most meals number whole menus, the single foods that a snack numbers are options too. */
+export function numbersOptions(meals: Entry[][]): boolean {
+  const numbered = meals.filter(areNumbered);
+  return numbered.filter(areNumberedMenus).length * 2 > numbered.length;
+}
+
+/** "Birini seçin", below what it offers. */
+function endsInChoice(entries: Entry[]): boolean {
+  const last = entries[entries.length - 1];
+  return (
+    entries.length > 2 &&
+    last?.lead === 'pickOne' &&
+    last.slots.length === 0 &&
+    entries
+      .slice(0, -1)
+      .every(
+        ({ lead, slots }) =>
+          lead !== 'or' &&
+          lead !== 'option' &&
+          slots.length > 0 &&
+          slots.every(slot => slot.length === 1),
+      )
+  );
+}
+
+function doubted(entry: Entry): Entry {
+  return { ...entry, slots: flagAll(entry.slots, 'unclearOptions') };
+}
+
+/** Marks the lines that are options though no word before them says so. */
+export function withUnsaidOptions(
+  entries: Entry[],
+  listNumbersOptions: boolean,
+): Entry[] {
+  if (
+    areNumberedMenus(entries) ||
+    (listNumbersOptions && areNumbered(entries)) ||
+    (areAll('labelled', entries) && lookLikeMenus(entries)) ||
+    endsInChoice(entries)
+  )
+    return entries.map(entry => ({ ...doubted(entry), lead: 'option' }));
+  if (areAll(null, entries) && lookLikeMenus(entries))
+    return entries.map(doubted);
+  // "Haftada 3 gün et", then "Haftada 2 gün nohut".
+  return entries.map((entry, at) =>
+    entry.lead === 'someDays' && entries[at - 1]?.lead === 'someDays'
+      ? { ...entry, lead: 'or' }
+      : entry,
+  );
+}

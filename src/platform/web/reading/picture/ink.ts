@@ -59,14 +59,13 @@ export function evened(darkness: Gray, tile: number): Gray {
   }
   const strength = brightest(peaks, 1);
   const ink = emptyGray(width, height);
-  const row = emptyRow(Math.ceil(width / 4));
-  row.xs = row.xs.map((_, at) => (4 * at + 1.5) / tile - 0.5);
+  const row = { ...emptyRow(width), values: new Float64Array(width) };
+  row.xs = row.xs.map((_, at) => at / tile - 0.5);
   for (let y = 0; y < height; y++) {
-    // Strength changes slowly, so one value serves four pixels.
     row.ys.fill(y / tile - 0.5);
     const strengths = sampled(strength, row);
     for (let x = 0, at = y * width; x < width; x++, at++)
-      ink.data[at] = (255 * (data[at] ?? 0)) / (strengths[x >> 2] ?? 1);
+      ink.data[at] = (255 * (data[at] ?? 0)) / (strengths[x] ?? 1);
   }
   return ink;
 }

@@ -6,7 +6,11 @@ export type Point = { x: number; y: number };
 export type Quad = [Point, Point, Point, Point];
 
 /** Points to sample a picture at. Taken a row at a time, no number has to be boxed. */
-type Row = { xs: Float64Array; ys: Float64Array; values: Uint8ClampedArray };
+type Row = {
+  xs: Float64Array;
+  ys: Float64Array;
+  values: Uint8ClampedArray | Float64Array;
+};
 
 type Perspective = Record<
   'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h',

@@ -62,8 +62,13 @@ export function statedIn(
     (named?.food.kind === 'group' || named?.term.text.includes('baklagil')) &&
     named?.mixedWith.length === 0;
 
-  const saysExchange = amounts.some(
-    ({ number, unit }) => !number && unit === 'exchange',
+  const loneUnits = amounts.flatMap(
+    ({ number, unit }) => (!number && unit) || [],
+  );
+  const saysExchange = loneUnits.includes('exchange');
+  // "Sebze (yemek kaşığı): 4"
+  const saysMeasure = loneUnits.some(
+    unit => unit !== 'exchange' && unit !== 'portion',
   );
   return amounts.find(
     ({ number, unit, size, start }) =>
@@ -74,7 +79,7 @@ export function statedIn(
           (unit ?? 'piece') === 'piece') ||
         (isGroup &&
           !size &&
-          ((unit === null && number.value < FEWEST_GRAMS) ||
+          ((unit === null && !saysMeasure && number.value < FEWEST_GRAMS) ||
             (unit === 'portion' &&
               (!mayBeHelping(named) ||
                 number.value > 1 ||

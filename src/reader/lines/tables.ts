@@ -10,9 +10,10 @@ import { restack, withColumnsParted } from './pastedTables';
 import { type Field, fieldsOn, unfoldRecord } from './records';
 import { withCommasAsTabs } from './spreadsheets';
 
-/** A rule drawn across the page parts two lines as a blank one does. A lone "+" leads the line below. */
+/** A rule drawn across the page parts two lines as a blank one does. A lone "+" leads the line below, and a lone "/" offers it. */
 function withoutRules(lines: Line[]): Line[] {
   return lines.flatMap((line, at) => {
+    if (/^\/\/?$/.test(line.text.trim())) return lineSaying('or');
     if (isBlank(line)) return [];
     const above = lines[at - 1];
     if (above?.text.trim() === '+')

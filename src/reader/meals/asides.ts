@@ -42,8 +42,16 @@ export function announcesCourse(line: Line, next: Line | undefined): boolean {
 /** A line of a form that was not filled in: "…… değişim meyve". */
 export function isLeftBlank({ terms }: Line): boolean {
   return (
-    /^(\.{3}|…)/.test(terms[0]?.text ?? '') &&
-    is(terms[1], 'unit') &&
+    (/^(\.{3}|…)/.test(terms[0]?.text ?? '') ||
+      has(
+        upTo(terms, term => !isMark(term)),
+        'close',
+      )) &&
+    is(
+      terms.find(term => !isMark(term)),
+      'unit',
+      'size',
+    ) &&
     !has(terms, 'number')
   );
 }

@@ -76,7 +76,7 @@ export function isPlan(meals: ParsedMeal[]): boolean {
       (measured.some(item => !item.flagged) && meals.length === 1)) &&
     measured.length * 4 >= items.length &&
     measured.length * 2 >= items.filter(item => !item.group).length &&
-    measured.length > items.filter(item => item.count >= BULK).length
+    measured.length > 2 * items.filter(item => item.count >= BULK).length
   );
 }
 

@@ -121,7 +121,10 @@ function goesOn(last: Phrase, next: Phrase): boolean {
   // "1 dilim ekmek, doymazsanız 1 dilim daha"
   if (isMeasured(last) && has(next.words, 'instead', 'sometimes')) return false;
   if (isOnlyAmount(next))
-    return next.joiner !== 'and' && (!offers || isMeasured(last));
+    return (
+      next.joiner !== 'and' &&
+      (!offers || isMeasured(last) || (next.joiner === 'slash' && !!last.named))
+    );
   const lacksFood =
     isMeasured(last) && !has(last.words, 'food', 'unknown', 'verb', 'not');
   return lacksFood && (!isMeasured(next) || (offers && isOnlyAmount(last)));

@@ -180,15 +180,22 @@ function explains(food: Part, next: Part, counts: Row[]): boolean {
   );
 }
 
+/** "4 köfte yani 120 g et" */
+function saysThatIs({ phrase }: Part): boolean {
+  return phrase.words.some(({ text }) => text === 'yani');
+}
+
 /** "1 küçük elma, 1 meyve" may say one thing twice. Beside a soup or a pilaf, though, "1 ekmek" is bread. */
 function mayRestate(parts: Part[]): boolean {
   const [food, count] = parts;
   if (
     parts.length !== 2 ||
     !food ||
-    count?.phrase.joiner !== 'comma' ||
-    !isBareCount(count) ||
-    explains(food, count, countsOf([count]))
+    !count ||
+    !['comma', 'none'].includes(count.phrase.joiner) ||
+    (isBareCount(count)
+      ? explains(food, count, countsOf([count]))
+      : !parts.some(saysThatIs))
   )
     return false;
   const [[own], [stated]] = [countsOf([food]), countsOf([count])];

@@ -60,6 +60,7 @@ it.each([
   ['1 elma, 1 armut veya 1 portakal', 'fruit 1 | fruit 1 | fruit 1'],
   ['2 ceviz, 6 badem, 6 fındıktan biri', 'fat 1 | fat 1 | fat 1'],
   ['1 yumurta, 1 dilim peynir veya 4 yk lor', 'meat 1, meat 1 | meat 1'],
+  ['1 elma ↔ 1 armut', 'fruit 1 | fruit 1'],
   ['1 bardak süt, 4 yk yoğurt da olur', 'milk 1 | milk 1'],
   ['1 elma (alternatif: 1 bardak süt)', 'fruit 1 | milk 1'],
   ['1 kase çorba; çorba yoksa 1 dilim ekmek', 'bread 1 | bread 1'],
@@ -80,6 +81,8 @@ it.each([
   ['120 gr ızgara', 'meat 4 !guessedFood'],
   ['2 dilim ekmek pilav yemezseniz', 'bread 2 !unclearPlace'],
   ['1 küçük elma, 1 meyve', 'fruit 1 !unclearOptions'],
+  ['1 kase yoğurt ~ 1 süt', 'milk 1 !unclearOptions'],
+  ['4 köfte yani 120 g et', 'meat 4 !unclearOptions'],
   ['Et: 2 porsiyon', 'meat 2 !guessedUnit'],
   ['1 dilim peynir ekmek', 'meat 1, bread 1 !missingAmount'],
 ])('flags its guess at "%s"', (line, expected) => {

@@ -43,7 +43,7 @@ export const MARKER_NAMES = {
     tansiyonunuz, blood sugar, blood glucose`,
   sometimes: `haftada, haftanın, gün aşırı, günaşırı, bazen, ara sıra, arada bir, eğer, isterseniz, istersen,
     dilerseniz, istenirse, acıkırsanız, acıkırsan, acıkınca, gerekirse, isteğe bağlı, isteğe göre, opsiyonel,
-    a week, per week, weekly, if, optional, canınız, canın, ise`,
+    a week, per week, weekly, if, optional, canınız, canın, ise, yazın, kışın, mevsimindeyse`,
   occasion: `günlerinde, günlerde, evde, evdeyken, evdeyseniz, evdeysen, dışarıda, dışarda, dışarıdayken, dışarıdaysanız,
     dışarıdaysan, işte, işteyken, iş yerinde, işyerinde, ofiste, okulda, yolda, at home, at work, eating out`,
   subtotal: 'öğün toplamı, öğün toplam, ara toplam, meal total, subtotal',

@@ -128,13 +128,27 @@ export function joinNumbers(terms: Term[]): Term[] {
         ending: term.ending,
       });
     else if (!is(term, 'number')) joined.push(term);
-    else if (term.text === '1' && next?.text === 'tanesi') {
+    else if (
+      term.text === '1' &&
+      (next?.text === 'tanesi' ||
+        (next?.text === 'tane' && next.ending === 'owned'))
+    ) {
       joined.push({
         ...term,
         kind: 'pickOne',
         text: 'bir tanesi',
         end: next.end,
       });
+      at++;
+    }
+    // A form's box: "( 2 ) ince dilim ekmek".
+    else if (
+      at === 1 &&
+      is(last, 'open') &&
+      is(next, 'close') &&
+      is(terms[at + 2], 'unit', 'size')
+    ) {
+      joined.splice(-1, 1, { ...term, start: last.start, end: next.end });
       at++;
     }
     // "Simidin 1/4'ü"

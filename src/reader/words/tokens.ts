@@ -6,11 +6,11 @@ export type Span = { start: number; end: number };
 
 const MARKS = {
   cell: /[\t|│¦]| {3,}|\.{3,}|…+|_{2,}/u,
-  colon: /[-=]+>|[:=→⇒➡➜➔]/u,
+  colon: /[-=]+>|[:=≈≡→⇒➡➜➔]/u,
   // Recognition often gives "*" for "+".
   plus: /[+&➕]|\*(?= ?\d)|(?<=\S ?)#(?= ?\d)|(?<= )\*(?= )|(?<=[\p{L})])\*(?=\p{L})/u,
   comma: /[,;•·●▪]/u,
-  slash: /[/\\]/u,
+  slash: /[/\\↔⇄⇔]|<[-=]>/u,
   dash: /[-–—−]+/u,
   open: /[([{]/u,
   close: /[)\]}]/u,

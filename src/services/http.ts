@@ -1,6 +1,8 @@
-import type { AxiosRequestConfig, AxiosInstance } from 'axios';
+import type { AxiosError, AxiosRequestConfig, AxiosInstance } from 'axios';
 import * as v from 'valibot';
 
+import { ProblemSchema } from '../../core/schemas/problem.schema';
+import { REQUEST_TIMEOUT_MS } from '../constants/timing';
 import type { Bearer } from '../types/backend.type';
 
 import { codeOf, RequestError } from './requestError';
@@ -19,6 +21,21 @@ export type Http = Record<
   (url: string, data?: unknown) => Reply
 > & { request: (config: AxiosRequestConfig) => Reply };
 
+async function createClient(baseURL: string): Promise<AxiosInstance> {
+  // No first screen waits for axios.
+  const { default: axios } = await import('axios');
+  const client = axios.create({ baseURL, timeout: REQUEST_TIMEOUT_MS });
+  // An error that is not worded as ours came from a proxy on the way.
+  client.interceptors.response.use(undefined, ({ response }: AxiosError) => {
+    const problem = v.safeParse(ProblemSchema, response?.data);
+    throw new RequestError(
+      response?.status ?? null,
+      problem.success ? problem.output.code : 'unreachable',
+    );
+  });
+  return client;
+}
+
 /** Every request of the app's goes through here. */
 export function createHttp(
   baseURL: string,
@@ -32,8 +49,7 @@ export function createHttp(
   ): Reply {
     // The token is read at once, since signing out erases it.
     const headers = await bearerHeaders(bearer);
-    // No first screen waits for axios.
-    instance ??= (await import('./client')).createClient(baseURL);
+    instance ??= await createClient(baseURL);
     return instance({ headers, ...config });
   }
 

@@ -29,9 +29,23 @@ export function headsNothing(
 }
 
 /** Right under "Akşam", "Öğle seçeneklerinden biri" points back to lunch. */
-export function pointsBack({ section, outline }: Place, { terms }: Line, { sittings: [sitting] }: Heading): boolean {
+export function pointsBack(
+  { section, outline }: Place,
+  { terms }: Line,
+  { sittings: [sitting] }: Heading,
+): boolean {
   return (
-    section?.lines.length === 0 && isMainMeal(kindOf(section)) && terms.length > 1 && !has(terms, 'number', 'food', 'colon') &&
-    outline.sections.slice(-4, -1).some(above => above.days === section.days && kindOf(above) === sitting?.kind && isMainMeal(sitting.kind))
+    section?.lines.length === 0 &&
+    isMainMeal(kindOf(section)) &&
+    terms.length > 1 &&
+    !has(terms, 'number', 'food', 'colon') &&
+    outline.sections
+      .slice(-4, -1)
+      .some(
+        above =>
+          above.days === section.days &&
+          kindOf(above) === sitting?.kind &&
+          isMainMeal(sitting.kind),
+      )
   );
 }

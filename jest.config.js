@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const common = { modulePathIgnorePatterns: ['<rootDir>/dist'] };
 
 const SHIPPED_AS_SOURCE = [
@@ -37,6 +39,8 @@ function phone(platform, folder) {
 }
 
 module.exports = {
+  // Each server test holds a pool, and PostgreSQL allows 100 connections unless told otherwise.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 30_000,
   projects: [
     {

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions } from './test/chromium';
@@ -6,6 +8,7 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/setup.ts',
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,

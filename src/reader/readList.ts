@@ -2,7 +2,11 @@ import type { PortionSize } from '../../core/schemas/basics.schema';
 import type { ParsedList, SourceLine } from '../types/parsedList.type';
 
 import { cleanLines } from './lines/cleanLines';
-import { withDatesSettled, withLabelsSettled } from './lines/labels';
+import {
+  withDatesSettled,
+  withLabelsSettled,
+  withSnackHoursSettled,
+} from './lines/labels';
 import { withGroupsSpelled, withSlashesSettled } from './lines/legend';
 import { withMealsFirst } from './lines/mealsLast';
 import { rewrap } from './lines/rewrap';
@@ -34,7 +38,7 @@ export function readLines(
   const written = withDatesSettled(cleanLines(withRowsWhole(sourceLines)));
   const lines = withMealsFirst(rewrap(unfoldTables(written)));
   const outline = outlineOf(
-    withSlashesSettled(withGroupsSpelled(lines))
+    withSnackHoursSettled(withSlashesSettled(withGroupsSpelled(lines)))
       .map(withLabelsSettled)
       .flatMap(splitAtMeals),
   );

@@ -47,7 +47,9 @@ export function impliedBy(
     /poon/.test(unit ?? '') &&
     (unit !== 'tablespoon' || (number?.value ?? 1) < 3);
   const isOil = is(word, 'ingredient') && (isSpoonful || unit === 'gram');
-  return like && unit && !isOil
+  const isBrand =
+    word.text === 'eti' && /pack|piece|slice|square/.test(unit ?? '');
+  return like && unit && !isOil && !isBrand
     ? { kind: 'rough', group: like.group, like }
     : null;
 }

@@ -27,9 +27,12 @@ const USUAL_SPEAKER =
 
 const FEWEST_MESSAGES = 3;
 
+const STRUCK_OUT = /^\s{0,12}(~~?)\d[^~]{0,80}[^~\s]\1$/;
+
 function stampIn(match: RegExpExecArray | null): Stamp | null {
-  const speaker = match?.[1];
-  return speaker &&
+  const speaker = match?.[1]?.trim();
+  return match &&
+    speaker &&
     !only(lineSaying(speaker).terms, 'meal').some(meal => !meal.doubtful)
     ? { speaker, length: match[0].length }
     : null;
@@ -97,6 +100,8 @@ export function withRepliesAsRemarks(
   });
   const author = [...foods].sort(([, a], [, b]) => b - a)[0]?.[0];
   return said.map(({ line, by, isEaten }) =>
-    isEaten || (by && by !== author) ? { ...line, isRemark: true } : line,
+    isEaten || STRUCK_OUT.test(line.text) || (by && by !== author)
+      ? { ...line, isRemark: true }
+      : line,
   );
 }

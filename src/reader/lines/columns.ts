@@ -140,7 +140,7 @@ export function unfoldColumns(lines: Line[], at: number): Unfolded | null {
     (only(top.terms, 'meal', 'day', 'dayWord', 'option').length < 2 &&
       top.terms[0]?.text !== 'ogun' &&
       top.terms[0]?.text !== 'meal') ||
-    has(top.terms, 'food')
+    has(top.terms, 'food', 'same')
   )
     return null;
   const header = cellsOf(top);

@@ -177,8 +177,19 @@ function totalColumnOf(
       );
 }
 
+/** Crosses beside written ones are no ticks: they strike their cells out. A lone one may be a misread digit. */
+function withoutCrosses(rows: Cell[][]): Cell[][] {
+  const isCross = ({ text }: Cell): boolean => /^[x×ø/\\]$/i.test(text.trim());
+  const cells = rows.flat();
+  return cells.filter(isCross).length > 2 &&
+    cells.some(({ text }) => text.trim() === '1')
+    ? rows.map(row => row.map(cell => (isCross(cell) ? NO_CELL : cell)))
+    : rows;
+}
+
 /** The lines of a grid that has a column for each meal and a row for each group. Totals are checked. */
-export function linesOf([header = [], ...rows]: Cell[][]): Line[] {
+export function linesOf([header = [], ...body]: Cell[][]): Line[] {
+  const rows = withoutCrosses(body);
   const columns = header.flatMap((_, column) =>
     column > 0 ? mealAt(column, header, rows) : [],
   );

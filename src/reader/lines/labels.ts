@@ -99,3 +99,30 @@ export function withDatesSettled(lines: Line[]): Line[] {
       : line;
   });
 }
+
+const MOST_SNACKS = 7;
+
+/** "Ara 4" is the fourth snack, unless the list also has an "Ara 10". */
+export function withSnackHoursSettled(lines: Line[]): Line[] {
+  const numbers = lines.map(({ terms }) => {
+    const [meal, number] = terms;
+    return terms.length === 2 &&
+      is(meal, 'meal') &&
+      meal.meal === 'snack' &&
+      is(number, 'number') &&
+      /^\d\d?$/.test(number.text)
+      ? number
+      : null;
+  });
+  if (!numbers.some(number => number && number.value > MOST_SNACKS))
+    return lines;
+  return lines.map((line, at) => {
+    const hour = numbers[at];
+    return hour
+      ? {
+          ...line,
+          terms: [...line.terms.slice(0, 1), { ...hour, ending: 'at' }],
+        }
+      : line;
+  });
+}

@@ -1,5 +1,5 @@
 import { holdsAmount } from '../counts/amounts';
-import { upTo } from '../runs';
+import { onFrom, upTo } from '../runs';
 import { readTerms } from '../words/readTerms';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
@@ -46,8 +46,16 @@ function dangles(terms: Term[], next: Term[]): boolean {
     (only(terms, 'food').length < 2 ||
       has(terms, 'colon', 'cell') ||
       (is(next[0], 'food') &&
-        is(next[next.length - 1], 'unit', 'size') &&
-        only(next, 'number').length === 1))
+        holdsAmount(next) &&
+        !has(
+          onFrom(next, term => is(term, 'number')),
+          'food',
+        ) &&
+        is(
+          next.filter(term => !is(term, 'number', 'otherUnit')).pop(),
+          'unit',
+          'size',
+        )))
   )
     return false;
   return (

@@ -95,3 +95,20 @@ export function withCommasAsTabs(lines: Line[]): Line[] {
       : line;
   });
 }
+
+const TYPED_ROW =
+  /^[^\t|]{2,30}?( [/•·:] )[\d.,½-]{1,5}(?:\1[\d.,½-]{1,5}){2,}$/;
+
+/** A grid typed with some other sign between its cells: "Süt / 1 / 0 / 1". */
+export function withSignsAsTabs(lines: Line[]): Line[] {
+  const signs = lines.map(({ text }) => TYPED_ROW.exec(text)?.[1]);
+  return lines.map((line, at) => {
+    const sign = signs[at] ?? signs[at + 1];
+    return sign
+      ? lineSaying(line.text.split(sign).join('\t'), {
+          source: line.source,
+          flag: line.doubts.length > 0 ? 'doubtfulNumber' : null,
+        })
+      : line;
+  });
+}

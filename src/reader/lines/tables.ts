@@ -8,7 +8,7 @@ import { withInitialsSpelled } from './initials';
 import { joinUp, type Line, lineOf, lineSaying, wordsIn } from './line';
 import { restack, withColumnsParted } from './pastedTables';
 import { type Field, fieldsOn, unfoldRecord } from './records';
-import { withCommasAsTabs } from './spreadsheets';
+import { withCommasAsTabs, withSignsAsTabs } from './spreadsheets';
 
 /** A rule drawn across the page parts two lines as a blank one does. A lone "+" leads the line below, and a lone "/" offers it. */
 function withoutRules(lines: Line[]): Line[] {
@@ -49,6 +49,7 @@ export function unfoldTables(written: Line[]): Line[] {
     withoutRules,
     withInitialsSpelled,
     withCommasAsTabs,
+    withSignsAsTabs,
     withColumnsParted,
     withGroupsByMeal,
   ].reduce((some, step) => step(some), written);

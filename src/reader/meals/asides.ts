@@ -114,7 +114,7 @@ export function isAmong(slot: Slot, foods: FoodTerm[]): boolean {
   );
 }
 
-/** "Ekmek yerine 2 kaşık pilav", under a line of bread, says how to swap it. */
+/** "Ekmek yerine 2 kaşık pilav", under a line of bread, says how to swap it. So does "1 köfte yerine …" under any food. */
 export function swapsAbove(terms: Term[], above: { slots: Slot[] }[]): boolean {
   const before = upTo(terms, term =>
     is(term, 'instead', 'open', 'comma', 'plus'),
@@ -126,6 +126,7 @@ export function swapsAbove(terms: Term[], above: { slots: Slot[] }[]): boolean {
     .some(
       ({ slots }) =>
         foods.length === 0 ||
+        (foods.length === 1 && before[0]?.text === '1' && !has(before, 'or')) ||
         slots.slice(0, GROUPS.length).some(slot => isAmong(slot, foods)),
     );
 }

@@ -29,6 +29,8 @@ export type Entry = {
   days: Days | null;
   lead: Lead;
   followsGap?: boolean;
+  /** It is drawn as a rule: "--- veya ---". */
+  isRule?: boolean;
 };
 
 export type Body = {
@@ -140,6 +142,7 @@ function takeFoods(reading: Reading, line: Line): void {
       days: isDay ? dated.days : reading.days,
       lead,
       followsGap: line.followsGap,
+      isRule: lead === 'loneOr' && /[-–—=_*~]{2}/.test(source),
     });
 
   const hasBegun = entries.length > 0;

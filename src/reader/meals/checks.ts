@@ -6,6 +6,7 @@ import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
 import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
 import type { Outline, Total, Totals } from '../outline/place';
+import { hints } from '../vocabulary/cues';
 import { isPrice } from '../words/terms';
 
 /** So many exchanges of one food are bought or cooked, and not eaten at a sitting. */
@@ -72,7 +73,7 @@ export function isPlan(meals: ParsedMeal[]): boolean {
       (item.amountText || item.countSource === 'stated'),
   );
   return (
-    (measured.length > 1 ||
+    (measured.length > (meals.length === 1 ? 2 : 1) ||
       (measured.some(item => !item.flagged) && meals.length === 1)) &&
     measured.length * 4 >= items.length &&
     measured.length * 2 >= items.filter(item => !item.group).length &&
@@ -111,13 +112,16 @@ export function isPriced({ sections }: Outline): boolean {
   return priced.length > 1 && priced.length * 2 > sections.length;
 }
 
-/** A lone meal that is one sentence, or has more foods above it than under it, is an article's or a table's. */
+/** A lone meal that is one sentence or a recipe, or has more foods above it than under it, is an article's or a table's. */
 export function isMention({ sections, header }: Outline): boolean {
   const foodsOn = (lines: Line[]): number =>
     lines.filter(({ terms }) => listsFood(terms)).length;
+  const below = sections.flatMap(section => section.lines);
   return (
     sections.every(
       ({ heading }) => heading.form === 'prose' || heading.form === 'guess',
-    ) || foodsOn(header) > foodsOn(sections.flatMap(section => section.lines))
+    ) ||
+    foodsOn(header) > foodsOn(below) ||
+    below.some(({ text }) => hints(text, 'recipe'))
   );
 }

@@ -63,8 +63,18 @@ function partsMenus(above: Entry[], below: Entry[]): boolean {
   const isAlike =
     groupOf(first[first.length - 1]?.slots[0]) === groupOf(after[0]);
   return below[0]?.lead === 'loneOr'
-    ? !isAlike || repeats > 1
+    ? !isAlike || repeats > 1 || !!below[0].isRule
     : !isAlike && repeats > 0;
+}
+
+/** After several foods, a lone "veya" may offer all that follow it, and not only the next. */
+function withRestDoubted(above: Entry[], block: Entry[]): Entry[] {
+  if (above.length < 2 || block[0]?.lead !== 'loneOr') return block;
+  return block.map((entry, at) =>
+    at > 1
+      ? { ...entry, slots: flagAll(entry.slots, 'unclearOptions') }
+      : entry,
+  );
 }
 
 function byOr(entries: Entry[]): Entry[][] {
@@ -78,7 +88,7 @@ function byOr(entries: Entry[]): Entry[][] {
       (menus.length > 1 && block[0]?.lead === blocks[at - 1]?.[0]?.lead)
     )
       menus.push([...block]);
-    else for (const entry of block) above.push(entry);
+    else for (const entry of withRestDoubted(above, block)) above.push(entry);
   });
   return menus;
 }

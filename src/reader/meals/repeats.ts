@@ -2,6 +2,7 @@ import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { LIMITS } from '../../../core/limits';
 import { flagAll, groupOf, rowsIn, type Slot } from '../rows/row';
 import { isMainMeal } from '../vocabulary/calendar';
+import { hints } from '../vocabulary/cues';
 
 import type { Menu } from './menus';
 import type { Planned } from './plan';
@@ -72,7 +73,11 @@ function goesOn(first: Planned, again: Planned): boolean {
   return (
     !again.isOption &&
     first.menu.options.length < 2 &&
-    (again.notes.some(note => /^(devam|cont)/i.test(note)) ||
+    (again.notes.some(
+      note =>
+        /^(devam|cont)/i.test(note) ||
+        hints(note.split(' ')[0] ?? '', 'course'),
+    ) ||
       !slotsOn(first.menu).some(slot => groups.has(groupOf(slot))))
   );
 }

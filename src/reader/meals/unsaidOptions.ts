@@ -1,5 +1,6 @@
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import { flagAll, rowsIn } from '../rows/row';
+import { cutBefore } from '../runs';
 
 import type { Entry } from './body';
 
@@ -40,9 +41,36 @@ function areNumbered(entries: Entry[]): boolean {
   return areAll('numbered', entries) || areAll('lettered', entries);
 }
 
+function isNumbered({ lead }: Entry): boolean {
+  return lead === 'numbered' || lead === 'lettered';
+}
+
+/** A numbered menu may run over several lines. Plain lines under the last one alone are for them all. */
+function numberedMenusIn(entries: Entry[]): {
+  menus: Entry[];
+  shared: Entry[];
+} {
+  const [above = [], ...blocks] = cutBefore(entries, isNumbered);
+  if (
+    above.length > 0 ||
+    entries.some(
+      entry => entry.lead && entry.lead !== 'with' && !isNumbered(entry),
+    )
+  )
+    return { menus: [], shared: [] };
+  const runOn = blocks.slice(0, -1).some(block => block.length > 1);
+  const shared = runOn ? [] : (blocks[blocks.length - 1]?.splice(1) ?? []);
+  const menus = blocks.flatMap(block =>
+    block[0] ? { ...block[0], slots: block.flatMap(({ slots }) => slots) } : [],
+  );
+  return { menus, shared };
+}
+
 /** Where most meals number whole menus, the single foods that a snack numbers are options too. */
 export function numbersOptions(meals: Entry[][]): boolean {
-  const numbered = meals.filter(areNumbered);
+  const numbered = meals
+    .map(entries => numberedMenusIn(entries).menus)
+    .filter(areNumbered);
   return numbered.filter(areNumberedMenus).length * 2 > numbered.length;
 }
 
@@ -65,8 +93,12 @@ function endsInChoice(entries: Entry[]): boolean {
   );
 }
 
-function doubted(entry: Entry): Entry {
-  return { ...entry, slots: flagAll(entry.slots, 'unclearOptions') };
+function doubtedAs(lead: Entry['lead'], entries: Entry[]): Entry[] {
+  return entries.map(entry => ({
+    ...entry,
+    lead,
+    slots: flagAll(entry.slots, 'unclearOptions'),
+  }));
 }
 
 /** Marks the lines that are options though no word before them says so. */
@@ -74,15 +106,16 @@ export function withUnsaidOptions(
   entries: Entry[],
   listNumbersOptions: boolean,
 ): Entry[] {
+  const { menus, shared } = numberedMenusIn(entries);
+  if (areNumberedMenus(menus) || (listNumbersOptions && areNumbered(menus)))
+    return [...doubtedAs('option', menus), ...doubtedAs('with', shared)];
   if (
-    areNumberedMenus(entries) ||
-    (listNumbersOptions && areNumbered(entries)) ||
     (areAll('labelled', entries) && lookLikeMenus(entries)) ||
     endsInChoice(entries)
   )
-    return entries.map(entry => ({ ...doubted(entry), lead: 'option' }));
+    return doubtedAs('option', entries);
   if (areAll(null, entries) && lookLikeMenus(entries))
-    return entries.map(doubted);
+    return doubtedAs(null, entries);
   // "Haftada 3 gün et", then "Haftada 2 gün nohut".
   return entries.map((entry, at) =>
     entry.lead === 'someDays' && entries[at - 1]?.lead === 'someDays'

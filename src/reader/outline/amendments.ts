@@ -65,7 +65,7 @@ export function takeAmendment(place: Place, line: Line): boolean {
     !corrects &&
     !adds &&
     (section === place.section ||
-      !place.section ||
+      !place.section?.lines.length ||
       !has(terms, 'verb') ||
       !has(terms, 'number'))
   )

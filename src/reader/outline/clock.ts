@@ -24,6 +24,7 @@ const AFTER_NOON: Partial<Record<MealKind, [from: number, to: number]>> = {
 
 /** Below this, a bare number after a meal's name counts the meal: "Ara öğün 2". */
 const EARLIEST_BARE_HOUR = 5;
+const EARLIEST_TEA = 3;
 const MOST_MEALS = 7;
 
 function measuresFood(term: Term | undefined): boolean {
@@ -95,12 +96,21 @@ function spokenMinutes(
     is(before, 'clock') ||
     is(terms[at - 2], 'clock') ||
     is(after, 'clock', 'am', 'pm', 'same');
+  const isAfternoon = is(terms[0], 'meal') && terms[0].meal === 'afternoon';
   const standsAlone =
     at > 0 &&
     (!after || isMark(after) || is(after, 'number')) &&
-    (value >= EARLIEST_BARE_HOUR || !!hour.upTo || /^[a-z]/.test(text));
+    (value >= (isAfternoon ? EARLIEST_TEA : EARLIEST_BARE_HOUR) ||
+      !!hour.upTo ||
+      /^[a-z]/.test(text));
   const countsMeal = is(before, 'meal') && before.meal === 'any';
-  if (!isCued && (!standsAlone || countsMeal)) return null;
+  // "Akşam: 7 8 kaşık sebze"
+  const opensRange =
+    is(before, 'colon') &&
+    is(after, 'number') &&
+    after.value === value + 1 &&
+    measuresFood(terms[at + 2]);
+  if (!isCued && (!standsAlone || countsMeal || opensRange)) return null;
   // In Turkish, "yarım" is half past twelve.
   const minutes = value * 60 + (value < 1 ? HALF_DAY : 0);
   return (
@@ -188,11 +198,10 @@ export function clocksIn(terms: Term[], length: number): Clock[] {
 /** A time that closes a meal's line: "… 1 süt (saat 08:00)". */
 function closingClock(terms: Term[]): Clock[] {
   const at = terms.length - (is(terms[terms.length - 1], 'close') ? 2 : 1);
-  const isSetApart = isMark(terms[at - 1]) || terms[at - 1]?.text === 'saat';
-  const clock =
-    isSetApart &&
-    /^\d\d?[:.]\d[05]$/.test(terms[at]?.text ?? '') &&
-    clockAt(terms, at);
+  const isTime =
+    terms[at - 1]?.text === 'saat' ||
+    (isMark(terms[at - 1]) && /^\d\d?[:.]\d[05]$/.test(terms[at]?.text ?? ''));
+  const clock = isTime && clockAt(terms, at);
   return clock && !terms.some(term => is(term, 'stop')) ? [clock] : [];
 }
 

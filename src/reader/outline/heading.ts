@@ -88,7 +88,16 @@ function formByName(
   const tells =
     has(rest, 'verb', 'sometimes') ||
     (!isSetApart && (meal.ending === 'at' || meal.ending === 'other'));
-  const forbids = has(upTo(rest, isMark), 'not');
+  // In "Öğlen 4 köfte ekmek yok", only the last food is forbidden.
+  const forbids = upTo(rest, isMark).some(
+    (term, at) =>
+      is(term, 'not') &&
+      !(
+        is(rest[0], 'number') &&
+        is(rest[at - 1], 'food') &&
+        is(rest[at - 2], 'food')
+      ),
+  );
   // "Öğle 12:30 geciktirmeyin" is a title with a remark.
   if (!listsFood(rest))
     return isSetApart &&
@@ -127,7 +136,11 @@ function formByTime({ head, rest }: Head): Form | null {
   );
   // "10'da 1 elma", though not "4'te 1 simit", which is a quarter.
   const isHour =
-    is(head[0], 'number') && head[0].value > 8 && is(rest[0], 'number');
+    is(head[0], 'number') &&
+    (head[0].value > 8 ||
+      head[0].ending === 'at' ||
+      head[1]?.text === 'gibi') &&
+    is(rest[0], 'number');
   if (
     !(isTime || isHour) ||
     (rest.length > 0 && !listsFood(rest) && !has(rest, 'same')) ||
@@ -142,7 +155,7 @@ function headingOn(line: Line): Heading | null {
   if (
     !line.terms.some(
       term =>
-        is(term, 'meal', 'clock', 'am', 'pm', 'unknown') ||
+        is(term, 'meal', 'clock', 'am', 'pm', 'same', 'unknown') ||
         (is(term, 'number') && term.end - term.start > 3),
     )
   )

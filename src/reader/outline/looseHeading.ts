@@ -24,6 +24,16 @@ function labelOf(terms: Term[]): Term[] {
   return lead.slice(0, lead.map(term => term.kind).lastIndexOf('colon') + 1);
 }
 
+/** "3 seçeneğiniz var" makes options of the lines below. */
+function choiceIn(label: Term[]): Term[] {
+  const offer = label.find(
+    (term, at) =>
+      is(term, 'pickOne') ||
+      (is(term, 'option') && is(label[at - 1], 'number')),
+  );
+  return offer ? [{ ...offer, kind: 'pickOne', end: offer.start }] : [];
+}
+
 /**
  * A title in any wording: "Öğle için önerilen besinler". It is one if foods follow it, and it
  * names a meal that has no other heading.
@@ -64,7 +74,7 @@ function wordyHeading(
         days: null,
         isOption: has(label, 'option'),
         notes: [],
-        rest,
+        rest: rest.length > 0 ? rest : choiceIn(label),
       }
     : null;
 }

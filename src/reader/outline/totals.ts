@@ -98,7 +98,7 @@ function isNarrowed({ words, named }: Phrase): boolean {
 }
 
 /** The groups and counts on a line that gives nothing else to eat. */
-function totalsOn({ terms, text }: Line): Total[] {
+function totalsOn({ terms, text }: Line, followsTotals = false): Total[] {
   if (
     !has(terms, 'food') ||
     !has(terms, 'number') ||
@@ -120,8 +120,10 @@ function totalsOn({ terms, text }: Line): Total[] {
   const counts = phrases.filter(({ named, amounts }) =>
     statedIn(amounts, named),
   );
+  const endsSentence =
+    followsTotals && is(terms[0], 'number') && !has(terms, 'meal', 'not');
   const isAdvice =
-    (!caps && has(countsIn(terms), 'verb', 'not')) ||
+    (!caps && !endsSentence && has(countsIn(terms), 'verb', 'not')) ||
     counts.length < phrases.length ||
     phrases.some(isNarrowed);
   // "En az 3 sebze" is no limit.
@@ -144,7 +146,7 @@ function startsWholeDay(line: Line, ahead: Line[]): boolean {
     terms.some(groupNamedBy) ? only(terms, 'number') : [],
   );
   if (numbers.length <= SURE_NUMBER) return false;
-  const totals = run.flatMap(totalsOn);
+  const totals = run.flatMap(each => totalsOn(each));
   return (
     totals.length > SURE_NUMBER &&
     new Set(totals.map(total => total.label)).size === totals.length &&
@@ -166,7 +168,7 @@ export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
   const announces = !!called || startsWholeDay(line, ahead);
   if (line.isRemark || (!announces && !inTotals && outline.sections.length > 0))
     return false;
-  const totals = totalsOn(line);
+  const totals = totalsOn(line, inTotals && !line.followsGap);
   // In the middle of the day, "Toplam 3 ekmek" is a row of its meal.
   if (
     place.section &&

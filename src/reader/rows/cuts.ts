@@ -72,6 +72,9 @@ function isCompound(
   return (
     isKin &&
     (KINDS.has(second.text) ||
+      // "Tavuğun göğüs kısmı"
+      (first.ending === 'other' &&
+        tableIdOf(first.food) === tableIdOf(second.food)) ||
       / \w+[iu]$/.test(second.text) ||
       [first, second].some(({ food }) => food.kind === 'group'))
   );
@@ -111,15 +114,27 @@ function startOfName(atoms: Atom[], at: number): number {
   return describes(atoms[at - 1]) ? startOfName(atoms, at - 1) : at;
 }
 
+/** A free food at the end shows nothing, since it needs no amount: "Peynir 2 dilim zeytin 5 çay". */
+function amountsFollow(atoms: Atom[]): boolean {
+  const isFreeFood = (atom: Atom | undefined): boolean =>
+    is(atom, 'food') && isFree(atom.food);
+  const run = atoms.filter(atom => is(atom, 'food') || isNumbered(atom));
+  const leads =
+    is(run[0], 'food') &&
+    !isFreeFood(run[0]) &&
+    isNumbered(run[1]) &&
+    isNumbered(run[3]) &&
+    !atoms.some(isMark);
+  return isNumbered(run.filter(atom => !leads || !isFreeFood(atom)).pop());
+}
+
 /**
  * Where foods begin in a run with no separators. Amounts may lead ("2 ekmek 1 süt"), follow
  * ("Ekmek 2 Süt 1"), or come after a label ("Peynir: 2 dilim lor").
  */
 export function cutsIn(atoms: Atom[]): number[] {
   const cuts: number[] = [];
-  const endsInAmount = isNumbered(
-    atoms.filter(atom => is(atom, 'food') || isNumbered(atom)).pop(),
-  );
+  const endsInAmount = amountsFollow(atoms);
   let amounts: number[] = [];
   let food: { term: FoodTerm; at: number; leads: boolean } | null = null;
 

@@ -67,7 +67,10 @@ export function endOfMedium(
       !is(term, 'filler', 'cooked', 'participle', 'madeWith', 'dry'),
   );
   const end = at + link.length + 1;
-  const cooked = terms[end];
+  // "Zeytinyağı ile pişirilmiş 4 kaşık bulgur"
+  const cooked = terms
+    .slice(end, end + REACH)
+    .find(term => food.group !== 'fat' || !is(term, 'number', 'size', 'unit'));
   const isLinked =
     medium.text === 'zy' ||
     ending === 'at' ||

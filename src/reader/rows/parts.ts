@@ -214,6 +214,30 @@ function countsInBracket(
   );
 }
 
+/** In "(2 ekmek) 1 patates + 1 dilim ekmek", the count is for both foods, as it would be after them. */
+function withCountsLast(parts: Part[]): Part[] {
+  const [first, ...others] = parts;
+  if (
+    !first ||
+    !is(first.phrase.atoms[0], 'bracket') ||
+    others.some(({ counts }) => counts.length > 0)
+  )
+    return parts;
+  const last = others
+    .filter(
+      ({ slots, phrase }) =>
+        phrase.joiner === 'and' &&
+        first.counts.some(({ group }) => group === groupOf(slots[0])),
+    )
+    .pop();
+  return last
+    ? parts.map(part => ({
+        ...part,
+        counts: part === last ? first.counts : [],
+      }))
+    : parts;
+}
+
 /** Reads each phrase with its brackets. `outer` is the phrase whose bracket holds these terms. */
 export function toParts(
   terms: Term[],
@@ -224,10 +248,11 @@ export function toParts(
   const phrases = shareAmounts(toPhrases(terms));
   const roles = rolesOf(phrases);
   const isList = phrases.some(({ named }) => named);
-  return phrases.map((phrase, at) => {
+  const parts = phrases.map((phrase, at) => {
     const role = roles[at] ?? 'note';
     const counts =
       !outer || (role === 'item' && countsInBracket(phrase, outer, isList));
     return partOf(phrase, counts ? role : 'note', context);
   });
+  return withCountsLast(parts);
 }

@@ -14,6 +14,7 @@ import {
 } from './brackets';
 import { cutsIn } from './cuts';
 import { withDescribers } from './describers';
+import { withNameTurned } from './inverted';
 
 /** What stands between a phrase and the one before it. */
 type Joiner =
@@ -155,7 +156,8 @@ export function toPhrases(terms: Term[]): Phrase[] {
     chunk = [];
   };
 
-  for (const atom of toAtoms(withDescribers(terms))) {
+  const named = has(terms, 'number') ? withNameTurned(terms) : terms;
+  for (const atom of toAtoms(withDescribers(named))) {
     const separator = SEPARATORS[atom.kind];
     if (separator || chunk.length >= LONGEST_PHRASE) endChunk();
     if (!separator) chunk.push(atom);

@@ -8,10 +8,13 @@ import { readTerms } from '../words/readTerms';
 import { has, is, only, type Term } from '../words/terms';
 
 import { withDescribers } from './describers';
+import { withNameTurned } from './inverted';
 import { endOf } from './wording';
 
 function atomsOf(text: string): (Term | Amount)[] {
-  return withAmounts(withDescribers(readTerms({ text, doubts: [] })));
+  return withAmounts(
+    withDescribers(withNameTurned(readTerms({ text, doubts: [] }))),
+  );
 }
 
 /**

@@ -73,6 +73,7 @@ function roleWithoutAmount(
     ['none', 'owned', 'plural', 'having'].includes(term.ending);
   const isRuledOn =
     has(words, 'free') ||
+    words[words.length - 1]?.text === 'olarak' ||
     brackets.some(
       ({ terms }) => terms.length === 1 && has(terms, 'not', 'free'),
     );
@@ -163,15 +164,21 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
     )
   )
     return 'note';
-  const [not] = only(words, 'not');
-  // A treat for now and then is no part of the day's menu.
-  if (sentence.isRare && !named.food.group) return 'note';
+  // "Şeker düşmesin diye" gives a reason, and forbids nothing.
+  const not = words.find(
+    (word, at) => is(word, 'not') && words[at + 1]?.text !== 'diye',
+  );
+  // A treat that is refused, or for now and then, is no part of the day's menu.
+  const isRefused = sentence.forbids && amounts.every(({ number }) => !number);
+  if ((sentence.isRare || isRefused) && !named.food.group) return 'note';
   if (!not)
     return sentence.isOccasional ||
       is(atoms[0], 'sometimes') ||
       is(atoms[atoms.length - 1], 'sometimes')
       ? 'aside'
       : 'item';
+  // "İki dilimden fazla ekmek yemeyin"
+  if (words.some(({ text }) => text === 'fazla')) return 'aside';
   // "2 yumurta sarısını yemeyin" and "120 g balık kızartmayın" forbid something else than the food.
   const forbidsAnother =
     !FORBIDS_EATING.test(not.text) ||

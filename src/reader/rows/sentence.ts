@@ -71,6 +71,7 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
         'instead',
         'relative',
         'health',
+        'equals',
       ) ||
       (firstAmount === Infinity &&
         (endsInVerb(words) ||
@@ -86,6 +87,8 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
     isGeneral:
       asks ||
       hasPrice ||
+      // "Kalan 1 meyveyi istediğiniz saatte yiyebilirsiniz"
+      (permits && leading.some(({ text }) => text === 'kalan')) ||
       (isHabit &&
         only(words, 'verb', 'not', 'unknown').some(
           word => word.text !== 'var',

@@ -14,7 +14,7 @@ export const GENERIC_WORDS =
 
 /** With no food named, these stand for one: "120 g ızgara", "2 dilim kepekli". Their rows are flagged. */
 export const IMPLIED_FOODS: Record<string, string> = {
-  'kusbasi-et': 'ızgara',
+  'kusbasi-et': 'ızgara, eti',
   'sebze-yemegi-pismis': 'zeytinyağı, zeytinyağ',
   'tam-bugday-ekmegi':
     'kepekli, tahıllı, tam tahıllı, çok tahıllı, ekşi mayalı, esmer',

@@ -12,6 +12,8 @@ const CUES = {
   page: 'sayfa, sayfada, devamı, devam, www, com, page, continued',
   cap: `hakkı, hakkınız, hakkın, fazla, geçmeyin, geçmeyiniz, aşmayın, aşmayınız, go over, more than, exceed, at most,
     keep to, limit, geçmemeli, geçmemelidir, geçmesin, aşmamalı, aşmamalıdır, aşmasın`,
+  course: 'bölüm, kısım, aşama, etap, part, course',
+  recipe: 'tarif, tarifi, derecede, recipe, preheat',
   least: 'en az, minimum, ve üzeri, at least, or more',
   weekly: 'haftalık, haftada, aylık, weekly, a week, per week',
   shopping:

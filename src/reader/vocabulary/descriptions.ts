@@ -58,7 +58,8 @@ export const DESCRIPTION_NAMES = {
     ihmal etmeyin, eksik etmeyin, yenir, içilir, haşlayın, bırakın, ayırın, süzün, soyun, kesin, durun, verin,
     bakın, dökün, ilave edin, tercih edin, tercih ediniz, gerek, gerekir, lazım, şart, prefer, keep, trim,
     remove, watch, weigh, go easy, enjoy, cook, stick to, be, etmek, ezmek, çekmek, da olur, de olur,
-    da olabilir, de olabilir, geçirin, çırpın, doğrayın, rendeleyin`,
+    da olabilir, de olabilir, geçirin, çırpın, doğrayın, rendeleyin, al, götür, götürün, ilave et, tercih et,
+    dikkat et, devam et, dilimle, doğra, rendele, haşla, evet`,
 };
 
 /** These leave out the food before them: "muz hariç", "şeker ilavesiz". */
@@ -73,4 +74,4 @@ export const WITHOUT_BEFORE = 'without, no, no added, except';
 export const LOOKALIKES = `hala, hemen, nasıl, orada, bugün, yavaş, yeterince, kısa, ağır, karın, böbrek, yanma,
   masa, masada, çanta, kantin, tatil, tatilde, tahlil, kısım, balon, kasa, salon, selam, mutlu, etki, para,
   risk, süre, dökme, koyma, yapma, dahil, cinsi, yazan, kaplı, pastane, bizim, tatlım, birçok, better, both,
-  good, great, later, rather, since, while, sayısı, kardeş, alınması, gerisi, günaydın, plan`;
+  good, great, later, rather, since, while, sayısı, kardeş, alınması, gerisi, günaydın, plan, diye`;

@@ -74,7 +74,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'kepekli-tatli-biskuvi': 'kepekli bisküvi',
   'misir-gevregi-sade': 'corn flakes',
   leblebi: 'sarı leblebi, beyaz leblebi',
-  'patlamis-misir-yagsiz': 'mısır patlağı, patlak mısır',
+  'patlamis-misir-yagsiz': 'mısır patlağı, patlak mısır, patlatılmış mısır',
   'yulaf-ezmesi': 'yulaf, oat, oatmeal, porridge oat',
   'bugday-unu': 'un, tam buğday unu, flour',
   'pirinc-pilavi': `pilav, pirinç, rice, basmati pirinç, basmati pirinç pilavı, basmati pilavı, basmati rice,
@@ -197,7 +197,7 @@ export const COUNTED_ALIKE: Record<string, string> = {
   'bulgur-pilavi':
     'şehriye, arpa şehriye, şehriye pilavı, firik, firik pilavı, basmati, barley',
   nohut: `baklagil, kurubaklagil, kuru baklagil, bakliyat, kuru bakliyat, meksika fasulyesi, maş,
-    maş fasulyesi, legume, butter bean, black bean, baked bean, cannellini`,
+    maş fasulyesi, legume, butter bean, black bean, baked bean, cannellini, k baklagil, k bakliyat`,
   'sebze-yemegi-pismis': `türlü, şakşuka, ot yemeği, ot kavurması, madımak, şevketi bostan, ratatouille,
     sebze garnitür, kenger, radika, turp otu, arapsaçı, cibes`,
   'yulaf-ezmesi': 'yulaf kepeği, yulaf unu',

@@ -40,7 +40,7 @@ export const UNIT_NAMES = {
   kilo: 'kg, kilo, kilogram, litre, lt, liter',
   ounce: 'oz, ounce, fl oz',
   exchange: `değişim, değişimi, dğş, döş, değ, değş, dğşm, değiş, dg, d, birim, hak, hakkı, exchange, exch,
-    ex, choice`,
+    ex, choice, değişimdir`,
 };
 export type Unit = keyof typeof UNIT_NAMES;
 

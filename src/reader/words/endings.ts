@@ -49,8 +49,11 @@ type VerbKind = Marker | 'participle';
 
 /** What the ending of an unknown word shows it to be. The first that fits applies. */
 const VERB_ENDINGS: [RegExp, VerbKind][] = [
-  // istemezseniz, sevmiyorsan, yemediğiniz
-  [/..m(([ae]z|[iu]yor)s[ae](n|niz)?|[ae]digin(iz)?(d[ae])?)$/, 'instead'],
+  // istemezseniz, sevmiyorsan, yemediğiniz, sevmeyenler
+  [
+    /..m(([ae]z|[iu]yor)s[ae](n|niz)?|[ae]digin(iz)?(d[ae])?|[ae]y[ae]nl[ae]r)$/,
+    'instead',
+  ],
   // acıkırsanız, varsa
   [/..[ry]s[ae](n|niz)?$/, 'sometimes'],
   // yemeyin, almıyoruz, olmamalı

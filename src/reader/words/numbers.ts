@@ -1,3 +1,5 @@
+import { hints } from '../vocabulary/cues';
+
 import { is, type Term, type TermOf } from './terms';
 
 type NumberTerm = TermOf<'number'>;
@@ -36,7 +38,8 @@ function combine(a: NumberTerm, b: NumberTerm): NumberTerm | null {
     ending: b.ending,
     doubtful: a.doubtful || b.doubtful,
   });
-  if (a.upTo || !Number.isInteger(a.value)) return null;
+  // "Yedide sekiz kaşık" is a time and an amount.
+  if (a.upTo || a.ending === 'at' || !Number.isInteger(a.value)) return null;
   if (!isSpelled(b))
     return /^\d$/.test(a.text) && b.value < 1 && !/[.,]/.test(b.text)
       ? as(a.value + b.value)
@@ -84,7 +87,9 @@ function isOrdinal(
   if (is(mark, 'close')) return before === undefined;
   return (
     is(mark, 'stop') &&
-    (before === undefined || is(after, 'meal', 'dayWord', 'weekWord', 'option'))
+    (before === undefined ||
+      is(after, 'meal', 'dayWord', 'weekWord', 'option') ||
+      hints(after?.text ?? '', 'course'))
   );
 }
 

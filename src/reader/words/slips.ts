@@ -26,7 +26,7 @@ const LETTER_FOR: Record<string, string> = {
 const CLOCK =
   /(?<![\p{L}\d])[\dOoIlıİ]?[\dOoIlıİSB][:.][\dOoIlıİS][\dOoS](?![\p{L}\d])/gu;
 const NUMBER =
-  /(?<![\p{L}\d])(?:[Ilıİ](?=\/\d|,5)|[IlıİSZ][\dOo]{1,2}|\d{1,2}[OoS]{1,2}|\d[OoIl]\d)(?=(?:gr?|ml|GR?|ML)?(?![\p{L}\d]|\.\p{L}))/gu;
+  /(?<![\p{L}\d])(?:[Ilıİ](?=\/\d|,5)|[IlıİSZ][\dOo]{1,2}|(?!\dS\))\d{1,2}[OoS]{1,2}|\d[OoIl]\d)(?=(?:gr?|ml|GR?|ML)?(?![\p{L}\d]|\.\p{L}))/gu;
 const IN_WORD =
   /[05$§!¢](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
 
@@ -55,6 +55,14 @@ function withoutDigits(written: string): string {
   );
 }
 
+const WORD_WITH_BAR = /(?<![\p{L}|])\p{L}{1,8}\|\p{L}{1,8}(?![\p{L}|])/gu;
+
+/** "e|ma" is a word, while "et|süt" is two cells. */
+function withoutBar(written: string): string {
+  const word = written.replace('|', 'l');
+  return knownStems(fold(word)).length > 0 ? word : written;
+}
+
 function toDigits(written: string): string {
   return written.replace(
     /[^\d:.]/g,
@@ -77,6 +85,7 @@ export function mendSlips(text: string): { text: string; doubts: Span[] } {
   return {
     text: text
       .replace(WORD_WITH_DIGIT, withoutDigits)
+      .replace(WORD_WITH_BAR, withoutBar)
       .replace(CLOCK, mend)
       .replace(NUMBER, mend)
       .replace(GRAMS, 'gr')

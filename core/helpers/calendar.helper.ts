@@ -32,6 +32,18 @@ export function shiftDate(date: string, days: number): string {
   return lightFormat(addDays(parseISO(date), days), DATE_FORMAT);
 }
 
+/** From `first` to `last` days after the date at `now`. */
+export function datesAround(
+  timeZone: string,
+  now: number,
+  [first, last]: [number, number],
+): string[] {
+  const today = dateIn(timeZone, now);
+  return Array.from({ length: last - first + 1 }, (_, index) =>
+    shiftDate(today, first + index),
+  );
+}
+
 export function weekdayOf(date: string): Weekday {
   return getISODay(parseISO(date)) as Weekday;
 }

@@ -43,7 +43,6 @@ export const OptionPickSchema = v.object({
   choiceId: IdSchema,
   option: PositionSchema,
 });
-export type OptionPick = v.InferOutput<typeof OptionPickSchema>;
 
 export const DaySchema = v.object({
   date: DateSchema,

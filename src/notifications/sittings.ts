@@ -1,6 +1,6 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
-import { dateIn, shiftDate } from '../../core/helpers/calendar.helper';
+import { datesAround } from '../../core/helpers/calendar.helper';
 import { type MenuMeal, menuOn } from '../../core/rules/menu';
 import type { Day } from '../../core/schemas/day.schema';
 import type { DietList } from '../../core/schemas/list.schema';
@@ -28,18 +28,6 @@ export function instantOf(
     instants.get(key) ?? fromZonedTime(`${date}T${time}`, timeZone).getTime();
   instants.set(key, instant);
   return instant;
-}
-
-/** From `first` to `last` days after the date at `now`. */
-export function datesAround(
-  timeZone: string,
-  now: number,
-  [first, last]: [number, number],
-): string[] {
-  const today = dateIn(timeZone, now);
-  return Array.from({ length: last - first + 1 }, (_, index) =>
-    shiftDate(today, first + index),
-  );
 }
 
 export function sittingsAround(

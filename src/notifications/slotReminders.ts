@@ -1,4 +1,5 @@
 import {
+  datesAround,
   shiftDate,
   type Weekday,
   weekdayOf,
@@ -13,7 +14,7 @@ import {
 } from '../../core/schemas/list.schema';
 import type { RemindedMeal, Reminder } from '../types/reminders.type';
 
-import { datesAround, instantOf, type Timetable } from './sittings';
+import { instantOf, type Timetable } from './sittings';
 import { slotsOf } from './slots';
 import { BOOKING_MS, firesAt } from './timing';
 import { exchangesOf, type Voice } from './wording';

@@ -1,4 +1,4 @@
-import { dateIn, shiftDate } from '../../../core/helpers/calendar.helper';
+import { datesAround } from '../../../core/helpers/calendar.helper';
 import type { FollowedView } from '../../../core/schemas/share.schema';
 import { followedView } from '../../../core/sharing/followedView';
 import type { Backing } from '../backing';
@@ -8,10 +8,7 @@ import type { NewsSource } from '../live/feed';
 type Showing = { view: FollowedView; followerIds: Set<string> };
 
 /** Covers today and tomorrow in every zone, as the owner's is known only after the read. */
-function datesAround(now: number): string[] {
-  const today = dateIn('UTC', now);
-  return [-1, 0, 1, 2].map(days => shiftDate(today, days));
-}
+const NEAR_DAYS: [number, number] = [-1, 2];
 
 /** An owner's view and who may see it; null if no one may. */
 export async function readShowing(
@@ -20,7 +17,7 @@ export async function readShowing(
 ): Promise<Showing | null> {
   const account = await syncStore.read(ownerId, {
     kind: 'days',
-    dates: datesAround(now()),
+    dates: datesAround('UTC', now(), NEAR_DAYS),
     listIds: [],
   });
   // Asked after the read, so that nothing written after a Stop or Remove can get out.

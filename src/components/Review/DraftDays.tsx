@@ -9,7 +9,7 @@ import type { Draft } from '../../types/draft.type';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
-import { WeekStrip } from './WeekStrip';
+import { WeekdayTabs } from './WeekdayTabs';
 import { useEditor } from './editor';
 import { wordProblem } from './wording';
 
@@ -31,7 +31,7 @@ export function DraftDays({ draft, day }: Props): ReactNode {
 
   return (
     <>
-      <WeekStrip shown={day} marked={marked} onShow={show} />
+      <WeekdayTabs shown={day} marked={marked} onShow={show} />
       {empty.includes(day) && empty.length < WEEKDAYS.length && (
         <Notice
           title={wordProblem({ kind: 'emptyDay', day }, t)}

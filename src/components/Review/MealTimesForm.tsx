@@ -30,7 +30,7 @@ import { RowCard } from '../RowCard';
 import { Toggle } from '../Toggle';
 
 import { MealFields } from './MealFields';
-import { WeekStrip } from './WeekStrip';
+import { WeekdayTabs } from './WeekdayTabs';
 import { useLeaveGuard } from './useLeaveGuard';
 
 type Props = { list: DietList };
@@ -94,7 +94,7 @@ export function MealTimesForm({ list }: Props): ReactNode {
       <AppText tone="muted">{t('importing.times.hint')}</AppText>
       {isWeekly(base) && (
         <>
-          <WeekStrip
+          <WeekdayTabs
             shown={day}
             marked={invalid.flatMap(daysOf)}
             onShow={setDay}

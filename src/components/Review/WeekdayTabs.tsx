@@ -21,7 +21,7 @@ type Props = {
   onShow: (day: Weekday) => void;
 };
 
-export const WeekStrip = memo(function WeekStrip({
+export const WeekdayTabs = memo(function WeekdayTabs({
   shown,
   marked = [],
   onShow,

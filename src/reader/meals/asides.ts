@@ -1,18 +1,27 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import { listsFood } from '../counts/amounts';
-import { type Line, outsideBrackets } from '../lines/line';
+import { type Line, lineSaying, outsideBrackets } from '../lines/line';
 import { headsTable, mayBeTitle } from '../outline/titles';
-import { firstServings, type Row, rowsIn, type Slot } from '../rows/row';
+import { firstServings, rowsIn, type Slot } from '../rows/row';
+import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
+import { MADE_OF } from '../vocabulary/menuCues';
 import {
   type FoodTerm,
+  groupNamedBy,
   has,
   is,
   isMark,
   only,
   type Term,
 } from '../words/terms';
+
+import type { Entry } from './body';
+import { nestingOf } from './nesting';
+
+const BLANK = /^\W{0,12}(?:_{2}|\.{3}|…)|: ?(?:[-–—] ?$|_{2}|\.{3}|…)/;
+const STEM = 4;
 
 /** "Not: …" and "Dikkat! …" are remarks, whatever foods they name. */
 export function isRemark([first, second]: Term[]): boolean {
@@ -39,9 +48,9 @@ export function announcesCourse(line: Line, next: Line | undefined): boolean {
   );
 }
 
-/** A line of a form that was not filled in: "…… değişim meyve". */
-export function isLeftBlank({ terms }: Line): boolean {
-  return (
+/** A line of a form that was not filled in: "…… değişim meyve", "Yoğurt: -". */
+export function isLeftBlank({ terms, source }: Line): boolean {
+  const opensEmpty =
     (/^(\.{3}|…)/.test(terms[0]?.text ?? '') ||
       has(
         upTo(terms, term => !isMark(term)),
@@ -51,9 +60,8 @@ export function isLeftBlank({ terms }: Line): boolean {
       terms.find(term => !isMark(term)),
       'unit',
       'size',
-    ) &&
-    !has(terms, 'number')
-  );
+    );
+  return !has(terms, 'number') && (opensEmpty || BLANK.test(source));
 }
 
 /** A title that the reader doesn't know, or a heading that it couldn't read. What follows may belong elsewhere. */
@@ -71,35 +79,6 @@ export function opensWithLabel(terms: Term[]): boolean {
 export function opensWithMeal(terms: Term[]): boolean {
   return upTo(terms, term => is(term, 'number', 'open')).some(
     term => is(term, 'meal') && term.ending !== 'from',
-  );
-}
-
-/** Under a line of counts ("2 et, 2 ekmek"), foods of those groups show a way to eat them, and add nothing. */
-export function isExample(
-  [first]: Term[],
-  slots: Slot[],
-  above: { slots: Slot[] }[],
-  isSummedUp: boolean,
-): boolean {
-  const counts = rowsIn(
-    above
-      .slice(-GROUPS.length)
-      .flatMap(entry => entry.slots.slice(0, GROUPS.length)),
-  );
-  if (
-    counts.length === 0 ||
-    counts.some(row => row.countSource !== 'stated' || row.name)
-  )
-    return false;
-  if (is(first, 'example')) return true;
-  const isCovered = (row: Row): boolean =>
-    row.countSource === 'worked' &&
-    counts.some(({ group }) => group === row.group);
-  return (
-    above.length === 1 &&
-    (counts.length > 1 || isSummedUp) &&
-    slots.length > 0 &&
-    rowsIn(slots).every(isCovered)
   );
 }
 
@@ -131,22 +110,39 @@ export function swapsAbove(terms: Term[], above: { slots: Slot[] }[]): boolean {
     );
 }
 
-/** The name of a dish with no amount, if the next line measures its food: "Nohutlu salata", then "8 kaşık nohut". */
+/** A name with no amount, if the next line measures its food: "Nohutlu salata" over "8 kaşık nohut", "Tost" over "2 dilim ekmek". */
 export function titleOver(
-  slots: Slot[],
-  above: { slots: Slot[] } | undefined,
+  { slots, line }: Entry,
+  above: Entry | undefined,
 ): string | undefined {
-  const [title] =
-    above?.slots.length === 1 && above.slots[0]?.length === 1
-      ? firstServings(above.slots).flat()
-      : [];
+  const [slot, ...more] = above?.slots ?? [];
+  const title = slot?.length === 1 ? slot[0]?.[0]?.[0] : undefined;
   const [first] = firstServings(slots.slice(0, 1)).flat();
+  if (!title || more.length > 0 || !above?.line || !line) return undefined;
+  if (!first?.amountText || title.amountText || title.countSource === 'stated')
+    return undefined;
+
+  const [words = ''] = noteOf(above.terms ?? [], above.line.text);
+  const [dish, food] = [fold(words), fold(first.name)];
   const isTitle =
-    title?.flagReason === 'missingAmount' &&
-    title.foodId !== null &&
-    title.foodId === first?.foodId &&
-    first.amountText;
-  return isTitle
-    ? [title.amountText, title.name, title.note].join(' ').trim()
-    : undefined;
+    (title.foodId !== null && title.foodId === first.foodId) ||
+    (title.group === first.group &&
+      only(above.terms ?? [], 'food').some(
+        term => groupNamedBy(term) && term.text === dish,
+      ) &&
+      title.group !== 'bread') ||
+    dish.split(' ').some(word => sharesStem(word, food)) ||
+    MADE_OF.some(([dishes, foods]) => dishes.test(dish) && foods.test(food)) ||
+    (nestingOf(line).indent > nestingOf(above.line).indent + 1 &&
+      !above.isOnHeading);
+  return isTitle ? words : undefined;
+}
+
+/** "yulaf" and "yulaf ezmesi", "çorba" and "mercimek çorbası". */
+function sharesStem(word: string, name: string): boolean {
+  return (
+    has(lineSaying(word).terms, 'food', 'ingredient') &&
+    word.length >= STEM &&
+    name.split(' ').some(other => other.startsWith(word.slice(0, STEM)))
+  );
 }

@@ -10,7 +10,6 @@ import { has, is, namesCountedFood } from '../words/terms';
 
 import {
   announcesCourse,
-  isExample,
   isLeftBlank,
   isRemark,
   isUnknownTitle,
@@ -21,6 +20,7 @@ import {
 } from './asides';
 import { orIllegibleRow } from './illegible';
 import { type Lead, splitLead } from './leads';
+import { optionTitlesIn, type Title } from './optionTitles';
 import { readReference, type Reference } from './reference';
 
 /** The foods of one line, and what the line says about where they go. */
@@ -28,7 +28,12 @@ export type Entry = {
   slots: Slot[];
   days: Days | null;
   lead: Lead;
-  followsGap?: boolean;
+  line?: Line;
+  /** The line's terms, without its lead. */
+  terms?: Term[];
+  /** The line above, if that gave no food. */
+  title?: Line;
+  isOnHeading?: boolean;
   /** It is drawn as a rule: "--- veya ---". */
   isRule?: boolean;
 };
@@ -46,8 +51,9 @@ type Reading = Body & {
   dayTitle: string[];
   /** The meal's foods start on its heading's line. */
   isOneLine: boolean;
-  /** They do so in a bracket: "Ara (1 meyve)". */
-  isSummedUp: boolean;
+  titles: Map<Line, Title>;
+  /** The last line, if it gave no food. */
+  title?: Line;
   isAside: boolean;
   inAdvice: boolean;
 };
@@ -107,7 +113,14 @@ function takeFoods(reading: Reading, line: Line): void {
     dated &&
     !has(dated.rest, 'verb', 'not') &&
     (dated.rest.length === 0 || namesCountedFood(dated.rest));
-  const { lead, terms } = splitLead(isDay ? dated.rest : line.terms);
+  const option = isDay ? undefined : reading.titles.get(line);
+  const { lead, terms } = splitLead(
+    isDay ? dated.rest : line.terms,
+    line,
+    option,
+  );
+  if (option?.text.includes(' ') && !has(option.terms, 'number', 'ordinal'))
+    reading.notes.push(option.text);
   const isPlain = lead === null || lead === 'labelled' || lead === 'someDays';
   const isStructure = !isPlain && lead !== 'numbered' && lead !== 'lettered';
   if (isDay && terms.length === 0) {
@@ -120,15 +133,21 @@ function takeFoods(reading: Reading, line: Line): void {
     readContent(terms, { text, source, size }),
     line,
   );
-  if (isExample(line.terms, slots, entries, reading.isSummedUp)) {
-    reading.notes.push(...noteOf(line.terms, text));
-    return;
-  }
   // A day with only a remark under it has no meal of its own to keep it.
   for (const note of notes)
     reading.notes.push([...reading.dayTitle, note].join(': '));
   const above = entries[entries.length - 1];
-  const title = isPlain && titleOver(slots, above);
+  const entry: Entry = {
+    slots,
+    days: isDay ? dated.days : reading.days,
+    lead,
+    line,
+    terms,
+    title: reading.title,
+    isOnHeading: reading.isOneLine && !above && !reading.title,
+    isRule: lead === 'loneOr' && /[-–—=_*~]{2}/.test(source),
+  };
+  const title = isPlain && titleOver(entry, above);
   if (above && title) {
     above.slots = [];
     reading.notes.push(title);
@@ -138,11 +157,8 @@ function takeFoods(reading: Reading, line: Line): void {
   const isStray = reading.isAside || (dated && !isDay) || opensWithMeal(terms);
   if (slots.length > 0 || isStructure)
     entries.push({
+      ...entry,
       slots: flagAll(slots, line.flag ?? (isStray ? 'unclearPlace' : null)),
-      days: isDay ? dated.days : reading.days,
-      lead,
-      followsGap: line.followsGap,
-      isRule: lead === 'loneOr' && /[-–—=_*~]{2}/.test(source),
     });
 
   const hasBegun = entries.length > 0;
@@ -163,18 +179,22 @@ export function readBody({ heading, lines }: Section, size: PortionSize): Body {
     days: null,
     dayTitle: [],
     isOneLine: heading.rest.length > 0,
-    isSummedUp: is(heading.rest[0], 'open'),
+    titles: optionTitlesIn(lines.filter(line => !line.isRemark)),
     isAside: heading.form === 'guess',
     inAdvice: false,
   };
   const hasOwnFoods = lines
     .slice(1)
     .some(line => !line.isRemark && listsFood(line.terms));
-  for (const [at, line] of lines.entries())
+  for (const [at, line] of lines.entries()) {
     if (
-      !takeRemark(reading, line, lines[at + 1]) &&
-      !takeReference(reading, line, line === lines[0] && !hasOwnFoods)
+      reading.titles.has(line) ||
+      (!takeRemark(reading, line, lines[at + 1]) &&
+        !takeReference(reading, line, line === lines[0] && !hasOwnFoods))
     )
       takeFoods(reading, line);
+    const last = reading.entries[reading.entries.length - 1];
+    reading.title = last?.line === line ? undefined : line;
+  }
   return reading;
 }

@@ -1,6 +1,12 @@
-import { holdsAmount } from '../counts/amounts';
+import { holdsAmount, listsFood } from '../counts/amounts';
+import type { Line } from '../lines/line';
+import { noteOf } from '../rows/wording';
 import { onFrom, upTo } from '../runs';
+import { says } from '../vocabulary/menuCues';
 import { has, is, isMark, only, type Term } from '../words/terms';
+
+import { nestingOf } from './nesting';
+import type { Title } from './optionTitles';
 
 /**
  * How a line opens. `option` starts a whole-meal option, `or` offers an alternative to what is
@@ -67,8 +73,48 @@ function labelsOption(label: Term[]): boolean {
   );
 }
 
-export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
-  const terms = afterMarks(line);
+/** "Muadili: 120 g balık" and "120 g balık da olur" offer another food for the one above. */
+function swapped(terms: Term[], { text, source }: Line): Term[] | null {
+  const label = upTo(terms, term => is(term, 'colon'));
+  const rest = terms.slice(label.length + 1);
+  if (label.length < 3 && listsFood(rest) && !has(label, 'food', 'number'))
+    return says(noteOf(label, text).join(), 'swap') ? rest : null;
+  // "Tavuk yoksa 3 köfte"
+  if (is(terms[0], 'food') && /^(yoksa|olmazsa)$/.test(terms[1]?.text ?? ''))
+    return terms.slice(2);
+  const offers =
+    /^\s{0,12}[🔄🔁⇄⇆↔]/u.test(source) ||
+    (!terms.some(isMark) &&
+      only(terms, 'food').length === 1 &&
+      is(terms[terms.length - 2], 'food') &&
+      says(text, 'alsoFine'));
+  return offers && listsFood(terms) ? terms : null;
+}
+
+/** "Seçiniz:", "Şunlardan 1'ini seç". */
+function asksToChoose(terms: Term[], text: string): boolean {
+  return (
+    terms.length <= 2 * LONGEST_LABEL &&
+    !has(terms, 'food', 'not') &&
+    only(terms, 'number').every(({ value }) => value === 1) &&
+    (has(terms, 'pickOne', 'number', 'colon') || terms.length === 1) &&
+    optionLength(terms) < 2 &&
+    says(text, 'choose')
+  );
+}
+
+export function splitLead(
+  all: Term[],
+  line: Line,
+  title: Title | undefined,
+): { lead: Lead; terms: Term[] } {
+  const terms = afterMarks(all);
+  if (title && optionLength(terms) < 2)
+    return { lead: 'option', terms: title.rest };
+  if (asksToChoose(terms, line.text)) return { lead: 'pickOne', terms: [] };
+  const other = swapped(terms, line);
+  if (other) return { lead: 'or', terms: other };
+
   const [first] = terms;
   const length = optionLength(terms);
   const rest = afterMarks(terms.slice(Math.max(1, length)));
@@ -123,10 +169,21 @@ export function splitLead(line: Term[]): { lead: Lead; terms: Term[] } {
         is(term, 'comma') ? { ...term, kind: 'or' } : term,
       ),
     };
-  if (has(opening, 'with') || is(line[0], 'plus'))
+  if (
+    has(opening, 'with') ||
+    is(all[0], 'plus') ||
+    (opening.length > 0 && says(noteOf(opening, line.text).join(), 'shared'))
+  )
     return { lead: 'with', terms };
   if (is(first, 'sometimes') && is(terms[2], 'dayWord', 'otherUnit'))
     return { lead: 'someDays', terms };
+  const { bullet } = nestingOf(line);
+  if (
+    all[0] &&
+    all[0].start < 8 &&
+    (bullet === 'numbered' || bullet === 'lettered')
+  )
+    return { lead: bullet, terms };
   const isLabelled =
     label.length < Math.min(LONGEST_LABEL, terms.length - 1) &&
     !holdsAmount(label);

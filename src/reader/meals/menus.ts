@@ -1,7 +1,9 @@
 import { flagAll, groupOf, type Slot, waysToFill } from '../rows/row';
 import { cutBefore, upTo } from '../runs';
+import { has } from '../words/terms';
 
 import type { Entry } from './body';
+import { isLevelWith } from './nesting';
 
 /** A meal's whole-meal options, and the slots that are in all of them. */
 export type Menu = { before: Slot[]; options: Slot[][]; after: Slot[] };
@@ -77,8 +79,22 @@ function withRestDoubted(above: Entry[], block: Entry[]): Entry[] {
   );
 }
 
+/** One food, "veya", one food, "veya", and then several; or a blank line after the last food offered. */
+function offersSingleFoods(blocks: Entry[][]): boolean {
+  const last = blocks[blocks.length - 1] ?? [];
+  return (
+    blocks.slice(0, -1).every(block => slotsOf(block).length === 1) &&
+    last[0]?.lead === 'loneOr' &&
+    last[1]?.slots.length === 1 &&
+    last.length > 2 &&
+    (blocks.length > 2 ||
+      (!!last[2]?.line?.followsGap && !last[1].line?.followsGap))
+  );
+}
+
 function byOr(entries: Entry[]): Entry[][] {
   const blocks = cutBefore(entries, isOr);
+  if (offersSingleFoods(blocks)) return [entries];
   const menus: Entry[][] = [];
   blocks.forEach((block, at) => {
     const above = menus[menus.length - 1];
@@ -99,17 +115,42 @@ function withShared(before: Entry[], blocks: Entry[][]): Menu {
   const othersHaveIt = blocks
     .slice(0, -1)
     .some(block => block.some(entry => entry.lead === 'with'));
-  const cut = othersHaveIt
+  const said = othersHaveIt
     ? last.length
     : upTo(last, (entry, at) => at > 0 && entry.lead === 'with').length;
+  // Where each option is one line, plain lines under the last are likely to be for them all.
+  const isOneLineEach =
+    blocks.length > 1 &&
+    blocks.every(([first]) => first?.lead === 'option' && first.slots.length) &&
+    blocks.slice(0, -1).every(block => block.length === 1) &&
+    last[1]?.lead === null;
+  const cut = isOneLineEach ? 1 : said;
   const options = [...blocks.slice(0, -1), last.slice(0, cut)]
     .map(withRowOptions)
     .filter(slots => slots.length > 0);
   return {
     before: withRowOptions(before),
     options,
-    after: withRowOptions(last.slice(cut)),
+    after: flagAll(
+      withRowOptions(last.slice(cut)),
+      cut < said ? 'unclearOptions' : null,
+    ),
   };
+}
+
+/** What "birini seçin" offers is written alike. A line that is set otherwise is eaten besides. */
+function endsChoices(block: Entry[], at: number): boolean {
+  const [first, entry] = [block[1], block[at]];
+  if (entry?.lead === 'with') return true;
+  if (at < 3 || !first?.line || !entry?.line || isOr(entry)) return false;
+  return (
+    (entry.line.followsGap && !block[2]?.line?.followsGap) ||
+    (!!entry.title && !block[2]?.title && has(entry.title.terms, 'colon')) ||
+    (entry.lead === 'labelled' &&
+      block[2]?.lead !== 'labelled' &&
+      first.lead !== 'labelled') ||
+    !isLevelWith(entry.line, first.line)
+  );
 }
 
 /** Sorts a meal's lines into its options. */
@@ -132,12 +173,7 @@ export function menuOf(entries: Entry[]): Menu {
   );
   if (picks.length > 0) {
     const choices = picks.flatMap(block => {
-      const cut = upTo(
-        block,
-        (entry, at) =>
-          entry.lead === 'with' ||
-          (at > 2 && entry.followsGap && !block[2]?.followsGap),
-      ).length;
+      const cut = upTo(block, (_, at) => endsChoices(block, at)).length;
       return block.map((entry, at): Entry => ({
         ...entry,
         lead: at > 1 && at < cut ? 'or' : null,

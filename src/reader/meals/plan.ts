@@ -2,17 +2,20 @@ import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import { LIMITS } from '../../../core/limits';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
+import type { Line } from '../lines/line';
 import { weekdaysResolver } from '../outline/days';
 import type { Section } from '../outline/heading';
 import type { Outline } from '../outline/place';
 import type { Sitting } from '../outline/sittings';
 
-import { type Entry, readBody } from './body';
+import { type Body, type Entry, readBody } from './body';
 import { withAmendments, withRepeatsFlagged } from './doubts';
+import { withEveryMealFoods } from './everyMeal';
 import { type Menu, menuOf } from './menus';
 import type { Privacy } from './personal';
+import { saysTwice, withoutRestating } from './restated';
 import { type ReadSection, withCopy, withLaterCopies } from './sameAs';
-import { numbersOptions, withUnsaidOptions } from './unsaidOptions';
+import { optionStyleOf, withUnsaidOptions } from './unsaidOptions';
 
 export type Planned = Sitting & {
   weekdays: Weekday[] | null;
@@ -50,31 +53,38 @@ function byWeekdays(
   );
 }
 
+function sizeOf({ entries, sameAs }: Body): number {
+  return sumOf(entries, entry => entry.slots.length) + Number(!!sameAs);
+}
+
 function readSections(
-  { sections, amendments }: Outline,
+  { header, sections, amendments }: Outline,
   size: PortionSize,
   privacy: Privacy,
 ): ReadSection[] {
-  const read: ReadSection[] = [];
+  const written: (ReadSection & { changes: Line[] })[] = [];
   let slots = 0;
-  for (const written of sections) {
-    const section = {
-      ...written,
-      lines: written.lines.filter(line => !privacy.hidesLine(line)),
-    };
-    const { body } = withCopy(
-      { ...section, body: readBody(section, size) },
-      read,
-    );
-    read.push({
-      ...section,
-      body: withAmendments(body, amendments.get(written) ?? []),
-    });
-    slots +=
-      sumOf(body.entries, entry => entry.slots.length) + Number(!!body.sameAs);
+  for (const section of sections) {
+    const lines = section.lines.filter(line => !privacy.hidesLine(line));
+    const body = readBody({ ...section, lines }, size);
+    written.push({ ...section, body, changes: amendments.get(section) ?? [] });
+    slots += sizeOf(body);
     if (slots > HOPELESS) break;
   }
-  return withLaterCopies(read);
+
+  const isTwice = saysTwice(written.map(({ body }) => body));
+  const read: ReadSection[] = [];
+  slots = 0;
+  for (const section of written) {
+    const { body } = withCopy(
+      { ...section, body: withoutRestating(section.body, isTwice, size) },
+      read,
+    );
+    read.push({ ...section, body: withAmendments(body, section.changes) });
+    slots += sizeOf(body);
+    if (slots > HOPELESS) break;
+  }
+  return withEveryMealFoods(withLaterCopies(read), header, size);
 }
 
 /** Reads each section, and gives a meal for each of its sittings and sets of days. */
@@ -119,7 +129,10 @@ export function planOf(
     );
   };
 
-  const isNumbered = numbersOptions(read.map(({ body }) => body.entries));
+  const style = optionStyleOf(
+    read.map(({ body }) => body.entries),
+    outline.header,
+  );
   return read.flatMap(section => {
     const { sittings, isOption } = section.heading;
     const notes = [...section.heading.notes, ...section.body.notes].filter(
@@ -128,7 +141,7 @@ export function planOf(
     return byWeekdays(section, resolve(section)).flatMap(
       ({ weekdays, entries }) => {
         const menu = withRepeatsFlagged(
-          menuOf(withUnsaidOptions(entries, isNumbered)),
+          menuOf(withUnsaidOptions(entries, style)),
         );
         return sittings.map(sitting => ({
           ...sitting,

@@ -1,11 +1,19 @@
-import type { Line } from '../lines/line';
+import { type Line, lineSaying } from '../lines/line';
 import { type Clock, clocksIn } from '../outline/clock';
 import { type Days, daysIn } from '../outline/days';
 import { noteOf } from '../rows/wording';
 import { onFrom, upTo } from '../runs';
 import { isMainMeal, type MealKind } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
-import { type FoodTerm, has, is, namesCountedFood, only } from '../words/terms';
+import { says } from '../vocabulary/menuCues';
+import {
+  type FoodTerm,
+  has,
+  is,
+  namesCountedFood,
+  only,
+  type Term,
+} from '../words/terms';
 
 /** "Öğle yemeğinin aynısı". It is `exact` unless the line goes on to change something. */
 export type Reference = {
@@ -23,22 +31,34 @@ export type Reference = {
   words: string[];
 };
 
+/** "1 kase yoğurt + öğlenin aynısı" says the same as the other way round. */
+function withReferenceFirst(terms: Term[]): Term[] {
+  const at = terms.map(term => term.kind).lastIndexOf('plus');
+  const last = terms.slice(at + 1);
+  return at > 0 && has(last, 'same') && has(last, 'meal') && !has(last, 'food')
+    ? [...last, ...terms.slice(at, at + 1), ...terms.slice(0, at)]
+    : terms;
+}
+
 /**
  * Reads a line that points to another meal. If it is all that its meal has, naming that meal is
  * enough, and so is "aynı". After some foods, it must speak of the rest.
  */
 export function readReference(
-  { terms, text }: Line,
+  line: Line,
   isAlone: boolean,
   followsFood: boolean,
 ): Reference | null {
+  const { text } = line;
+  const terms = withReferenceFirst(line.terms);
   const opening = upTo(
     terms,
     term =>
       namesCountedFood([term]) || is(term, 'plus') || term.text === 'plus',
   );
   const saysSame =
-    has(opening, 'same') || /^(as|see)$/.test(opening[0]?.text ?? '');
+    has(opening, 'same') ||
+    /^(as|see|ditto|idem|keza)$/.test(opening[0]?.text ?? '');
   const meals = only(opening, 'meal');
   const namesMeal =
     meals.some(({ meal }) => meal !== 'any') &&
@@ -56,7 +76,22 @@ export function readReference(
 
   const added = has(terms, 'not', 'instead')
     ? []
-    : onFrom(terms, term => is(term, 'plus', 'and'));
+    : onFrom(
+        terms,
+        (term, at) =>
+          is(term, 'plus', 'and') ||
+          (is(terms[at + 1], 'number') &&
+            (is(term, 'with') ||
+              says(
+                noteOf(terms.slice(Math.max(0, at - 1), at + 1), text).join(),
+                'shared',
+              ))),
+      );
+  // "çorbasız"
+  const lacked = terms
+    .slice(0, terms.length - added.length)
+    .filter(term => term.ending === 'lacking')
+    .flatMap(term => only(lineSaying(term.text).terms, 'food'));
   const kinds = meals.map(term => term.meal);
   const [clock = null] = clocksIn(opening, opening.length);
   const isFirst = opening.some(term => /^(ilk|first)\b/.test(term.text));
@@ -75,9 +110,11 @@ export function readReference(
     exact:
       (saysSame || terms.length === 1 || has(terms, 'pickOne')) &&
       !followsFood &&
+      lacked.length === 0 &&
+      !says(text, 'differs') &&
       !namesCountedFood(terms.slice(0, terms.length - added.length)),
-    without: has(terms, 'not') ? only(terms, 'food') : [],
+    without: has(terms, 'not') ? only(terms, 'food') : lacked,
     added,
-    words: noteOf(terms, text),
+    words: noteOf(line.terms, text),
   };
 }

@@ -1,8 +1,13 @@
 import { GROUPS } from '../../../core/schemas/basics.schema';
+import type { Line } from '../lines/line';
 import { flagAll, rowsIn } from '../rows/row';
 import { cutBefore } from '../runs';
+import { says } from '../vocabulary/menuCues';
+import { has } from '../words/terms';
 
 import type { Entry } from './body';
+
+const OFFERING: Entry['lead'][] = ['option', 'or', 'loneOr', 'pickOne'];
 
 function isCombination({ slots }: Entry): boolean {
   return slots.length > 1 || !!rowsIn(slots)[0]?.sourceLine.includes('+');
@@ -67,11 +72,38 @@ function numberedMenusIn(entries: Entry[]): {
 }
 
 /** Where most meals number whole menus, the single foods that a snack numbers are options too. */
-export function numbersOptions(meals: Entry[][]): boolean {
+function numbersOptions(meals: Entry[][]): boolean {
   const numbered = meals
     .map(entries => numberedMenusIn(entries).menus)
     .filter(areNumbered);
   return numbered.filter(areNumberedMenus).length * 2 > numbered.length;
+}
+
+/** Which lines of a meal are its options, by the habit of the whole list. */
+export type OptionStyle = 'numbered' | 'eachLine' | null;
+
+export function optionStyleOf(meals: Entry[][], header: Line[]): OptionStyle {
+  // "Her öğünde yalnızca bir satırı seçin", over meals that mark no options.
+  const asksToChoose =
+    header.some(
+      ({ text, terms }) =>
+        says(text, 'choose') &&
+        says(text, 'justOne') &&
+        !has(terms, 'food', 'group', 'section'),
+    ) &&
+    meals
+      .flat()
+      .every(
+        ({ lead, slots, days }) =>
+          !days &&
+          !OFFERING.includes(lead) &&
+          slots.every(slot => slot.length === 1),
+      );
+  if (numbersOptions(meals)) return 'numbered';
+  return asksToChoose &&
+    meals.some(entries => entries.filter(isCombination).length > 1)
+    ? 'eachLine'
+    : null;
 }
 
 /** "Birini seçin", below what it offers. */
@@ -104,13 +136,14 @@ function doubtedAs(lead: Entry['lead'], entries: Entry[]): Entry[] {
 /** Marks the lines that are options though no word before them says so. */
 export function withUnsaidOptions(
   entries: Entry[],
-  listNumbersOptions: boolean,
+  style: OptionStyle,
 ): Entry[] {
   const { menus, shared } = numberedMenusIn(entries);
-  if (areNumberedMenus(menus) || (listNumbersOptions && areNumbered(menus)))
+  if (areNumberedMenus(menus) || (style && areNumbered(menus)))
     return [...doubtedAs('option', menus), ...doubtedAs('with', shared)];
   if (
     (areAll('labelled', entries) && lookLikeMenus(entries)) ||
+    (style === 'eachLine' && entries.length > 1) ||
     endsInChoice(entries)
   )
     return doubtedAs('option', entries);

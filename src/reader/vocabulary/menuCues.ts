@@ -1,0 +1,31 @@
+import { hinterOf } from './hinter';
+
+/** Whole words that tell how a line stands to the others of its meal. */
+export const says = hinterOf({
+  choose: `seç, seçin, seçiniz, seçelim, seçiyoruz, seçilir, seçilecek, seçilecektir, seçebilirsin, seçebilirsiniz, seçmeli,
+    hangisini, hangisi, istediğini, istediğinizi, dilediğini, dilediğinizi, dönüşümlü, choose, pick, select, your choice`,
+  justOne:
+    'biri, birini, birisini, bir tanesini, tek, bir satır, bir satırı, bir madde, bir maddeyi, bir seçenek, bir seçeneği, one',
+  shared: `ortak, sabit, her durumda, her halükarda, her ikisinde, her ikisiyle, ikisine de, hepsine, hepsiyle, ek olarak, ilaveten,
+    ilave olarak, bunlara ek, artı, ayrıca, değişmez, plus, also, always, in addition, with either, with both, for both`,
+  swap: `değişimi, değişimleri, muadili, muadil, takas, eşdeğeri, eşdeğerleri, yedek, yedeği, ikame, swap, swaps, sub, substitute, alt`,
+  alsoFine: `da olur, de olur, da olabilir, de olabilir, da uygun, de uygun, da uygundur, de uygundur, is fine too, also works,
+    works too, is also fine`,
+  restates: `yani, karşılığı, tabakta, tabağınızda, sofrada, pratikte, try, looks like, that is, such as, could be, might be`,
+  course: 'kap, tur, adım, kutu, bölme, step, round, box',
+  everyMeal: `her öğün, her öğünde, her öğüne, her öğünün, her öğünle, her ana öğün, her ana öğünde, her ana öğüne, her ana öğünün,
+    ana öğünlerde, ana öğünlere, ana öğünlerin, üç öğünde de, every meal, each meal, every main meal, each main meal`,
+  differs:
+    'ama, fakat, ancak, yalnız, sadece, yarısı, yarısını, daha az, daha hafif, but, half, less, minus',
+});
+
+/** What a dish is mostly made of. Its name with no amount, over a line that measures that, is only a title. */
+export const MADE_OF: [dishes: RegExp, foods: RegExp][] = [
+  [/omlet|omelet|menemen|pankek|pancake|krep|frittata|cilbir/, /yumurta|egg/],
+  [/tost|toast|sandvic|sandwich|burger|kanepe/, /ekme[kg]|bread|bun/],
+  [/durum|wrap|taco|burrito/, /lavas|tortilla/],
+  [
+    /smoothie|shake|lapa|bowl|parfe|puding|porridge|cacik|musli/,
+    /sut|kefir|yogur|yulaf|milk|oat/,
+  ],
+];

@@ -22,6 +22,8 @@ export type DraftRow = Omit<ParsedItem, 'count'> & {
   count: string;
   /** What the amount comes to, where a stated or typed count says otherwise. */
   tableCount: number | null;
+  /** For a guessed part of a dish, its count for each exchange of the main food. Null where the dish had no amount. */
+  share?: number | null;
   /** The note has a field on screen, even while it is empty. */
   noteShown: boolean;
 };
@@ -50,6 +52,8 @@ export type Draft = {
   /** As typed; empty where the rows' sum is the limit. */
   limits: Record<Group, string>;
   meals: DraftMeal[];
+  /** For each id in the copy of a split meal, the id that it was first copied from. */
+  originals?: Record<string, string>;
   touched: boolean;
 };
 

@@ -2,10 +2,9 @@ import { nanoid } from 'nanoid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Weekday, weekdayOf } from '../../../core/helpers/calendar.helper';
+import type { Weekday } from '../../../core/helpers/calendar.helper';
 import { parseTime } from '../../../core/helpers/time.helper';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectToday } from '../../store/clock.slice';
 import { selectDraft } from '../../store/draft/draft.slice';
 import {
   addMealOption,
@@ -42,7 +41,6 @@ export default function MealMenu({
   const { t } = useTranslation();
   const { add, change, remove } = useEditor();
   const meals = useAppSelector(selectDraft)?.meals ?? [];
-  const today = weekdayOf(useAppSelector(selectToday));
   const meal = meals.find(({ id }) => id === mealId);
   if (!meal) return null;
 
@@ -79,10 +77,7 @@ export default function MealMenu({
             title: t('review.days.split', { day: t(`common.weekday.${day}`) }),
             text: t('review.days.splitHint'),
             run: () =>
-              add(
-                draft => splitMeal(draft, mealId, { day, today }, copyId),
-                day === today ? mealId : copyId,
-              ),
+              add(draft => splitMeal(draft, mealId, day, copyId), copyId),
           },
         hasOtherTimes && {
           icon: 'clock',

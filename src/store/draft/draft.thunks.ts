@@ -1,10 +1,13 @@
+import { shiftDate } from '../../../core/helpers/calendar.helper';
 import type { Language } from '../../../core/schemas/basics.schema';
 import type { Refusal } from '../../../core/schemas/edit.schema';
 import type { Draft } from '../../types/draft.type';
-import { submitEdit } from '../edit.thunks';
+import { selectToday } from '../clock.slice';
+import { submitEdit, submitEdits } from '../edit.thunks';
 import type { Thunk } from '../root';
-import { selectActiveList } from '../selectors';
+import { selectActiveList, selectDay } from '../selectors';
 
+import { replan, withIdsFor } from './copies';
 import { withDefaults } from './defaults';
 import {
   draftChanged,
@@ -74,16 +77,22 @@ export function saveDraft({
   asNew: boolean;
 }): Thunk<Refusal | null> {
   return (dispatch, getState) => {
-    const draft = selectDraft(getState());
-    if (!draft) return null;
+    const edited = selectDraft(getState());
+    if (!edited) return null;
     // The screen can be a keystroke behind, and an invalid row must never be dropped by a save.
-    if (firstProblem(draft)) return { reason: 'invalid' };
+    if (firstProblem(edited)) return { reason: 'invalid' };
+    const today = selectToday(getState());
+    const draft = withIdsFor(edited, today);
     const intent = intentOf(
       asNew ? { ...draft, base: null } : draft,
       selectActiveList(getState()),
     );
     const refusal = intent && dispatch(submitEdit(intent));
-    if (!refusal) dispatch(draftClosed());
-    return refusal;
+    if (refusal) return refusal;
+
+    const tomorrow = selectDay(getState(), shiftDate(today, 1));
+    if (tomorrow) dispatch(submitEdits(replan(draft, tomorrow)));
+    dispatch(draftClosed());
+    return null;
   };
 }

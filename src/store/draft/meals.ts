@@ -187,41 +187,49 @@ export function shareMenu(draft: Draft, from: Weekday, to: Weekday): Draft {
   return { ...draft, meals };
 }
 
-function copyOf(meal: DraftMeal, id: string): DraftMeal {
-  const links = new Map<string, string>();
-  const relinked = (link: string | null): string | null => {
-    if (link !== null && !links.has(link)) links.set(link, nanoid());
-    return links.get(link ?? '') ?? null;
-  };
+/** The meal's own id, then those of its rows, dishes and choices. */
+export function idsIn({ id, rows }: DraftMeal): string[] {
+  const ofRows = rows.flatMap(row => [row.id, row.dishId, row.choiceId]);
+  return [...new Set([id, ...ofRows.filter(held => held !== null)])];
+}
+
+export function withIds(
+  meal: DraftMeal,
+  ids: ReadonlyMap<string, string>,
+): DraftMeal {
+  const renamed = (id: string): string => ids.get(id) ?? id;
   return {
     ...meal,
-    id,
-    notes: meal.notes.map(note => newNote(note.text)),
+    id: renamed(meal.id),
     rows: meal.rows.map(row => ({
       ...row,
-      id: nanoid(),
-      dishId: relinked(row.dishId),
-      choiceId: relinked(row.choiceId),
+      id: renamed(row.id),
+      dishId: row.dishId && renamed(row.dishId),
+      choiceId: row.choiceId && renamed(row.choiceId),
     })),
   };
 }
 
-/**
- * Parts one day's meal from the days that shared it, to be changed by itself.
- * The side that is served today keeps the ids, and with them today's ticks and swaps.
- */
+/** Gives one day its own copy of a meal that several days share, to be changed by itself. */
 export function splitMeal(
   draft: Draft,
   mealId: string,
-  { day, today }: { day: Weekday; today: Weekday },
+  day: Weekday,
   copyId: string,
 ): Draft {
+  const originals = { ...draft.originals };
   const meals = draft.meals.flatMap(meal => {
     if (meal.id !== mealId) return meal;
-    const copy = copyOf(meal, copyId);
-    const [own, shared] = day === today ? [meal, copy] : [copy, meal];
+    const ids = new Map(
+      idsIn(meal).map(id => [id, id === mealId ? copyId : nanoid()]),
+    );
+    ids.forEach((copy, id) => (originals[copy] = originals[id] ?? id));
+    const notes = meal.notes.map(note => newNote(note.text));
     const others = daysOf(meal).filter(other => other !== day);
-    return [onDays(shared, others), onDays(own, [day])];
+    return [
+      onDays(meal, others),
+      onDays({ ...withIds(meal, ids), notes }, [day]),
+    ];
   });
-  return { ...draft, meals };
+  return { ...draft, meals, originals };
 }

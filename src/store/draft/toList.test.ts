@@ -102,22 +102,6 @@ describe('saving', () => {
     });
   });
 
-  test.each([3, 4] as const)(
-    'a meal changed for weekday %d only keeps Wednesday’s ticks',
-    day => {
-      const ledger = new Ledger(LIST_A);
-      ledger.apply(tick(LIST_A, 'ekmek'));
-      const split = splitMeal(
-        editing(LIST_A),
-        'sabah',
-        { day, today: 3 },
-        'copy',
-      );
-      expect(ledger.apply(intentOf(split, LIST_A)!)).toBeNull();
-      expect(ledger.menu().meals[0]!.rows[0]!.record.eaten).toBe(true);
-    },
-  );
-
   test('a correction keeps its ids, and a time that was changed meanwhile', () => {
     const [first, ...others] = RICH_LIST.meals;
     const active = {
@@ -185,7 +169,7 @@ describe('options', () => {
 describe('weekdays', () => {
   test('a day’s own copy of a meal shares no id with it', () => {
     const draft = editing(RICH_LIST);
-    const split = splitMeal(draft, 'ara', { day: 4, today: 3 }, 'copy');
+    const split = splitMeal(draft, 'ara', 4, 'copy');
     const copy = listOf(split, 'new').meals.filter(meal => meal.id === 'copy');
     expect(copy).toMatchObject([{ weekdays: [4] }]);
     expect(

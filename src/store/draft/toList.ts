@@ -19,8 +19,15 @@ import type { Draft, DraftMeal, DraftRow } from '../../types/draft.type';
 
 /** The row's item, or none while it lacks a group or a count. */
 export const itemsOf = weakMapMemoize((row: DraftRow): MealItem[] => {
-  const { group, givenGroup, sourceLine, tableCount, noteShown, ...fields } =
-    row;
+  const {
+    group,
+    givenGroup,
+    sourceLine,
+    tableCount,
+    share,
+    noteShown,
+    ...fields
+  } = row;
   const count = v.safeParse(TypedCountSchema, row.count);
   if (!group || !count.success) return [];
   return [

@@ -5,7 +5,8 @@ import { servingsOf } from '../../../core/foods/servings';
 import { formatDecimal } from '../../../core/helpers/decimal.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { useLanguage } from '../../hooks/useLanguage';
-import { followAmount, missingParts } from '../../store/draft/recount';
+import { missingParts } from '../../store/draft/mixedDish';
+import { followAmount } from '../../store/draft/recount';
 import {
   addPart,
   confirmDish,

@@ -10,7 +10,8 @@ import type {
 } from '../../../core/schemas/basics.schema';
 import type { Draft, DraftRow } from '../../types/draft.type';
 
-import { NOT_RECOUNTED, read } from './recount';
+import { read } from './read';
+import { NOT_RECOUNTED } from './recount';
 import { UNFLAGGED, wordsOf } from './rows';
 
 function resized(

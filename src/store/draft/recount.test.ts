@@ -1,18 +1,13 @@
 import { findFood, FOODS } from '../../../core/foods/foods';
+import { parseDecimal } from '../../../core/helpers/decimal.helper';
 import { dishAt, lunch } from '../../../test/drafts';
 import type { Draft } from '../../types/draft.type';
 
+import { missingParts } from './mixedDish';
 import { dishLinesOf } from './outline';
 import { recountsBetween, setPortionSize } from './portionSize';
-import {
-  followAmount,
-  missingParts,
-  setCount,
-  setFood,
-  setGroup,
-  setWords,
-} from './recount';
-import { addPart } from './rows';
+import { followAmount, setCount, setFood, setGroup, setWords } from './recount';
+import { addPart, confirmDish } from './rows';
 
 const BULGUR = '2 yemek kaşığı bulgur pilavı';
 
@@ -87,8 +82,41 @@ describe('editing a row', () => {
       dishAt(draft).map(({ group, count }) => ({
         group,
         count: String(Number(count) * 2),
-        flagged: false,
       })),
+    );
+  });
+
+  test.each([
+    ['1 porsiyon menemen', '2 porsiyon'],
+    ['1 porsiyon menemen', '2 kürek'],
+    ['1 porsiyon menemen', 'bol'],
+    ['8 yemek kaşığı etli taze fasulye', '16 yemek kaşığı'],
+    ['1 porsiyon etli sebze (1 et + 1 sebze)', '2 porsiyon'],
+  ])(
+    '“%s”, confirmed and then made “%s”, asks for a look',
+    (line, amountText) => {
+      const draft = lunch(line, BULGUR);
+      const confirmed = confirmDish(draft, dishAt(draft));
+      expect(dishAt(reword(confirmed, { amountText }))).toMatchObject(
+        dishAt(draft).map(() => ({ flagged: true, tableCount: null })),
+      );
+    },
+  );
+
+  test.each([
+    [['16 yemek kaşığı'], 2],
+    [['4 yemek kaşığı'], 0.5],
+    [['', '1', '16', '16 y', '16 yemek kaşığı'], 2],
+    [['1 yemek kaşığı', '8 yemek kaşığı'], 1],
+  ])('a dish’s guessed meat follows its amount through %j', (typed, times) => {
+    const draft = lunch('8 yemek kaşığı etli taze fasulye', BULGUR);
+    const edited = typed.reduce(
+      (held, amountText) => reword(held, { amountText }),
+      draft,
+    );
+    expect(dishAt(draft).map(row => row.group)).toEqual(['vegetable', 'meat']);
+    expect(dishAt(edited).map(row => parseDecimal(row.count))).toEqual(
+      dishAt(draft).map(row => Number(row.count) * times),
     );
   });
 

@@ -1,40 +1,25 @@
-import { findFood, type Food } from '../../../core/foods/foods';
+import type { Food } from '../../../core/foods/foods';
 import { formatDecimal } from '../../../core/helpers/decimal.helper';
-import { LIMITS } from '../../../core/limits';
-import {
-  type Group,
-  GROUPS,
-  type Language,
-  type PortionSize,
+import type {
+  Group,
+  Language,
+  PortionSize,
 } from '../../../core/schemas/basics.schema';
-import { readRow } from '../../reader/readList';
 import type { Draft, DraftRow } from '../../types/draft.type';
 import type { RowReading } from '../../types/parsedList.type';
 
-import { changeRows, type Dish, newRow, UNFLAGGED, wordsOf } from './rows';
+import { withDishAmount } from './mixedDish';
+import { read } from './read';
+import { changeRows, type Dish, UNFLAGGED, wordsOf } from './rows';
 
 type Words = Partial<Pick<DraftRow, 'name' | 'amountText'>>;
 
 /** A flag with no reason says that the count may no longer fit the amount. */
 export const NOT_RECOUNTED = { flagged: true, flagReason: null } as const;
 
-export function read(row: DraftRow, size: PortionSize): RowReading {
-  const name = row.name || (findFood(row.foodId)?.name.tr ?? '');
-  const reading = readRow(
-    row.amountText.slice(0, LIMITS.fieldCharacters),
-    name.slice(0, LIMITS.fieldCharacters),
-    size,
-    row.group,
-  );
-  // A food picked from the table must not be counted as another of a like name.
-  const isOtherFood = !row.name && row.foodId && reading.foodId !== row.foodId;
-  return isOtherFood ? { ...reading, group: null } : reading;
-}
-
 /** What the row's words come to in its own group, or null where the table cannot say. */
 function sureCount(row: DraftRow, reading: RowReading): number | null {
-  const isKnownDish = row.dishId !== null && reading.flagReason === 'mixedDish';
-  return reading.group === row.group && (!reading.flagReason || isKnownDish)
+  return reading.group === row.group && !reading.flagReason
     ? reading.count
     : null;
 }
@@ -69,7 +54,12 @@ function renamed(
   isPart: boolean,
 ): DraftRow {
   // Afresh on each keystroke, or "yağlama" would keep the group of "yağ".
-  const row = { ...edited, group: edited.givenGroup, foodId: null };
+  const row = {
+    ...edited,
+    group: edited.givenGroup,
+    foodId: null,
+    share: undefined,
+  };
   if (row.name.trim() === '') return row;
   const { group, foodId } = read(row, size);
   if (group === row.group || !row.group) return { ...row, group, foodId };
@@ -106,40 +96,17 @@ export function setWords(
     if (words.name !== undefined)
       return recounted(renamed(edited, size, dish.length > 1), size, language);
     // Rubbing out "90 g" passes through "9", whose count must not be left standing.
-    if (
+    const isRubbedOut =
       edited.amountText.trim() === '' &&
       row.group &&
-      row.countSource === 'worked'
-    )
-      return {
-        ...edited,
-        count: '1',
-        flagged: true,
-        flagReason: 'missingAmount',
-      };
-    const counted = recounted(edited, size, language);
+      row.countSource === 'worked';
+    const counted: DraftRow = isRubbedOut
+      ? { ...edited, count: '1', flagged: true, flagReason: 'missingAmount' }
+      : recounted(edited, size, language);
+    if (dish.length > 1) return withDishAmount(row, counted, size, language);
     return isHeldByBracket(row, counted)
       ? { ...counted, ...NOT_RECOUNTED }
       : counted;
-  });
-}
-
-/** The other groups of a mixed dish that was typed into a single row. */
-export function missingParts(
-  [row, ...others]: Dish,
-  size: PortionSize,
-  language: Language,
-): DraftRow[] {
-  if (others.length > 0 || row.flagReason !== 'mixedDish') return [];
-  return GROUPS.filter(group => group !== row.group).flatMap(group => {
-    const { count, ...reading } = read({ ...row, group }, size);
-    return reading.group === group
-      ? newRow({
-          ...reading,
-          count: formatDecimal(count, language),
-          flagged: true,
-        })
-      : [];
   });
 }
 

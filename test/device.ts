@@ -56,6 +56,7 @@ export async function openDevice(
   const [visibility, network] = [signal<boolean>(), signal<boolean>()];
   const { store, close } = await openStore({
     backend,
+    pocket: null,
     storage,
     tokens: vaultIn(storage),
     tabs: options.tabs ?? {

@@ -1,16 +1,20 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
+import type { Pocket } from '../types/device.type';
+
 /** JSON values under one prefix of the device's storage, written in the order given. */
 export class Shelf {
   private readonly storage: AsyncStorage;
   private readonly prefix: string;
+  private readonly pocket: Pocket | null;
   private unwritten = new Map<string, unknown>();
   private lastTurn: Promise<unknown> = Promise.resolve();
   private lastWrite = this.lastTurn;
 
-  constructor(storage: AsyncStorage, prefix: string) {
+  constructor(storage: AsyncStorage, prefix: string, pocket: Pocket | null) {
     this.storage = storage;
     this.prefix = prefix;
+    this.pocket = pocket;
   }
 
   /** The type is taken on trust: only Denk writes here, in the format that `upgradeStorage` ensures. */
@@ -40,6 +44,12 @@ export class Shelf {
     return this.inTurn(() => this.flush());
   }
 
+  /** For a tab that may be closing: `emptyPocket` finishes its writes at the next launch. */
+  pocketUnwritten(): void {
+    if (this.unwritten.size > 0)
+      this.pocket?.write(JSON.stringify(Object.fromEntries(this.unwritten)));
+  }
+
   wipe(spared?: RegExp): Promise<void> {
     return this.inTurn(async () => {
       const keys = [
@@ -47,6 +57,7 @@ export class Shelf {
         ...(await this.keysUnder('')),
       ].filter(key => !spared?.test(key.slice(this.prefix.length)));
       keys.forEach(key => this.unwritten.delete(key));
+      this.pocket?.clear();
       await this.storage.removeMany(keys);
     });
   }
@@ -68,6 +79,7 @@ export class Shelf {
     for (const [key, value] of batch) {
       if (this.unwritten.get(key) === value) this.unwritten.delete(key);
     }
+    if (batch.length > 0 && this.unwritten.size === 0) this.pocket?.clear();
   }
 
   private async keysUnder(path: string): Promise<string[]> {

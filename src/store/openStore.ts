@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 
-import { openDisk } from '../storage/disk';
+import { emptyPocket, openDisk } from '../storage/disk';
 import { upgradeStorage } from '../storage/format';
 import type { Unsubscribe } from '../types/device.type';
 import type { StoreServices } from '../types/services.type';
@@ -24,6 +24,14 @@ import { keepFollows } from './sync/keepFollows';
 import { keepSending } from './sync/keepSending';
 import { keepTimeZone } from './sync/keepTimeZone';
 
+/** Being hidden is the last that a tab hears before it is closed or reloaded. */
+const keepUnwritten: Task = (store, { device, disk }) => {
+  const shelf = disk.account(selectUserId(store.getState()) ?? '');
+  return device.onVisibility(visible => {
+    if (!visible) shelf.pocketUnwritten();
+  });
+};
+
 /** These start afresh for each account that signs in. */
 const ACCOUNT_TASKS: Task[] = [
   keepCopyFresh,
@@ -31,6 +39,7 @@ const ACCOUNT_TASKS: Task[] = [
   keepTimeZone,
   keepFollows,
   keepDraft,
+  keepUnwritten,
 ];
 
 const keepAccountTasks: Task = (store, tools) => {
@@ -53,8 +62,11 @@ export type OpenStore = { store: AppStore; close: Unsubscribe };
 
 /** The store with the device's copy loaded and its tasks running. It waits for no network. */
 export async function openStore(services: StoreServices): Promise<OpenStore> {
-  await upgradeStorage(services.storage);
-  const tools = { ...services, disk: openDisk(services.storage) };
+  const { storage, pocket } = services;
+  // First, since it is in the format of the release that left it. A full disk must not stop the launch.
+  await emptyPocket(storage, pocket).catch(() => undefined);
+  await upgradeStorage(storage);
+  const tools = { ...services, disk: openDisk(storage, pocket) };
   const store = configureStore({
     reducer: rootReducer,
     middleware: defaults =>

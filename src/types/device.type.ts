@@ -23,3 +23,10 @@ export interface TokenVault {
   write(userId: string, token: string): Promise<void>;
   clear(): Promise<void>;
 }
+
+/** Holds one text, and takes it at once: a closing tab cannot wait for its storage. */
+export interface Pocket {
+  read(): string | null;
+  write(text: string): void;
+  clear(): void;
+}

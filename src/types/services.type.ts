@@ -3,7 +3,13 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { AppleSignIn } from './apple.type';
 import type { Backend } from './backend.type';
-import type { Device, Tabs, TokenVault } from './device.type';
+import type {
+  Device,
+  Pocket,
+  Tabs,
+  TokenVault,
+  Unsubscribe,
+} from './device.type';
 import type { Files } from './files.type';
 import type { Reading } from './reading.type';
 import type { LiveCountdown, Reminders } from './reminders.type';
@@ -12,6 +18,8 @@ import type { SvgElements } from './svg.type';
 export type StoreServices = {
   backend: Backend;
   device: Device;
+  /** Null on a phone, which gives a closing app time to finish its writes. */
+  pocket: Pocket | null;
   storage: AsyncStorage;
   tabs: Tabs;
   tokens: TokenVault;
@@ -31,6 +39,8 @@ export type TimeFieldProps = {
 /** All that differs between platforms. Each entry point hands in its own. */
 export type Services = StoreServices & {
   apple: AppleSignIn;
+  /** Has the browser ask before a reload or a close; null on a phone, which cannot. */
+  askBeforeClosing: (() => Unsubscribe) | null;
   /** Null where there is no lock screen. */
   countdown: LiveCountdown | null;
   files: Files;

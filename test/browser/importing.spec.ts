@@ -265,6 +265,9 @@ test('a locked list’s meals can be renamed and moved', async ({
   await field(page, 'Meal name').first().fill('Kahvaltı');
   await button(page, 'Back').click();
   await button(page.getByRole('dialog'), 'Cancel').click();
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
   await button(page, 'Save').click();
   await expect(page).toHaveURL(/settings$/);
   expect(await storedList(page, account)).toMatchObject({

@@ -2,9 +2,10 @@ import {
   type NavigationAction,
   usePreventRemove,
 } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '../../context/services';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ConfirmCard } from '../ConfirmCard';
 
@@ -22,6 +23,11 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) =>
     released.current ? navigation.dispatch(data.action) : setHeld(data.action),
+  );
+  const { askBeforeClosing } = useServices();
+  useEffect(
+    () => (hasChanges ? askBeforeClosing?.() : undefined),
+    [askBeforeClosing, hasChanges],
   );
   return {
     release: () => void (released.current = true),

@@ -26,10 +26,12 @@ export function startPhoneServices(): Services {
   const services: Services = {
     backend: createBackend(ADDRESS, eventStream),
     device: phoneDevice,
+    pocket: null,
     storage: phoneStorage,
     tabs: noTabs,
     tokens: keychainTokens,
     apple: phoneApple,
+    askBeforeClosing: null,
     countdown: Platform.OS === 'ios' ? liveActivity() : ongoingCountdown,
     files: phoneFiles,
     Form: Fragment,

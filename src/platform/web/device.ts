@@ -30,6 +30,10 @@ export const browserDevice: Device = {
   },
 };
 
+export function askBeforeClosing(): Unsubscribe {
+  return listen(window, ['beforeunload'], event => event.preventDefault());
+}
+
 export function browserTabs(): Tabs {
   const channel = new BroadcastChannel('denk');
   return {

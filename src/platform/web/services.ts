@@ -6,9 +6,10 @@ import type { Services } from '../../types/services.type';
 import { BareForm } from './BareForm';
 import { TypedTimeField } from './TypedTimeField';
 import { browserApple } from './apple';
-import { browserDevice, browserTabs } from './device';
+import { askBeforeClosing, browserDevice, browserTabs } from './device';
 import { fetchStream } from './fetchStream';
 import { browserFiles } from './files';
+import { browserPocket } from './pocket';
 import { browserReading } from './reading/browserReading';
 import { browserReminders } from './reminders';
 import { sendText } from './sendText';
@@ -20,10 +21,12 @@ export function webServices(): Services {
   return {
     backend: createBackend(location.origin, fetchStream),
     device: browserDevice,
+    pocket: browserPocket,
     storage: createAsyncStorage('denk'),
     tabs: browserTabs(),
     tokens: browserTokens,
     apple: browserApple,
+    askBeforeClosing,
     countdown: null,
     files: browserFiles,
     Form: BareForm,

@@ -1,7 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { newAccount, type TestAccount } from '../../../test/account';
 import { signedInDevice, type TestDevice } from '../../../test/device';
 import { dishAt } from '../../../test/drafts';
 import { LIST_A } from '../../../test/lists';
+import { memoryStorage } from '../../../test/memoryStorage';
 import { startTestServer } from '../../../test/server';
 import { readText } from '../../reader/readList';
 import { selectActiveList } from '../selectors';
@@ -17,7 +20,7 @@ import {
 } from './draft.slice';
 import { changeDraft, growDraft, saveDraft, takeOffer } from './draft.thunks';
 import { EMPTY_GRID_MEAL, withFood } from './grid';
-import { addMeal } from './meals';
+import { addMeal, removeMeal } from './meals';
 import { changeRows } from './rows';
 
 const TEXT =
@@ -43,10 +46,12 @@ function review(device: TestDevice): void {
   device.dispatch(takeOffer('en', 'Meal'));
 }
 
-async function restart(device: TestDevice, account: TestAccount) {
-  device.setVisible(false);
+/** As after a crash: the app gets no warning, and no timer of its own fires. */
+async function restart({ storage }: TestDevice, account: TestAccount) {
+  await setImmediate();
+  const left = await storage.getMany(await storage.getAllKeys());
   const restarted = await signedInDevice(server, account, {
-    storage: device.storage,
+    storage: memoryStorage(left as Record<string, string>),
   });
   devices.push(restarted);
   return restarted;
@@ -95,11 +100,27 @@ test('a thirteenth meal is refused, and the twelve stay', async () => {
   expect(device.select(selectDraft)!.meals).toHaveLength(12);
 });
 
-test('the last keystroke before leaving the app outlives a restart', async () => {
+test('the last keystroke outlives a restart, and another after it', async () => {
   const { account, device } = await reviewing();
   device.dispatch(mistype);
-  const restarted = await restart(device, account);
-  expect(restarted.select(selectDraft)).toEqual(device.select(selectDraft));
+  const second = await restart(device, account);
+  expect(second.select(selectDraft)).toEqual(device.select(selectDraft));
+
+  second.dispatch(changeDraft(draft => removeMeal(draft, draft.meals[1]!.id)));
+  second.dispatch(growDraft(draft => addMeal(draft, 'added', 1)));
+  const third = await restart(second, account);
+  expect(third.select(selectDraft)).toEqual(second.select(selectDraft));
+});
+
+test('a keystroke writes only its own meal', async () => {
+  const { device } = await reviewing();
+  await setImmediate();
+  const setMany = jest.spyOn(device.storage, 'setMany');
+  device.dispatch(mistype);
+  await setImmediate();
+  const written = JSON.stringify(setMany.mock.calls[0]);
+  expect(written).toContain('yumurta');
+  expect(written).not.toContain('tavuk');
 });
 
 test('the manual grid outlives a restart, and so does pasted text until it is read', async () => {
@@ -121,6 +142,5 @@ test('signing out in the middle of typing leaves no draft on the device', async 
   device.dispatch(mistype);
   device.dispatch(textPasted(TEXT));
   await device.dispatch(signOut());
-  device.setVisible(false);
   expect((await device.storage.getAllKeys()).join()).not.toContain('draft');
 });

@@ -1,6 +1,12 @@
 import type { Action } from '@reduxjs/toolkit';
 
-import { connectionChanged } from '../connection.slice';
+import {
+  loadDraft,
+  saveDraftChanges,
+  saveWholeDraft,
+} from '../../storage/draftCopy';
+import type { Shelf } from '../../storage/shelf';
+import { connectionChanged, selectDiskFailed } from '../connection.slice';
 import { observe, stopAll } from '../observe';
 import type { RootState, Task } from '../root';
 import { selectUserId } from '../session.slice';
@@ -9,79 +15,88 @@ import {
   draftChanged,
   selectDraft,
   selectTyped,
+  type Typed,
   typedRestored,
 } from './draft.slice';
 
 const TYPING_PAUSE_MS = 400;
+const TYPED_KEY = 'draft/typed';
 
 type Kept<Value> = {
-  key: string;
   select: (state: RootState) => Value | null | undefined;
   restored: (stored: Value | null) => Action;
-  /** For a value too large to write on each keystroke. */
-  waitsForPause?: (value: Value) => boolean;
+  load: (shelf: Shelf) => Promise<Value | null>;
+  save: (shelf: Shelf, value: Value | null) => Promise<void>;
+  /** For a value too large to write on each keystroke: the whole then waits for a pause. Null where it cannot. */
+  saveChanges?: (
+    shelf: Shelf,
+    whole: Value,
+    value: Value,
+  ) => Promise<void> | null;
 };
 
-/** Reads a value from the account's shelf, and writes it back as it changes. */
-function keep<Value>({
-  key,
-  select,
-  restored,
-  waitsForPause,
-}: Kept<Value>): Task {
-  return (store, { device, disk }) => {
+/** Reads a value from the account's shelf, and writes each change of it back at once. */
+function keep<Value>(kept: Kept<Value>): Task {
+  return (store, { disk }) => {
     const userId = selectUserId(store.getState()) ?? '';
     const shelf = disk.account(userId);
     const isOpen = (): boolean => selectUserId(store.getState()) === userId;
-    let written = select(store.getState());
-    let latest = written;
+    let latest = kept.select(store.getState());
+    let whole: Value | null = null;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function write(): void {
-      clearTimeout(timer);
-      if (latest === written) return;
-      written = latest;
-      shelf
-        .write({ [key]: latest })
-        .catch(() => store.dispatch(connectionChanged({ diskFailed: true })));
+    async function report(writing: Promise<void>): Promise<void> {
+      const diskFailed = await writing.then(
+        () => false,
+        () => true,
+      );
+      if (diskFailed !== selectDiskFailed(store.getState()))
+        store.dispatch(connectionChanged({ diskFailed }));
     }
 
-    shelf
-      .read<Value>(key)
+    function saveWhole(): void {
+      whole = latest ?? null;
+      report(kept.save(shelf, whole));
+    }
+
+    kept
+      .load(shelf)
       .catch(() => null)
       .then(stored => {
         if (!isOpen()) return;
-        written = stored;
-        store.dispatch(restored(stored));
+        latest = stored;
+        store.dispatch(kept.restored(stored));
       });
 
     return stopAll([
-      observe(store, select, value => {
-        if (!isOpen()) return;
+      observe(store, kept.select, value => {
+        if (!isOpen() || value === latest) return;
         latest = value;
         clearTimeout(timer);
-        if (value && waitsForPause?.(value))
-          timer = setTimeout(write, TYPING_PAUSE_MS);
-        else write();
+        const writing =
+          whole && value && kept.saveChanges?.(shelf, whole, value);
+        if (!writing) return saveWhole();
+        report(writing);
+        timer = setTimeout(saveWhole, TYPING_PAUSE_MS);
       }),
-      device.onVisibility(write),
-      // An expired sign-in keeps the value; signing out wipes the shelf after this write.
-      write,
+      () => clearTimeout(timer),
     ]);
   };
 }
 
 const TASKS = [
   keep({
-    key: 'draft',
     select: selectDraft,
     restored: draftChanged,
-    waitsForPause: draft => draft.touched,
+    load: loadDraft,
+    save: saveWholeDraft,
+    saveChanges: saveDraftChanges,
   }),
-  keep({
-    key: 'draft/typed',
+  keep<Typed>({
     select: selectTyped,
     restored: typedRestored,
+    load: shelf => shelf.read(TYPED_KEY),
+    save: (shelf, typed) => shelf.write({ [TYPED_KEY]: typed }),
   }),
 ];
 

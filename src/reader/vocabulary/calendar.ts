@@ -64,3 +64,16 @@ export const DAY_NAMES: [readonly Weekday[], string][] = [
   // Whichever days no other heading names.
   [[], 'diğer günler, kalan günler, other days'],
 ];
+
+/** Words that stand beside a day's number or a time. */
+export const TIME_NAMES = {
+  dayWord: 'gün, günü, günle, günkü, gündeki, günler, günleri, day, days',
+  weekWord: 'hafta, week',
+  clock: `saat, saati, sularında, civarı, civarında, de, da, te, ta, arası, arasında, at, around,
+    half past, en geç, en erken, no later than, not later than, no earlier than, at the latest,
+    o clock, oclock, time, ish`,
+  am: 'am, a m',
+  pm: 'pm, p m',
+  relative:
+    'önce, öncesi, öncesinde, sonra, sonrası, sonrasında, before, after',
+};

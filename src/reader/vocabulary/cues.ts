@@ -1,9 +1,7 @@
-import { fold } from '../../../core/helpers/text.helper';
-
-import { namesIn } from './names';
+import { hinterOf } from './hinter';
 
 /** Whole words that tell what a line is for, whatever else they mean. */
-const CUES = {
+export const hints = hinterOf({
   eaten:
     'yedim, yedik, içtim, içtik, yemiştim, tükettim, kaçırdım, i ate, i had, i drank',
   past: 'önceki, önceden, geçen ay, geçen hafta, geçen sefer, eski, eskiden, idi, vardı, previous, previously, last month, was, were',
@@ -22,16 +20,23 @@ const CUES = {
     correction, oops, i meant, make that, actually`,
   addition: `ekleyelim, ekledim, ekliyorum, ekliyoruz, ekleyin, ekle, eklendi, eklenecek, ilave, unutmuşum, unuttum, bir de,
     add, added, forgot, also`,
+});
+
+/** Words that title the parts of a list around its meals. */
+export const CHAPTER_NAMES = {
+  total: `toplam, toplamı, top değişim, özet, limit, limitler, limitleriniz, limitiniz, sınırınız, sınırlarınız,
+    gün sonu, total, totals, summary, allowance`,
+  daily: `günlük, bir günde, gün toplamı, genel toplam, daily, per day, a day, each day`,
+  section: `notlar, fikirleri, örnekleri, tarifleri, içindekiler, değeri, değerleri, tablosu, grupları, ideas,
+    öneriler, önerileri, önerilerim, tavsiyeler, uyarılar, kurallar, kuralları, ilkeler,
+    ilkeleri, açıklamalar, hatırlatmalar, yasaklar, yasaklananlar, yasak yiyecekler, yasak besinler,
+    yiyecekler, besinler, gıdalar, edilecekler, yapılacaklar, sorular, edilmesi, gerekenler, hususlar, noktalar, bilgiler,
+    değişim listesi, değişim listeleri, değişim tablosu, değişim tabloları, besin değişimleri, ölçüler,
+    ölçüleri, ölçüm, ölçümleri, takibi, çizelgesi, randevular, ilaçlar, ilaçlarınız, takviyeler, düşerse,
+    hipoglisemi, yapılışı, hazırlanışı, tarifler, sonuçları, notes, tips, guidelines, advice,
+    recommendations, foods, exchange list, directions, method, instructions, medications, rehberi,
+    fiziksel aktivite`,
+  recipe: 'malzemeler, malzemeleri, ingredients',
+  recall: `tüketim kaydı, yedikleriniz, yedikleri, beslenme öyküsü, mevcut beslenme, eski liste, eski listeniz,
+    önceki liste, önceki listeniz, yanlış örnek, food recall, diet recall, food diary, usual intake`,
 };
-
-const PATTERNS = new Map(
-  Object.entries(CUES).map(([cue, words]) => [
-    cue,
-    new RegExp(`\\b(?:${namesIn(fold(words)).join('|')})\\b`),
-  ]),
-);
-
-export function hints(text: string, ...cues: (keyof typeof CUES)[]): boolean {
-  const folded = fold(text);
-  return cues.some(cue => PATTERNS.get(cue)?.test(folded));
-}

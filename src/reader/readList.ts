@@ -55,7 +55,7 @@ export function readLines(
     !isPlan(meals)
   )
     return { meals: [], dayLimits: {}, leftOut: [] };
-  const totals = dailyTotals(outline.totals, meals);
+  const totals = dailyTotals(outline.totals, meals, written);
   return {
     meals: withTotalsChecked(meals, totals),
     dayLimits: limitsOf(totals),

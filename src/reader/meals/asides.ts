@@ -119,8 +119,7 @@ export function titleOver(
   const title = slot?.length === 1 ? slot[0]?.[0]?.[0] : undefined;
   const [first] = firstServings(slots.slice(0, 1)).flat();
   if (!title || more.length > 0 || !above?.line || !line) return undefined;
-  if (!first?.amountText || title.amountText || title.countSource === 'stated')
-    return undefined;
+  if (!first?.amountText || has(above.terms ?? [], 'number')) return undefined;
 
   const [words = ''] = noteOf(above.terms ?? [], above.line.text);
   const [dish, food] = [fold(words), fold(first.name)];

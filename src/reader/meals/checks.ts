@@ -9,6 +9,8 @@ import type { Outline, Total, Totals } from '../outline/place';
 import { hints } from '../vocabulary/cues';
 import { isPrice } from '../words/terms';
 
+import { echoedTotals } from './echoedTotals';
+
 /** So many exchanges of one food are bought or cooked, and not eaten at a sitting. */
 const BULK = 10;
 
@@ -28,11 +30,13 @@ function servedOf(group: Group, meals: ParsedMeal[]): number {
 }
 
 /** Counts may be one meal's sum, or page numbers. The less a list calls them the day's, the closer its meals must come to them. */
-export function dailyTotals(all: Totals[], meals: ParsedMeal[]): Total[] {
-  const served = new Map(
-    GROUPS.map(group => [group, all.length > 0 ? servedOf(group, meals) : 0]),
-  );
-  return all.flatMap(({ called, counts }) => {
+export function dailyTotals(
+  all: Totals[],
+  meals: ParsedMeal[],
+  lines: Line[],
+): Total[] {
+  const served = new Map(GROUPS.map(group => [group, servedOf(group, meals)]));
+  const said = all.flatMap(({ called, counts }) => {
     const gaps = counts.map(
       ({ group, count }) => count - (served.get(group) ?? 0),
     );
@@ -44,6 +48,16 @@ export function dailyTotals(all: Totals[], meals: ParsedMeal[]): Total[] {
       sumOf(counts, total => total.count);
     return called !== 'past' && off <= allowed ? counts : [];
   });
+  const sources = new Set(
+    meals.flatMap(meal => meal.items).map(item => item.sourceLine),
+  );
+  const echoed = echoedTotals(
+    lines.map(line =>
+      sources.has(line.source.trim()) ? { ...line, terms: [] } : line,
+    ),
+    served,
+  );
+  return echoed.length > Object.keys(limitsOf(said)).length ? echoed : said;
 }
 
 /** A group given two different totals has them by meal or by day, and so has no limit of its own. */
@@ -75,6 +89,7 @@ export function isPlan(meals: ParsedMeal[]): boolean {
   return (
     (measured.length > (meals.length === 1 ? 2 : 1) ||
       (measured.some(item => !item.flagged) && meals.length === 1)) &&
+    measured.some(item => item.flagReason !== 'guessedUnit') &&
     measured.length * 4 >= items.length &&
     measured.length * 2 >= items.filter(item => !item.group).length &&
     measured.length > 2 * items.filter(item => item.count >= BULK).length

@@ -1,6 +1,15 @@
 import { type Amount, withAmounts } from '../counts/amounts';
 import { qualifies } from '../counts/variants';
-import { has, is, isMark, only, type Term } from '../words/terms';
+import { cutBefore } from '../runs';
+import { COUNTS_AS } from '../vocabulary/markers';
+import {
+  has,
+  is,
+  isMark,
+  namesCountedFood,
+  only,
+  type Term,
+} from '../words/terms';
 import type { Span } from '../words/tokens';
 
 export type Bracket = Span & { kind: 'bracket'; terms: Term[] };
@@ -37,20 +46,60 @@ export function toAtoms(terms: Term[]): Atom[] {
   return [...atoms, withAmounts(terms.slice(from))].flat();
 }
 
+/** A bracket's terms without the "yerine" or "sayılır" that makes a count of them. "Yerine" before a food offers it. */
+export function withoutCountsAs({ terms }: Bracket): Term[] {
+  const lastFood = only(terms, 'food').pop()?.start ?? 0;
+  return terms.filter(
+    term =>
+      !COUNTS_AS.test(term.text) ||
+      (is(term, 'instead')
+        ? term.start < lastFood
+        : !is(term, 'equals', 'verb', 'unknown')),
+  );
+}
+
+/** "(her biri 25 g)", "(dilimi 25 g)" and "(1 dilim = 25 g)" weigh one piece, not the row. */
+function weighsEach([first, ...rest]: Term[]): boolean {
+  return (
+    /^(her |tanesi|each$|per$)/.test(first?.text ?? '') ||
+    rest[rest.length - 1]?.text === 'each' ||
+    (is(first, 'unit') && first.ending === 'owned' && has(rest, 'number')) ||
+    (first?.text === '1' &&
+      /^(dilim|adet|slice)$/.test(rest[0]?.text ?? '') &&
+      rest[1]?.text === '=')
+  );
+}
+
 /** "(30 g)" and "(küçük boy)" measure the food beside them. */
-export function amountsIn({ terms }: Bracket): Amount[] {
+function amountsIn(terms: Term[]): Amount[] {
+  if (weighsEach(terms)) return [];
   const read = withAmounts(terms);
+  // "(2 dilimden fazla değil)"
+  const isCap = terms.some(({ text }) => text === 'fazla') && has(terms, 'not');
   const isAll = read.every(
     atom =>
       isMark(atom) ||
-      is(atom, 'amount', 'filler', 'cooked', 'dry', 'or', 'total', 'times'),
+      is(
+        atom,
+        'amount',
+        'filler',
+        'cooked',
+        'dry',
+        'or',
+        'total',
+        'times',
+        'atMost',
+      ) ||
+      (isCap && (atom.text === 'fazla' || is(atom, 'not'))) ||
+      /^(choose|yeter|yeterli|olsun|olacak|olmali)$/.test(atom.text),
   );
   return isAll ? only(read, 'amount') : [];
 }
 
 /** "(süzünce 80 g kalır)" gives a weight, and is a remark too. */
-export function weightsIn({ terms }: Bracket): Amount[] {
+function weightsIn(terms: Term[]): Amount[] {
   if (
+    weighsEach(terms) ||
     has(
       terms,
       'food',
@@ -67,6 +116,26 @@ export function weightsIn({ terms }: Bracket): Amount[] {
   return only(withAmounts(terms), 'amount')
     .filter(({ number, unit }) => number && unit === 'gram')
     .slice(0, 1);
+}
+
+/** What a bracket measures its food by, and the terms that say more: "(2 adet, omlet olabilir)". */
+export function measuresIn({ terms }: Bracket): {
+  amounts: Amount[];
+  rest: Term[] | null;
+} {
+  const whole = amountsIn(terms);
+  if (whole.length > 0) return { amounts: whole, rest: null };
+  const clauses = cutBefore(terms, term => is(term, 'comma'));
+  const own = (namesCountedFood(terms) ? clauses.slice(0, 1) : clauses).find(
+    clause => amountsIn(clause).some(({ number, unit }) => number && unit),
+  );
+  return own &&
+    (own === clauses[0] || !has(terms, 'sometimes', 'instead', 'dayWord'))
+    ? {
+        amounts: amountsIn(own),
+        rest: clauses.filter(clause => clause !== own).flat(),
+      }
+    : { amounts: weightsIn(terms), rest: terms };
 }
 
 /** "Makarna (çiğ)" and "kaşar (light)" are counted differently, so the bracket is part of the name. */

@@ -22,6 +22,15 @@ function isNumbered(atom: Atom | undefined): boolean {
   return is(atom, 'amount') && atom.number !== null;
 }
 
+function opensCount(amount: Atom, next: Atom | undefined): boolean {
+  return (
+    is(amount, 'amount') &&
+    (amount.unit ?? 'exchange') === 'exchange' &&
+    is(next, 'food') &&
+    next.food.kind === 'group'
+  );
+}
+
 function describes(atom: Atom | undefined): boolean {
   return (
     is(atom, 'filler', 'cooked', 'dry', 'ingredient', 'free') ||
@@ -72,8 +81,9 @@ function isCompound(
   return (
     isKin &&
     (KINDS.has(second.text) ||
-      // "Tavuğun göğüs kısmı"
-      (first.ending === 'other' &&
+      // "Tavuğun göğüs kısmı", "Activia probiyotik yoğurt"
+      ((first.ending === 'other' ||
+        (first.food.kind === 'table' && second.food.kind === 'table')) &&
         tableIdOf(first.food) === tableIdOf(second.food)) ||
       / \w+[iu]$/.test(second.text) ||
       [first, second].some(({ food }) => food.kind === 'group'))
@@ -147,7 +157,16 @@ export function cutsIn(atoms: Atom[]): number[] {
         atoms
           .slice(lastAmount, at)
           .some(word => is(word, 'unknown', 'ingredient'));
-      if ((afterUnknown || (food && !food.leads)) && leadsToFood(atoms, at)) {
+      // "100 g = 2 ekmek"
+      const afterMeasure =
+        !food &&
+        lastAmount !== undefined &&
+        isMark(atoms[at - 1]) &&
+        opensCount(atom, atoms[at + 1]);
+      if (
+        (afterUnknown || afterMeasure || (food && !food.leads)) &&
+        leadsToFood(atoms, at)
+      ) {
         cuts.push(at);
         amounts = [];
         food = null;

@@ -8,6 +8,7 @@ import {
   has,
   is,
   isMark,
+  only,
   tableIdOf,
   type Term,
 } from '../words/terms';
@@ -38,7 +39,7 @@ function opensExclusion(terms: Term[], at: number): boolean {
   if (!first || !second) return false;
   return is(first, 'food', 'ingredient')
     ? (AFTER.has(second.text) ||
-        (at > 0 &&
+        ((at > 0 || /[iu]lm[ae]d/.test(second.text)) &&
           is(second, 'participle') &&
           /m[ae]d[ae]n$/.test(second.text))) &&
         !ownsAmount(terms, at)
@@ -148,6 +149,32 @@ function isPurpose(terms: Term[], at: number): boolean {
   );
 }
 
+/** How many terms say what the food before them is for, in or instead of: "milk for cereal", "tuna in oil". */
+function qualifierAt(terms: Term[], at: number): number {
+  const word = terms[at]?.text ?? '';
+  const isDefinite =
+    /^(on|over|to)$/.test(word) &&
+    /^(the|your)$/.test(terms[at + 1]?.text ?? '');
+  if (
+    !isDefinite &&
+    !/^(for|in|instead of|rather than|in place of)$/.test(word)
+  )
+    return 0;
+  const run = upTo(
+    terms.slice(at + 1, at + LONGEST_SERIES),
+    term => isMark(term) || is(term, 'and', 'or', 'with'),
+  );
+  const food = only(
+    upTo(terms.slice(Math.max(0, at - LONGEST_NAME), at).reverse(), isMark),
+    'food',
+  )[0];
+  return food?.food.group &&
+    !has(run, 'number', 'meal') &&
+    !has(terms.slice(Math.max(0, at - LONGEST_SERIES), at), 'equals')
+    ? run.length + 1
+    : 0;
+}
+
 /** How many terms spell out the group named at this place: "et-yumurta-peynir grubu". */
 function membersAfter(terms: Term[], at: number): number {
   const group = groupNamedBy(terms[at]);
@@ -175,8 +202,12 @@ export function withDescribers(terms: Term[]): Term[] {
   terms.forEach((term, at) => {
     if (opensExclusion(terms, at))
       mark(startOfExclusion(terms, at, terms[at + 2]), at + 2, 'excluded');
-    else if (!is(term, 'food')) return;
-    else if (membersAfter(terms, at) > 0)
+    else if (!is(term, 'food')) {
+      const end = at + qualifierAt(terms, at);
+      // "Rice instead of bread" may only say how to swap.
+      const swaps = is(term, 'instead') && has(terms.slice(at, end), 'food');
+      mark(at, end, swaps ? 'sometimes' : 'filler');
+    } else if (membersAfter(terms, at) > 0)
       mark(at + 1, at + 1 + membersAfter(terms, at), 'group');
     else if (opensSwap(terms, at)) mark(at, at + 2, 'or');
     else if (opensCondition(terms, at)) mark(at, at + 2, 'sometimes');

@@ -1,6 +1,7 @@
 import { has, is, isMixed, tableIdOf } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
+import { isCount } from './servings';
 
 /** "Omlet: 2 yumurta", "Et grubu - 60 g peynir", "Yağı alınmış 90 g et". */
 export function labelsNext(phrase: Phrase, next: Phrase | undefined): boolean {
@@ -9,6 +10,12 @@ export function labelsNext(phrase: Phrase, next: Phrase | undefined): boolean {
   const isRecipe = food.kind === 'dish' && next.named.food.kind !== 'dish';
   if (isMeasured(phrase))
     return isRecipe && is(phrase.atoms[phrase.atoms.length - 1], 'colon');
+  // "Omelet made with 2 eggs", "Sandwich with 2 slices of bread"
+  if (
+    is(phrase.atoms[phrase.atoms.length - 1], 'madeWith') ||
+    (next.link === 'with' && isRecipe && food.group === next.named.food.group)
+  )
+    return true;
   // "Peynir ve yumurtadan toplam 2 değişim"
   if (has(next.words, 'total') && next.joiner === 'and')
     return food.group === next.named.food.group;
@@ -29,6 +36,15 @@ export function sumsUp(
 ): boolean {
   if (!named || joiner === 'comma') return false;
   const { food } = named;
+  // "1 kabaktan spagetti"
+  const before = earlier[earlier.length - 1];
+  if (
+    amounts.length === 0 &&
+    joiner === 'none' &&
+    before?.named?.term.ending === 'from' &&
+    isMeasured(before)
+  )
+    return true;
   const ingredient = earlier.find(
     phrase => isMeasured(phrase) && phrase.named?.food.group === food.group,
   );
@@ -70,6 +86,33 @@ function refines({ words, named }: Phrase): boolean {
   );
 }
 
+/** "1 porsiyon meyve, örneğin 1 elma" and "3 dilim ekmek, 1'i çorba olsun" measure the same food again. */
+function isInstance(
+  { atoms, amounts, words, named, joiner }: Phrase,
+  whole: Phrase,
+): boolean {
+  const number = amounts[0]?.number;
+  const isPart =
+    joiner === 'comma' &&
+    !!number &&
+    !amounts[0]?.unit &&
+    number.end - number.start === "1'i".length &&
+    number.text === '1';
+  return (
+    named?.food.group === whole.named?.food.group &&
+    (isPart ||
+      (!isCount(whole) &&
+        [atoms[0], whole.words[whole.words.length - 1]].some(
+          word =>
+            is(word, 'example') ||
+            (is(word, 'filler', 'same') && /^(such as|like)$/.test(word.text)),
+        )) ||
+      (joiner === 'comma' &&
+        whole.named?.food.kind === 'dish' &&
+        words[words.length - 1]?.text === 'olsun'))
+  );
+}
+
 /** The foods that only say what a measured one can be: "1 porsiyon meyve: elma, armut". */
 export function examplesIn(phrases: Phrase[]): Set<Phrase> {
   const examples = new Set<Phrase>();
@@ -77,7 +120,18 @@ export function examplesIn(phrases: Phrase[]): Set<Phrase> {
   let isListing = false;
   phrases.forEach((phrase, at) => {
     const { named, atoms } = phrase;
-    if (isMeasured(phrase)) {
+    const before = phrases[at - 1];
+    if (
+      measured &&
+      isMeasured(phrase) &&
+      (isInstance(phrase, measured) ||
+        (phrase.joiner === 'or' &&
+          before &&
+          isMeasured(before) &&
+          examples.has(before)))
+    )
+      examples.add(phrase);
+    else if (isMeasured(phrase)) {
       measured = phrase;
       isListing = is(named?.food, 'group')
         ? phrases[at + 1]?.joiner !== 'and'

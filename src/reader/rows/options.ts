@@ -7,6 +7,7 @@ import {
   type Slot,
   waysToFill,
 } from './row';
+import { isCount } from './servings';
 
 /** What a phrase gave: its own food, foods added in brackets, and counts stated for it. */
 export type Part = {
@@ -19,14 +20,19 @@ export type Part = {
 
 const MOST_IN_AN_OPTION = 8;
 
-/** Several slashes between different groups only list foods: "1 yumurta / 5 zeytin / 2 dilim ekmek". */
+/** Several slashes between different groups only list foods: "1 yumurta / 5 zeytin / 2 dilim ekmek". Nor is "2 ekmek / 3 et" a choice. */
 function slashesList(parts: Part[]): boolean {
   const across = parts.filter(
     (part, at) =>
       part.phrase.joiner === 'slash' &&
       groupOf(part.slots[0]) !== groupOf(parts[at - 1]?.slots[0]),
   );
-  return across.length > 1;
+  return (
+    across.length > 1 ||
+    (across.length > 0 &&
+      parts.every(({ phrase }) => isCount(phrase)) &&
+      parts.some(({ slots }) => /meat|fat/.test(groupOf(slots[0]) ?? '')))
+  );
 }
 
 /**
@@ -112,7 +118,12 @@ export function joinOptions(parts: Part[]): Slot[] {
       !mirrors(side, own, parts[at + 1])
     )
       before.push(...waysToFill(own));
-    else sides.push(own);
+    else {
+      // "1 elma / 2 ceviz" may as well be a list.
+      if (phrase.joiner === 'slash' && groupOf(before) !== groupOf(own[0]))
+        side.splice(-1, 1, ...flagAll([before], 'unclearOptions'));
+      sides.push(own);
+    }
   });
   close();
   return done.flat();

@@ -4,15 +4,15 @@ import {
   is,
   isFree,
   isMark,
-  tableIdOf,
   type Term,
 } from '../words/terms';
 import type { Span } from '../words/tokens';
 
-import type { Bracket } from './brackets';
+import { type Bracket, withoutCountsAs } from './brackets';
 import { joinOptions, type Part } from './options';
 import { isAlternative, isMeasured, type Phrase, toPhrases } from './phrases';
-import { type Role, rolesOf } from './roles';
+import { applyCounts } from './restate';
+import { type Role, roleInBracket, rolesOf } from './roles';
 import {
   type Context,
   firstServings,
@@ -22,14 +22,13 @@ import {
   rowsIn,
   type Slot,
 } from './row';
+import { permits } from './sentence';
 import { shareAmounts } from './series';
-import { isCount, slotOf } from './servings';
-import { applyCounts, withStatedCounts } from './stated';
+import { isCount, mayBeLoaf, slotOf } from './servings';
+import { withStatedCounts } from './stated';
 import { textOf, tidy } from './wording';
 
 type Inside = { bracket: Bracket; slots: Slot[]; statesCounts: boolean };
-
-const STANDS_FOR = /^(yerine|denk|es|karsilik|sayilir)/;
 
 /** "Peynir (et) 2": the bracket gives the group, so a bare number is the count. */
 function regroup(phrase: Phrase, context: Context): Slot | null {
@@ -69,9 +68,23 @@ function addsFood({ bracket, slots }: Inside, { named }: Phrase): boolean {
   );
 }
 
+/** "1 kase yoğurt (4 kaşık yoğurt + 12 çilek)" and "1 kase tavuklu salata (90 g tavuk ile)" spell out the whole. */
+function spellsOut(inside: Inside, phrase: Phrase): boolean {
+  const own = inside.slots.filter(
+    slot => groupOf(slot) === phrase.named?.food.group,
+  );
+  if (is(phrase.named?.term, 'ingredient')) return own.length > 0;
+  return (
+    !addsFood(inside, phrase) &&
+    own.length < inside.slots.length &&
+    has(inside.bracket.terms, 'plus')
+  );
+}
+
 function isPlainAddition({ bracket, slots }: Inside): boolean {
   return (
-    has(bracket.terms, 'with', 'plus', 'ingredient') ||
+    (has(bracket.terms, 'with', 'plus', 'ingredient') &&
+      !bracket.terms.some(permits)) ||
     rowsIn(slots).every(row => row.group === 'fat')
   );
 }
@@ -82,13 +95,9 @@ function readBracket(
   outer: Phrase,
   context: Context,
 ): Inside[] {
-  const last = bracket.terms[bracket.terms.length - 1];
-  const equates = is(last, 'instead', 'equals') && STANDS_FOR.test(last.text);
-  const parts = toParts(
-    equates ? bracket.terms.slice(0, -1) : bracket.terms,
-    context,
-    outer,
-  );
+  const terms = withoutCountsAs(bracket);
+  const equates = terms.length < bracket.terms.length;
+  const parts = toParts(terms, context, outer);
   const slots = joinOptions(withStatedCounts(parts, context));
   const statesCounts =
     parts.every(part => part.isNote || isCount(part.phrase)) ||
@@ -103,9 +112,9 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
   const insides = phrase.brackets.flatMap(bracket =>
     readBracket(bracket, phrase, context),
   );
-  const stating = insides.filter(
-    inside => inside.statesCounts && !isCount(phrase),
-  );
+  // In "Çeyrek ekmek (3 ekmek)", the first is a loaf.
+  const isOwnCount = isCount(phrase) && !mayBeLoaf(phrase);
+  const stating = insides.filter(inside => inside.statesCounts && !isOwnCount);
   const others = insides.filter(inside => !stating.includes(inside));
   const counts = stating.flatMap(inside => firstServings(inside.slots).flat());
   const part: Part = {
@@ -125,10 +134,14 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
         word => groupNamedBy(word) || isMark(word) || is(word, 'group'),
       ),
     };
+  // "(1 elma + 2 ceviz) veya (1 bardak süt)"
+  if (phrase.atoms.length === 1 && others.length > 0)
+    return { ...part, slots: others.flatMap(inside => inside.slots) };
   const isRemark = has(phrase.words, 'not', 'verb', 'instead', 'habit');
-  if (role === 'note' && (counts.length === 0 || isRemark))
+  if (role === 'note' && (counts.length === 0 || isRemark || !food?.group))
     return {
       ...part,
+      counts: isRemark && food ? [] : counts,
       isNote: true,
       extras:
         isRemark && !(food && isFree(food))
@@ -159,13 +172,8 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
       row => row.group !== 'fat' || food?.group === 'fat',
     ),
   );
-  // "1 kase yoğurt (4 kaşık yoğurt + 12 çilek)" spells out the whole.
-  const isSpelledOut = added.some(
-    inside =>
-      !addsFood(inside, phrase) &&
-      inside.slots.some(slot => groupOf(slot) !== food?.group) &&
-      has(inside.bracket.terms, 'plus'),
-  );
+
+  const isSpelledOut = added.some(inside => spellsOut(inside, phrase));
   if (
     isRecipe &&
     (!food || food.kind === 'dish' || !isMeasured(phrase) || isSpelledOut)
@@ -195,49 +203,6 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
   };
 }
 
-/** In a bracket, a food counts only with an amount, or as a salad's oil; an unknown one only among known ones. */
-function countsInBracket(
-  { named, amounts, words }: Phrase,
-  outer: Phrase,
-  isList: boolean,
-): boolean {
-  if (!named)
-    return (
-      isList &&
-      has(words, 'unknown') &&
-      amounts.some(({ number, unit }) => number && unit)
-    );
-  return (
-    amounts.some(({ number }) => number) ||
-    (outer.named?.food.kind === 'salad' &&
-      tableIdOf(named.food) === 'zeytinyagi')
-  );
-}
-
-/** In "(2 ekmek) 1 patates + 1 dilim ekmek", the count is for both foods, as it would be after them. */
-function withCountsLast(parts: Part[]): Part[] {
-  const [first, ...others] = parts;
-  if (
-    !first ||
-    !is(first.phrase.atoms[0], 'bracket') ||
-    others.some(({ counts }) => counts.length > 0)
-  )
-    return parts;
-  const last = others
-    .filter(
-      ({ slots, phrase }) =>
-        phrase.joiner === 'and' &&
-        first.counts.some(({ group }) => group === groupOf(slots[0])),
-    )
-    .pop();
-  return last
-    ? parts.map(part => ({
-        ...part,
-        counts: part === last ? first.counts : [],
-      }))
-    : parts;
-}
-
 /** Reads each phrase with its brackets. `outer` is the phrase whose bracket holds these terms. */
 export function toParts(
   terms: Term[],
@@ -248,11 +213,12 @@ export function toParts(
   const phrases = shareAmounts(toPhrases(terms));
   const roles = rolesOf(phrases);
   const isList = phrases.some(({ named }) => named);
-  const parts = phrases.map((phrase, at) => {
+  return phrases.map((phrase, at) => {
     const role = roles[at] ?? 'note';
-    const counts =
-      !outer || (role === 'item' && countsInBracket(phrase, outer, isList));
-    return partOf(phrase, counts ? role : 'note', context);
+    return partOf(
+      phrase,
+      outer ? roleInBracket(phrase, role, outer, isList) : role,
+      context,
+    );
   });
-  return withCountsLast(parts);
 }

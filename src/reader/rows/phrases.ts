@@ -1,20 +1,21 @@
 import type { Amount } from '../counts/amounts';
 import { type Named, nameOf } from '../counts/named';
 import { qualifies } from '../counts/variants';
+import { statedIn } from '../counts/weigh';
 import { has, is, isMark, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import {
-  amountsIn,
   type Atom,
   type Bracket,
   isPartOfName,
+  measuresIn,
   toAtoms,
-  weightsIn,
 } from './brackets';
 import { cutsIn } from './cuts';
 import { withDescribers } from './describers';
 import { withNameTurned } from './inverted';
+import { withSyntaxPlain } from './syntax';
 
 /** What stands between a phrase and the one before it. */
 type Joiner =
@@ -23,6 +24,8 @@ type Joiner =
 /** At most one food, with its amounts. */
 export type Phrase = Span & {
   joiner: Joiner;
+  /** The word or sign that the joiner was written as. */
+  link: string;
   atoms: Atom[];
   amounts: Amount[];
   words: Term[];
@@ -44,7 +47,7 @@ const SEPARATORS: Partial<Record<Atom['kind'], Joiner>> = {
 /** No row has more words than this; a longer run is cut, so that the work stays linear. */
 const LONGEST_PHRASE = 48;
 
-function phraseOf(atoms: Atom[], joiner: Joiner): Phrase {
+function phraseOf(atoms: Atom[], joiner: Joiner, link: string): Phrase {
   const amounts: Amount[] = [];
   const words: Term[] = [];
   const brackets: Bracket[] = [];
@@ -52,13 +55,10 @@ function phraseOf(atoms: Atom[], joiner: Joiner): Phrase {
     if (atom.kind === 'amount') amounts.push(atom);
     else if (atom.kind !== 'bracket') words.push(atom);
     else {
-      const inside = amountsIn(atom).slice(0, LONGEST_PHRASE);
-      amounts.push(...inside);
+      const { amounts: inside, rest } = measuresIn(atom);
+      amounts.push(...inside.slice(0, LONGEST_PHRASE));
       if (isPartOfName(atom)) words.push(...atom.terms);
-      else if (inside.length === 0) {
-        brackets.push(atom);
-        amounts.push(...weightsIn(atom));
-      }
+      else if (rest) brackets.push({ ...atom, terms: rest });
     }
   }
   const [start, end] = [
@@ -69,6 +69,7 @@ function phraseOf(atoms: Atom[], joiner: Joiner): Phrase {
     start,
     end,
     joiner,
+    link,
     atoms,
     amounts,
     words,
@@ -126,9 +127,25 @@ function goesOn(last: Phrase, next: Phrase): boolean {
       next.joiner !== 'and' &&
       (!offers || isMeasured(last) || (next.joiner === 'slash' && !!last.named))
     );
+  // "1 dilim keçi ya da inek peyniri"
+  if (
+    offers &&
+    !last.named &&
+    last.words.length === 1 &&
+    !isMeasured(next) &&
+    next.named?.term.ending === 'owned'
+  )
+    return true;
   const lacksFood =
     isMeasured(last) && !has(last.words, 'food', 'unknown', 'verb', 'not');
-  return lacksFood && (!isMeasured(next) || (offers && isOnlyAmount(last)));
+  return (
+    lacksFood &&
+    (!isMeasured(next) ||
+      (offers &&
+        isOnlyAmount(last) &&
+        !statedIn(next.amounts, next.named) ===
+          !statedIn(last.amounts, next.named)))
+  );
 }
 
 /** Splits a line's terms into phrases, at separators and wherever a second food begins. */
@@ -136,18 +153,24 @@ export function toPhrases(terms: Term[]): Phrase[] {
   const phrases: Phrase[] = [];
   let chunk: Atom[] = [];
   let joiner = 'none' as Joiner;
+  let link = '';
 
   const add = (atoms: Atom[]): void => {
     if (atoms.every(isMark)) return;
     if (is(atoms[0], 'colon', 'example')) joiner = 'explains';
     const [last, next] = [
       phrases[phrases.length - 1],
-      phraseOf(atoms, isAlternative(atoms) ? 'or' : joiner),
+      phraseOf(atoms, isAlternative(atoms) ? 'or' : joiner, link),
     ];
     if (last && goesOn(last, next))
-      phrases.splice(-1, 1, phraseOf([...last.atoms, ...atoms], last.joiner));
+      phrases.splice(
+        -1,
+        1,
+        phraseOf([...last.atoms, ...atoms], last.joiner, last.link),
+      );
     else phrases.push(next);
     joiner = joinerAfter(atoms[atoms.length - 1]);
+    link = '';
   };
   const endChunk = (): void => {
     [0, ...cutsIn(chunk)].forEach((from, at, cuts) =>
@@ -157,11 +180,12 @@ export function toPhrases(terms: Term[]): Phrase[] {
   };
 
   const named = has(terms, 'number') ? withNameTurned(terms) : terms;
-  for (const atom of toAtoms(withDescribers(named))) {
+  for (const atom of toAtoms(withDescribers(withSyntaxPlain(named)))) {
     const separator = SEPARATORS[atom.kind];
     if (separator || chunk.length >= LONGEST_PHRASE) endChunk();
     if (!separator) chunk.push(atom);
-    else if (joiner !== 'or') joiner = separator;
+    else if (joiner !== 'or')
+      [joiner, link] = [separator, 'text' in atom ? atom.text : ''];
   }
   endChunk();
   return phrases;

@@ -126,7 +126,7 @@ function roleOfUnknown(
     !words.some(
       word => is(word, 'unknown') && word.start > (amounts[0]?.start ?? 0),
     );
-  if (has(words, 'not') || isNoFood || isForSomeDays) return 'note';
+  if (has(words, 'not', 'daily') || isNoFood || isForSomeDays) return 'note';
   const isProse =
     sentence.tells ||
     has(words, 'meal', 'day', 'remark', 'code', 'number', 'otherUnit');
@@ -144,6 +144,17 @@ function roleOfUnknown(
     : 'note';
 }
 
+/** "Yumurta haftada 3 adet" and "3 eggs a week" say how much, where "haftada 3 gün 1 yumurta" says when. */
+function isWeeklyLimit({ words, amounts }: Phrase): boolean {
+  return (
+    words.some(({ text }) => /^(haftada|(a|per) week)$/.test(text)) &&
+    !has(words, 'dayWord', 'otherUnit') &&
+    amounts.filter(({ number }) => number).length === 1 &&
+    !amounts[0]?.number?.doubtful &&
+    !words.some(({ text }) => text === 'once' || text === 'twice')
+  );
+}
+
 function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   const { named, words, amounts, atoms } = phrase;
   if (
@@ -154,19 +165,13 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   if (!named) return roleOfUnknown(phrase, sentence);
   // "…, etli ise 6 kaşık"
   if (is(named.term, 'ingredient') && has(words, 'sometimes')) return 'note';
-  // "Yumurta haftada 3 adet" is a limit for the week.
-  if (
-    words.some(
-      word =>
-        word.text === 'haftada' &&
-        word.start > named.term.start &&
-        word.start < (amounts[0]?.start ?? 0),
-    )
-  )
-    return 'note';
-  // "Şeker düşmesin diye" gives a reason, and forbids nothing.
+  if (isWeeklyLimit(phrase)) return 'note';
+  // "Şeker düşmesin diye" gives a reason, and "beyaz değil kepekli ekmek" a kind. Neither forbids the food.
   const not = words.find(
-    (word, at) => is(word, 'not') && words[at + 1]?.text !== 'diye',
+    (word, at) =>
+      is(word, 'not') &&
+      words[at + 1]?.text !== 'diye' &&
+      !(word.text === 'degil' && word.start < named.term.start),
   );
   // A treat that is refused, or for now and then, is no part of the day's menu.
   const isRefused = sentence.forbids && amounts.every(({ number }) => !number);
@@ -236,4 +241,26 @@ export function rolesOf(phrases: Phrase[]): Role[] {
   return cutBefore(phrases, ({ joiner }) => joiner === 'stop').flatMap(
     rolesInSentence,
   );
+}
+
+/** In a bracket, a food counts only with an amount, or as a salad's oil; an unknown one only among known ones. */
+export function roleInBracket(
+  { named, amounts, words }: Phrase,
+  role: Role,
+  outer: Phrase,
+  isList: boolean,
+): Role {
+  const isNumbered = amounts.some(
+    ({ number, unit }) => number && (named ?? unit),
+  );
+  const isDressing =
+    outer.named?.food.kind === 'salad' &&
+    !!named &&
+    /yag/.test(tableIdOf(named.food)) &&
+    named.food.group === 'fat';
+  if (role !== 'item') return isDressing && isNumbered ? 'aside' : 'note';
+  const counts = named
+    ? isNumbered || (isDressing && tableIdOf(named.food) === 'zeytinyagi')
+    : isNumbered && isList && has(words, 'unknown');
+  return counts ? role : 'note';
 }

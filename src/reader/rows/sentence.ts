@@ -19,6 +19,14 @@ export type Sentence = {
   givesNutrients: boolean;
 };
 
+const POT_GRAMS = 500;
+const PAST = /^(dun|eskiden|yesterday)$|(yordu|mis(s|t)i)n[iu]z$|^vardi$/;
+
+/** "Ekleyebilirsiniz" allows a food, and doesn't prescribe it. */
+export function permits(word: Term): boolean {
+  return is(word, 'verb') && word.text.includes('bilir');
+}
+
 function endsInVerb(words: Term[]): boolean {
   const last = words[words.length - 1];
   return (
@@ -34,7 +42,10 @@ function isForThePot({ named, amounts, words }: Phrase): boolean {
   return (
     amounts.some(
       ({ unit, number }) =>
-        isSolid && unit === 'kilo' && (number?.value ?? 1) >= 0.5,
+        isSolid &&
+        (unit === 'kilo'
+          ? (number?.value ?? 1) >= 0.5
+          : (number?.value ?? 0) >= POT_GRAMS && named.term.ending === 'other'),
     ) ||
     words.some(
       ({ text }, at) =>
@@ -54,12 +65,10 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
   );
   const asks = words.some(word => is(word, 'question') && word.text !== '?');
   const hasPrice = words.some(isPrice);
-  const permits = words.some(
-    word => is(word, 'verb') && word.text.includes('bilir'),
-  );
+  const isLeave = words.some(permits);
   const isHabit = has(leading, 'habit', 'daily');
   const hasPreamble =
-    has(words, 'verb') && only(leading, 'unknown').length > (permits ? 0 : 1);
+    has(words, 'verb') && only(leading, 'unknown').length > (isLeave ? 0 : 1);
   return {
     forbids: has(words, 'not', 'excluded'),
     tells:
@@ -87,8 +96,10 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
     isGeneral:
       asks ||
       hasPrice ||
+      (phrases.filter(isMeasured).length === 1 &&
+        words.some(({ text }) => PAST.test(text))) ||
       // "Kalan 1 meyveyi istediğiniz saatte yiyebilirsiniz"
-      (permits && leading.some(({ text }) => text === 'kalan')) ||
+      (isLeave && leading.some(({ text }) => text === 'kalan')) ||
       (isHabit &&
         only(words, 'verb', 'not', 'unknown').some(
           word => word.text !== 'var',
@@ -99,7 +110,10 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
         .length > 1 ||
       is(words[0], 'not'),
     isOccasional:
-      isHabit || has(leading, 'sometimes', 'dayWord', 'health') || hasPreamble,
+      isHabit ||
+      has(leading, 'sometimes', 'dayWord', 'health') ||
+      hasPreamble ||
+      leading.some(({ text }) => /..s[iu]zs[ae]$/.test(text)),
     isRare: has(leading, 'sometimes'),
     namesFree:
       has([...words, ...remarks], 'free') ||

@@ -1,5 +1,6 @@
 import { isSaladVegetable, nameOf } from '../counts/named';
-import { has, is, isFree, tableIdOf } from '../words/terms';
+import { statedIn } from '../counts/weigh';
+import { has, is, isFree, only, tableIdOf } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
 
@@ -41,7 +42,10 @@ function continuesSeries(phrases: Phrase[], at: number): boolean {
   if (before.named.food.group !== phrase.named?.food.group) return false;
   if (
     phrase.joiner === 'dash' ||
-    (phrase.joiner === 'comma' && offers(before) && isBareFood(before))
+    (phrase.joiner === 'none' && only(before.words, 'food').length > 1) ||
+    (phrase.joiner === 'comma' &&
+      (offers(before) || before.joiner === 'dash') &&
+      isBareFood(before))
   )
     return true;
   const ahead = phrases
@@ -69,7 +73,11 @@ function isDriedFruit({ named }: Phrase): boolean {
 }
 
 function borrow(phrase: Phrase, lender: Phrase): Phrase {
-  const { amounts } = lender;
+  // "2 et veya yumurta"
+  const stated = statedIn(lender.amounts, lender.named);
+  const amounts = lender.amounts.map(amount =>
+    amount === stated ? { ...amount, unit: 'exchange' as const } : amount,
+  );
   const named = nameOf(phrase.words, amounts);
   // In "3 kuru kayısı veya erik", the plums may be dried too.
   if (

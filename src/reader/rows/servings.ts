@@ -27,6 +27,15 @@ export function isCount({ amounts, named, words }: Phrase): boolean {
   );
 }
 
+/** "Yarım ekmek" and "1 köy ekmeği" need not be counts. */
+export function mayBeLoaf({ amounts, named, words }: Phrase): boolean {
+  return (
+    named?.food.group === 'bread' &&
+    amounts.every(({ unit }) => !unit) &&
+    ((amounts[0]?.number?.value ?? 1) < 1 || has(words, 'filler', 'unknown'))
+  );
+}
+
 /** The one food that a bracket narrows its phrase down to: "1 meyve (muz)", "60 g peynir (kaşar)". */
 function narrowedTo({ named, brackets, amounts }: Phrase): Named | null {
   const terms = brackets.flatMap(bracket => bracket.terms);

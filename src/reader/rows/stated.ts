@@ -1,8 +1,10 @@
-import { findFood } from '../../../core/foods/foods';
 import { sumOf } from '../../../core/helpers/decimal.helper';
+import { COUNTS_AS } from '../vocabulary/markers';
+import { has, is } from '../words/terms';
 
 import { joinOptions, type Part } from './options';
 import { isMeasured } from './phrases';
+import { applyCounts } from './restate';
 import {
   type Context,
   firstServings,
@@ -10,93 +12,19 @@ import {
   groupOf,
   type Row,
   rowsIn,
-  type Serving,
   type Slot,
 } from './row';
 import { isCount, slotOf } from './servings';
 import { tidy } from './wording';
 
 const LONGEST_RUN = 8;
-
-/** A stated count wins. It is flagged only where the amount beside it says something far off. */
-function restate(row: Row, stated: Row): Row {
-  const isSame = row.group === stated.group;
-  const [less, more] = [
-    Math.min(row.count, stated.count),
-    Math.max(row.count, stated.count),
-  ];
-  const clashes =
-    isSame && !row.flagReason && more > 2 * less && more - less > 1;
-  const doubt =
-    row.flagReason === 'doubtfulNumber' && less !== more
-      ? row.flagReason
-      : null;
-  return {
-    ...row,
-    group: stated.group,
-    count: stated.count,
-    countSource: 'stated',
-    foodId: isSame ? row.foodId : null,
-    flagReason:
-      stated.flagReason ?? doubt ?? (clashes ? 'countMismatch' : null),
-  };
-}
-
-function restateAll(serving: Serving, counts: Row[]): Serving {
-  return counts.map(stated =>
-    restate(
-      serving.find(row => row.group === stated.group) ?? serving[0] ?? stated,
-      stated,
-    ),
-  );
-}
-
-function addsUp(slots: Slot[], { group, count }: Row): boolean {
-  const rows = firstServings(slots).flat();
-  return (
-    rows.every(row => row.group === group) &&
-    sumOf(rows, row => row.count) === count
-  );
-}
-
-/**
- * Gives foods the counts stated for them. Several foods under one count are one row, in `words`,
- * unless they are to be kept apart and their own counts add up to it.
- */
-export function applyCounts(
-  counts: Row[],
-  slots: Slot[],
-  words: string,
-  keepsApart = false,
-): Slot[] {
-  const isOneFood = (slot: Slot): boolean =>
-    slot.every(option => option.length === 1);
-  const restated = (slot: Slot, own: Row[]): Slot =>
-    slot.map(option => option.map(serving => restateAll(serving, own)));
-  if (slots.length === 1 && slots.every(isOneFood))
-    return slots.map(slot => restated(slot, counts));
-
-  const isCovered = (slot: Slot): boolean =>
-    counts.length === 1 || counts.some(({ group }) => group === groupOf(slot));
-  const stated = counts.flatMap((count): Slot[] => {
-    const own = slots.filter(
-      slot => counts.length === 1 || groupOf(slot) === count.group,
-    );
-    if (own.length === 1 && own.every(isOneFood))
-      return own.map(slot => restated(slot, [count]));
-    // The starred-fruit limit needs to know each fruit.
-    const isStarred = rowsIn(own).some(row => findFood(row.foodId)?.fastSugar);
-    return (keepsApart || isStarred) && addsUp(own, count)
-      ? own
-      : [[[[{ ...count, name: words }]]]];
-  });
-  return [...stated, ...slots.filter(slot => !isCovered(slot))];
-}
+const THAT_IS = /^(yani|olarak|icin|such as|like)$/;
 
 function isBareCount(part: Part | undefined): boolean {
   return (
     !!part &&
     part.slots.length > 0 &&
+    part.counts.length === 0 &&
     isCount(part.phrase) &&
     rowsIn(part.slots).every(row => !row.amountText)
   );
@@ -116,30 +44,43 @@ function runFrom(
   return end < 0 ? ahead : ahead.slice(0, end);
 }
 
+/** A count makes a food even of what would be a note: "Salata (1 sebze)". */
+function asFood(part: Part, context: Context): Part {
+  return part.slots.length > 0
+    ? part
+    : { ...part, slots: [slotOf(part.phrase, part.phrase.brackets, context)] };
+}
+
+function wordsOf(foods: Part[], { text }: Context): string {
+  const [first, last] = [foods[0]?.phrase, foods[foods.length - 1]?.phrase];
+  return tidy(text.slice(first?.start, last?.brackets[0]?.start ?? last?.end));
+}
+
 function merged(
   foods: Part[],
   counts: Row[],
-  { text }: Context,
+  context: Context,
   keepsApart = false,
 ): Slot[] {
-  const [first, last] = [foods[0]?.phrase, foods[foods.length - 1]?.phrase];
-  const end = last?.brackets[0]?.start ?? last?.end;
   const slots = joinOptions(foods.map(part => ({ ...part, extras: [] })));
   const extras = foods
     .flatMap(part => part.extras)
     .filter(slot => !counts.some(({ group }) => group === groupOf(slot)));
   return [
-    ...applyCounts(
-      counts,
-      slots,
-      tidy(text.slice(first?.start, end)),
-      keepsApart,
-    ),
+    ...applyCounts(counts, slots, wordsOf(foods, context), keepsApart),
     ...extras,
   ];
 }
 
-/** In "1 yumurta + 30 g peynir (2 et)", the count covers the earlier food too. */
+function isCountedBy({ phrase, slots }: Part, { group }: Row): boolean {
+  const food = phrase.named?.food;
+  return (
+    group === (is(food, 'salad') ? 'vegetable' : food?.group) ||
+    group === groupOf(slots[0])
+  );
+}
+
+/** In "1 yumurta + 30 g peynir (2 et)" and "Kabak, mantar (1 sebze)", the count covers the earlier food too. */
 function coveredBy(counts: Row[], last: Part, earlier: Part[]): number {
   const run = [last];
   const isShort = (row: Row): boolean =>
@@ -148,140 +89,208 @@ function coveredBy(counts: Row[], last: Part, earlier: Part[]): number {
       ({ count }) => count,
     ) < row.count;
   for (const part of earlier.slice(-LONGEST_RUN).reverse()) {
-    const { joiner } = (run[0] ?? last).phrase;
+    const { phrase } = run[0] ?? last;
     const isOwn = rowsIn(part.slots).some(row => row.countSource === 'stated');
-    const fits = counts.some(
-      row =>
-        row.group === groupOf(part.slots[0]) &&
-        (joiner === 'or' || isShort(row)),
+    const isUnknown = !part.phrase.named && has(part.phrase.words, 'unknown');
+    const fits = counts.some(row =>
+      isUnknown
+        ? phrase.joiner === 'and' && !run.some(food => isCountedBy(food, row))
+        : isCountedBy(part, row) &&
+          (phrase.joiner === 'or' || !isMeasured(phrase) || isShort(row)),
     );
-    if (isOwn || !fits) break;
+    if (isOwn || !fits || phrase.joiner === 'stop') break;
     run.unshift(part);
   }
   return run.length - 1;
 }
 
-function explains(food: Part, next: Part, counts: Row[]): boolean {
-  const { named } = food.phrase;
-  const { joiner } = next.phrase;
-  if (joiner === 'explains')
-    return food.slots.length > 0 || (food.isNote && named !== null);
-  const matches = counts.some(({ group }) => group === named?.food.group);
-  // "1 kase yoğurt, 1 süt değişimi" says one thing twice.
-  const saysExchange =
-    next.phrase.amounts.some(({ unit }) => unit === 'exchange') ||
-    next.phrase.words.some(({ text }) => text === 'olarak' || text === 'yani');
-  if (matches && saysExchange && (joiner === 'comma' || joiner === 'slash'))
-    return countsOf([food])[0]?.count === counts[0]?.count;
-  return (
-    matches &&
-    (joiner === 'dash' ||
-      (joiner === 'none' && next !== food && !isMeasured(food.phrase)))
+function saysExchange({ phrase }: Part): boolean {
+  return phrase.amounts.some(({ unit }) => unit === 'exchange');
+}
+
+/** "2 ekmek değişimi olarak 4 kaşık pilav", "4 köfte yani 120 g et" */
+function isLinked({ phrase: first }: Part, { phrase: second }: Part): boolean {
+  return [
+    first.words[first.words.length - 1],
+    second.words[0],
+    second.words[second.words.length - 1],
+  ].some(
+    word => word && (THAT_IS.test(word.text) || COUNTS_AS.test(word.text)),
   );
 }
 
-/** "4 köfte yani 120 g et" */
-function saysThatIs({ phrase }: Part): boolean {
-  return phrase.words.some(({ text }) => text === 'yani');
+/** Whether a food and some counts beside it say one thing, whichever comes first. */
+function explains(first: Part, second: Part, counts: Row[]): boolean {
+  const food = isBareCount(first) ? second : first;
+  const { joiner } = second.phrase;
+  if (joiner === 'explains')
+    return food.slots.length > 0 || (food.isNote && food.phrase.named !== null);
+  if (!counts.some(({ group }) => group === food.phrase.named?.food.group))
+    return false;
+  if (joiner !== 'none' && joiner !== 'comma' && joiner !== 'slash')
+    return joiner === 'dash';
+  if (isLinked(first, second)) return true;
+  if (food === second) return false;
+  // "1 kase yoğurt, 1 süt değişimi"
+  return isMeasured(food.phrase)
+    ? saysExchange(second) && countsOf([food])[0]?.count === counts[0]?.count
+    : joiner === 'none' || saysExchange(second);
 }
 
-/** "1 küçük elma, 1 meyve" may say one thing twice. Beside a soup or a pilaf, though, "1 ekmek" is bread. */
-function mayRestate(parts: Part[]): boolean {
-  const [food, count] = parts;
+/**
+ * "1 küçük elma, 1 meyve" and "1 tost 2 ekmek 1 et" may say one thing twice. Beside a soup or a
+ * pilaf, though, "1 ekmek" is bread.
+ */
+function mayRestate([food, ...rest]: Part[]): boolean {
+  const [next] = rest;
+  if (!food || !next || !/comma|none|slash/.test(next.phrase.joiner))
+    return false;
+  const [own, stated] = [countsOf([food]), countsOf(rest)];
   if (
-    parts.length !== 2 ||
-    !food ||
-    !count ||
-    !['comma', 'none'].includes(count.phrase.joiner) ||
-    (isBareCount(count)
-      ? explains(food, count, countsOf([count]))
-      : !parts.some(saysThatIs))
+    own.length !== stated.length ||
+    own[0]?.countSource !== 'worked' ||
+    !own.every(row => stated.some(({ group }) => group === row.group))
   )
     return false;
-  const [[own], [stated]] = [countsOf([food]), countsOf([count])];
+  const agrees = own[0].count === stated[0]?.count;
+  if (!rest.every(isBareCount))
+    return agrees && rest.length === 1 && isLinked(food, next);
+  if (explains(food, next, stated)) return false;
   return (
-    own?.countSource === 'worked' &&
-    own.group === stated?.group &&
-    own.count === stated.count &&
-    (own.group !== 'bread' || /ekme[kg]/.test(own.foodId ?? ''))
+    own.length > 1 ||
+    saysExchange(next) ||
+    (agrees &&
+      next.phrase.joiner !== 'slash' &&
+      (own[0].group !== 'bread' || /ekme[kg]/.test(own[0].foodId ?? '')))
   );
 }
 
-/** Pairs stated counts with the foods that they are stated for, before or after them. */
-export function withStatedCounts(parts: Part[], context: Context): Part[] {
-  const done: Part[] = [];
-  const add = (part: Part, slots: Slot[]): void => {
-    done.push({ ...part, slots, extras: [], counts: [], isNote: false });
-  };
-  const asFood = (part: Part): Part =>
-    part.slots.length > 0
-      ? part
-      : {
-          ...part,
-          slots: [slotOf(part.phrase, part.phrase.brackets, context)],
-        };
+function holding(part: Part, slots: Slot[]): Part {
+  return { ...part, slots, extras: [], counts: [], isNote: false };
+}
 
-  if (parts[0] && mayRestate(parts)) {
-    add(
-      parts[0],
-      flagAll(
-        merged([parts[0]], countsOf(parts.slice(1)), context),
-        'unclearOptions',
-      ),
-    );
-    return done;
+/** "2 et: 1 yumurta, 30 g peynir". Gives the number of parts taken. */
+function takeCountsFirst(
+  done: Part[],
+  parts: Part[],
+  at: number,
+  context: Context,
+): number {
+  const part = parts[at] as Part;
+  const run = runFrom(
+    parts,
+    at,
+    other => isBareCount(other) && other.phrase.joiner === 'and',
+  );
+  const [next, counts] = [parts[at + run.length], countsOf(run)];
+  if (
+    !next ||
+    isBareCount(next) ||
+    !explains(run[run.length - 1] ?? part, next, counts)
+  ) {
+    done.push(part);
+    return 1;
   }
-  for (let at = 0; at < parts.length; at++) {
-    const part = parts[at] as Part;
-    if (isBareCount(part)) {
-      // "2 et: 1 yumurta, 30 g peynir"
-      const run = runFrom(
-        parts,
-        at,
-        other => isBareCount(other) && other.phrase.joiner === 'and',
-      );
-      const next = parts[at + run.length];
-      if (next && !isBareCount(next) && explains(next, next, countsOf(run))) {
-        const foods = runFrom(
-          parts,
-          at + run.length,
-          other => !isBareCount(other) && other.phrase.joiner !== 'stop',
-        );
-        add(
-          part,
-          merged(
-            foods.length === 1 ? foods.map(asFood) : foods,
-            countsOf(run),
-            context,
-          ),
-        );
-        if (foods.length > 1)
-          done.push(
-            ...foods
-              .filter(food => food.isNote)
-              .map(food => ({ ...food, slots: [], extras: [] })),
-          );
-        at += run.length + foods.length - 1;
-      } else done.push(part);
-      continue;
-    }
-    // "2 dilim ekmek (2 ekmek)", "2 dilim ekmek = 2 ekmek"
-    const next = parts[at + 1];
-    const run = isBareCount(next) ? runFrom(parts, at + 1, isBareCount) : [];
-    const trailing =
-      next && run.length > 0 && explains(part, next, countsOf(run)) ? run : [];
-    const counts = [...part.counts, ...countsOf(trailing)];
-    if (counts.length === 0) {
-      done.push(part);
-      continue;
-    }
-    const food = asFood(part);
+  const foods = runFrom(
+    parts,
+    at + run.length,
+    other => !isBareCount(other) && other.phrase.joiner !== 'stop',
+  );
+  const eaten = foods.length === 1 ? [asFood(next, context)] : foods;
+  done.push(
+    holding(part, merged(eaten, counts, context)),
+    ...foods
+      .filter(food => food.isNote && foods.length > 1)
+      .map(food => ({ ...food, slots: [], extras: [] })),
+  );
+  return run.length + foods.length;
+}
+
+/** "2 dilim ekmek (2 ekmek)", "2 dilim ekmek = 2 ekmek". Gives the number of parts taken. */
+function takeFoodFirst(
+  done: Part[],
+  parts: Part[],
+  at: number,
+  context: Context,
+): number {
+  const [part, next] = [parts[at] as Part, parts[at + 1]];
+  const run = isBareCount(next) ? runFrom(parts, at + 1, isBareCount) : [];
+  const trailing =
+    next && run.length > 0 && explains(part, next, countsOf(run)) ? run : [];
+  const counts = [...part.counts, ...countsOf(trailing)];
+  if (counts.length === 0) done.push(part);
+  else {
+    const food = asFood(part, context);
     const foods = [
       ...done.splice(done.length - coveredBy(counts, food, done)),
       food,
-    ];
-    add(foods[0] ?? food, merged(foods, counts, context, true));
-    at += trailing.length;
+    ].map(covered => asFood(covered, context));
+    done.push(holding(foods[0] ?? food, merged(foods, counts, context, true)));
+  }
+  return 1 + trailing.length;
+}
+
+/** In "Yarım simit, susamı az olsun (2 ekmek)", the count follows a remark, and is the food's before it. */
+function withCountsHandedBack(written: Part[]): Part[] {
+  const parts = [...written];
+  for (let at = parts.length - 1; at > 0; at--) {
+    const [before, part] = [parts[at - 1] as Part, parts[at] as Part];
+    const isRemark = part.isNote && !part.phrase.named?.food.group;
+    if (
+      isRemark &&
+      before.counts.length === 0 &&
+      part.counts.some(row => isCountedBy(before, row)) &&
+      !part.counts.some(row => isCountedBy(part, row))
+    ) {
+      parts[at - 1] = { ...before, counts: part.counts };
+      parts[at] = withoutCounts(part);
+    }
+  }
+  return parts;
+}
+
+function withoutCounts(part: Part): Part {
+  const { phrase } = part;
+  const end = phrase.brackets[phrase.brackets.length - 1]?.start ?? phrase.end;
+  return { ...part, counts: [], phrase: { ...phrase, end } };
+}
+
+/** In "(2 ekmek) 1 patates + 1 dilim ekmek", the count is for both foods, as it would be after them. */
+function withCountsLast(parts: Part[]): Part[] {
+  const [first, ...others] = parts;
+  if (
+    !first ||
+    !is(first.phrase.atoms[0], 'bracket') ||
+    others.some(({ counts }) => counts.length > 0)
+  )
+    return parts;
+  const last = others
+    .filter(
+      ({ slots, phrase }) =>
+        phrase.joiner === 'and' &&
+        first.counts.some(({ group }) => group === groupOf(slots[0])),
+    )
+    .pop();
+  return last
+    ? parts.map(part => ({
+        ...part,
+        counts: part === last ? first.counts : [],
+      }))
+    : parts;
+}
+
+/** Pairs stated counts with the foods that they are stated for, before or after them. */
+export function withStatedCounts(written: Part[], context: Context): Part[] {
+  const parts = withCountsHandedBack(withCountsLast(written));
+  const [first] = parts;
+  if (first && parts.length <= LONGEST_RUN && mayRestate(parts)) {
+    const slots = merged([first], countsOf(parts.slice(1)), context);
+    return [holding(first, flagAll(slots, 'unclearOptions'))];
+  }
+  const done: Part[] = [];
+  for (let at = 0; at < parts.length;) {
+    const take = isBareCount(parts[at]) ? takeCountsFirst : takeFoodFirst;
+    at += take(done, parts, at, context);
   }
   return done;
 }

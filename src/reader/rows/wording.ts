@@ -16,10 +16,10 @@ export function tidy(text: string): string {
   let [start, end] = [0, spaced.length];
   while (start < end && EDGE.test(spaced.charAt(start))) start++;
   while (start < end && EDGE.test(spaced.charAt(end - 1))) end--;
-  const trimmed = spaced
-    .slice(start, end)
-    .replace(/^[([]([^()[\]]*)[)\]]$/, '$1');
-  return /[\p{L}\d]/u.test(trimmed) ? trimmed.trim() : '';
+  const trimmed = spaced.slice(start, end);
+  const inside = /^[([]([^()[\]]*)[)\]]$/.exec(trimmed)?.[1];
+  if (inside) return tidy(inside);
+  return /[\p{L}\d]/u.test(trimmed) ? trimmed : '';
 }
 
 export function textOf(text: string, { start, end }: Span): string {
@@ -103,6 +103,17 @@ export function endOf(amount: Amount, end: 'low' | 'high'): Amount {
   };
 }
 
+/** An amount in the list's own words, but with the digits that "l" or "9O" were read as. */
+function withDigits(text: string, amount: Amount): string {
+  const { number } = amount;
+  const written = textOf(text, amount);
+  return number &&
+    /^\d/.test(number.text) &&
+    number.text.length === number.end - number.start
+    ? written.replace(textOf(text, number), number.text)
+    : written;
+}
+
 /** One end of a range in the list's own words: "2-3 dilim" gives "2 dilim" and "3 dilim". */
 export function textOfEnd(
   text: string,
@@ -110,7 +121,7 @@ export function textOfEnd(
   end: 'low' | 'high',
 ): string {
   const { number } = amount;
-  if (!number?.upTo) return textOf(text, amount);
+  if (!number?.upTo) return withDigits(text, amount);
   const { gap } = number.upTo;
   const [from, to] =
     end === 'low' ? [gap.start, number.end] : [number.start, gap.end];

@@ -28,7 +28,7 @@ export const MARKER_NAMES = {
   relative:
     'önce, öncesi, öncesinde, sonra, sonrası, sonrasında, before, after',
   same: `aynı, aynısı, aynısını, aynıdır, aynen, gibi, gibidir, tekrarı, tekrar, benzeri, benzer, bkz, same,
-    same as, as for, repeat, like`,
+    same as, as for, repeat, like, eşit miktarda, eşdeğer miktarda, eşit ölçüde`,
   total: `toplam, toplamı, top değişim, özet, limit, limitler, limitleriniz, limitiniz, sınırınız, sınırlarınız,
     gün sonu, total, totals, summary, allowance`,
   daily: `günlük, bir günde, gün toplamı, genel toplam, daily, per day, a day, each day`,
@@ -41,7 +41,9 @@ export const MARKER_NAMES = {
     equals, gramdır, kadardır, kaloridir, vardır, bulunur, denk, denk gelir, eşit, karşılık gelir, yerine geçer,
     yerine geçiyor, değiştirilebilir, azalttım, azalttık, çıkardım, çıkardık, counts as, count as, is equal to,
     azaltılır, azaltılmalı, eksiltilir, eksiltilmeli, çıkarılır, çıkarılmalı, düşülür, düşülmeli, eksik yiyin,
-    az yiyin`,
+    az yiyin, equivalent to, equal to, swap, swapped, may substitute, can substitute, substituted, exchanged for,
+    is the size of, is about, omit, subtract`,
+  atMost: 'no more than, not more than, at most',
   health: `kan şekeri, kan şekeriniz, kan şekerinizi, kan şekerini, açlık şekeri, tokluk şekeri, şekeriniz, şekerinizi,
     tansiyonunuz, blood sugar, blood glucose`,
   sometimes: `haftada, haftanın, gün aşırı, günaşırı, bazen, ara sıra, arada bir, eğer, isterseniz, istersen,
@@ -51,7 +53,8 @@ export const MARKER_NAMES = {
   occasion: `günlerinde, günlerde, evde, evdeyken, evdeyseniz, evdeysen, dışarıda, dışarda, dışarıdayken, dışarıdaysanız,
     dışarıdaysan, işte, işteyken, iş yerinde, işyerinde, ofiste, okulda, yolda, at home, at work, eating out`,
   subtotal: 'öğün toplamı, öğün toplam, ara toplam, meal total, subtotal',
-  instead: 'yerine, onun yerine, bunun yerine, instead, instead of',
+  instead:
+    'yerine, onun yerine, bunun yerine, instead, instead of, rather than, in place of',
   not: `yok, yasak, yasaktır, hariç, dışında, değil, olmaz, olmasın, olmayacak, olmamalı, asla, sakın, uzak,
     kaçının, kaçınınız, yeme, içme, alma, fazlası, hiç, none, no, not, never, avoid, without, except, skip, don,
     hayır, sınırlı, kısıtlı, sakıncalı, zararlı, no added, cut out, yokmuş, yoktur, yasakmış, değildir,
@@ -63,7 +66,8 @@ export const MARKER_NAMES = {
   question: 'mı, mu, miyim, muyum, mısınız, musunuz',
   remark: `dipnot, dikkat, uyarı, önemli, öneri, ipucu, hatırlatma, açıklama, hedef, tarif, tarifi,
     note, nb, ps, tip, goal`,
-  example: `örnek, örneğin, örn, mesela, fikir, idea, example, for example, eg, e g, sample, suggestion`,
+  example: `örnek, örneğin, örn, mesela, fikir, idea, example, for example, eg, e g, sample, suggestion,
+    for instance, i e`,
   section: `notlar, fikirleri, örnekleri, tarifleri, içindekiler, değeri, değerleri, tablosu, grupları, ideas,
     öneriler, önerileri, önerilerim, tavsiyeler, uyarılar, kurallar, kuralları, ilkeler,
     ilkeleri, açıklamalar, hatırlatmalar, yasaklar, yasaklananlar, yasak yiyecekler, yasak besinler,
@@ -80,5 +84,21 @@ export const MARKER_NAMES = {
     önceki liste, önceki listeniz, yanlış örnek, food recall, diet recall, food diary, usual intake`,
   price: 'tl, lira, kuruş, usd, eur',
   ...DESCRIPTION_NAMES,
+  verb: `olsun, olabilir, olacak, olmalı, olur, yiyin, yiyiniz, yeyin, ye, alın, açın, yapın, edin, koyun,
+    ekleyin, ekle, tüketin, tüket, pişirin, kullanın, seçin, bekleyin, ölçün, kalkın, tartın, sürün, karıştırın,
+    bulundurun, taşıyın, gezdirin, serpin, atın, katın, kırın, ezin, sıkın, gelin, başlayın, yürüyün, çiğneyin,
+    yeter, yeterli, yakışır, var, yedim, içtim, dedi, eat, swap, aim, try, drink, have, take, use, add, choose,
+    may, should, is, are, atlamayın, atlamayınız, asla atlamayın, unutmayın, unutmayınız, aksatmayın,
+    ihmal etmeyin, eksik etmeyin, yenir, içilir, haşlayın, bırakın, ayırın, süzün, soyun, kesin, durun, verin,
+    bakın, dökün, ilave edin, tercih edin, tercih ediniz, gerek, gerekir, lazım, şart, prefer, keep, trim,
+    remove, watch, weigh, go easy, enjoy, cook, stick to, be, etmek, ezmek, çekmek, da olur, de olur,
+    da olabilir, de olabilir, geçirin, çırpın, doğrayın, rendeleyin, al, götür, götürün, ilave et, tercih et,
+    dikkat et, devam et, dilimle, doğra, rendele, haşla, evet,
+    sarın, bulunsun, bulunmalı, kır, koy, sür, yap, serp, gezdir, karıştır, pişir, kullan, isteyin, söyleyin,
+    kafi, include, remember, be sure to, don forget, do not forget, don skip, do not skip, never skip`,
 };
 export type Marker = keyof typeof MARKER_NAMES;
+
+/** The words that make a count of what stands beside them: "2 ekmek yerine", "counts as 2 starch". */
+export const COUNTS_AS =
+  /^(yerine|denk|es(it|deger)|karsili[kg]|say(il|in|abil|iyor|alim)|eder|yapar|hakk|counts? as|(is )?equal|equivalent|worth)/;

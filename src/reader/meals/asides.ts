@@ -21,7 +21,6 @@ import type { Entry } from './body';
 import { nestingOf } from './nesting';
 
 const BLANK = /^\W{0,12}(?:_{2}|\.{3}|…)|: ?(?:[-–—] ?$|_{2}|\.{3}|…)/;
-const STEM = 4;
 
 /** "Not: …" and "Dikkat! …" are remarks, whatever foods they name. */
 export function isRemark([first, second]: Term[]): boolean {
@@ -104,10 +103,32 @@ export function swapsAbove(terms: Term[], above: { slots: Slot[] }[]): boolean {
     .slice(-2 * GROUPS.length)
     .some(
       ({ slots }) =>
-        foods.length === 0 ||
+        (foods.length === 0 && !has(before, 'unknown')) ||
         (foods.length === 1 && before[0]?.text === '1' && !has(before, 'or')) ||
         slots.slice(0, GROUPS.length).some(slot => isAmong(slot, foods)),
     );
+}
+
+/** Under a group's count, "1 et = 30 g tavuk" and "Ekmeğin birini çorba olarak alın" say how to eat it. */
+export function explainsCount(terms: Term[], above: Entry[]): boolean {
+  const [first, second] = terms;
+  const defined =
+    first?.text === '1' && terms.slice(2, 4).some(({ text }) => text === '=');
+  const group = groupNamedBy(
+    defined ? second : is(second, 'pickOne') ? first : undefined,
+  );
+  return (
+    !!group &&
+    above
+      .slice(-2 * GROUPS.length)
+      .some(
+        ({ slots, line }) =>
+          !line?.text.includes('=') &&
+          rowsIn(slots.slice(0, GROUPS.length)).some(
+            row => row.group === group,
+          ),
+      )
+  );
 }
 
 /** A name with no amount, if the next line measures its food: "Nohutlu salata" over "8 kaşık nohut", "Tost" over "2 dilim ekmek". */
@@ -119,7 +140,15 @@ export function titleOver(
   const title = slot?.length === 1 ? slot[0]?.[0]?.[0] : undefined;
   const [first] = firstServings(slots.slice(0, 1)).flat();
   if (!title || more.length > 0 || !above?.line || !line) return undefined;
-  if (!first?.amountText || has(above.terms ?? [], 'number')) return undefined;
+  const isOver =
+    is(above.terms?.[above.terms.length - 1], 'colon') ||
+    (nestingOf(line).indent > nestingOf(above.line).indent + 1 &&
+      !above.isOnHeading);
+  // A dish with an amount is a title only where it is plainly set over its recipe.
+  const isFood =
+    has(above.terms ?? [], 'number') &&
+    !(isOver && title.flagReason === 'mixedDish');
+  if (!first?.amountText || isFood) return undefined;
 
   const [words = ''] = noteOf(above.terms ?? [], above.line.text);
   const [dish, food] = [fold(words), fold(first.name)];
@@ -130,18 +159,14 @@ export function titleOver(
         term => groupNamedBy(term) && term.text === dish,
       ) &&
       title.group !== 'bread') ||
-    dish.split(' ').some(word => sharesStem(word, food)) ||
+    [...foodWordsIn(dish)].some(word => foodWordsIn(food).has(word)) ||
     MADE_OF.some(([dishes, foods]) => dishes.test(dish) && foods.test(food)) ||
-    (nestingOf(line).indent > nestingOf(above.line).indent + 1 &&
-      !above.isOnHeading);
+    isOver;
   return isTitle ? words : undefined;
 }
 
-/** "yulaf" and "yulaf ezmesi", "çorba" and "mercimek çorbası". */
-function sharesStem(word: string, name: string): boolean {
-  return (
-    has(lineSaying(word).terms, 'food', 'ingredient') &&
-    word.length >= STEM &&
-    name.split(' ').some(other => other.startsWith(word.slice(0, STEM)))
-  );
+/** The foods that a name's words are, each taken alone: "mercimek çorbası" has "çorba". */
+function foodWordsIn(name: string): Set<string> {
+  const { terms } = lineSaying(name.replace(/ /g, ', '));
+  return new Set(only(terms, 'food', 'ingredient').map(term => term.text));
 }

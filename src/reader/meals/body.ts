@@ -1,15 +1,17 @@
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { listsFood } from '../counts/amounts';
-import type { Line } from '../lines/line';
-import { type Days, readDays } from '../outline/days';
+import { type Line, wordsIn } from '../lines/line';
+import { type Days, daysIn, readDays } from '../outline/days';
 import type { Section } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
-import { has, is, namesCountedFood } from '../words/terms';
+import { onFrom } from '../runs';
+import { has, is, namesCountedFood, type Term } from '../words/terms';
 
 import {
   announcesCourse,
+  explainsCount,
   isLeftBlank,
   isRemark,
   isUnknownTitle,
@@ -52,10 +54,14 @@ type Reading = Body & {
   /** The meal's foods start on its heading's line. */
   isOneLine: boolean;
   titles: Map<Line, Title>;
+  /** Its one line of foods, if it has no other: that is no remark, whatever its label. */
+  onlyFoods?: Line;
   /** The last line, if it gave no food. */
   title?: Line;
   isAside: boolean;
   inAdvice: boolean;
+  /** Under a title that only stands like an option's. */
+  inUnsaidOption?: boolean;
 };
 
 function takeRemark(
@@ -66,10 +72,11 @@ function takeRemark(
   const { terms } = line;
   if (
     !line.isRemark &&
-    !isRemark(terms) &&
+    !(isRemark(terms) && line !== reading.onlyFoods) &&
     !isLeftBlank(line) &&
     !announcesCourse(line, next) &&
     !swapsAbove(terms, reading.entries) &&
+    !explainsCount(terms, reading.entries) &&
     !(reading.inAdvice && has(terms, 'verb'))
   )
     return false;
@@ -99,6 +106,15 @@ function takeReference(
   return true;
 }
 
+/** "90 g tavuk (Pzt, Çar, Cuma)" */
+function daysAfter(terms: Term[]): Days | null {
+  const bracket = wordsIn(onFrom(terms, term => is(term, 'open')));
+  return has(bracket, 'day') &&
+    bracket.every(term => is(term, 'day', 'and', 'dayWord'))
+    ? daysIn(onFrom(terms, term => is(term, 'open')))
+    : null;
+}
+
 function takeFoods(reading: Reading, line: Line): void {
   const { text, source } = line;
   const { entries, size } = reading;
@@ -118,9 +134,18 @@ function takeFoods(reading: Reading, line: Line): void {
     isDay ? dated.rest : line.terms,
     line,
     option,
+    entries[entries.length - 1]?.line,
   );
   if (option?.text.includes(' ') && !has(option.terms, 'number', 'ordinal'))
     reading.notes.push(option.text);
+  if (option)
+    reading.inUnsaidOption = !has(
+      option.terms,
+      'option',
+      'occasion',
+      'sometimes',
+      'example',
+    );
   const isPlain = lead === null || lead === 'labelled' || lead === 'someDays';
   const isStructure = !isPlain && lead !== 'numbered' && lead !== 'lettered';
   if (isDay && terms.length === 0) {
@@ -139,7 +164,7 @@ function takeFoods(reading: Reading, line: Line): void {
   const above = entries[entries.length - 1];
   const entry: Entry = {
     slots,
-    days: isDay ? dated.days : reading.days,
+    days: isDay ? dated.days : (daysAfter(terms) ?? reading.days),
     lead,
     line,
     terms,
@@ -158,7 +183,15 @@ function takeFoods(reading: Reading, line: Line): void {
   if (slots.length > 0 || isStructure)
     entries.push({
       ...entry,
-      slots: flagAll(slots, line.flag ?? (isStray ? 'unclearPlace' : null)),
+      slots: flagAll(
+        slots,
+        line.flag ??
+          (isStray
+            ? 'unclearPlace'
+            : reading.inUnsaidOption
+              ? 'unclearOptions'
+              : null),
+      ),
     });
 
   const hasBegun = entries.length > 0;
@@ -171,7 +204,13 @@ function takeFoods(reading: Reading, line: Line): void {
 
 /** Reads the lines under a meal's heading. */
 export function readBody({ heading, lines }: Section, size: PortionSize): Body {
+  const foods = lines.filter(line => namesCountedFood(line.terms));
   const reading: Reading = {
+    onlyFoods:
+      foods.length === 1 &&
+      !lines.some(({ terms }) => has(terms, 'same', 'verb', 'not'))
+        ? foods[0]
+        : undefined,
     entries: [],
     notes: [],
     sameAs: null,

@@ -31,7 +31,7 @@ export function withAmendments(body: Body, amendments: Line[]): Body {
 }
 
 /** Oil is often given twice, for the pot and for the salad. */
-function repeatsFood(slots: Slot[]): boolean {
+export function repeatsFood(slots: Slot[]): boolean {
   const foods = slots.flatMap(slot => {
     const [row, ...others] = slot[0]?.[0] ?? [];
     return row?.group && row.group !== 'fat' && others.length === 0 ? row : [];

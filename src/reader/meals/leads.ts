@@ -1,5 +1,5 @@
 import { holdsAmount, listsFood } from '../counts/amounts';
-import type { Line } from '../lines/line';
+import { type Line, wordsIn } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { onFrom, upTo } from '../runs';
 import { says } from '../vocabulary/menuCues';
@@ -25,6 +25,7 @@ export type Lead =
   | null;
 
 const LONGEST_LABEL = 5;
+const OPENS_CHOICE = /^(ya|ister|either)$/;
 
 function afterMarks(terms: Term[]): Term[] {
   return onFrom(
@@ -73,12 +74,33 @@ function labelsOption(label: Term[]): boolean {
   );
 }
 
+function asChoice(terms: Term[]): Term[] {
+  return terms.map(term =>
+    is(term, 'comma') ? { ...term, kind: 'or' } : term,
+  );
+}
+
+/** "Haftada 2 gün balık", "2 gün balık", "Balık (haftada 2 gün)". */
+function isForSomeDays(terms: Term[], text: string): boolean {
+  const bracket = onFrom(terms, term => is(term, 'open'));
+  return (
+    (is(terms[0], 'sometimes') && is(terms[2], 'dayWord', 'otherUnit')) ||
+    (is(terms[0], 'number') && is(terms[1], 'dayWord')) ||
+    (bracket.length <= LONGEST_LABEL &&
+      says(noteOf(bracket, text).join(), 'often'))
+  );
+}
+
 /** "Muadili: 120 g balık" and "120 g balık da olur" offer another food for the one above. */
 function swapped(terms: Term[], { text, source }: Line): Term[] | null {
   const label = upTo(terms, term => is(term, 'colon'));
   const rest = terms.slice(label.length + 1);
   if (label.length < 3 && listsFood(rest) && !has(label, 'food', 'number'))
-    return says(noteOf(label, text).join(), 'swap') ? rest : null;
+    return !says(noteOf(label, text).join(), 'swap')
+      ? null
+      : has(label, 'pickOne')
+        ? asChoice(rest)
+        : rest;
   // "Tavuk yoksa 3 köfte"
   if (is(terms[0], 'food') && /^(yoksa|olmazsa)$/.test(terms[1]?.text ?? ''))
     return terms.slice(2);
@@ -107,7 +129,11 @@ export function splitLead(
   all: Term[],
   line: Line,
   title: Title | undefined,
+  above: Line | undefined,
 ): { lead: Lead; terms: Term[] } {
+  const words = wordsIn(all);
+  if (words.length === 1 && is(words[0], 'or'))
+    return { lead: 'loneOr', terms: [] };
   const terms = afterMarks(all);
   if (title && optionLength(terms) < 2)
     return { lead: 'option', terms: title.rest };
@@ -124,9 +150,16 @@ export function splitLead(
       lead: length === 1 && rest.length > 0 ? 'or' : 'option',
       terms: rest,
     };
+  // In "ya … ya da …", the first only opens the choice.
+  if (
+    OPENS_CHOICE.test(first?.text ?? '') &&
+    rest.length > 0 &&
+    !OPENS_CHOICE.test(afterMarks(above?.terms ?? [])[0]?.text ?? '')
+  )
+    return { lead: null, terms: rest };
   if (is(first, 'or'))
     return optionLength(rest) > 1
-      ? splitLead(rest)
+      ? splitLead(rest, line, undefined, above)
       : rest.length > 0 && !isTitle(rest)
         ? { lead: 'or', terms: rest }
         : { lead: 'loneOr', terms: [] };
@@ -146,9 +179,20 @@ export function splitLead(
     !is(label[label.length - 1], 'verb')
   )
     return { lead: 'option', terms };
-  if (label.length < terms.length && labelsOption(label))
+  if (
+    label.length < terms.length &&
+    !says(noteOf(label, line.text).join(), 'part') &&
+    (labelsOption(label) || says(noteOf(label, line.text).join(), 'version'))
+  )
     return { lead: 'option', terms };
   const opening = upTo(terms, term => is(term, 'food') || /\d/.test(term.text));
+  // "Dışarıda yiyecekseniz 1 lahmacun"
+  if (
+    is(first, 'occasion') &&
+    /s[ae]n(iz)?$/.test(opening[1]?.text ?? '') &&
+    listsFood(terms)
+  )
+    return { lead: 'option', terms };
   // "Ana yemek (birini seçin)" names no food of its own.
   if (
     has(terms.slice(opening.length), 'pickOne') &&
@@ -159,24 +203,25 @@ export function splitLead(
       lead: 'pickOne',
       terms: onFrom(terms, term => is(term, 'pickOne')),
     };
-  if (has(opening, 'pickOne') && !holdsAmount(terms.slice(opening.length)))
+  const isAdvice =
+    has(terms, 'food') && has(terms, 'verb') && !says(line.text, 'choose');
+  if (
+    has(opening, 'pickOne') &&
+    !isAdvice &&
+    !holdsAmount(terms.slice(opening.length))
+  )
     return { lead: 'pickOne', terms };
   // "Şunlardan biri: 1 elma, 3 kayısı"
   if (label.length < terms.length && has(label, 'pickOne'))
-    return {
-      lead: null,
-      terms: terms.map(term =>
-        is(term, 'comma') ? { ...term, kind: 'or' } : term,
-      ),
-    };
+    return { lead: null, terms: asChoice(terms) };
   if (
     has(opening, 'with') ||
     is(all[0], 'plus') ||
+    (is(first, 'and') && terms.length === 1) ||
     (opening.length > 0 && says(noteOf(opening, line.text).join(), 'shared'))
   )
     return { lead: 'with', terms };
-  if (is(first, 'sometimes') && is(terms[2], 'dayWord', 'otherUnit'))
-    return { lead: 'someDays', terms };
+  if (isForSomeDays(terms, line.text)) return { lead: 'someDays', terms };
   const { bullet } = nestingOf(line);
   if (
     all[0] &&

@@ -15,6 +15,41 @@ it.each([
     'bread 2, meat 3 | milk 1',
   ],
   ['Evde: 1 et + 1 ekmek\nDışarıda: 1 süt', 'meat 1, bread 1 || milk 1'],
+  [
+    'Et çıkarsa:\n3 et\n1 ekmek\nSebze çıkarsa:\n2 sebze',
+    'meat 3, bread 1 || vegetable 2',
+  ],
+  ['Örnek 1: 3 köfte\nÖrnek 2: 1 kase çorba', 'meat 3 || bread 1'],
+  [
+    'Tabak 1\n3 köfte\nTabak 2\n1 kase çorba',
+    'meat 3 !unclearOptions || bread 1 !unclearOptions',
+  ],
+  ['1. kap: 1 kase çorba\n2. kap: 3 köfte', 'bread 1, meat 3'],
+  [
+    'Protein seçeneği: 3 köfte\nEkmek seçeneği: 1 kase çorba',
+    'meat 3, bread 1',
+  ],
+  ['1 süt\nYa 3 köfte ya da 2 yumurta', 'milk 1, meat 3 | meat 2'],
+  ['3 köfte\nMuadili: 120 g balık\n1 süt', 'meat 3 | meat 4, milk 1'],
+  ['3 köfte\n120 g balık da olabilir', 'meat 3 | meat 4'],
+  ['Seçiniz:\n3 köfte\n1 süt', 'meat 3 | milk 1'],
+  [
+    '• Şunlardan biri:\n   - 3 köfte\n   - 2 yumurta\n• 1 süt',
+    'meat 3 | meat 2, milk 1',
+  ],
+  [
+    'a) 1 elma\nb) 1 armut',
+    'fruit 1 !unclearOptions | fruit 1 !unclearOptions',
+  ],
+  [
+    'Seçenek 1: 3 köfte\nSeçenek 2: 2 yumurta\nOrtak: 1 süt',
+    'meat 3 || meat 2; milk 1',
+  ],
+  [
+    'Seçenek 1: 3 köfte\nSeçenek 2: 2 yumurta\n1 süt',
+    'meat 3 || meat 2; milk 1 !unclearOptions',
+  ],
+  ['3 köfte (haftada 3 gün)\n8 yk nohut (haftada 2 gün)', 'meat 3 | bread 2'],
 ])('sorts %j into options', (lines, expected) => {
   expect(sketch(mealOf(lines).items)).toBe(expected);
 });
@@ -24,6 +59,9 @@ it.each([
   ['Akşam öğle gibi + 1 süt', 'Akşam: meat 3, bread 2, milk 1'],
   ['Akşam: öğle ile aynı, ekmek hariç', 'Akşam: meat 3 !unclearPlace'],
   ['Akşam: aynı', 'Akşam: meat 3, bread 2'],
+  ['Akşam: 1 süt + öğlenin aynısı', 'Akşam: meat 3, bread 2, milk 1'],
+  ['Akşam: öğlenin aynısı, yanına 1 süt', 'Akşam: meat 3, bread 2, milk 1'],
+  ['Akşam: öğle gibi ama ekmeksiz', 'Akşam: meat 3 !unclearPlace'],
   [
     'Akşam\n1 süt\nGerisi öğle gibi',
     'Akşam: meat 3 !unclearPlace, bread 2 !unclearPlace, milk 1',
@@ -33,6 +71,53 @@ it.each([
   expect(outline(readText(`Öğle: 3 köfte, 2 dilim ekmek\n${line}`))[1]).toBe(
     expected,
   );
+});
+
+it.each([
+  '3 et değişimi\n   90 g tavuk\n2 ekmek değişimi\n   4 yk pilav',
+  '3 et\n2 ekmek\nÖrnek:\n90 g tavuk\n4 yk pilav',
+  '3 et, 2 ekmek\nSeçenek 1: 90 g tavuk, 4 yk pilav\nSeçenek 2: 3 köfte, 2 dilim ekmek',
+  '3 ET\n • 90 g tavuk\n • 3 köfte\n2 EKMEK\n • 2 dilim ekmek\n • 4 yk pilav',
+  '1 parça tavuk\n= 3 et değişimi\n1 tabak pilav\n= 2 ekmek değişimi',
+  '90 g tavuk\n4 yk pilav\nDeğişim: 3 et, 2 ekmek',
+  'Izgara tavuk\nBulgur pilavı\nDeğişimler: 3 et, 2 ekmek',
+  '3 et değişimi\n2 ekmek değişimi\n1 et = 30 g tavuk',
+  'Et: 3\nYoğurt: -\nEkmek: 2\nÇorba: ____ kase',
+  'Tavuklu sandviç\n90 g tavuk\n2 dilim ekmek',
+])('counts %j once', lines => {
+  expect(sketch(mealOf(lines).items)).toBe('meat 3, bread 2');
+});
+
+it('adds a food to a count where nothing shows that it restates it', () => {
+  expect(sketch(mealOf('2 ekmek, 3 et\n1 kase çorba').items)).toBe(
+    'bread 2, meat 3, bread 1',
+  );
+});
+
+it('gives a food for every main meal to each of them, flagged', () => {
+  expect(
+    outline(
+      readText(
+        'Her ana öğünde 2 dilim ekmek\nSabah: 1 yumurta\nAra: 1 elma\nAkşam: 3 köfte',
+      ),
+    ),
+  ).toEqual([
+    'Sabah: meat 1, bread 2 !unclearPlace',
+    'Ara: fruit 1',
+    'Akşam: meat 3, bread 2 !unclearPlace',
+  ]);
+});
+
+it.each([
+  'Grup\tDeğişim\tkcal\nEt\t5\t345\nEkmek\t4\t272\nSüt\t2\t228',
+  'Et\tEkmek\tSüt\n5\t4\t2',
+  'Cüzdanınızda 5 et, 4 ekmek ve 2 süt var gibi düşünün.',
+])('knows %j for daily limits by what the meals add up to', totals => {
+  expect(
+    readText(
+      `${totals}\n\nSabah: 2 et, 2 ekmek, 1 süt\nAkşam: 3 et, 2 ekmek, 1 süt`,
+    ).dayLimits,
+  ).toEqual({ meat: 5, bread: 4, milk: 2 });
 });
 
 it('puts the second meal of a shared heading in its place in the day', () => {

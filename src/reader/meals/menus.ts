@@ -1,18 +1,15 @@
 import { flagAll, groupOf, type Slot, waysToFill } from '../rows/row';
 import { cutBefore, upTo } from '../runs';
-import { has } from '../words/terms';
+import { has, is } from '../words/terms';
 
 import type { Entry } from './body';
 import { isLevelWith } from './nesting';
+import { slotsOf } from './rivals';
 
 /** A meal's whole-meal options, and the slots that are in all of them. */
 export type Menu = { before: Slot[]; options: Slot[][]; after: Slot[] };
 
 const MOST_IN_AN_OPTION = 8;
-
-function slotsOf(entries: Entry[]): Slot[] {
-  return entries.flatMap(entry => entry.slots);
-}
 
 function isOr({ lead }: Entry): boolean {
   return lead === 'or' || lead === 'loneOr';
@@ -46,6 +43,10 @@ function withRowOptions(entries: Entry[]): Slot[] {
   return lines.flat();
 }
 
+function isMainCourse(slot: Slot | undefined): boolean {
+  return groupOf(slot) === 'meat' || groupOf(slot) === 'vegetable';
+}
+
 /** An "or" parts whole menus where both sides are menus, and two foods where it stands between their like. */
 function partsMenus(above: Entry[], below: Entry[]): boolean {
   const [first, second] = [above, below].map(block =>
@@ -64,9 +65,18 @@ function partsMenus(above: Entry[], below: Entry[]): boolean {
   const repeats = after.filter(slot => earlier.has(groupOf(slot))).length;
   const isAlike =
     groupOf(first[first.length - 1]?.slots[0]) === groupOf(after[0]);
+  // "Ya 90 g tavuk", then "ya da 8 kaşık nohut", under a soup.
+  const isWithinLine = is(first[first.length - 1]?.line?.terms[0], 'or');
+  // Soup, meat, "veya", vegetables, yogurt, bread: the main course has two ways, and the meal goes on.
+  const goesOn =
+    repeats <= 1 &&
+    after.length > before.length &&
+    isMainCourse(before[before.length - 1]) &&
+    isMainCourse(after[0]) &&
+    !isMainCourse(before[0]);
   return below[0]?.lead === 'loneOr'
-    ? !isAlike || repeats > 1 || !!below[0].isRule
-    : !isAlike && repeats > 0;
+    ? (!isAlike && !goesOn) || repeats > 1 || !!below[0].isRule
+    : !isAlike && repeats > 0 && !isWithinLine;
 }
 
 /** After several foods, a lone "veya" may offer all that follow it, and not only the next. */

@@ -33,8 +33,7 @@ function countedOn(titles: Title[]): Title[] {
   for (const title of titles) {
     const text = fold(title.text);
     const index = INDEX.exec(text);
-    if (!index || has(title.terms, 'dayWord', 'weekWord', 'otherUnit'))
-      continue;
+    if (!index || has(title.terms, 'dayWord', 'otherUnit')) continue;
     const before = text.slice(0, index.index).trim();
     const after = /^[.)] ?([a-z]+)/.exec(text.slice(index[0].length))?.[1];
     const isLone = text.length <= 3 && title.rest.length === 0;
@@ -74,7 +73,10 @@ export function optionTitlesIn(lines: Line[]): Map<Line, Title> {
     0,
     upTo(lines, ({ terms }) => listsFood(terms)).length + 1,
   );
-  const opensMeal = cases[1] && opening.some(line => line === cases[0]?.line);
+  // "Protein seçeneği" and "Ekmek seçeneği" are parts of one meal.
+  const namesParts = cases.some(({ text }) => says(text, 'part'));
+  const opensMeal =
+    !namesParts && cases[1] && opening.some(line => line === cases[0]?.line);
   const parallel = counted.length > 0 ? counted : opensMeal ? cases : [];
   return new Map(parallel.map(title => [title.line, title]));
 }

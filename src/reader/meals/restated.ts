@@ -92,17 +92,35 @@ function isExample({ above, below: [first] }: Pair): boolean {
 }
 
 /** The way it is written shows that it goes with the line above: "= 2 et", an indent, or a meal summed up on one line. */
-function isSetUnder({ above, below }: Pair): boolean {
+function isSetUnder(pair: Pair): boolean {
+  const { above, below } = pair;
   const [last, first] = [above[above.length - 1], below[0]?.line];
   if (!last?.line || !first) return false;
   const sumsUp =
     above.length === 1 &&
     isCounts(last) &&
-    (last.slots.length > 1 || is(last.line.terms[0], 'open'));
+    (is(last.line.terms[0], 'open') ||
+      (last.slots.length > 1 &&
+        (rowsBelow(pair).length > 1 || groupsAgreeing(pair) > 0)));
   return (
     sumsUp ||
     (isUnder(first, last.line) && !last.isOnHeading) ||
+    is(last.line.terms[last.line.terms.length - 1], 'colon') ||
     (is(first.terms[0], 'colon', 'open') && !isLevelWith(first, last.line))
+  );
+}
+
+/** Dishes named with no amounts, beside counts of their groups, say what the counts are for. */
+function namesOnly({ above, below }: Pair): boolean {
+  const [foods, counts] = isCounts(above[0]) ? [below, above] : [above, below];
+  const groups = new Set(rowsOf(counts).map(row => row.group));
+  return (
+    foods.every(
+      ({ terms = [], slots }) =>
+        !terms.some(
+          term => is(term, 'unit') || /\d|^bir|^yarim/.test(term.text),
+        ) && slots.every(slot => groups.has(groupOf(slot))),
+    ) && rowsOf(foods).length > 0
   );
 }
 
@@ -169,6 +187,7 @@ export function withoutRestating(
     const [last, first] = [above[above.length - 1], below[0]];
     const restates =
       isExample(pair) ||
+      namesOnly(pair) ||
       (isCovered(pair) &&
         (isHabit || isSetUnder(pair) || groupsAgreeing(pair) > 2));
     if (!last || !first || !restates || slots.has(last)) continue;
@@ -180,15 +199,18 @@ export function withoutRestating(
       (count.slots.length === 1
         ? groupOf(food.slots[0]) === groupOf(count.slots[0])
         : food === last && above.length === 1);
-    for (const entry of below) slots.set(entry, null);
     if (isOneFood && !isExample(pair)) {
+      slots.set(first, null);
       slots.set(last, joined(food, count, size));
       continue;
     }
-    for (const { line } of below)
-      notes.push(...(line ? noteOf(line.terms, line.text) : []));
+    const dropped = food === last && namesOnly(pair) ? above : below;
+    for (const entry of dropped) {
+      slots.set(entry, null);
+      if (entry.line) notes.push(...noteOf(entry.line.terms, entry.line.text));
+    }
     const [foods, counts] = [rowsOf(above), rowsOf(below)];
-    if (food === last)
+    if (food === last && dropped === below)
       for (const entry of above)
         slots.set(entry, checked(entry, foods, counts));
   }

@@ -1,11 +1,12 @@
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import type { Line } from '../lines/line';
-import { flagAll, rowsIn } from '../rows/row';
+import { rowsIn } from '../rows/row';
 import { cutBefore } from '../runs';
 import { says } from '../vocabulary/menuCues';
-import { has } from '../words/terms';
+import { has, is } from '../words/terms';
 
 import type { Entry } from './body';
+import { doubtedAs, withRivals } from './rivals';
 
 const OFFERING: Entry['lead'][] = ['option', 'or', 'loneOr', 'pickOne'];
 
@@ -32,9 +33,24 @@ function lookLikeMenus(entries: Entry[]): boolean {
   );
 }
 
+/** Each line is of one group, and no two of the same. */
+function areCourses(entries: Entry[]): boolean {
+  const groups = entries.flatMap(({ slots }) => [
+    ...new Set(rowsIn(slots).map(row => row.group)),
+  ]);
+  return (
+    entries.length > 2 &&
+    groups.length === entries.length &&
+    new Set(groups).size === groups.length
+  );
+}
+
 function areNumberedMenus(entries: Entry[]): boolean {
   if (areAll('numbered', entries))
-    return entries.filter(isCombination).length * 2 > entries.length;
+    return (
+      entries.filter(isCombination).length * 2 > entries.length &&
+      !areCourses(entries)
+    );
   return (
     areAll('lettered', entries) &&
     entries.some(isCombination) &&
@@ -125,14 +141,6 @@ function endsInChoice(entries: Entry[]): boolean {
   );
 }
 
-function doubtedAs(lead: Entry['lead'], entries: Entry[]): Entry[] {
-  return entries.map(entry => ({
-    ...entry,
-    lead,
-    slots: flagAll(entry.slots, 'unclearOptions'),
-  }));
-}
-
 /** Marks the lines that are options though no word before them says so. */
 export function withUnsaidOptions(
   entries: Entry[],
@@ -142,17 +150,14 @@ export function withUnsaidOptions(
   if (areNumberedMenus(menus) || (style && areNumbered(menus)))
     return [...doubtedAs('option', menus), ...doubtedAs('with', shared)];
   if (
-    (areAll('labelled', entries) && lookLikeMenus(entries)) ||
+    (areAll('labelled', entries) &&
+      lookLikeMenus(entries) &&
+      !entries.some(({ terms }) => is(terms?.[0], 'relative'))) ||
     (style === 'eachLine' && entries.length > 1) ||
     endsInChoice(entries)
   )
     return doubtedAs('option', entries);
   if (areAll(null, entries) && lookLikeMenus(entries))
     return doubtedAs(null, entries);
-  // "Haftada 3 gün et", then "Haftada 2 gün nohut".
-  return entries.map((entry, at) =>
-    entry.lead === 'someDays' && entries[at - 1]?.lead === 'someDays'
-      ? { ...entry, lead: 'or' }
-      : entry,
-  );
+  return withRivals(entries);
 }

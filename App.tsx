@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { LaunchFailure } from './src/components/LaunchFailure';
 import { MessageHost } from './src/components/MessageHost';
 import { ServicesContext } from './src/context/services';
-import { ThemeProvider } from './src/context/theme';
+import { Themed, ThemeProvider } from './src/context/theme';
 import { useLaunch } from './src/hooks/useLaunch';
 import { RootStack } from './src/navigation/RootStack';
 import type { Services } from './src/types/services.type';
@@ -24,7 +24,9 @@ export default function App({ services, children }: Props): ReactNode {
   return (
     <ServicesContext value={services}>
       {app === 'failed' ? (
-        <LaunchFailure onRetry={retry} />
+        <Themed choice="system">
+          <LaunchFailure onRetry={retry} />
+        </Themed>
       ) : (
         <Provider store={app.store}>
           <I18nextProvider i18n={app.translator}>

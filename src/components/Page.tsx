@@ -69,13 +69,14 @@ export function Page({
           <>
             <View style={[column, styles.header]}>{head}</View>
             <SyncBadge place="rule" />
+            {/* It stays in sight, since the edit that failed may be far down the page. */}
+            {diskWarning && (
+              <View style={[column, styles.warning]}>{diskWarning}</View>
+            )}
           </>
         )}
         {ownScroll ? (
-          <View style={[column, styles.content, styles.fill]}>
-            {diskWarning}
-            {children}
-          </View>
+          <View style={[column, styles.content, styles.fill]}>{children}</View>
         ) : (
           <ScrollView
             ref={scrollRef}
@@ -85,7 +86,7 @@ export function Page({
             keyboardShouldPersistTaps="handled"
           >
             {headScrolls && head}
-            {diskWarning}
+            {headScrolls && diskWarning}
             {children}
           </ScrollView>
         )}
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
   },
   wide: { maxWidth: SIZE.wideColumn },
   header: { paddingTop: SPACE.m },
+  warning: { paddingTop: SPACE.m, paddingBottom: SPACE.xs },
   content: { gap: 12, paddingTop: SPACE.m },
   scrolled: { flexGrow: 1, paddingBottom: SPACE.xl + SPACE.m },
   footer: { gap: SPACE.xs, paddingVertical: SPACE.s },

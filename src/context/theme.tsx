@@ -7,13 +7,17 @@ import {
 import { StatusBar, useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import type { ThemeChoice } from '../../core/schemas/basics.schema';
 import { DARK, LIGHT, type Theme } from '../constants/theme';
 import { selectThemeChoice } from '../store/selectors';
 
 const ThemeContext = createContext(LIGHT);
 
-export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const choice = useSelector(selectThemeChoice);
+/** Needs no store, so it also serves a launch that failed. */
+export function Themed({
+  choice,
+  children,
+}: PropsWithChildren<{ choice: ThemeChoice }>): ReactNode {
   const system = useColorScheme();
   const theme =
     (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
@@ -23,6 +27,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
       {children}
     </ThemeContext>
   );
+}
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  return <Themed choice={useSelector(selectThemeChoice)}>{children}</Themed>;
 }
 
 /** For a card that is dark in both themes. */

@@ -218,3 +218,22 @@ test('two tabs share one queue offline, and a closed tab’s tick is still sent'
     .poll(async () => (await account.copy()).days[0]?.rows.length)
     .toBe(2);
 });
+
+test('a full disk is said where the tick was made, and the tick outlives a reload', async ({
+  server,
+  open,
+}) => {
+  const page = await open({ account: await newAccount(server, LIST_A) });
+  await cutNetwork(page);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await row(page, 'armut').click();
+  await expect(page.getByText('could not store')).toBeInViewport();
+
+  await page.reload();
+  await expect(box(page, 'Fruit')).toContainText('1 / 2');
+  await expect(page.getByText('could not store')).toBeHidden();
+});

@@ -64,7 +64,6 @@ test('an installed app keeps working across a release, and offers the new one', 
 }) => {
   await page.goto(site.address);
   await offlineReady(page);
-  await page.reload();
   await site.release();
 
   await press(page, /tables/i);
@@ -103,8 +102,13 @@ test.describe('with no service worker', () => {
     site,
   }) => {
     await page.route('**/en-*.js', route => route.abort());
+    await page.emulateMedia({ colorScheme: 'dark' });
     await page.goto(site.address);
     await expect(page.getByText('Denk could not start')).toBeVisible();
+    await expect(page.getByRole('main')).toHaveCSS(
+      'background-color',
+      'rgb(15, 23, 42)',
+    );
     await page.unrouteAll();
     await press(page, 'Retry');
     await expect(page.getByRole('button', { name: 'Türkçe' })).toBeVisible();

@@ -17,7 +17,7 @@ export const common = {
   unreachable:
     'Denk could not be reached. Check your connection and try again.',
   diskFailed:
-    'This device could not store your latest changes. Free some space, and keep Denk open until you are online.',
+    'This device could not store your latest changes. Free some space, and keep Denk open until they are saved and you are online.',
   newRelease: { text: 'A new version of Denk is ready.', action: 'Update' },
   screenFailed: {
     title: 'This screen could not be opened',

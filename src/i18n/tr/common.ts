@@ -18,7 +18,7 @@ export const common: typeof english = {
   step: 'Adım {{step}} / {{steps}}',
   unreachable: 'Denk’e ulaşılamadı. Bağlantınızı kontrol edip yeniden deneyin.',
   diskFailed:
-    'Son yaptıklarınız bu cihaza kaydedilemedi. Biraz yer açın ve internete bağlanana kadar Denk’i kapatmayın.',
+    'Son yaptıklarınız bu cihaza kaydedilemedi. Biraz yer açın; kaydedip internete bağlanana kadar Denk’i kapatmayın.',
   newRelease: { text: 'Denk’in yeni sürümü hazır.', action: 'Güncelle' },
   screenFailed: {
     title: 'Bu ekran açılamadı',

@@ -33,7 +33,14 @@ export function ReleaseKeeper(): ReactNode {
             text: i18n.t('common.newRelease.text'),
             action: {
               label: i18n.t('common.newRelease.action'),
-              onPress: update,
+              onPress: () => {
+                // The library reloads only a tab that began with the app already stored.
+                navigator.serviceWorker.addEventListener(
+                  'controllerchange',
+                  () => location.reload(),
+                );
+                update();
+              },
             },
           }),
         // An installed app may go for weeks without a page load, which is when a browser looks.

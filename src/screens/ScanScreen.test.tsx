@@ -3,16 +3,29 @@ import { Text } from 'react-native';
 
 import { fixedReader, pageFile } from '../../test/pages';
 import { bareStore, renderScreen } from '../../test/renderScreen';
+import { PageError } from '../reader/layout/failures';
 import type { PageFile, Reading } from '../types/reading.type';
 
 import ScanScreen from './ScanScreen';
 
 const LETTER = pageFile('letter.jpg');
 
+const reader = fixedReader({
+  'letter.jpg': ['Randevunuzu unutmayın.'],
+  'list.jpg': ['Öğle 12:00\n2 ince dilim ekmek'],
+  'blurred.jpg': [new PageError('blurred')],
+  'locked.pdf': new PageError('locked'),
+});
+const mockWithReading = jest.fn();
+
+jest.mock('../hooks/useOpenReview', () => ({
+  useOpenReview: () => ({ withReading: mockWithReading }),
+}));
+
 async function openScan(scan: () => Promise<PageFile[]>) {
   const discarded: PageFile[] = [];
   const reading: Reading = {
-    reader: fixedReader({ 'letter.jpg': ['Randevunuzu unutmayın.'] }),
+    reader,
     source: {
       scan,
       pickPhotos: scan,
@@ -64,4 +77,32 @@ test('offers photos when the scanner cannot open', async () => {
   await openScan(() => Promise.reject(new Error('No camera')));
   await screen.findByText(/The camera could not be opened/);
   expect(screen.getByText('Pick photos')).toBeTruthy();
+});
+
+test('names faults in order, and keeps the reading as faulty pages are removed', async () => {
+  await openScan(async () =>
+    ['list.jpg', 'blurred.jpg', 'locked.pdf'].map(name => pageFile(name)),
+  );
+  fireEvent.press(await screen.findByText('Read the list'));
+  await screen.findByText(/^Page 2: It is too blurred.*File 3: It is locked/s);
+
+  fireEvent.press(screen.getByLabelText('Remove: Page 2'));
+  await screen.findByText(/^File 2: It is locked/);
+  fireEvent.press(screen.getByLabelText('Remove: File 2'));
+  expect(screen.queryByText('Not every page could be read')).toBeNull();
+
+  const read = jest.spyOn(reader, 'read');
+  await act(async () => fireEvent.press(screen.getByText('Read the list')));
+  expect(mockWithReading).toHaveBeenCalledTimes(1);
+  expect(read).not.toHaveBeenCalled();
+});
+
+test('drops the reading when a page that was read is removed', async () => {
+  await openScan(async () =>
+    ['list.jpg', 'blurred.jpg'].map(name => pageFile(name)),
+  );
+  fireEvent.press(await screen.findByText('Read the list'));
+  await screen.findByText(/^Go on with/);
+  fireEvent.press(screen.getByLabelText('Remove: Page 1'));
+  expect(screen.queryByText(/^Go on with/)).toBeNull();
 });

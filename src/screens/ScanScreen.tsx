@@ -24,16 +24,18 @@ export default function ScanScreen({ route }: ScreenProps<'Scan'>): ReactNode {
   const { Host } = useServices().reading;
   const pages = usePages(route.params?.from);
   const { files, leftOut } = pages;
-  const { progress, outcome, start } = useReading(files);
+  const { progress, outcome, problems, start } = useReading(files);
   // Cancel takes the place of Read, where a double tap would throw the pages away.
   const canCancel = useSlow(progress !== null);
   const isFull = files.length === LIMITS.pages;
+  const advice = files[0]?.kind === 'pdf' ? 'pdfReady' : 'advice';
 
   const scroller = useRef<ScrollView>(null);
+  const hasOutcome = outcome !== null;
   useEffect(() => {
-    if (outcome || isFull)
+    if (hasOutcome || isFull)
       scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [outcome, isFull]);
+  }, [hasOutcome, isFull]);
 
   function cancel(): void {
     pages.remove(files);
@@ -60,7 +62,7 @@ export default function ScanScreen({ route }: ScreenProps<'Scan'>): ReactNode {
     <StepPage
       step={2}
       title={t('scan.title')}
-      subtitle={t(files.length > 1 ? 'scan.order' : 'scan.advice')}
+      subtitle={t(`scan.${files.length > 1 ? 'order' : advice}`)}
       scrollRef={scroller}
       footer={files.length > 0 ? footer : undefined}
     >
@@ -86,10 +88,9 @@ export default function ScanScreen({ route }: ScreenProps<'Scan'>): ReactNode {
               file={file}
               pages={pages}
               locked={progress !== null}
-              hasProblem={
-                outcome?.kind === 'Read' &&
-                outcome.problems.some(problem => problem.file.uri === file.uri)
-              }
+              hasProblem={problems.some(
+                problem => problem.file.uri === file.uri,
+              )}
             />
           ))}
         </Box>

@@ -2,6 +2,7 @@ export const scan = {
   title: 'Your pages',
   advice:
     'Lay each page flat in good light, with all of it in view. Denk reads print, not handwriting.',
+  pdfReady: 'Have it read, or add more pages first.',
   order: 'Check that they are in order, then have them read.',
   privacy:
     'Your photos never leave this device. Denk deletes its copies once they are read.',

@@ -4,6 +4,7 @@ export const scan: typeof english = {
   title: 'Sayfalarınız',
   advice:
     'Sayfayı aydınlık, düz bir yere koyup tamamını çekin. Denk basılı yazıyı okur, el yazısını okuyamaz.',
+  pdfReady: 'Şimdi okutabilir ya da önce başka sayfa ekleyebilirsiniz.',
   order: 'Sayfaların sırası doğruysa “Listeyi oku” düğmesine basın.',
   privacy:
     'Fotoğraflarınız bu cihazdan çıkmaz. Okuma bitince Denk kendi kopyalarını siler.',

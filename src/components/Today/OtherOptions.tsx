@@ -46,12 +46,22 @@ export const OtherOptions = memo(function OtherOptions({
     .filter(({ option }) => option !== choice.chosen)
     .map(({ option, items }, position) => {
       const name = nameOfRows(items, language);
+      const lines = foodLinesOf(items, size, language);
       const words = (
         <Box fills={!isCramped}>
           <AppText variant="caption" weight="bold" tone="muted">
             {t(wholeMeal ? 'today.option.orMeal' : 'today.option.or')}
           </AppText>
-          <FoodLines light lines={foodLinesOf(items, size, language)} />
+          <FoodLines light lines={lines} />
+          {lines.some(line => line.example) && (
+            <AppText variant="caption" tone="muted">
+              {t('today.option.example', {
+                name: lines
+                  .flatMap(line => (line.example ? line.name : []))
+                  .join(', '),
+              })}
+            </AppText>
+          )}
         </Box>
       );
       // Keyed by place, so that the focus stays where it is when two options trade places.

@@ -39,7 +39,10 @@ export function PlateTick({ plate, lines, ref }: Props): ReactNode {
     ...plate.notes,
   ].filter(Boolean);
 
-  const narrowest = NARROWEST[lines.length > 1 ? 'several' : 'oneFood'];
+  const narrowest =
+    NARROWEST[
+      lines.length > 1 || plate.records.length > 1 ? 'several' : 'oneFood'
+    ];
   const checkbox = {
     ref,
     role: 'checkbox',

@@ -70,7 +70,12 @@ export const today = {
     correctRow: 'Correct {{name}}',
     otherFruit: 'Choose another fruit',
   },
-  option: { or: 'or', orMeal: 'or, for the whole meal', pick: 'Have this' },
+  option: {
+    or: 'or',
+    example: '{{name}}: only an example of its group',
+    orMeal: 'or, for the whole meal',
+    pick: 'Have this',
+  },
   earlier: {
     title: 'Eaten from the previous list',
     text: 'What is ticked here still counts in the day’s boxes.',

@@ -70,7 +70,12 @@ export const today: typeof english = {
     correctRow: 'Düzelt: {{name}}',
     otherFruit: 'Başka meyve seç',
   },
-  option: { or: 'veya', orMeal: 'veya bu menünün yerine', pick: 'Bunu seç' },
+  option: {
+    or: 'veya',
+    example: '{{name}}: grubundan yalnızca bir örnek',
+    orMeal: 'veya bu menünün yerine',
+    pick: 'Bunu seç',
+  },
   earlier: {
     title: 'Önceki listeden yenenler',
     text: 'Burada işaretli olanlar da günün toplamına sayılır.',

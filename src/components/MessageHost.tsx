@@ -47,6 +47,7 @@ export function MessageHost({ children }: PropsWithChildren): ReactNode {
       toast: next => {
         setToast(next);
         AccessibilityInfo.announceForAccessibility(next.text);
+        return () => setToast(shown => (shown === next ? null : shown));
       },
       // A browser has no call for this; it reads out what appears in a status region.
       announce: text =>

@@ -6,8 +6,8 @@ export type Toast = {
 };
 
 export type Messages = {
-  /** Shows a short message at the foot of the screen, and reads it out. */
-  toast: (toast: Toast) => void;
+  /** Shows a short message at the foot of the screen, and reads it out. The result takes it away early. */
+  toast: (toast: Toast) => () => void;
   /** Tells a screen reader what others can see has changed. */
   announce: (text: string) => void;
   /** Keeps toasts off this much of the screen's foot, until the result is called. */

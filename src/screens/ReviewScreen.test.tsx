@@ -64,3 +64,16 @@ test('the totals above Save are what Today will allow', async () => {
   await type('Bread: daily limit', '3');
   expect(screen.getByText(/^Meat\s2 · Bread\s3$/)).toBeOnTheScreen();
 });
+
+test('a time that no page gave asks for a look, until it is kept or typed', async () => {
+  await openReview(
+    'Sabah\n1 yumurta\nÖğle 12:00\n90 g tavuk\nAkşam\n1 küçük elma',
+  );
+  expect(screen.getByText('2 meal times need a look')).toBeOnTheScreen();
+  expect(screen.getAllByText('Suggested time')).toHaveLength(2);
+  await press('Keep 08:00');
+  expect(button('Next flag')).toBeOnTheScreen();
+  await type('Time: Akşam', '18:30');
+  expect(screen.queryByText('Suggested time')).toBeNull();
+  expect(screen.queryByText('Next flag')).toBeNull();
+});

@@ -33,6 +33,8 @@ export type DraftNote = { id: string; text: string };
 export type DraftMeal = Omit<Meal, 'items' | 'notes'> & {
   /** The list gave no time, and the user has not changed Denk's. */
   timeSuggested: boolean;
+  /** The suggestion asks for a look, since the page may give a time that could not be read. */
+  timeFlagged?: boolean;
   rows: DraftRow[];
   notes: DraftNote[];
 };

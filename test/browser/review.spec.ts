@@ -274,3 +274,30 @@ test('what is typed outlives a reload that comes before storage has answered', a
   await expect(field(page, 'Amount')).toHaveValue('3 ince dilim');
   await expect(field(page, /^Exchanges/)).toHaveValue('3');
 });
+
+test('flags are confirmed one after another, or a meal’s at once with Undo', async ({
+  server,
+  open,
+}) => {
+  const account = await newAccount(server);
+  const page = await open({ account, path: 'import/paste' });
+  await paste(
+    page,
+    'Sabah 08:00\n1 yumurta\nBeyaz peynir\nÖğle 12:00\n90 g tavuk\n2 ince dilim ekmek\nYoğurt\nBulgur pilavı\nZeytin',
+  );
+  await button(part(page, 'Yoğurt'), 'Looks right').click();
+  await expect(part(page, 'Yoğurt')).toBeFocused();
+  await button(page, 'Next flag').click();
+  await expect(part(page, 'Bulgur pilavı')).toBeFocused();
+
+  await button(page, 'These 2 rows look right').click();
+  await expect(button(page, 'Looks right')).toHaveCount(1);
+  await button(page, 'Undo').click();
+  await expect(part(page, 'Zeytin')).toContainText('No amount is given here.');
+  await button(page, 'These 2 rows look right').click();
+  const { meals } = await saveList(page, account);
+  expect(
+    meals.flatMap(meal => meal.items.filter(item => item.flagged)),
+  ).toMatchObject([{ name: 'Beyaz peynir' }]);
+  expect(await button(page, 'Undo').count()).toBe(0);
+});

@@ -1,18 +1,21 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { servingsOf } from '../../../core/foods/servings';
 import { formatDecimal } from '../../../core/helpers/decimal.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useLayout } from '../../hooks/useLayout';
 import { missingParts } from '../../store/draft/mixedDish';
 import { followAmount } from '../../store/draft/recount';
 import {
   addPart,
+  canConfirm,
   confirmDish,
   type Dish,
-  isBlank,
   keepAsNote,
+  lacksGroup,
   wordsOf,
 } from '../../store/draft/rows';
 import { itemsOf } from '../../store/draft/toList';
@@ -70,11 +73,12 @@ type Props = { dish: Dish; portionSize: PortionSize };
 export function DishRemarks({ dish, portionSize }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { add, change } = useEditor();
+  const { add, change, confirm } = useEditor();
+  const { textScale } = useLayout();
   const [first] = dish;
   const missing = missingParts(dish, portionSize, language);
   const flag = dish.find(row => row.flagged);
-  const lacksGroup = dish.some(row => !row.group && !isBlank(row));
+  const isUngrouped = lacksGroup(dish);
   // The first keystroke clears the flag, and the user may still be copying from the line.
   const [wasFlagged] = useState(Boolean(flag));
   const showsSource = first.sourceLine !== '' && (wasFlagged || Boolean(flag));
@@ -84,16 +88,17 @@ export function DishRemarks({ dish, portionSize }: Props): ReactNode {
       {dish.map(part => (
         <TableRemark key={part.id} part={part} portionSize={portionSize} />
       ))}
-      {(flag || lacksGroup) && (
+      {(flag || isUngrouped) && (
         <AppText tone="warning">
-          {lacksGroup
+          {isUngrouped
             ? t(flag ? 'review.row.unknown' : 'review.row.chooseGroup')
             : t(`review.flag.${flag?.flagReason ?? 'notRecounted'}`)}
         </AppText>
       )}
-      {(flag || lacksGroup || showsSource) && (
-        <Box horizontal wraps gap="xs" justify="space-between">
+      {(flag || isUngrouped || showsSource) && (
+        <Box horizontal wraps gap="xs" justify="flex-end">
           <AppText
+            style={[styles.source, { flexBasis: 140 * textScale }]}
             variant="caption"
             tone={flag ? 'warning' : 'muted'}
             numberOfLines={6}
@@ -110,12 +115,14 @@ export function DishRemarks({ dish, portionSize }: Props): ReactNode {
               }
             />
           )}
-          {flag && !lacksGroup && (
+          {canConfirm(dish) && (
             <Button
               pill
               kind="warning"
               label={t('review.row.confirm')}
-              onPress={() => change(draft => confirmDish(draft, dish))}
+              onPress={() =>
+                confirm(draft => confirmDish(draft, dish), first.id)
+              }
             />
           )}
           {!first.group && wordsOf(first) !== '' && (
@@ -131,3 +138,6 @@ export function DishRemarks({ dish, portionSize }: Props): ReactNode {
     </>
   );
 }
+
+// A long line wraps beside the button, which so keeps its place from row to row.
+const styles = StyleSheet.create({ source: { flexGrow: 1 } });

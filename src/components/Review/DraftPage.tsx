@@ -22,7 +22,7 @@ import { SaveBar } from './SaveBar';
 import { Signpost } from './Signpost';
 import { EditorContext } from './editor';
 import { type DraftView, useDraftView } from './useDraftView';
-import { shortened, wordSize, wordTotals } from './wording';
+import { shortened, wordFlags, wordSize, wordTotals } from './wording';
 
 function headingOf(
   { base, meals, pages }: Draft,
@@ -62,6 +62,7 @@ const DraftContent = memo(function DraftContent({
   const [resumed] = useState(draft.base !== null && draft.touched);
   const weekly = isWeekly(draft);
   const flags = draft.meals.flatMap(meal => flagsIn(meal));
+  const times = draft.meals.filter(meal => meal.timeFlagged).length;
   const sums = sumsOn(draft, day);
   const allowed = { ...sums, ...numbersByGroup(draft.limits) };
   const totals = wordTotals(group => allowed[group] ?? 0, t, language);
@@ -86,7 +87,7 @@ const DraftContent = memo(function DraftContent({
           {resumed && <Notice tone="accent" text={t('review.resumed')} />}
           {flags.length > 0 && (
             <Signpost
-              text={t('review.flags', { count: flags.length })}
+              text={wordFlags(flags.length - times, times, t)}
               place={{ id: flags[0] }}
             />
           )}

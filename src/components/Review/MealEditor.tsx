@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { Weekday } from '../../../core/helpers/calendar.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { linesOf, type Slice } from '../../store/draft/outline';
+import { canConfirm } from '../../store/draft/rows';
 import { Box } from '../Box';
 
 import { AddRowButtons } from './AddRowButtons';
+import { ConfirmAll } from './ConfirmAll';
 import { MealHead } from './MealHead';
 import { MealLine } from './MealLine';
 import { shortened } from './wording';
@@ -26,8 +28,12 @@ export const MealEditor = memo(function MealEditor({
   portionSize,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { id, name, time, timeSuggested, weekdays } = meal;
+  const { id, name, time, timeSuggested, timeFlagged, weekdays } = meal;
   const lines = linesOf(meal);
+  const shown = lines.slice(from, to);
+  const flagged = shown.flatMap(line =>
+    line.kind === 'dish' && canConfirm(line.dish) ? [line.dish] : [],
+  );
   const hasOptions = lines[0]?.kind === 'optionHead';
   return (
     <Box
@@ -36,9 +42,20 @@ export const MealEditor = memo(function MealEditor({
       aria-label={shortened(name) || t('review.meal.unnamed')}
       gap="xs"
     >
-      <MealHead {...{ id, name, time, timeSuggested, weekdays, day, weekly }} />
+      <MealHead
+        {...{
+          id,
+          name,
+          time,
+          timeSuggested,
+          timeFlagged,
+          weekdays,
+          day,
+          weekly,
+        }}
+      />
       <Box>
-        {lines.slice(from, to).map(line => (
+        {shown.map(line => (
           <MealLine
             key={line.id}
             mealId={id}
@@ -47,6 +64,7 @@ export const MealEditor = memo(function MealEditor({
           />
         ))}
       </Box>
+      {flagged.length > 1 && <ConfirmAll dishes={flagged} />}
       {!hasOptions && (
         <AddRowButtons
           mealId={id}

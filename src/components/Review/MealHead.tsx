@@ -2,12 +2,13 @@ import { memo, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Weekday } from '../../../core/helpers/calendar.helper';
-import { changeMeal } from '../../store/draft/meals';
+import { changeMeal, CHOSEN_TIME, confirmTime } from '../../store/draft/meals';
 import type { DraftMeal } from '../../types/draft.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
-import { IconButton } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Chip } from '../Chip';
+import { Notice } from '../Notice';
 import { onNeed } from '../onNeed';
 
 import { MealFields, type MealFieldsHandle } from './MealFields';
@@ -19,7 +20,7 @@ const MealMenu = onNeed(() => import('./MealMenu'));
 
 type Props = Pick<
   DraftMeal,
-  'id' | 'name' | 'time' | 'timeSuggested' | 'weekdays'
+  'id' | 'name' | 'time' | 'timeSuggested' | 'timeFlagged' | 'weekdays'
 > & {
   day: Weekday;
   weekly: boolean;
@@ -30,12 +31,13 @@ export const MealHead = memo(function MealHead({
   name,
   time,
   timeSuggested,
+  timeFlagged,
   weekdays,
   day,
   weekly,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { change } = useEditor();
+  const { change, confirm } = useEditor();
   const [sheet, setSheet] = useState<'menu' | 'days' | null>(null);
   const fields = useRef<MealFieldsHandle>(null);
   const spot = useSpot(
@@ -55,7 +57,7 @@ export const MealHead = memo(function MealHead({
           change(draft =>
             changeMeal(draft, id, () => ({
               ...typed,
-              timeSuggested: timeSuggested && typed.time === undefined,
+              ...(typed.time !== undefined && CHOSEN_TIME),
             })),
           )
         }
@@ -67,7 +69,21 @@ export const MealHead = memo(function MealHead({
           onPress={() => setSheet('menu')}
         />
       </MealFields>
-      {timeSuggested && (
+      {timeFlagged && (
+        <Notice
+          icon="clock"
+          title={t('review.meal.suggested')}
+          text={t('review.meal.timeUnread')}
+        >
+          <Button
+            pill
+            kind="warning"
+            label={t('review.meal.confirmTime', { time })}
+            onPress={() => confirm(draft => confirmTime(draft, id), id)}
+          />
+        </Notice>
+      )}
+      {timeSuggested && !timeFlagged && (
         <Box align="flex-start">
           <Chip icon="clock" text={t('review.meal.suggested')} />
         </Box>

@@ -20,6 +20,9 @@ export type Editor = {
   add: (change: Change, addedId: string) => void;
   /** Says what was deleted, and offers Undo. */
   remove: (change: Change, name: string) => void;
+  offerUndo: (text: string, undo: Change) => void;
+  /** Settles a flag. The focus stays at its place, and the next flag is the one below. */
+  confirm: (change: Change, id: string | undefined) => void;
   goTo: (place: Place) => void;
   spots: Map<string, Spot>;
 };

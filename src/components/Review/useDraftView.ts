@@ -29,10 +29,13 @@ import type { Draft } from '../../types/draft.type';
 import type { Editor, Spot } from './editor';
 import { wordProblem } from './wording';
 
+/** `inView` is a place that the user is already looking at. */
+type Target = Place & { inView?: boolean };
+
 export type DraftView = Position & {
   draft: Draft;
   /** Where the user was last led. */
-  target?: Place;
+  target?: Target;
   editor: Editor;
   scrollRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;
@@ -47,7 +50,7 @@ export function useDraftView(latest: Draft): DraftView {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [spots] = useState(() => new Map<string, Spot>());
-  const [wanted, setView] = useState<Position & { target?: Place }>({
+  const [wanted, setView] = useState<Position & { target?: Target }>({
     day: latest.base ? weekdayOf(selectToday(store.getState())) : 1,
     page: 0,
   });
@@ -56,8 +59,12 @@ export function useDraftView(latest: Draft): DraftView {
   const draft = useDeferredValue(latest);
   const view = useDeferredValue(wanted);
 
+  // Once the list is saved or discarded, its Undo would do nothing.
+  const withdrawUndo = useRef<() => void>(null);
+  useEffect(() => () => withdrawUndo.current?.(), []);
+
   const editor = useMemo((): Editor => {
-    const goTo = (place: Place): void => {
+    const goTo = (place: Target): void => {
       const changed = selectDraft(store.getState());
       if (!changed) return;
       setView(shown => {
@@ -69,25 +76,29 @@ export function useDraftView(latest: Draft): DraftView {
         return { day, page: place.page ?? page, target: { ...place } };
       });
     };
+    const offerUndo: Editor['offerUndo'] = (text, undo) => {
+      const onPress = (): void => dispatch(changeDraft(undo));
+      withdrawUndo.current = toast({
+        text,
+        action: { label: t('common.undo'), onPress },
+      });
+    };
     return {
       spots,
       goTo,
       change: change => dispatch(changeDraft(change)),
+      confirm: (change, id) => {
+        dispatch(changeDraft(change));
+        goTo({ id, inView: true });
+      },
       add: (change, id) => {
         const problem = dispatch(growDraft(change));
         if (problem) toast({ text: wordProblem(problem, t) });
         else goTo({ id });
       },
-      remove: (change, name) => {
-        const undo = dispatch(shrinkDraft(change));
-        toast({
-          text: t('review.deleted', { name }),
-          action: {
-            label: t('common.undo'),
-            onPress: () => dispatch(changeDraft(undo)),
-          },
-        });
-      },
+      offerUndo,
+      remove: (change, name) =>
+        offerUndo(t('review.deleted', { name }), dispatch(shrinkDraft(change))),
     };
   }, [dispatch, spots, store, t, toast]);
 
@@ -95,6 +106,7 @@ export function useDraftView(latest: Draft): DraftView {
     const spot = spots.get(view.target?.id ?? '');
     const content = contentRef.current;
     if (!spot || !content) return;
+    if (view.target?.inView) return spot.view?.focus();
     spot.focus();
     content.measure((_, top) =>
       spot.view?.measureLayout(content, (__, y) =>

@@ -74,3 +74,12 @@ export function wordSize(meals: number, items: number, t: TFunction): string {
     items: t('review.size.items', { count: items }),
   });
 }
+
+export function wordFlags(rows: number, times: number, t: TFunction): string {
+  return [
+    rows > 0 && t('review.flags', { count: rows }),
+    times > 0 && t('review.timeFlags', { count: times }),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

@@ -19,6 +19,8 @@ export const review = {
   },
   flags_one: '1 row needs a look',
   flags_other: '{{count}} rows need a look',
+  timeFlags_one: '1 meal time needs a look',
+  timeFlags_other: '{{count}} meal times need a look',
   goToIt: 'Show me',
   nextFlag: 'Next flag',
   leftOut:
@@ -38,6 +40,11 @@ export const review = {
     unread: 'First meal',
     time: 'Time: {{name}}',
     suggested: 'Suggested time',
+    timeUnread:
+      'No time could be read for this meal. If your list gives one, enter it.',
+    confirmTime: 'Keep {{time}}',
+    confirmAll: 'These {{rows}} rows look right',
+    confirmed: '{{rows}} rows confirmed.',
     sameOn: 'The same on {{days}}',
     everyDay: 'The same every day',
     add: 'Add a meal',

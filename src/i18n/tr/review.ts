@@ -21,6 +21,8 @@ export const review: typeof english = {
   },
   flags_one: 'Bakmanız gereken 1 satır var',
   flags_other: 'Bakmanız gereken {{count}} satır var',
+  timeFlags_one: 'Bakmanız gereken 1 öğün saati var',
+  timeFlags_other: 'Bakmanız gereken {{count}} öğün saati var',
   goToIt: 'Göster',
   nextFlag: 'Sıradaki',
   leftOut:
@@ -40,6 +42,11 @@ export const review: typeof english = {
     unread: 'İlk öğün',
     time: 'Saat: {{name}}',
     suggested: 'Önerilen saat',
+    timeUnread:
+      'Bu öğünün saati okunamadı. Listenizde yazıyorsa o saati girin.',
+    confirmTime: '{{time}} kalsın',
+    confirmAll: 'Bu {{rows}} satır doğru',
+    confirmed: '{{rows}} satır onaylandı.',
     sameOn: 'Şu günlerde aynı: {{days}}',
     everyDay: 'Her gün aynı',
     add: 'Öğün ekle',

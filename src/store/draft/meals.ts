@@ -169,11 +169,28 @@ export function twinsOf<Named extends Pick<Meal, 'id' | 'name' | 'weekdays'>>(
   ];
 }
 
+export const CHOSEN_TIME = {
+  timeSuggested: false,
+  timeFlagged: false,
+} as const;
+
+/** It holds for the other days too, where they were given the same suggestion. */
+export function confirmTime(draft: Draft, mealId: string): Draft {
+  const time = draft.meals.find(({ id }) => id === mealId)?.time;
+  const twins = twinsOf(draft.meals, mealId);
+  const meals = draft.meals.map(meal =>
+    meal.id === mealId || (twins.includes(meal) && meal.time === time)
+      ? { ...meal, ...CHOSEN_TIME }
+      : meal,
+  );
+  return { ...draft, meals };
+}
+
 export function shareTime(draft: Draft, { id, time }: DraftMeal): Draft {
   const twins = twinsOf(draft.meals, id);
   const meals = draft.meals.map(meal =>
     meal.id === id || twins.includes(meal)
-      ? { ...meal, time, timeSuggested: false }
+      ? { ...meal, time, ...CHOSEN_TIME }
       : meal,
   );
   return { ...draft, meals };

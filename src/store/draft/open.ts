@@ -68,6 +68,7 @@ function fromReading(
       id: nanoid(),
       time: times[order] ?? '',
       timeSuggested: meal.time === null,
+      timeFlagged: meal.time === null && source === 'photo',
       order,
       notify: false,
       offsetMin: 0,

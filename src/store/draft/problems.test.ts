@@ -1,7 +1,9 @@
 import { dishAt, lunch, pasted } from '../../../test/drafts';
+import { readText } from '../../reader/readList';
 import type { Draft, DraftMeal, DraftRow } from '../../types/draft.type';
 
-import { addRow, changeMeal, setDays, shareMenu } from './meals';
+import { addRow, changeMeal, confirmTime, setDays, shareMenu } from './meals';
+import { draftOf } from './open';
 import { locate, pagesOf } from './outline';
 import { firstProblem, nextFlag } from './problems';
 import {
@@ -96,4 +98,17 @@ test('a row of a long day is found on its page', () => {
     day: 3,
     page: pagesOf(draft.meals).length - 1,
   });
+});
+
+test('a suggested time that is kept for one day is kept for the week', () => {
+  const day = 'Sabah\n1 yumurta\nÖğle 12:00\n90 g tavuk';
+  const reading = readText(`Pazartesi\n${day}\nSalı\n${day.replace('1', '2')}`);
+  const draft = draftOf(
+    { kind: 'reading', reading, source: 'photo', pages: 1 },
+    'en',
+  );
+  const { id } = draft.meals[0]!;
+  expect(draft.meals.filter(meal => meal.timeFlagged)).toHaveLength(2);
+  expect(nextFlag(draft, undefined)).toBe(id);
+  expect(nextFlag(confirmTime(draft, id), id)).toBeUndefined();
 });

@@ -91,20 +91,27 @@ export function firstProblem(draft: Draft): Problem | null {
   );
 }
 
-/** The ids of a meal's flagged dishes. A flag asks for a look; it does not block Save. */
-export const flagsIn = weakMapMemoize((meal: DraftMeal): string[] =>
-  dishLinesOf(meal)
+/** The ids of a meal's flagged dishes, after its own if its time is flagged. A flag does not block Save. */
+export const flagsIn = weakMapMemoize((meal: DraftMeal): string[] => [
+  ...(meal.timeFlagged ? [meal.id] : []),
+  ...dishLinesOf(meal)
     .filter(({ dish }) => dish.some(row => row.flagged))
     .map(({ id }) => id),
-);
+]);
 
-/** The first flag below a dish, flagged or not; past the last one, the first again. */
+const placesIn = weakMapMemoize((meal: DraftMeal): string[] => [
+  meal.id,
+  ...dishLinesOf(meal).map(({ id }) => id),
+]);
+
+/** The first flag below a meal's head or a dish, flagged or not; past the last one, the first again. */
 export function nextFlag(
   draft: Draft,
   afterId: string | undefined,
 ): string | undefined {
   const flags = new Set(draft.meals.flatMap(meal => flagsIn(meal)));
-  const ids = draft.meals.flatMap(dishLinesOf).map(({ id }) => id);
+  if (flags.size === 0) return undefined;
+  const ids = draft.meals.flatMap(meal => placesIn(meal));
   const below = ids.slice(ids.findIndex(id => id === afterId) + 1);
   return [...below, ...ids].find(id => flags.has(id));
 }

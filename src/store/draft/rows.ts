@@ -84,8 +84,24 @@ export function removeRows(draft: Draft, dish: Dish): Draft {
   }));
 }
 
+export function lacksGroup(dish: Dish): boolean {
+  return dish.some(row => !row.group && !isBlank(row));
+}
+
+export function canConfirm(dish: Dish): boolean {
+  return dish.some(row => row.flagged) && !lacksGroup(dish);
+}
+
 export function confirmDish(draft: Draft, dish: Dish): Draft {
   return changeRows(draft, dish, () => UNFLAGGED);
+}
+
+/** Takes back a confirmation; `dish` is as it was before it. */
+export function flagAgain(draft: Draft, dish: Dish): Draft {
+  return changeRows(draft, dish, ({ id }) => {
+    const was = dish.find(row => row.id === id);
+    return was?.flagged ? { flagged: true, flagReason: was.flagReason } : {};
+  });
 }
 
 export function setNote(draft: Draft, dish: Dish, note: string): Draft {

@@ -43,7 +43,7 @@ export const itemsOf = weakMapMemoize((row: DraftRow): MealItem[] => {
 });
 
 const mealOf = weakMapMemoize(
-  ({ rows, timeSuggested, ...meal }: DraftMeal): Meal => ({
+  ({ rows, timeSuggested, timeFlagged, ...meal }: DraftMeal): Meal => ({
     ...meal,
     name: meal.name.trim(),
     notes: meal.notes.map(note => note.text.trim()).filter(Boolean),

@@ -6,7 +6,13 @@ import { findMarks } from './marks';
 import { LINE } from './straighten';
 
 /** How far apart neighbouring pixels are in memory, along a rule and across it. */
-type Way = { along: number; across: number; shortest: number };
+type Way = {
+  along: number;
+  across: number;
+  shortest: number;
+  /** How many pixels lie ahead of one, up to the picture's edge. */
+  roomFrom: (at: number) => number;
+};
 type Pixels = Gray['data'];
 
 /** A rule has bare paper at one of these distances, on each side. */
@@ -25,8 +31,8 @@ export function liftRules(darkness: Gray): Box[] {
   const { width, height } = darkness;
   const soft = smoothed(darkness).data;
   const found = [
-    { along: 1, across: width, shortest: SHORTEST_LEVEL },
-    { along: width, across: 1, shortest: SHORTEST_UPRIGHT },
+    { along: 1, across: width, shortest: SHORTEST_LEVEL, roomFrom: (at: number) => width - (at % width) },
+    { along: width, across: 1, shortest: SHORTEST_UPRIGHT, roomFrom: (at: number) => height - at / width },
   ].map(way => ({ way, path: findPaths(soft, way) }));
 
   const maps = found.map(({ way, path }) => {
@@ -71,7 +77,8 @@ function follow(
 ): { path: number[]; thin: number } {
   const path: number[] = [];
   let [length, thin, strength] = [0, 0, 0];
-  for (let at = start; path.length - length < LINE / 2; at += way.along) {
+  const room = way.roomFrom(start);
+  for (let at = start; path.length < Math.min(room, length + LINE / 2); at += way.along) {
     if (path.length % STRAIGHT_FOR === STRAIGHT_FOR - 1)
       at = steered(data, at, way);
     const value = data[at] ?? 0;

@@ -166,7 +166,9 @@ export function splitLead(
   if (is(first, 'ordinal'))
     return {
       lead: /^[a-h]$/.test(first.text) ? 'lettered' : 'numbered',
-      terms: rest,
+      // The "kap" of "2. kap:" is no measure.
+      terms:
+        is(rest[0], 'unit') && is(rest[1], 'colon') ? rest.slice(2) : rest,
     };
 
   const label = upTo(terms, term => is(term, 'colon'));

@@ -1,3 +1,5 @@
+import { TIME_NAMES } from './calendar';
+import { CHAPTER_NAMES } from './cues';
 import { DESCRIPTION_NAMES } from './descriptions';
 
 /** Words that are no food, unit, meal or day, by the part they play in a line. */
@@ -18,20 +20,9 @@ export const MARKER_NAMES = {
     alternatively`,
   pickOne: `birini, biri, birisi, birisini, bir tanesi, bir tanesini, seçenekler, seçenekleri,
     alternatifler, alternatifleri, one of, choose one, pick one, options`,
-  dayWord: 'gün, günü, günle, günkü, gündeki, günler, günleri, day, days',
-  weekWord: 'hafta, week',
-  clock: `saat, saati, sularında, civarı, civarında, de, da, te, ta, arası, arasında, at, around,
-    half past, en geç, en erken, no later than, not later than, no earlier than, at the latest,
-    o clock, oclock, time, ish`,
-  am: 'am, a m',
-  pm: 'pm, p m',
-  relative:
-    'önce, öncesi, öncesinde, sonra, sonrası, sonrasında, before, after',
+  ...TIME_NAMES,
   same: `aynı, aynısı, aynısını, aynıdır, aynen, gibi, gibidir, tekrarı, tekrar, benzeri, benzer, bkz, same,
     same as, as for, repeat, like, eşit miktarda, eşdeğer miktarda, eşit ölçüde`,
-  total: `toplam, toplamı, top değişim, özet, limit, limitler, limitleriniz, limitiniz, sınırınız, sınırlarınız,
-    gün sonu, total, totals, summary, allowance`,
-  daily: `günlük, bir günde, gün toplamı, genel toplam, daily, per day, a day, each day`,
   habit: `günde, cebinizde, çantanızda, yanınızda, gün boyu, gün boyunca, gün içinde, gün içerisinde, her öğün,
     her öğünde, öğünlerde, yemeklerde, yemeklere, yemeklerinize, yemeklerinizi, yemeklerinizde, yemekler,
     yemekleri, ayda, tabağın yarısı, tabağınızın yarısı, tabağınızın, half your plate, half the plate, tencere,
@@ -68,20 +59,9 @@ export const MARKER_NAMES = {
     note, nb, ps, tip, goal`,
   example: `örnek, örneğin, örn, mesela, fikir, idea, example, for example, eg, e g, sample, suggestion,
     for instance, i e`,
-  section: `notlar, fikirleri, örnekleri, tarifleri, içindekiler, değeri, değerleri, tablosu, grupları, ideas,
-    öneriler, önerileri, önerilerim, tavsiyeler, uyarılar, kurallar, kuralları, ilkeler,
-    ilkeleri, açıklamalar, hatırlatmalar, yasaklar, yasaklananlar, yasak yiyecekler, yasak besinler,
-    yiyecekler, besinler, gıdalar, edilecekler, yapılacaklar, sorular, edilmesi, gerekenler, hususlar, noktalar, bilgiler,
-    değişim listesi, değişim listeleri, değişim tablosu, değişim tabloları, besin değişimleri, ölçüler,
-    ölçüleri, ölçüm, ölçümleri, takibi, çizelgesi, randevular, ilaçlar, ilaçlarınız, takviyeler, düşerse,
-    hipoglisemi, yapılışı, hazırlanışı, tarifler, sonuçları, notes, tips, guidelines, advice,
-    recommendations, foods, exchange list, directions, method, instructions, medications, rehberi,
-    fiziksel aktivite`,
+  ...CHAPTER_NAMES,
   column:
     'besin, besin adı, yiyecek, gıda, miktar, miktarı, gramaj, enerji, içerik, food, amount, quantity, item',
-  recipe: 'malzemeler, malzemeleri, ingredients',
-  recall: `tüketim kaydı, yedikleriniz, yedikleri, beslenme öyküsü, mevcut beslenme, eski liste, eski listeniz,
-    önceki liste, önceki listeniz, yanlış örnek, food recall, diet recall, food diary, usual intake`,
   price: 'tl, lira, kuruş, usd, eur',
   ...DESCRIPTION_NAMES,
   verb: `olsun, olabilir, olacak, olmalı, olur, yiyin, yiyiniz, yeyin, ye, alın, açın, yapın, edin, koyun,

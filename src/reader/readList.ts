@@ -25,7 +25,12 @@ import { finishMeals } from './meals/finish';
 import { inOrderOfDay } from './meals/order';
 import { privacyOf } from './meals/personal';
 import { planOf } from './meals/plan';
-import { mergeRepeats, withoutEmpty, withoutOverlap } from './meals/repeats';
+import {
+  mergeRepeats,
+  withoutEmpty,
+  withoutOverlap,
+  withoutStamps,
+} from './meals/repeats';
 import { outlineOf } from './outline/outline';
 
 export { readRow } from './rows/readRow';
@@ -43,7 +48,9 @@ export function readLines(
       .flatMap(splitAtMeals),
   );
   const privacy = privacyOf(outline.header);
-  const planned = withoutEmpty(planOf(outline, portionSize, privacy));
+  const planned = withoutEmpty(
+    withoutStamps(planOf(outline, portionSize, privacy)),
+  );
   const meals = finishMeals(
     inOrderOfDay(withoutOverlap(mergeRepeats(planned))),
     privacy,

@@ -14,6 +14,9 @@ import { echoedTotals } from './echoedTotals';
 /** So many exchanges of one food are bought or cooked, and not eaten at a sitting. */
 const BULK = 10;
 
+/** So few rows, all guessed, are not yet a plan. */
+const FEW = 4;
+
 /** How far counts that nothing calls daily may be from the meals' sums, as a share of the counts. */
 const TOLERANCE = 1 / 3;
 
@@ -46,7 +49,10 @@ export function dailyTotals(
     const allowed =
       (called === 'daily' ? 1 : TOLERANCE) *
       sumOf(counts, total => total.count);
-    return called !== 'past' && off <= allowed ? counts : [];
+    // A column of one exchange's weights is far below the meals in some groups, and far above in others.
+    const isWild =
+      counts.filter(({ count }, at) => -(gaps[at] ?? 0) >= count).length > 1;
+    return called !== 'past' && !isWild && off <= allowed ? counts : [];
   });
   const sources = new Set(
     meals.flatMap(meal => meal.items).map(item => item.sourceLine),
@@ -89,7 +95,11 @@ export function isPlan(meals: ParsedMeal[]): boolean {
   return (
     (measured.length > (meals.length === 1 ? 2 : 1) ||
       (measured.some(item => !item.flagged) && meals.length === 1)) &&
-    measured.some(item => item.flagReason !== 'guessedUnit') &&
+    measured.some(
+      ({ flagReason }) =>
+        flagReason !== 'guessedUnit' &&
+        (flagReason !== 'guessedFood' || measured.length > FEW),
+    ) &&
     measured.length * 4 >= items.length &&
     measured.length * 2 >= items.filter(item => !item.group).length &&
     measured.length > 2 * items.filter(item => item.count >= BULK).length
@@ -137,6 +147,7 @@ export function isMention({ sections, header }: Outline): boolean {
       ({ heading }) => heading.form === 'prose' || heading.form === 'guess',
     ) ||
     foodsOn(header) > foodsOn(below) ||
+    (sections.length > FEW && foodsOn(below) < FEW) ||
     below.some(({ text }) => hints(text, 'recipe'))
   );
 }

@@ -3,7 +3,7 @@ import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
 import type { Row, Serving, Slot } from '../rows/row';
 
 import type { Timed } from './order';
-import type { Privacy } from './personal';
+import { type Privacy, withoutAddressed } from './personal';
 import type { Planned } from './plan';
 
 const PIECE = new RegExp(
@@ -46,7 +46,7 @@ function itemOf(
     group,
     count,
     countSource,
-    name: clip(row.name),
+    name: clip(withoutAddressed(row.name)),
     foodId,
     amountText: clip(row.amountText),
     note,
@@ -63,14 +63,15 @@ function itemOf(
 function contentOf(
   { menu, notes }: Planned,
   newId: () => string,
-  { hidesText }: Privacy,
+  { cleared }: Privacy,
 ): Pick<ParsedMeal, 'items' | 'notes'> {
   const items: ParsedItem[] = [];
   const remarks = new Set(notes);
   const addServing = (serving: Serving, links: Links): void => {
     for (const row of serving) {
-      const [note = '', ...overflow] =
-        row.note && !hidesText(row.note) ? inPieces(row.note) : [];
+      const [note = '', ...overflow] = row.note
+        ? inPieces(cleared(row.note))
+        : [];
       for (const piece of overflow) remarks.add(piece);
       items.push(itemOf(row, note, links));
     }

@@ -167,8 +167,7 @@ export function splitLead(
     return {
       lead: /^[a-h]$/.test(first.text) ? 'lettered' : 'numbered',
       // The "kap" of "2. kap:" is no measure.
-      terms:
-        is(rest[0], 'unit') && is(rest[1], 'colon') ? rest.slice(2) : rest,
+      terms: is(rest[0], 'unit') && is(rest[1], 'colon') ? rest.slice(2) : rest,
     };
 
   const label = upTo(terms, term => is(term, 'colon'));

@@ -182,6 +182,8 @@ it('gives the snacks listed after dinner to each snack that has none', () => {
 it.each([
   'ZEYNEP KARAKURT',
   'Nazlıhan Karakurt',
+  'NAZLIHAN KARAKURT',
+  'Karakurt, Nazlıhan',
   'Tip 2 şeker hastalığı, KBY evre 3',
   'HbA1c 8,2',
   'Örnek Cad. No: 12',
@@ -190,6 +192,18 @@ it.each([
     notes: [],
     items: [{ name: 'yumurta', note: '' }],
   });
+});
+
+it.each([
+  ['Nazlıhan Hanım, ekmeği kızartmayın', '…, ekmeği kızartmayın'],
+  ['Bu liste Nazlıhan Karakurt için yazıldı', 'Bu liste … için yazıldı'],
+  ['Reflü için yavaş yiyin', '… için yavaş yiyin'],
+  [
+    'Diyetisyen ile görüşmeden değiştirmeyin',
+    'Diyetisyen ile görüşmeden değiştirmeyin',
+  ],
+])('keeps the advice in %j, and no name or diagnosis', (line, note) => {
+  expect(mealOf(`1 yumurta\n${line}`).notes).toEqual([note]);
 });
 
 it.each([

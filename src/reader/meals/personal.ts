@@ -8,13 +8,15 @@ import {
   PERSONAL_LABELS,
   PERSONAL_WORDS,
   PRODUCT_WORDS,
+  ROLES,
 } from '../vocabulary/personal';
 import { has, is } from '../words/terms';
 
 /** Tells what identifies someone from what a list says about food. */
 export type Privacy = {
   hidesLine: (line: Line) => boolean;
-  hidesText: (text: string) => boolean;
+  /** Advice with its names and diagnoses left out; nothing, of any other personal text. */
+  cleared: (text: string) => string;
 };
 
 function anyOf(list: string): string {
@@ -39,6 +41,12 @@ const PRODUCT = new RegExp(
   `\\bdiy?abet\\w*(?: diy?et)? (?=${namesIn(fold(PRODUCT_WORDS)).join('|')})`,
   'g',
 );
+
+const ROLE = new RegExp(anyOf(ROLES), 'g');
+const ADDRESSED =
+  /\p{Lu}\p{L}{1,20} (?:Hanım|Bey|Teyze|Amca)(?:['’]\p{L}+)?(?!\p{L})|(?:Sayın|Sevgili|Dear|(?:Sn|Dyt|Dr|Mrs?|Ms)\.)(?: \p{Lu}\p{L}+){1,3}/gu;
+const CAPITALISED = /\p{Lu}\p{Ll}{1,20}(?: \p{Lu}\p{L}+){1,2}/gu;
+const GAP = '…';
 
 const HEADER_LINES = 40;
 const LONGEST_NAME_LINE = 6;
@@ -70,12 +78,26 @@ function namesOn({ terms, text }: Line): string[] {
     .filter(word => word.length > 2);
 }
 
+function areUnknown(words: string): boolean {
+  return wordsIn(lineSaying(words).terms).every(
+    term => is(term, 'unknown') || term.doubtful,
+  );
+}
+
 /** Two or three unknown words, each with a capital. */
 function looksLikeName(text: string): boolean {
   return (
-    /^\p{Lu}\p{Ll}+(?: \p{Lu}\p{L}+){1,2}$/u.test(text) &&
-    lineSaying(text).terms.every(term => is(term, 'unknown') || term.doubtful)
+    /^\p{Lu}\p{L}{2,}(?:,? \p{Lu}\p{L}+){1,2}$/u.test(text) && areUnknown(text)
   );
+}
+
+/** "Nazlıhan Hanım", "Dyt. Berfin Aksungur". */
+export function withoutAddressed(text: string): string {
+  return text.replace(ADDRESSED, GAP);
+}
+
+function isSentence(text: string): boolean {
+  return has(lineSaying(text).terms, 'verb', 'not');
 }
 
 /** It knows the usual labels, and it knows the lines above the first meal when they come again, as on a second page. */
@@ -101,6 +123,30 @@ export function privacyOf(header: Line[]): Privacy {
       (shared > 0 && words.length <= 2)
     );
   };
+  const isPrivateWord = (word: string): boolean =>
+    isPersonal(fold(word).replace(ROLE, '')) ||
+    (names.has(fold(word)) && /^\p{Lu}/u.test(word));
+  const cleared = (written: string): string => {
+    const text = withoutAddressed(written).replace(CAPITALISED, words =>
+      areUnknown(words) ? GAP : words,
+    );
+    if (!hidesText(written)) return /[\p{L}\d]/u.test(text) ? text : '';
+    const folded = fold(written);
+    if (
+      FIELD.test(folded) ||
+      lines.has(wordsOf(written).join(' ')) ||
+      !isSentence(text)
+    )
+      return '';
+    const advice = text.replace(/\p{L}[\p{L}\d]*/gu, word =>
+      isPrivateWord(word) ? GAP : word,
+    );
+    const isLeft =
+      wordsOf(advice).length > 1 &&
+      /\p{Ll} \p{Ll}/u.test(advice) &&
+      !isPersonal(fold(advice).replace(ROLE, ''));
+    return isLeft ? advice : '';
+  };
   const hidesLine = ({ terms, text }: Line): boolean => {
     // A dish may bear a name: "Ali Nazik".
     if (
@@ -112,7 +158,9 @@ export function privacyOf(header: Line[]): Privacy {
     if (is(terms[0], 'number') && !has(terms, 'colon') && listsFood(terms))
       return false;
     const written = noteOf(terms, text).join();
-    return listsFood(terms) ? FIELD.test(fold(written)) : hidesText(written);
+    return listsFood(terms)
+      ? FIELD.test(fold(written))
+      : !!written && !cleared(written);
   };
-  return { hidesLine, hidesText };
+  return { hidesLine, cleared };
 }

@@ -135,9 +135,9 @@ export function planOf(
   );
   return read.flatMap(section => {
     const { sittings, isOption } = section.heading;
-    const notes = [...section.heading.notes, ...section.body.notes].filter(
-      note => !privacy.hidesText(note),
-    );
+    const notes = [...section.heading.notes, ...section.body.notes]
+      .map(privacy.cleared)
+      .filter(Boolean);
     return byWeekdays(section, resolve(section)).flatMap(
       ({ weekdays, entries }) => {
         const menu = withRepeatsFlagged(
@@ -145,8 +145,7 @@ export function planOf(
         );
         return sittings.map(sitting => ({
           ...sitting,
-          name:
-            !sitting.key && privacy.hidesText(sitting.name) ? '' : sitting.name,
+          name: sitting.key ? sitting.name : privacy.cleared(sitting.name),
           weekdays,
           menu,
           notes,

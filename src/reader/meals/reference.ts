@@ -63,7 +63,8 @@ export function readReference(
   const namesMeal =
     meals.some(({ meal }) => meal !== 'any') &&
     opening.length === terms.length &&
-    !has(terms, 'number', 'relative');
+    only(terms, 'unknown').length < 3 &&
+    !has(terms, 'number', 'relative', 'question');
   const refers = saysSame
     ? has(opening, 'meal', 'day', 'dayWord') || (isAlone && !has(terms, 'food'))
     : isAlone && namesMeal;

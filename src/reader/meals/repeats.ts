@@ -7,6 +7,8 @@ import { hints } from '../vocabulary/cues';
 import type { Menu } from './menus';
 import type { Planned } from './plan';
 
+const FEWEST_NAMED = 3;
+
 function slotsOn({ before, options, after }: Menu): Slot[] {
   return [...before, ...options.flat(), ...after];
 }
@@ -29,6 +31,23 @@ function timetableOf(meals: Planned[]): Map<string, Planned['clock'][]> {
     if (clock && slotsOn(menu).length + notes.length === 0)
       times.set(kind, [...(times.get(kind) ?? []), clock]);
   return times.size > 1 ? times : new Map();
+}
+
+/** Among named meals, a bare time with no measured food under it is a message's stamp. */
+export function withoutStamps(meals: Planned[]): Planned[] {
+  const isNamed = ({ key }: Planned): boolean => key !== '';
+  if (meals.filter(isNamed).length < FEWEST_NAMED) return meals;
+  return meals.filter(
+    meal =>
+      isNamed(meal) ||
+      slotsOn(meal.menu).length === 0 ||
+      rowsIn(slotsOn(meal.menu)).some(
+        row =>
+          row.amountText ||
+          row.countSource === 'stated' ||
+          meal.notes.length === 0,
+      ),
+  );
 }
 
 /** A heading with nothing to count is no meal. Its words go to the meal before it, or else the one after. */

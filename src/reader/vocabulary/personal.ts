@@ -3,12 +3,16 @@ export const PERSONAL_WORDS = `ad soyad, adı soyadı, soyad, soyadı, isim, has
   hanım, bey, tc, t c, tckn, kimlik, protokol, dosya no, tanı, tanısı, teşhis, doğum tarihi, bki, vki, tel, telefon, gsm, faks,
   adres, e posta, eposta, dyt, diyetisyen, diyetisyeni, dr, uzm, prof, doktor, hekim, imza, hastanesi, polikliniği,
   kliniği, merkezi, diyabet, diabetes, dm, hipertansiyon, obezite, hipotiroidi, patient, pt, mrn, dob, diagnosis, dx,
-  phone, email, address, mr, mrs, ms, rd, rdn, dietitian, hospital, clinic, hazırlayan, onaylayan, sevgiler,
+  phone, email, address, mr, mrs, ms, rd, rdn, dietitian, hospital, clinic, hazırlayan, hazırlanmıştır, onaylayan, sevgiler,
   saygılar, saygılarımla, regards, sincerely, teyze, amca, cad, caddesi, mah, mahallesi, sokak, diyabetik diyet, diyabetli,
   diyabeti, diyabetiniz, prediyabet, gestasyonel, hastalığı, hastalığınız, hastası, insülin direnci, hba1c, a1c, pcos, pkos,
   polikistik, haşimato, hashimoto, çölyak, kby, kbh, yetmezliği, yetmezlik, diyaliz, kanser, kemoterapi, hiperlipidemi,
   yağlanması, gut, reflü, gastrit, anemi, gebelik, t1dm, t2dm, gdm, ckd, diabetic diet, prediabetes, hypertension, obesity, celiac,
   coeliac, disease, cancer`;
+
+/** Those of them that name nobody in a sentence of advice. */
+export const ROLES =
+  'hasta, hastanın, danışan, danışanın, diyetisyen, diyetisyeni, doktor, hekim, patient, dietitian';
 
 /** After "diyabet" or "diyabetik diyet", these make it a kind of product, and no diagnosis. */
 export const PRODUCT_WORDS =

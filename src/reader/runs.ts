@@ -20,3 +20,22 @@ export function cutBefore<T>(list: T[], test: Test<T>): T[][] {
   });
   return runs;
 }
+
+/** The entries that share a key, in the order in which each key first comes. */
+export function groupBy<T>(list: T[], keyOf: (entry: T) => unknown): T[][] {
+  const groups = new Map<unknown, T[]>();
+  for (const entry of list) {
+    const key = keyOf(entry);
+    const group = groups.get(key) ?? [];
+    group.push(entry);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
+/** How often each entry comes. */
+export function tally<T>(list: T[]): Map<T, number> {
+  const counts = new Map<T, number>();
+  for (const entry of list) counts.set(entry, (counts.get(entry) ?? 0) + 1);
+  return counts;
+}

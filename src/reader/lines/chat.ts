@@ -1,81 +1,96 @@
-import type { SourceLine } from '../../types/parsedList.type';
+import { tally } from '../runs';
 import { hints } from '../vocabulary/cues';
 import { has, is, only } from '../words/terms';
 
 import { type Line, lineSaying } from './line';
-
-/** What a messaging app puts before a message. */
-type Stamp = { speaker: string; length: number };
-
-const STAMP = /[\d./, :]{4,24}(?: ?(?:[AP]M|Ö[ÖS]))?(?:, [\d./]{6,10})?/.source;
-const DATED = /\d\d?[./]\d\d?[./]\d{2,4},? \d\d?:\d\d(?: ?(?:[AP]M|Ö[ÖS]))?/
-  .source;
-
-/** "[14.04.2025 09:12] Name:" and "14.04.2025 09:12 - Name:", as messaging apps copy them. */
-const CHAT_PREFIX = new RegExp(
-  `^\\W{0,3}?(?:\\[${STAMP}\\]|${DATED} -) ([^:]{1,40}):`,
-  'i',
-);
-
-/** "Name, [14.04.2025 09:12]", on a line of its own. */
-const CHAT_TITLE = new RegExp(`^([^[]{1,40}), \\[${STAMP}\\]`, 'i');
+import { isName, type Stamp, timedStampsOf } from './stamps';
 
 /** A chat copied without its times. Once, such a label is only a field of the header. */
 const LABEL = /^ ?(\p{L}[\p{L}. ]{1,30}):/u;
+const LONE_NAME = /^~? ?(?:\p{Lu}\p{Ll}{0,15}\.? ?){1,4}$/u;
+const FULL_NAME = /^\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}*\.?$/u;
 const USUAL_SPEAKER =
-  /^(d[iİı]yet[iİı]syen.*|dyt.*|hocam?|ben|d[iİ]et[iİ]t[iİ]an|me)$/i;
+  /^(d[iİı]yet[iİı]syen.*|(uzm\.? ?)?dyt.*|hocam?|ben|s[iİ]z|hasta|dan[ıi][şs]an|d[iİ]et[iİ]t[iİ]an|me|you|client|patient)$/i;
 
 const FEWEST_MESSAGES = 3;
+/** More lines than this under a name are no reply. */
+const LONGEST_REPLY = 3;
 
 const STRUCK_OUT = /^\s{0,12}(~~?)\d[^~]{0,80}[^~\s]\1$/;
 
-function stampIn(match: RegExpExecArray | null): Stamp | null {
-  const speaker = match?.[1]?.trim();
-  return match &&
-    speaker &&
-    !only(lineSaying(speaker).terms, 'meal').some(meal => !meal.doubtful)
-    ? { speaker, length: match[0].length }
-    : null;
-}
-
-function labelsOf(lines: SourceLine[]): (Stamp | null)[] {
-  const labels = lines.map(({ text }) => stampIn(LABEL.exec(text)));
-  const usual = labels.map(label =>
-    label && USUAL_SPEAKER.test(label.speaker) ? label : null,
-  );
-  if (usual.filter(Boolean).length >= FEWEST_MESSAGES) return usual;
+function labelsOf(texts: string[]): (Stamp | null)[] {
+  const labels = texts.map((text): Stamp | null => {
+    const [label, name] = LABEL.exec(text) ?? [];
+    return label && name && (USUAL_SPEAKER.test(name) || isName(name))
+      ? { speaker: name.trim(), from: label.length }
+      : null;
+  });
+  const isUsual = (label: Stamp | null): boolean =>
+    USUAL_SPEAKER.test(label?.speaker ?? '');
+  if (labels.filter(isUsual).length >= FEWEST_MESSAGES)
+    return labels.map(label =>
+      isUsual(label) || FULL_NAME.test(label?.speaker ?? '') ? label : null,
+    );
 
   // Any name is a speaker's once it has stood before several meals.
-  const beforeMeals = lines.flatMap(({ text }, at) => {
+  const names = texts.flatMap((text, at) => {
     const label = labels[at];
-    const opening = label && text.slice(label.length, label.length + 20);
+    const opening = label && text.slice(label.from, label.from + 20);
     return opening && is(lineSaying(opening).terms[0], 'meal')
       ? label.speaker
       : [];
   });
-  const isName = (speaker: string): boolean =>
-    !has(
-      lineSaying(speaker).terms.filter(term => !term.doubtful),
-      'day',
-      'dayWord',
-      'food',
-      'option',
-      'clock',
-      'with',
-      'not',
-      'remark',
-    );
-  const names = beforeMeals.filter(isName);
-  return new Set(names).size < names.length
-    ? labels.map(label => (label && isName(label.speaker) ? label : null))
-    : [];
+  return new Set(names).size < names.length ? labels : [];
 }
 
-export function stampsOf(lines: SourceLine[]): (Stamp | null)[] {
-  const stamps = lines.map(({ text }) =>
-    stampIn(CHAT_PREFIX.exec(text) ?? CHAT_TITLE.exec(text)),
+/**
+ * Names on lines of their own, beside a time or over several messages. Titles can look the same,
+ * so none counts unless the messages of all but one are short enough for replies.
+ */
+function loneNamesOf(
+  texts: string[],
+  timed: (Stamp | null)[],
+): (Stamp | null)[] {
+  const names = texts.map(text =>
+    text.length < 40 && LONE_NAME.test(text) ? text : '',
   );
-  return stamps.some(Boolean) ? stamps : labelsOf(lines);
+  const uses = tally(names.filter(Boolean));
+  const isTime = (at: number): boolean => !!timed[at] && !timed[at].speaker;
+  const isChat =
+    timed.filter(Boolean).length > 1 ||
+    [...uses].some(
+      ([name, count]) => count >= FEWEST_MESSAGES && USUAL_SPEAKER.test(name),
+    );
+  if (!isChat) return [];
+  const stamps = texts.map((text, at) => {
+    const isLone = names[at]
+      ? isTime(at - 1) || isTime(at + 1) || (uses.get(text) ?? 0) > 1
+      : false;
+    return isLone && isName(text) ? { speaker: text, from: text.length } : null;
+  });
+  const starts = stamps.flatMap((stamp, at) => (stamp ? at : []));
+  const atLength = starts
+    .filter(
+      (start, at) =>
+        texts
+          .slice(start + 1, starts[at + 1])
+          .filter(
+            (text, down) => /\d/.test(text) && !timed[start + 1 + down]?.from,
+          ).length >= LONGEST_REPLY,
+    )
+    .map(start => texts[start]);
+  return new Set(atLength).size > 1 ? [] : stamps;
+}
+
+/** What a messaging app added to each line, if the text is a chat. */
+export function stampsOf(texts: string[]): (Stamp | null)[] {
+  const timed = timedStampsOf(texts);
+  if (timed.filter(stamp => stamp?.speaker).length > 1) return timed;
+  const [labels, names] = [labelsOf(texts), loneNamesOf(texts, timed)];
+  return timed.map((stamp, at) => {
+    const named = labels[at] ?? names[at];
+    return named && !stamp?.speaker ? { ...stamp, ...named } : stamp;
+  });
 }
 
 /** In a chat, whoever names the most foods sent the list. What anyone has already eaten is no plan. */
@@ -86,7 +101,7 @@ export function withRepliesAsRemarks(
   const foods = new Map<string, number>();
   let speaker = '';
   const said = lines.map((line, at) => {
-    speaker = stamps[at]?.speaker ?? speaker;
+    speaker = stamps[at]?.speaker || speaker;
     const isEaten =
       has(line.terms, 'food') &&
       has(line.terms, 'verb', 'unknown') &&

@@ -2,8 +2,7 @@ import { isMainMeal } from '../vocabulary/calendar';
 import { is, isMark, type Term } from '../words/terms';
 
 import { type Line, wordsIn } from './line';
-
-const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii'];
+import { ROMAN } from './numbering';
 
 /** The number that a letter or Roman numeral gives what follows it: "II. gün", "C- Öğle", "B: 1 süt". */
 function numberAt(terms: Term[], at: number): number {

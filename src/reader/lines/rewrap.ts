@@ -1,144 +1,192 @@
 import { holdsAmount } from '../counts/amounts';
-import { onFrom, upTo } from '../runs';
-import { readTerms } from '../words/readTerms';
-import { has, is, isMark, only, type Term } from '../words/terms';
+import { upTo } from '../runs';
+import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
-import { cutOut, joinUp, type Line, lineOf } from './line';
+import { breaksPhrase, HYPHEN } from './breaks';
+import { isTime } from './cells';
+import { cutOut, joinUp, type Line, lineOf, wordsIn } from './line';
 
 const LONGEST_JOIN = 400;
-const SHORTEST_WRAPPED_PROSE = 50;
+const NARROWEST_PAGE = 18;
+/** Letters differ in width, so a full line may have fewer than the longest. */
+const FULL = 0.85;
 
-const HYPHEN = /\p{L}-$/u;
+const BULLETED = /^\s{0,12}(?:[^\p{L}\d\s([|/½¼¾"“]|\d\d?[.)] |o )/u;
 
-function isSeparator(term: Term | undefined): boolean {
-  return isMark(term) || is(term, 'or', 'and', 'with');
+/** A wrapped cell goes on under empty ones. */
+function withoutIndent(line: Line): Line {
+  const [first] = line.terms;
+  return is(first, 'cell')
+    ? lineOf(cutOut(line, line.text.search(/[^\s|]|$/)), {
+        source: line.source,
+        isRemark: line.isRemark,
+        followsGap: line.followsGap,
+      })
+    : line;
 }
 
-/** "… 2 ince" and "… veya" cannot end a line. */
-function dangles(terms: Term[], next: Term[]): boolean {
-  if (terms.length === 1 || is(terms[terms.length - 1], 'question'))
-    return false;
-  if (is(terms[terms.length - 1], 'or', 'and', 'plus')) return true;
-  const tail = upTo(
-    [...terms].reverse(),
-    term => isSeparator(term) || is(term, 'meal'),
-  ).reverse();
-  const before = terms[terms.length - tail.length - 1];
-  if (
-    !holdsAmount(tail) ||
-    has(tail, 'food', 'option', 'dayWord', 'verb') ||
-    is(next[0], 'number')
-  )
-    return false;
-  if (
-    is(before, 'dash', 'slash') ||
-    (is(before, 'meal') && !has(tail, 'unit', 'size'))
-  )
-    return false;
-
-  // After "Ekmek: 2 dilim", or before "Peynir 30 g", the next line starts afresh.
-  const foodLeads = is(
-    terms.find(term => is(term, 'food') || holdsAmount([term])),
-    'food',
-  );
-  if (
-    foodLeads &&
-    (only(terms, 'food').length < 2 ||
-      has(terms, 'colon', 'cell') ||
-      (is(next[0], 'food') &&
-        holdsAmount(next) &&
-        !has(
-          onFrom(next, term => is(term, 'number')),
-          'food',
-        ) &&
-        is(
-          next.filter(term => !is(term, 'number', 'otherUnit')).pop(),
-          'unit',
-          'size',
-        )))
-  )
-    return false;
+function mayGoOn(line: Line, next: Line): boolean {
   return (
-    has(next, 'comma') ||
-    !holdsAmount(
-      upTo(next, term => is(term, 'plus', 'or', 'and', 'open', 'meal')),
+    line.text.length + next.text.length <= LONGEST_JOIN &&
+    line.isRemark === next.isRemark &&
+    !is(next.terms[0], 'meal', 'day', 'daily', 'option', 'ordinal') &&
+    !has(next.terms, 'cell') &&
+    !upTo(next.terms, term => is(term, 'food', 'close')).some(({ text }) =>
+      /^\d\d?[:.]\d\d$/.test(text),
     )
   );
 }
 
-/** "… sebze" and "yemeği" are one name. */
-function splitsName(line: Line, next: Line): boolean {
-  const [last, first] = [line.terms[line.terms.length - 1], next.terms[0]];
-  if (!last || !first || isMark(last) || is(first, 'number', 'or'))
-    return false;
-  const before = line.text.slice(last.start, last.end);
-  const [term] = readTerms({
-    text: `${before} ${next.text.slice(first.start, first.end)}`,
-    doubts: [],
-  });
+function isOnlyAmount(terms: Term[]): boolean {
   return (
-    is(term, 'food', 'unit', 'meal') &&
-    term.end > before.length &&
-    (first.kind !== 'food' || first.ending === 'owned' || first.text === 'suyu')
+    holdsAmount(terms) &&
+    is(terms[0], 'number', 'unit', 'size', 'times') &&
+    wordsIn(terms).every(term =>
+      is(term, 'number', 'unit', 'size', 'measured', 'otherUnit', 'times'),
+    )
   );
 }
 
-function wraps(line: Line, next: Line): boolean {
-  const { terms } = line;
+/** "Peynir", then "30 g" or "(1 et)". Under several foods, a bracket of several groups is their sum. */
+function measuresAbove(
+  { terms }: Line,
+  { terms: next }: Line,
+  above: Term[],
+): boolean {
+  if (isOnlyAmount(next))
+    return (
+      (has(next, 'unit', 'size') || !has(terms, 'number')) &&
+      is(only(terms, 'food', 'number')[0], 'food')
+    );
+  const isBracket =
+    is(next[0], 'open') &&
+    next.findIndex(term => is(term, 'close')) === next.length - 1;
+  const isLoneFood =
+    !has(above, 'food') || is(above[above.length - 1], 'close');
+  return (
+    isBracket &&
+    holdsAmount(next) &&
+    has(terms, 'food') &&
+    (next.filter(groupNamedBy).length < 2 || isLoneFood)
+  );
+}
+
+/** On a page that breaks its lines, whether a full line goes on in the next. */
+function runsOn(line: Line, next: Line): boolean {
+  const last = line.terms[line.terms.length - 1];
+  const isBulleted = BULLETED.test(line.source);
+  if (next.followsGap || is(last, 'stop', 'colon', 'question')) return false;
+  if (/^\s*\+ /.test(next.source))
+    return has(line.terms, 'plus') && !isBulleted;
   if (
-    line.text.length + next.text.length > LONGEST_JOIN ||
-    line.isRemark !== next.isRemark
+    BULLETED.test(next.source) ||
+    has(next.terms.slice(0, 3), 'colon') ||
+    (next.terms.length === 1 && is(next.terms[0], 'or'))
   )
     return false;
-  const start = next.terms.findIndex(term => term.kind !== 'cell');
-  const words = next.terms.slice(start);
-  if (is(words[0], 'meal', 'day', 'option', 'ordinal') || has(words, 'cell'))
-    return false;
-  const unclosed = (some: Term[]): number =>
-    only(some, 'open').length - only(some, 'close').length;
-  if (unclosed(terms) > 0 && unclosed(words) < 0) return true;
-  // A table copied a cell to a line: "Peynir", then "30 g".
-  const isOnlyAmount =
-    words.every(term => is(term, 'number', 'unit', 'size', 'measured')) &&
-    holdsAmount(words);
-  if (isOnlyAmount && (words.length > 1 || !has(terms, 'number')))
-    return is(only(terms, 'food', 'number')[0], 'food');
-  const isBracket =
-    is(words[0], 'open') &&
-    words.findIndex(term => is(term, 'close')) === words.length - 1;
-  if (isBracket) return holdsAmount(words) && has(terms, 'food');
-  if (HYPHEN.test(line.text) && is(terms[terms.length - 2], 'unknown'))
-    return true;
-  const endsSentence =
-    line.text.length > SHORTEST_WRAPPED_PROSE &&
-    !isMark(terms[terms.length - 1]) &&
-    is(words[0], 'verb', 'not') &&
-    words.length < 3;
+  if (is(last, 'comma', 'with', 'dash')) return true;
+  return is(next.terms[0], 'number')
+    ? isBulleted
+    : /^\s*[\p{Ll}([]/u.test(next.text) || is(last, 'participle', 'ingredient');
+}
+
+/** For each line, whether a page's edge ended it. None did unless one that fills the width is clearly broken. */
+function fullLines(lines: Line[]): boolean[] {
+  const width = lines.reduce(
+    (widest, { text, terms }) =>
+      has(terms, 'food') && has(terms, 'number')
+        ? Math.max(widest, text.length)
+        : widest,
+    NARROWEST_PAGE,
+  );
+  const isFull = lines.map(({ text }, at) => {
+    const [word = ''] = /\S+/.exec(lines[at + 1]?.text ?? '') ?? [];
+    return text.length + 1 + word.length > width * FULL;
+  });
+  const isWrapped = lines.some((line, at) => {
+    const next =
+      isFull[at] && lines[at + 1] && withoutIndent(lines[at + 1] as Line);
+    if (!next || !has(line.terms, 'number') || !mayGoOn(line, next))
+      return false;
+    return (
+      breaksPhrase(line, next) ||
+      (is(line.terms[0], 'meal') &&
+        is(line.terms[line.terms.length - 1], 'comma')) ||
+      (BULLETED.test(line.source) &&
+        /^ {0,3}\p{Ll}/u.test(next.source) &&
+        !has(line.terms, 'meal') &&
+        runsOn(line, next))
+    );
+  });
+  return isWrapped ? isFull : [];
+}
+
+function joined(line: Line, next: Line): Line {
+  // Taken for a bullet, a leading "+" was blanked.
+  const rest = /^\s*\+ /.test(next.source)
+    ? { ...next, text: next.text.replace(/^\s\s/, '+ ') }
+    : cutOut(next, next.text.search(/\S/));
+  const both = HYPHEN.test(line.text)
+    ? joinUp([cutOut(line, 0, line.text.length - 1), rest], '')
+    : joinUp([line, rest], ' ');
+  return lineOf(both, {
+    source: `${line.source} ${next.source.trimStart()}`,
+    isRemark: line.isRemark,
+    followsGap: line.followsGap,
+    flag: line.flag,
+  });
+}
+
+/** Beside a wrapped cell, the meal's time may stand under its name. This moves it up. */
+function withTimesBesideNames(lines: Line[]): Line[] {
+  const moved = [...lines];
+  lines.forEach((line, at) => {
+    const below = lines[at + 1];
+    if (!below || !is(line.terms[0], 'meal')) return;
+    const [gap] = only(line.terms.slice(0, 3), 'cell');
+    const [end] = only(below.terms.slice(1, 6), 'cell');
+    if (!gap || !end || isTime(lineOf(cutOut(line, line.terms[0].end)))) return;
+    const time = lineOf(cutOut(below, 0, end.start));
+    if (!isTime(time) || has(below.terms, 'meal')) return;
+    const parts = [cutOut(line, 0, gap.start), time, cutOut(line, gap.start)];
+    moved[at] = lineOf(joinUp(parts, ' '), {
+      source: line.source,
+      followsGap: line.followsGap,
+      flag: line.flag,
+    });
+    moved[at + 1] = lineOf(cutOut(below, end.start), { flag: below.flag });
+  });
+  return moved;
+}
+
+/** Under a heading or a whole row, a lone "2" counts the food below it. */
+function countsBelow({ terms }: Line, next: Line): boolean {
   return (
-    endsSentence ||
-    dangles(terms, words) ||
-    splitsName(line, { ...next, terms: words })
+    terms.length === 1 &&
+    is(terms[0], 'number') &&
+    terms[0].text.length < 4 &&
+    has(next.terms, 'food') &&
+    !has(next.terms, 'number', 'verb')
   );
 }
 
-/** Joins the lines that a page's edge broke. */
-export function rewrap(lines: Line[]): Line[] {
+/** Joins the lines that a page's edge or a table's cells broke. */
+export function rewrap(written: Line[]): Line[] {
+  const lines = withTimesBesideNames(written);
+  const isFull = fullLines(lines);
   const whole: Line[] = [];
-  for (const line of lines) {
+  lines.forEach((line, at) => {
     const last = whole[whole.length - 1];
-    if (last && wraps(last, line)) {
-      const unindented = cutOut(line, line.text.search(/\S/));
-      const joined = HYPHEN.test(last.text)
-        ? joinUp([cutOut(last, 0, last.text.length - 1), unindented], '')
-        : joinUp([last, unindented], ' ');
-      const more = {
-        source: `${last.source} ${line.source}`,
-        isRemark: last.isRemark,
-        followsGap: last.followsGap,
-        flag: last.flag,
-      };
-      whole[whole.length - 1] = lineOf(joined, more);
-    } else whole.push(line);
-  }
+    const next = withoutIndent(line);
+    const goesOn =
+      last &&
+      mayGoOn(last, next) &&
+      (measuresAbove(last, next, whole[whole.length - 2]?.terms ?? []) ||
+        countsBelow(last, next) ||
+        breaksPhrase(last, next) ||
+        (isFull[at - 1] && runsOn(last, next)));
+    if (goesOn) whole[whole.length - 1] = joined(last, next);
+    else whole.push(line);
+  });
   return whole;
 }

@@ -1,10 +1,11 @@
-import { holdsAmount } from '../counts/amounts';
+import { holdsAmount, listsFood } from '../counts/amounts';
 import { onFrom, upTo } from '../runs';
 import { has, is, isMark, namesCountedFood, type Term } from '../words/terms';
 
 import type { Line } from './line';
 
 const LONGEST_LEAD = 4;
+const LONGEST_MEAL = 24;
 
 /** Whether a meal's name in the middle of a line starts that meal: "… 2 dilim ekmek. Öğle: 3 köfte". */
 function startsMeal(terms: Term[], at: number): boolean {
@@ -59,6 +60,30 @@ function startsMeal(terms: Term[], at: number): boolean {
   );
 }
 
+/** Where a list's line breaks were lost, its headings are still the meals with a capital. */
+function isTitle({ terms, text }: Line, at: number): boolean {
+  const term = terms[at];
+  if (!is(term, 'meal') || !is(terms[0], 'meal')) return false;
+  const ahead = upTo(terms.slice(at + 1, at + LONGEST_MEAL), next =>
+    is(next, 'meal', 'stop'),
+  );
+  return (
+    term.ending === 'none' &&
+    term.meal !== 'any' &&
+    !term.doubtful &&
+    /\p{Lu}/u.test(text.charAt(term.start)) &&
+    listsFood(ahead) &&
+    !has(
+      terms.slice(at - 2, at + 3),
+      'same',
+      'relative',
+      'participle',
+      'verb',
+      'not',
+    )
+  );
+}
+
 /** A meal's number and day stand before its name. */
 function leadBefore(terms: Term[], at: number): number {
   const lead = upTo(
@@ -80,7 +105,8 @@ export function splitAtMeals(line: Line): Line[] {
       depth + Number(is(term, 'open')) - Number(is(term, 'close')),
     );
     sawFood ||= is(term, 'food', 'verb');
-    if (!sawFood || depth > 0 || !startsMeal(terms, at)) return;
+    if (!sawFood || depth > 0 || !(startsMeal(terms, at) || isTitle(line, at)))
+      return;
     starts.push(at - leadBefore(terms, at));
     sawFood = false;
   });
@@ -105,5 +131,9 @@ export function splitAtMeals(line: Line): Line[] {
     ...line,
     followsGap: line.followsGap && at === 0,
     terms: terms.slice(from, starts[at + 1]),
+    source: line.text.slice(
+      terms[from]?.start,
+      terms[starts[at + 1] ?? -1]?.start,
+    ),
   }));
 }

@@ -1,0 +1,115 @@
+import { holdsAmount } from '../counts/amounts';
+import { onFrom, upTo } from '../runs';
+import { readTerms } from '../words/readTerms';
+import { has, is, isMark, only, type Term } from '../words/terms';
+
+import type { Line } from './line';
+
+const SHORTEST_WRAPPED_PROSE = 50;
+
+export const HYPHEN = /\p{L}-$/u;
+
+function isSeparator(term: Term | undefined): boolean {
+  return isMark(term) || is(term, 'or', 'and', 'with');
+}
+
+/** "… 2 ince" and "… veya" cannot end a line. */
+function dangles(terms: Term[], next: Term[]): boolean {
+  if (terms.length === 1 || is(terms[terms.length - 1], 'question'))
+    return false;
+  if (is(terms[terms.length - 1], 'or', 'and', 'plus')) return true;
+  const tail = upTo(
+    [...terms].reverse(),
+    term => isSeparator(term) || is(term, 'meal'),
+  ).reverse();
+  const before = terms[terms.length - tail.length - 1];
+  if (
+    !holdsAmount(tail) ||
+    has(tail, 'food', 'option', 'dayWord', 'verb') ||
+    is(next[0], 'number')
+  )
+    return false;
+  if (
+    is(before, 'dash', 'slash') ||
+    (is(before, 'meal') && !has(tail, 'unit', 'size'))
+  )
+    return false;
+
+  // After "Ekmek: 2 dilim", or before "Peynir 30 g", the next line starts afresh.
+  const foodLeads = is(
+    terms.find(term => is(term, 'food') || holdsAmount([term])),
+    'food',
+  );
+  if (
+    foodLeads &&
+    (only(terms, 'food').length < 2 ||
+      has(terms, 'colon', 'cell') ||
+      (is(next[0], 'food') &&
+        holdsAmount(next) &&
+        !has(
+          onFrom(next, term => is(term, 'number')),
+          'food',
+        ) &&
+        is(
+          next.filter(term => !is(term, 'number', 'otherUnit')).pop(),
+          'unit',
+          'size',
+        )))
+  )
+    return false;
+  return (
+    has(next, 'comma') ||
+    !holdsAmount(
+      upTo(next, term => is(term, 'plus', 'or', 'and', 'open', 'meal')),
+    )
+  );
+}
+
+/** "… sebze" and "yemeği" are one name. */
+function splitsName(line: Line, next: Line): boolean {
+  const [last, first] = [line.terms[line.terms.length - 1], next.terms[0]];
+  if (!last || !first || isMark(last) || is(first, 'number', 'or'))
+    return false;
+  const before = line.text.slice(last.start, last.end);
+  const [term] = readTerms({
+    text: `${before} ${next.text.slice(first.start, first.end)}`,
+    doubts: [],
+  });
+  return (
+    is(term, 'food', 'unit', 'meal') &&
+    term.end > before.length &&
+    (first.kind !== 'food' || first.ending === 'owned' || first.text === 'suyu')
+  );
+}
+
+function unclosed(terms: Term[]): number {
+  return only(terms, 'open').length - only(terms, 'close').length;
+}
+
+/** Whether the words on each side of a line break show that it falls inside a phrase. */
+export function breaksPhrase(line: Line, next: Line): boolean {
+  const { terms } = line;
+  if (unclosed(terms) > 0 && unclosed(next.terms) < 0) return true;
+  if (
+    HYPHEN.test(line.text) &&
+    (is(terms[terms.length - 2], 'unknown') ||
+      (/^\s*\p{Ll}/u.test(next.text) && !is(terms[terms.length - 2], 'meal')))
+  )
+    return true;
+  const [last, first] = [terms[terms.length - 1], next.terms[0]];
+  if (
+    (is(last, 'number') &&
+      !has(terms.slice(-3), 'meal') &&
+      is(first, 'unit', 'otherUnit') &&
+      /^\s*\p{Ll}/u.test(next.text)) ||
+    (has(terms, 'food') &&
+      (is(last, 'slash') || (is(first, 'slash') && !isMark(next.terms[1]))))
+  )
+    return true;
+  const endsSentence =
+    line.text.length > SHORTEST_WRAPPED_PROSE &&
+    !isMark(last) &&
+    is(first, 'verb', 'not') &&
+    next.terms.length < 3;
+  return endsSentence || dangles(terms, next.terms) || splitsName(line, next);
+}

@@ -1,0 +1,63 @@
+import type { SourceLine } from '../../types/parsedList.type';
+
+/** "S A B A H", "12 : 30" and "1 , 5". */
+const SPACED_OUT =
+  /(?<![\p{L}\d])(?:(?:\p{L} ){2,12}\p{L}|\d ?\d ?: ?[0-5O] ?[05O]|\d ?: ?[03]0|[012]\d ?\. ?[03]0(?! ?(?:g|ml))|\d ?, 5(?= (?:su|dilim|kase)))(?![\p{L}\d])|(?<![\d.,])\d , 5(?= )/giu;
+
+/** What is left of a form's dotted line, on each side of what was filled in: "..2..". */
+const FORM_DOTS = /(?<!\.)\.\.(?=\d)|(?<=\d)\.\.(?!\.)/g;
+/** A dotted line as recognition gives it. Between counts, the dots are a grid's empty cells. */
+const SPACED_DOTS = /(?<=\p{L} )\.[. ]{3,60}\.(?= \S)(?![\d .]{4,80}$)/gu;
+/** Markdown's and a chat's marks, and what is left of a web page's. */
+const EMPHASIS =
+  /\*{2,3}|(?<=:)\*|^#{1,6}(?= )|<<|>>(?=\s*$)|<\/?(?:[abipu]|h\d|li|[ou]l|em|div|span|font|strong|table|t[rdh]|tbody|thead)(?: [^<>]{0,200})?>|\[\/?[biu]\](?! )|<br ?\/?>$/gi;
+const HTML_CELL = /<\/t[dh]> ?(?=<t[dh])/gi;
+const SECONDS = /(?<=\d:\d\d):00(?![\d\]])/g;
+const HOUR_SIGN = /(?<=\b[012]?\d)h(?=[0-5][05]\b)/gi;
+const SHORT_FOR_SAAT = /(?<=[ (])s[.:](?=\d\d[:.]\d\d)/gi;
+const NUMBER_SIGN =
+  /(?<=(?:snack|meal|opt[iİ]on|day|men[uü]|[uü]n|se[cç]enek) ?)#/gi;
+
+/** "①", "❶" and keycap emoji. Each set of circled digits runs from one to ten. */
+const CIRCLED = /^( {0,12})([①-⑨❶-❾➀-➈➊-➒]) /;
+const KEYCAP = /^( {0,12}\d)\ufe0f\u20e3/;
+
+function digitIn(circled: string): number {
+  const one = circled <= '⑨' ? '①' : '❶';
+  return ((circled.charCodeAt(0) - one.charCodeAt(0)) % 10) + 1;
+}
+
+/** Replaces a text so that every character after it keeps its place, and the doubts still point at the same ones. */
+export function inPlace(by = ''): (written: string) => string {
+  return written => by.padEnd(written.length, '\u200b');
+}
+
+/** Undoes what markup, typesetting and recognition add to the words. */
+export function closeUp(line: SourceLine): SourceLine {
+  const text = line.text
+    .replace(/[\u00a0\u2000-\u200a\u202f\ufeff]/g, ' ')
+    .replace(/[│┃║┆┊¦｜]/g, '|')
+    .replace(
+      CIRCLED,
+      (_, indent: string, sign: string) => `${indent}${digitIn(sign)})`,
+    )
+    .replace(KEYCAP, '$1)\u200b')
+    .replace(SECONDS, inPlace())
+    .replace(HTML_CELL, inPlace('\t'))
+    .replace(EMPHASIS, inPlace())
+    .replace(/<br ?\/?>/gi, inPlace(' + '))
+    .replace(/&nbsp;/g, inPlace(' '))
+    .replace(HOUR_SIGN, ':')
+    .replace(SHORT_FOR_SAAT, inPlace(' '))
+    .replace(SPACED_DOTS, dots => '.'.repeat(dots.length))
+    .replace(FORM_DOTS, inPlace(' '))
+    .replace(NUMBER_SIGN, ' ')
+    .replace(SPACED_OUT, written =>
+      inPlace(written.replace(/ /g, ''))(written),
+    );
+  // A row's last cells may be empty, so tabs stay.
+  return {
+    text: text.includes('\t') ? text : text.trimEnd(),
+    doubts: line.doubts,
+  };
+}

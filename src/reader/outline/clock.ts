@@ -1,10 +1,18 @@
 import { parseTime } from '../../../core/helpers/time.helper';
+import type { SourceLine } from '../../types/parsedList.type';
 import { upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
 import { has, is, isMark, type Term, type TermOf } from '../words/terms';
+import type { Span } from '../words/tokens';
 
-/** Minutes since midnight. An hour with no leading zero and no "am" may mean the afternoon. */
-export type Clock = { minutes: number; mayBeLater: boolean };
+export type Clock = Span & {
+  /** Since midnight. */
+  minutes: number;
+  /** An hour with no leading zero and no "am" may mean the afternoon. */
+  mayBeLater: boolean;
+  /** Recognition was unsure of its digits. */
+  isDoubted?: boolean;
+};
 
 const HALF_DAY = 12 * 60;
 
@@ -56,19 +64,31 @@ function digitalMinutes(
   return time ? Number(time.slice(0, 2)) * 60 + Number(time.slice(3)) : null;
 }
 
+function partsClock(term: Term | undefined): boolean {
+  return is(term, 'comma', 'dash', 'colon', 'stop');
+}
+
 /** The minutes of "12-30", "8;30" and "altı otuz", where the hour is a number of its own. */
 function minutesAfter(terms: Term[], at: number): number | null {
   const hour = terms[at];
   if (!is(hour, 'number') || !Number.isInteger(hour.value)) return null;
   if (hour.upTo)
     return [30, 45].includes(hour.upTo.value) ? hour.upTo.value : null;
-  const place = at + (is(terms[at + 1], 'comma', 'dash') ? 2 : 1);
+  const place = at + (partsClock(terms[at + 1]) ? 2 : 1);
   const next = terms[place];
   return is(next, 'number') &&
-    [0, 15, 30, 45].includes(next.value) &&
-    !measuresFood(terms[place + 1])
+    ([0, 15, 30, 45].includes(next.value) || /^[0-5][05]$/.test(next.text)) &&
+    !measuresFood(terms[place + 1]) &&
+    !is(terms[place + 1], 'otherUnit')
     ? next.value
     : null;
+}
+
+/** "half seven", "quarter past eight", "quarter to eight". */
+function minutesBefore(terms: Term[], at: number): number | undefined {
+  return { half: 30, 'half past': 30, 'quarter past': 15, 'quarter to': -15 }[
+    terms[at - 1]?.text ?? ''
+  ];
 }
 
 /** "saat 8", "4'te", "7 buçukta", "1 gibi", "6 pm". */
@@ -83,7 +103,10 @@ function spokenMinutes(
     measuresFood(after) ||
     after?.text === 'saat' ||
     !(value <= 24) ||
-    value % 0.5 > 0
+    value % 0.5 > 0 ||
+    (text === 'half' && is(after, 'number')) ||
+    // "8'i çeyrek geçe" has been multiplied out.
+    value < Number(text)
   )
     return null;
   const hasSuffix =
@@ -102,7 +125,7 @@ function spokenMinutes(
     (!after || isMark(after) || is(after, 'number')) &&
     (value >= (isAfternoon ? EARLIEST_TEA : EARLIEST_BARE_HOUR) ||
       !!hour.upTo ||
-      /^[a-z]/.test(text));
+      (/^[a-z]/.test(text) && before?.text !== 'snack'));
   const countsMeal = is(before, 'meal') && before.meal === 'any';
   // "Akşam: 7 8 kaşık sebze"
   const opensRange =
@@ -113,20 +136,29 @@ function spokenMinutes(
   if (!isCued && (!standsAlone || countsMeal || opensRange)) return null;
   // In Turkish, "yarım" is half past twelve.
   const minutes = value * 60 + (value < 1 ? HALF_DAY : 0);
-  return (
-    minutes +
-    (before?.text === 'half past' ? 30 : (minutesAfter(terms, at) ?? 0))
-  );
+  return minutes + (minutesBefore(terms, at) ?? minutesAfter(terms, at) ?? 0);
 }
 
 function writtenMinutes(terms: Term[], at: number): number | null {
   const [term, after] = [terms[at], terms[at + 1]];
   if (
-    term?.text === 'noon' &&
+    /^(noon|midday)$/.test(term?.text ?? '') &&
+    !is(terms[at - 1], 'number') &&
+    !is(after, 'number', 'open') &&
     terms.slice(0, at + 3).some(other => other.text === 'lunch')
   )
     return HALF_DAY;
-  if (!is(term, 'number') || is(after, 'otherUnit') || isMinutes(terms, at))
+  // "17 Şubat 2025"
+  const isYear =
+    /^20\d\d$/.test(term?.text ?? '') &&
+    is(terms[at - 1], 'unknown') &&
+    !has(terms.slice(0, at), 'meal');
+  if (
+    !is(term, 'number') ||
+    isYear ||
+    is(after, 'otherUnit') ||
+    isMinutes(terms, at)
+  )
     return null;
   return /^(\d\d?[:.,]\d\d|[012]\d[0-5][05])$/.test(term.text)
     ? digitalMinutes(term, after)
@@ -136,15 +168,19 @@ function writtenMinutes(terms: Term[], at: number): number | null {
 /** Whether the number at this place is the minutes of the hour before it. */
 export function isMinutes(terms: Term[], at: number): boolean {
   return (
-    minutesAfter(terms, at - (is(terms[at - 1], 'comma', 'dash') ? 2 : 1)) !==
-      null && /^(00|15|30|45|otuz|kirk|on)$/.test(terms[at]?.text ?? '')
+    minutesAfter(terms, at - (partsClock(terms[at - 1]) ? 2 : 1)) !== null &&
+    /^([0-5][05]|otuz|kirk|on|thirty|forty|fifteen)$/.test(
+      terms[at]?.text ?? '',
+    )
   );
 }
 
 /** The time that the term at this place gives, if it gives one. */
 export function clockAt(terms: Term[], at: number): Clock | null {
   const minutes = writtenMinutes(terms, at);
-  if (minutes === null) return null;
+  const term = terms[at];
+  if (!term || minutes === null) return null;
+  const { start, end, text } = term;
   const half = [terms[at + 1], terms[at + 3]].find(term =>
     is(term, 'am', 'pm'),
   );
@@ -152,18 +188,39 @@ export function clockAt(terms: Term[], at: number): Clock | null {
     half !== terms[at + 1] && minutes >= 11 * 60 && minutes < HALF_DAY;
   if (half && !isRangeOverNoon)
     return {
+      start,
+      end,
       minutes: (minutes % HALF_DAY) + (half.kind === 'pm' ? HALF_DAY : 0),
       mayBeLater: false,
     };
-  return { minutes, mayBeLater: !terms[at]?.text.startsWith('0') };
+  return { start, end, minutes, mayBeLater: !text.startsWith('0') };
 }
 
-/** As "HH:mm". "Akşam 7" is 19:00, and so is a snack at 7 that follows one at 16:00. */
+/** Whether some terms hold what can only be a time, as a bare "8" does not. */
+export function showsClock(terms: Term[]): boolean {
+  return terms.some(
+    term =>
+      /^(\d\d?[:.]\d\d|0\d[0-5][05]|saat)$/.test(term.text) ||
+      is(term, 'am', 'pm'),
+  );
+}
+
+export function asRead(clock: Clock, { doubts }: SourceLine): Clock {
+  return {
+    ...clock,
+    isDoubted: doubts.some(
+      ({ start, end }) => start < clock.end && end > clock.start,
+    ),
+  };
+}
+
+/** As "HH:mm". "Akşam 7" is 19:00, and so is a snack at 7 that follows one at 16:00. A time can't be flagged, so a doubted one is none. */
 export function timeOf(
-  { minutes, mayBeLater }: Clock,
+  { minutes, mayBeLater, isDoubted }: Clock,
   kind: MealKind,
   previous: string | null,
-): string {
+): string | null {
+  if (isDoubted) return null;
   const format = (total: number): string =>
     [Math.floor(total / 60) % 24, total % 60]
       .map(part => String(part).padStart(2, '0'))

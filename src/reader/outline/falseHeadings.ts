@@ -1,16 +1,84 @@
-import { type Line, wordsIn } from '../lines/line';
+import { holdsAmount } from '../counts/amounts';
+import { type Line, outsideBrackets, wordsIn } from '../lines/line';
+import { noteOf } from '../rows/wording';
+import { onFrom, upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { has, is } from '../words/terms';
+import { hints } from '../vocabulary/cues';
+import { has, is, isMark, only, type Term } from '../words/terms';
 
+import { showsClock } from './clock';
 import { type Heading, kindOf, readHeading } from './heading';
 import type { Place } from './place';
 
-/** Nobody sets a meal at 14:32: on its own, such a time is a message's or a printout's. */
-export function isStamp({ sittings: [sitting], rest, form }: Heading): boolean {
+function isDated(terms: Term[]): boolean {
   return (
+    has(terms, 'day') ||
+    (showsClock(terms) && terms.some(({ text }) => /^20\d\d$/.test(text)))
+  );
+}
+
+/** Nobody sets a meal at 14:32 or "Tue 14:30": on its own, such a time is a message's or a printout's. */
+export function isStamp(
+  { headed }: Place,
+  { terms }: Line,
+  { sittings: [sitting], rest }: Heading,
+): boolean {
+  return (
+    headed.size > 1 &&
     rest.length === 0 &&
-    (!sitting?.name || form === 'guess') &&
-    (sitting?.clock?.minutes ?? 0) % 5 > 0
+    !!sitting?.clock &&
+    !sitting.key &&
+    (sitting.clock.minutes % 5 > 0 || isDated(terms))
+  );
+}
+
+/** Whether there is anything to eat on a heading's line, or close under it. */
+function isFed({ rest }: Heading, ahead: Line[]): boolean {
+  const below = upTo(
+    ahead,
+    (next, at) =>
+      readHeading(next)?.sittings[0]?.key ||
+      (at > 0 && next.followsGap && !ahead[0]?.followsGap),
+  );
+  return [rest, ...below.map(({ terms }) => terms)].some(
+    terms =>
+      has(terms, 'food', 'same', 'unit', 'option') ||
+      (holdsAmount(terms.slice(0, 2)) && !showsClock(terms)),
+  );
+}
+
+/**
+ * Among a plan's headings, a line may name a meal or a time to talk of something else: "Gece
+ * hipoglisemisi", "Sabah açlık 07:45", "Gece 02.00'de sindirim yavaşlar."
+ */
+export function isAboutElse(
+  place: Place,
+  line: Line,
+  heading: Heading,
+  ahead: Line[],
+): boolean {
+  const { terms, text } = line;
+  if (place.headed.size < 2 || has(terms, 'food')) return false;
+  const words = wordsIn(outsideBrackets(terms));
+  const [title = ''] = noteOf(
+    upTo(
+      onFrom(terms, term => !isMark(term)),
+      term => is(term, 'open', 'dash', 'colon', 'comma', 'number'),
+    ),
+    text,
+  );
+  const [sitting] = heading.sittings;
+  if (!sitting?.clock && hints(title, 'lesson')) return true;
+  const isSentence =
+    only(words, 'unknown', 'verb').length > 1 && has(terms.slice(-1), 'stop');
+  const next = ahead
+    .slice(0, 1)
+    .filter(({ followsGap }) => !followsGap || place.dress.rows.has('gap'));
+  if (isSentence && !isFed(heading, next)) return true;
+  return (
+    !!sitting?.clock &&
+    (place.inCare || has(words, 'unknown', 'otherUnit', 'health', 'section')) &&
+    !isFed(heading, ahead)
   );
 }
 

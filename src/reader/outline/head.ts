@@ -50,6 +50,7 @@ function belongs(terms: Term[], at: number, head: Term[]): boolean {
   if (is(term, 'meal') && terms[at - 1]?.text === 'as') return false;
   if (is(term, 'meal'))
     return (
+      /^(noon|midday)$/.test(term.text) ||
       !has(head, 'meal') ||
       !has([...head, ...terms.slice(at, at + 3)], 'colon', 'same') ||
       is(terms[at + 1], 'colon', 'number') ||
@@ -58,7 +59,12 @@ function belongs(terms: Term[], at: number, head: Term[]): boolean {
         !has(terms.slice(0, at + 4), 'same'))
     );
   // At a set time, English "tea" is a meal.
-  if (term?.text === 'tea') return at === 0 && clockAt(terms, 1) !== null;
+  if (term?.text === 'tea') {
+    const next = isMark(terms[1]) ? 2 : 1;
+    return at === 0
+      ? clockAt(terms, next) !== null || is(terms[next], 'meal')
+      : is(terms[at - 1], 'slash') && is(terms[at - 2], 'meal');
+  }
   if (is(term, 'ordinal')) return !has(head, 'meal');
   if (is(term, 'same')) return is(terms[at - 1], 'number');
   if (is(term, 'and', 'plus', 'or', 'through', 'with'))

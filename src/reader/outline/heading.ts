@@ -3,9 +3,10 @@ import { type Line, wordsIn, onceEach } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
+import { mayEndSentence } from '../words/endings';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
-import { clockAt, clocksIn, laterClock } from './clock';
+import { clockAt, clocksIn, laterClock, showsClock } from './clock';
 import { type Days, daysIn } from './days';
 import { type Head, MOST_UNKNOWN_WORDS, splitHead } from './head';
 import { type Sitting, sittingsIn } from './sittings';
@@ -56,6 +57,12 @@ function onlyMentions(meal: Term, head: Term[]): boolean {
   );
 }
 
+/** "… tok kalır." */
+function endsSentence(terms: Term[]): boolean {
+  const [word, stop] = terms.slice(-2);
+  return is(stop, 'stop') && is(word, 'unknown') && mayEndSentence(word.text);
+}
+
 function formByName(
   meal: Term,
   { head, brackets, rest }: Head,
@@ -87,7 +94,8 @@ function formByName(
     is(rest[0], 'open', 'option', 'ordinal');
   const tells =
     has(rest, 'verb', 'sometimes') ||
-    (!isSetApart && (meal.ending === 'at' || meal.ending === 'other'));
+    (!isSetApart &&
+      (meal.ending === 'at' || meal.ending === 'other' || endsSentence(rest)));
   // In "Öğlen 4 köfte ekmek yok", only the last food is forbidden.
   const forbids = upTo(rest, isMark).some(
     (term, at) =>
@@ -108,13 +116,10 @@ function formByName(
   const followsWord = /\p{L}/u.test(
     line.text.charAt((head[0]?.start ?? 0) - 2),
   );
-  return forbids
-    ? null
-    : (tells &&
-          !(hasTime && meal.ending === 'none' && is(rest[0], 'number'))) ||
-        followsWord
-      ? 'prose'
-      : 'title';
+  // A name, a time and an amount are a meal's line, whatever is said after them.
+  const isRow = hasTime && meal.ending === 'none' && is(rest[0], 'number');
+  if (forbids && !isRow) return null;
+  return (tells && !isRow) || followsWord ? 'prose' : 'title';
 }
 
 /** "2 saat sonra" says when, though not by the clock. So, less surely, do "Ders arası" and "Dizi izlerken". */
@@ -131,9 +136,6 @@ function formByMoment({ head, rest }: Head): Form | null {
 }
 
 function formByTime({ head, rest }: Head): Form | null {
-  const isTime = head.some(
-    term => /^(\d\d?[:.]\d\d|saat)$/.test(term.text) || is(term, 'am', 'pm'),
-  );
   // "10'da 1 elma", though not "4'te 1 simit", which is a quarter.
   const isHour =
     is(head[0], 'number') &&
@@ -142,7 +144,7 @@ function formByTime({ head, rest }: Head): Form | null {
       head[1]?.text === 'gibi') &&
     is(rest[0], 'number');
   if (
-    !(isTime || isHour) ||
+    !(showsClock(head) || isHour) ||
     (rest.length > 0 && !listsFood(rest) && !has(rest, 'same')) ||
     has(head, 'code')
   )
@@ -195,7 +197,7 @@ function headingOn(line: Line): Heading | null {
     sittings: sittingsIn(
       head,
       clocks.length > 0 ? clocks : laterClock(rest),
-      line.text,
+      line,
     ),
     form,
     days: daysIn(only(all, 'day', 'dash', 'not')),
@@ -217,4 +219,8 @@ export const readHeading = onceEach(headingOn);
 
 export function kindOf({ heading }: Section): MealKind {
   return heading.sittings[0]?.kind ?? 'any';
+}
+
+export function plainHeading(sittings: Sitting[], form: Form): Heading {
+  return { sittings, form, days: null, isOption: false, notes: [], rest: [] };
 }

@@ -1,27 +1,58 @@
-import { listsFood } from '../counts/amounts';
-import { type Line, wordsIn } from '../lines/line';
-import { noteOf } from '../rows/wording';
+import { holdsAmount, listsFood } from '../counts/amounts';
+import { type Line, outsideBrackets, wordsIn } from '../lines/line';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import {
-  has,
-  is,
-  isMark,
-  namesCountedFood,
-  only,
-  type Term,
-} from '../words/terms';
+import { has, is, namesCountedFood, only, type Term } from '../words/terms';
 
-import { clockAt, clocksIn, laterClock } from './clock';
-import { type Heading, readHeading } from './heading';
-import { LONGEST_NAME, LONGEST_TITLE, type Place } from './place';
-import { sittingsIn } from './sittings';
+import { type Clock, clockAt, clocksIn, isMinutes, showsClock } from './clock';
+import { looksLikeHeading, mayBeHeading } from './dress';
+import { type Heading, plainHeading, readHeading } from './heading';
+import { saysWhen } from './moments';
+import { followsFoods, LONGEST_NAME, LONGEST_TITLE, type Place } from './place';
+import { sittingsIn, unusualSitting } from './sittings';
 
-/** All of a line with no food, or what comes before the last colon ahead of its foods. */
+/** A line with foods after it, on it or below it, that may be their heading. */
+type Candidate = {
+  line: Line;
+  label: Term[];
+  /** The label's words, outside its brackets. */
+  words: Term[];
+  clocks: Clock[];
+  rest: Term[];
+  /** The foods start at once, and not a line or two further down. */
+  isFed: boolean;
+};
+
+const LONGEST_LABEL = 30;
+
+/** All of a line with no food, or what comes before the last colon or dash ahead of its foods. */
 function labelOf(terms: Term[]): Term[] {
-  if (!namesCountedFood(terms)) return terms;
   const lead = upTo(terms, term => namesCountedFood([term]));
-  return lead.slice(0, lead.map(term => term.kind).lastIndexOf('colon') + 1);
+  if (lead.length === terms.length) return terms;
+  const kinds = lead.map(term => (term.text === ';' ? 'colon' : term.kind));
+  const end = (['colon', 'cell', 'dash'] as const)
+    .map(kind => kinds.lastIndexOf(kind))
+    .find(at => at > 0);
+  return lead.slice(0, (end ?? -1) + 1);
+}
+
+function candidateOn(line: Line, ahead: Line[]): Candidate | null {
+  const label = labelOf(line.terms);
+  if (label.length === 0 || label.length > LONGEST_LABEL) return null;
+  const rest = line.terms.slice(label.length);
+  const [first = [], ...others] = [
+    ...(rest.length > 0 ? [rest] : []),
+    ...upTo(ahead.slice(0, 3), readHeading).map(next => next.terms),
+  ];
+  if (![first, ...others].some(listsFood)) return null;
+  return {
+    line,
+    label,
+    words: wordsIn(outsideBrackets(label)),
+    clocks: clocksIn(label, label.length),
+    rest,
+    isFed: has(first, 'food'),
+  };
 }
 
 /** "3 seçeneğiniz var" makes options of the lines below. */
@@ -34,139 +65,125 @@ function choiceIn(label: Term[]): Term[] {
   return offer ? [{ ...offer, kind: 'pickOne', end: offer.start }] : [];
 }
 
-/**
- * A title in any wording: "Öğle için önerilen besinler". It is one if foods follow it, and it
- * names a meal that has no other heading.
- */
-function wordyHeading(
-  { headed }: Place,
-  line: Line,
-  ahead: Line[],
-): Heading | null {
-  if (!has(line.terms, 'meal')) return null;
-  const label = labelOf(line.terms);
+/** A meal's name in any wording ("Öğle için önerilen besinler"), where that meal has no other heading. */
+function byName(place: Place, candidate: Candidate): Heading | null {
+  const { line, label, words, clocks, rest, isFed } = candidate;
   const meals = only(label, 'meal').filter(
     term => term.meal !== 'any' && !term.doubtful,
   );
-  const rest = line.terms.slice(label.length);
+  if (meals.length === 0) return null;
+  const standsOut =
+    isFed &&
+    (clocks.length > 0
+      ? mayBeHeading(line, place.dress)
+      : looksLikeHeading(line, place.dress));
   if (
-    meals.length === 0 ||
-    wordsIn(label).length > LONGEST_TITLE ||
+    words.length > LONGEST_TITLE ||
     is(label[1], 'otherUnit') ||
-    has(label, 'not', 'sometimes', 'instead', 'comma') ||
-    (has(label, 'same') && !listsFood(rest)) ||
+    has(words, 'instead') ||
+    (!standsOut && has(label, 'not', 'sometimes', 'comma')) ||
+    (has(label, 'same') && !listsFood(rest) && !standsOut) ||
     new Set(meals.map(({ meal }) => meal).filter(isMainMeal)).size > 1 ||
     meals.some(({ ending }) => ending === 'plural' || ending === 'from')
   )
     return null;
-  const sittings = sittingsIn(meals, clocksIn(label, label.length), line.text);
-  const hasTime = label.some((_, at) => clockAt(label, at));
-  const isNew = sittings.every(({ kind }) =>
-    kind === 'snack'
-      ? hasTime || !has(label, 'section', 'verb')
-      : !headed.has(kind),
-  );
-  const below = upTo(ahead, readHeading).map(next => next.terms);
-  return isNew && [rest, ...below].some(listsFood)
+  const sittings = sittingsIn(meals, clocks, line);
+  const opensSnack =
+    clocks.length > 0 ||
+    !has(label, 'section', 'verb', 'not') ||
+    (!has(label, 'section', 'not') &&
+      isFed &&
+      followsFoods(place) &&
+      mayBeHeading(line, place.dress));
+  return sittings.every(({ kind }) =>
+    kind === 'snack' ? opensSnack : !place.headed.has(kind),
+  )
     ? {
-        sittings,
-        form: 'title',
-        days: null,
+        ...plainHeading(sittings, 'title'),
         isOption: has(label, 'option'),
-        notes: [],
         rest: rest.length > 0 ? rest : choiceIn(label),
       }
     : null;
 }
 
-/** Between two meals, a word or two that stand just as the headings do are a heading, misread or unusual. */
-function unreadHeading(
-  { section, headingsLeft }: Place,
-  line: Line,
-  next: Line | undefined,
-): Heading | null {
-  const label = labelOf(line.terms);
-  const rest = line.terms.slice(label.length);
-  const words = wordsIn(label);
+/** With foods on its line, it must follow a meal that is written so. */
+function standsAsHeading(place: Place, { line, rest }: Candidate): boolean {
+  const { section, dress } = place;
+  return rest.length > 0
+    ? !section ||
+        (listsFood(section.heading.rest) && section.lines.length === 1)
+    : mayBeHeading(line, dress);
+}
+
+/** How sure a few words with no meal's name are to head a meal: "Eve gelince (15.30)", "Hafif öğün", "Xqzw". */
+function formByPlace(
+  place: Place,
+  candidate: Candidate,
+): Heading['form'] | null {
+  const { line, label, words, clocks, rest, isFed } = candidate;
+  const name = words.filter(
+    term => !is(term, 'number', 'ordinal', 'clock', 'am', 'pm', 'same'),
+  );
+  const amounts = label.filter(
+    (_, at) => !clockAt(label, at) && !isMinutes(label, at),
+  );
   if (
-    !section ||
-    headingsLeft === 0 ||
-    words.length > 2 ||
-    !has(words, 'unknown') ||
-    !words.every(term => is(term, 'unknown', 'ordinal', 'cooked'))
+    name.length > LONGEST_NAME + 1 ||
+    holdsAmount(amounts.filter(term => !is(term, 'unit'))) ||
+    is(name[name.length - 1], 'verb') ||
+    has(label, 'code', 'day', 'total', 'daily', 'question') ||
+    has(words, 'not', 'instead', 'option', 'or', 'with', 'remark', 'section')
   )
     return null;
-  const { heading, lines } = section;
-  const standsAlike =
-    rest.length > 0
-      ? listsFood(heading.rest) && lines.length === 1 && listsFood(rest)
-      : line.followsGap &&
-        lines.length > 0 &&
-        !lines[lines.length - 1]?.followsGap &&
-        !!next &&
-        !next.followsGap &&
-        listsFood(next.terms) &&
-        !readHeading(next);
-  return standsAlike
-    ? {
-        sittings: sittingsIn(label, [], line.text),
-        form: 'guess',
-        days: null,
-        isOption: false,
-        notes: [],
-        rest,
-      }
+  if (clocks.length > 0 && (showsClock(label) || name.length === 0))
+    return mayBeHeading(line, place.dress) && place.headingsLeft > 0
+      ? 'title'
+      : 'guess';
+
+  if (
+    !isFed ||
+    clocks.length > 0 ||
+    (place.section && !followsFoods(place)) ||
+    !standsAsHeading(place, candidate)
+  )
+    return null;
+  const last = name[name.length - 1];
+  if (is(last, 'meal') && last.meal === 'any' && last.ending !== 'plural')
+    return has(words, 'verb', 'free', 'example') ? null : 'guess';
+  const isBetweenMeals = place.headingsLeft > 0;
+  const standsOut = rest.length > 0 || looksLikeHeading(line, place.dress);
+  if (saysWhen(words)) return isBetweenMeals || standsOut ? 'guess' : null;
+  const isUnread =
+    has(name, 'unknown') &&
+    name.length <= 2 &&
+    name.every(term => is(term, 'unknown', 'cooked'));
+  return isUnread &&
+    isBetweenMeals &&
+    standsOut &&
+    (place.section || rest.length > 0)
+    ? 'guess'
     : null;
 }
 
-/** Any few words with a time, and foods below them: "Eve gelince (15.30)". */
-function timedHeading(
-  { section }: Place,
-  line: Line,
-  next: Line | undefined,
-): Heading | null {
-  const { terms } = line;
-  const name = upTo(terms, term => isMark(term) || is(term, 'number'));
-  const [clock] = has(terms, 'number')
-    ? laterClock(terms.slice(name.length))
-    : [];
-  if (
-    !section ||
-    !clock ||
-    !next ||
-    !listsFood(next.terms) ||
-    readHeading(next)
-  )
-    return null;
-  if (name.length > LONGEST_NAME || has(terms, 'food', 'code', 'not', 'meal'))
-    return null;
-  const sittings = [
-    {
-      name: noteOf(name, line.text).join(),
-      kind: 'any' as const,
-      key: '',
-      clock,
-    },
-  ];
-  return {
-    sittings,
-    form: 'guess',
-    days: null,
-    isOption: false,
-    notes: [],
-    rest: [],
-  };
-}
-
-/** A line that is a heading only by where it stands. */
+/** A line that is a heading only by where it stands, and how it looks. */
 export function looseHeading(
   place: Place,
   line: Line,
   ahead: Line[],
 ): Heading | null {
+  const candidate = candidateOn(line, ahead);
+  if (!candidate) return null;
+  const named = byName(place, candidate);
+  if (named || !(place.section || line === place.opener)) return named;
+  const { label, clocks, rest } = candidate;
+  const namesMeal = only(label, 'meal').some(
+    term => term.meal !== 'any' && !term.doubtful,
+  );
+  const form = namesMeal ? null : formByPlace(place, candidate);
   return (
-    wordyHeading(place, line, ahead) ??
-    timedHeading(place, line, ahead[0]) ??
-    unreadHeading(place, line, ahead[0])
+    form && {
+      ...plainHeading([unusualSitting(label, clocks, line)], form),
+      rest,
+    }
   );
 }

@@ -1,5 +1,5 @@
 import { outline } from '../../../test/readings';
-import { readText } from '../readList';
+import { readLines, readText } from '../readList';
 
 const daysOf = (...headings: string[]) =>
   readText(
@@ -23,6 +23,11 @@ it.each([
   ['Ara öğün 2', 'Ara öğün 2', null],
   ['Ara öğün (2 saat sonra)', 'Ara öğün', null],
   ['İFTARDAN 2 SAAT SONRA', 'İFTARDAN 2 SAAT SONRA', null],
+  ['Öğle 12 : 20', 'Öğle', '12:20'],
+  ['Breakfast at half seven', 'Breakfast', '07:30'],
+  ['Tea / Evening meal (18.00)', 'Evening meal', '18:00'],
+  ['II. KUŞLUK', 'KUŞLUK', null],
+  ['Snack two', 'Snack two', null],
   ['Öğle 25:70', 'Öğle', null],
 ])('reads the heading %j', (heading, name, time) => {
   expect(readText(`${heading}\n15 adet üzüm`).meals).toMatchObject([
@@ -38,6 +43,17 @@ it.each([
   expect(outline(readText(`Sabah\n1 yumurta\n${line}`))).toEqual([
     'Sabah: meat 1, fat 1',
   ]);
+});
+
+it('gives no time where recognition doubted its digits', () => {
+  const list = readLines([
+    { text: 'Sabah 08:30', doubts: [{ start: 7, end: 8 }] },
+    { text: '1 et', doubts: [] },
+    { text: 'Öğle 12:30', doubts: [{ start: 0, end: 4 }] },
+    { text: '3 et', doubts: [] },
+  ]);
+
+  expect(outline(list)).toEqual(['Sabah: meat 1', 'Öğle 12:30: meat 3']);
 });
 
 it('flags the foods under a heading that it cannot read', () => {
@@ -191,6 +207,10 @@ describe('days', () => {
     ]);
   });
 
+  it('starts the week anew in a list that begins at day 8', () => {
+    expect(daysOf('8. gün', '9. gün')).toEqual(['1', '2']);
+  });
+
   it('names a second week, and reads only the first', () => {
     const week = (number: number) =>
       `${number}. HAFTA\nPazartesi\nÖğle: ${number} et\nSalı\nÖğle: ${number} süt\n`;
@@ -237,7 +257,14 @@ it.each([
   ['Sabah ile öğle arası', 'Sabah ile öğle arası: fruit 1'],
   ['Kuşluk için önerilen besinler (10:30):', 'Kuşluk 10:30: fruit 1'],
   ['Snack #1', 'Snack 1: fruit 1'],
-  ['Eve gelince (10.30) – 15 g KH', 'Eve gelince 10:30: fruit 1 !unclearPlace'],
+  ['Eve gelince (10.30) – 15 g KH', 'Eve gelince 10:30: fruit 1'],
+  ['Break at work @ 10:30 am', 'Break at work 10:30: fruit 1'],
+  ['10 buçukta', '10:30 10:30: fruit 1'],
+  ['Ara öğünde ne yiyeceğim?', 'Ara öğünde: fruit 1'],
+  ['Between breakfast and lunch', 'Between breakfast and lunch: fruit 1'],
+  ['Hafif öğün', 'Hafif öğün: fruit 1 !unclearPlace'],
+  ['İşten çıkmadan', 'İşten çıkmadan: fruit 1 !unclearPlace'],
+  ['After work', 'After work: fruit 1 !unclearPlace'],
   ['Xqzw', 'Xqzw: fruit 1 !unclearPlace'],
 ])('opens a meal at %j', (heading, meal) => {
   expect(

@@ -1,8 +1,10 @@
 import type { Group } from '../../../core/schemas/basics.schema';
 import type { Line } from '../lines/line';
 import type { MealKind } from '../vocabulary/calendar';
+import { has } from '../words/terms';
 
 import type { Days } from './days';
+import type { Dress } from './dress';
 import type { Section } from './heading';
 
 /** `label` tells apart the totals that add up to one group: bread, and pulses. */
@@ -37,11 +39,15 @@ export type Place = {
   section: Section | null;
   days: Days | null;
   week: number | null;
+  /** The whole weeks before the list's first numbered day, in days. */
+  daysBefore: number;
   /** In a week or a day that the list has no room for. */
   skips: 'week' | 'day' | null;
   inTotals: boolean;
   /** The meals so far are what the person used to eat, and the plan is still to come. */
   inRecall: boolean;
+  /** Under a line about medicines or measurements, which have times of their own. */
+  inCare: boolean;
   /** The lines since a title such as "Öneriler" ended the last meal. */
   aside: Line[];
   /** The keys of the meals so far. */
@@ -49,6 +55,9 @@ export type Place = {
   /** The kinds of meal that have a proper heading somewhere in the list. */
   headed: Set<MealKind>;
   headingsLeft: number;
+  dress: Dress;
+  /** The line that may head a breakfast which has no known name. */
+  opener: Line | undefined;
   /** What tells the list's menus apart, if it has several. */
   menusBy: 'day' | 'date' | null;
 };
@@ -56,3 +65,10 @@ export type Place = {
 /** In terms. */
 export const LONGEST_TITLE = 9;
 export const LONGEST_NAME = 4;
+
+/** Right under a heading, a title is that meal's own. */
+export function followsFoods({ section }: Place): boolean {
+  return !!section?.lines
+    .slice(-LONGEST_TITLE)
+    .some(({ terms }) => has(terms, 'food', 'same'));
+}

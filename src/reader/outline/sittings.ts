@@ -1,9 +1,10 @@
+import type { Line } from '../lines/line';
 import { noteOf, tidy } from '../rows/wording';
-import { upTo } from '../runs';
-import { isMainMeal, type MealKind } from '../vocabulary/calendar';
+import { onFrom, upTo } from '../runs';
+import type { MealKind } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term, type TermOf } from '../words/terms';
 
-import { type Clock, clockAt } from './clock';
+import { asRead, type Clock, clockAt } from './clock';
 
 export type Sitting = {
   /** Empty for a meal that has only a time. */
@@ -21,7 +22,12 @@ function isNamePart(head: Term[], at: number, kind: MealKind): boolean {
   const isRelative = has(head.slice(at, at + 3), 'relative');
   if (is(term, 'clock', 'otherUnit')) return isRelative;
   if (is(term, 'number', 'ordinal'))
-    return isRelative || !(isMainMeal(kind) || is(head[at + 1], 'otherUnit'));
+    return (
+      isRelative ||
+      ((kind === 'snack' || kind === 'any') &&
+        Number.isInteger(term.value) &&
+        !is(head[at + 1], 'otherUnit'))
+    );
   if (is(term, 'am', 'pm')) return !is(head[at - 1], 'number');
   return is(term, 'unknown')
     ? term.text.length > 2
@@ -43,9 +49,12 @@ function nameAround(
 /** "Öğle ile akşam arası" */
 function isBetween(head: Term[]): boolean {
   return (
+    only(head, 'meal').length > 1 &&
     head.some(
-      (term, at) => /^arasi(nda)?$/.test(term.text) && is(head[at - 1], 'meal'),
-    ) && only(head, 'meal').length > 1
+      (term, at) =>
+        (/^arasi(nda)?$/.test(term.text) && is(head[at - 1], 'meal')) ||
+        (term.text === 'between' && is(head[at + 1], 'meal')),
+    )
   );
 }
 
@@ -85,9 +94,11 @@ function isTimeLabel(head: Term[]): boolean {
 /** The meals that a heading opens: one, or several that share a menu. */
 export function sittingsIn(
   head: Term[],
-  clocks: Clock[],
-  text: string,
+  written: Clock[],
+  line: Line,
 ): Sitting[] {
+  const { text } = line;
+  const clocks = written.map(clock => asRead(clock, line));
   const meals = only(head, 'meal').filter(
     term => !clockAt(head, head.indexOf(term)),
   );
@@ -111,15 +122,43 @@ export function sittingsIn(
         is(term, 'unknown', 'relative') && isNamePart(head, at, kind),
     );
   const name = isBetween(head)
-    ? noteOf(only(head, 'meal', 'clock'), text).join()
+    ? noteOf(only(head, 'meal', 'clock', 'unknown'), text).join()
     : core && !isTimeLabel(head)
       ? nameAround(core, head, kind, text)
       : '';
   const key = meals.map(term => term.text).join(' ');
   const times =
     clocks.length > 1 &&
+    !has(head, 'or') &&
     (kind === 'snack' || (!name && has(head, 'and', 'comma')))
       ? clocks
       : [clocks[0] ?? null];
   return times.map(clock => ({ name, kind, key, clock }));
+}
+
+/** A meal that is called by whatever words stand beside its time. */
+export function unusualSitting(
+  label: Term[],
+  [clock]: Clock[],
+  line: Line,
+): Sitting {
+  const times = label.filter(
+    (term, at) => is(term, 'am', 'pm') || clockAt(label, at),
+  );
+  const name = upTo(
+    onFrom(
+      label,
+      term =>
+        !times.includes(term) &&
+        !isMark(term) &&
+        !is(term, 'clock', 'same', 'ordinal'),
+    ),
+    term => times.includes(term) || is(term, 'colon', 'cell', 'open', 'close'),
+  );
+  return {
+    name: noteOf(name, line.text).join(),
+    kind: 'any',
+    key: '',
+    clock: clock ? asRead(clock, line) : null,
+  };
 }

@@ -1,5 +1,5 @@
 import { listsFood } from '../counts/amounts';
-import { type Line, wordsIn } from '../lines/line';
+import { type Line, outsideBrackets } from '../lines/line';
 import { onFrom, upTo } from '../runs';
 import { hints } from '../vocabulary/cues';
 import {
@@ -11,10 +11,12 @@ import {
   only,
 } from '../words/terms';
 
+import { type Dress, looksLikeHeading, prominenceOf } from './dress';
 import { kindOf, type Section } from './heading';
-import { headsTable, mayBeTitle } from './titles';
+import { headsTable, mayBeTitle, titleIn } from './titles';
 
 const LONGEST_MEAL_WORD = 6;
+const LONGEST_RECIPE = 16;
 const FEWEST_AT_DINNER = 3;
 
 /** "1 ekmek = 1 ince dilim" */
@@ -41,14 +43,15 @@ function fromFirstFood({ lines }: Section): Line[] {
 
 function styleOf(sections: Section[]): Style {
   const later = sections.flatMap(section => fromFirstFood(section).slice(1));
-  const gaps = later.filter(line => line.followsGap && listsFood(line.terms));
+  const foods = later.filter(line => has(line.terms, 'food'));
+  const gaps = foods.filter(line => line.followsGap && listsFood(line.terms));
   return {
     oneLine:
       sections.every(({ heading }) => heading.rest.length > 0) &&
       !later.some(line => has(line.terms, 'number') && !line.flag),
     hasGaps:
       gaps.length > 1 ||
-      (later.length > 0 && later.every(line => line.followsGap)),
+      (foods.length > 0 && foods.every(line => line.followsGap)),
     defines: sections.some(({ lines }) =>
       lines.some(line => has(line.terms.slice(1), 'colon')),
     ),
@@ -71,14 +74,46 @@ function isProse({ terms }: Line): boolean {
   );
 }
 
+/** "1 porsiyon meyve:" and "Each of these counts as one fruit" lead into a table. */
+function explainsPortion({ terms }: Line): boolean {
+  const words = outsideBrackets(terms);
+  return (
+    only(terms, 'number').some(({ value }) => value === 1) &&
+    terms.some(groupNamedBy) &&
+    (has(words, 'equals') ||
+      is(words[words.length - 1], 'colon') ||
+      (has(words, 'group') && !has(words, 'number')))
+  );
+}
+
+/** A dish's name over its ingredients, with a word on how it is made or how much it makes. */
+function titlesRecipe([title, ...below]: Line[]): boolean {
+  const recipe = upTo(below, line => line.followsGap);
+  return (
+    !!title &&
+    !listsFood(titleIn(title.terms)) &&
+    recipe.filter(line => listsFood(line.terms)).length > 1 &&
+    [title, ...recipe].some(
+      line =>
+        (line === title || !listsFood(line.terms)) &&
+        hints(line.text, 'cooking'),
+    )
+  );
+}
+
 /** Not "GECF" or "Yemekten sonra", which may be one more meal, nor the foot of a page. */
-function titlesChapter({ terms, text }: Line, last: Section): boolean {
-  const title = wordsIn(upTo(terms, term => is(term, 'colon')));
+function titlesChapter(
+  { terms, text }: Line,
+  last: Section,
+  isProminent: boolean,
+): boolean {
+  const title = titleIn(terms);
   const isFood =
     listsFood(title) ||
-    (is(title[title.length - 1], 'food') &&
+    (!isProminent &&
+      is(title[title.length - 1], 'food') &&
       !has(title, 'unknown') &&
-      !groupNamedBy(title[0]));
+      (!groupNamedBy(title[0]) || listsFood(terms)));
   if (isFood || hints(text, 'page') || title.every(term => is(term, 'number')))
     return false;
   const mayBeMeal =
@@ -107,18 +142,18 @@ function completesDay(last: Section, lines: Line[]): boolean {
  * Nothing marks where the last meal ends. From the first line that stands apart from it, foods are
  * flagged. From a chapter's title, once the day is complete, they are only remarks.
  */
-export function markTail(sections: Section[]): void {
+export function markTail(sections: Section[], dress: Dress): void {
   const earlier = sections.filter(section => fromFirstFood(section).length > 0);
   const last = earlier.pop();
   if (!last || earlier.length < 2) return;
   const style = styleOf(earlier);
   const { lines } = last;
   const start = lines.length - fromFirstFood(last).length;
-  const firstThat = (test: (line: Line) => boolean): number =>
+  const firstThat = (test: (line: Line, at: number) => boolean): number =>
     upTo(
       lines,
       (line, at) =>
-        at > start && !line.isRemark && !continuesMeal(line) && test(line),
+        at > start && !line.isRemark && !continuesMeal(line) && test(line, at),
     ).length;
   const followsGap = (line: Line): boolean => line.followsGap && !style.hasGaps;
   const isStrange = ({ terms }: Line): boolean =>
@@ -133,11 +168,22 @@ export function markTail(sections: Section[]): void {
       isStrange(line) ||
       (has(line.terms, 'habit') && !listsFood(line.terms)),
   );
+  const prominence = (line: Line): number =>
+    prominenceOf(line, dress) + Number(style.oneLine);
+  const standsApart = (line: Line): boolean =>
+    followsGap(line) || style.oneLine || looksLikeHeading(line, dress);
   const chapter = firstThat(
-    line => (followsGap(line) || style.oneLine) && titlesChapter(line, last),
+    line => standsApart(line) && titlesChapter(line, last, false),
   );
   const end = Math.min(
-    firstThat(line => headsTable(line.terms)),
+    firstThat(
+      (line, at) =>
+        headsTable(line.terms) ||
+        (standsApart(line) &&
+          ((explainsPortion(line) && !style.defines) ||
+            titlesRecipe(lines.slice(at, at + LONGEST_RECIPE)) ||
+            (prominence(line) > 1 && titlesChapter(line, last, true)))),
+    ),
     completesDay(last, lines.slice(0, chapter)) ? chapter : lines.length,
   );
   last.lines = lines.map((line, at) => {

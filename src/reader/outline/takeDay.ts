@@ -6,6 +6,7 @@ import { has, is, isMark, only, type Term } from '../words/terms';
 
 import { readDayTitle } from './dayTitles';
 import { type Days, daysIn, readDays } from './days';
+import { isStamp } from './falseHeadings';
 import { readHeading } from './heading';
 import { LONGEST_TITLE, type Place } from './place';
 import { openMeal } from './takeMeal';
@@ -97,6 +98,16 @@ function takeSameMeals(
   return true;
 }
 
+/** In a list that starts at day 8, that day is Monday. */
+function inFirstWeek(place: Place, days: Days): Days {
+  const [first = 1] = days.named;
+  if (place.outline.sections.length === 0)
+    place.daysBefore = first - 1 - ((first - 1) % WEEKDAYS.length);
+  const shifted = (some: number[]): number[] =>
+    some.map(day => (day > place.daysBefore ? day - place.daysBefore : day));
+  return { named: shifted(days.named), between: shifted(days.between) };
+}
+
 /** A day's heading is one with meals under it. Any other is part of the meal that it stands in. */
 function openDay(
   place: Place,
@@ -105,7 +116,8 @@ function openDay(
   read: ReturnType<typeof readDays>,
 ): boolean {
   if (!read) return false;
-  const { days, rest } = read;
+  const { rest } = read;
+  const days = inFirstWeek(place, read.days);
   const isTitle =
     rest.length < LONGEST_TITLE && !has(rest, 'number', 'verb', 'not', 'same');
   const below = isTitle
@@ -119,6 +131,9 @@ function openDay(
     return true;
   }
   const heading = readHeading({ ...line, terms: rest });
+  if (heading && isStamp(place, line, heading)) return true;
+  if (heading?.form === 'prose' && place.headed.size > 1 && !place.section)
+    return false;
   const isInMeal = has(rest, 'food') && !place.days && place.section !== null;
   if (!heading && (isInMeal || !(below && readHeading(below)))) return false;
 

@@ -1,18 +1,24 @@
 import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
-import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { has, is } from '../words/terms';
+import { has } from '../words/terms';
 
-import { headsNothing, isStamp, pointsBack } from './falseHeadings';
+import { isPastPlan } from './chapters';
+import {
+  headsNothing,
+  isAboutElse,
+  isStamp,
+  pointsBack,
+} from './falseHeadings';
 import { type Heading, readHeading, type Section } from './heading';
 import { looseHeading } from './looseHeading';
+import { takeHeadless } from './opening';
 import type { Place } from './place';
+import { withSumAsRemark } from './sums';
 
 /** More lines than this between two meals are a chapter of their own, and no remark. */
 const LONGEST_ASIDE = 12;
 const MOST_STRAY_FOODS = 4;
-const LATEST_BREAKFAST = 10 * 60;
 
 /** A time can stand on a line of its own, above or below the name. */
 function completed(
@@ -45,40 +51,6 @@ function goesOn(
   );
 }
 
-/** Foods just above a list's first heading, when that is not breakfast, have lost their own. */
-function headless({ header }: Place['outline'], next: Heading): Section[] {
-  const isFoodLine = ({ terms }: Line): boolean =>
-    has(terms, 'food') &&
-    !has(terms, 'colon', 'verb', 'not') &&
-    (is(terms[0], 'number') || !listsFood(terms));
-  const lines = upTo(
-    header.slice(-LONGEST_ASIDE).reverse(),
-    line => !isFoodLine(line),
-  ).reverse();
-  const startsDay = next.sittings.some(({ kind, clock }) =>
-    kind === 'any'
-      ? (clock?.minutes ?? 0) < LATEST_BREAKFAST
-      : kind === 'waking' || kind === 'breakfast',
-  );
-  if (startsDay || !lines.some(line => listsFood(line.terms))) return [];
-  header.length -= lines.length;
-  const sittings = [{ name: '', kind: 'any' as const, key: '', clock: null }];
-  return [
-    {
-      heading: {
-        sittings,
-        form: 'guess',
-        days: null,
-        isOption: false,
-        notes: [],
-        rest: [],
-      },
-      days: null,
-      lines,
-    },
-  ];
-}
-
 /** What a title cut off from a meal is advice. A plain food or two may still be the meal's own. */
 function asRemarks(aside: Line[]): Line[] {
   const foods = aside.filter(
@@ -97,7 +69,9 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
   if (place.skips) return;
   const { section, outline } = place;
   const lines =
-    heading.rest.length > 0 ? [{ ...line, terms: heading.rest }] : [];
+    heading.rest.length > 0
+      ? [withSumAsRemark({ ...line, terms: heading.rest })]
+      : [];
   const whole = section && completed(section, heading);
   if (section && (whole || goesOn(section, heading))) {
     section.heading = whole ?? section.heading;
@@ -115,7 +89,7 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
     const last = outline.sections[outline.sections.length - 1];
     if (!last)
       outline.sections.push(
-        ...headless(outline, heading).map(found => ({
+        ...takeHeadless(outline, heading).map(found => ({
           ...found,
           days: place.days,
         })),
@@ -134,15 +108,20 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
 export function takeMeal(place: Place, line: Line, ahead: Line[]): boolean {
   if (line.isRemark) return false;
   const [next] = ahead;
-  const heading = readHeading(line) ?? looseHeading(place, line, ahead);
-  if (heading && isStamp(heading) && place.headed.size > 1) return true;
+  const read = readHeading(line);
+  const heading =
+    read && read.form !== 'guess'
+      ? read
+      : (looseHeading(place, line, ahead) ?? read);
+  if (!heading) return false;
+  if (isStamp(place, line, heading)) return true;
+  if (isAboutElse(place, line, heading, ahead)) return false;
   // Under a meal's heading, "Aç karnına 2 ceviz" is one of its lines.
   if (
-    !heading ||
-    (place.section &&
-      heading.rest.length > 0 &&
-      heading.sittings[0]?.kind === 'waking' &&
-      place.section.heading.rest.length === 0)
+    place.section &&
+    heading.rest.length > 0 &&
+    heading.sittings[0]?.kind === 'waking' &&
+    place.section.heading.rest.length === 0
   )
     return false;
   if (
@@ -162,7 +141,10 @@ export function takeMeal(place: Place, line: Line, ahead: Line[]): boolean {
   }
   const isAside = heading.form === 'prose' && place.headed.size > 1;
   if (!isAside) openMeal(place, line, heading);
-  else if (heading.sittings.some(({ kind }) => place.headed.has(kind)))
+  else if (
+    isPastPlan(place) ||
+    heading.sittings.some(({ kind }) => place.headed.has(kind))
+  )
     place.section?.lines.push({ ...line, isRemark: true });
   else if (
     place.section ||

@@ -1,5 +1,6 @@
 import { listsFood } from '../counts/amounts';
 import { outsideBrackets, wordsIn } from '../lines/line';
+import { onFrom, upTo } from '../runs';
 import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
 import { LONGEST_TITLE } from './place';
@@ -26,7 +27,7 @@ export function mayBeTitle(terms: Term[]): boolean {
 
 /** "1 dilim ekmek yerine", "Meyveler" and "1 porsiyon ne kadar?" head an exchange table. */
 export function headsTable(terms: Term[]): boolean {
-  const words = terms.filter(term => !isMark(term));
+  const words = wordsIn(outsideBrackets(terms));
   const last = words[words.length - 1];
   const isGroups =
     words.length === 1 && !!groupNamedBy(last) && last?.ending === 'plural';
@@ -41,5 +42,16 @@ export function headsTable(terms: Term[]): boolean {
     !!last?.text.endsWith('yerine gecenler') ||
     (last?.text === '?' &&
       words.some(word => /^(ne|nedir|kac|what|how)$/.test(word.text)))
+  );
+}
+
+/** The words that a line would have as a title: those before any colon, without its number and brackets. */
+export function titleIn(terms: Term[]): Term[] {
+  const all = onFrom(outsideBrackets(terms), term => !isMark(term));
+  const isNumbered =
+    is(all[0], 'ordinal') ||
+    (is(all[0], 'number') && is(all[1], 'slash', 'dash', 'stop', 'close'));
+  return wordsIn(
+    upTo(all.slice(Number(isNumbered)), term => is(term, 'colon')),
   );
 }

@@ -1,4 +1,5 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
+import { GROUPS } from '../../../core/schemas/basics.schema';
 import { listsFood } from '../counts/amounts';
 import { statedIn } from '../counts/weigh';
 import { type Line, outsideBrackets } from '../lines/line';
@@ -55,17 +56,34 @@ function isGeneralAdvice({ terms }: Line): boolean {
   );
 }
 
-/** Without what introduces the counts: "1 günde:", "1600 kkal (". */
+/** "Süt (3)" has its count in brackets. Those of "Süt (yağsız): 3 (üç)" only explain. */
+function withoutAsides(terms: Term[]): Term[] {
+  const outside = new Set(outsideBrackets(terms));
+  return has([...outside], 'number') ? [...outside] : terms;
+}
+
+/** Without what introduces the counts ("1 günde:", "1600 kkal ("), or the old count of "8 → 6". */
 function countsIn(terms: Term[]): Term[] {
   const lead = upTo(terms, term => is(term, 'food'));
-  const kinds = lead.map(term => term.kind);
+  const kinds = lead.map(term => (saysPerDay(term) ? 'colon' : term.kind));
   const bracket =
     kinds.lastIndexOf('open') > kinds.lastIndexOf('close')
       ? kinds.lastIndexOf('open')
       : -1;
-  return terms
-    .slice(Math.max(bracket, kinds.lastIndexOf('colon')) + 1)
-    .filter(term => !saysPerDay(term));
+  return withoutAsides(
+    terms.slice(Math.max(bracket, kinds.lastIndexOf('colon')) + 1),
+  ).filter(
+    (term, at, all) =>
+      !saysPerDay(term) && !isReplaced(all, at) && !isReplaced(all, at - 1),
+  );
+}
+
+function isReplaced(terms: Term[], at: number): boolean {
+  return (
+    is(terms[at], 'number') &&
+    /^(→|-+>)$/.test(terms[at + 1]?.text ?? '') &&
+    is(terms[at + 2], 'number')
+  );
 }
 
 function totalIn({ named, amounts }: Phrase): Total[] {
@@ -134,7 +152,12 @@ function totalsOn({ terms, text }: Line, followsTotals = false): Total[] {
     );
   return isAdvice && counts.length < SURE_NUMBER
     ? []
-    : counts.filter((_, at) => !hints(wordsOf(at), 'least')).flatMap(totalIn);
+    : counts
+        .filter(
+          (_, at) =>
+            !hints(wordsOf(at), 'least') && !/\d\+ ?$/.test(wordsOf(at)),
+        )
+        .flatMap(totalIn);
 }
 
 /** Whether this line, or the run of counts that it heads, is too much for one meal. */
@@ -166,8 +189,10 @@ export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
     return false;
   const called = calledBy(line);
   const announces = !!called || startsWholeDay(line, ahead);
-  if (line.isRemark || (!announces && !inTotals && outline.sections.length > 0))
-    return false;
+  const mayBeMeal =
+    outline.sections.length > 0 ||
+    outline.header.slice(-GROUPS.length).some(above => above === place.opener);
+  if (line.isRemark || (!announces && !inTotals && mayBeMeal)) return false;
   const totals = totalsOn(line, inTotals && !line.followsGap);
   // In the middle of the day, "Toplam 3 ekmek" is a row of its meal.
   if (

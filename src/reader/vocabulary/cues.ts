@@ -16,6 +16,19 @@ export const hints = hinterOf({
   weekly: 'haftalık, haftada, aylık, weekly, a week, per week',
   shopping:
     'alışveriş, market, alınacaklar, pazar listesi, sipariş, siparişi, shopping, grocery, groceries',
+  /** What else a list gives times for. */
+  care: `ölçüm, ölçümü, ölçümleri, açlık, tokluk, insülin, insülini, ilaç, ilacı, ilaçlar, ilaçlarınız, tablet, ünite, doz,
+    dozları, dozlarınız, takviye, takviyeler, randevu, emzirme, günlüğü, yürüyüş, mesai, ziyaret, insulin, medication,
+    medications, medicines, dose, fasting, testing, appointment`,
+  /** With these, a title only talks about a meal. */
+  lesson: `hipoglisemi\\w*, bulantı\\w*, sendrom\\w*, neden, niçin, nedir, önemi, hypos?, hypoglyc\\w*, sickness, why,
+    importance`,
+  /** What a booklet's other chapters are about. */
+  chapter: `kriz\\w*, porsiyonlar\\w*, değişimler, alışveriş, alınacaklar, tarif\\w*, analiz\\w*, tablo, biliyor muydunuz,
+    kaçamak, misafirlikte, tabak modeli, uzak durun, sick days?, swaps, guide, shopping, recipes?, did you know`,
+  nutrient: 'enerji, karbonhidrat, posa, energy, carbohydrates?, calories',
+  cooking: `pişir\\w*, karıştır\\w*, blender\\w*, kaynat\\w*, çırp\\w*, haşlay\\w*, kişilik, çıkar, serves, makes, mix, bake,
+    blend, stir`,
   correction: `pardon, düzeltme, düzeltiyorum, düzeltelim, yanlış, değişiklik, güncelleme, güncelledim, değil, iptal, sorry,
     correction, oops, i meant, make that, actually`,
   addition: `ekleyelim, ekledim, ekliyorum, ekliyoruz, ekleyin, ekle, eklendi, eklenecek, ilave, unutmuşum, unuttum, bir de,
@@ -25,8 +38,8 @@ export const hints = hinterOf({
 /** Words that title the parts of a list around its meals. */
 export const CHAPTER_NAMES = {
   total: `toplam, toplamı, top değişim, özet, limit, limitler, limitleriniz, limitiniz, sınırınız, sınırlarınız,
-    gün sonu, total, totals, summary, allowance`,
-  daily: `günlük, bir günde, gün toplamı, genel toplam, daily, per day, a day, each day`,
+    gün sonu, haklarınız, bütçe, bütçen, bütçeniz, budget, total, totals, summary, allowance`,
+  daily: `günlük, bir günde, gün toplamı, genel toplam, tüm gün, bütün gün, whole day, for the day, daily, per day, a day, each day`,
   section: `notlar, fikirleri, örnekleri, tarifleri, içindekiler, değeri, değerleri, tablosu, grupları, ideas,
     öneriler, önerileri, önerilerim, tavsiyeler, uyarılar, kurallar, kuralları, ilkeler,
     ilkeleri, açıklamalar, hatırlatmalar, yasaklar, yasaklananlar, yasak yiyecekler, yasak besinler,

@@ -15,6 +15,7 @@ import {
   isHeading,
   isLabel,
   isWholeRow,
+  namesFood,
   placeInDay,
 } from './labels';
 import { inRows, joined, type Phrase } from './phrases';
@@ -102,9 +103,25 @@ function columnLines(phrases: Phrase[], x: number, setting: Setting): Line[] {
     row => !sidesOf(row, x).every(side => side.some(isHeading)),
   );
   const down = readDown(phrases);
-  if (bands.length < 2 || stepsBack(down) === 0) return down;
+  if (bands.length < 2) return down;
   const across = bands.flatMap(band => readDown(band.flat()));
-  return stepsBack(across) === 0 ? across : down;
+  if (stepsBack(across) !== stepsBack(down))
+    return stepsBack(across) < stepsBack(down) ? across : down;
+  return areCards(bands, x) ? across : down;
+}
+
+/** In running columns, headings stay level only where the meals happen to be as long as each other. */
+function areCards(bands: Phrase[][][], x: number): boolean {
+  const pairs = bands.map(band => sidesOf(band.flat(), x));
+  return (
+    pairs.flat().every(side => side.filter(isHeading).length < 2) &&
+    pairs
+      .slice(0, -1)
+      .some(
+        ([left, right]) =>
+          left.some(isHeading) && inRows(left).length !== inRows(right).length,
+      )
+  );
 }
 
 function stepsBack(lines: Line[]): number {
@@ -162,5 +179,9 @@ function isGrid(rows: Phrase[][], columns: Box[]): boolean {
 }
 
 function areLabels(column: Phrase[]): boolean {
-  return shareOf(column, isLabel) > 0.6;
+  // A title or a column's name may stand among them, but a food would make it running text.
+  const labels = column.filter(isLabel).length;
+  return (
+    labels > 0.6 * column.length || (labels > 1 && !column.some(namesFood))
+  );
 }

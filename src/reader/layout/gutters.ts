@@ -7,6 +7,7 @@ import {
   overlapY,
   padded,
   runsOf,
+  shareOf,
 } from './geometry';
 import type { Phrase } from './phrases';
 
@@ -35,7 +36,7 @@ export function findGutter(
         run.filter(row => row.some(({ box }) => box.right < x)).length,
         run.filter(row => row.some(({ box }) => box.left > x)).length,
       );
-      if (weight > most && areSideBySide(sidesOf(run.flat(), x))) {
+      if (weight > most && areSideBySide(sidesOf(run.flat(), x), textHeight)) {
         best = { x, rows: run };
         most = weight;
       }
@@ -51,8 +52,19 @@ export function sidesOf(phrases: Phrase[], x: number): [Phrase[], Phrase[]] {
   ];
 }
 
-function areSideBySide([left, right]: [Phrase[], Phrase[]]): boolean {
-  return overlapY(boundsOf(left), boundsOf(right)) > 0;
+/** Headings set over the middle of their foods, or out to their left, only take turns with them. */
+function areSideBySide(
+  sides: [Phrase[], Phrase[]],
+  textHeight: number,
+): boolean {
+  const [fewer = [], more = []] = [...sides].sort(
+    (a, b) => a.length - b.length,
+  );
+  return (
+    shareOf(fewer, ({ box }) =>
+      more.some(other => overlapY(box, other.box) > -textHeight / 20),
+    ) >= 0.4
+  );
 }
 
 /** The columns around a gutter, and their rows without the titles above and notes below. */

@@ -60,6 +60,7 @@ export function speaksOfPlan(text: Text): boolean {
 
 /** Whether cells side by side are the names of several days, meals or options, and no more. */
 export function areTitles(cells: Text[]): boolean {
+  if (cells.some(isWholeRow)) return false;
   const bare = cells.filter(
     cell =>
       cell.words.length <= LONGEST_LABEL &&
@@ -92,11 +93,12 @@ export function isWholeRow(text: Text): boolean {
   return has(terms, 'number') && has(terms, 'food');
 }
 
-/** Text that stops at a comma, an "or" or an open bracket. */
+/** Text that stops at a comma, an "or", an open bracket or a sentence's first word. */
 export function isOpenEnded(text: Text): boolean {
   const terms = termsOf(text);
   return (
     /([,+/=]|\([^)]*|(, |\+ ?)\d+)$/.test(textOf(text)) ||
-    is(terms[terms.length - 1], 'or', 'and', 'with')
+    is(terms[terms.length - 1], 'or', 'and', 'with') ||
+    /\p{L}{4}\. \p{Lu}\p{Ll}+$/u.test(textOf(text))
   );
 }

@@ -4,6 +4,7 @@ import type { RecognizedPage } from '../../types/recognition.type';
 import { flowLines, type Setting } from './flow';
 import { boundsOf, centreY, heightOf, isUpright, quantile } from './geometry';
 import { levelled } from './level';
+import { partedAtMargins } from './margins';
 import { type Block, rejoined } from './pageBreaks';
 import { findPhrases, type Phrase } from './phrases';
 import { findRuledTables, type RuledTable } from './ruled';
@@ -13,12 +14,13 @@ import { tableLines } from './table';
 // Word processors draw bullets from the private use area.
 const BULLET = /^[.•·●○◦▪■□☐✓✔➢►\uE000-\uF8FF]$/;
 
-type Sheet = { blocks: Block[]; after: Line[] };
+type Sheet = { head: Line[]; blocks: Block[]; after: Line[] };
 
 /** The words of some pages as lines in reading order. */
 export function layOut(...pages: RecognizedPage[]): SourceLine[] {
   let loose: Line[] = [];
   const blocks = pages.map(sheetOf).flatMap(sheet => {
+    loose.push(...sheet.head);
     const own = sheet.blocks.map(block => ({
       ...block,
       before: [...loose.splice(0), ...block.before],
@@ -48,7 +50,8 @@ function sheetOf({ width, words, rules = [] }: RecognizedPage): Sheet {
   const level = rules.length > 0 ? printed : levelled(printed, textHeight);
   const phrases = findPhrases(level, rules.filter(isUpright), textHeight);
   const { left, right } = boundsOf(phrases);
-  return aroundTables(phrases, findRuledTables(phrases, rules, textHeight), {
+  const tables = findRuledTables(phrases, rules, textHeight);
+  return aroundTables(phrases, tables, {
     textHeight,
     margin: Math.max(right, width - left),
     rules: rules.filter(rule => !isUpright(rule)),
@@ -61,7 +64,14 @@ function aroundTables(
   setting: Setting,
 ): Sheet {
   const framed = new Set(tables.flatMap(table => table.phrases));
-  let loose = phrases.filter(phrase => !framed.has(phrase));
+  const isLoose = (phrase: Phrase): boolean => !framed.has(phrase);
+  const asPrinted = (rows: Phrase[][]): Line[] =>
+    rows
+      .flat()
+      .filter(isLoose)
+      .map(({ words }) => [words]);
+  const { head, body, foot } = partedAtMargins(phrases, setting.textHeight);
+  let loose = body.filter(isLoose);
   const blocks = tables.map(({ box, table }, index) => {
     const before = loose.filter(
       phrase =>
@@ -75,5 +85,9 @@ function aroundTables(
       opensPage: index === 0,
     };
   });
-  return { blocks, after: flowLines(loose, setting) };
+  return {
+    head: asPrinted(head),
+    blocks,
+    after: [...flowLines(loose, setting), ...asPrinted(foot)],
+  };
 }

@@ -19,6 +19,11 @@ const WIDEST_SPACE = 1.1;
 /** Nor is this one, where it ends at the left edge of a column. */
 const NARROWEST_GUTTER = 0.6;
 
+const WIDEST_INDENT = 2.2;
+
+const NUMBERING = /^(\d\d?[.)]|[a-h]\))$/i;
+const MARKER = /^(\d\d?[.)]|[a-h]\)|[-–—*»>©®°o0v]|[*»>%+-]{2})$/i;
+
 export function textOf({ words }: Pick<Phrase, 'words'>): string {
   return words.map(word => word.text).join(' ');
 }
@@ -33,11 +38,11 @@ export function findPhrases(
   for (const word of [...words].sort((a, b) => a.box.left - b.box.left)) {
     const offset = ({ box }: Phrase): number =>
       Math.abs(centreY(box) - centreY(word.box));
-    const reach = WIDEST_SPACE * Math.max(textHeight, heightOf(word.box));
+    const height = Math.max(textHeight, heightOf(word.box));
     const [phrase] = phrases
       .filter(
         ({ box }) =>
-          word.box.left - box.right < reach &&
+          word.box.left - box.right < WIDEST_SPACE * height &&
           areLevel(box, word.box) &&
           !uprights.some(rule => standsBetween(rule, box, word.box)),
       )
@@ -49,9 +54,38 @@ export function findPhrases(
       phrases.push({ words: [word], box: word.box });
     }
   }
-  return phrases.flatMap(phrase =>
-    partedAtColumns(phrase, phrases, textHeight),
+  return withMarkersJoined(
+    phrases.flatMap(phrase => partedAtColumns(phrase, phrases, textHeight)),
+    uprights,
+    textHeight,
   );
+}
+
+/** A list's dashes or numbers stand apart from their lines, but are no column. */
+function withMarkersJoined(
+  phrases: Phrase[],
+  uprights: Box[],
+  textHeight: number,
+): Phrase[] {
+  const whole = new Set(phrases);
+  for (const marker of phrases.filter(phrase => MARKER.test(textOf(phrase)))) {
+    const line = phrases.find(
+      phrase =>
+        whole.has(phrase) &&
+        areLevel(phrase.box, marker.box) &&
+        phrase.box.left > marker.box.left &&
+        phrase.box.left - marker.box.right < WIDEST_INDENT * textHeight &&
+        /\p{L}{2}/u.test(textOf(phrase)) &&
+        !uprights.some(rule => standsBetween(rule, marker.box, phrase.box)),
+    );
+    if (!line) continue;
+    whole.delete(marker);
+    // A bare bullet says nothing, and is dropped.
+    if (!NUMBERING.test(textOf(marker))) continue;
+    whole.delete(line);
+    whole.add(joined([marker, line]));
+  }
+  return [...whole];
 }
 
 /** A full cell comes nearly as close to the next as one word to another. */

@@ -52,9 +52,10 @@ function holdsWholeMeals(table: Table): boolean {
     );
   };
   // A long table may leave just one row for its last page.
-  const [, ...others] = table[0] ?? [];
+  const [first, ...others] = table[0] ?? [];
   const isRowOfFoods =
-    others.length > 1 && !others.some(({ phrases }) => phrases.some(isHeading));
+    (others.length > 1 || (first?.phrases.every(isLabel) ?? false)) &&
+    !others.some(({ phrases }) => phrases.some(isHeading));
   return (
     (table.length === 1 && !isRowOfFoods) ||
     table.flat().filter(isMeal).length > table.flat().length / 3

@@ -1,5 +1,7 @@
 import {
   boundsOf,
+  centreX,
+  centreY,
   heightOf,
   padded,
   quantile,
@@ -8,7 +10,7 @@ import {
 } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
-import { type Gray, pixelsIn } from './gray';
+import { type Gray, pixelAt, pixelsIn } from './gray';
 import { INKED } from './ink';
 import type { Mark } from './marks';
 import { LINE } from './straighten';
@@ -40,6 +42,23 @@ export function isBullet({ box, area }: Mark, ink: Gray): boolean {
     (core < 0.1 ||
       (core === 1 && area > 0.7 * width * height && height < 0.62 * LINE))
   );
+}
+
+/** Whether two marks are prints of the same sign. */
+export function lookAlike(a: Mark, b: Mark, ink: Gray): boolean {
+  if ([widthOf, heightOf].some(size => Math.abs(size(a.box) - size(b.box)) > 3))
+    return false;
+  const across = Math.round(centreX(b.box) - centreX(a.box));
+  const down = Math.round(centreY(b.box) - centreY(a.box));
+  let [shared, all] = [0, 0];
+  for (let y = a.box.top; y < a.box.bottom; y++) {
+    for (let x = a.box.left; x < a.box.right; x++) {
+      const pair = [pixelAt(ink, x, y), pixelAt(ink, x + across, y + down)];
+      shared += Math.min(...pair);
+      all += Math.max(...pair);
+    }
+  }
+  return shared > 0.72 * all;
 }
 
 /** The upright bars that divide a line. Each would pass for a 1, but is taller than any digit. */

@@ -8,6 +8,8 @@ import { emptyRow, sampled } from './warp';
 /** How to present a line: how much wider to draw it, and how much to sharpen it. */
 export type Treatment = { stretch: number; sharpen: number };
 
+export const AS_IT_IS: Treatment = { stretch: 1, sharpen: 0 };
+
 /** The models learned from tightly cut lines, and see marks in a wider margin. */
 export const SIDE_MARGIN = 5;
 const TOP_MARGIN = 6;

@@ -17,6 +17,7 @@ const STEEPEST_EDGE = 0.3;
 /** How much brighter than its ground paper must be to count in full. */
 const CLEAR_STEP = 0.12;
 const LEAST_EDGE_SHARE = 0.35;
+const MARGIN = 7;
 const TILE = 16;
 const MOST_PRINT_OUTSIDE = 5;
 
@@ -90,10 +91,13 @@ function stepsFrom(
   const valueAt = ({ x, y }: Point): number => pixelAt(picture, x, y);
   for (let depth = 1; depth < reach; depth++) {
     for (let along = 0; along < length; along++) {
-      const inner = valueAt(place(along, depth + 1));
+      // Paper stays bright for the width of its margin, which a cloth's checks and stripes do not.
+      let inner = 255;
+      for (let within = 1; within <= MARGIN; within += 2)
+        inner = Math.min(inner, valueAt(place(along, depth + within)));
       const step = (inner - valueAt(place(along, depth - 1))) / (inner + 10);
       steps[depth * length + along] =
-        Math.max(-0.5, Math.min(1, step / CLEAR_STEP)) + step / 4;
+        Math.max(-0.5, Math.min(1, step / CLEAR_STEP)) + step / 2;
     }
   }
   return steps;

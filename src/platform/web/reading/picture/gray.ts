@@ -26,6 +26,15 @@ export function shareUnder(picture: Gray, box: Box, level: number): number {
   return under / Math.max(1, all);
 }
 
+/** The highest of those pixels. */
+export function peakIn(picture: Gray, box: Box): number {
+  let peak = 0;
+  for (const row of rowsIn(picture, box)) {
+    for (let x = 0; x < row.length; x++) peak = Math.max(peak, row[x] ?? 0);
+  }
+  return peak;
+}
+
 function rowsIn({ width, height, data }: Gray, box: Box): Gray['data'][] {
   const within = (place: number, size: number): number =>
     Math.max(0, Math.min(size, Math.round(place)));

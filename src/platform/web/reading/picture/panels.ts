@@ -1,18 +1,18 @@
-import {
-  heightOf,
-  quantile,
-  widthOf,
-} from '../../../../reader/layout/geometry';
-import type { Box } from '../../../../types/recognition.type';
+import { quantile } from '../../../../reader/layout/geometry';
 
-import { closed, inverted } from './filters';
-import { type Gray, pixelAt, pixelsIn, shrunk } from './gray';
-import { findMarks } from './marks';
+import { inverted } from './filters';
+import { type Gray, shrunk } from './gray';
 import { LINE } from './straighten';
 
-const COARSE = 4;
-/** A panel is darker than this share of the paper around it. */
-const PANEL_SHADE = 0.62;
+const COARSE = 3;
+/** Neighbours on one ground differ by no more than this, of 255, even at the edge of a shadow. */
+const GRAIN = 11;
+const SMALLEST_GROUND = (0.8 * LINE * LINE) / (COARSE * COARSE);
+/** Just past a panel's edge, the picture is this much lighter. */
+const STEP_UP = 1.3;
+const TALLEST_PRINT = (1.4 * LINE) / COARSE;
+/** Stand in place of a panel's shade, for the pixels outside any. */
+const [PRINT, PAPER] = [-1, -2];
 
 /** A screenshot in a dark theme comes back as dark print on light. A photo has a bright sheet in it. */
 export function darkOnLight(picture: Gray): Gray {
@@ -27,56 +27,99 @@ export function darkOnLight(picture: Gray): Gray {
   return isDark && isLit() ? inverted(picture) : picture;
 }
 
-/** Redraws light print on a dark panel, as table headings often are, as dark on light. */
+/**
+ * Redraws light print on a dark panel of any shape, as table headings often
+ * are, as dark on light. The panel's rim is left, and serves as a rule.
+ */
 export function reversePanels(page: Gray): void {
   const coarse = shrunk(page, COARSE);
-  const paper = closed(coarse, Math.round((7 * LINE) / COARSE)).data;
-  const dark = {
-    ...coarse,
-    data: coarse.data.map((value, at) =>
-      Number(value < PANEL_SHADE * (paper[at] ?? 0)),
-    ),
+  const { width, height } = coarse;
+  const shades = groundsOf(coarse);
+  if (shades.every(shade => shade < 0)) return;
+
+  const bridgeRows = (): void => {
+    for (let y = 0; y < height; y++) bridge(shades, y * width, 1, width, width);
   };
-  for (const { box, area } of findMarks(dark, 0)) {
-    const [width, height] = [widthOf(box), heightOf(box)];
-    if (
-      Math.min(width / 2, height) * COARSE < LINE ||
-      area < 0.7 * width * height
-    )
-      continue;
-    const pixels = pixelsIn(coarse, box);
-    const ground = quantile(pixels, 0.5);
-    // A shadow has print that is darker still.
-    if (quantile(pixels, 0.02) < 0.7 * ground) continue;
-    reverse(
-      page,
-      {
-        left: box.left * COARSE,
-        top: box.top * COARSE,
-        right: box.right * COARSE,
-        bottom: box.bottom * COARSE,
-      },
-      ground,
-    );
-  }
+  bridgeRows();
+  for (let x = 0; x < width; x++)
+    bridge(shades, x, width, height, TALLEST_PRINT);
+  bridgeRows();
+
+  shades.forEach((shade, place) => {
+    if (shade < 0) return;
+    const corner =
+      COARSE * (Math.floor(place / width) * page.width + (place % width));
+    for (let down = 0; down < COARSE; down++) {
+      const start = corner + down * page.width;
+      for (let at = start; at < start + COARSE; at++)
+        page.data[at] =
+          255 - 1.5 * (Math.abs((page.data[at] ?? 0) - shade) - GRAIN);
+    }
+  });
 }
 
-function reverse(page: Gray, box: Box, ground: number): void {
-  for (let y = box.top; y < box.bottom; y++) {
-    for (let x = box.left; x < box.right; x++) {
-      const inset = Math.min(
-        x - box.left,
-        box.right - x,
-        y - box.top,
-        box.bottom - y,
-      );
-      // The rim becomes a clean rule, since the panel's edge stood for one.
-      const rim = inset < 2 ? 255 : 0;
-      page.data[y * page.width + x] =
-        255 -
-        (inset < 2 * COARSE
-          ? rim
-          : 1.5 * Math.abs(pixelAt(page, x, y) - ground));
+/** For each pixel, the shade of the panel whose bare ground it is; else PAPER, or PRINT. */
+function groundsOf({ width, data }: Gray): Int16Array {
+  const isEven = new Uint8Array(data.length);
+  for (let at = width; at < data.length - width; at++) {
+    const value = data[at] ?? 0;
+    isEven[at] = Number(
+      Math.abs(value - (data[at + 1] ?? 0)) <= GRAIN &&
+        Math.abs(value - (data[at + width] ?? 0)) <= GRAIN,
+    );
+  }
+
+  const shades = new Int16Array(data.length).fill(PRINT);
+  const ground = new Int32Array(data.length);
+  const steps = [-1, 1, -width, width];
+  for (let start = 0; start < data.length; start++) {
+    if (!isEven[start] || shades[start] !== PRINT) continue;
+    let [size, rim, lighter] = [1, 0, 0];
+    ground[0] = start;
+    shades[start] = PAPER;
+    for (let next = 0; next < size; next++) {
+      const at = ground[next] ?? 0;
+      for (const step of steps) {
+        if (!isEven[at + step]) {
+          const [here, beyond] = [data[at] ?? 0, data[at + 3 * step] ?? 0];
+          rim += Number(Math.abs(beyond - here) > 2 * GRAIN);
+          lighter += Number(
+            beyond > Math.max(STEP_UP * here, here + 2 * GRAIN),
+          );
+        } else if (shades[at + step] === PRINT) {
+          shades[at + step] = PAPER;
+          ground[size++] = at + step;
+        }
+      }
     }
+    const isSmall = size < SMALLEST_GROUND;
+    if (!isSmall && lighter <= 0.7 * rim) continue;
+    for (const at of ground.subarray(0, size)) {
+      shades[at] = isSmall ? PRINT : (data[at] ?? 0);
+      isEven[at] = Number(!isSmall);
+    }
+  }
+  return shades;
+}
+
+/** Along one row or column, carries a panel's shade across the print that stands on it. */
+function bridge(
+  shades: Int16Array,
+  start: number,
+  step: number,
+  length: number,
+  widest: number,
+): void {
+  let last = -Infinity;
+  for (let index = 0; index < length; index++) {
+    const shade = shades[start + index * step] ?? PAPER;
+    if (shade === PRINT) continue;
+    if (shade !== PAPER && index - last <= widest) {
+      const from = shades[start + last * step] ?? shade;
+      for (let at = last + 1; at < index; at++)
+        shades[start + at * step] =
+          from + ((shade - from) * (at - last)) / (index - last);
+    }
+    last = shade === PAPER ? -Infinity : index;
   }
 }

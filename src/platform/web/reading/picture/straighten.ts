@@ -7,6 +7,7 @@ import {
 } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
+import { bendOf } from './bend';
 import { findPaper } from './findPaper';
 import { type Gray, quarterTurned, shareUnder } from './gray';
 import { darknessOf, evened, INKED } from './ink';
@@ -18,6 +19,8 @@ import { mapQuad, pointIn, type Quad, sizeOf, warped } from './warp';
 export const LINE = 30;
 
 const SURVEY_SIZE = 1600;
+/** Lines this many pixels tall show well enough how they bend. */
+const BEND_LINE = 12;
 const MOST_PIXELS = 9_000_000;
 
 type Survey = { paper: Quad; ink: Gray; marks: Mark[]; words: Box[] };
@@ -33,9 +36,9 @@ export function straightened(photo: Gray): Gray | null {
   const print = marks
     .map(({ box }) => box)
     .filter(box => heightOf(box) > line / 2 && isClearOfEdges(box, ink));
-  const frame = mapQuad(
-    slantedFrame(ink, words, [...words, ...print], 1.5 * line),
-    ({ x, y }) => pointIn(paper, x / ink.width, y / ink.height),
+  const slanted = slantedFrame(ink, words, [...words, ...print], 1.5 * line);
+  const frame = mapQuad(slanted, ({ x, y }) =>
+    pointIn(paper, x / ink.width, y / ink.height),
   );
   const { width, height } = sizeOf(frame);
   const scale = (LINE / line) * (ink.height / sizeOf(paper).height);
@@ -43,6 +46,10 @@ export function straightened(photo: Gray): Gray | null {
     photo,
     frame,
     Math.min(scale, Math.sqrt(MOST_PIXELS / (width * height))),
+    bendOf(
+      warped(ink, slanted, Math.min(1, BEND_LINE / line)),
+      Math.min(line, BEND_LINE),
+    ),
   );
 }
 
@@ -61,8 +68,12 @@ function survey(photo: Gray): Survey {
 /** Letters stand closer than lines do, so they only form words the right way round. */
 function withWords(paper: Quad, ink: Gray): Survey {
   const marks = findMarks(ink, INKED);
-  const letters = marks.filter(
+  const sized = marks.filter(
     ({ box }) => heightOf(box) >= 5 && heightOf(box) < SURVEY_SIZE / 12,
+  );
+  // The frame of a card or a cell is mostly empty.
+  const letters = sized.filter(
+    ({ box, area }) => area > 0.15 * widthOf(box) * heightOf(box),
   );
   const words = chainMarks(letters, height => 0.5 * height)
     .filter(looksLikeLetters)

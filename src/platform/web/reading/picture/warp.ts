@@ -5,6 +5,14 @@ export type Point = { x: number; y: number };
 /** Corners, clockwise from the top left. */
 export type Quad = [Point, Point, Point, Point];
 
+/** How far print sags, as a share of the height, at evenly spaced places: rows from the top, each from the left. */
+export type Bend = number[][];
+
+const FLAT: Bend = [
+  [0, 0],
+  [0, 0],
+];
+
 /** Points to sample a picture at. Taken a row at a time, no number has to be boxed. */
 type Row = {
   xs: Float64Array;
@@ -41,7 +49,12 @@ export function pointIn(quad: Quad, u: number, v: number): Point {
 }
 
 /** The quad as an upright rectangle, `scale` times its size. */
-export function warped(picture: Gray, quad: Quad, scale: number): Gray {
+export function warped(
+  picture: Gray,
+  quad: Quad,
+  scale: number,
+  bend = FLAT,
+): Gray {
   const size = sizeOf(quad);
   const flat = emptyGray(
     Math.ceil(size.width * scale),
@@ -55,18 +68,31 @@ export function warped(picture: Gray, quad: Quad, scale: number): Gray {
   );
   const row = emptyRow(flat.width);
   const { xs, ys } = row;
-  const shares = xs.map((_, x) => x / flat.width);
+  const pixel = 1 / flat.width;
   for (let y = 0; y < flat.height; y++) {
-    const v = y / flat.height;
-    for (let x = 0; x < shares.length; x++) {
-      const u = shares[x] ?? 0;
-      const near = 1 / (g * u + h * v + 1);
-      xs[x] = (a * u + b * v + c) * near;
-      ys[x] = (d * u + e * v + f) * near;
+    const sags = sagsAt(bend, y / flat.height);
+    const span = flat.width / (sags.length - 1);
+    for (let x = 0, band = 0; x < flat.width; band++) {
+      const [from = 0, to = from] = sags.slice(band, band + 2);
+      const slope = (to - from) / span;
+      const start = y / flat.height + from - slope * band * span;
+      for (const end = Math.min(flat.width, (band + 1) * span); x < end; x++) {
+        const u = x * pixel;
+        const v = start + slope * x;
+        const near = 1 / (g * u + h * v + 1);
+        xs[x] = (a * u + b * v + c) * near;
+        ys[x] = (d * u + e * v + f) * near;
+      }
     }
     flat.data.set(sampled(source, row), y * flat.width);
   }
   return flat;
+}
+
+function sagsAt(bend: Bend, share: number): number[] {
+  const place = share * (bend.length - 1);
+  const [above = [], below = []] = bend.slice(Math.floor(place));
+  return above.map((sag, at) => sag + (place % 1) * ((below[at] ?? sag) - sag));
 }
 
 export function emptyRow(length: number): Row {

@@ -14,9 +14,13 @@ const ON_ITS_OWN: Repair[] = [
 
 const IN_A_LINE: Repair[] = [
   // A stroke that is no word, where an amount is due.
-  [/(?<=^|[(+]|[,:+] )[lIİıi|!\]](?= |[/,.-]\d)/g, { text: '1' }],
+  [/(?<=^|[(+]|[,:+] )[lIİıi|!\]](?= |$|[/,.-]\d)/g, { text: '1' }],
   [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
   [/(?<=^|\(|\+ ?)Z(?= \p{Ll})/gu, { text: '2', confidence: GUESSED }],
+  [
+    /(?<=^|[(+,/] ?)B(?= (kaş|yemek|yk|adet|tane|tbsp))/g,
+    { text: '8', confidence: GUESSED },
+  ],
   [/^[©€¢](?=\))/g, { text: 'c' }],
   [/^@(?=\))/g, { text: 'a' }],
   [/\{(?=\d)/g, { text: '(' }],
@@ -29,7 +33,7 @@ const IN_A_LINE: Repair[] = [
   [/(?<=\d ?)9(?=r\b)/g, { text: 'g' }],
   [/(?<=\d ?)(0o?|o0)(?=z\b)/g, { text: 'o' }],
   [/(?<=\d ?m)[iIı1|](?![\p{L}\d])/gu, { text: 'l' }],
-  [/(?<=^|[^\d] )([%¥]{1,2}[2:]?|[YVv][2%])(?= \p{L})/gu, HALF],
+  [/(?<=^|[^\d] )([%¥]{1,2}[2:]?|[YVv][2%>])(?= \p{L})/gu, HALF],
 ];
 
 /** Undoes the usual confusions of digits with letters. `isLone` is for a mark that stands by itself. */

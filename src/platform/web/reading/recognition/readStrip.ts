@@ -1,7 +1,12 @@
 import { widthOf } from '../../../../reader/layout/geometry';
 import type { Word } from '../../../../types/recognition.type';
 import { dividersOf, isBullet, withoutBullet } from '../picture/bullets';
-import { cutOut, SIDE_MARGIN, type Treatment } from '../picture/cutOut';
+import {
+  AS_IT_IS,
+  cutOut,
+  SIDE_MARGIN,
+  type Treatment,
+} from '../picture/cutOut';
 import type { Gray } from '../picture/gray';
 import { LINE } from '../picture/straighten';
 import { isDash, type Strip } from '../picture/strips';
@@ -18,9 +23,9 @@ import {
   withDividers,
   withFractionDoubted,
   withNumberDoubted,
+  withWholeApart,
 } from './words';
 
-export const AS_IT_IS: Treatment = { stretch: 1, sharpen: 0 };
 const SHARPER: Treatment = { stretch: 1.1, sharpen: 1.5 };
 const WIDER: Treatment = { stretch: 1.3, sharpen: 1.5 };
 const WIDEST: Treatment = { stretch: 1.35, sharpen: 0 };
@@ -79,7 +84,9 @@ export async function readStrip(
   const voted = withDividers(
     toWords(repaired(vote(first, others), isLone), box),
     dividersOf(strip),
-  ).map(word => withFractionDoubted(withComma(word, strip), strip));
+  ).map(word =>
+    withWholeApart(withFractionDoubted(withComma(word, strip), strip)),
+  );
   const rivals = wordsOf([first, ...others]);
   const spelt = (): Word[] =>
     voted.map(word => bestSpelt(word, rivals, voted.length === 1));

@@ -17,12 +17,16 @@ import { isLetter, type Strip } from '../picture/strips';
 import type { Glyph } from './engine';
 import { DISPUTED } from './vote';
 
+const ROUND_TIME =
+  /(?<![\d.,])(?:[01]\d|2[0-3]|[5-9])[:.](?:00|15|30|45)(?!\d)/g;
+
 export function toWords(glyphs: Glyph[], line: Box): Word[] {
   const words = runsOf(glyphs, ({ text }) => text !== ' ')
     .map(run => run.filter(({ text }) => text !== ' '))
     .filter(run => run.length > 0);
   // Ink that could not be read must still show up, as something to check.
-  if (words.length === 0) return [{ text: '?', box: line, confidence: 0 }];
+  const unread = widthOf(line) > 2 * LINE ? '???' : '?';
+  if (words.length === 0) return [{ text: unread, box: line, confidence: 0 }];
 
   // The models place characters only roughly, so words are held to their order and to a space apart.
   let end = line.left;
@@ -105,6 +109,11 @@ export function withComma(word: Word, { box, marks }: Strip): Word {
   return lacksComma ? { ...word, text: [...word.text].join(',') } : word;
 }
 
+/** No list asks for eleven halves: "11/2" has lost its space. */
+export function withWholeApart(word: Word): Word {
+  return { ...word, text: word.text.replace(/^([1-9])(?=1\/2$)/, '$1 ') };
+}
+
 /** Both models can agree that "1½" is "1/2", or "1,5" is "15". A small mark in the ink gives it away. */
 export function withFractionDoubted(word: Word, { marks }: Strip): Word {
   const baseline = median(marks.filter(isLetter).map(({ box }) => box.bottom));
@@ -126,8 +135,9 @@ export function isGarbled(word: Word, rivals: Word[]): boolean {
   return lettersOf(word).length > 1 && backers.length < 3 && !isKnown(word);
 }
 
+/** A round time is spared, since its shape bears it out and a doubted one is dropped. */
 export function withNumberDoubted(word: Word): Word {
-  return /\d/.test(word.text)
+  return /\d/.test(word.text.replace(ROUND_TIME, ''))
     ? { ...word, confidence: Math.min(DISPUTED, word.confidence ?? 1) }
     : word;
 }

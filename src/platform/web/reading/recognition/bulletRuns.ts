@@ -1,0 +1,94 @@
+import {
+  areLevel,
+  around,
+  boundsOf,
+  heightOf,
+  shareOf,
+  widthOf,
+} from '../../../../reader/layout/geometry';
+import type { Box } from '../../../../types/recognition.type';
+import { lookAlike } from '../picture/bullets';
+import { AS_IT_IS, cutOut } from '../picture/cutOut';
+import type { Mark } from '../picture/marks';
+import type { Sheet } from '../picture/sheet';
+import { LINE } from '../picture/straighten';
+import { isLetter, type Strip } from '../picture/strips';
+
+import type { Engine } from './engine';
+import { textOf } from './vote';
+
+/** A squarish mark that opens a line, and the start of the print after it. */
+type Lead = { mark: Mark; after: Box };
+
+const FEWEST_IN_A_RUN = 3;
+const SAMPLED = 5;
+const WIDEST_INDENT = 2.2 * LINE;
+
+/**
+ * Takes off the ticks, arrows and stars that open several lines, and would be
+ * read as digits. Whatever their shape, they stand before amounts, as digits do not.
+ */
+export async function withoutBulletRuns(
+  { ink, strips }: Sheet,
+  read: Engine,
+): Promise<Strip[]> {
+  const runs: Lead[][] = [];
+  for (const lead of strips.flatMap(strip => leadOf(strip, strips) ?? [])) {
+    const run = runs.find(
+      ([first]) => first && lookAlike(first.mark, lead.mark, ink),
+    );
+    if (run) run.push(lead);
+    else runs.push([lead]);
+  }
+
+  const shareReadAs = async (pattern: RegExp, boxes: Box[]): Promise<number> =>
+    shareOf(
+      await Promise.all(boxes.map(box => read(cutOut(ink, box, AS_IT_IS)))),
+      glyphs => pattern.test(textOf({ glyphs })),
+    );
+  const bullets: Mark[] = [];
+  for (const run of runs.filter(({ length }) => length >= FEWEST_IN_A_RUN)) {
+    const sample = run.filter(
+      (_, at) => at % Math.ceil(run.length / SAMPLED) === 0,
+    );
+    const whole = sample.map(({ mark, after }) => around([mark.box, after]));
+    if (
+      (await shareReadAs(
+        /^\d/,
+        sample.map(({ after }) => after),
+      )) >= 0.4 &&
+      // In a grid, a digit does stand before another. A tick passes for a 7, and a ring for a 0.
+      (await shareReadAs(/^[1-689]/, whole)) <= 0.6
+    )
+      bullets.push(...run.map(({ mark }) => mark));
+  }
+
+  return strips.flatMap(strip => {
+    const [first, ...marks] = strip.marks;
+    if (!first || !bullets.some(bullet => lookAlike(bullet, first, ink)))
+      return [strip];
+    return marks.some(isLetter) ? [{ box: boundsOf(marks), marks }] : [];
+  });
+}
+
+function leadOf(
+  { marks: [mark, ...rest] }: Strip,
+  strips: Strip[],
+): Lead | null {
+  if (!mark || !isLetter(mark)) return null;
+  const shape = widthOf(mark.box) / heightOf(mark.box);
+  const after = (
+    rest.length > 0 ? [boundsOf(rest)] : strips.map(({ box }) => box)
+  ).find(
+    box =>
+      areLevel(box, mark.box) &&
+      widthOf(box) > 1.5 * LINE &&
+      box.left - mark.box.right >= LINE / 6 &&
+      box.left - mark.box.right < WIDEST_INDENT,
+  );
+  if (!after || shape < 0.72 || shape > 1.5) return null;
+  return {
+    mark,
+    after: { ...after, right: Math.min(after.right, after.left + 3 * LINE) },
+  };
+}

@@ -95,10 +95,12 @@ export function isAmong(slot: Slot, foods: FoodTerm[]): boolean {
 /** "Ekmek yerine 2 kaşık pilav", under a line of bread, says how to swap it. So does "1 köfte yerine …" under any food. */
 export function swapsAbove(terms: Term[], above: { slots: Slot[] }[]): boolean {
   const before = upTo(terms, term =>
-    is(term, 'instead', 'open', 'comma', 'plus'),
+    is(term, 'instead', 'open', 'comma', 'plus', 'stop', 'dash'),
   );
-  if (!is(terms[before.length], 'instead')) return false;
+  const word = terms[before.length];
   const foods = only(before, 'food');
+  if (!is(word, 'instead') || (listsFood(before) && word.text !== 'yerine'))
+    return false;
   return above
     .slice(-2 * GROUPS.length)
     .some(
@@ -128,6 +130,23 @@ export function explainsCount(terms: Term[], above: Entry[]): boolean {
             row => row.group === group,
           ),
       )
+  );
+}
+
+/** "Çorba unsuz", under a measured soup, is no second soup. A line marked ✘ names what not to eat. */
+export function describesAbove(
+  { slots, terms = [], line }: Entry,
+  above: Entry[],
+): boolean {
+  if (slots.length === 0 || has(terms, 'number', 'unit')) return false;
+  const measured = above
+    .slice(-2 * GROUPS.length)
+    .flatMap(entry => entry.slots.slice(0, GROUPS.length));
+  return (
+    /^\s{0,12}[✘✗❌🚫⛔]/u.test(line?.source ?? '') ||
+    (terms.length > 1 &&
+      above.slice(-2 * GROUPS.length).every(({ lead }) => !lead) &&
+      measured.some(slot => isAmong(slot, only(terms.slice(0, 1), 'food'))))
   );
 }
 

@@ -6,11 +6,12 @@ import type { Section } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
-import { onFrom } from '../runs';
+import { onFrom, upTo } from '../runs';
 import { has, is, namesCountedFood, type Term } from '../words/terms';
 
 import {
   announcesCourse,
+  describesAbove,
   explainsCount,
   isLeftBlank,
   isRemark,
@@ -23,6 +24,8 @@ import {
 import { orIllegibleRow } from './illegible';
 import { type Lead, splitLead } from './leads';
 import { optionTitlesIn, type Title } from './optionTitles';
+import { withOverlooked } from './overlooked';
+import { withProseDoubted } from './prose';
 import { readReference, type Reference } from './reference';
 
 /** The foods of one line, and what the line says about where they go. */
@@ -172,6 +175,10 @@ function takeFoods(reading: Reading, line: Line): void {
     isOnHeading: reading.isOneLine && !above && !reading.title,
     isRule: lead === 'loneOr' && /[-–—=_*~]{2}/.test(source),
   };
+  if (isPlain && describesAbove(entry, entries)) {
+    reading.notes.push(...noteOf(terms, text));
+    return;
+  }
   const title = isPlain && titleOver(entry, above);
   if (above && title) {
     above.slots = [];
@@ -184,7 +191,7 @@ function takeFoods(reading: Reading, line: Line): void {
     entries.push({
       ...entry,
       slots: flagAll(
-        slots,
+        withProseDoubted(slots, terms, text),
         line.flag ??
           (isStray
             ? 'unclearPlace'
@@ -203,7 +210,8 @@ function takeFoods(reading: Reading, line: Line): void {
 }
 
 /** Reads the lines under a meal's heading. */
-export function readBody({ heading, lines }: Section, size: PortionSize): Body {
+export function readBody(section: Section, size: PortionSize): Body {
+  const { heading, lines } = section;
   const foods = lines.filter(line => namesCountedFood(line.terms));
   const reading: Reading = {
     onlyFoods:
@@ -235,5 +243,10 @@ export function readBody({ heading, lines }: Section, size: PortionSize): Body {
     const last = reading.entries[reading.entries.length - 1];
     reading.title = last?.line === line ? undefined : line;
   }
-  return reading;
+  const { entries, notes, sameAs } = reading;
+  return {
+    entries: sameAs ? entries : withOverlooked(entries, section, size),
+    notes,
+    sameAs,
+  };
 }

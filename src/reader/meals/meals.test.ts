@@ -88,6 +88,21 @@ it.each([
   expect(sketch(mealOf(lines).items)).toBe('meat 3, bread 2');
 });
 
+it('makes no second row of a remark on a food, or of crossed-out foods', () => {
+  expect(mealOf('1 kase çorba\nÇorba unsuz\n✘ Poğaça, börek')).toMatchObject({
+    items: [{ group: 'bread', count: 1 }],
+    notes: ['Çorba unsuz', expect.stringContaining('Poğaça, börek')],
+  });
+});
+
+it('keeps a measured food that is worded like advice, above the last food of its meal', () => {
+  expect(
+    mealOf(
+      'Meyveyi günde tek porsiyona indirdim: 1 küçük elma\n1 su bardağı süt',
+    ).items.map(item => item.group),
+  ).toEqual(['fruit', 'milk']);
+});
+
 it('adds a food to a count where nothing shows that it restates it', () => {
   expect(sketch(mealOf('2 ekmek, 3 et\n1 kase çorba').items)).toBe(
     'bread 2, meat 3, bread 1',

@@ -128,7 +128,8 @@ export function privacyOf(header: Line[]): Privacy {
     (names.has(fold(word)) && /^\p{Lu}/u.test(word));
   const cleared = (written: string): string => {
     const text = withoutAddressed(written).replace(CAPITALISED, words =>
-      areUnknown(words) ? GAP : words,
+      // After an amount, they are a brand.
+      areUnknown(words) && !/^\d/.test(written) ? GAP : words,
     );
     if (!hidesText(written)) return /[\p{L}\d]/u.test(text) ? text : '';
     const folded = fold(written);

@@ -1,3 +1,4 @@
+import { listsFood } from '../counts/amounts';
 import { type Line, lineSaying } from '../lines/line';
 import { type Clock, clocksIn } from '../outline/clock';
 import { type Days, daysIn } from '../outline/days';
@@ -66,7 +67,9 @@ export function readReference(
     only(terms, 'unknown').length < 3 &&
     !has(terms, 'number', 'relative', 'question');
   const refers = saysSame
-    ? has(opening, 'meal', 'day', 'dayWord') || (isAlone && !has(terms, 'food'))
+    ? has(opening, 'meal', 'day') ||
+      (has(opening, 'dayWord') && !listsFood(terms)) ||
+      (isAlone && !has(terms, 'food'))
     : isAlone && namesMeal;
   if (
     !refers ||

@@ -22,7 +22,9 @@ function isCounts(entry: Entry | undefined): boolean {
   const rows = entry ? rowsOf([entry]) : [];
   return (
     rows.length > 0 &&
-    rows.every(row => row.countSource === 'stated' && !row.amountText)
+    rows.every(row => row.countSource === 'stated' && !row.amountText) &&
+    // "Omlet (2 et)" is a food.
+    !(rows[0]?.name && has(entry?.terms?.slice(1) ?? [], 'open'))
   );
 }
 

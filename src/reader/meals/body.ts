@@ -6,7 +6,7 @@ import type { Section } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
-import { onFrom, upTo } from '../runs';
+import { onFrom } from '../runs';
 import { has, is, namesCountedFood, type Term } from '../words/terms';
 
 import {

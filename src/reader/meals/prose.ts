@@ -1,7 +1,7 @@
 import { outsideBrackets } from '../lines/line';
 import { flagAll, groupOf, rowsIn, type Slot } from '../rows/row';
 import { onFrom } from '../runs';
-import { has, is, namesCountedFood, only, type Term } from '../words/terms';
+import { has, namesCountedFood, only, type Term } from '../words/terms';
 
 const WORDY = 3;
 const MOST_SLOTS = 12;

@@ -88,7 +88,7 @@ function amountsIn(terms: Term[]): Amount[] {
         'or',
         'total',
         'times',
-        'atMost',
+        'adverb',
       ) ||
       (isCap && (atom.text === 'fazla' || is(atom, 'not'))) ||
       /^(choose|yeter|yeterli|olsun|olacak|olmali)$/.test(atom.text),

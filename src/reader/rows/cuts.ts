@@ -96,6 +96,14 @@ function lendsAmount(
   first: FoodTerm,
   second: FoodTerm,
 ): boolean {
+  // Nor is a weighed food followed by another of its group with no amount: "100 g tam buğday penne".
+  if (
+    is(amount, 'amount') &&
+    amount.unit === 'gram' &&
+    first.food.group === 'bread' &&
+    second.food.group === 'bread'
+  )
+    return second.start - first.end === 1;
   return (
     first.food.kind === 'free' &&
     second.food.group !== null &&

@@ -34,15 +34,23 @@ function ownsAmount(terms: Term[], at: number): boolean {
   );
 }
 
+/** "Ekmek içi katılmadan", "un kavurmadan", "şeker konmamış" */
+function isLeftOut(terms: Term[], at: number): boolean {
+  const verb = terms[at + (terms[at + 1]?.text === 'ici' ? 2 : 1)];
+  const text = verb?.text ?? '';
+  return (
+    AFTER.has(text) ||
+    (is(verb, 'participle') &&
+      (/^(katil|konul|eklen)m[ae][dm]/.test(text) ||
+        (at > 0 && /m[ae]d[ae]n$/.test(text))))
+  );
+}
+
 function opensExclusion(terms: Term[], at: number): boolean {
   const [first, second] = [terms[at], terms[at + 1]];
   if (!first || !second) return false;
   return is(first, 'food', 'ingredient')
-    ? (AFTER.has(second.text) ||
-        ((at > 0 || /[iu]lm[ae]d/.test(second.text)) &&
-          is(second, 'participle') &&
-          /m[ae]d[ae]n$/.test(second.text))) &&
-        !ownsAmount(terms, at)
+    ? isLeftOut(terms, at) && !ownsAmount(terms, at)
     : is(second, 'food') && BEFORE.has(first.text);
 }
 

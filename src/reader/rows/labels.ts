@@ -1,52 +1,87 @@
-import { has, is, isMixed, tableIdOf } from '../words/terms';
+import { MADE_OF } from '../vocabulary/markers';
+import { has, is, isMixed, only, tableIdOf } from '../words/terms';
 
+import type { Atom } from './brackets';
 import { isMeasured, type Phrase } from './phrases';
-import { isCount } from './servings';
+
+function endsIn({ atoms }: Phrase, ...kinds: Atom['kind'][]): boolean {
+  return is(atoms[atoms.length - 1], ...kinds);
+}
+
+function isMadeOf({ named: whole }: Phrase, { named: part }: Phrase): boolean {
+  return MADE_OF.some(
+    ([dish, food]) =>
+      whole &&
+      part &&
+      dish.test(whole.term.text) &&
+      food.test(tableIdOf(part.food)),
+  );
+}
 
 /** "Omlet: 2 yumurta", "Et grubu - 60 g peynir", "Yağı alınmış 90 g et". */
 export function labelsNext(phrase: Phrase, next: Phrase | undefined): boolean {
   const food = phrase.named?.food;
   if (!food || !next?.named || !isMeasured(next)) return false;
+  const { joiner } = next;
+  const isKin = food.group === next.named.food.group;
   const isRecipe = food.kind === 'dish' && next.named.food.kind !== 'dish';
-  if (isMeasured(phrase))
-    return isRecipe && is(phrase.atoms[phrase.atoms.length - 1], 'colon');
-  // "Omelet made with 2 eggs", "Sandwich with 2 slices of bread"
+  // "1 tost - 2 dilim ekmek", "Menemen, 2 yumurtayla"
   if (
-    is(phrase.atoms[phrase.atoms.length - 1], 'madeWith') ||
-    (next.link === 'with' && isRecipe && food.group === next.named.food.group)
+    isRecipe &&
+    isMadeOf(phrase, next) &&
+    (joiner === 'dash' ||
+      (joiner === 'comma' &&
+        (!isMeasured(phrase) ||
+          /with|from|having/.test(next.named.term.ending))))
   )
     return true;
+  // "1 avuç kuruyemiş: 2 ceviz, 6 badem"
+  if (isMeasured(phrase))
+    return (
+      (isRecipe ||
+        (isKin && food.kind === 'rough' && next.named.food.kind !== 'group')) &&
+      endsIn(phrase, 'colon')
+    );
+  // "Omelet made with 2 eggs", "Sandwich with 2 slices of bread"
+  if (endsIn(phrase, 'madeWith') || (next.link === 'with' && isRecipe && isKin))
+    return true;
   // "Peynir ve yumurtadan toplam 2 değişim"
-  if (has(next.words, 'total') && next.joiner === 'and')
-    return food.group === next.named.food.group;
-  if (next.joiner !== 'none' && next.joiner !== 'dash')
-    return next.joiner === 'explains';
+  if (has(next.words, 'total') && joiner === 'and') return isKin;
+  if (joiner !== 'none' && joiner !== 'dash') return joiner === 'explains';
   return (
     isRecipe ||
-    food.group === next.named.food.group ||
-    is(phrase.atoms[phrase.atoms.length - 1], 'participle') ||
+    isKin ||
+    endsIn(phrase, 'participle') ||
+    (joiner === 'none' && has(phrase.words, 'participle')) ||
     phrase.words[phrase.words.length - 1]?.text === 'olarak'
   );
 }
 
-/** "Ekmek ve kaşar ile tost", "60 g kıymadan 2 köfte": the last food is what those before it make. */
-export function sumsUp(
-  { named, amounts, words, joiner }: Phrase,
-  earlier: Phrase[],
-): boolean {
-  if (!named || joiner === 'comma') return false;
-  const { food } = named;
-  // "1 kabaktan spagetti"
+/** "1 kabaktan spagetti", "1 yumurta + 1 muz ile kek", "90 g kıyma ile köfte" */
+function isMadeFrom(phrase: Phrase, earlier: Phrase[]): boolean {
   const before = earlier[earlier.length - 1];
-  if (
-    amounts.length === 0 &&
-    joiner === 'none' &&
-    before?.named?.term.ending === 'from' &&
-    isMeasured(before)
-  )
-    return true;
+  if (!before || phrase.amounts.length > 0) return false;
+  if (phrase.joiner === 'none' && before.named?.term.ending === 'from')
+    return isMeasured(before);
+  return (
+    phrase.link === 'ile' &&
+    (isMadeOf(phrase, before) ||
+      (is(phrase.named?.food, 'dish', 'ungrouped') &&
+        earlier.filter(isMeasured).length > 1))
+  );
+}
+
+/** "Ekmek ve kaşar ile tost", "60 g kıymadan 2 köfte": the last food is what those before it make. */
+export function sumsUp(phrase: Phrase, earlier: Phrase[]): boolean {
+  const { named, amounts, words, joiner } = phrase;
+  const saysAs = words.some(({ text }) =>
+    /^(seklinde|halinde|olarak)$/.test(text),
+  );
+  if (!named || (joiner === 'comma' && !saysAs)) return false;
+  if (isMadeFrom(phrase, earlier)) return true;
+  const { food } = named;
   const ingredient = earlier.find(
-    phrase => isMeasured(phrase) && phrase.named?.food.group === food.group,
+    other => isMeasured(other) && other.named?.food.group === food.group,
   );
   if (!ingredient) return false;
   if (
@@ -55,12 +90,9 @@ export function sumsUp(
         is(word, 'madeWith') && word.start < (amounts[0] ?? named.term).start,
     ) ||
     (joiner === 'none' &&
-      (ingredient.named?.term.ending === 'from' ||
-        is(
-          ingredient.atoms[ingredient.atoms.length - 1],
-          'measured',
-          'madeWith',
-        )) &&
+      ((ingredient.named?.term.ending === 'from' &&
+        only(ingredient.words, 'food').length === 1) ||
+        endsIn(ingredient, 'measured', 'madeWith')) &&
       ingredient.named?.food.kind !== 'group')
   )
     return true;
@@ -70,79 +102,4 @@ export function sumsUp(
     (isMixed(food) ||
       tableIdOf(ingredient.named?.food ?? food).includes('yogurt'))
   );
-}
-
-/** "Tercihen lor", "omlet olarak" and "ve karnabahar" say more of the measured food of their group before them. */
-function refines({ words, named }: Phrase): boolean {
-  return (
-    (named?.food.group === 'vegetable' && !has(words, 'ingredient')) ||
-    words.some(
-      word =>
-        is(word, 'example', 'same') ||
-        /^(tercihen|preferably|olarak|seklinde|halinde|such as|vb)$/.test(
-          word.text,
-        ),
-    )
-  );
-}
-
-/** "1 porsiyon meyve, örneğin 1 elma" and "3 dilim ekmek, 1'i çorba olsun" measure the same food again. */
-function isInstance(
-  { atoms, amounts, words, named, joiner }: Phrase,
-  whole: Phrase,
-): boolean {
-  const number = amounts[0]?.number;
-  const isPart =
-    joiner === 'comma' &&
-    !!number &&
-    !amounts[0]?.unit &&
-    number.end - number.start === "1'i".length &&
-    number.text === '1';
-  return (
-    named?.food.group === whole.named?.food.group &&
-    (isPart ||
-      (!isCount(whole) &&
-        [atoms[0], whole.words[whole.words.length - 1]].some(
-          word =>
-            is(word, 'example') ||
-            (is(word, 'filler', 'same') && /^(such as|like)$/.test(word.text)),
-        )) ||
-      (joiner === 'comma' &&
-        whole.named?.food.kind === 'dish' &&
-        words[words.length - 1]?.text === 'olsun'))
-  );
-}
-
-/** The foods that only say what a measured one can be: "1 porsiyon meyve: elma, armut". */
-export function examplesIn(phrases: Phrase[]): Set<Phrase> {
-  const examples = new Set<Phrase>();
-  let measured: Phrase | undefined;
-  let isListing = false;
-  phrases.forEach((phrase, at) => {
-    const { named, atoms } = phrase;
-    const before = phrases[at - 1];
-    if (
-      measured &&
-      isMeasured(phrase) &&
-      (isInstance(phrase, measured) ||
-        (phrase.joiner === 'or' &&
-          before &&
-          isMeasured(before) &&
-          examples.has(before)))
-    )
-      examples.add(phrase);
-    else if (isMeasured(phrase)) {
-      measured = phrase;
-      isListing = is(named?.food, 'group')
-        ? phrases[at + 1]?.joiner !== 'and'
-        : is(atoms[atoms.length - 1], 'colon');
-    } else if (
-      named?.food.group &&
-      named.food.group === measured?.named?.food.group
-    ) {
-      isListing ||= refines(phrase);
-      if (isListing) examples.add(phrase);
-    }
-  });
-  return examples;
 }

@@ -1,22 +1,13 @@
-import type { Phrase } from './phrases';
+import { withFallbacks } from './fallbacks';
 import {
   firstServings,
   flagAll,
   groupOf,
-  type Row,
+  type Part,
   type Slot,
   waysToFill,
 } from './row';
 import { isCount } from './servings';
-
-/** What a phrase gave: its own food, foods added in brackets, and counts stated for it. */
-export type Part = {
-  phrase: Phrase;
-  slots: Slot[];
-  extras: Slot[];
-  counts: Row[];
-  isNote: boolean;
-};
 
 const MOST_IN_AN_OPTION = 8;
 
@@ -74,7 +65,8 @@ function mirrors(
 }
 
 /** The parts of a line as slots, with what "veya" or a slash joins as options of one. */
-export function joinOptions(parts: Part[]): Slot[] {
+export function joinOptions(written: Part[]): Slot[] {
+  const parts = withFallbacks(written);
   const onlyLists = slashesList(parts);
   const done: Slot[][] = [];
   let sides: Slot[][] = [];

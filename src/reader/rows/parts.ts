@@ -9,7 +9,7 @@ import {
 import type { Span } from '../words/tokens';
 
 import { type Bracket, withoutCountsAs } from './brackets';
-import { joinOptions, type Part } from './options';
+import { joinOptions } from './options';
 import { isAlternative, isMeasured, type Phrase, toPhrases } from './phrases';
 import { applyCounts } from './restate';
 import { type Role, roleInBracket, rolesOf } from './roles';
@@ -18,6 +18,7 @@ import {
   firstServings,
   flagAll,
   groupOf,
+  type Part,
   type Row,
   rowsIn,
   type Slot,
@@ -74,6 +75,7 @@ function spellsOut(inside: Inside, phrase: Phrase): boolean {
     slot => groupOf(slot) === phrase.named?.food.group,
   );
   if (is(phrase.named?.term, 'ingredient')) return own.length > 0;
+  if (is(phrase.named?.food, 'rough') && own.length > 1) return true;
   return (
     !addsFood(inside, phrase) &&
     own.length < inside.slots.length &&
@@ -97,7 +99,16 @@ function readBracket(
 ): Inside[] {
   const terms = withoutCountsAs(bracket);
   const equates = terms.length < bracket.terms.length;
-  const parts = toParts(terms, context, outer);
+  const read = toParts(terms, context, outer);
+  // "(1 sebze / 1 süt)" gives both.
+  const parts = read.every(
+    ({ phrase }) => isCount(phrase) && phrase.joiner !== 'or',
+  )
+    ? read.map((part): Part => ({
+        ...part,
+        phrase: { ...part.phrase, joiner: 'and' },
+      }))
+    : read;
   const slots = joinOptions(withStatedCounts(parts, context));
   const statesCounts =
     parts.every(part => part.isNote || isCount(part.phrase)) ||

@@ -137,7 +137,9 @@ function goesOn(last: Phrase, next: Phrase): boolean {
   )
     return true;
   const lacksFood =
-    isMeasured(last) && !has(last.words, 'food', 'unknown', 'verb', 'not');
+    isMeasured(last) &&
+    next.link !== '+' &&
+    !has(last.words, 'food', 'unknown', 'verb', 'not');
   return (
     lacksFood &&
     (!isMeasured(next) ||

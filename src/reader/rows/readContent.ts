@@ -3,13 +3,56 @@ import type { Span } from '../words/tokens';
 
 import { joinOptions } from './options';
 import { toParts } from './parts';
-import type { Content, Context } from './row';
+import {
+  type Content,
+  type Context,
+  mapRows,
+  type Part,
+  type Row,
+} from './row';
 import { withStatedCounts } from './stated';
 import { noteOf, textOf, tidy } from './wording';
 
+/** "1 muz, ezilerek" says more of that food, and nothing to the meal. */
+function isSaidOf(
+  food: Part | undefined,
+  { phrase, isNote, slots, extras }: Part,
+  next: Part | undefined,
+): boolean {
+  return (
+    food?.slots.length === 1 &&
+    isNote &&
+    slots.length + extras.length === 0 &&
+    phrase.joiner === 'comma' &&
+    !phrase.named &&
+    (!next ||
+      (!next.isNote && (next.phrase.link === ',' || next.phrase.link === '+')))
+  );
+}
+
+function withRemarksOnRows(parts: Part[], { text }: Context): Part[] {
+  const done: Part[] = [];
+  parts.forEach((part, at) => {
+    const food = parts[at - 1];
+    if (!food || !isSaidOf(food, part, parts[at + 1])) done.push(part);
+    else {
+      const remark = tidy(textOf(text, part.phrase));
+      const noted = (row: Row): Row => ({
+        ...row,
+        note: [row.note, remark].filter(Boolean).join(', '),
+      });
+      done.splice(-1, 1, { ...food, slots: mapRows(food.slots, noted) });
+    }
+  });
+  return done;
+}
+
 /** The foods in a line's terms, and whatever else it says as notes. */
 export function readContent(terms: Term[], context: Context): Content {
-  const parts = withStatedCounts(toParts(terms, context), context);
+  const parts = withRemarksOnRows(
+    withStatedCounts(toParts(terms, context), context),
+    context,
+  );
   const slots = joinOptions(parts);
   // A sentence makes no sense in pieces, so it is kept whole beside its foods.
   const isSentence = parts.some(

@@ -2,11 +2,19 @@ import { LIMITS } from '../../../core/limits';
 import { isSaladVegetable } from '../counts/named';
 import { statedIn } from '../counts/weigh';
 import { cutBefore, onFrom } from '../runs';
+import { FORBIDS_NEXT } from '../vocabulary/markers';
 import { has, is, isFree, isMark, only, tableIdOf } from '../words/terms';
 
-import { examplesIn, labelsNext, sumsUp } from './labels';
+import { examplesIn } from './examples';
+import { labelsNext, sumsUp } from './labels';
 import { isMeasured, type Phrase } from './phrases';
-import { isEquated, reckons, type Sentence, sentenceOf } from './sentence';
+import {
+  isEquated,
+  permits,
+  reckons,
+  type Sentence,
+  sentencesOf,
+} from './sentence';
 
 /**
  * `aside` is a food that may be advice and not part of the meal. A `label` names what the foods
@@ -133,11 +141,19 @@ function roleOfUnknown(
   const unknown = words.filter(
     word => word.doubtful || (is(word, 'unknown') && word.text.length > 2),
   ).length;
+
   const isNamed =
     atoms[0] === amounts[0] && unknown > 0 && unknown <= LONGEST_UNKNOWN_NAME;
   if (amounts.some(({ number, unit, size }) => number && (unit ?? size)))
     return isProse && unknown !== 1 && !isNamed ? 'note' : 'item';
-  return isNamed &&
+  // "2 el" is a misread "2 et", and "Babybel x1" a food that the vocabulary lacks.
+  const isCounted =
+    words.length <= LONGEST_UNKNOWN_NAME &&
+    words.some(word => is(word, 'unknown') && word.text.length > 1) &&
+    ((atoms[0] === amounts[0] && words.length === 1) ||
+      has(words, 'times') ||
+      amounts.some(({ unit }) => unit === 'exchange'));
+  return (isNamed || isCounted) &&
     !isProse &&
     (amounts[0]?.number?.value ?? Infinity) <= LIMITS.count
     ? 'item'
@@ -163,15 +179,20 @@ function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   )
     return 'note';
   if (!named) return roleOfUnknown(phrase, sentence);
+  // "…, elma dilim şeklinde"
+  if (
+    amounts.every(({ number }) => !number) &&
+    words.some(({ text }) => text === 'seklinde')
+  )
+    return 'note';
   // "…, etli ise 6 kaşık"
   if (is(named.term, 'ingredient') && has(words, 'sometimes')) return 'note';
   if (isWeeklyLimit(phrase)) return 'note';
-  // "Şeker düşmesin diye" gives a reason, and "beyaz değil kepekli ekmek" a kind. Neither forbids the food.
+  // "Beyaz değil kepekli ekmek" forbids another kind.
   const not = words.find(
-    (word, at) =>
+    word =>
       is(word, 'not') &&
-      words[at + 1]?.text !== 'diye' &&
-      !(word.text === 'degil' && word.start < named.term.start),
+      (word.start > named.term.start || FORBIDS_NEXT.test(word.text)),
   );
   // A treat that is refused, or for now and then, is no part of the day's menu.
   const isRefused = sentence.forbids && amounts.every(({ number }) => !number);
@@ -196,28 +217,57 @@ function opensWithInstead({ atoms }: Phrase): boolean {
   return is(atoms[0], 'instead');
 }
 
+/** "1 bardak süt içemezseniz kefir" still asks for the milk, though "1 bardak süt yerine kefir" doesn't. */
+function isFirstChoice({ atoms, amounts, words }: Phrase): boolean {
+  return (
+    atoms[0] === amounts[0] &&
+    words.some(word => is(word, 'instead') && /s[ae](n|niz)?$/.test(word.text))
+  );
+}
+
+/** "Ekmek yerine pilav olabilir" is advice, where "poğaça yerine yarım simit alın" may be the meal's food. */
+function offersSwap(phrases: Phrase[], instead: number): boolean {
+  const verbs = phrases.flatMap(({ words }) => only(words, 'verb'));
+  const replaced = phrases[instead];
+  const before = phrases.slice(
+    0,
+    instead + (replaced && opensWithInstead(replaced) ? 0 : 1),
+  );
+  const isOrder =
+    !!replaced &&
+    before.some(({ named }) => named) &&
+    !before.some(isMeasured) &&
+    replaced.words.some(({ text }) => text === 'yerine') &&
+    !verbs.some(verb => permits(verb) || verb.text.endsWith('olur'));
+  return verbs.length > 0 && !isOrder;
+}
+
 function rolesInSentence(phrases: Phrase[]): Role[] {
-  const sentence = sentenceOf(phrases);
   const instead = phrases.findIndex(({ words }) => has(words, 'instead'));
-  const advisesSwap =
-    instead >= 0 && phrases.some(({ words }) => has(words, 'verb'));
-  const clauses = cutBefore(phrases, ({ joiner }) => joiner === 'comma');
+  const advisesSwap = instead >= 0 && offersSwap(phrases, instead);
+  const clauses = cutBefore(phrases, ({ link }) => /^[,;]$/.test(link));
   const reckoned = clauses.filter(clause => clause.some(reckons)).flat();
   const compares = reckoned.some(isMeasured);
   const reckoning = new Set(
     compares ? onFrom(phrases, phrase => phrase === reckoned[0]) : reckoned,
   );
   const examples = examplesIn(phrases);
+  const sentences = sentencesOf(clauses);
   return phrases.map((phrase, at) => {
-    const next = phrases[at + 1];
+    const [next, sentence] = [phrases[at + 1], sentences[at]];
     if (
+      !sentence ||
       sentence.isGeneral ||
       examples.has(phrase) ||
       reckoning.has(phrase) ||
       isEquated(phrases[at - 1], phrase) ||
-      (advisesSwap && at >= instead) ||
-      (at === instead && !opensWithInstead(phrase)) ||
       isFreeFood(phrase)
+    )
+      return 'note';
+    if (at === 0 && phrase.named && isFirstChoice(phrase)) return 'aside';
+    if (
+      (advisesSwap && at >= instead) ||
+      (at === instead && !opensWithInstead(phrase))
     )
       return 'note';
     if (

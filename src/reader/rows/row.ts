@@ -2,6 +2,8 @@ import type { Group, PortionSize } from '../../../core/schemas/basics.schema';
 import type { FlagReason } from '../../../core/schemas/list.schema';
 import type { ParsedItem, RowReading } from '../../types/parsedList.type';
 
+import type { Phrase } from './phrases';
+
 export type Row = RowReading &
   Pick<ParsedItem, 'name' | 'amountText' | 'note' | 'sourceLine'>;
 
@@ -10,6 +12,15 @@ export type Serving = Row[];
 
 /** A place in a meal. It has one option, or several to choose from; each is some servings. */
 export type Slot = Serving[][];
+
+/** What a phrase gave: its own food, foods added in brackets, and counts stated for it. */
+export type Part = {
+  phrase: Phrase;
+  slots: Slot[];
+  extras: Slot[];
+  counts: Row[];
+  isNote: boolean;
+};
 
 export type Content = { slots: Slot[]; notes: string[] };
 
@@ -30,16 +41,17 @@ export function groupOf(slot: Slot | undefined): Group | null {
   return slot?.[0]?.[0]?.[0]?.group ?? null;
 }
 
+export function mapRows(slots: Slot[], change: (row: Row) => Row): Slot[] {
+  return slots.map(slot =>
+    slot.map(option => option.map(serving => serving.map(change))),
+  );
+}
+
 /** Flags the rows that have no flag yet. */
 export function flagAll(slots: Slot[], reason: FlagReason | null): Slot[] {
-  if (!reason) return slots;
-  return slots.map(slot =>
-    slot.map(option =>
-      option.map(serving =>
-        serving.map(row => ({ ...row, flagReason: row.flagReason ?? reason })),
-      ),
-    ),
-  );
+  return reason
+    ? mapRows(slots, row => ({ ...row, flagReason: row.flagReason ?? reason }))
+    : slots;
 }
 
 const MOST_WAYS = 8;

@@ -27,6 +27,15 @@ export function permits(word: Term): boolean {
   return is(word, 'verb') && word.text.includes('bilir');
 }
 
+/** "Sevmezseniz", "etsizse", "kışın" */
+export function isCondition(word: Term): boolean {
+  return (
+    is(word, 'sometimes') ||
+    (is(word, 'instead', 'unknown') &&
+      /..([zk]s[ae]|s[ae]n[iu]z|digin(iz)?(de)?)$/.test(word.text))
+  );
+}
+
 function endsInVerb(words: Term[]): boolean {
   const last = words[words.length - 1];
   return (
@@ -56,7 +65,7 @@ function isForThePot({ named, amounts, words }: Phrase): boolean {
   );
 }
 
-export function sentenceOf(phrases: Phrase[]): Sentence {
+function sentenceOf(phrases: Phrase[]): Sentence {
   const words = phrases.flatMap(phrase => phrase.words);
   const firstAmount = phrases.find(isMeasured)?.amounts[0]?.start ?? Infinity;
   const leading = words.filter(word => word.start < firstAmount);
@@ -102,10 +111,10 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
       (isLeave && leading.some(({ text }) => text === 'kalan')) ||
       (isHabit &&
         only(words, 'verb', 'not', 'unknown').some(
-          word => word.text !== 'var',
+          word =>
+            word.text !== 'var' && !/[dt][iu]g[iu]n[iu]z$/.test(word.text),
         )) ||
       (has(leading, 'health') && has(words, 'sometimes', 'section')) ||
-      phrases.some(isForThePot) ||
       phrases.filter((phrase, at) => isEquated(phrase, phrases[at + 1]))
         .length > 1 ||
       is(words[0], 'not'),
@@ -113,8 +122,8 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
       isHabit ||
       has(leading, 'sometimes', 'dayWord', 'health') ||
       hasPreamble ||
-      leading.some(({ text }) => /..s[iu]zs[ae]$/.test(text)),
-    isRare: has(leading, 'sometimes'),
+      leading.some(word => is(word, 'unknown') && isCondition(word)),
+    isRare: has(leading, 'sometimes', 'dayWord'),
     namesFree:
       has([...words, ...remarks], 'free') ||
       phrases.some(
@@ -127,6 +136,34 @@ export function sentenceOf(phrases: Phrase[]): Sentence {
       : leading
     ).some(word => word.text === 'protein'),
   };
+}
+
+/**
+ * What is said of each phrase of a sentence. A later clause can be advice by itself, and leave the
+ * foods before it alone: "1 elma, meyveyi günde 2 porsiyonla sınırlayın".
+ */
+export function sentencesOf(clauses: Phrase[][]): Sentence[] {
+  const whole = sentenceOf(clauses.flat());
+  const measured = clauses.map(clause => clause.some(isMeasured));
+  const [first, last] = [measured.indexOf(true), measured.lastIndexOf(true)];
+  const tail = clauses.slice(last + 1).flat();
+  const tailTells = last >= 0 && tail.length > 0 && sentenceOf(tail).tells;
+  let isForPot = false;
+  return clauses.flatMap((clause, at) => {
+    isForPot ||= clause.some(isForThePot);
+    const speaks =
+      at > first &&
+      clause.some(({ words }) => has(words, 'habit', 'daily', 'sometimes'));
+    const own = speaks ? sentenceOf(clause) : whole;
+    const sentence = {
+      ...whole,
+      tells: whole.tells || (at > last && tailTells),
+      isGeneral: whole.isGeneral || own.isGeneral || isForPot,
+      isOccasional: whole.isOccasional || own.isOccasional,
+      isRare: whole.isRare || own.isRare,
+    };
+    return clause.map(() => sentence);
+  });
 }
 
 /** "1 dilim ekmek = 2 kaşık pilav" gives two measures of one exchange, and no count. */

@@ -38,6 +38,12 @@ function isAllOneGroup(phrases: Phrase[]): boolean {
 function continuesSeries(phrases: Phrase[], at: number): boolean {
   const [before, phrase] = [phrases[at - 1], phrases[at]];
   if (!before?.named || !phrase || !isBareFood(phrase)) return false;
+  // "… veya zeytin olmayan günlerde 2 ceviz"
+  if (
+    phrases[at + 1]?.joiner === 'none' &&
+    has(phrase.words, 'dayWord', 'occasion', 'sometimes')
+  )
+    return false;
   if (offers(phrase)) return !isFree(before.named.food);
   if (before.named.food.group !== phrase.named?.food.group) return false;
   if (
@@ -89,6 +95,15 @@ function borrow(phrase: Phrase, lender: Phrase): Phrase {
   return { ...phrase, amounts, named };
 }
 
+function saysAnyOne({ words, brackets }: Phrase): boolean {
+  return [
+    words,
+    ...brackets.map(({ terms }) => (has(terms, 'food') ? [] : terms)),
+  ].some(terms =>
+    terms.some(({ text }) => /^(donusumlu|hangisi(ni)?|whichever)$/.test(text)),
+  );
+}
+
 /** "2 ceviz, 6 badem, 6 fındıktan biri" and "1 elma, 1 armut veya 3 kayısı" list alternatives with commas. */
 function isChoice(phrases: Phrase[]): boolean {
   const last = phrases[phrases.length - 1];
@@ -96,7 +111,10 @@ function isChoice(phrases: Phrase[]): boolean {
     return false;
   const { group } = last.named.food;
   if (
+    (phrases.some(saysAnyOne) &&
+      phrases.every(({ named }) => named?.food.group === group)) ||
     is(last.words[last.words.length - 1], 'pickOne') ||
+    is(last.brackets[0]?.terms.slice(-1)[0], 'pickOne') ||
     [last.words, last.brackets[0]?.terms ?? []].some(words =>
       words.some(
         (word, at) =>
@@ -111,9 +129,26 @@ function isChoice(phrases: Phrase[]): boolean {
     named?.food.group === group &&
     (group === 'fruit' ||
       group === 'milk' ||
-      /ici|badem|fistigi|kaju/.test(tableIdOf(named.food)) ||
+      /ici|badem|fistigi|kaju|kofte|galeta|grissini|etimek|biskuvi|pilav|makarna|eriste/.test(
+        tableIdOf(named.food),
+      ) ||
       (amounts[0]?.number?.value ?? 0) >= HELPING_GRAMS);
-  return last.joiner === 'or' && phrases.every(isAlike);
+  return last.joiner === 'or' && phrases.slice(0, -1).every(isAlike);
+}
+
+/** "Ekmeği kesmiyoruz, 2 dilim yiyebilirsiniz" measures the food of the clause before. */
+function withFoodOf({ named, words }: Phrase, phrase: Phrase): Phrase {
+  const amount = phrase.amounts.find(({ number, unit }) => number && unit);
+  const after = phrase.words.filter(
+    ({ start }) => amount && start > amount.start,
+  );
+  return named?.food.group &&
+    !phrase.named &&
+    !words.some(({ text }) => /^(ye|ic|al|tuket)m[ae]y/.test(text)) &&
+    has(after, 'verb') &&
+    !has(after, 'unknown')
+    ? { ...phrase, named: { ...named, guessed: true } }
+    : phrase;
 }
 
 /** Alternatives share an amount that is written once: "1 bardak süt veya kefir", "Süt / yoğurt: 1 bardak". */
@@ -121,8 +156,9 @@ export function shareAmounts(written: Phrase[]): Phrase[] {
   const phrases = [...written];
   written.forEach((phrase, at) => {
     const before = phrases[at - 1];
-    if (!before || !isMeasured(before)) return;
-    if (continuesSeries(written, at))
+    if (!before) return;
+    if (!isMeasured(before)) phrases[at] = withFoodOf(before, phrase);
+    else if (continuesSeries(written, at))
       phrases[at] = { ...borrow(phrase, before), joiner: 'or' };
     else if (isForEach(before) && isBareFood(phrase))
       phrases[at] = borrow(phrase, before);
@@ -141,8 +177,11 @@ export function shareAmounts(written: Phrase[]): Phrase[] {
     if (isOption) phrases[at + 1] = { ...after, joiner: 'or' };
   }
   return isChoice(written)
-    ? phrases.map(phrase =>
-        phrase.joiner === 'comma' ? { ...phrase, joiner: 'or' } : phrase,
+    ? phrases.map((phrase, at) =>
+        phrase.joiner === 'comma' ||
+        is(written[at - 1]?.atoms.slice(-1)[0], 'cell')
+          ? { ...phrase, joiner: 'or' }
+          : phrase,
       )
     : phrases;
 }

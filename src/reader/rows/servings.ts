@@ -10,6 +10,7 @@ import type { Context, Row, Serving, Slot } from './row';
 import {
   amountTextOf,
   endOf,
+  isGrammar,
   leftOver,
   nameSpanOf,
   textOf,
@@ -76,7 +77,7 @@ function servingOf(
   );
   const namesFood =
     !isCount(phrase) ||
-    phrase.words.some(word => word.kind === 'filler' && word.text !== 'of');
+    phrase.words.some(word => word.kind === 'filler' && !isGrammar(word));
   const understood = namesFood ? nameSpan : phrase.named?.term;
   const groupWords = phrase.words.filter(word => word.kind === 'group');
   const words = phrase.words.filter(

@@ -2,7 +2,7 @@ import { sumOf } from '../../../core/helpers/decimal.helper';
 import { COUNTS_AS } from '../vocabulary/markers';
 import { has, is } from '../words/terms';
 
-import { joinOptions, type Part } from './options';
+import { joinOptions } from './options';
 import { isMeasured } from './phrases';
 import { applyCounts } from './restate';
 import {
@@ -10,6 +10,7 @@ import {
   firstServings,
   flagAll,
   groupOf,
+  type Part,
   type Row,
   rowsIn,
   type Slot,
@@ -18,7 +19,7 @@ import { isCount, slotOf } from './servings';
 import { tidy } from './wording';
 
 const LONGEST_RUN = 8;
-const THAT_IS = /^(yani|olarak|icin|such as|like)$/;
+const THAT_IS = /^(yani|olarak|icin|such as|like|yaklasik|about)$/;
 
 function isBareCount(part: Part | undefined): boolean {
   return (
@@ -27,6 +28,18 @@ function isBareCount(part: Part | undefined): boolean {
     part.counts.length === 0 &&
     isCount(part.phrase) &&
     rowsIn(part.slots).every(row => !row.amountText)
+  );
+}
+
+/** After a food, "– 3 cereal exchanges" and "= 2 değişim pilav" are counts too. */
+function closesFood(part: Part | undefined): boolean {
+  return (
+    isBareCount(part) ||
+    (!!part &&
+      /dash|explains/.test(part.phrase.joiner) &&
+      saysExchange(part) &&
+      part.slots.length > 0 &&
+      rowsIn(part.slots).every(row => row.group && !row.amountText))
   );
 }
 
@@ -123,7 +136,13 @@ function isLinked({ phrase: first }: Part, { phrase: second }: Part): boolean {
 function explains(first: Part, second: Part, counts: Row[]): boolean {
   const food = isBareCount(first) ? second : first;
   const { joiner } = second.phrase;
-  if (joiner === 'explains')
+  if (
+    joiner === 'explains' ||
+    (joiner === 'dash' &&
+      food === first &&
+      saysExchange(second) &&
+      !first.phrase.named)
+  )
     return food.slots.length > 0 || (food.isNote && food.phrase.named !== null);
   if (!counts.some(({ group }) => group === food.phrase.named?.food.group))
     return false;
@@ -214,7 +233,10 @@ function takeFoodFirst(
   context: Context,
 ): number {
   const [part, next] = [parts[at] as Part, parts[at + 1]];
-  const run = isBareCount(next) ? runFrom(parts, at + 1, isBareCount) : [];
+  const run =
+    closesFood(next) && (isBareCount(next) || !saysExchange(part))
+      ? runFrom(parts, at + 1, isBareCount)
+      : [];
   const trailing =
     next && run.length > 0 && explains(part, next, countsOf(run)) ? run : [];
   const counts = [...part.counts, ...countsOf(trailing)];

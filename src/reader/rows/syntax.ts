@@ -1,8 +1,10 @@
+import { GROUPS } from '../../../core/schemas/basics.schema';
 import { upTo } from '../runs';
 import { COUNTS_AS } from '../vocabulary/markers';
 import { groupNamedBy, has, is, isMark, type Term } from '../words/terms';
 
 const LONGEST_COUNTS = 12;
+const REACH = 5;
 
 function isPartOfCounts(term: Term): boolean {
   return (
@@ -29,13 +31,25 @@ function withCountsBracketed(terms: Term[]): Term[] {
     : is(terms[at], 'equals') && after.every(isPartOfCounts) && terms[at];
   const from = first ? terms.indexOf(first) : 0;
   const food = terms.slice(0, is(terms[from - 1], 'comma') ? from - 1 : from);
-  return first && has(food, 'food') && has(food, 'number')
+  return first &&
+    terms.slice(from).some(groupNamedBy) &&
+    has(food, 'food') &&
+    has(food, 'number')
     ? [
         ...food,
         { ...first, kind: 'open', end: first.start },
         ...terms.slice(from),
       ]
     : terms;
+}
+
+/** Whether a run of bracketed numbers and groups begins with a number. */
+function leadsWithBracket(terms: Term[], open: number): boolean {
+  const step = '(2)E'.length;
+  let first = open;
+  while (is(terms[first - step], 'open') && open - first < GROUPS.length * step)
+    first -= step;
+  return !is(terms[first - 1], 'food');
 }
 
 /** "(2) Et (3) Ekmek" needs no brackets, and "1 (bir) dilim" no second number. */
@@ -54,12 +68,62 @@ function isSpare(terms: Term[], at: number): boolean {
   if (is(outer, 'number')) return outer.value === number.value;
   return (
     term !== number &&
-    is(terms[0], 'open') &&
+    leadsWithBracket(terms, open) &&
     groupNamedBy(terms[open + 3]) !== null
   );
 }
 
+function describes(term: Term | undefined): boolean {
+  return is(term, 'cooked', 'filler', 'participle', 'dry');
+}
+
+/** "Izgara veya haşlama tavuk" offers two ways to cook one food. */
+function joinsDescribers(terms: Term[], at: number): boolean {
+  const [left, right] = [terms[at - 1], terms[at + 1]];
+  if (!describes(left) || left?.kind !== right?.kind) return false;
+  const isOther = (term: Term): boolean => !describes(term);
+  return (
+    is(terms.slice(at + 1, at + REACH).find(isOther), 'food') &&
+    !is(
+      terms
+        .slice(Math.max(0, at - REACH), at)
+        .filter(isOther)
+        .pop(),
+      'food',
+      'unknown',
+    )
+  );
+}
+
+/** The dash of "1 bardak süt - içemezseniz kefir" is a comma. */
+function opensRemark(terms: Term[], at: number): boolean {
+  const remark = upTo(terms.slice(at + 1, at + 2 * REACH), isMark);
+  return (
+    is(terms[at - 1], 'food', 'close') &&
+    (terms[at - 1]?.end ?? 0) < (terms[at]?.start ?? 0) &&
+    has(terms.slice(Math.max(0, at - 2 * REACH), at), 'number') &&
+    has(remark, 'instead', 'verb', 'not', 'sometimes', 'equals')
+  );
+}
+
+function plainOf(term: Term, at: number, terms: Term[]): Term {
+  if (is(term, 'or', 'slash') && joinsDescribers(terms, at))
+    return { ...term, kind: 'filler' };
+  // "Şeker düşmesin diye" and "süt sevmediğiniz için" give a reason, and rule nothing out.
+  if (
+    is(term, 'not', 'instead') &&
+    !/l[ae]r$/.test(term.text) &&
+    /^(diye|icin)$/.test(terms[at + 1]?.text ?? '')
+  )
+    return { ...term, kind: 'verb' };
+  return is(term, 'dash') && opensRemark(terms, at)
+    ? { ...term, kind: 'comma' }
+    : term;
+}
+
 /** Rewrites the rarer ways to put a line as the usual ones. */
 export function withSyntaxPlain(terms: Term[]): Term[] {
-  return withCountsBracketed(terms.filter((_, at) => !isSpare(terms, at)));
+  return withCountsBracketed(
+    terms.filter((_, at) => !isSpare(terms, at)).map(plainOf),
+  );
 }

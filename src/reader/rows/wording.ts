@@ -1,10 +1,14 @@
+import { fold } from '../../../core/helpers/text.helper';
 import type { Amount } from '../counts/amounts';
-import { is, type Term } from '../words/terms';
+import { GRAMMAR_WORDS } from '../vocabulary/markers';
+import { namesIn } from '../vocabulary/names';
+import { is, isMark, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import { type Atom, isPartOfName } from './brackets';
 import type { Phrase } from './phrases';
 
+const GRAMMAR = new Set(namesIn(fold(GRAMMAR_WORDS)));
 const EDGE = /[\s,;:.=+*_|/>→•·–—-]/;
 
 /** Without the punctuation and spacing left over from cutting a line up. */
@@ -38,6 +42,10 @@ export function noteOf(terms: Term[], text: string): string[] {
   return note ? [note] : [];
 }
 
+export function isGrammar(atom: Atom | undefined): boolean {
+  return !!atom && 'text' in atom && GRAMMAR.has(atom.text);
+}
+
 function isNameWord(atom: Atom | undefined): boolean {
   if (is(atom, 'bracket')) return isPartOfName(atom);
   return is(
@@ -63,9 +71,13 @@ export function nameSpanOf({ atoms, named, words }: Phrase): Span | null {
     words.find(word => is(word, 'unknown')) ??
     words.find(isNameWord);
   if (!core) return null;
-  let [from, to] = [atoms.indexOf(core), atoms.indexOf(core)];
+  const at = atoms.indexOf(core);
+  if (at < 0) return core;
+  let [from, to] = [at, at];
   while (isNameWord(atoms[from - 1])) from--;
   while (isNameWord(atoms[to + 1])) to++;
+  while (from < at && isGrammar(atoms[from])) from++;
+  if (atoms.slice(at + 1, to + 1).every(isGrammar)) to = at;
   return { start: (atoms[from] ?? core).start, end: (atoms[to] ?? core).end };
 }
 
@@ -75,7 +87,30 @@ export function amountTextOf(written: string[]): string {
 }
 
 /** What a phrase says beyond the spans that were understood. */
-export function leftOver(text: string, phrase: Span, used: Span[]): string {
+export function leftOver(text: string, phrase: Phrase, used: Span[]): string {
+  const said = phrase.atoms.filter(
+    atom =>
+      !isMark(atom) &&
+      !is(atom, 'times', 'ordinal', 'example') &&
+      !used.some(({ start, end }) => start <= atom.start && atom.end <= end),
+  );
+  if (said.every(isGrammar)) return '';
+  const words = said.filter(atom => !is(atom, 'bracket'));
+  const food = phrase.named?.term.start ?? phrase.start;
+  // Words on both sides of the food make no sense without it.
+  if (
+    (words[0]?.start ?? food) < food &&
+    (words[words.length - 1]?.start ?? food) > food
+  )
+    return tidy(textOf(text, phrase));
+  return without(
+    text,
+    phrase,
+    words.every(isGrammar) ? [...used, ...words] : used,
+  );
+}
+
+function without(text: string, phrase: Span, used: Span[]): string {
   const pieces: string[] = [];
   let from = phrase.start;
   const inside = used.filter(
@@ -85,8 +120,7 @@ export function leftOver(text: string, phrase: Span, used: Span[]): string {
     pieces.push(text.slice(from, Math.max(from, start)));
     from = Math.max(from, end);
   }
-  const rest = tidy([...pieces, text.slice(from, phrase.end)].join(' '));
-  return /^[x×]$/i.test(rest) ? '' : rest;
+  return tidy([...pieces, text.slice(from, phrase.end)].join(' '));
 }
 
 /** One end of a range; an amount that is no range is both its ends. */

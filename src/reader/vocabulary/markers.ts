@@ -34,12 +34,14 @@ export const MARKER_NAMES = {
     azaltılır, azaltılmalı, eksiltilir, eksiltilmeli, çıkarılır, çıkarılmalı, düşülür, düşülmeli, eksik yiyin,
     az yiyin, equivalent to, equal to, swap, swapped, may substitute, can substitute, substituted, exchanged for,
     is the size of, is about, omit, subtract`,
-  atMost: 'no more than, not more than, at most',
+  adverb: `no more than, not more than, at most, tek başına, bir süre, bir şey, bir şeyler, bir tık, bir an önce,
+    bir güzel, tek tek, bir yandan, bir seferde, tek seferde`,
   health: `kan şekeri, kan şekeriniz, kan şekerinizi, kan şekerini, açlık şekeri, tokluk şekeri, şekeriniz, şekerinizi,
     tansiyonunuz, blood sugar, blood glucose`,
   sometimes: `haftada, haftanın, gün aşırı, günaşırı, bazen, ara sıra, arada bir, eğer, isterseniz, istersen,
     dilerseniz, istenirse, acıkırsanız, acıkırsan, acıkınca, gerekirse, isteğe bağlı, isteğe göre, opsiyonel,
     a week, per week, weekly, if, optional, canınız, canın, ise, yazın, kışın, mevsimindeyse,
+    bazı günler, kimi günler, ara ara, zaman zaman, some days, occasionally, sometimes,
     dokunmuyorsa, dokunmazsa, gaz yapmıyorsa, gaz yapmazsa, rahatsız etmiyorsa, rahatsız etmezse`,
   occasion: `günlerinde, günlerde, evde, evdeyken, evdeyseniz, evdeysen, dışarıda, dışarda, dışarıdayken, dışarıdaysanız,
     dışarıdaysan, işte, işteyken, iş yerinde, işyerinde, ofiste, okulda, yolda, at home, at work, eating out`,
@@ -82,3 +84,20 @@ export type Marker = keyof typeof MARKER_NAMES;
 /** The words that make a count of what stands beside them: "2 ekmek yerine", "counts as 2 starch". */
 export const COUNTS_AS =
   /^(yerine|denk|es(it|deger)|karsili[kg]|say(il|in|abil|iyor|alim)|eder|yapar|hakk|counts? as|(is )?equal|equivalent|worth)/;
+
+/** These forbid the food after them. Any other "not" follows what it forbids. */
+export const FORBIDS_NEXT =
+  /^(\W|asla|sakin|hic|yasak|yok$|hayir|no|never|avoid|without|except|skip|don|cut out|sinirli|kisitli|zararli)/;
+
+/** Dishes, by name, and the table foods that they are made of. */
+export const MADE_OF: [dish: RegExp, food: RegExp][] = [
+  [/omlet|omelet|menemen|cilbir|frittata|krep|pankek/, /^yumurta/],
+  [/tost|sandvic|sandwich|durum|wrap/, /ekme[kg]|lavas/],
+  [/cacik|ayran/, /yogurt/],
+  [/kofte/, /kiyma/],
+];
+
+/** These say nothing by themselves, so they neither edge a food's name nor make a note. */
+export const GRAMMAR_WORDS = `için, olarak, de, da, bir de, adet, tane, yani, yiyin, yiyiniz, ye, alın, alınız, al,
+  içiniz, içilir, içilecek, yenir, yenecek, tüketin, tüketiniz, olsun, olacak, var, of, the, in, for, such as, eat,
+  have, take, choose`;

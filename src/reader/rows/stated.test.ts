@@ -1,0 +1,39 @@
+import { mealOf, sketch } from '../../../test/readings';
+
+const read = (line: string): string => sketch(mealOf(line).items);
+
+it.each([
+  '5 yk pilav (2 ekmek olarak sayın)',
+  '5 yk pilav (2 ekmek karşılığı)',
+  '5 yk pilav (100 g = 2 ekmek)',
+  '5 yk pilav (100 g / 2 ekmek değişimi)',
+  '2 ekmek değişimi olarak 5 yk pilav',
+  '2 ekmek, yani 5 yk pilav',
+  'Çeyrek ekmek (2 ekmek)',
+  'Yarım simit, arkadaşınla paylaş (2 ekmek)',
+  '1 cup rice (counts as 2 starch)',
+  '2 starch, e.g. 1 cup rice',
+])('takes the stated count of "%s", once', line => {
+  expect(read(line)).toBe('bread 2');
+});
+
+it.each([
+  ['1 süt, (2) Et (3) Ekmek', 'milk 1, meat 2, bread 3'],
+  ['Et (2) Ekmek (3) Süt (1)', 'meat 2, bread 3, milk 1'],
+  ['2 ekmek / 3 et', 'bread 2, meat 3'],
+  ['Yoğurtlu havuç (1 sebze / 1 süt)', 'vegetable 1 + milk 1'],
+  ['Kabak, mantar (1 sebze)', 'vegetable 1'],
+  ['Salata + 1 tk yağ (1 sebze + 1 yağ)', 'vegetable 1, fat 1'],
+  ["3 ekmek, 1'i çorba olsun", 'bread 3'],
+])('pairs the counts of "%s"', (line, expected) => {
+  expect(read(line)).toBe(expected);
+});
+
+it.each([
+  ['5 yk pilav, 2 ekmek değişimi', 'bread 2 !unclearOptions'],
+  ['1 tost 2 ekmek 1 et', 'bread 2 !unclearOptions + meat 1 !unclearOptions'],
+  ['1 küçük elma / 2 ceviz', 'fruit 1 !unclearOptions | fat 1'],
+  ['Zorbix x1', 'null 1 !unknownFood'],
+])('flags "%s", which can be read another way', (line, expected) => {
+  expect(read(line)).toBe(expected);
+});

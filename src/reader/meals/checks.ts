@@ -14,7 +14,6 @@ import { echoedTotals } from './echoedTotals';
 /** So many exchanges of one food are bought or cooked, and not eaten at a sitting. */
 const BULK = 10;
 
-/** So few rows, all guessed, are not yet a plan. */
 const FEW = 4;
 
 /** How far counts that nothing calls daily may be from the meals' sums, as a share of the counts. */
@@ -92,14 +91,14 @@ export function isPlan(meals: ParsedMeal[]): boolean {
       item.count < BULK &&
       (item.amountText || item.countSource === 'stated'),
   );
+  const sure = measured.filter(
+    ({ flagReason }) =>
+      flagReason !== 'guessedUnit' && flagReason !== 'guessedFood',
+  );
   return (
     (measured.length > (meals.length === 1 ? 2 : 1) ||
       (measured.some(item => !item.flagged) && meals.length === 1)) &&
-    measured.some(
-      ({ flagReason }) =>
-        flagReason !== 'guessedUnit' &&
-        (flagReason !== 'guessedFood' || measured.length > FEW),
-    ) &&
+    (sure.length * 2 >= meals.length || measured.length > 2 * FEW) &&
     measured.length * 4 >= items.length &&
     measured.length * 2 >= items.filter(item => !item.group).length &&
     measured.length > 2 * items.filter(item => item.count >= BULK).length
@@ -148,6 +147,7 @@ export function isMention({ sections, header }: Outline): boolean {
     ) ||
     foodsOn(header) > foodsOn(below) ||
     (sections.length > FEW && foodsOn(below) < FEW) ||
+    below.filter(({ text }) => text.includes('?')).length > 1 ||
     below.some(({ text }) => hints(text, 'recipe'))
   );
 }

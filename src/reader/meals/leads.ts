@@ -92,7 +92,11 @@ function isForSomeDays(terms: Term[], text: string): boolean {
 }
 
 /** "Muadili: 120 g balık" and "120 g balık da olur" offer another food for the one above. */
-function swapped(terms: Term[], { text, source }: Line): Term[] | null {
+function swapped(
+  terms: Term[],
+  { text, source }: Line,
+  above: Line | undefined,
+): Term[] | null {
   const label = upTo(terms, term => is(term, 'colon'));
   const rest = terms.slice(label.length + 1);
   if (label.length < 3 && listsFood(rest) && !has(label, 'food', 'number'))
@@ -109,6 +113,8 @@ function swapped(terms: Term[], { text, source }: Line): Term[] | null {
     (!terms.some(isMark) &&
       only(terms, 'food').length === 1 &&
       is(terms[terms.length - 2], 'food') &&
+      only(terms, 'food')[0]?.food.group ===
+        only(above?.terms ?? [], 'food')[0]?.food.group &&
       says(text, 'alsoFine'));
   return offers && listsFood(terms) ? terms : null;
 }
@@ -138,7 +144,7 @@ export function splitLead(
   if (title && optionLength(terms) < 2)
     return { lead: 'option', terms: title.rest };
   if (asksToChoose(terms, line.text)) return { lead: 'pickOne', terms: [] };
-  const other = swapped(terms, line);
+  const other = swapped(terms, line, above);
   if (other) return { lead: 'or', terms: other };
 
   const [first] = terms;

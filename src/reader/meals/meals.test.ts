@@ -32,6 +32,10 @@ it.each([
   ['1 süt\nYa 3 köfte ya da 2 yumurta', 'milk 1, meat 3 | meat 2'],
   ['3 köfte\nMuadili: 120 g balık\n1 süt', 'meat 3 | meat 4, milk 1'],
   ['3 köfte\n120 g balık da olabilir', 'meat 3 | meat 4'],
+  [
+    'Birini seçiniz\n1 et\n2 ekmek\n--- veya ---\n1 süt',
+    'meat 1, bread 2 || milk 1',
+  ],
   ['Seçiniz:\n3 köfte\n1 süt', 'meat 3 | milk 1'],
   [
     '• Şunlardan biri:\n   - 3 köfte\n   - 2 yumurta\n• 1 süt',
@@ -101,6 +105,21 @@ it('keeps a measured food that is worded like advice, above the last food of its
       'Meyveyi günde tek porsiyona indirdim: 1 küçük elma\n1 su bardağı süt',
     ).items.map(item => item.group),
   ).toEqual(['fruit', 'milk']);
+});
+
+it('takes only the ticked lines of a form, but all of a list that was ticked off up to noon', () => {
+  const read = (boxes: string) =>
+    outline(
+      readText(
+        `Sabah\n${boxes[0]} 1 yumurta\n${boxes[1]} 2 ekmek\nAkşam\n${boxes[2]} 3 köfte\n${boxes[3]} 1 süt`,
+      ),
+    );
+
+  expect(read('☒☐☐☒')).toEqual(['Sabah: meat 1', 'Akşam: milk 1']);
+  expect(read('☒☒☐☐')).toEqual([
+    'Sabah: meat 1, bread 2',
+    'Akşam: meat 3, milk 1',
+  ]);
 });
 
 it('adds a food to a count where nothing shows that it restates it', () => {

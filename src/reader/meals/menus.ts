@@ -152,7 +152,14 @@ function withShared(before: Entry[], blocks: Entry[][]): Menu {
 function endsChoices(block: Entry[], at: number): boolean {
   const [first, entry] = [block[1], block[at]];
   if (entry?.lead === 'with') return true;
-  if (at < 3 || !first?.line || !entry?.line || isOr(entry)) return false;
+  if (
+    at < 3 ||
+    (block[0]?.isOnHeading && !entry?.line?.followsGap) ||
+    !first?.line ||
+    !entry?.line ||
+    isOr(entry)
+  )
+    return false;
   return (
     (entry.line.followsGap && !block[2]?.line?.followsGap) ||
     (!!entry.title && !block[2]?.title && has(entry.title.terms, 'colon')) ||
@@ -181,6 +188,16 @@ export function menuOf(entries: Entry[]): Menu {
     entries,
     entry => entry.lead === 'pickOne',
   );
+  // "Birini seçin" over menus that a "veya" parts.
+  if (
+    picks.length === 1 &&
+    fixed.length === 0 &&
+    entries.some(({ lead }) => lead === 'loneOr')
+  )
+    return withShared(
+      [],
+      cutBefore(entries.slice(1), ({ lead }) => lead === 'loneOr'),
+    );
   if (picks.length > 0) {
     const choices = picks.flatMap(block => {
       const cut = upTo(block, (_, at) => endsChoices(block, at)).length;

@@ -4,7 +4,7 @@ import type { Line } from '../lines/line';
 export type Nesting = { indent: number; bullet: string };
 
 const OPENING =
-  /^([ \t]{0,24})(?:[([]?(?:(\d\d?)|([a-h]|[IV]{1,3}))(?:[)\]]|\.(?= ))|([🅰🅱])|([^\p{L}\d\s([]))?/iu;
+  /^([ \t]{0,24})(?:[([]?(?:(\d\d?)|([a-h]|[IV]{1,3}))(?:[)\]]|\.(?= ))|([🅰🅱Ⓐ-Ⓗ])|([^\p{L}\d\s([]))?/iu;
 
 export function nestingOf({ source }: Line): Nesting {
   const [, indent = '', number, letter, tile, sign = ''] =

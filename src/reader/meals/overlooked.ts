@@ -1,14 +1,17 @@
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { listsFood } from '../counts/amounts';
-import { type Line, outsideBrackets } from '../lines/line';
+import { type Line, outsideBrackets, wordsIn } from '../lines/line';
 import type { Section } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, type Row, rowsIn, type Slot } from '../rows/row';
-import { cutBefore, onFrom, upTo } from '../runs';
-import { has, is, only, type Term } from '../words/terms';
+import { noteOf } from '../rows/wording';
+import { cutBefore, upTo } from '../runs';
+import { has, is, isFree, only, type Term } from '../words/terms';
 
 import { isAmong, isRemark } from './asides';
 import type { Entry } from './body';
+import { unknownSlot } from './illegible';
+import { isLevelWith } from './nesting';
 
 const MOST_LINES = 15;
 const LONGEST_PHRASE = 6;
@@ -60,17 +63,39 @@ function isMissing(slot: Slot, own: Entry | undefined, rows: Row[]): boolean {
       );
 }
 
-/** The lines from a meal's heading to its last food; if it has none, a line set right under it. */
+/** A line that opens with an amount, as the meal's foods do, is a row, unless it is of something free or forbidden. */
+function unreadOn(line: Line): Slot[] {
+  const words = wordsIn(outsideBrackets(line.terms));
+  const isRow =
+    is(words[0], 'number') &&
+    is(words[1], 'unit', 'size') &&
+    !line.isRemark &&
+    !only(words, 'food').some(
+      ({ food }) => isFree(food) || food.group === 'vegetable',
+    ) &&
+    !has(words, 'not', 'instead', 'equals', 'question', 'free', 'otherUnit') &&
+    !has(line.terms, 'colon');
+  return isRow
+    ? [unknownSlot(noteOf(line.terms, line.text).join(), line.source)]
+    : [];
+}
+
+/** The lines down to a meal's last food, and those right under it that are set like it. */
 function linesAmongFoods(
   { heading, lines }: Section,
   entries: Entry[],
 ): Line[] {
   const last = entries[entries.length - 1]?.line;
-  if (last)
-    return onFrom([...lines].reverse(), line => line === last).reverse();
-  return heading.rest.length === 0 && heading.form === 'title'
-    ? lines.slice(0, 1).filter(line => !line.isRemark && !line.flag)
-    : [];
+  const end = last ? lines.indexOf(last) : -1;
+  const goesOn = (line: Line, at: number): boolean =>
+    !line.isRemark &&
+    !line.flag &&
+    (last
+      ? !line.followsGap &&
+        isLevelWith(line, last) &&
+        is(wordsIn(line.terms)[0], 'number')
+      : at === 0 && heading.rest.length === 0 && heading.form === 'title');
+  return upTo(lines, (line, at) => at > end && !goesOn(line, at));
 }
 
 /** Among a meal's foods, a measured one that was taken for advice is more likely prescribed than not. */
@@ -89,15 +114,15 @@ export function withOverlooked(
     const own = found.findIndex(entry => entry.line === line);
     next = Math.max(next, own + 1);
     const terms = outsideBrackets(line.terms);
-    if (!has(terms, 'verb', 'unknown', 'habit', 'sometimes') || isRemark(terms))
-      continue;
-    const added = cutBefore(
-      terms,
-      term => is(term, 'stop') || /^[;:]$/.test(term.text),
-    )
+    if (isRemark(terms)) continue;
+    const sentences = has(terms, 'verb', 'unknown', 'habit', 'sometimes')
+      ? cutBefore(terms, term => is(term, 'stop') || /^[;:]$/.test(term.text))
+      : [];
+    const missed = sentences
       .flatMap(sentence => phrasesIn(sentence, slots))
       .flatMap(phrase => readContent(phrase, { text, source, size }).slots)
       .filter(slot => isMissing(slot, found[own], rows));
+    const added = missed.length > 0 || own >= 0 ? missed : unreadOn(line);
     if (added.length > 0)
       found.splice(next++, 0, {
         slots: flagAll(added, 'unclearPlace'),

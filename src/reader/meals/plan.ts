@@ -9,6 +9,7 @@ import type { Outline } from '../outline/place';
 import type { Sitting } from '../outline/sittings';
 
 import { type Body, type Entry, readBody } from './body';
+import { boxReaderOf } from './boxes';
 import { withAmendments, withRepeatsFlagged } from './doubts';
 import { withEveryMealFoods } from './everyMeal';
 import { type Menu, menuOf } from './menus';
@@ -63,9 +64,12 @@ function readSections(
   privacy: Privacy,
 ): ReadSection[] {
   const written: (ReadSection & { changes: Line[] })[] = [];
+  const withBox = boxReaderOf(sections);
   let slots = 0;
   for (const section of sections) {
-    const lines = section.lines.filter(line => !privacy.hidesLine(line));
+    const lines = section.lines
+      .filter(line => !privacy.hidesLine(line))
+      .map(withBox);
     const body = readBody({ ...section, lines }, size);
     written.push({ ...section, body, changes: amendments.get(section) ?? [] });
     slots += sizeOf(body);

@@ -1,10 +1,11 @@
 import { LIMITS } from '../../../core/limits';
 import { kindOf, type Section } from '../outline/heading';
-import { flagAll, type Row } from '../rows/row';
+import { flagAll } from '../rows/row';
 import { isMainMeal, type MealKind } from '../vocabulary/calendar';
 
 import { isAmong } from './asides';
 import type { Body, Entry } from './body';
+import { unknownSlot } from './illegible';
 import type { Reference } from './reference';
 
 export type ReadSection = Section & { body: Body };
@@ -57,18 +58,7 @@ function sourceOf(
 
 /** A reference to a meal that is not there is a row for a person to fill in. */
 function unread(words: string): Entry {
-  const row: Row = {
-    group: null,
-    count: 1,
-    countSource: 'worked',
-    foodId: null,
-    flagReason: 'unknownFood',
-    name: words,
-    amountText: '',
-    note: '',
-    sourceLine: words,
-  };
-  return { days: null, lead: null, slots: [[[[row]]]] };
+  return { days: null, lead: null, slots: [unknownSlot(words, words)] };
 }
 
 /** Fills in "öğle yemeğinin aynısı", if the meal that it points to is among these. */

@@ -53,7 +53,9 @@ function areNumberedMenus(entries: Entry[]): boolean {
     );
   return (
     areAll('lettered', entries) &&
-    entries.some(isCombination) &&
+    // A first option is a whole meal.
+    entries.slice(0, 1).some(isCombination) &&
+    !areCourses(entries) &&
     entries.some(({ slots }) => rowsIn(slots).some(row => row.name))
   );
 }

@@ -4,7 +4,7 @@ import type { RowRecord } from '../../core/schemas/day.schema';
 import { rowOf, TODAY } from '../../test/intents';
 import { item, list, LIST_A, meal } from '../../test/lists';
 import { MARKUP, RICH_LIST } from '../../test/richList';
-import { createTranslator, speak } from '../i18n/translator';
+import { createTranslator, loadAllTexts, speak } from '../i18n/translator';
 
 import { listPdf } from './listPdf';
 import { missedMeals } from './visit';
@@ -12,7 +12,10 @@ import { visitPdf } from './visitPdf';
 
 const translator = createTranslator();
 const wording = { t: translator.t, language: 'en' } as const;
-beforeAll(() => speak(translator, 'en'));
+beforeAll(async () => {
+  await speak(translator, 'en');
+  await loadAllTexts(translator);
+});
 
 function textOf(page: string): string {
   return page.replace(/<head>.*<\/head>|<[^>]*>/gs, ' ').replace(/\s+/g, ' ');

@@ -7,7 +7,7 @@ import { useAppSelector } from '../hooks/useStore';
 import { selectNow } from '../store/clock.slice';
 import { selectWantsReminders } from '../store/reminders.selectors';
 
-const ReminderWork = onNeed(() => import('./ReminderWork'));
+const ReminderWork = onNeed(() => import('./ReminderWork'), null, 'first');
 
 /** A browser keeps no reminder between visits, so it fetches their code only once one is wanted. */
 export function ReminderKeeper(): ReactNode {

@@ -4,7 +4,11 @@ import { onNeed } from '../components/onNeed';
 // The first of each set is its home.
 
 export const SIGNED_OUT_SCREENS = {
-  Welcome: onNeed(() => import('../screens/WelcomeScreen'), <Loading />),
+  Welcome: onNeed(
+    () => import('../screens/WelcomeScreen'),
+    <Loading />,
+    'first',
+  ),
   SignIn: onNeed(() => import('../screens/SignInScreen'), <Loading />),
   Register: onNeed(() => import('../screens/RegisterScreen'), <Loading />),
   ForgotPassword: onNeed(
@@ -14,7 +18,7 @@ export const SIGNED_OUT_SCREENS = {
 };
 
 export const SIGNED_IN_SCREENS = {
-  Today: onNeed(() => import('../screens/TodayScreen'), <Loading />),
+  Today: onNeed(() => import('../screens/TodayScreen'), <Loading />, 'first'),
   History: onNeed(() => import('../screens/HistoryScreen'), <Loading />),
   HistoryDay: onNeed(() => import('../screens/HistoryDayScreen'), <Loading />),
   Import: onNeed(() => import('../screens/ImportScreen'), <Loading />),

@@ -24,7 +24,7 @@ export default function PrivacyScreen({
   const { t } = useTranslation();
   const contact = useAuthOptions()?.contactEmail;
   return (
-    <Page title={t('settings.privacy.title')}>
+    <Page title={t('common.privacy')}>
       <Notice
         tone="accent"
         icon="privacy"

@@ -41,7 +41,7 @@ export default function SettingsScreen({
         />
         <RowCard
           icon="key"
-          title={t('settings.follow.title')}
+          title={t('common.followWithCode')}
           text={t('settings.follow.text')}
           onPress={() => navigation.navigate('Code')}
         />
@@ -58,7 +58,7 @@ export default function SettingsScreen({
         />
         <RowCard
           icon="privacy"
-          title={t('settings.privacy.title')}
+          title={t('common.privacy')}
           text={t('settings.privacy.text')}
           onPress={() => navigation.navigate('Privacy')}
         />

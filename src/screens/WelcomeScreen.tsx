@@ -55,7 +55,7 @@ export default function WelcomeScreen({
             <Button
               pill
               kind="plain"
-              label={t('settings.privacy.title')}
+              label={t('common.privacy')}
               onPress={() => navigation.navigate('Privacy')}
             />
           </Box>

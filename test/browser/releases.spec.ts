@@ -101,7 +101,7 @@ test.describe('with no service worker', () => {
     context,
     site,
   }) => {
-    await page.route('**/en-*.js', route => route.abort());
+    await page.route('**/first-*.js', route => route.abort());
     await page.emulateMedia({ colorScheme: 'dark' });
     await page.goto(site.address);
     await expect(page.getByText('Denk could not start')).toBeVisible();
@@ -115,7 +115,7 @@ test.describe('with no service worker', () => {
 
     await context.setOffline(true);
     const failed = page.waitForEvent('requestfailed', request =>
-      request.url().includes('/tr-'),
+      request.url().includes('/first-'),
     );
     await press(page, 'Türkçe');
     await failed;

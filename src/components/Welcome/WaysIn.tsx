@@ -9,7 +9,7 @@ import { Button } from '../Button';
 const LABELS = {
   Register: 'account.register.title',
   SignIn: 'account.signIn.title',
-  Code: 'settings.follow.title',
+  Code: 'common.followWithCode',
 } as const;
 
 export function WaysIn(): ReactNode {

@@ -10,6 +10,8 @@ export const common = {
   clearSearch: 'Clear the search',
   less: 'Less: {{name}}',
   more: 'More: {{name}}',
+  followWithCode: 'Follow with a code',
+  privacy: 'Privacy',
   loading: 'Loading',
   offline: 'Offline',
   syncing: 'Syncing',

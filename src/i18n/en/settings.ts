@@ -14,10 +14,7 @@ export const settings = {
     text: 'How much of each food is one exchange',
   },
   share: { title: 'Share my list', text: 'Let someone see what you can eat' },
-  follow: {
-    title: 'Follow with a code',
-    text: 'See the list of someone you cook for',
-  },
+  follow: { text: 'See the list of someone you cook for' },
   signOut: {
     action: 'Sign out',
     anyway: 'Sign out anyway',
@@ -30,7 +27,6 @@ export const settings = {
       'Unsent changes are lost if you sign out now. To keep them, connect to the internet first.',
   },
   privacy: {
-    title: 'Privacy',
     text: 'What Denk keeps, and who sees it',
     promise:
       'Denk has no ads, analytics, tracking or purchases. Your data is used only to run Denk for you, and is never sold.',

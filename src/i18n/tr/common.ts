@@ -12,6 +12,8 @@ export const common: typeof english = {
   clearSearch: 'Aramayı temizle',
   less: 'Azalt: {{name}}',
   more: 'Artır: {{name}}',
+  followWithCode: 'Kodla takip et',
+  privacy: 'Gizlilik',
   loading: 'Yükleniyor',
   offline: 'Çevrimdışı',
   syncing: 'Güncelleniyor',

@@ -19,10 +19,7 @@ export const settings: typeof english = {
     title: 'Listemi paylaş',
     text: 'Neler yiyebileceğinizi bir yakınınız da görsün',
   },
-  follow: {
-    title: 'Kodla takip et',
-    text: 'Yemeğini yaptığınız kişinin listesini görün',
-  },
+  follow: { text: 'Yemeğini yaptığınız kişinin listesini görün' },
   signOut: {
     action: 'Çıkış yap',
     anyway: 'Yine de çıkış yap',
@@ -35,7 +32,6 @@ export const settings: typeof english = {
       'Şimdi çıkarsanız gönderilmeyen değişiklikler kaybolur. Kaybolmaması için önce internete bağlanın.',
   },
   privacy: {
-    title: 'Gizlilik',
     text: 'Denk neleri saklar, kimler görür',
     promise:
       'Denk’te reklam, kullanım analizi, izleme ya da satın alma yoktur. Verileriniz yalnızca Denk’i kullanabilmeniz için işlenir, asla satılmaz.',

@@ -11,8 +11,8 @@ import { withGroupsSpelled, withSlashesSettled } from './lines/legend';
 import { withMealsFirst } from './lines/mealsLast';
 import { rewrap } from './lines/rewrap';
 import { splitAtMeals } from './lines/splitAtMeals';
-import { withRowsWhole } from './lines/spreadsheets';
 import { unfoldTables } from './lines/tables';
+import { withTallCellsSplit } from './lines/tallCells';
 import {
   dailyTotals,
   isMention,
@@ -40,7 +40,7 @@ export function readLines(
   sourceLines: SourceLine[],
   portionSize: PortionSize = 'classic',
 ): ParsedList {
-  const written = withDatesSettled(cleanLines(withRowsWhole(sourceLines)));
+  const written = withDatesSettled(cleanLines(withTallCellsSplit(sourceLines)));
   const lines = withMealsFirst(rewrap(unfoldTables(written)));
   const outline = outlineOf(
     withSnackHoursSettled(withSlashesSettled(withGroupsSpelled(lines)))

@@ -23,7 +23,7 @@ export const NO_CELL: Cell = { ...lineSaying(''), start: 0, end: 0 };
 export const MOST_COLUMNS = 40;
 const LONGEST_ROW = 4000;
 
-function cellAt(line: Line, start: number, end: number): Cell {
+export function cellAt(line: Line, start: number, end: number): Cell {
   return {
     ...lineOf(cutOut(line, start, end), {
       source: line.source,
@@ -75,42 +75,6 @@ function splitRow(line: Line): Cell[] {
 }
 
 export const cellsOf = onceEach(splitRow);
-
-/** A header whose cells are only a space apart: each meal, group or total starts one. */
-export function headerWordsOf(line: Line): Cell[] {
-  const starts = line.terms.flatMap((term, at) => {
-    const before = line.terms[at - 1];
-    if (
-      !is(term, 'meal', 'food', 'total', 'daily', 'clock', 'otherUnit') ||
-      (is(term, 'total') && is(before, 'daily'))
-    )
-      return [];
-    return [is(before, 'ordinal') ? before.start : term.start];
-  });
-  return starts.map((start, at) =>
-    cellAt(line, start, starts[at + 1] ?? line.text.length),
-  );
-}
-
-/** A row whose cells are only a space apart: its label, then a value a word. */
-export function rowWordsOf(line: Line): Cell[] {
-  const end =
-    only(
-      line.terms,
-      'meal',
-      'food',
-      'total',
-      'daily',
-      'clock',
-      'group',
-      'close',
-      'unit',
-    ).pop()?.end ?? 0;
-  const values = split(line, /[\s]+|:\s/g, end, line.text.length).filter(
-    cell => cell.text,
-  );
-  return end > 0 ? [cellAt(line, 0, end), ...values] : values;
-}
 
 /** Puts each cell of a spaced row under the nearest heading, whether set left, right or centred. */
 export function alignUnder(header: Cell[], cells: Cell[]): Cell[] | null {
@@ -181,12 +145,37 @@ export function isValue(cell: Line): boolean {
     is(
       cell.terms.find(term => !isMark(term)),
       'number',
+      'times',
     )
   );
 }
 
 export function numbersRows({ terms, text }: Line): boolean {
   return (
-    text.trim() === '#' || terms.some(term => /^(no|sira)$/.test(term.text))
+    text.trim() === '#' || terms.some(term => /^(no|sira|sn)$/.test(term.text))
+  );
+}
+
+/** "2 ince dilim (50 g)", with no food. */
+export function isAmount(line: Line): boolean {
+  const { terms } = line;
+  return (
+    is(terms[0], 'number', 'unit', 'size', 'times', 'column') &&
+    terms.every(
+      term =>
+        isMark(term) ||
+        is(
+          term,
+          'number',
+          'unit',
+          'size',
+          'measured',
+          'otherUnit',
+          'times',
+          'column',
+        ),
+    ) &&
+    holdsAmount(terms) &&
+    !isTime(line)
   );
 }

@@ -8,6 +8,8 @@ import { closeUp, inPlace } from './typography';
 
 /** The edge of the facing page, caught in a photograph. */
 const MARGIN = /^[^\d|\t]{0,2} {0,3}\|(?=[^|]*$)/;
+const BAR_FOR_ONE =
+  /(?:(?<=^(?:[•*+e-] )?)\|(?= ?\p{Ll}{2})|(?<=[,+:] )\|(?= ?\p{L}{2}|$))(?!.*\|)/u;
 const QUOTING = /^(?:> ?){1,8}/;
 
 /** A page's number or address, and the buttons under a message. */
@@ -15,6 +17,15 @@ const FURNITURE =
   /^\s*(?:(?:sayfa|page|s\.) ?:? ?\d\d?(?: ?(?:\/|of) ?\d\d?)?|[-–—] ?\d\d? ?[-–—]|(?:https?:\/\/|www\.)\S+(?:\s+\d\d?\/\d\d?)?|(?:(?:beğen|yanıtla|paylaş|[iİ]letildi|görüldü|reklam|like|reply|share|forwarded|seen|advertisement)[\s·•|]*){1,4})\s*$/i;
 /** The part of a long text message, and its sender's code. */
 const MESSAGE_PART = /^\(\d\/\d\)(?= \p{Lu})| B\d{3}$/gu;
+
+/** An indent that every line has says nothing. */
+function withoutIndent(lines: SourceLine[]): SourceLine[] {
+  const indent = lines.reduce((least, { text }) => {
+    const start = text.search(/\S/);
+    return start < 0 ? least : Math.min(least, start);
+  }, Infinity);
+  return indent > 0 ? lines.map(line => cutOut(line, indent)) : lines;
+}
 
 /** Cuts off a sign that runs down the left of the list. */
 function withoutMargins(lines: SourceLine[]): SourceLine[] {
@@ -30,11 +41,26 @@ function withoutMargins(lines: SourceLine[]): SourceLine[] {
   });
 }
 
+/** In a list with no ruled table, a bar where an amount should start is a misread 1. */
+function withBarsAsOnes(lines: SourceLine[]): SourceLine[] {
+  const barred = lines.filter(({ text }) => text.includes('|'));
+  if (barred.length * 3 > lines.length) return lines;
+  return lines.map(line => {
+    const start = line.text.search(BAR_FOR_ONE);
+    return start < 0 || line.text.indexOf('|') < start
+      ? line
+      : {
+          text: line.text.replace('|', '1'),
+          doubts: [...line.doubts, { start, end: start + 1 }],
+        };
+  });
+}
+
 /** Drops blank lines, chat stamps, page numbers and bullets, and reads each line's terms. */
 export function cleanLines(sourceLines: SourceLine[]): Line[] {
-  const all = withoutMargins(sourceLines.map(closeUp)).filter(
-    ({ text }) => text.length > 200 || !FURNITURE.test(text),
-  );
+  const all = withoutMargins(
+    withBarsAsOnes(withoutIndent(sourceLines.map(closeUp))),
+  ).filter(({ text }) => text.length > 200 || !FURNITURE.test(text));
   const isBlank = all.map(({ text }) => !text.trim());
   const written = all.filter((_, at) => !isBlank[at]);
   const followsGap = [false, ...isBlank].filter((_, at) => !isBlank[at]);

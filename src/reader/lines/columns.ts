@@ -5,7 +5,9 @@ import { has, is, only } from '../words/terms';
 import {
   alignUnder,
   type Cell,
+  cellAt,
   cellsOf,
+  isAmount,
   isBlank,
   isRuled,
   isTime,
@@ -15,6 +17,7 @@ import {
   NO_CELL,
   type Unfolded,
 } from './cells';
+import { namesColumn } from './fields';
 import { joinUp, type Line, lineOf, lineSaying } from './line';
 
 type Test = (cell: Line) => boolean;
@@ -55,6 +58,26 @@ function bannerIn(cells: Cell[], heads: Test): Cell[] | null {
   return written.length === 1 && isLabel && !heads(label) ? written : null;
 }
 
+/** In spaced columns, a food's amount may be set off from it as well. */
+function withAmountsJoined(line: Line, header: Cell[]): Cell[] {
+  const columnOf = ({ start }: Cell): number =>
+    header.filter(title => title.start <= start + 2).length;
+  const cells = cellsOf(line);
+  const goesOn = (cell: Cell, at: number): boolean => {
+    const before = cells[at - 1];
+    return (
+      !before ||
+      (isAmount(cell) &&
+        has(before.terms, 'food') &&
+        columnOf(cell) === columnOf(before))
+    );
+  };
+  return cutBefore(cells, (cell, at) => !goesOn(cell, at)).map(
+    ([first = NO_CELL, ...rest]) =>
+      rest.length > 0 ? cellAt(line, first.start, rest.pop()?.end ?? 0) : first,
+  );
+}
+
 function rowsUnder(
   header: Cell[],
   heads: Test,
@@ -65,7 +88,9 @@ function rowsUnder(
   const rows: Row[] = [];
   let labelled = first;
   for (let line = lines[at + 1]; line; line = lines[at + 1 + rows.length]) {
-    const cells = cellsOf(line);
+    const cells = isRuled(line)
+      ? cellsOf(line)
+      : withAmountsJoined(line, header);
     const banner = bannerIn(cells, heads);
     if (banner && cellsOf(lines[at + 2 + rows.length] ?? NO_CELL).length > 1) {
       rows.push({ labels: banner, cells: [] });
@@ -129,6 +154,63 @@ function underDay(band: Row[], column: number, days: number): Line[] {
     : merged.map(line => ({ ...line, flag: 'unclearPlace' }));
 }
 
+/** A heading may span a column of foods and an untitled one of their amounts. */
+function withSpansJoined(cells: Cell[], titles: Cell[]): Cell[] {
+  const isSpanned = (column: number): boolean =>
+    column > 0 &&
+    isBlank(titles[column] ?? NO_CELL) &&
+    !isBlank(titles[column - 1] ?? NO_CELL) &&
+    cells.slice(column - 1, column + 1).some(isAmount);
+  return cells.map((cell, column) => {
+    if (isSpanned(column)) return NO_CELL;
+    return isSpanned(column + 1)
+      ? { ...cell, ...lineOf(joinUp(cells.slice(column, column + 2), ' ')) }
+      : cell;
+  });
+}
+
+/** "Ana yemek", "İçecek" and "Saat" label the parts of each meal, where "Salı" or "2" starts another menu. */
+function namesCourses(bands: Row[][], heads: Test): boolean {
+  const terms = bands
+    .flat()
+    .flatMap(({ labels }) => labels.flatMap(label => label.terms));
+  return (
+    heads === namesMeal &&
+    !has(
+      terms,
+      'day',
+      'dayWord',
+      'weekWord',
+      'option',
+      'occasion',
+      'or',
+      'number',
+      'ordinal',
+      'code',
+    ) &&
+    !terms.some(({ text }) => /^[a-d]$/.test(text))
+  );
+}
+
+function withoutLabels(bands: Row[][]): Row[] {
+  return bands.flatMap(band => {
+    const terms = band.flatMap(({ labels }) =>
+      labels.flatMap(label => label.terms),
+    );
+    const isRemark = has(terms, 'example', 'remark', 'not') && bands.length > 1;
+    return band
+      .filter(
+        ({ cells }) =>
+          !has(terms, 'otherUnit') ||
+          cells.some(cell => has(cell.terms, 'food')),
+      )
+      .map(({ cells }) => ({
+        labels: [],
+        cells: cells.map(cell => ({ ...cell, isRemark })),
+      }));
+  });
+}
+
 function labelsOf(band: Row[]): Line[] {
   return band.map(({ labels }) => lineOf(joinUp(labels, ' ')));
 }
@@ -144,6 +226,12 @@ export function unfoldColumns(lines: Line[], at: number): Unfolded | null {
   )
     return null;
   const header = cellsOf(top);
+  // "Lunch | noon" is one meal and its time.
+  if (
+    header.length === 2 &&
+    header[1]?.terms.some(({ text }) => text === 'noon')
+  )
+    return null;
   const heads = [namesDay, namesMeal, namesOption].find(
     test => header.filter(test).length > 1,
   );
@@ -151,7 +239,10 @@ export function unfoldColumns(lines: Line[], at: number): Unfolded | null {
   const rows = rowsUnder(header, heads, lines, at);
   if (rows.length === 0) return null;
 
-  const named = header.slice(header.findIndex(heads));
+  const named = header
+    .slice(header.findIndex(heads))
+    .map(cell => (!heads(cell) && namesColumn(cell) ? NO_CELL : cell));
+
   const width = Math.max(
     named.length,
     ...new Set(rows.map(row => row.cells.length)),
@@ -160,7 +251,9 @@ export function unfoldColumns(lines: Line[], at: number): Unfolded | null {
     { length: width },
     (_, column) => named[column] ?? NO_CELL,
   );
-  const bands = bandsOf(rows);
+  const bands = bandsOf(
+    rows.map(row => ({ ...row, cells: withSpansJoined(row.cells, named) })),
+  );
   const unfolded =
     heads === namesDay
       ? titles.flatMap((title, column) => [
@@ -170,13 +263,15 @@ export function unfoldColumns(lines: Line[], at: number): Unfolded | null {
             ...underDay(band, column, namesDay(title) ? width : 0),
           ]),
         ])
-      : bands.flatMap(band => [
-          ...labelsOf(band),
-          ...titles.flatMap((title, column) => [
-            ...asTitle(title, heads),
-            ...under(band, column),
-          ]),
-        ]);
+      : (namesCourses(bands, heads) ? [withoutLabels(bands)] : bands).flatMap(
+          band => [
+            ...labelsOf(band),
+            ...titles.flatMap((title, column) => [
+              ...asTitle(title, heads),
+              ...under(band, column),
+            ]),
+          ],
+        );
   return {
     lines: unfolded
       .filter(line => !isBlank(line))

@@ -1,13 +1,13 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { groupNamedBy, has, namesCountedFood, only } from '../words/terms';
+import { groupNamedBy, has, is, namesCountedFood, only } from '../words/terms';
 
 import {
   alignUnder,
   type Cell,
   cellsOf,
-  headerWordsOf,
+  isAmount,
   isRuled,
   isTime,
   MOST_COLUMNS,
@@ -16,12 +16,14 @@ import {
   namesMeal,
   namesTotal,
   NO_CELL,
-  rowWordsOf,
   type Unfolded,
 } from './cells';
+import { holdsCount } from './gridCells';
 import { linesOf } from './gridLines';
 import { rowsUnder } from './gridRows';
-import { joinUp, type Line, lineOf, outsideBrackets } from './line';
+import { joinUp, type Line, lineOf, outsideBrackets, wordsIn } from './line';
+
+import { headerWordsOf, rowWordsOf } from './runTogether';
 
 const MOST_ROWS = 100;
 const SAMPLE_ROWS = 5;
@@ -51,6 +53,7 @@ function headsGroups(line: Line): boolean {
   return (
     terms.filter(groupNamedBy).length >= 3 &&
     only(terms, 'number').length < 2 &&
+    !/\(\d\).*\(\d\)/.test(line.text) &&
     only(terms, 'colon').length < 2
   );
 }
@@ -95,16 +98,58 @@ function withLabelsFirst(
   });
 }
 
-/** Words only a space apart may hide a heading. A first count that sums up the others shows where. */
+/** The heading over the totals may be hidden, or stand a row higher. A count that sums up the others shows where. */
 function withUnnamedColumn(
   [corner = NO_CELL, ...named]: Cell[],
   row: Line,
 ): Cell[] {
-  const [first, ...others] = only(row.terms, 'number');
-  const hasTotal =
-    rowWordsOf(row).length === named.length + 2 &&
-    first?.value === sumOf(others, ({ value }) => value);
-  return hasTotal ? [corner, NO_CELL, ...named] : [corner, ...named];
+  const counts = only(row.terms, 'number').map(({ value }) => value);
+  const total = sumOf(counts, count => count) / 2;
+  const { length } = isRuled(row) ? cellsOf(row) : rowWordsOf(row);
+  if (length !== named.length + 2) return [corner, ...named];
+  if (counts[0] === total) return [corner, NO_CELL, ...named];
+  return counts.pop() === total
+    ? [corner, ...named, NO_CELL]
+    : [corner, ...named];
+}
+
+/** Under a meal's heading, a row of groups over a row of counts is that meal's. */
+export function unfoldMealGrid(lines: Line[], at: number): Unfolded | null {
+  const [above, top, row] = [lines[at - 1], lines[at], lines[at + 1]];
+  if (
+    !above ||
+    !top ||
+    !row ||
+    !namesMeal(above) ||
+    has(top.terms, 'number') ||
+    has(above.terms, 'daily', 'total')
+  )
+    return null;
+  if (
+    !top.terms.some(groupNamedBy) ||
+    !has(row.terms, 'number') ||
+    !wordsIn(row.terms).every(term => is(term, 'number'))
+  )
+    return null;
+  const [groups, counts] = has(top.terms, 'cell')
+    ? [cellsOf(top), cellsOf(row)]
+    : [headerWordsOf(top, 0), rowWordsOf(row)];
+  const cells =
+    groups.length === counts.length || isRuled(row)
+      ? counts
+      : alignUnder(groups, counts);
+  if (
+    !cells ||
+    (groups.length < 2 && !isRuled(top)) ||
+    !groups.every(namesGroup)
+  )
+    return null;
+  const meal = { ...NO_CELL, ...above };
+  const grid = [
+    [NO_CELL, meal],
+    ...groups.map((group, column) => [group, cells[column] ?? NO_CELL]),
+  ];
+  return { lines: linesOf(grid).slice(1), next: at + 2 };
 }
 
 /** Reads a grid of groups by meals, in either direction, if one starts at this line. */
@@ -112,7 +157,7 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   const groupsAcross = headsGroups(lines[at] as Line);
   if (!groupsAcross && !mayHeadMeals(lines[at] as Line)) return null;
   const mayBeRow = ({ terms }: Line): boolean =>
-    groupsAcross ? has(terms, 'number') : terms.some(groupNamedBy);
+    groupsAcross ? has(terms, 'number', 'meal') : terms.some(groupNamedBy);
   if (!lines.slice(at + 1, at + SAMPLE_ROWS).some(mayBeRow)) return null;
   const [first = NO_CELL, second = NO_CELL, ...others] = lines.slice(
     at,
@@ -126,24 +171,35 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   );
   const split = cellsOf(top);
   const isSpaced = split.length > 2;
-  const cells = isSpaced ? split : headerWordsOf(top);
+  const cells = isSpaced
+    ? split
+    : headerWordsOf(top, rowWordsOf(below.find(mayBeRow) ?? NO_CELL).length);
   if (
     cells.length > MOST_COLUMNS ||
     (!groupsAcross && !headsMeals(top, cells, isSpaced))
   )
     return null;
   const [corner = NO_CELL] = cells;
+  // Foods in several columns, with bare amounts between them, are meals side by side.
+  const [, amount = NO_CELL, food = NO_CELL] = cellsOf(below[0] ?? NO_CELL);
+  if (namesMeal(corner) && isAmount(amount) && namesGroup(food)) return null;
   const lacksCorner = groupsAcross
     ? namesGroup(corner) && !corner.terms[0]?.doubtful
     : namesMeal(corner) || isTime(corner) || (!isSpaced && namesTotal(corner));
   const named = lacksCorner ? [NO_CELL, ...cells] : cells;
-  const header = isSpaced
-    ? named
-    : withUnnamedColumn(named, below[0] ?? NO_CELL);
+  const header =
+    isSpaced && !isRuled(top)
+      ? named
+      : withUnnamedColumn(named, below[0] ?? NO_CELL);
 
   const rows = rowsUnder(header, below, isSpaced, groupsAcross);
   const table = [header, ...rows];
+  // Only a space apart, any two meals may be one heading, and any words cells.
+  const holdsCounts =
+    isSpaced ||
+    rows.some(([, ...cells]) => cells.filter(holdsCount).length > 1);
   if (
+    !holdsCounts ||
     rows.length === 0 ||
     (!groupsAcross &&
       !rows.some(([label = NO_CELL]) => label.terms.some(groupNamedBy)))

@@ -1,12 +1,11 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import type { FlagReason } from '../../../core/schemas/list.schema';
-import { groupNamedBy, has, is, isMark, only } from '../words/terms';
+import { groupNamedBy, has, is, only } from '../words/terms';
 
 import {
   type Cell,
   isBlank,
   isTime,
-  isValue,
   namesDay,
   namesGroup,
   namesMeal,
@@ -14,40 +13,10 @@ import {
   NO_CELL,
   numbersRows,
 } from './cells';
+import { holdsCount, plainGrid, type Value, valueIn } from './gridCells';
 import { joinUp, type Line, lineOf, lineSaying, outsideBrackets } from './line';
 
-type Value = { text: string; count: number; flag: FlagReason | null };
 type MealColumn = { column: number; heading: Line; flag: FlagReason | null };
-
-/** A column of larger numbers holds grams or calories. */
-const MOST_IN_A_CELL = 6;
-
-function valueIn(cell: Cell): Value | null {
-  const text = cell.text.trim().replace(/^[lIıİi!\]]\.?$/, '1');
-  if (/^[\s0Oo~.,'"_=—–-]*$/.test(text)) return null;
-  const terms = cell.terms.filter(
-    term =>
-      !isMark(term) &&
-      !(is(term, 'unit') && /exchange|portion/.test(term.unit)),
-  );
-  const [number] = terms;
-  if (
-    terms.length === 1 &&
-    is(number, 'number') &&
-    Number.isFinite(number.value)
-  )
-    return {
-      text: cell.text.slice(number.start, number.end),
-      count: number.value,
-      flag: number.doubtful ? 'doubtfulNumber' : null,
-    };
-  const count = only(terms, 'number')[0]?.value || 1;
-  return {
-    text: String(count),
-    count,
-    flag: text === '1' && cell.doubts.length === 0 ? null : 'doubtfulNumber',
-  };
-}
 
 /** The words around a count are the reader's own, so that the next stages read it like any list. */
 function countLine(
@@ -64,14 +33,6 @@ function countLine(
       doubts: [],
     },
     more,
-  );
-}
-
-function holdsCount(cell: Cell): boolean {
-  return (
-    isValue(cell) &&
-    !isTime(cell) &&
-    (valueIn(cell)?.count ?? 0) <= MOST_IN_A_CELL
   );
 }
 
@@ -112,13 +73,21 @@ function isUnreadGroup(row: Cell[], meals: MealColumn[]): boolean {
   const [label = NO_CELL] = row;
   const cells = meals.map(({ column }) => row[column] ?? NO_CELL);
   const isUnread =
-    has(label.terms, 'unknown', 'number') &&
+    !isBlank(label) &&
     !has(label.terms, 'total', 'daily', 'otherUnit', 'unit', 'clock', 'meal') &&
     !numbersRows(label);
   return (
     isUnread &&
     cells.some(cell => has(cell.terms, 'number')) &&
     cells.every(holdsCount)
+  );
+}
+
+/** "30 g" is no count of exchanges. */
+function isMeasure({ terms }: Cell): boolean {
+  return (
+    has(terms, 'number') &&
+    terms.some(term => is(term, 'unit') && !/exchange|portion/.test(term.unit))
   );
 }
 
@@ -130,12 +99,7 @@ function cellLines(
   const value = valueIn(cell);
   if (!value) return [];
   if (has(outsideBrackets(cell.terms), 'food')) return [cell];
-  const isWorded =
-    has(cell.terms, 'free', 'not') ||
-    (has(cell.terms, 'number') &&
-      cell.terms.some(
-        term => is(term, 'unit') && !/exchange|portion/.test(term.unit),
-      ));
+  const isWorded = has(cell.terms, 'free', 'not') || isMeasure(cell);
   return [
     isWorded
       ? lineOf(joinUp([label, cell], ': '))
@@ -173,23 +137,15 @@ function totalColumnOf(
     ? found
     : header.findIndex(
         (cell, at) =>
-          at > 0 && (namesTotal(cell) || (meals.length === 0 && isBlank(cell))),
+          at > 0 &&
+          (namesTotal(cell) || (meals.length === 0 && isBlank(cell))) &&
+          !groups.some(row => isMeasure(row[at] ?? NO_CELL)),
       );
 }
 
-/** Crosses beside written ones are no ticks: they strike their cells out. A lone one may be a misread digit. */
-function withoutCrosses(rows: Cell[][]): Cell[][] {
-  const isCross = ({ text }: Cell): boolean => /^[x×ø/\\]$/i.test(text.trim());
-  const cells = rows.flat();
-  return cells.filter(isCross).length > 2 &&
-    cells.some(({ text }) => text.trim() === '1')
-    ? rows.map(row => row.map(cell => (isCross(cell) ? NO_CELL : cell)))
-    : rows;
-}
-
 /** The lines of a grid that has a column for each meal and a row for each group. Totals are checked. */
-export function linesOf([header = [], ...body]: Cell[][]): Line[] {
-  const rows = withoutCrosses(body);
+export function linesOf(grid: Cell[][]): Line[] {
+  const [header = [], ...rows] = plainGrid(grid);
   const columns = header.flatMap((_, column) =>
     column > 0 ? mealAt(column, header, rows) : [],
   );

@@ -12,9 +12,12 @@ import {
   namesGroup,
   namesMeal,
   NO_CELL,
-  rowWordsOf,
 } from './cells';
-import { joinUp, type Line, lineOf } from './line';
+import { joinUp, type Line, lineOf, wordsIn } from './line';
+
+import { rowWordsOf } from './runTogether';
+
+const MOST_SKIPPED = 4;
 
 function cellsIn(line: Line, split: Cell[], isSpaced: boolean): Cell[] {
   const isOneValue = (cell: Cell): boolean =>
@@ -38,8 +41,15 @@ function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
         namesGroup(first) ||
         namesMeal(first) ||
         (isTime(first) && !isTime(second));
-  const ownsTime = written.length === header.length + 1 && isTime(second);
-  const cells = ownsTime
+  // A meal's time or number may have been taken for a cell: "Ara 2".
+  const ownsSecond =
+    written.length === header.length + 1 &&
+    (isTime(second) ||
+      (!isRuled(line) &&
+        only(first.terms, 'meal').some(
+          ({ meal }) => meal === 'snack' || meal === 'any',
+        )));
+  const cells = ownsSecond
     ? [{ ...first, ...lineOf(joinUp([first, second], ' ')) }, ...others]
     : hasLabel
       ? written
@@ -77,38 +87,59 @@ function isGridRow(
     holdsValues &&
     !label.flag &&
     values.length > 1 &&
-    !listsFood(label.terms) &&
+    (!listsFood(label.terms) || !/\s/.test(label.text.trim())) &&
     !values.some(cell => has(cell.terms, 'food'))
   );
 }
 
-/** One line that is no row, such as a subtitle, doesn't end a grid whose rows go on below it. */
+/** A subtitle or a page's footer doesn't end a grid whose rows go on below it. It gives an empty row. */
 export function rowsUnder(
   header: Cell[],
   lines: Line[],
   isSpaced: boolean,
   groupsAcross: boolean,
 ): Cell[][] {
-  const rowOf = (line: Line | undefined): Cell[] | null => {
-    const row = line && fit(header, line, isSpaced);
-    return row && isGridRow(row, line, groupsAcross) ? row : null;
-  };
   const rows: Cell[][] = [];
-  for (const [at, line] of lines.entries()) {
-    const row = rowOf(line);
-    const isSubtitle = (): boolean => {
-      const [label] = rowOf(lines[at + 1]) ?? [];
-      return (
-        !!label &&
+  const labels = new Set<string>();
+  const headings = new Set(
+    header.flatMap(({ terms }) => terms.map(({ text }) => text)),
+  );
+  let skipped = 0;
+  for (const line of lines) {
+    const row = fit(header, line, isSpaced);
+    const [label = NO_CELL] = row;
+    const name = label.text.trim();
+    if (isGridRow(row, line, groupsAcross)) {
+      const isSnack = only(label.terms, 'meal')[0]?.meal === 'snack';
+      const goesOn =
         !label.flag &&
-        !has(line.terms, 'number', 'day', 'total', 'daily') &&
-        (rows.length === 0 || !has(line.terms, 'meal')) &&
-        cellsOf(lines[at + 1] as Line).length === header.length &&
-        !rows.some(([above]) => above?.terms[0]?.text === label.terms[0]?.text)
-      );
-    };
-    if (!row && !isSubtitle()) break;
-    rows.push(row ?? []);
+        (isSnack || !labels.has(name)) &&
+        (rows.length === 0 ||
+          cellsIn(line, cellsOf(line), isSpaced).length === header.length);
+      if (skipped > 0 && !goesOn) break;
+      rows.push(...Array.from({ length: skipped }, () => []), row);
+      labels.add(name);
+      skipped = 0;
+    } else if (
+      ++skipped > MOST_SKIPPED ||
+      endsGrid(line, headings, rows.length > 0)
+    )
+      break;
   }
   return rows;
+}
+
+/** The header may come again at the top of a page. */
+function endsGrid(
+  { terms }: Line,
+  headings: Set<string>,
+  hasBegun: boolean,
+): boolean {
+  const words = wordsIn(terms);
+  if (words.length > 2 && words.every(({ text }) => headings.has(text)))
+    return false;
+  return (
+    listsFood(terms) ||
+    (hasBegun && has(terms, 'meal', 'day', 'total', 'daily'))
+  );
 }

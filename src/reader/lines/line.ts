@@ -50,6 +50,14 @@ export function lineOf(
   };
 }
 
+/** The same line, in other words. */
+export function reworded(
+  { source, isRemark, followsGap, flag }: Line,
+  words: SourceLine,
+): Line {
+  return lineOf(words, { source, isRemark, followsGap, flag });
+}
+
 export function cutOut(
   { text, doubts }: SourceLine,
   from: number,

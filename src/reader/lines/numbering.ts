@@ -53,7 +53,7 @@ function countsUp(leads: Lead[]): boolean {
     return (
       steps >= FEWEST_STEPS &&
       strays === 0 &&
-      mostHave(style === '1' ? /^\s*\d/ : /\d/)
+      mostHave(style === '1' ? /^\s*\d/ : /^(\p{Lu}.*)?\d/u)
     );
   if (strays === 0 && leads.length > 2 && mostHave(/^\s*\d/))
     return !/[-–]$/.test(style) || steps > 0;
@@ -85,12 +85,15 @@ function settler(
   const isCounted = countsUp(leads);
   const isHabit = isCounted && stepsIn(leads) >= FEWEST_STEPS;
   const areAmounts =
-    stepsIn(leads) * 3 < leads.length &&
-    leads.some(({ value }) => value > 2) &&
+    stepsIn(leads) * 2 <= leads.length &&
+    !isCounted &&
+    leads.some(({ value }) => value > 1) &&
     leads.length > FEWEST_STEPS + 1 &&
     leads.every(({ rest }) => !/\d/.test(rest));
   return at => {
     const { value, style, rest, at: line } = leads[at] as Lead;
+    // "2 - ekmek", and "2.Dilim" from a phone that puts a full stop for a space.
+    if (areAmounts && /^1 ?[-–.]$/.test(style)) return `${value}`;
     if (/^1 ?[-–]$/.test(style))
       return isHabit || isDashed(leads, at, texts[line] ?? '')
         ? `${value})`
@@ -98,8 +101,7 @@ function settler(
     // A form's box holds a count: "(3) Et".
     if (/^[([]1[)\]]$/.test(style))
       return isCounted || /^\s*\d/.test(rest) ? '' : `${value}`;
-    // Some phones put a full stop for each space.
-    if (style === '1.' && areAmounts) return `${value}`;
+
     if (/^1[.)]$/.test(style))
       return rest.includes('\t') ? null : `${value}${style.charAt(1)}`;
     if (!isCounted) return null;

@@ -1,96 +1,12 @@
-import { onFrom } from '../runs';
+import { listsFood } from '../counts/amounts';
+import { cutBefore, onFrom, upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
+import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
-import {
-  isTime,
-  isValue,
-  namesDay,
-  namesGroup,
-  namesMeal,
-  namesTotal,
-} from './cells';
+import { isAmount, isTime, namesMeal, NO_CELL, type Unfolded } from './cells';
 import { cutOut, joinUp, type Line, lineOf } from './line';
 
-const MOST_COLUMNS = 16;
-
-function runOf(
-  lines: Line[],
-  from: number,
-  fits: (line: Line) => boolean,
-): Line[] {
-  const ahead = lines.slice(from, from + MOST_COLUMNS);
-  const end = ahead.findIndex(line => !fits(line));
-  return end < 0 ? ahead : ahead.slice(0, end);
-}
-
-function stackedRows(lines: Line[], at: number): Line[][] {
-  if (
-    has(lines[at]?.terms ?? [], 'number', 'unit') &&
-    !has(lines[at]?.terms ?? [], 'meal')
-  )
-    return [];
-  const [heads, labels] = namesMeal(lines[at + 1] ?? (lines[at] as Line))
-    ? [namesMeal, namesGroup]
-    : [namesGroup, namesMeal];
-  const header = runOf(
-    lines,
-    at,
-    line =>
-      heads(line) ||
-      namesTotal(line) ||
-      (line.terms.length === 1 && has(line.terms, 'clock')),
-  );
-  if (header.filter(heads).length < 3) return [];
-  const rows = [header];
-  for (let next = at + header.length; ;) {
-    const label = lines[next];
-    const values = runOf(
-      lines,
-      next + 1,
-      line =>
-        isTime(line) ||
-        (isValue(line) &&
-          line.terms.every(term => isMark(term) || term.kind === 'number')),
-    );
-    if (!label || !(labels(label) || namesTotal(label)) || values.length === 0)
-      return rows.length > 2 ? rows : [];
-    rows.push([label, ...values]);
-    next += 1 + values.length;
-  }
-}
-
-/** A week's table, a cell to a line: its headings, then each label with one line for each of them. */
-function stackedMenus(lines: Line[], at: number): Line[][] {
-  const [heads, labels] = namesDay(lines[at] as Line)
-    ? [namesDay, namesMeal]
-    : [namesMeal, namesDay];
-  const header = runOf(lines, at, line => heads(line) && !labels(line));
-  if (header.length < 3) return [];
-  const rows = [header];
-  for (let next = at + header.length; ; next += 1 + header.length) {
-    const label = lines[next];
-    if (!label || !labels(label)) return rows.length > 2 ? rows : [];
-    const cells = runOf(lines, next + 1, line => !labels(line));
-    if (cells.length < header.length) return [];
-    rows.push([label, ...cells.slice(0, header.length)]);
-  }
-}
-
-/** A grid copied out of a PDF comes a cell to a line. Empty cells are lost, so its rows are only spaced. */
-export function restack(lines: Line[]): Line[] {
-  const whole: Line[] = [];
-  for (let at = 0; at < lines.length;) {
-    const grid = stackedRows(lines, at);
-    const rows = grid.length > 0 ? grid : stackedMenus(lines, at);
-    if (rows.length === 0) whole.push(lines[at++] as Line);
-    for (const row of rows) {
-      whole.push(lineOf(joinUp(row, rows === grid ? ' ' : '\t')));
-      at += row.length;
-    }
-  }
-  return whole;
-}
+const LONGEST_COLUMN = 40;
 
 /** Where a second heading starts, in "KAHVALTI 08:00 ÖĞLE 12:30". */
 function secondHeadingIn({ terms, text }: Line): Term | undefined {
@@ -131,4 +47,87 @@ export function withColumnsParted(lines: Line[]): Line[] {
       flag: 'unclearPlace',
     });
   });
+}
+
+function columnAt(
+  lines: Line[],
+  at: number,
+  fits: (line: Line) => boolean,
+): Line[] {
+  return fits(lines[at] ?? NO_CELL)
+    ? upTo(lines.slice(at, at + LONGEST_COLUMN), line => !fits(line))
+    : [];
+}
+
+function doubted(lines: Line[]): Line[] {
+  return lines.map(line => ({ ...line, flag: 'unclearPlace' }));
+}
+
+function isHeading(line: Line): boolean {
+  return namesMeal(line) && !has(line.terms, 'unknown', 'verb', 'same');
+}
+
+/** All the meals' names, then perhaps their times, then a line or a paragraph for each. */
+function mealsThenFoods(lines: Line[], at: number): Unfolded | null {
+  const labels = columnAt(lines, at, line => isHeading(line) || isTime(line));
+  const names = labels.filter(isHeading);
+  if (names.length < 3) return null;
+  const times = labels.filter(line => !isHeading(line));
+  const foods = columnAt(
+    lines,
+    at + labels.length,
+    ({ terms }) => has(terms, 'food') && !has(terms, 'meal', 'verb', 'day'),
+  );
+  if (foods.filter(({ terms }) => listsFood(terms)).length < names.length)
+    return null;
+  const menus = [
+    cutBefore(foods, (line, down) => down > 0 && line.followsGap),
+    foods.map(line => [line]),
+  ].find(({ length }) => length === names.length);
+  const timeOf = (meal: number): Line[] =>
+    times.length === names.length ? times.slice(meal, meal + 1) : [];
+  return {
+    lines: menus
+      ? names.flatMap((name, meal) => [
+          name,
+          ...timeOf(meal),
+          ...(menus[meal] ?? []).map(line => ({ ...line, followsGap: false })),
+        ])
+      : [...labels, ...doubted(foods)],
+    next: at + labels.length + foods.length,
+  };
+}
+
+function isBareFood({ terms }: Line): boolean {
+  return has(terms, 'food') && !has(terms, 'number', 'meal', 'verb');
+}
+
+/** A meal's foods, then their amounts, or the other way round. */
+function foodsAndAmounts(lines: Line[], at: number): Unfolded | null {
+  const [one, other] = isAmount(lines[at] as Line)
+    ? [isAmount, isBareFood]
+    : [isBareFood, isAmount];
+  const left = columnAt(lines, at, one);
+  const right = left.length > 1 ? columnAt(lines, at + left.length, other) : [];
+  // Under its food, "2 dilim" and "50 g" are one food's two measures.
+  if (
+    right.length < 2 ||
+    other(lines[at - 1] ?? NO_CELL) ||
+    one(lines[at - 1] ?? NO_CELL)
+  )
+    return null;
+  return {
+    lines:
+      left.length === right.length
+        ? left.map((line, row) =>
+            lineOf(joinUp([line, right[row] as Line], ' ')),
+          )
+        : doubted([...left, ...right]),
+    next: at + left.length + right.length,
+  };
+}
+
+/** Reads a table that was copied a column at a time, if one starts at this line. */
+export function unfoldByColumn(lines: Line[], at: number): Unfolded | null {
+  return mealsThenFoods(lines, at) ?? foodsAndAmounts(lines, at);
 }

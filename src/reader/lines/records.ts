@@ -1,5 +1,5 @@
-import { holdsAmount } from '../counts/amounts';
-import { has, namesCountedFood, only } from '../words/terms';
+import { holdsAmount, listsFood } from '../counts/amounts';
+import { groupNamedBy, has, is, namesCountedFood, only } from '../words/terms';
 
 import {
   alignUnder,
@@ -8,96 +8,29 @@ import {
   isBlank,
   isRuled,
   isTime,
-  MOST_COLUMNS,
-  namesMeal,
   NO_CELL,
-  numbersRows,
+  type Unfolded,
 } from './cells';
+import { type Field, labelsRows, type Role } from './fields';
 import { joinUp, type Line, lineOf, lineSaying, wordsIn } from './line';
+import { placedByWords, statesCount } from './recordWords';
 
-/** A `figure` is a row's number, its calories or a nutrient. */
-type Role =
-  | 'day'
-  | 'meal'
-  | 'time'
-  | 'food'
-  | 'alternative'
-  | 'example'
-  | 'remark'
-  | 'figure';
-
-/** A column of a table that has a row for each food or meal. `unit` is what its bare numbers count. */
-export type Field = Cell & { role: Role; unit: string };
-
-function roleOf(cell: Cell, followsFood: boolean): Role {
-  const { terms } = cell;
-  const says = (words: RegExp): boolean =>
-    terms.some(term => words.test(term.text));
-  if (has(terms, 'otherUnit', 'food') || says(/^enerji$/) || numbersRows(cell))
-    return 'figure';
-  if (has(terms, 'clock')) return 'time';
-  if (wordsIn(terms).length === 1 && has(terms, 'dayWord')) return 'day';
-  if (has(terms, 'meal') && !has(terms, 'column', 'example', 'option'))
-    return 'meal';
-  if (!followsFood) return 'food';
-  if (has(terms, 'example') || says(/^menu$/)) return 'example';
-  if (has(terms, 'option', 'pickOne', 'instead', 'or')) return 'alternative';
-  return says(/^(not|notlar|notes?)$/) ? 'remark' : 'food';
-}
-
-/** "Miktar (g)", "Değişim". */
-function unitOver({ terms, text }: Cell): string {
-  const unit = only(terms, 'unit').find(
-    term => term.unit === 'gram' || term.unit === 'exchange',
-  );
-  return unit ? text.slice(unit.start, unit.end) : '';
-}
-
-/** Reads a heading row such as "Öğün | Besin | Miktar (g) | Kalori". */
-export function fieldsOn(line: Line): Field[] | null {
-  const { terms } = line;
-  if (
-    !has(terms, 'column', 'meal', 'clock', 'group') ||
-    has(terms, 'number', 'code')
-  )
-    return null;
-  const cells = cellsOf(line);
-  const isHeader = has(terms, 'column') || !has(terms, 'colon', 'food');
-  if (
-    !isHeader ||
-    cells.filter(cell => !isBlank(cell)).length < 2 ||
-    cells.length > MOST_COLUMNS ||
-    cells.some(namesMeal)
-  )
-    return null;
-  let followsFood = false;
-  return cells.map(cell => {
-    const role = roleOf(cell, followsFood);
-    followsFood ||= role === 'food' && !isBlank(cell);
-    return {
-      ...cell,
-      role,
-      unit: role === 'day' ? cell.text.trim() : unitOver(cell),
-    };
-  });
-}
-
-function suits({ role }: Field, cell: Cell): boolean {
-  if (role === 'figure')
+function suits(field: Field, cell: Cell): boolean {
+  if (field.role === 'figure')
     return (
       !has(cell.terms, 'food', 'meal') &&
       !(isTime(cell) && cell.text.includes(':'))
     );
-  return (
-    !['day', 'meal', 'time'].includes(role) || !namesCountedFood(cell.terms)
-  );
+  return !labelsRows(field) || !namesCountedFood(cell.terms);
 }
 
 /** A line's cells under the fields. Rows under a meal's first one may leave out its column. */
 function placed(line: Line, fields: Field[]): Cell[] | undefined {
   const cells = cellsOf(line);
   const missing = fields.length - cells.length;
-  if (cells.length < 2 || missing < 0) return undefined;
+  if (cells.length < 2 && !/^ {8}/.test(line.text))
+    return placedByWords(line, fields);
+  if (missing < 0) return undefined;
   return [
     isRuled(line) || missing === 0 ? cells : alignUnder(fields, cells),
     [...fields.slice(0, missing).map(() => NO_CELL), ...cells],
@@ -108,10 +41,28 @@ function placed(line: Line, fields: Field[]): Cell[] | undefined {
     );
 }
 
+/** Whatever the order of its columns, a row gives its food and then, in a bracket, what that counts as. */
+function withCountLast(cells: Line[]): Line[] {
+  const counts = cells.filter(cell => statesCount(cell.terms));
+  const others = cells.filter(cell => !counts.includes(cell));
+  const [number, ...more] = counts.filter(cell => holdsAmount(cell.terms));
+  const groups = counts.filter(cell => has(cell.terms, 'food'));
+  const foods = others.flatMap(cell => cell.terms);
+  if (
+    !number ||
+    more.length > 0 ||
+    groups.length !== 1 ||
+    !has(foods, 'food') ||
+    has(foods, 'comma', 'plus')
+  )
+    return cells;
+  const count = joinUp([...new Set([number, ...groups])], ' ');
+  const both = joinUp([joinUp(others, ' '), count], ' (');
+  return [lineOf({ ...both, text: `${both.text})` })];
+}
+
 /** Rewrites a row in the usual order (day, meal, time, food), without its figures. */
-export function unfoldRecord(line: Line, fields: Field[]): Line[] {
-  const row = placed(line, fields);
-  if (!row) return [line];
+function unfoldRecord(line: Line, row: Line[], fields: Field[]): Line[] {
   const cellsFor = (wanted: Role): Line[] =>
     fields.flatMap(({ role, unit }, column) => {
       const cell = row[column] ?? NO_CELL;
@@ -119,7 +70,7 @@ export function unfoldRecord(line: Line, fields: Field[]): Line[] {
       const isBare =
         wordsIn(cell.terms).length === 1 && holdsAmount(cell.terms);
       return isBare
-        ? { ...cell, text: `${cell.text.trimEnd()} ${unit}` }
+        ? lineOf({ ...cell, text: `${cell.text.trimEnd()} ${unit}` })
         : cell;
     });
   const joined = (cells: Line[], separator = '\t'): Line =>
@@ -127,7 +78,11 @@ export function unfoldRecord(line: Line, fields: Field[]): Line[] {
   const foodsIn = (cells: Line[]): number =>
     cells.flatMap(cell => only(cell.terms, 'food')).length;
 
-  const [foods, examples] = [cellsFor('food'), cellsFor('example')];
+  // "Açıklama" may be where a table gives the amounts or the foods themselves.
+  const isWhole = listsFood(cellsFor('food').flatMap(cell => cell.terms));
+  const notes = isWhole ? cellsFor('remark') : [];
+  const foods = [...cellsFor('food'), ...(isWhole ? [] : cellsFor('remark'))];
+  const examples = cellsFor('example');
   // One food can stand for one count. Several only show a way to eat what is counted beside them.
   const onlyShows =
     foodsIn(examples) > 1 &&
@@ -137,17 +92,100 @@ export function unfoldRecord(line: Line, fields: Field[]): Line[] {
     ...cellsFor('day'),
     ...cellsFor('meal'),
     ...cellsFor('time'),
-    ...foods,
+    ...withCountLast(foods),
     ...(onlyShows ? [] : examples),
   ]);
-  const others = cellsFor('alternative').map(cell =>
-    joined([lineSaying('veya'), cell], ' '),
-  );
-  const remarks = [...(onlyShows ? examples : []), ...cellsFor('remark')];
+  const offers = (cell: Line): boolean => is(cell.terms[0], 'or');
+  const others = [
+    ...cellsFor('alternative').map(cell =>
+      offers(cell) ? cell : joined([lineSaying('veya'), cell], ' '),
+    ),
+    ...notes.filter(offers),
+  ];
+  const remarks = [
+    ...(onlyShows ? examples : []),
+    ...notes.filter(cell => !offers(cell)),
+  ];
   return [
     ...(foodsIn(foods) > 1
       ? [main, ...others]
       : [joined([main, ...others], ' ')]),
     ...remarks.map(cell => ({ ...joined([cell]), isRemark: true })),
   ];
+}
+
+const MOST_ROWS_OF_A_MEAL = 16;
+
+function groupsIn(cells: Line[]): Set<unknown> {
+  const foods = cells.flatMap(({ terms }) => only(terms, 'food'));
+  return new Set(foods.map(({ food }) => food.group).filter(Boolean));
+}
+
+/** A meal's counts and its menu may stand side by side, each in lines of its own. Then the counts are the plan, and the menu a note. */
+function countsBesideMenu(rows: Line[][], fields: Field[]): Line[] | null {
+  const column = fields.findIndex(
+    (_, at) =>
+      rows[0]?.[at]?.terms.some(groupNamedBy) &&
+      rows.every(
+        row => isBlank(row[at] ?? NO_CELL) || statesCount(row[at]?.terms ?? []),
+      ),
+  );
+  const counts = rows.map(row => row[column] ?? NO_CELL);
+  const menus = rows.map(row =>
+    row.filter(
+      (_, at) => at !== column && /food|example/.test(fields[at]?.role ?? ''),
+    ),
+  );
+  const isCounted = (menu: Line[], by: Line[]): boolean =>
+    [...groupsIn(menu)].every(group => groupsIn(by).has(group));
+  const unpaired = menus.filter(
+    (menu, at) => !isCounted(menu, counts.slice(at, at + 1)),
+  );
+  if (
+    !holdsAmount(counts[0]?.terms ?? []) ||
+    unpaired.length === 0 ||
+    !isCounted(unpaired.flat(), counts)
+  )
+    return null;
+  const labels = rows.flatMap(row =>
+    row.filter((_, at) => labelsRows(fields[at])),
+  );
+  return [
+    lineOf(joinUp(labels, ' ')),
+    ...counts,
+    ...menus.flat().map(cell => ({ ...cell, isRemark: true })),
+  ].filter(line => !isBlank(line));
+}
+
+function goesOnMeal({ terms, followsGap }: Line): boolean {
+  return (
+    !followsGap &&
+    !has(terms, 'meal') &&
+    has(terms, 'food') &&
+    (has(terms, 'number') || terms.filter(groupNamedBy).length < 2)
+  );
+}
+
+/** Reads the row at this line, and those under it that name no meal of their own. */
+export function unfoldRecords(
+  lines: Line[],
+  at: number,
+  fields: Field[],
+): Unfolded {
+  const rows: Line[][] = [];
+  for (const line of lines.slice(at, at + MOST_ROWS_OF_A_MEAL)) {
+    const row = placed(line, fields);
+    if (!row || (rows.length > 0 && !goesOnMeal(line))) break;
+    rows.push(row);
+  }
+  if (rows.length === 0)
+    return { lines: lines.slice(at, at + 1), next: at + 1 };
+  return {
+    lines:
+      (rows.length > 1 ? countsBesideMenu(rows, fields) : null) ??
+      rows.flatMap((row, down) =>
+        unfoldRecord(lines[at + down] as Line, row, fields),
+      ),
+    next: at + rows.length,
+  };
 }

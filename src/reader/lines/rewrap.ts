@@ -3,8 +3,8 @@ import { upTo } from '../runs';
 import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
 import { breaksPhrase, HYPHEN } from './breaks';
-import { isTime } from './cells';
-import { cutOut, joinUp, type Line, lineOf, wordsIn } from './line';
+import { isAmount, isTime, NO_CELL } from './cells';
+import { cutOut, joinUp, type Line, lineOf, reworded } from './line';
 
 const LONGEST_JOIN = 400;
 const NARROWEST_PAGE = 18;
@@ -17,11 +17,7 @@ const BULLETED = /^\s{0,12}(?:[^\p{L}\d\s([|/½¼¾"“]|\d\d?[.)] |o )/u;
 function withoutIndent(line: Line): Line {
   const [first] = line.terms;
   return is(first, 'cell')
-    ? lineOf(cutOut(line, line.text.search(/[^\s|]|$/)), {
-        source: line.source,
-        isRemark: line.isRemark,
-        followsGap: line.followsGap,
-      })
+    ? reworded(line, cutOut(line, line.text.search(/[^\s|]|$/)))
     : line;
 }
 
@@ -31,29 +27,21 @@ function mayGoOn(line: Line, next: Line): boolean {
     line.isRemark === next.isRemark &&
     !is(next.terms[0], 'meal', 'day', 'daily', 'option', 'ordinal') &&
     !has(next.terms, 'cell') &&
-    !upTo(next.terms, term => is(term, 'food', 'close')).some(({ text }) =>
-      /^\d\d?[:.]\d\d$/.test(text),
-    )
-  );
-}
-
-function isOnlyAmount(terms: Term[]): boolean {
-  return (
-    holdsAmount(terms) &&
-    is(terms[0], 'number', 'unit', 'size', 'times') &&
-    wordsIn(terms).every(term =>
-      is(term, 'number', 'unit', 'size', 'measured', 'otherUnit', 'times'),
+    !upTo(next.terms, term => is(term, 'food', 'close')).some(
+      term =>
+        (is(term, 'meal') && /^\W*\p{Lu}/u.test(next.text)) ||
+        /^\d\d?[:.]\d\d$/.test(term.text),
     )
   );
 }
 
 /** "Peynir", then "30 g" or "(1 et)". Under several foods, a bracket of several groups is their sum. */
-function measuresAbove(
-  { terms }: Line,
-  { terms: next }: Line,
-  above: Term[],
-): boolean {
-  if (isOnlyAmount(next))
+function measuresAbove({ terms }: Line, below: Line, above: Term[]): boolean {
+  const next = below.terms;
+  if (
+    isAmount(below) ||
+    (next.length === 2 && is(next[1], 'otherUnit') && !has(terms, 'number'))
+  )
     return (
       (has(next, 'unit', 'size') || !has(terms, 'number')) &&
       is(only(terms, 'food', 'number')[0], 'food')
@@ -129,12 +117,11 @@ function joined(line: Line, next: Line): Line {
   const both = HYPHEN.test(line.text)
     ? joinUp([cutOut(line, 0, line.text.length - 1), rest], '')
     : joinUp([line, rest], ' ');
-  return lineOf(both, {
+  return {
+    ...reworded(line, both),
     source: `${line.source} ${next.source.trimStart()}`,
-    isRemark: line.isRemark,
-    followsGap: line.followsGap,
-    flag: line.flag,
-  });
+    flag: line.flag ?? next.flag,
+  };
 }
 
 /** Beside a wrapped cell, the meal's time may stand under its name. This moves it up. */
@@ -149,14 +136,20 @@ function withTimesBesideNames(lines: Line[]): Line[] {
     const time = lineOf(cutOut(below, 0, end.start));
     if (!isTime(time) || has(below.terms, 'meal')) return;
     const parts = [cutOut(line, 0, gap.start), time, cutOut(line, gap.start)];
-    moved[at] = lineOf(joinUp(parts, ' '), {
-      source: line.source,
-      followsGap: line.followsGap,
-      flag: line.flag,
-    });
-    moved[at + 1] = lineOf(cutOut(below, end.start), { flag: below.flag });
+    moved[at] = reworded(line, joinUp(parts, ' '));
+    moved[at + 1] = reworded(below, cutOut(below, end.start));
   });
   return moved;
+}
+
+/** Where amounts have lines of their own, the last line of each meal shows which side of its food they are on. */
+function amountsLead(lines: Line[]): boolean {
+  const ends = lines.flatMap((_, at) =>
+    is(lines[at + 1]?.terms[0], 'meal') || at === lines.length - 1 ? at : [],
+  );
+  const amountsAt = (up: number): number =>
+    ends.filter(end => isAmount(lines[end - up] ?? NO_CELL)).length;
+  return amountsAt(0) === 0 && amountsAt(1) > 1;
 }
 
 /** Under a heading or a whole row, a lone "2" counts the food below it. */
@@ -174,6 +167,7 @@ function countsBelow({ terms }: Line, next: Line): boolean {
 export function rewrap(written: Line[]): Line[] {
   const lines = withTimesBesideNames(written);
   const isFull = fullLines(lines);
+  const isAmountFirst = amountsLead(lines);
   const whole: Line[] = [];
   lines.forEach((line, at) => {
     const last = whole[whole.length - 1];
@@ -181,6 +175,7 @@ export function rewrap(written: Line[]): Line[] {
     const goesOn =
       last &&
       mayGoOn(last, next) &&
+      !(isAmountFirst && isAmount(next)) &&
       (measuresAbove(last, next, whole[whole.length - 2]?.terms ?? []) ||
         countsBelow(last, next) ||
         breaksPhrase(last, next) ||

@@ -1,42 +1,9 @@
-import type { SourceLine } from '../../types/parsedList.type';
 import { listsFood } from '../counts/amounts';
+import { cutBefore } from '../runs';
 import { groupNamedBy, is } from '../words/terms';
 
-import { joinUp, type Line, lineSaying, outsideBrackets } from './line';
-
-const MOST_LINES_IN_A_ROW = 60;
-
-const OPEN_CELL = /(?:^|[\t;,])"[^"\t;,][^"\t]*$/;
-const QUOTED_CELL = /\t"|"\t|[;,]"\S|\S"[;,]\S/;
-
-/** How many lines a spreadsheet's row takes: it quotes a cell that has line breaks in it. */
-function heightAt(lines: SourceLine[], at: number): number {
-  if (!OPEN_CELL.test(lines[at]?.text ?? '')) return 1;
-  const ahead = lines.slice(at, at + MOST_LINES_IN_A_ROW);
-  let quotes = 0;
-  const height =
-    1 +
-    ahead.findIndex(
-      ({ text }) => (quotes += text.split('"').length - 1) % 2 === 0,
-    );
-  return ahead.slice(0, height).some(({ text }) => QUOTED_CELL.test(text))
-    ? height
-    : 1;
-}
-
-export function withRowsWhole(lines: SourceLine[]): SourceLine[] {
-  const rows: SourceLine[] = [];
-  for (let at = 0; at < lines.length;) {
-    const height = heightAt(lines, at);
-    rows.push(
-      height > 1
-        ? joinUp(lines.slice(at, at + height), ', ')
-        : (lines[at] as SourceLine),
-    );
-    at += height;
-  }
-  return rows;
-}
+import { namesColumn } from './fields';
+import { type Line, lineSaying, outsideBrackets } from './line';
 
 function commaCells({ text }: Line): string[] {
   return (`${text},`.match(/(?:"[^"]{0,500}"|[^,]*),/g) ?? []).map(cell =>
@@ -67,7 +34,8 @@ function isHeader(
       /^\d\d?:\d\d$/.test(term.text),
   );
   return (
-    headings.length > 2 &&
+    (headings.length > 2 ||
+      cells.every(cell => namesColumn(lineSaying(cell)))) &&
     cells.length > 2 &&
     (!text.includes(', ') ||
       /^[^,]+(, [\d.:-]*){3,}$/.test(next?.text ?? '')) &&
@@ -96,19 +64,91 @@ export function withCommasAsTabs(lines: Line[]): Line[] {
   });
 }
 
-const TYPED_ROW =
-  /^[^\t|]{2,30}?( [/•·:] )[\d.,½-]{1,5}(?:\1[\d.,½-]{1,5}){2,}$/;
+const SIGN = /(?<=^| )[/•·:!*I\\](?= )/g;
+const FEWEST_TYPED_CELLS = 4;
+
+function cellsBetween(sign: string, line: Line | undefined): string[] {
+  return ` ${line?.text ?? ''} `.split(new RegExp(`(?<= )[\\${sign}](?= )`));
+}
+
+/** The sign that parts this line into headings, and the next two into as many cells, mostly counts. */
+function signOfHeader(lines: Line[], at: number): string | undefined {
+  const signs = lines[at]?.text.match(SIGN) ?? [];
+  if (signs.length < FEWEST_TYPED_CELLS - 1) return undefined;
+  return [...new Set(signs)].find(sign =>
+    [1, 2].every(down => {
+      const cells = cellsBetween(sign, lines[at + down]);
+      return (
+        cells.length >= FEWEST_TYPED_CELLS &&
+        Math.abs(cells.length - cellsBetween(sign, lines[at]).length) < 2 &&
+        cells.filter(cell => !/\p{L}{2}/u.test(cell)).length * 2 > cells.length
+      );
+    }),
+  );
+}
 
 /** A grid typed with some other sign between its cells: "Süt / 1 / 0 / 1". */
 export function withSignsAsTabs(lines: Line[]): Line[] {
-  const signs = lines.map(({ text }) => TYPED_ROW.exec(text)?.[1]);
+  let sign: string | undefined;
   return lines.map((line, at) => {
-    const sign = signs[at] ?? signs[at + 1];
+    if (!sign || cellsBetween(sign, line).length < FEWEST_TYPED_CELLS)
+      sign = signOfHeader(lines, at);
     return sign
-      ? lineSaying(line.text.split(sign).join('\t'), {
+      ? lineSaying(cellsBetween(sign, line).join('\t'), {
           source: line.source,
           flag: line.doubts.length > 0 ? 'doubtfulNumber' : null,
         })
       : line;
   });
+}
+
+const TAB_STOP = 8;
+const TABS_BETWEEN = /\S ?\t\t+ ?\S/;
+
+function filledCells({ text }: Line): number {
+  return text.split('\t').filter(cell => cell.trim()).length;
+}
+
+/** Whether tabs were pressed until the columns lined up, so that two in a row are no empty cell. */
+function isLinedUp([header, ...rows]: Line[]): boolean {
+  if (!header || ![header, ...rows].some(({ text }) => TABS_BETWEEN.test(text)))
+    return false;
+  const widthOf = ({ text }: Line): number => text.trimEnd().split('\t').length;
+  const headings = filledCells(header) + Number(header.text.startsWith('\t'));
+  return (
+    rows.every(row => filledCells(row) <= headings) &&
+    rows.some(
+      row => filledCells(row) === headings && widthOf(row) !== widthOf(header),
+    )
+  );
+}
+
+/** Writes such tabs as the gaps that they show as. Where a count stands in a row with empty cells is then a guess. */
+export function withTabsAsGaps(lines: Line[]): Line[] {
+  const hasTabs = (at: number): boolean => !!lines[at]?.text.includes('\t');
+  return cutBefore(lines, (_, at) => hasTabs(at) !== hasTabs(at - 1)).flatMap(
+    block => {
+      if (!isLinedUp(block)) return block;
+      const headings = filledCells(block[0] as Line);
+      return block.map(line => {
+        const text = line.text
+          .trimEnd()
+          .split('\t')
+          .reduce(
+            (left, cell) =>
+              `${left.padEnd((Math.floor(left.length / TAB_STOP) + 1) * TAB_STOP - 1)}\t${cell}`,
+          )
+          .replace(/ *\t[\t ]*/g, gap => ' '.repeat(Math.max(3, gap.length)));
+        const isShort =
+          filledCells(line) < headings &&
+          !line.text.startsWith('\t') &&
+          TABS_BETWEEN.test(line.text);
+        return lineSaying(text, {
+          source: line.source,
+          followsGap: line.followsGap,
+          flag: isShort || line.doubts.length > 0 ? 'unclearPlace' : null,
+        });
+      });
+    },
+  );
 }

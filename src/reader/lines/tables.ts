@@ -1,14 +1,34 @@
 import { groupNamedBy, has, is } from '../words/terms';
 
+import {
+  rowsOnOneLine,
+  withGridRowsWhole,
+  withStrungCountsParted,
+} from './brokenGrids';
 import { withGroupsByMeal } from './byGroup';
 import { isBlank } from './cells';
 import { unfoldColumns } from './columns';
-import { unfoldGrid } from './grid';
+import { type Field, fieldsOn } from './fields';
+import { unfoldGrid, unfoldMealGrid } from './grid';
 import { withInitialsSpelled } from './initials';
-import { joinUp, type Line, lineOf, lineSaying, wordsIn } from './line';
-import { restack, withColumnsParted } from './pastedTables';
-import { type Field, fieldsOn, unfoldRecord } from './records';
-import { withCommasAsTabs, withSignsAsTabs } from './spreadsheets';
+import {
+  cutOut,
+  joinUp,
+  type Line,
+  lineOf,
+  lineSaying,
+  reworded,
+  wordsIn,
+} from './line';
+import { unfoldByColumn, withColumnsParted } from './pastedTables';
+import { unfoldRecords } from './records';
+
+import {
+  withCommasAsTabs,
+  withSignsAsTabs,
+  withTabsAsGaps,
+} from './spreadsheets';
+import { restack } from './stacks';
 
 /** A rule drawn across the page parts two lines as a blank one does. A lone "+" leads the line below, and a lone "/" offers it. */
 function withoutRules(lines: Line[]): Line[] {
@@ -23,6 +43,13 @@ function withoutRules(lines: Line[]): Line[] {
       });
     return above && isBlank(above) ? { ...line, followsGap: true } : line;
   });
+}
+
+function withoutBorder(line: Line): Line {
+  const [, left] = /^(\s*\|).*\|$/.exec(line.text) ?? [];
+  if (!left) return line;
+  const end = line.text.slice(0, -1).trimEnd().length;
+  return reworded(line, cutOut(line, left.length, end));
 }
 
 /** "Ekmek 2 - 3 1 2", from a grid whose headings were not found. */
@@ -47,27 +74,38 @@ export function unfoldTables(written: Line[]): Line[] {
   const lines = [
     restack,
     withoutRules,
+    withStrungCountsParted,
+    withGridRowsWhole,
+    withTabsAsGaps,
     withInitialsSpelled,
     withCommasAsTabs,
     withSignsAsTabs,
     withColumnsParted,
     withGroupsByMeal,
-  ].reduce((some, step) => step(some), written);
+  ].reduce((some, step) => step(some), written.flatMap(rowsOnOneLine));
   const plain: Line[][] = [];
   let fields: Field[] | null = null;
   for (let at = 0; at < lines.length;) {
     const line = lines[at] as Line;
-    const table = unfoldGrid(lines, at) ?? unfoldColumns(lines, at);
+    const table =
+      unfoldMealGrid(lines, at) ??
+      unfoldGrid(lines, at) ??
+      unfoldColumns(lines, at) ??
+      unfoldByColumn(lines, at);
     const header = table ? null : fieldsOn(line);
-    if (table) plain.push(table.lines);
-    else if (header) {
-      fields = header;
-      plain.push(titleFrom(line));
-    } else
-      plain.push(
-        fields ? unfoldRecord(line, fields) : [withStrayRowFlagged(line)],
-      );
-    at = table?.next ?? at + 1;
+    fields = header ?? fields;
+    const read =
+      table ??
+      (fields && !header
+        ? unfoldRecords(lines, at, fields)
+        : {
+            lines: header
+              ? titleFrom(line)
+              : [withStrayRowFlagged(withoutBorder(line))],
+            next: at + 1,
+          });
+    plain.push(read.lines);
+    at = read.next;
   }
   return plain.flat();
 }

@@ -22,6 +22,8 @@ const NUMBER_SIGN =
 const CIRCLED = /^( {0,12})([①-⑨❶-❾➀-➈➊-➒]) /;
 const KEYCAP = /^( {0,12}\d)\ufe0f\u20e3/;
 
+const KEYCAP_CELL = /(?<=[\t|] ?\d)\ufe0f?\u20e3(?= ?(?:[\t|]|$))/g;
+
 function digitIn(circled: string): number {
   const one = circled <= '⑨' ? '①' : '❶';
   return ((circled.charCodeAt(0) - one.charCodeAt(0)) % 10) + 1;
@@ -42,6 +44,7 @@ export function closeUp(line: SourceLine): SourceLine {
       (_, indent: string, sign: string) => `${indent}${digitIn(sign)})`,
     )
     .replace(KEYCAP, '$1)\u200b')
+    .replace(KEYCAP_CELL, inPlace())
     .replace(SECONDS, inPlace())
     .replace(HTML_CELL, inPlace('\t'))
     .replace(EMPHASIS, inPlace())

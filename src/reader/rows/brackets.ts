@@ -1,4 +1,5 @@
 import { type Amount, withAmounts } from '../counts/amounts';
+import { FEWEST_GRAMS } from '../counts/quantities';
 import { qualifies } from '../counts/variants';
 import { cutBefore } from '../runs';
 import { COUNTS_AS } from '../vocabulary/markers';
@@ -65,7 +66,7 @@ function weighsEach([first, ...rest]: Term[]): boolean {
     rest[rest.length - 1]?.text === 'each' ||
     (is(first, 'unit') && first.ending === 'owned' && has(rest, 'number')) ||
     (first?.text === '1' &&
-      /^(dilim|adet|slice)$/.test(rest[0]?.text ?? '') &&
+      /^(dilim|adet|degisim|slice|exchange)$/.test(rest[0]?.text ?? '') &&
       rest[1]?.text === '=')
   );
 }
@@ -136,6 +137,17 @@ export function measuresIn({ terms }: Bracket): {
         rest: clauses.filter(clause => clause !== own).flat(),
       }
     : { amounts: weightsIn(terms), rest: terms };
+}
+
+/** The small number that is all a bracket holds. */
+export function numberIn({ terms: [term, more] }: Bracket): number | null {
+  return is(term, 'number') &&
+    !more &&
+    /^[\d.,]+$/.test(term.text) &&
+    !term.upTo &&
+    term.value < FEWEST_GRAMS
+    ? term.value
+    : null;
 }
 
 /** "Makarna (çiğ)" and "kaşar (light)" are counted differently, so the bracket is part of the name. */

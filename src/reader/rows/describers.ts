@@ -4,6 +4,7 @@ import { WITHOUT_AFTER, WITHOUT_BEFORE } from '../vocabulary/descriptions';
 import { namesIn } from '../vocabulary/names';
 import { knownStems, matchName } from '../words/lexicon';
 import {
+  type FoodTerm,
   groupNamedBy,
   has,
   is,
@@ -13,6 +14,7 @@ import {
   type Term,
 } from '../words/terms';
 
+import { membersAfter } from './groupTitles';
 import { endOfMedium, leadOf } from './medium';
 
 const AFTER = new Set(namesIn(fold(WITHOUT_AFTER)));
@@ -183,17 +185,22 @@ function qualifierAt(terms: Term[], at: number): number {
     : 0;
 }
 
-/** How many terms spell out the group named at this place: "et-yumurta-peynir grubu". */
-function membersAfter(terms: Term[], at: number): number {
-  const group = groupNamedBy(terms[at]);
-  if (!group) return 0;
-  const { length } = upTo(
-    terms.slice(at + 1, at + 1 + LONGEST_SERIES),
-    term =>
-      !is(term, 'food', 'dash', 'slash', 'comma', 'and') ||
-      (groupNamedBy(term) ?? group) !== group,
+/** "Leek and potato soup", "lemon and herb chicken" */
+function isFirstFlavour(
+  terms: Term[],
+  at: number,
+  { food }: FoodTerm,
+): boolean {
+  const [and, second, head] = terms.slice(at + 1, at + 4);
+  if (!/^(and|&)$/.test(and?.text ?? '') || !is(second, 'food')) return false;
+  if (food.kind === 'free')
+    return second.food.kind === 'free' && is(head, 'food');
+  const name = is(head, 'food') ? ` ${head.text}` : second.text;
+  return (
+    / (soup|bar|pie)$/.test(name) &&
+    food.group !== 'bread' &&
+    !is(terms[at - 1], 'size')
   );
-  return is(terms[at + 1 + length], 'group') ? length : 0;
 }
 
 /** Finds the foods that only describe another: "muz hariç meyve", "domates veya sebze çorbası". */
@@ -217,6 +224,7 @@ export function withDescribers(terms: Term[]): Term[] {
       mark(at, end, swaps ? 'sometimes' : 'filler');
     } else if (membersAfter(terms, at) > 0)
       mark(at + 1, at + 1 + membersAfter(terms, at), 'group');
+    else if (isFirstFlavour(terms, at, term)) mark(at, at + 2, 'filler');
     else if (opensSwap(terms, at)) mark(at, at + 2, 'or');
     else if (opensCondition(terms, at)) mark(at, at + 2, 'sometimes');
     else if (isPurpose(terms, at)) mark(at, at + 1, 'filler');

@@ -33,6 +33,7 @@ function isInstance(
   return (
     named?.food.group === whole.named?.food.group &&
     (isPart ||
+      words.some(({ text }) => text === 'which') ||
       (!isCount(whole) &&
         [atoms[0], whole.words[whole.words.length - 1]].some(
           word =>

@@ -1,6 +1,6 @@
 import { is, isFree, type Term } from '../words/terms';
 
-import { groupOf, type Part } from './row';
+import { flagAll, groupOf, type Part } from './row';
 import { isCondition } from './sentence';
 
 const WANTS_MORE = /^(acik|doymaz|ister|diler|yetmez)/;
@@ -24,15 +24,32 @@ function isFallback(part: Part, between: Part[], before: Part): boolean {
   const { phrase, slots } = part;
   const [opening, ...rest] = [...between, part].map(each => each.phrase);
   // "5 zeytin veya zeytin istemediğiniz gün 2 ceviz"
-  if (opening?.joiner === 'or' && rest.every(({ joiner }) => joiner === 'none'))
+  if (
+    opening?.joiner === 'or' &&
+    (rest.every(({ joiner }) => joiner === 'none') ||
+      (rest.length === 1 && !opening.named && opening.words.some(isCondition)))
+  )
     return !opening.named || !isFree(opening.named.food);
   const lead = leadTo(part, between, before);
   return (
-    lead.some(({ text }) => /^(onun|bunun) yerine$/.test(text)) ||
+    (lead.some(({ text }) => /^(onun|bunun) yerine$/.test(text)) &&
+      opening?.joiner !== 'stop') ||
     (lead.some(word => isCondition(word) && !WANTS_MORE.test(word.text)) &&
       groupOf(before.slots[0]) === groupOf(slots[0]) &&
       phrase.joiner !== 'and' &&
       !phrase.words.some(word => !is(word, 'food') && ADDS.test(word.text)))
+  );
+}
+
+/** Words that the reader doesn't know may say the same. */
+function mayBeFallback(part: Part, between: Part[], before: Part): boolean {
+  return (
+    groupOf(before.slots[0]) === groupOf(part.slots[0]) &&
+    part.phrase.joiner !== 'and' &&
+    leadTo(part, between, before).some(
+      word =>
+        is(word, 'unknown', 'dayWord', 'day', 'not') && word.text.length > 2,
+    )
   );
 }
 
@@ -46,7 +63,11 @@ export function withFallbacks(written: Part[]): Part[] {
     if (before && isFallback(part, written.slice(last + 1, at), before)) {
       parts.copyWithin(last + 2, last + 1, at);
       parts[last + 1] = { ...part, phrase: { ...part.phrase, joiner: 'or' } };
-    }
+    } else if (
+      before &&
+      mayBeFallback(part, written.slice(last + 1, at), before)
+    )
+      parts[at] = { ...part, slots: flagAll(part.slots, 'unclearOptions') };
     last = at;
   });
   return parts;

@@ -10,9 +10,10 @@ import type { Span } from '../words/tokens';
 
 import { type Bracket, withoutCountsAs } from './brackets';
 import { joinOptions } from './options';
+import { type Role, roleInBracket } from './phraseRole';
 import { isAlternative, isMeasured, type Phrase, toPhrases } from './phrases';
 import { applyCounts } from './restate';
-import { type Role, roleInBracket, rolesOf } from './roles';
+import { rolesOf } from './roles';
 import {
   type Context,
   firstServings,

@@ -2,7 +2,7 @@ import type { Amount } from '../counts/amounts';
 import { type Named, nameOf } from '../counts/named';
 import { qualifies } from '../counts/variants';
 import { statedIn } from '../counts/weigh';
-import { has, is, isMark, type Term } from '../words/terms';
+import { has, is, isMark, only, type Term } from '../words/terms';
 import type { Span } from '../words/tokens';
 
 import {
@@ -10,6 +10,7 @@ import {
   type Bracket,
   isPartOfName,
   measuresIn,
+  numberIn,
   toAtoms,
 } from './brackets';
 import { cutsIn } from './cuts';
@@ -47,6 +48,24 @@ const SEPARATORS: Partial<Record<Atom['kind'], Joiner>> = {
 /** No row has more words than this; a longer run is cut, so that the work stays linear. */
 const LONGEST_PHRASE = 48;
 
+/** "1 kaşık sürk (çökelek)" says what its unknown food is. */
+function glossedBy(
+  [bracket]: Bracket[],
+  words: Term[],
+  amounts: Amount[],
+): Named | null {
+  const named =
+    bracket &&
+    amounts.length > 0 &&
+    has(words, 'unknown') &&
+    bracket.terms.every(term => is(term, 'food', 'filler', 'same')) &&
+    only(bracket.terms, 'food').length === 1
+      ? nameOf(bracket.terms, amounts)
+      : null;
+  const term = words.find(word => is(word, 'unknown'));
+  return named?.food.group && term ? { ...named, term, guessed: true } : null;
+}
+
 function phraseOf(atoms: Atom[], joiner: Joiner, link: string): Phrase {
   const amounts: Amount[] = [];
   const words: Term[] = [];
@@ -56,6 +75,11 @@ function phraseOf(atoms: Atom[], joiner: Joiner, link: string): Phrase {
     else if (atom.kind !== 'bracket') words.push(atom);
     else {
       const { amounts: inside, rest } = measuresIn(atom);
+      // "90 g tavuk (3)" gives a count, and no second measure.
+      if (numberIn(atom) && amounts.some(({ number }) => number)) {
+        brackets.push(atom);
+        continue;
+      }
       amounts.push(...inside.slice(0, LONGEST_PHRASE));
       if (isPartOfName(atom)) words.push(...atom.terms);
       else if (rest) brackets.push({ ...atom, terms: rest });
@@ -74,7 +98,7 @@ function phraseOf(atoms: Atom[], joiner: Joiner, link: string): Phrase {
     amounts,
     words,
     brackets,
-    named: nameOf(words, amounts),
+    named: nameOf(words, amounts) ?? glossedBy(brackets, words, amounts),
   };
 }
 

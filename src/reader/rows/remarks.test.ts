@@ -3,7 +3,7 @@ import { mealOf, sketch } from '../../../test/readings';
 const read = (line: string): string => sketch(mealOf(line).items);
 
 it.each([
-  ['8 yk sebze yemeği; 1 kg sebzeye 2 yk yağ koyun', 'vegetable 2'],
+  ['8 yk sebze yemeği; 1 kg sebzeye 2 yk yağ', 'vegetable 2'],
   ['10 zeytin, meyveyi günde 2 porsiyonla sınırlayın', 'fat 2'],
   ['Derisini yememek şartıyla 120 g tavuk', 'meat 4'],
   ['Yumurta (2 adet, omlet olabilir)', 'meat 2'],
@@ -14,6 +14,8 @@ it.each([
   ['Zeytin 5 tane, ızgara veya haşlama tavuk 90 g', 'fat 1, meat 3'],
   ['No more than 2 slices of bread', 'bread 2'],
   ['2 slices wholemeal bread instead of white', 'bread 2'],
+  ['2 slices toast w/ 1 tsp butter', 'bread 2, fat 1'],
+  ['1 egg, 2 tsp sugar-free jam (free)', 'meat 1'],
   ['1 cup milk for cereal', 'milk 1'],
   ['1 piece of fruit, e.g. an apple or a pear', 'fruit 1'],
 ])('reads "%s" past what is said of the food', (line, expected) => {

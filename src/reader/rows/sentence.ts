@@ -30,7 +30,7 @@ export function permits(word: Term): boolean {
 /** "Sevmezseniz", "etsizse", "kışın" */
 export function isCondition(word: Term): boolean {
   return (
-    is(word, 'sometimes') ||
+    is(word, 'sometimes', 'occasion') ||
     (is(word, 'instead', 'unknown') &&
       /..([zk]s[ae]|s[ae]n[iu]z|digin(iz)?(de)?)$/.test(word.text))
   );

@@ -1,3 +1,4 @@
+import { COUNT_STEP } from '../../../core/limits';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { Amount } from '../counts/amounts';
 import { type Named, nameOf } from '../counts/named';
@@ -5,6 +6,7 @@ import { statedIn, weigh } from '../counts/weigh';
 import { has, tableIdOf } from '../words/terms';
 import type { Span } from '../words/tokens';
 
+import { numberIn } from './brackets';
 import type { Phrase } from './phrases';
 import type { Context, Row, Serving, Slot } from './row';
 import {
@@ -63,6 +65,21 @@ function narrow(
     : { ...row, flagReason: row.flagReason ?? 'guessedFood' };
 }
 
+/** The "(2)" of "5 kaşık pilav (2)" is its count if it is near; further off, it may be pieces or a footnote. */
+function withNumberStated(row: Row, { brackets }: Phrase): Row {
+  const count = brackets.map(numberIn).find(Boolean);
+  if (!count || count === row.count || row.flagReason === 'mixedDish')
+    return row;
+  const isNear =
+    (Math.abs(count - row.count) < 1 || !!row.flagReason) &&
+    count % COUNT_STEP === 0;
+  return {
+    ...row,
+    ...(isNear && { count, countSource: 'stated' }),
+    flagReason: row.group ? 'countMismatch' : row.flagReason,
+  };
+}
+
 function servingOf(
   phrase: Phrase,
   end: 'low' | 'high',
@@ -99,7 +116,10 @@ function servingOf(
   };
 
   return weigh(amounts, phrase.named, words, size).map(reading =>
-    narrow(Object.assign(reading, wording), phrase, amounts, size),
+    withNumberStated(
+      narrow(Object.assign(reading, wording), phrase, amounts, size),
+      phrase,
+    ),
   );
 }
 

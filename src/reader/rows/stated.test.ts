@@ -20,6 +20,12 @@ it.each([
 it.each([
   ['1 süt, (2) Et (3) Ekmek', 'milk 1, meat 2, bread 3'],
   ['Et (2) Ekmek (3) Süt (1)', 'meat 2, bread 3, milk 1'],
+  ['Süt ve yoğurt: 1 değişim', 'milk 1'],
+  ['Et, tavuk, balık, kurubaklagil: 2 değişim', 'meat 2'],
+  ['2 et değişimi 60 g peynir', 'meat 2'],
+  ['2 dilim ekmek, çay, 5 zeytin = 2 ekmek + 1 yağ', 'bread 2, fat 1'],
+  ['(1 meyve, 1 yağ) 1 elma, 2 ceviz', 'fruit 1, fat 1'],
+  ['90 g tavuk (3)', 'meat 3'],
   ['2 ekmek / 3 et', 'bread 2, meat 3'],
   ['Yoğurtlu havuç (1 sebze / 1 süt)', 'vegetable 1 + milk 1'],
   ['Kabak, mantar (1 sebze)', 'vegetable 1'],

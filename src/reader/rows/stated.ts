@@ -2,6 +2,7 @@ import { sumOf } from '../../../core/helpers/decimal.helper';
 import { COUNTS_AS } from '../vocabulary/markers';
 import { has, is } from '../words/terms';
 
+import { isCountedBy, withCountsPlaced } from './countPlaces';
 import { joinOptions } from './options';
 import { isMeasured } from './phrases';
 import { applyCounts } from './restate';
@@ -85,16 +86,8 @@ function merged(
   ];
 }
 
-function isCountedBy({ phrase, slots }: Part, { group }: Row): boolean {
-  const food = phrase.named?.food;
-  return (
-    group === (is(food, 'salad') ? 'vegetable' : food?.group) ||
-    group === groupOf(slots[0])
-  );
-}
-
 /** In "1 yumurta + 30 g peynir (2 et)" and "Kabak, mantar (1 sebze)", the count covers the earlier food too. */
-function coveredBy(counts: Row[], last: Part, earlier: Part[]): number {
+function coveredBy(counts: Row[], last: Part, earlier: Part[]): Part[] {
   const run = [last];
   const isShort = (row: Row): boolean =>
     sumOf(
@@ -111,10 +104,11 @@ function coveredBy(counts: Row[], last: Part, earlier: Part[]): number {
         : isCountedBy(part, row) &&
           (phrase.joiner === 'or' || !isMeasured(phrase) || isShort(row)),
     );
-    if (isOwn || !fits || phrase.joiner === 'stop') break;
-    run.unshift(part);
+    if (isOwn || phrase.joiner === 'stop' || (!fits && part.slots.length > 0))
+      break;
+    if (fits) run.unshift(part);
   }
-  return run.length - 1;
+  return run;
 }
 
 function saysExchange({ phrase }: Part): boolean {
@@ -138,21 +132,33 @@ function explains(first: Part, second: Part, counts: Row[]): boolean {
   const { joiner } = second.phrase;
   if (
     joiner === 'explains' ||
+    (food === first && is(second.phrase.words[0], 'total')) ||
     (joiner === 'dash' &&
       food === first &&
       saysExchange(second) &&
       !first.phrase.named)
   )
-    return food.slots.length > 0 || (food.isNote && food.phrase.named !== null);
+    return (
+      food.slots.length > 0 ||
+      (food.isNote &&
+        (food.phrase.named !== null || food.phrase.joiner === 'and'))
+    );
   if (!counts.some(({ group }) => group === food.phrase.named?.food.group))
     return false;
   if (joiner !== 'none' && joiner !== 'comma' && joiner !== 'slash')
     return joiner === 'dash';
   if (isLinked(first, second)) return true;
-  if (food === second) return false;
+  const agrees = countsOf([food])[0]?.count === counts[0]?.count;
+  // "2 et 60 g peynir", though "2 ekmek 4 kaşık pilav" is two foods.
+  if (food === second)
+    return (
+      joiner === 'none' &&
+      agrees &&
+      (saysExchange(first) || counts[0]?.group !== 'bread')
+    );
   // "1 kase yoğurt, 1 süt değişimi"
   return isMeasured(food.phrase)
-    ? saysExchange(second) && countsOf([food])[0]?.count === counts[0]?.count
+    ? saysExchange(second) && agrees
     : joiner === 'none' || saysExchange(second);
 }
 
@@ -178,9 +184,9 @@ function mayRestate([food, ...rest]: Part[]): boolean {
   return (
     own.length > 1 ||
     saysExchange(next) ||
-    (agrees &&
-      next.phrase.joiner !== 'slash' &&
-      (own[0].group !== 'bread' || /ekme[kg]/.test(own[0].foodId ?? '')))
+    (agrees
+      ? own[0].group !== 'bread' || /ekme[kg]/.test(own[0].foodId ?? '')
+      : next.phrase.joiner === 'slash')
   );
 }
 
@@ -242,68 +248,22 @@ function takeFoodFirst(
   const counts = [...part.counts, ...countsOf(trailing)];
   if (counts.length === 0) done.push(part);
   else {
-    const food = asFood(part, context);
-    const foods = [
-      ...done.splice(done.length - coveredBy(counts, food, done)),
-      food,
-    ].map(covered => asFood(covered, context));
-    done.push(holding(foods[0] ?? food, merged(foods, counts, context, true)));
+    const covered = coveredBy(counts, asFood(part, context), done);
+    const [first = part] = covered;
+    const between =
+      covered.length > 1 ? done.splice(done.lastIndexOf(first)) : [];
+    const foods = covered.map(food => asFood(food, context));
+    done.push(
+      holding(first, merged(foods, counts, context, true)),
+      ...between.filter(other => !covered.includes(other)),
+    );
   }
   return 1 + trailing.length;
 }
 
-/** In "Yarım simit, susamı az olsun (2 ekmek)", the count follows a remark, and is the food's before it. */
-function withCountsHandedBack(written: Part[]): Part[] {
-  const parts = [...written];
-  for (let at = parts.length - 1; at > 0; at--) {
-    const [before, part] = [parts[at - 1] as Part, parts[at] as Part];
-    const isRemark = part.isNote && !part.phrase.named?.food.group;
-    if (
-      isRemark &&
-      before.counts.length === 0 &&
-      part.counts.some(row => isCountedBy(before, row)) &&
-      !part.counts.some(row => isCountedBy(part, row))
-    ) {
-      parts[at - 1] = { ...before, counts: part.counts };
-      parts[at] = withoutCounts(part);
-    }
-  }
-  return parts;
-}
-
-function withoutCounts(part: Part): Part {
-  const { phrase } = part;
-  const end = phrase.brackets[phrase.brackets.length - 1]?.start ?? phrase.end;
-  return { ...part, counts: [], phrase: { ...phrase, end } };
-}
-
-/** In "(2 ekmek) 1 patates + 1 dilim ekmek", the count is for both foods, as it would be after them. */
-function withCountsLast(parts: Part[]): Part[] {
-  const [first, ...others] = parts;
-  if (
-    !first ||
-    !is(first.phrase.atoms[0], 'bracket') ||
-    others.some(({ counts }) => counts.length > 0)
-  )
-    return parts;
-  const last = others
-    .filter(
-      ({ slots, phrase }) =>
-        phrase.joiner === 'and' &&
-        first.counts.some(({ group }) => group === groupOf(slots[0])),
-    )
-    .pop();
-  return last
-    ? parts.map(part => ({
-        ...part,
-        counts: part === last ? first.counts : [],
-      }))
-    : parts;
-}
-
 /** Pairs stated counts with the foods that they are stated for, before or after them. */
 export function withStatedCounts(written: Part[], context: Context): Part[] {
-  const parts = withCountsHandedBack(withCountsLast(written));
+  const parts = withCountsPlaced(written);
   const [first] = parts;
   if (first && parts.length <= LONGEST_RUN && mayRestate(parts)) {
     const slots = merged([first], countsOf(parts.slice(1)), context);

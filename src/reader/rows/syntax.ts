@@ -55,8 +55,15 @@ function leadsWithBracket(terms: Term[], open: number): boolean {
 /** "(2) Et (3) Ekmek" needs no brackets, and "1 (bir) dilim" no second number. */
 function isSpare(terms: Term[], at: number): boolean {
   const term = terms[at];
-  // The dot of "e.g."
+  // The dot of "e.g." and the slash of "w/"
   if (is(term, 'stop')) return is(terms[at - 1], 'example');
+  if (is(term, 'slash')) return terms[at - 1]?.text === 'w';
+  // "Bir de yağ değişimi"
+  if (term?.text === 'de')
+    return (
+      terms[at - 1]?.text === 'bir' &&
+      /^degisim/.test(terms[at + 2]?.text ?? '')
+    );
   const open = at - (is(term, 'open') ? 0 : is(term, 'close') ? 2 : 1);
   const [outer, number] = [terms[open - 1], terms[open + 1]];
   if (
@@ -116,8 +123,11 @@ function plainOf(term: Term, at: number, terms: Term[]): Term {
     /^(diye|icin)$/.test(terms[at + 1]?.text ?? '')
   )
     return { ...term, kind: 'verb' };
+  // "Başparmağınız kadar" only ends like a verb.
+  if (is(term, 'verb') && is(terms[at + 1], 'measured'))
+    return { ...term, kind: 'adverb' };
   return is(term, 'dash') && opensRemark(terms, at)
-    ? { ...term, kind: 'comma' }
+    ? { ...term, kind: 'comma', text: ',' }
     : term;
 }
 

@@ -51,7 +51,7 @@ export const MARKER_NAMES = {
   not: `yok, yasak, yasaktır, hariç, dışında, değil, olmaz, olmasın, olmayacak, olmamalı, asla, sakın, uzak,
     kaçının, kaçınınız, yeme, içme, alma, fazlası, hiç, none, no, not, never, avoid, without, except, skip, don,
     hayır, sınırlı, kısıtlı, sakıncalı, zararlı, no added, cut out, yokmuş, yoktur, yasakmış, değildir,
-    doyurma, dokunma, tüketme`,
+    yemem, içmem, verilmez, nil, doyurma, dokunma, tüketme`,
   free: `serbest, serbesttir, sınırsız, sınır yok, limitsiz, istediğiniz kadar, istediğin kadar,
     dilediğiniz kadar, istenildiği kadar, bol, bolca, bol bol, free, unlimited, as desired, plenty of,
     as much as you like, as much as you want, as many as you like, dilediğin kadar, dilediğinizce, arzu edildiği kadar,
@@ -83,7 +83,7 @@ export type Marker = keyof typeof MARKER_NAMES;
 
 /** The words that make a count of what stands beside them: "2 ekmek yerine", "counts as 2 starch". */
 export const COUNTS_AS =
-  /^(yerine|denk|es(it|deger)|karsili[kg]|say(il|in|abil|iyor|alim)|eder|yapar|hakk|counts? as|(is )?equal|equivalent|worth)/;
+  /^(yerine|denk|es(it|deger)|karsili[kg]|say(il|in|abil|iyor|alim)|eder|yapar|demek|dusun|degerinde|hakk|counts? as|(is )?equal|equivalent|worth)/;
 
 /** These forbid the food after them. Any other "not" follows what it forbids. */
 export const FORBIDS_NEXT =

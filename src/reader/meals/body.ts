@@ -104,7 +104,12 @@ function takeReference(
     source,
     size: reading.size,
   });
-  if (slots.length > 0) reading.entries.push({ slots, days: null, lead: null });
+  if (slots.length > 0)
+    reading.entries.push({
+      slots: flagAll(slots, read.exact ? null : 'unclearPlace'),
+      days: null,
+      lead: null,
+    });
   reading.sameAs = read;
   return true;
 }

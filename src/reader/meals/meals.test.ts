@@ -63,6 +63,10 @@ it.each([
   ['Akşam öğle gibi + 1 süt', 'Akşam: meat 3, bread 2, milk 1'],
   ['Akşam: öğle ile aynı, ekmek hariç', 'Akşam: meat 3 !unclearPlace'],
   ['Akşam: aynı', 'Akşam: meat 3, bread 2'],
+  [
+    'Akşam: öğle gibi, sadece ekmek 1 dilim',
+    'Akşam: meat 3 !unclearPlace, bread 1 !unclearPlace',
+  ],
   ['Akşam: 1 süt + öğlenin aynısı', 'Akşam: meat 3, bread 2, milk 1'],
   ['Akşam: öğlenin aynısı, yanına 1 süt', 'Akşam: meat 3, bread 2, milk 1'],
   ['Akşam: öğle gibi ama ekmeksiz', 'Akşam: meat 3 !unclearPlace'],

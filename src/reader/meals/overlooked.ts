@@ -4,8 +4,10 @@ import { type Line, outsideBrackets, wordsIn } from '../lines/line';
 import type { Section } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, type Row, rowsIn, type Slot } from '../rows/row';
+import { isCondition, permits } from '../rows/sentence';
 import { noteOf } from '../rows/wording';
 import { cutBefore, upTo } from '../runs';
+import { says } from '../vocabulary/menuCues';
 import { has, is, isFree, only, type Term } from '../words/terms';
 
 import { isAmong, isRemark } from './asides';
@@ -22,11 +24,14 @@ function phrasesIn(sentence: Term[], slots: Slot[]): Term[][] {
   const swaps =
     replaced.length < sentence.length &&
     (replaced.length === 0 ||
+      (has(replaced, 'food') && sentence.some(permits)) ||
       sentence[replaced.length]?.text !== 'yerine' ||
       slots.some(slot => isAmong(slot, only(replaced, 'food'))));
   const terms = sentence.slice(replaced.length % sentence.length);
   if (
     swaps ||
+    // A kilo of vegetables and its oil are the pot's.
+    only(terms, 'unit').some(({ unit }) => unit === 'kilo') ||
     has(
       terms.slice(1),
       'not',
@@ -36,9 +41,11 @@ function phrasesIn(sentence: Term[], slots: Slot[]): Term[][] {
       'daily',
       'colon',
     ) ||
+    // How often is no condition: "gün aşırı 1 yumurta".
     terms.some(
-      ({ text }) =>
-        /s[ae](n|niz|m)?$|^(if|gunde)$/.test(text) && text !== 'kase',
+      term =>
+        (isCondition(term) && !says(term.text, 'often')) ||
+        term.text === 'gunde',
     )
   )
     return [];

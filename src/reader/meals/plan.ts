@@ -4,9 +4,11 @@ import { LIMITS } from '../../../core/limits';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { Line } from '../lines/line';
 import { weekdaysResolver } from '../outline/days';
-import type { Section } from '../outline/heading';
+import { kindOf, type Section } from '../outline/heading';
 import type { Outline } from '../outline/place';
 import type { Sitting } from '../outline/sittings';
+import { isMainMeal } from '../vocabulary/calendar';
+import { hints } from '../vocabulary/cues';
 
 import { type Body, type Entry, readBody } from './body';
 import { boxReaderOf } from './boxes';
@@ -51,6 +53,22 @@ function byWeekdays(
   }
   return [...menus.values()].map(menu =>
     menu.weekdays.length < WEEKDAYS.length ? menu : { ...menu, weekdays: null },
+  );
+}
+
+/** The same meal again, after a "veya" or with another word in its bracket: "Kahvaltı (tuzlu)", "Kahvaltı (tatlı)". */
+function isOffered(section: Section, above: ReadSection | undefined): boolean {
+  if (!above || kindOf(above) !== kindOf(section)) return false;
+  const { entries } = above.body;
+  const [word, other] = [section, above].map(({ heading }) => heading.notes[0]);
+  return (
+    entries[entries.length - 1]?.lead === 'loneOr' ||
+    (isMainMeal(kindOf(section)) &&
+      !!word &&
+      !!other &&
+      word !== other &&
+      !hints(word, 'page', 'course') &&
+      !/\d/.test(word))
   );
 }
 
@@ -137,8 +155,10 @@ export function planOf(
     read.map(({ body }) => body.entries),
     outline.header,
   );
-  return read.flatMap(section => {
-    const { sittings, isOption } = section.heading;
+  return read.flatMap((section, at) => {
+    const { sittings } = section.heading;
+    const isOption =
+      section.heading.isOption || isOffered(section, read[at - 1]);
     const notes = [...section.heading.notes, ...section.body.notes]
       .map(privacy.cleared)
       .filter(Boolean);

@@ -41,9 +41,27 @@ function withReferenceFirst(terms: Term[]): Term[] {
     : terms;
 }
 
+/** What follows "+", "yanına" or "ek olarak". */
+function addedIn(terms: Term[], text: string): Term[] {
+  const saysMore = (at: number): boolean =>
+    is(terms[at], 'with') ||
+    says(
+      noteOf(terms.slice(Math.max(0, at - 1), at + 1), text).join(),
+      'shared',
+    );
+  return has(terms, 'not', 'instead')
+    ? []
+    : onFrom(
+        terms,
+        (term, at) =>
+          is(term, 'plus', 'and') ||
+          (is(terms[at + 1], 'number') && saysMore(at)),
+      );
+}
+
 /**
  * Reads a line that points to another meal. If it is all that its meal has, naming that meal is
- * enough, and so is "aynı". After some foods, it must speak of the rest.
+ * enough, and so is "aynı". After some foods, it must say little else, or speak of the rest.
  */
 export function readReference(
   line: Line,
@@ -74,28 +92,31 @@ export function readReference(
   if (
     !refers ||
     has(opening, 'not', 'clock', 'habit') ||
-    (followsFood && !hints(text, 'theRest'))
+    (followsFood &&
+      !hints(text, 'theRest') &&
+      !(saysSame && namesMeal && terms.length <= 3))
   )
     return null;
 
-  const added = has(terms, 'not', 'instead')
-    ? []
-    : onFrom(
-        terms,
-        (term, at) =>
-          is(term, 'plus', 'and') ||
-          (is(terms[at + 1], 'number') &&
-            (is(term, 'with') ||
-              says(
-                noteOf(terms.slice(Math.max(0, at - 1), at + 1), text).join(),
-                'shared',
-              ))),
-      );
+  const rest = terms.slice(opening.length);
+  const added = addedIn(terms, text);
   // "çorbasız"
   const lacked = terms
     .slice(0, terms.length - added.length)
     .filter(term => term.ending === 'lacking')
     .flatMap(term => only(lineSaying(term.text).terms, 'food'));
+  // "Sadece ekmek 1 dilim" and "tavuk yerine 8 kaşık sebze" take the place of the foods that they name.
+  const changed =
+    added.length === 0 && listsFood(terms) && !has(terms, 'not', 'equals')
+      ? has(rest, 'instead')
+        ? onFrom(rest, term => is(term, 'instead')).slice(1)
+        : onFrom(
+            terms,
+            (term, at) =>
+              is(term, 'food') ||
+              (is(term, 'number') && !is(terms[at - 1], 'meal')),
+          ).filter(term => !is(term, 'close'))
+      : [];
   const kinds = meals.map(term => term.meal);
   const [clock = null] = clocksIn(opening, opening.length);
   const isFirst = opening.some(term => /^(ilk|first)\b/.test(term.text));
@@ -117,8 +138,9 @@ export function readReference(
       lacked.length === 0 &&
       !says(text, 'differs') &&
       !namesCountedFood(terms.slice(0, terms.length - added.length)),
-    without: has(terms, 'not') ? only(terms, 'food') : lacked,
-    added,
+    without:
+      has(terms, 'not') || changed.length > 0 ? only(terms, 'food') : lacked,
+    added: [...added, ...changed],
     words: noteOf(line.terms, text),
   };
 }

@@ -36,6 +36,10 @@ it.each([
     'Birini seçiniz\n1 et\n2 ekmek\n--- veya ---\n1 süt',
     'meat 1, bread 2 || milk 1',
   ],
+  [
+    'Birini seç:\n1 yumurta\n3 köfte\nBirini seç:\n1 elma\n1 süt',
+    'meat 1 | meat 3, fruit 1 | milk 1',
+  ],
   ['Seçiniz:\n3 köfte\n1 süt', 'meat 3 | milk 1'],
   [
     '• Şunlardan biri:\n   - 3 köfte\n   - 2 yumurta\n• 1 süt',

@@ -66,7 +66,10 @@ export function optionTitlesIn(lines: Line[]): Map<Line, Title> {
   if (titles.length < 2) return new Map();
   const counted = countedOn(titles);
   const cases = titles.filter(
-    title => namesCase(title) && !has(title.terms, 'day', 'ordinal', 'number'),
+    title =>
+      namesCase(title) &&
+      !has(title.terms, 'day', 'ordinal', 'number', 'pickOne') &&
+      !says(title.text, 'choose'),
   );
   // Under foods that have no case, "Acıkırsanız: …" adds to them.
   const opening = lines.slice(

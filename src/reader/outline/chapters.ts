@@ -17,6 +17,9 @@ import { readHeading } from './heading';
 import { followsFoods, LONGEST_TITLE, type Place } from './place';
 import { titleIn } from './titles';
 
+/** Of calories, or grams of a nutrient. */
+const FEWEST_A_DAY = 100;
+
 function isGroupTitle({ terms }: Line): boolean {
   const words = terms.filter(term => !isMark(term) && !is(term, 'ordinal'));
   const saysGroup = words.some(
@@ -99,22 +102,25 @@ function namesSubject(line: Line, place: Place): boolean {
   if (title.length > LONGEST_TITLE || listsFood(title) || !followsFoods(place))
     return false;
   const text = noteOf(title, line.text).join();
-  const isLast = place.headingsLeft === 0;
+  const isLast = !place.hasMealsBelow;
   const standsOut =
     prominenceOf(line, place.dress) > 0 ||
     (isLast && !has(title, 'verb', 'food'));
   const sumsUp =
     isLast &&
     !has(line.terms, 'food') &&
-    (has(title, 'total') || (title.length === 1 && hints(text, 'nutrient')));
+    (has(title, 'total') ||
+      (title.length === 1 &&
+        only(line.terms, 'number').some(({ value }) => value >= FEWEST_A_DAY) &&
+        hints(text, 'nutrient')));
   return standsOut && (sumsUp || hints(text, 'chapter', 'lesson'));
 }
 
 /** Whether the last meal has been followed by a title of any kind. */
-export function isPastPlan({ section, headingsLeft, dress }: Place): boolean {
+export function isPastPlan({ section, hasMealsBelow, dress }: Place): boolean {
   const lines = section?.lines.slice(-LONGEST_TITLE) ?? [];
   return (
-    headingsLeft === 0 &&
+    !hasMealsBelow &&
     onFrom(lines, ({ terms }) => has(terms, 'food')).some(
       line =>
         !namesCountedFood(line.terms) &&

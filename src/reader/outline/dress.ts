@@ -47,21 +47,16 @@ function sharedBy(lines: Line[], share: number): string[] {
 }
 
 /** Looks only between the first heading and the last, which is sure to be the plan. */
-export function dressOf(
-  lines: Line[],
-  isHeading: (line: Line) => boolean,
-): Dress {
-  const heads = lines.map(isHeading);
-  const plan = lines.slice(
-    heads.indexOf(true) + 1,
-    heads.lastIndexOf(true) + 1,
+export function dressOf(lines: Line[], isHeading: boolean[]): Dress {
+  const [first, last] = [isHeading.indexOf(true), isHeading.lastIndexOf(true)];
+  const headings = lines.filter((_, at) => at > first && isHeading[at]);
+  const foods = lines.filter(
+    ({ terms }, at) =>
+      at > first && at < last && !isHeading[at] && listsFood(terms),
   );
-  const foods = plan.filter(line => !isHeading(line) && listsFood(line.terms));
   const rows = new Set(foods.length > 0 ? sharedBy(foods, 1 / 4) : ['sign ']);
   return {
-    headings: sharedBy(plan.filter(isHeading), 1 / 2).filter(
-      trait => !rows.has(trait),
-    ),
+    headings: sharedBy(headings, 1 / 2).filter(trait => !rows.has(trait)),
     rows,
   };
 }

@@ -32,8 +32,17 @@ export function isStamp(
   );
 }
 
+/** "15 dk ara" */
+export function isPause({ terms }: Line): boolean {
+  const at = terms.findIndex(term => is(term, 'meal'));
+  return (
+    /^(ara|mola|break)$/.test(terms[at]?.text ?? '') &&
+    is(terms[at - 1], 'otherUnit')
+  );
+}
+
 /** Whether there is anything to eat on a heading's line, or close under it. */
-function isFed({ rest }: Heading, ahead: Line[]): boolean {
+export function isFed({ rest }: Heading, ahead: Line[]): boolean {
   const below = upTo(
     ahead,
     (next, at) =>
@@ -74,10 +83,19 @@ export function isAboutElse(
   const next = ahead
     .slice(0, 1)
     .filter(({ followsGap }) => !followsGap || place.dress.rows.has('gap'));
-  if (isSentence && !isFed(heading, next)) return true;
+  const listsFoods = next.some(
+    ({ terms: below }) => has(below, 'food') && !has(below, 'question'),
+  );
+  if (
+    isSentence &&
+    !listsFoods &&
+    !has(terms, 'same', 'unit', 'option', 'pickOne')
+  )
+    return true;
   return (
     !!sitting?.clock &&
-    (place.inCare || has(words, 'unknown', 'otherUnit', 'health', 'section')) &&
+    (place.inCare ||
+      has(words, 'unknown', 'otherUnit', 'health', 'section', 'day')) &&
     !isFed(heading, ahead)
   );
 }

@@ -47,8 +47,6 @@ function onlyMentions(meal: Term, head: Term[]): boolean {
   return (
     // "Bir gece önceden" and "Akşamdan ıslatılmış" say how a food is prepared.
     before.some(term => term.text === 'bir') ||
-    // "15 dk ara" is a pause.
-    (meal.text === 'ara' && is(before[before.length - 1], 'otherUnit')) ||
     (meal.ending === 'from' && !has(head, 'relative')) ||
     lead.length > (isBare && !has(before, 'colon', 'otherUnit') ? 1 : 0) ||
     unknownIn(head).length > (meal.doubtful ? 0 : MOST_UNKNOWN_WORDS) ||
@@ -207,6 +205,7 @@ function headingOn(line: Line): Heading | null {
         (term, at) =>
           /^[1-4a-d]$/.test(term.text) &&
           !is(term, 'ordinal') &&
+          !is(head[at + 1], 'clock', 'otherUnit') &&
           !clockAt(head, at),
       ),
     notes: remarks.flatMap(inner => noteOf(inner, line.text)),

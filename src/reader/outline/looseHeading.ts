@@ -135,8 +135,12 @@ function formByPlace(
     has(words, 'not', 'instead', 'option', 'or', 'with', 'remark', 'section')
   )
     return null;
-  if (clocks.length > 0 && (showsClock(label) || name.length === 0))
-    return mayBeHeading(line, place.dress) && place.headingsLeft > 0
+  // "11 gibi" and "4'te", though not a form's "… 5 …".
+  const isCued = words.some(
+    term => !is(term, 'number') || term.end - term.start > term.text.length,
+  );
+  if (clocks.length > 0 && (showsClock(label) || (name.length === 0 && isCued)))
+    return mayBeHeading(line, place.dress) && place.hasMealsBelow
       ? 'title'
       : 'guess';
 
@@ -150,7 +154,7 @@ function formByPlace(
   const last = name[name.length - 1];
   if (is(last, 'meal') && last.meal === 'any' && last.ending !== 'plural')
     return has(words, 'verb', 'free', 'example') ? null : 'guess';
-  const isBetweenMeals = place.headingsLeft > 0;
+  const isBetweenMeals = place.hasMealsBelow;
   const standsOut = rest.length > 0 || looksLikeHeading(line, place.dress);
   if (saysWhen(words)) return isBetweenMeals || standsOut ? 'guess' : null;
   const isUnread =

@@ -307,3 +307,18 @@ it.each([
 ])('finds no plan in %j', text => {
   expect(readText(text).meals).toEqual([]);
 });
+
+it.each([
+  ['KAHVALTI', 'Kahvaltıda 1 yumurta yiyin.', 'meat 1, '],
+  ['KAHVALTI', 'Her sabah 1 yumurta', 'meat 1, '],
+  ['KAHVALTI', 'Kahvaltıdan 15 dk önce: 2 bardak su', ''],
+  ['KAHVALTI', '07:30 tiroid ilacı', ''],
+  ['ARA', '(kahvaltıdan 2 saat sonra)', ''],
+  ['ARA', 'Molada 1 küçük elma', 'fruit 1, '],
+  ['ÖĞLE', '(on dakika ara)', ''],
+  ['ÖĞLE', '...5... adet zeytin', 'fat 1, '],
+])('keeps under %s the line %j', (name, line, rows) => {
+  expect(
+    outline(readText(`${name} 10:00\n${line}\n1 süt\n\nAKŞAM 19:00\n2 et`)),
+  ).toEqual([`${name} 10:00: ${rows}milk 1`, 'AKŞAM 19:00: meat 2']);
+});

@@ -14,6 +14,7 @@ import {
   withoutPreamble,
   withSnacksShared,
 } from './extras';
+import { isFed } from './falseHeadings';
 import { readHeading } from './heading';
 import { openerOf } from './opening';
 import { LONGEST_NAME, type Outline, type Place } from './place';
@@ -22,6 +23,8 @@ import { markTail } from './tail';
 import { takeDay, takeWeek } from './takeDay';
 import { takeMeal } from './takeMeal';
 import { takeTotals } from './totals';
+
+const LOOKAHEAD = 3;
 
 /** The kinds of meal that a line is a proper heading of. */
 function kindsHeaded(line: Line): MealKind[] {
@@ -53,7 +56,12 @@ export function outlineOf(lines: Line[]): Outline {
     leftOut: [],
   };
   const kinds = lines.map(kindsHeaded);
-  const above = upTo(lines, (_, at) => kinds[at]?.length);
+  const heads = lines.map((line, at) => {
+    const heading = kinds[at]?.length ? readHeading(line) : null;
+    return !!heading && isFed(heading, lines.slice(at + 1, at + 1 + LOOKAHEAD));
+  });
+  const lastMeal = heads.lastIndexOf(true);
+  const above = upTo(lines, (_, at) => heads[at]);
   const [first] = lines.slice(above.length, above.length + 1).map(readHeading);
   const place: Place = {
     outline,
@@ -68,15 +76,15 @@ export function outlineOf(lines: Line[]): Outline {
     aside: [],
     keys: new Set(),
     headed: new Set(kinds.flat()),
-    headingsLeft: kinds.flat().length,
-    dress: dressOf(lines, line => kindsHeaded(line).length > 0),
+    hasMealsBelow: true,
+    dress: dressOf(lines, heads),
     opener: first ? openerOf(above, first) : undefined,
     menusBy: menusBy(lines),
   };
   const headerTexts = new Set<string>();
   lines.forEach((line, at) => {
-    place.headingsLeft -= kinds[at]?.length ?? 0;
-    const ahead = lines.slice(at + 1, at + 4);
+    place.hasMealsBelow = at < lastMeal;
+    const ahead = lines.slice(at + 1, at + 1 + LOOKAHEAD);
     if (
       takeWeek(place, line) ||
       takeDay(place, line, ahead) ||

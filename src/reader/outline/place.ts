@@ -54,7 +54,7 @@ export type Place = {
   keys: Set<string>;
   /** The kinds of meal that have a proper heading somewhere in the list. */
   headed: Set<MealKind>;
-  headingsLeft: number;
+  hasMealsBelow: boolean;
   dress: Dress;
   /** The line that may head a breakfast which has no known name. */
   opener: Line | undefined;

@@ -1,5 +1,5 @@
 import { listsFood } from '../counts/amounts';
-import { type Line, outsideBrackets } from '../lines/line';
+import { type Line, outsideBrackets, wordsIn } from '../lines/line';
 import { onFrom, upTo } from '../runs';
 import { hints } from '../vocabulary/cues';
 import {
@@ -11,6 +11,7 @@ import {
   only,
 } from '../words/terms';
 
+import { showsClock } from './clock';
 import { type Dress, looksLikeHeading, prominenceOf } from './dress';
 import { kindOf, type Section } from './heading';
 import { headsTable, mayBeTitle, titleIn } from './titles';
@@ -35,7 +36,12 @@ function defines({ terms }: Line): boolean {
 }
 
 /** How the meals before the last are written. */
-type Style = { oneLine: boolean; hasGaps: boolean; defines: boolean };
+type Style = {
+  oneLine: boolean;
+  hasGaps: boolean;
+  hasSentences: boolean;
+  defines: boolean;
+};
 
 function fromFirstFood({ lines }: Section): Line[] {
   return onFrom(lines, line => has(line.terms, 'food', 'same'));
@@ -51,7 +57,15 @@ function styleOf(sections: Section[]): Style {
       !later.some(line => has(line.terms, 'number') && !line.flag),
     hasGaps:
       gaps.length > 1 ||
+      (sections.every(
+        ({ lines }) =>
+          lines[0]?.followsGap && lines.every(line => line.followsGap),
+      ) &&
+        sections.every(({ heading }) => heading.rest.length === 0)) ||
       (foods.length > 0 && foods.every(line => line.followsGap)),
+    hasSentences: sections.every(section =>
+      fromFirstFood(section).slice(0, 1).some(isSentence),
+    ),
     defines: sections.some(({ lines }) =>
       lines.some(line => has(line.terms.slice(1), 'colon')),
     ),
@@ -67,10 +81,36 @@ function continuesMeal({ terms }: Line): boolean {
   );
 }
 
+/** It starts as a row does, whatever it goes on to say. */
+function isMeasured({ terms }: Line): boolean {
+  const [first, second] = wordsIn(terms.slice(0, 4));
+  return (
+    is(first, 'number') &&
+    is(second, 'unit', 'size', 'food') &&
+    !has(outsideBrackets(terms), 'verb')
+  );
+}
+
 function isProse({ terms }: Line): boolean {
   return (
     has(terms, 'verb') ||
     (only(terms, 'unknown').length > 1 && !is(terms[0], 'number'))
+  );
+}
+
+function isSentence({ terms }: Line): boolean {
+  return terms.length > 3 && is(terms[terms.length - 1], 'stop');
+}
+
+/** A sentence that neither measures anything nor counts a known food: "13 kayıt listelendi." */
+function isSignOff(line: Line): boolean {
+  const foods = only(line.terms, 'food').filter(term => !term.doubtful);
+  const counts = only(line.terms, 'number').some(({ text }) => /\d/.test(text));
+  return (
+    isSentence(line) &&
+    !(namesCountedFood(foods) && (counts || has(line.terms, 'unit', 'size'))) &&
+    !(has(line.terms, 'unit') && has(line.terms, 'number')) &&
+    (!namesCountedFood(foods) || has(line.terms, 'verb'))
   );
 }
 
@@ -118,12 +158,18 @@ function titlesChapter(
     return false;
   const mayBeMeal =
     has(title, 'relative', 'habit') ||
+    (showsClock(terms) && !has(terms, 'verb', 'not', 'code')) ||
     (title.length <= 2 &&
       title.every(
         word =>
           is(word, 'unknown', 'meal') && word.text.length <= LONGEST_MEAL_WORD,
       ));
   return kindOf(last) === 'night' || !mayBeMeal;
+}
+
+/** "PROTEİN", over a line that starts as a row does. */
+function mayBeCourse({ terms }: Line, next: Line | undefined): boolean {
+  return titleIn(terms).length === 1 && !!next && isMeasured(next);
 }
 
 /** A last snack may be one food, but a day is not over before it has a dinner of several. */
@@ -161,6 +207,7 @@ export function markTail(sections: Section[], dress: Dress): void {
       (has(terms, 'group') && listsFood(lines[start]?.terms ?? []))) &&
     !has(terms, 'number', 'open');
 
+  const gap = firstThat(followsGap);
   const doubt = firstThat(
     line =>
       followsGap(line) ||
@@ -182,7 +229,9 @@ export function markTail(sections: Section[], dress: Dress): void {
         (standsApart(line) &&
           ((explainsPortion(line) && !style.defines) ||
             titlesRecipe(lines.slice(at, at + LONGEST_RECIPE)) ||
-            (prominence(line) > 1 && titlesChapter(line, last, true)))),
+            (prominence(line) > 1 &&
+              titlesChapter(line, last, true) &&
+              !mayBeCourse(line, lines[at + 1])))),
     ),
     completesDay(last, lines.slice(0, chapter)) ? chapter : lines.length,
   );
@@ -190,7 +239,9 @@ export function markTail(sections: Section[], dress: Dress): void {
     if (at <= start || line.flag === 'changedLater') return line;
     const isRemark =
       at >= end ||
-      (isProse(line) && (style.oneLine || at >= doubt)) ||
+      (isProse(line) &&
+        (style.oneLine || (at >= doubt && (at >= gap || !isMeasured(line))))) ||
+      (isSignOff(line) && !style.hasSentences) ||
       (defines(line) && !style.defines);
     return {
       ...line,

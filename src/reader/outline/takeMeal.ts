@@ -7,12 +7,14 @@ import { isPastPlan } from './chapters';
 import {
   headsNothing,
   isAboutElse,
+  isPause,
   isStamp,
   pointsBack,
 } from './falseHeadings';
 import { type Heading, readHeading, type Section } from './heading';
 import { looseHeading } from './looseHeading';
 import { takeHeadless } from './opening';
+import { asOwnLine } from './ownLines';
 import type { Place } from './place';
 import { withSumAsRemark } from './sums';
 
@@ -27,7 +29,7 @@ function completed(
 ): Heading | null {
   const [first, second] = [open.sittings[0], heading.sittings[0]];
   if (!first || !second) return null;
-  if (second.name)
+  if (second.key || (second.name && !second.clock))
     return !first.name && !second.clock && lines.length === 0
       ? { ...heading, sittings: [{ ...second, clock: first.clock }] }
       : null;
@@ -115,15 +117,12 @@ export function takeMeal(place: Place, line: Line, ahead: Line[]): boolean {
       : (looseHeading(place, line, ahead) ?? read);
   if (!heading) return false;
   if (isStamp(place, line, heading)) return true;
-  if (isAboutElse(place, line, heading, ahead)) return false;
-  // Under a meal's heading, "Aç karnına 2 ceviz" is one of its lines.
-  if (
-    place.section &&
-    heading.rest.length > 0 &&
-    heading.sittings[0]?.kind === 'waking' &&
-    place.section.heading.rest.length === 0
-  )
-    return false;
+  if (isPause(line) || isAboutElse(place, line, heading, ahead)) return false;
+  const own = asOwnLine(place, line, heading);
+  if (own) {
+    place.section?.lines.push(own);
+    return true;
+  }
   if (
     place.section &&
     (headsNothing(line, heading, next) || pointsBack(place, line, heading))

@@ -197,7 +197,7 @@ export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
   // In the middle of the day, "Toplam 3 ekmek" is a row of its meal.
   if (
     place.section &&
-    place.headingsLeft > 0 &&
+    place.hasMealsBelow &&
     totals.length === 1 &&
     !has(line.terms, 'daily')
   )

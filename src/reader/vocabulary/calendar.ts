@@ -1,7 +1,7 @@
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 
 export const MEAL_NAMES = {
-  waking: `uyanınca, uyanır uyanmaz, kalkınca, aç karnına, uyanış, kalkış, uyandığınızda, güne başlarken,
+  waking: `uyanınca, yataktan kalkmadan, uyanır uyanmaz, kalkınca, aç karnına, uyanış, kalkış, uyandığınızda, güne başlarken,
     on waking, on rising, when you wake up, when you get up, upon waking, early morning, wake up`,
   breakfast: `kahvaltı, kahvaltım, kahvaltın, kahv, khv, khvltı, sabah, sab, sbh, sabahleyin, sabah kahvaltısı, sabah öğünü, sahur, sahur yemeği,
     güne başlangıç, brunch, breakfast, brekkie, bkfst, bfast, brkfst, morning, morning meal`,

@@ -6,7 +6,7 @@ import { hints } from '../vocabulary/cues';
 import { has, is, namesCountedFood, only } from '../words/terms';
 
 import { readHeading, type Section } from './heading';
-import type { Place } from './place';
+import { followsFoods, type Place } from './place';
 
 /** An afterthought is about one of the day's meals. */
 const REACH = 12;
@@ -31,6 +31,13 @@ function sectionNamed(
     .pop();
 }
 
+function repeatsFood({ lines }: Section, { terms }: Line): boolean {
+  const above = lines.slice(-REACH).flatMap(line => only(line.terms, 'food'));
+  return only(terms, 'food').some(({ text }) =>
+    above.some(food => food.text.includes(text)),
+  );
+}
+
 /**
  * Takes a line that goes back on a meal above it: "Pardon, öğlen 2 dilim olacak". The reader
  * doesn't apply it, but the rows that it may change are flagged, and a food that it adds is too.
@@ -50,7 +57,14 @@ export function takeAmendment(place: Place, line: Line): boolean {
   const corrects = hints(named ? line.text : lead, 'correction');
   const section =
     named ?? (corrects && !has(terms, 'meal') ? place.section : null);
-  if (!section) return false;
+  if (!section || (place.section && !followsFoods(place))) return false;
+  // "Kızartma değil, 120 g tavuk" goes back on nothing.
+  if (
+    section === place.section &&
+    has(terms.slice(0, 3), 'not') &&
+    !repeatsFood(section, line)
+  )
+    return false;
 
   const heading = readHeading(line);
   const isOwnHeading =

@@ -14,6 +14,8 @@ export type Clock = Span & {
   isDoubted?: boolean;
 };
 
+const DIGITAL = /^\d\d?[:.]\d\d$/;
+
 const HALF_DAY = 12 * 60;
 
 /** Two times further apart than this are two meals'. */
@@ -241,14 +243,27 @@ export function timeOf(
   );
 }
 
+function endsRange(terms: Term[], at: number, clock: Clock): boolean {
+  const isJoined =
+    is(terms[at - 1], 'dash', 'through', 'with', 'slash') ||
+    (is(terms[at - 1], 'and') && terms.some(({ text }) => text === 'between'));
+  const start =
+    isJoined && clockAt(terms, at - (is(terms[at - 2], 'am', 'pm') ? 3 : 2));
+  return !!start && clock.minutes - start.minutes <= LONGEST_RANGE;
+}
+
 /** The times among the first `length` terms, leaving out the end of each range. */
 export function clocksIn(terms: Term[], length: number): Clock[] {
-  return terms.slice(0, length).flatMap((_, at) => {
-    const clock = clockAt(terms, at);
-    if (!clock || !is(terms[at - 1], 'dash', 'through', 'with', 'slash'))
-      return clock ?? [];
-    const start = clockAt(terms, at - (is(terms[at - 2], 'am', 'pm') ? 3 : 2));
-    return start && clock.minutes - start.minutes <= LONGEST_RANGE ? [] : clock;
+  const head = terms.slice(0, length);
+  const digital = head.findIndex(({ text }) => DIGITAL.test(text));
+  return head.flatMap((_, at) => {
+    // In "Kutu 5 • Akşam • 19:00", the first number only counts.
+    const isCount =
+      at < digital &&
+      has(head.slice(at, digital), 'meal') &&
+      !is(head[at + 1], 'am', 'pm');
+    const clock = isCount ? null : clockAt(terms, at);
+    return clock && !endsRange(terms, at, clock) ? clock : [];
   });
 }
 
@@ -257,7 +272,8 @@ function closingClock(terms: Term[]): Clock[] {
   const at = terms.length - (is(terms[terms.length - 1], 'close') ? 2 : 1);
   const isTime =
     terms[at - 1]?.text === 'saat' ||
-    (isMark(terms[at - 1]) && /^\d\d?[:.]\d[05]$/.test(terms[at]?.text ?? ''));
+    ((isMark(terms[at - 1]) || is(terms[at - 1], 'day')) &&
+      /^\d\d?[:.]\d[05]$/.test(terms[at]?.text ?? ''));
   const clock = isTime && clockAt(terms, at);
   return clock && !terms.some(term => is(term, 'stop')) ? [clock] : [];
 }

@@ -4,8 +4,16 @@ import { noteOf } from '../rows/wording';
 import { onFrom, upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
-import { has, is, isMark, only, type Term } from '../words/terms';
+import {
+  has,
+  is,
+  isMark,
+  namesCountedFood,
+  only,
+  type Term,
+} from '../words/terms';
 
+import { isPastPlan } from './chapters';
 import { showsClock } from './clock';
 import { type Heading, kindOf, readHeading } from './heading';
 import type { Place } from './place';
@@ -24,10 +32,10 @@ export function isStamp(
   { sittings: [sitting], rest }: Heading,
 ): boolean {
   return (
-    headed.size > 1 &&
     rest.length === 0 &&
     !!sitting?.clock &&
     !sitting.key &&
+    (headed.size > 1 || !!sitting.name) &&
     (sitting.clock.minutes % 5 > 0 || isDated(terms))
   );
 }
@@ -51,7 +59,8 @@ export function isFed({ rest }: Heading, ahead: Line[]): boolean {
   );
   return [rest, ...below.map(({ terms }) => terms)].some(
     terms =>
-      has(terms, 'food', 'same', 'unit', 'option') ||
+      namesCountedFood(terms) ||
+      has(terms, 'same', 'unit', 'option') ||
       (holdsAmount(terms.slice(0, 2)) && !showsClock(terms)),
   );
 }
@@ -67,7 +76,10 @@ export function isAboutElse(
   ahead: Line[],
 ): boolean {
   const { terms, text } = line;
-  if (place.headed.size < 2 || has(terms, 'food')) return false;
+  if (place.headed.size < 2) return false;
+  if (heading.rest.length > 0 && !isFed(heading, ahead) && isPastPlan(place))
+    return true;
+  if (has(terms, 'food')) return false;
   const words = wordsIn(outsideBrackets(terms));
   const [title = ''] = noteOf(
     upTo(
@@ -124,7 +136,11 @@ export function pointsBack(
     section?.lines.length === 0 &&
     isMainMeal(kindOf(section)) &&
     terms.length > 1 &&
-    !has(terms, 'number', 'food', 'colon') &&
+    (!has(terms, 'number', 'food', 'colon') ||
+      has(
+        upTo(terms, term => isMark(term) || is(term, 'food')),
+        'same',
+      )) &&
     outline.sections
       .slice(-4, -1)
       .some(

@@ -3,7 +3,7 @@ import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
-import { clockAt, isMinutes } from './clock';
+import { clockAt, isMinutes, showsClock } from './clock';
 
 /** The start of a line that can be a heading, the brackets in it, and the terms after it. */
 export type Head = { head: Term[]; brackets: Term[][]; rest: Term[] };
@@ -15,7 +15,9 @@ function numberBelongs(terms: Term[], at: number): boolean {
   const [before, term, after] = [terms[at - 1], terms[at], terms[at + 1]];
   const countsMeal =
     is(before, 'meal', 'dash') &&
-    (!after || (isMark(after) && !is(after, 'slash', 'plus')));
+    (!after ||
+      (isMark(after) &&
+        (!is(after, 'slash', 'plus') || showsClock(terms.slice(at, at + 4)))));
   const numbersSnack =
     is(before, 'meal') && !isMainMeal(before.meal) && is(after, 'number');
   const isTime =

@@ -1,10 +1,17 @@
 import { holdsAmount, listsFood } from '../counts/amounts';
-import { type Line, outsideBrackets, wordsIn } from '../lines/line';
+import { type Line, lineSaying, outsideBrackets, wordsIn } from '../lines/line';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { has, is, namesCountedFood, only, type Term } from '../words/terms';
 
-import { type Clock, clockAt, clocksIn, isMinutes, showsClock } from './clock';
+import {
+  asRead,
+  type Clock,
+  clockAt,
+  clocksIn,
+  isMinutes,
+  showsClock,
+} from './clock';
 import { looksLikeHeading, mayBeHeading } from './dress';
 import { type Heading, plainHeading, readHeading } from './heading';
 import { saysWhen } from './moments';
@@ -77,7 +84,14 @@ function byName(place: Place, candidate: Candidate): Heading | null {
     (clocks.length > 0
       ? mayBeHeading(line, place.dress)
       : looksLikeHeading(line, place.dress));
+  const isSetOff =
+    clocks.length > 0 ||
+    has(label, 'colon') ||
+    meals.some(({ meal }) => isMainMeal(meal)) ||
+    mayBeHeading(line, place.dress);
   if (
+    !isSetOff ||
+    words.length === 0 ||
     words.length > LONGEST_TITLE ||
     is(label[1], 'otherUnit') ||
     has(words, 'instead') ||
@@ -106,6 +120,24 @@ function byName(place: Place, candidate: Candidate): Heading | null {
     : null;
 }
 
+/** A name that recognition, or decoration, has broken up: "AK Ş AM", "Ö-Ğ-L-E". */
+function byLetters({ line, words, clocks, rest }: Candidate): Heading | null {
+  const pieces = words.filter(term => !is(term, 'number'));
+  if (pieces.length < 2 || pieces.some(({ text }) => text.length > 3))
+    return null;
+  const whole = lineSaying(
+    pieces.map(({ start, end }) => line.text.slice(start, end)).join(''),
+  );
+  if (!whole.terms.every(term => is(term, 'meal') && !term.doubtful))
+    return null;
+  const clock = clocks[0] ? asRead(clocks[0], line) : null;
+  const sittings = sittingsIn(whole.terms, [], whole).map(sitting => ({
+    ...sitting,
+    clock,
+  }));
+  return { ...plainHeading(sittings, 'title'), rest };
+}
+
 /** With foods on its line, it must follow a meal that is written so. */
 function standsAsHeading(place: Place, { line, rest }: Candidate): boolean {
   const { section, dress } = place;
@@ -129,7 +161,8 @@ function formByPlace(
   );
   if (
     name.length > LONGEST_NAME + 1 ||
-    holdsAmount(amounts.filter(term => !is(term, 'unit'))) ||
+    (holdsAmount(amounts.filter(term => !is(term, 'unit'))) &&
+      (has(label, 'unit') || !showsClock(label))) ||
     is(name[name.length - 1], 'verb') ||
     has(label, 'code', 'day', 'total', 'daily', 'question') ||
     has(words, 'not', 'instead', 'option', 'or', 'with', 'remark', 'section')
@@ -137,7 +170,9 @@ function formByPlace(
     return null;
   // "11 gibi" and "4'te", though not a form's "… 5 …".
   const isCued = words.some(
-    term => !is(term, 'number') || term.end - term.start > term.text.length,
+    term =>
+      !is(term, 'number') ||
+      (!term.upTo && term.end - term.start > term.text.length),
   );
   if (clocks.length > 0 && (showsClock(label) || (name.length === 0 && isCued)))
     return mayBeHeading(line, place.dress) && place.hasMealsBelow
@@ -177,7 +212,7 @@ export function looseHeading(
 ): Heading | null {
   const candidate = candidateOn(line, ahead);
   if (!candidate) return null;
-  const named = byName(place, candidate);
+  const named = byName(place, candidate) ?? byLetters(candidate);
   if (named || !(place.section || line === place.opener)) return named;
   const { label, clocks, rest } = candidate;
   const namesMeal = only(label, 'meal').some(

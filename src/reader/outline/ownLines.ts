@@ -51,6 +51,16 @@ function belongs(
   const { rest, form, sittings } = heading;
   const { kind = 'any', key = '' } = sittings[0] ?? {};
   if (kind === 'waking' && rest.length > 0) return true;
+  // "3 öğün" counts meals, and "3 Meal" is misread meat.
+  if (
+    kind === 'any' &&
+    line.terms.length === 2 &&
+    key &&
+    is(line.terms[0], 'number') &&
+    !sittings[0]?.clock &&
+    kindOf(section) !== 'any'
+  )
+    return !looksLikeHeading(line, place.dress);
   if (looksLikeHeading(line, place.dress) || heading.isOption || heading.days)
     return false;
   if (

@@ -1,9 +1,11 @@
 import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
 import { isMainMeal } from '../vocabulary/calendar';
+import { hints } from '../vocabulary/cues';
 import { has } from '../words/terms';
 
 import { isPastPlan } from './chapters';
+import { laterClock } from './clock';
 import {
   headsNothing,
   isAboutElse,
@@ -11,11 +13,17 @@ import {
   isStamp,
   pointsBack,
 } from './falseHeadings';
-import { type Heading, readHeading, type Section } from './heading';
+import {
+  type Heading,
+  plainHeading,
+  readHeading,
+  type Section,
+} from './heading';
 import { looseHeading } from './looseHeading';
 import { takeHeadless } from './opening';
 import { asOwnLine } from './ownLines';
-import type { Place } from './place';
+import { LONGEST_TITLE, type Place } from './place';
+import { sittingsIn } from './sittings';
 import { withSumAsRemark } from './sums';
 
 /** More lines than this between two meals are a chapter of their own, and no remark. */
@@ -106,6 +114,24 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
   for (const { key } of heading.sittings) place.keys.add(key);
 }
 
+/** Right under a heading that has no time, a few words with one give it: "Ne zaman? 07:45". */
+function takeTime({ section }: Place, line: Line): boolean {
+  const { terms } = line;
+  if (
+    section?.lines.length !== 0 ||
+    terms.length > LONGEST_TITLE ||
+    has(terms, 'food', 'code', 'day') ||
+    hints(line.text, 'care')
+  )
+    return false;
+  const clocks = laterClock(terms);
+  const timed =
+    clocks.length > 0 &&
+    completed(section, plainHeading(sittingsIn([], clocks, line), 'title'));
+  if (timed) section.heading = timed;
+  return !!timed;
+}
+
 /** Among proper headings, a sentence about a meal is advice, unless nothing else gives that meal. */
 export function takeMeal(place: Place, line: Line, ahead: Line[]): boolean {
   if (line.isRemark) return false;
@@ -115,19 +141,16 @@ export function takeMeal(place: Place, line: Line, ahead: Line[]): boolean {
     read && read.form !== 'guess'
       ? read
       : (looseHeading(place, line, ahead) ?? read);
-  if (!heading) return false;
+  if (!heading) return takeTime(place, line);
   if (isStamp(place, line, heading)) return true;
   if (isPause(line) || isAboutElse(place, line, heading, ahead)) return false;
+  if (pointsBack(place, line, heading)) return false;
   const own = asOwnLine(place, line, heading);
   if (own) {
     place.section?.lines.push(own);
     return true;
   }
-  if (
-    place.section &&
-    (headsNothing(line, heading, next) || pointsBack(place, line, heading))
-  )
-    return false;
+  if (place.section && headsNothing(line, heading, next)) return false;
   // A time under a meal's last food, with no food after it, is that meal's.
   const timed =
     place.section &&

@@ -6,7 +6,7 @@ import { type Line, outsideBrackets } from '../lines/line';
 import { type Phrase, toPhrases } from '../rows/phrases';
 import { shareAmounts } from '../rows/series';
 import { noteOf } from '../rows/wording';
-import { upTo } from '../runs';
+import { cutBefore, upTo } from '../runs';
 import { hints } from '../vocabulary/cues';
 import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
@@ -59,7 +59,14 @@ function isGeneralAdvice({ terms }: Line): boolean {
 /** "Süt (3)" has its count in brackets. Those of "Süt (yağsız): 3 (üç)" only explain. */
 function withoutAsides(terms: Term[]): Term[] {
   const outside = new Set(outsideBrackets(terms));
-  return has([...outside], 'number') ? [...outside] : terms;
+  const hasCounts = has([...outside], 'number');
+  return terms.filter(
+    (term, at) =>
+      outside.has(term) ||
+      (!hasCounts &&
+        (is(term, 'open', 'close') ||
+          (is(term, 'number') && is(terms[at - 1], 'open')))),
+  );
 }
 
 /** Without what introduces the counts ("1 günde:", "1600 kkal ("), or the old count of "8 → 6". */
@@ -115,8 +122,18 @@ function isNarrowed({ words, named }: Phrase): boolean {
   );
 }
 
+/** Of several sentences, the only one that counts any group. */
+function sentenceOfCounts(terms: Term[]): Term[] {
+  const [first, ...others] = cutBefore(terms, (_, at) =>
+    is(terms[at - 1], 'stop'),
+  ).filter(sentence => has(sentence, 'number') && sentence.some(groupNamedBy));
+  return first && others.length === 0 ? first : terms;
+}
+
 /** The groups and counts on a line that gives nothing else to eat. */
-function totalsOn({ terms, text }: Line, followsTotals = false): Total[] {
+function totalsOn(line: Line, followsTotals = false): Total[] {
+  const { text } = line;
+  const terms = sentenceOfCounts(line.terms);
   if (
     !has(terms, 'food') ||
     !has(terms, 'number') ||

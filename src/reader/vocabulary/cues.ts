@@ -51,5 +51,5 @@ export const CHAPTER_NAMES = {
     fiziksel aktivite`,
   recipe: 'malzemeler, malzemeleri, ingredients',
   recall: `tüketim kaydı, yedikleriniz, yedikleri, beslenme öyküsü, mevcut beslenme, eski liste, eski listeniz,
-    önceki liste, önceki listeniz, yanlış örnek, food recall, diet recall, food diary, usual intake`,
+    önceki liste, önceki listeniz, yanlış örnek, şu anki, beslenme alışkanlıkları, geri hatırlatma, besin kaydı, current intake, hour recall, food recall, diet recall, food diary, usual intake`,
 };

@@ -61,6 +61,10 @@ function regroup(phrase: Phrase, context: Context): Slot | null {
   );
 }
 
+function offers({ terms }: Bracket): boolean {
+  return is(terms[0], 'or') || isAlternative(terms);
+}
+
 /** Foods in a bracket are added ("1 tk yağ ile"), unless they only say the same in other words. */
 function addsFood({ bracket, slots }: Inside, { named }: Phrase): boolean {
   return (
@@ -110,9 +114,10 @@ function readBracket(
         phrase: { ...part.phrase, joiner: 'and' },
       }))
     : read;
-  const slots = joinOptions(withStatedCounts(parts, context));
+  const slots = joinOptions(withStatedCounts(parts, context), context.text);
   const statesCounts =
-    parts.every(part => part.isNote || isCount(part.phrase)) ||
+    (parts.every(part => part.isNote || isCount(part.phrase)) &&
+      !offers(bracket)) ||
     ((equates || bracket.terms[0]?.text === '=') &&
       rowsIn(slots).every(row => row.group === outer.named?.food.group));
   return slots.length > 0 && (statesCounts || !equates)
@@ -161,9 +166,7 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
           : others.flatMap(inside => inside.slots),
     };
 
-  const offered = others.filter(
-    ({ bracket }) => is(bracket.terms[0], 'or') || isAlternative(bracket.terms),
-  );
+  const offered = others.filter(({ bracket }) => offers(bracket));
   const added = others.filter(inside => !offered.includes(inside));
   const [example] = added;
   if (isCount(phrase) && example && !example.statesCounts) {

@@ -123,7 +123,7 @@ export function isAlternative(atoms: Atom[]): boolean {
   return (
     is(first, 'instead', 'option') ||
     (is(first, 'day') && first.days.length === 0) ||
-    (is(last, 'verb') && /^d[ae] ol/.test(last.text))
+    (is(last, 'verb') && /^(d[ae] ol|degistireb)/.test(last.text))
   );
 }
 

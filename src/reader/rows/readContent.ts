@@ -53,7 +53,7 @@ export function readContent(terms: Term[], context: Context): Content {
     withStatedCounts(toParts(terms, context), context),
     context,
   );
-  const slots = joinOptions(parts);
+  const slots = joinOptions(parts, context.text);
   // A sentence makes no sense in pieces, so it is kept whole beside its foods.
   const isSentence = parts.some(
     ({ isNote, phrase }) =>

@@ -41,6 +41,18 @@ export function groupOf(slot: Slot | undefined): Group | null {
   return slot?.[0]?.[0]?.[0]?.group ?? null;
 }
 
+/** A helping of meat, pulses or cooked vegetables, which lists offer in place of each other. */
+export function isMainCourse(slot: Slot | undefined): boolean {
+  const row = slot?.[0]?.[0]?.[0];
+  return (
+    row?.group === 'vegetable' ||
+    (row?.group === 'meat' && row.count >= 2) ||
+    /nohut|fasulye|barbunya|baklagil|mercimek($| yem)|chickpea|beans/i.test(
+      row?.name ?? '',
+    )
+  );
+}
+
 export function mapRows(slots: Slot[], change: (row: Row) => Row): Slot[] {
   return slots.map(slot =>
     slot.map(option => option.map(serving => serving.map(change))),

@@ -133,7 +133,12 @@ function isChoice(phrases: Phrase[]): boolean {
         tableIdOf(named.food),
       ) ||
       (amounts[0]?.number?.value ?? 0) >= HELPING_GRAMS);
-  return last.joiner === 'or' && phrases.slice(0, -1).every(isAlike);
+  // Nobody is given three helpings of meat.
+  return (
+    (last.joiner === 'or' ||
+      (group === 'meat' && phrases.length > 2 && isAlike(last))) &&
+    phrases.slice(0, -1).every(isAlike)
+  );
 }
 
 /** "Ekmeği kesmiyoruz, 2 dilim yiyebilirsiniz" measures the food of the clause before. */
@@ -178,7 +183,7 @@ export function shareAmounts(written: Phrase[]): Phrase[] {
   }
   return isChoice(written)
     ? phrases.map((phrase, at) =>
-        phrase.joiner === 'comma' ||
+        /comma|slash|dash/.test(phrase.joiner) ||
         is(written[at - 1]?.atoms.slice(-1)[0], 'cell')
           ? { ...phrase, joiner: 'or' }
           : phrase,

@@ -76,7 +76,10 @@ function merged(
   context: Context,
   keepsApart = false,
 ): Slot[] {
-  const slots = joinOptions(foods.map(part => ({ ...part, extras: [] })));
+  const slots = joinOptions(
+    foods.map(part => ({ ...part, extras: [] })),
+    context.text,
+  );
   const extras = foods
     .flatMap(part => part.extras)
     .filter(slot => !counts.some(({ group }) => group === groupOf(slot)));

@@ -131,8 +131,47 @@ function plainOf(term: Term, at: number, terms: Term[]): Term {
     : term;
 }
 
+/** How many terms label a later option inside a line: "b)", "Seçenek 2:", "2. seçenek:". */
+function optionLabelAt(terms: Term[], at: number): number {
+  const [first, second, third] = [terms[at], terms[at + 1], terms[at + 2]];
+  if (at === 0 || !first || is(terms[at - 1], 'open')) return 0;
+  if (
+    /^[b-d]$/.test(first.text) &&
+    is(second, 'close') &&
+    !is(terms[at - 1], 'number') &&
+    is(third, 'number', 'food')
+  )
+    return 2;
+  const label = upTo(terms.slice(at, at + REACH - 1), term =>
+    is(term, 'colon'),
+  );
+  const isLabel =
+    is(terms[at + label.length], 'colon') &&
+    has(label, 'option') &&
+    has(label, 'number', 'ordinal') &&
+    label.every(
+      (term, place) =>
+        is(term, 'option', 'number', 'ordinal') ||
+        (place === 1 && is(term, 'stop')),
+    );
+  return isLabel ? label.length + 1 : 0;
+}
+
+/** Each such label becomes an "or" between menus. */
+function withLabelsAsOr(terms: Term[]): Term[] {
+  if (!has(terms, 'option', 'close')) return terms;
+  const read: Term[] = [];
+  for (let at = 0; at < terms.length; at++) {
+    const [term, length] = [terms[at] as Term, optionLabelAt(terms, at)];
+    read.push(length > 0 ? { ...term, kind: 'or', text: 'menu' } : term);
+    at += Math.max(0, length - 1);
+  }
+  return read;
+}
+
 /** Rewrites the rarer ways to put a line as the usual ones. */
-export function withSyntaxPlain(terms: Term[]): Term[] {
+export function withSyntaxPlain(written: Term[]): Term[] {
+  const terms = withLabelsAsOr(written);
   return withCountsBracketed(
     terms.filter((_, at) => !isSpare(terms, at)).map(plainOf),
   );

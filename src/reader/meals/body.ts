@@ -1,13 +1,12 @@
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { listsFood } from '../counts/amounts';
-import { type Line, wordsIn } from '../lines/line';
-import { type Days, daysIn, readDays } from '../outline/days';
+import type { Line } from '../lines/line';
+import type { Days } from '../outline/days';
 import type { Section } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
-import { onFrom } from '../runs';
-import { has, is, namesCountedFood, type Term } from '../words/terms';
+import { has, namesCountedFood, type Term } from '../words/terms';
 
 import {
   announcesCourse,
@@ -22,8 +21,9 @@ import {
   titleOver,
 } from './asides';
 import { orIllegibleRow } from './illegible';
-import { type Lead, splitLead } from './leads';
-import { optionTitlesIn, type Title } from './optionTitles';
+import { isPlain, isStructure, type Lead, splitLead } from './leads';
+import { type Dated, splitDays } from './lineDays';
+import { optionTitlesIn, saysOption, type Title } from './optionTitles';
 import { withOverlooked } from './overlooked';
 import { withProseDoubted } from './prose';
 import { readReference, type Reference } from './reference';
@@ -39,8 +39,6 @@ export type Entry = {
   /** The line above, if that gave no food. */
   title?: Line;
   isOnHeading?: boolean;
-  /** It is drawn as a rule: "--- veya ---". */
-  isRule?: boolean;
 };
 
 export type Body = {
@@ -57,8 +55,7 @@ type Reading = Body & {
   /** The meal's foods start on its heading's line. */
   isOneLine: boolean;
   titles: Map<Line, Title>;
-  /** Its one line of foods, if it has no other: that is no remark, whatever its label. */
-  onlyFoods?: Line;
+  labelledMenu?: Line;
   /** The last line, if it gave no food. */
   title?: Line;
   isAside: boolean;
@@ -75,7 +72,7 @@ function takeRemark(
   const { terms } = line;
   if (
     !line.isRemark &&
-    !(isRemark(terms) && line !== reading.onlyFoods) &&
+    !(isRemark(terms) && line !== reading.labelledMenu) &&
     !isLeftBlank(line) &&
     !announcesCourse(line, next) &&
     !swapsAbove(terms, reading.entries) &&
@@ -114,116 +111,94 @@ function takeReference(
   return true;
 }
 
-/** "90 g tavuk (Pzt, Çar, Cuma)" */
-function daysAfter(terms: Term[]): Days | null {
-  const bracket = wordsIn(onFrom(terms, term => is(term, 'open')));
-  return has(bracket, 'day') &&
-    bracket.every(term => is(term, 'day', 'and', 'dayWord'))
-    ? daysIn(onFrom(terms, term => is(term, 'open')))
-    : null;
-}
-
-function takeFoods(reading: Reading, line: Line): void {
-  const { text, source } = line;
-  const { entries, size } = reading;
-  // Inside a meal, "3 gün:" says how often.
-  const dated =
-    is(line.terms[0], 'number') &&
-    is(line.terms[1], 'dayWord') &&
-    is(line.terms[2], 'colon')
-      ? null
-      : readDays(line.terms);
-  const isDay =
-    dated &&
-    !has(dated.rest, 'verb', 'not') &&
-    (dated.rest.length === 0 || namesCountedFood(dated.rest));
-  const option = isDay ? undefined : reading.titles.get(line);
-  const { lead, terms } = splitLead(
-    isDay ? dated.rest : line.terms,
-    line,
-    option,
-    entries[entries.length - 1]?.line,
-  );
+/** Takes off what opens a line, and notes what that says of the lines to come. */
+function opened(
+  reading: Reading,
+  line: Line,
+  dated: Dated,
+): Entry & { terms: Term[] } {
+  const above = reading.entries[reading.entries.length - 1];
+  const opensWithDay = dated.terms !== line.terms;
+  const option = opensWithDay ? undefined : reading.titles.get(line);
+  const { lead, terms } = splitLead(dated.terms, line, option, above?.line);
   if (option?.text.includes(' ') && !has(option.terms, 'number', 'ordinal'))
     reading.notes.push(option.text);
-  if (option)
-    reading.inUnsaidOption = !has(
-      option.terms,
-      'option',
-      'occasion',
-      'sometimes',
-      'example',
-    );
-  const isPlain = lead === null || lead === 'labelled' || lead === 'someDays';
-  const isStructure = !isPlain && lead !== 'numbered' && lead !== 'lettered';
-  if (isDay && terms.length === 0) {
+  if (option) reading.inUnsaidOption = !saysOption(option);
+  if (opensWithDay && terms.length === 0) {
     reading.days = dated.days;
-    reading.dayTitle = noteOf(line.terms, text);
+    reading.dayTitle = noteOf(line.terms, line.text);
   }
-  if (isDay || isStructure) reading.isAside = false;
-
-  const { slots, notes } = orIllegibleRow(
-    readContent(terms, { text, source, size }),
-    line,
-  );
-  // A day with only a remark under it has no meal of its own to keep it.
-  for (const note of notes)
-    reading.notes.push([...reading.dayTitle, note].join(': '));
-  const above = entries[entries.length - 1];
-  const entry: Entry = {
-    slots,
-    days: isDay ? dated.days : (daysAfter(terms) ?? reading.days),
+  if (opensWithDay || isStructure(lead)) reading.isAside = false;
+  return {
+    slots: [],
+    days: dated.days ?? reading.days,
     lead,
     line,
     terms,
     title: reading.title,
     isOnHeading: reading.isOneLine && !above && !reading.title,
-    isRule: lead === 'loneOr' && /[-–—=_*~]{2}/.test(source),
   };
-  if (isPlain && describesAbove(entry, entries)) {
-    reading.notes.push(...noteOf(terms, text));
-    return;
+}
+
+function takeFoods(reading: Reading, line: Line): void {
+  const { text, source } = line;
+  const { entries, size } = reading;
+  const above = entries[entries.length - 1];
+  const dated = splitDays(line.terms);
+  const entry = opened(reading, line, dated);
+  const { lead, terms } = entry;
+  const { slots, notes } = orIllegibleRow(
+    readContent(terms, { text, source, size }),
+    line,
+  );
+  entry.slots = slots;
+  // A day with only a remark under it has no meal of its own to keep it.
+  for (const note of notes)
+    reading.notes.push([...reading.dayTitle, note].join(': '));
+
+  if (isPlain(lead)) {
+    if (describesAbove(entry, entries)) {
+      reading.notes.push(...noteOf(terms, text));
+      return;
+    }
+    const title = titleOver(entry, above);
+    if (above && title) {
+      above.slots = [];
+      reading.notes.push(title);
+    }
+    reading.isAside ||= reading.isOneLine && !!above && opensWithLabel(terms);
   }
-  const title = isPlain && titleOver(entry, above);
-  if (above && title) {
-    above.slots = [];
-    reading.notes.push(title);
-  }
-  reading.isAside ||=
-    reading.isOneLine && !!above && isPlain && opensWithLabel(terms);
-  const isStray = reading.isAside || (dated && !isDay) || opensWithMeal(terms);
-  if (slots.length > 0 || isStructure)
-    entries.push({
-      ...entry,
-      slots: flagAll(
-        withProseDoubted(slots, terms, text),
-        line.flag ??
-          (isStray
-            ? 'unclearPlace'
-            : reading.inUnsaidOption
-              ? 'unclearOptions'
-              : null),
-      ),
-    });
+  const isStray = reading.isAside || dated.isUnclear || opensWithMeal(terms);
+  const doubt = reading.inUnsaidOption ? 'unclearOptions' : null;
+  entry.slots = flagAll(
+    withProseDoubted(slots, terms, text),
+    line.flag ?? (isStray ? 'unclearPlace' : doubt),
+  );
+  if (slots.length > 0 || isStructure(lead)) entries.push(entry);
 
   const hasBegun = entries.length > 0;
   reading.inAdvice =
     hasBegun &&
     slots.length === 0 &&
     (reading.inAdvice || has(terms, 'habit', 'sometimes', 'daily'));
-  reading.isAside ||= hasBegun && isPlain && isUnknownTitle(terms);
+  reading.isAside ||= hasBegun && isPlain(lead) && isUnknownTitle(terms);
+}
+
+/** Where all of a meal's foods stand under labels such as "Öneri:", the first such line is the meal. */
+function labelledMenuIn(lines: Line[]): Line | undefined {
+  const foods = lines.filter(line => namesCountedFood(line.terms));
+  return foods.every(({ terms }) => isRemark(terms)) &&
+    !lines.some(({ terms }) => has(terms, 'same')) &&
+    !has(foods[0]?.terms ?? [], 'verb', 'not')
+    ? foods[0]
+    : undefined;
 }
 
 /** Reads the lines under a meal's heading. */
 export function readBody(section: Section, size: PortionSize): Body {
   const { heading, lines } = section;
-  const foods = lines.filter(line => namesCountedFood(line.terms));
   const reading: Reading = {
-    onlyFoods:
-      foods.length === 1 &&
-      !lines.some(({ terms }) => has(terms, 'same', 'verb', 'not'))
-        ? foods[0]
-        : undefined,
+    labelledMenu: labelledMenuIn(lines),
     entries: [],
     notes: [],
     sameAs: null,

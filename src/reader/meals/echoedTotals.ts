@@ -57,7 +57,8 @@ function waysToRead(lines: Line[]): Total[][] {
     return lines
       .slice(at + 1, at + 1 + COLUMNS.length)
       .map(row => only(row.terms, 'number'))
-      .filter(numbers => numbers.length === names.length)
+      .filter(numbers => numbers.length >= names.length)
+      .map(numbers => numbers.slice(-names.length))
       .map(numbers => paired(names, (_, column) => numbers[column]));
   });
   return [
@@ -95,7 +96,10 @@ export function echoedTotals(
     .filter(
       totals =>
         agreeing(totals) >= FEWEST_AGREEING &&
-        totals.every(total => gapOf(total) <= total.count / 2) &&
+        // Cooking oil may be in the day's totals and in no meal.
+        totals.every(
+          total => gapOf(total) <= total.count / 2 || total.group === 'fat',
+        ) &&
         totals.filter(gapOf).length * 3 <= totals.length,
     );
   return ways.sort((a, b) => agreeing(b) - agreeing(a))[0] ?? [];

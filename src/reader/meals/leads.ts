@@ -27,6 +27,15 @@ export type Lead =
 const LONGEST_LABEL = 5;
 const OPENS_CHOICE = /^(ya|ister|either)$/;
 
+export function isPlain(lead: Lead): boolean {
+  return lead === null || lead === 'labelled' || lead === 'someDays';
+}
+
+/** It shapes the meal, even with no food of its own. */
+export function isStructure(lead: Lead): boolean {
+  return !isPlain(lead) && lead !== 'numbered' && lead !== 'lettered';
+}
+
 function afterMarks(terms: Term[]): Term[] {
   return onFrom(
     terms,

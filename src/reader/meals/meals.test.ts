@@ -95,6 +95,8 @@ it.each([
   'Izgara tavuk\nBulgur pilavı\nDeğişimler: 3 et, 2 ekmek',
   '3 et değişimi\n2 ekmek değişimi\n1 et = 30 g tavuk',
   'Et: 3\nYoğurt: -\nEkmek: 2\nÇorba: ____ kase',
+  'Öneri: 3 köfte, 2 dilim ekmek\nDikkat: tereyağı almayın',
+  'Tuna on rye, an apple\nExchanges: 3 meat, 2 starch',
   'Tavuklu sandviç\n90 g tavuk\n2 dilim ekmek',
 ])('counts %j once', lines => {
   expect(sketch(mealOf(lines).items)).toBe('meat 3, bread 2');

@@ -43,6 +43,11 @@ function withRowOptions(entries: Entry[]): Slot[] {
   return lines.flat();
 }
 
+/** "--- veya ---" */
+function isDrawnAsRule({ line }: Entry): boolean {
+  return /[-–—=_*~]{2}/.test(line?.source ?? '');
+}
+
 function isMainCourse(slot: Slot | undefined): boolean {
   return groupOf(slot) === 'meat' || groupOf(slot) === 'vegetable';
 }
@@ -75,7 +80,7 @@ function partsMenus(above: Entry[], below: Entry[]): boolean {
     isMainCourse(after[0]) &&
     !isMainCourse(before[0]);
   return below[0]?.lead === 'loneOr'
-    ? (!isAlike && !goesOn) || repeats > 1 || !!below[0].isRule
+    ? (!isAlike && !goesOn) || repeats > 1 || isDrawnAsRule(below[0])
     : !isAlike && repeats > 0 && !isWithinLine;
 }
 

@@ -18,7 +18,7 @@ const COUNTING = [
   ['i', 'ii'],
 ];
 
-export function titleOn(line: Line): Title | null {
+function titleOn(line: Line): Title | null {
   const all = onFrom(line.terms, term => !isMark(term));
   const terms = upTo(all, term => is(term, 'colon', 'dash'));
   const [text] = noteOf(terms, line.text);
@@ -58,6 +58,11 @@ function namesCase({ terms }: Title): boolean {
     is(words[words.length - 1], 'sometimes', 'occasion', 'dayWord', 'option') ||
     /^(if|when)$/.test(words[0]?.text ?? '')
   );
+}
+
+/** Its own words offer a choice, and not only its place. */
+export function saysOption({ terms }: Title): boolean {
+  return has(terms, 'option', 'occasion', 'sometimes', 'example');
 }
 
 /** Titles that stand in parallel part a meal's options, whatever they call them. */

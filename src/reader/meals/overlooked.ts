@@ -121,7 +121,8 @@ export function withOverlooked(
     const own = found.findIndex(entry => entry.line === line);
     next = Math.max(next, own + 1);
     const terms = outsideBrackets(line.terms);
-    if (isRemark(terms)) continue;
+    const amounts = only(terms, 'number').length;
+    if (amounts <= (found[own]?.slots.length ?? 0) || isRemark(terms)) continue;
     const sentences = has(terms, 'verb', 'unknown', 'habit', 'sometimes')
       ? cutBefore(terms, term => is(term, 'stop') || /^[;:]$/.test(term.text))
       : [];

@@ -12,11 +12,12 @@ import { hints } from '../vocabulary/cues';
 
 import { type Body, type Entry, readBody } from './body';
 import { boxReaderOf } from './boxes';
+import { saysTwice } from './countPairs';
 import { withAmendments, withRepeatsFlagged } from './doubts';
 import { withEveryMealFoods } from './everyMeal';
 import { type Menu, menuOf } from './menus';
 import type { Privacy } from './personal';
-import { saysTwice, withoutRestating } from './restated';
+import { withoutRestating } from './restated';
 import { type ReadSection, withCopy, withLaterCopies } from './sameAs';
 import { optionStyleOf, withUnsaidOptions } from './unsaidOptions';
 

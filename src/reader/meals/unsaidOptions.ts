@@ -90,15 +90,17 @@ function numberedMenusIn(entries: Entry[]): {
 }
 
 /** Where most meals number whole menus, the single foods that a snack numbers are options too. */
-function numbersOptions(meals: Entry[][]): boolean {
+function numberingOf(meals: Entry[][]): OptionStyle {
   const numbered = meals
     .map(entries => numberedMenusIn(entries).menus)
     .filter(areNumbered);
-  return numbered.filter(areNumberedMenus).length * 2 > numbered.length;
+  const menus = numbered.filter(areNumberedMenus).length;
+  if (menus * 2 > numbered.length) return 'numbered';
+  return numbered.length > 2 && menus === 1 ? 'bullets' : null;
 }
 
-/** Which lines of a meal are its options, by the habit of the whole list. */
-export type OptionStyle = 'numbered' | 'eachLine' | null;
+/** Which lines of a meal are its options, by the habit of the whole list. With `bullets`, its numbers mark none. */
+export type OptionStyle = 'numbered' | 'eachLine' | 'bullets' | null;
 
 export function optionStyleOf(meals: Entry[][], header: Line[]): OptionStyle {
   // "Her öğünde yalnızca bir satırı seçin", over meals that mark no options.
@@ -117,7 +119,8 @@ export function optionStyleOf(meals: Entry[][], header: Line[]): OptionStyle {
           !OFFERING.includes(lead) &&
           slots.every(slot => slot.length === 1),
       );
-  if (numbersOptions(meals)) return 'numbered';
+  const numbering = numberingOf(meals);
+  if (numbering) return numbering;
   return asksToChoose &&
     meals.some(entries => entries.filter(isCombination).length > 1)
     ? 'eachLine'
@@ -149,7 +152,10 @@ export function withUnsaidOptions(
   style: OptionStyle,
 ): Entry[] {
   const { menus, shared } = numberedMenusIn(entries);
-  if (areNumberedMenus(menus) || (style && areNumbered(menus)))
+  if (
+    style !== 'bullets' &&
+    (areNumberedMenus(menus) || (style && areNumbered(menus)))
+  )
     return [...doubtedAs('option', menus), ...doubtedAs('with', shared)];
   if (
     (areAll('labelled', entries) &&

@@ -13,16 +13,10 @@ import { rewrap } from './lines/rewrap';
 import { splitAtMeals } from './lines/splitAtMeals';
 import { unfoldTables } from './lines/tables';
 import { withTallCellsSplit } from './lines/tallCells';
-import {
-  dailyTotals,
-  isMention,
-  isPlan,
-  isPriced,
-  limitsOf,
-  withTotalsChecked,
-} from './meals/checks';
 import { finishMeals } from './meals/finish';
+import { dailyTotals, limitsOf, withTotalsChecked } from './meals/limits';
 import { inOrderOfDay } from './meals/order';
+import { isOtherText } from './meals/otherText';
 import { privacyOf } from './meals/personal';
 import { planOf } from './meals/plan';
 import {
@@ -56,11 +50,7 @@ export function readLines(
     privacy,
   );
 
-  if (
-    (meals.length === 1 && isMention(outline)) ||
-    isPriced(outline) ||
-    !isPlan(meals)
-  )
+  if (isOtherText(meals, outline, written))
     return { meals: [], dayLimits: {}, leftOut: [] };
   const totals = dailyTotals(outline.totals, meals, written);
   return {

@@ -132,6 +132,15 @@ it('takes only the ticked lines of a form, but all of a list that was ticked off
   ]);
 });
 
+it.each([
+  'Serpme kahvaltı (2 kişilik)\n2 yumurta\n4 dilim ekmek\n10 zeytin',
+  'Dün yediklerim\nSabah: 2 yumurta, 3 dilim ekmek\nAkşam: 4 köfte',
+  'Kan şekeri takibi\nÖğle: 2 dilim ekmek\nAkşam: 4 yk pilav',
+  '09:00 2 ekmek al\n14:00 annemlere 1 kase çorba götür',
+])('finds no plan in %j', text => {
+  expect(readText(text).meals).toEqual([]);
+});
+
 it('adds a food to a count where nothing shows that it restates it', () => {
   expect(sketch(mealOf('2 ekmek, 3 et\n1 kase çorba').items)).toBe(
     'bread 2, meat 3, bread 1',

@@ -3,18 +3,10 @@ import { COUNT_STEP, LIMITS } from '../../../core/limits';
 import { type Group, GROUPS } from '../../../core/schemas/basics.schema';
 import { type DayLimits, isServedOn } from '../../../core/schemas/list.schema';
 import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
-import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
-import type { Outline, Total, Totals } from '../outline/place';
-import { hints } from '../vocabulary/cues';
-import { isPrice } from '../words/terms';
+import type { Total, Totals } from '../outline/place';
 
 import { echoedTotals } from './echoedTotals';
-
-/** So many exchanges of one food are bought or cooked, and not eaten at a sitting. */
-const BULK = 10;
-
-const FEW = 4;
 
 /** How far counts that nothing calls daily may be from the meals' sums, as a share of the counts. */
 const TOLERANCE = 1 / 3;
@@ -80,31 +72,6 @@ export function limitsOf(totals: Total[]): DayLimits {
   );
 }
 
-/** Menus, price lists and shopping lists name meals and foods too, but give few amounts that one person eats. */
-export function isPlan(meals: ParsedMeal[]): boolean {
-  const items = meals.flatMap(meal => meal.items);
-  const measured = items.filter(
-    item =>
-      item.group &&
-      item.flagReason !== 'unusualCount' &&
-      item.flagReason !== 'missingAmount' &&
-      item.count < BULK &&
-      (item.amountText || item.countSource === 'stated'),
-  );
-  const sure = measured.filter(
-    ({ flagReason }) =>
-      flagReason !== 'guessedUnit' && flagReason !== 'guessedFood',
-  );
-  return (
-    (measured.length > (meals.length === 1 ? 2 : 1) ||
-      (measured.some(item => !item.flagged) && meals.length === 1)) &&
-    (sure.length * 2 >= meals.length || measured.length > 2 * FEW) &&
-    measured.length * 4 >= items.length &&
-    measured.length * 2 >= items.filter(item => !item.group).length &&
-    measured.length > 2 * items.filter(item => item.count >= BULK).length
-  );
-}
-
 /** A limit carries no flag, so one that was hard to read, and that its rows don't bear out, flags them. */
 export function withTotalsChecked(
   meals: ParsedMeal[],
@@ -126,28 +93,4 @@ export function withTotalsChecked(
         }
       : item;
   return meals.map(meal => ({ ...meal, items: meal.items.map(check) }));
-}
-
-/** A café's menu may give meals and amounts just as a list does, but puts a price on them. */
-export function isPriced({ sections }: Outline): boolean {
-  const priced = sections.filter(({ lines }) =>
-    lines.some(({ terms }) => terms.some(isPrice)),
-  );
-  return priced.length > 1 && priced.length * 2 > sections.length;
-}
-
-/** A lone meal that is one sentence or a recipe, or has more foods above it than under it, is an article's or a table's. */
-export function isMention({ sections, header }: Outline): boolean {
-  const foodsOn = (lines: Line[]): number =>
-    lines.filter(({ terms }) => listsFood(terms)).length;
-  const below = sections.flatMap(section => section.lines);
-  return (
-    sections.every(
-      ({ heading }) => heading.form === 'prose' || heading.form === 'guess',
-    ) ||
-    foodsOn(header) > foodsOn(below) ||
-    (sections.length > FEW && foodsOn(below) < FEW) ||
-    below.filter(({ text }) => text.includes('?')).length > 1 ||
-    below.some(({ text }) => hints(text, 'recipe'))
-  );
 }

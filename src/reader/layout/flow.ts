@@ -1,23 +1,18 @@
 import type { Box } from '../../types/recognition.type';
 
-import { boundsOf, heightOf, median, runsOf, shareOf } from './geometry';
-import {
-  dealt,
-  findColumns,
-  findGutter,
-  type Gutter,
-  sidesOf,
-} from './gutters';
+import { areSetInRows, cardsAcross } from './cards';
+import { boundsOf, shareOf } from './geometry';
+import { dealt, findColumns, findGutters, sidesOf } from './gutters';
 import { labelledRows } from './labelledRows';
 import {
+  areLabels,
   areTitles,
   isFigure,
-  isHeading,
-  isLabel,
-  isWholeRow,
   namesFood,
-  placeInDay,
+  opensSection,
 } from './labels';
+import { stepsBack } from './order';
+import { findPageColumn, partsMeals } from './pageColumns';
 import { inRows, joined, type Phrase } from './phrases';
 import type { Line } from './sourceLine';
 import { tableLines } from './table';
@@ -29,12 +24,21 @@ export type Setting = { textHeight: number; margin: number; rules: Box[] };
 /** Orders print that has no frame around it, by the empty space in it. */
 export function flowLines(phrases: Phrase[], setting: Setting): Line[] {
   const rows = inRows(phrases);
-  const gutter = findGutter(rows, setting.textHeight);
+  const gutters = findGutters(rows, setting.textHeight);
+  const betweenMeals = gutters.find(partsMeals);
+  const gutter = betweenMeals ?? gutters[0];
   if (!gutter) return unwrapped(phrases, setting.margin);
 
   const { columns, rows: tabled } = findColumns(gutter, setting.textHeight);
-  const split = findPageColumn(gutter, tabled, columns);
+  const split =
+    betweenMeals?.x ??
+    (isGrid(tabled, columns) ? null : findPageColumn(gutter, tabled, columns));
   const block = split === null ? tabled : gutter.rows;
+  const isParted =
+    split === null
+      ? block.length > 0
+      : sidesOf(block.flat(), split).every(side => side.length > 0);
+  if (!isParted) return unwrapped(phrases, setting.margin);
   const start = rows.findIndex(row => block.includes(row));
   return [
     ...flowLines(rows.slice(0, start).flat(), setting),
@@ -51,85 +55,25 @@ export function flowLines(phrases: Phrase[], setting: Setting): Line[] {
   ];
 }
 
-/** Where a second column of running text starts; null if the rows are a table's. */
-function findPageColumn(
-  { x }: Gutter,
-  rows: Phrase[][],
-  columns: Box[],
-): number | null {
-  if (isGrid(rows, columns)) return null;
-  const [first = [], ...others] = dealt(rows.flat(), columns);
-  const isLabelled = areLabels(first);
-  // Beside a column of labels, the top cell may name a day or a meal too.
-  const headed = others.find(column =>
-    isLabelled
-      ? areLabels(column) && column.slice(1).some(isHeading)
-      : column.some(isHeading),
-  );
-  if (headed) {
-    // Lines above and below these rows may start a little further left.
-    const { left } = boundsOf(headed);
-    return (
-      left -
-      Math.min(
-        2 * median(headed.map(({ box }) => heightOf(box))),
-        (left - boundsOf(first).left) / 4,
-      )
-    );
-  }
-  if (isLabelled) return null;
-
-  const sides = sidesOf(rows.flat(), x);
-  const isPaired =
-    shareOf(
-      rows,
-      row => row.length > 1 || row.some(({ box }) => box.left < x),
-    ) > 0.7;
-  const areBothFoods = sides.every(side => shareOf(side, isWholeRow) > 0.5);
-  return isPaired && !areBothFoods ? null : x;
-}
-
 function columnLines(phrases: Phrase[], x: number, setting: Setting): Line[] {
-  const [left] = sidesOf(phrases, x);
+  const sides = sidesOf(phrases, x);
+  const [left, right] = sides;
   const margin = Math.max(boundsOf(left).right, x - 2 * setting.textHeight);
-  const readDown = (part: Phrase[]): Line[] =>
-    sidesOf(part, x).flatMap((side, index) =>
-      flowLines(side, index === 0 ? { ...setting, margin } : setting),
-    );
+  const read = (part: Phrase[], side: number): Line[] =>
+    flowLines(part, side === 0 ? { ...setting, margin } : setting);
+  const down = sides.flatMap(read);
 
-  // Meals set out as cards can run across the page instead, which only their order shows.
-  const bands = runsOf(
-    inRows(phrases),
-    row => !sidesOf(row, x).every(side => side.some(isHeading)),
-  );
-  const down = readDown(phrases);
-  if (bands.length < 2) return down;
-  const across = bands.flatMap(band => readDown(band.flat()));
-  if (stepsBack(across) !== stepsBack(down))
-    return stepsBack(across) < stepsBack(down) ? across : down;
-  return areCards(bands, x) ? across : down;
-}
-
-/** In running columns, headings stay level only where the meals happen to be as long as each other. */
-function areCards(bands: Phrase[][][], x: number): boolean {
-  const pairs = bands.map(band => sidesOf(band.flat(), x));
-  return (
-    pairs.flat().every(side => side.filter(isHeading).length < 2) &&
-    pairs
-      .slice(0, -1)
-      .some(
-        ([left, right]) =>
-          left.some(isHeading) && inRows(left).length !== inRows(right).length,
-      )
-  );
-}
-
-function stepsBack(lines: Line[]): number {
-  const places = lines.flatMap(
-    line => placeInDay({ words: line.flat() }) ?? [],
-  );
-  return places.filter((place, index) => place <= (places[index - 1] ?? -1))
-    .length;
+  // Meals set out as cards run across the page instead, which their order or their alignment shows.
+  const cards = cardsAcross(sides, setting.textHeight);
+  const opening = inRows(right)
+    .flat()
+    .find(phrase => opensSection(phrase) || namesFood(phrase));
+  if (!opening || !opensSection(opening)) return down;
+  const across = cards.flatMap(card => read(card.phrases, card.side));
+  const gain = stepsBack(down) - stepsBack(across);
+  return gain > 0 || (gain === 0 && areSetInRows(cards, setting.textHeight))
+    ? across
+    : down;
 }
 
 function openTableLines(
@@ -175,13 +119,5 @@ function isGrid(rows: Phrase[][], columns: Box[]): boolean {
   return (
     shareOf(dealt(rows.slice(1).flat(), columns).slice(1).flat(), isFigure) >
     0.6
-  );
-}
-
-function areLabels(column: Phrase[]): boolean {
-  // A title or a column's name may stand among them, but a food would make it running text.
-  const labels = column.filter(isLabel).length;
-  return (
-    labels > 0.6 * column.length || (labels > 1 && !column.some(namesFood))
   );
 }

@@ -14,17 +14,13 @@ import type { Phrase } from './phrases';
 /** Rows of print with an empty channel running down through them, just left of `x`. */
 export type Gutter = { x: number; rows: Phrase[][] };
 
-/** The gutter with the most print on both its sides. */
-export function findGutter(
-  rows: Phrase[][],
-  textHeight: number,
-): Gutter | null {
+/** First come those with the most print on both sides, and the most lines that start at them. */
+export function findGutters(rows: Phrase[][], textHeight: number): Gutter[] {
   const step = textHeight / 4;
   const places = new Set(
     rows.flat().map(({ box }) => Math.floor(box.left / step - 1) * step),
   );
-  let best: Gutter | null = null;
-  let most = 1;
+  const found: (Gutter & { weight: number })[] = [];
   for (const x of places) {
     const isClear = (row: Phrase[]): boolean =>
       row.every(({ box }) => box.right < x || box.left > x);
@@ -32,17 +28,22 @@ export function findGutter(
       rows,
       (row, [first = []]) => isClear(row) && isClear(first),
     )) {
-      const weight = Math.min(
+      const height = Math.min(
         run.filter(row => row.some(({ box }) => box.right < x)).length,
         run.filter(row => row.some(({ box }) => box.left > x)).length,
       );
-      if (weight > most && areSideBySide(sidesOf(run.flat(), x), textHeight)) {
-        best = { x, rows: run };
-        most = weight;
-      }
+      const starts = run.filter(row =>
+        row.some(({ box }) => box.left > x && box.left < x + 3 * textHeight),
+      ).length;
+      if (height > 1 && areSideBySide(sidesOf(run.flat(), x), textHeight))
+        found.push({
+          x,
+          rows: run,
+          weight: height + Math.min(height, starts) / 2,
+        });
     }
   }
-  return best;
+  return found.sort((a, b) => b.weight - a.weight);
 }
 
 export function sidesOf(phrases: Phrase[], x: number): [Phrase[], Phrase[]] {
@@ -90,7 +91,7 @@ export function findColumns(
   return { columns: spansOf(table.flat().filter(fits)), rows: table };
 }
 
-function spansOf(phrases: Phrase[]): Box[] {
+export function spansOf(phrases: Phrase[]): Box[] {
   const boxes = phrases.map(({ box }) => box).sort((a, b) => a.left - b.left);
   return runsOf(boxes, (box, run) =>
     run.some(other => box.left < other.right),

@@ -1,7 +1,7 @@
 import type { Box } from '../../types/recognition.type';
 
 import { boundsOf, centreY, runsOf } from './geometry';
-import { isHeading, namesTime } from './labels';
+import { isHeading, namesOneMeal, namesTime } from './labels';
 import { inRows, joined, type Phrase } from './phrases';
 
 /** What leaving a line above the first label costs, in text heights of misalignment. */
@@ -58,9 +58,12 @@ export function labelledRows(
 function labelCells(labels: Phrase[], textHeight: number): Phrase[][] {
   return runsOf(inRows(labels).map(joined), (line, cell) => {
     const isNear = line.box.top - boundsOf(cell).bottom < textHeight;
+    const repeats = (test: typeof isHeading): boolean =>
+      test(line) && cell.some(test);
     return (
       isNear &&
-      ![isHeading, namesTime].some(test => test(line) && cell.some(test))
+      !repeats(namesTime) &&
+      (!repeats(isHeading) || namesOneMeal(joined([...cell, line])))
     );
   });
 }

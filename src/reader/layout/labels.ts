@@ -1,5 +1,6 @@
 import type { MealKind } from '../vocabulary/calendar';
 import { readTerms } from '../words/readTerms';
+import { remembering } from '../words/remembering';
 import { has, is, isMark, type Kind, only, type Term } from '../words/terms';
 
 import { type Phrase, textOf } from './phrases';
@@ -17,11 +18,11 @@ const DAY_ORDER: MealKind[] = [
   'night',
 ];
 
-function termsOf(text: Text): Term[] {
-  return readTerms({ text: textOf(text), doubts: [] }).filter(
-    term => !isMark(term),
-  );
-}
+/** Every gutter that is tried asks again about the same phrases. */
+const termsIn = remembering(text =>
+  readTerms({ text, doubts: [] }).filter(term => !isMark(term)),
+);
+const termsOf = (text: Text): Term[] => termsIn(textOf(text));
 
 function opensWith(text: Text, ...kinds: Kind[]): boolean {
   return is(
@@ -43,12 +44,37 @@ export function namesDay(text: Text): boolean {
   );
 }
 
+/** "Ara" over "Öğün" is one meal, though each could name one. */
+export const namesOneMeal = (text: Text): boolean =>
+  only(termsOf(text), 'meal').length === 1;
+
 export function isHeading(text: Text): boolean {
   return namesMeal(text) || namesDay(text);
 }
 
+/** A meal with an unknown name still shows by its time. */
+export function opensSection(text: Text): boolean {
+  return (
+    isHeading(text) ||
+    (text.words.length <= LONGEST_LABEL &&
+      /\d[:.][0-5][05]\b/.test(textOf(text)) &&
+      !isWholeRow(text))
+  );
+}
+
 export function isLabel(text: Text): boolean {
   return isHeading(text) || namesTime(text) || namesOption(text);
+}
+
+/** A title or a column's name may stand among them, but a food would make it running text. */
+export function areLabels(column: Text[]): boolean {
+  const labels = column.filter(
+    text => isLabel(text) && !isWholeRow(text),
+  ).length;
+  return (
+    labels > 0.6 * column.length ||
+    (labels > 1 && !column.slice(column.findIndex(isLabel)).some(namesFood))
+  );
 }
 
 /** As against a page's header or footer. */

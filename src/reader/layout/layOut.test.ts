@@ -7,7 +7,10 @@ import type { RecognizedPage } from '../../types/recognition.type';
 import { centreX, moved } from './geometry';
 import { layOut } from './layOut';
 
-const linesOf = (page: RecognizedPage) => layOut(page).map(({ text }) => text);
+const linesOf = (page: RecognizedPage) =>
+  layOut(page)
+    .map(({ text }) => text)
+    .filter(Boolean);
 const read = (drawing: string) => linesOf(drawnPage(drawing));
 
 const TWO_MEALS = [
@@ -270,7 +273,9 @@ describe('a table that runs over a page', () => {
     ┼───────┼───────────────┼───────────────┼
     Sayfa 1`;
   const readAfterFirst = (drawing: string) =>
-    layOut(drawnPage(FIRST), drawnPage(drawing)).map(({ text }) => text);
+    layOut(drawnPage(FIRST), drawnPage(drawing))
+      .map(({ text }) => text)
+      .filter(Boolean);
 
   test('keeps its columns’ days, and mends a row that was cut in two', () => {
     expect(

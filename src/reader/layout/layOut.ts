@@ -1,10 +1,13 @@
 import type { SourceLine } from '../../types/parsedList.type';
 import type { RecognizedPage } from '../../types/recognition.type';
 
+import { withBlankLines } from './blankLines';
 import { flowLines, type Setting } from './flow';
 import { boundsOf, centreY, heightOf, isUpright, quantile } from './geometry';
 import { levelled } from './level';
 import { partedAtMargins } from './margins';
+import { withMarkersSettled } from './markers';
+import { withTimesBorneOut } from './order';
 import { type Block, rejoined } from './pageBreaks';
 import { findPhrases, type Phrase } from './phrases';
 import { findRuledTables, type RuledTable } from './ruled';
@@ -28,13 +31,13 @@ export function layOut(...pages: RecognizedPage[]): SourceLine[] {
     loose = [...loose, ...sheet.after];
     return own;
   });
-  return [
+  return withTimesBorneOut([
     ...rejoined(blocks).flatMap(({ before, table }) => [
       ...before,
       ...tableLines(table),
     ]),
     ...loose,
-  ].map(toSourceLine);
+  ]).map(toSourceLine);
 }
 
 function sheetOf({ width, words, rules = [] }: RecognizedPage): Sheet {
@@ -48,7 +51,12 @@ function sheetOf({ width, words, rules = [] }: RecognizedPage): Sheet {
   );
   // A recogniser that finds rules has already levelled the page.
   const level = rules.length > 0 ? printed : levelled(printed, textHeight);
-  const phrases = findPhrases(level, rules.filter(isUpright), textHeight);
+  const uprights = rules.filter(isUpright);
+  const phrases = withMarkersSettled(
+    findPhrases(level, uprights, textHeight),
+    uprights,
+    textHeight,
+  );
   const { left, right } = boundsOf(phrases);
   const tables = findRuledTables(phrases, rules, textHeight);
   return aroundTables(phrases, tables, {
@@ -65,12 +73,17 @@ function aroundTables(
 ): Sheet {
   const framed = new Set(tables.flatMap(table => table.phrases));
   const isLoose = (phrase: Phrase): boolean => !framed.has(phrase);
+  // Small print in the margins reads badly, and is no food to ask about.
   const asPrinted = (rows: Phrase[][]): Line[] =>
     rows
       .flat()
       .filter(isLoose)
-      .map(({ words }) => [words]);
+      .map(({ words }) => [words.map(word => ({ ...word, confidence: null }))]);
   const { head, body, foot } = partedAtMargins(phrases, setting.textHeight);
+  const flow = (part: Phrase[], followsTable: boolean): Line[] => [
+    ...(followsTable && part.length > 0 ? [[]] : []),
+    ...withBlankLines(flowLines(part, setting), setting.textHeight),
+  ];
   let loose = body.filter(isLoose);
   const blocks = tables.map(({ box, table }, index) => {
     const before = loose.filter(
@@ -80,7 +93,7 @@ function aroundTables(
     );
     loose = loose.filter(phrase => !before.includes(phrase));
     return {
-      before: flowLines(before, setting),
+      before: flow(before, index > 0),
       table,
       opensPage: index === 0,
     };
@@ -88,6 +101,6 @@ function aroundTables(
   return {
     head: asPrinted(head),
     blocks,
-    after: [...flowLines(loose, setting), ...asPrinted(foot)],
+    after: [...flow(loose, tables.length > 0), ...asPrinted(foot)],
   };
 }

@@ -1,5 +1,5 @@
 import { boundsOf } from './geometry';
-import { speaksOfPlan } from './labels';
+import { isLabel, isWholeRow, speaksOfPlan } from './labels';
 import { inRows, joined, type Phrase, textOf } from './phrases';
 
 type Parts = { head: Phrase[][]; body: Phrase[]; foot: Phrase[][] };
@@ -18,7 +18,13 @@ export function partedAtMargins(phrases: Phrase[], textHeight: number): Parts {
 
   const start =
     rows
-      .slice(0, planned.indexOf(true))
+      .slice(
+        0,
+        Math.max(
+          0,
+          rows.findIndex(row => row.some(isLabel) || row.some(isWholeRow)),
+        ),
+      )
       .map(row => CONTACT.test(textOf(joined(row))))
       .lastIndexOf(true) + 1;
   const apart = rows.findIndex(

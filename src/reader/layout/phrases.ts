@@ -19,11 +19,6 @@ const WIDEST_SPACE = 1.1;
 /** Nor is this one, where it ends at the left edge of a column. */
 const NARROWEST_GUTTER = 0.6;
 
-const WIDEST_INDENT = 2.2;
-
-const NUMBERING = /^(\d\d?[.)]|[a-h]\))$/i;
-const MARKER = /^(\d\d?[.)]|[a-h]\)|[-–—*»>©®°o0v]|[*»>%+-]{2})$/i;
-
 export function textOf({ words }: Pick<Phrase, 'words'>): string {
   return words.map(word => word.text).join(' ');
 }
@@ -54,38 +49,9 @@ export function findPhrases(
       phrases.push({ words: [word], box: word.box });
     }
   }
-  return withMarkersJoined(
-    phrases.flatMap(phrase => partedAtColumns(phrase, phrases, textHeight)),
-    uprights,
-    textHeight,
+  return phrases.flatMap(phrase =>
+    partedAtColumns(phrase, phrases, textHeight),
   );
-}
-
-/** A list's dashes or numbers stand apart from their lines, but are no column. */
-function withMarkersJoined(
-  phrases: Phrase[],
-  uprights: Box[],
-  textHeight: number,
-): Phrase[] {
-  const whole = new Set(phrases);
-  for (const marker of phrases.filter(phrase => MARKER.test(textOf(phrase)))) {
-    const line = phrases.find(
-      phrase =>
-        whole.has(phrase) &&
-        areLevel(phrase.box, marker.box) &&
-        phrase.box.left > marker.box.left &&
-        phrase.box.left - marker.box.right < WIDEST_INDENT * textHeight &&
-        /\p{L}{2}/u.test(textOf(phrase)) &&
-        !uprights.some(rule => standsBetween(rule, marker.box, phrase.box)),
-    );
-    if (!line) continue;
-    whole.delete(marker);
-    // A bare bullet says nothing, and is dropped.
-    if (!NUMBERING.test(textOf(marker))) continue;
-    whole.delete(line);
-    whole.add(joined([marker, line]));
-  }
-  return [...whole];
 }
 
 /** A full cell comes nearly as close to the next as one word to another. */

@@ -10,7 +10,7 @@ import {
   overlapY,
   runsOf,
 } from './geometry';
-import { isFigure, isHeading, isLabel, namesDay } from './labels';
+import { isFigure, isHeading, isLabel, namesDay, namesOneMeal } from './labels';
 import { asOne, inRows, joined, type Phrase } from './phrases';
 import { type Place, sharedByDays } from './sharedCells';
 import type { Cell, Table } from './table';
@@ -103,7 +103,7 @@ function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
       .map(({ phrase }) => phrase);
     const isMerged =
       isLabel(asOne(mates)) &&
-      mates.filter(isHeading).length < 2 &&
+      (mates.filter(isHeading).length < 2 || namesOneMeal(asOne(mates))) &&
       !mates.some(isFigure);
     return (
       shared.get(place) ??

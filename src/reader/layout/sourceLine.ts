@@ -9,15 +9,15 @@ const SURE_OF_WORD = 0.45;
 const SURE_OF_NUMBER = 0.75;
 
 export function isDoubtful({ text, confidence }: Word): boolean {
-  const needed = /\d/.test(text) ? SURE_OF_NUMBER : SURE_OF_WORD;
+  const needed = /[\d½]/.test(text) ? SURE_OF_NUMBER : SURE_OF_WORD;
   return confidence !== null && confidence < needed;
 }
 
 export function toSourceLine(cells: Line): SourceLine {
   const line: SourceLine = { text: '', doubts: [] };
   cells.forEach((words, cell) => {
-    // A full stop before a wide gap is the first of a row of dots.
-    if (cell > 0) line.text = `${line.text.replace(/([^\d.])\.$/, '$1 ')}\t`;
+    // Full stops before a wide gap are the first of a row of dots.
+    if (cell > 0) line.text = `${line.text.replace(/([^\d.])\.+$/, '$1 ')}\t`;
     words.forEach((word, index) => {
       if (index > 0) line.text += ' ';
       const start = line.text.length;

@@ -1,4 +1,5 @@
-import { shareOf } from './geometry';
+import { areLevel, boundsOf, runsOf, shareOf } from './geometry';
+import { dealt, spansOf } from './gutters';
 import {
   areTitles,
   isFigure,
@@ -7,9 +8,9 @@ import {
   namesDay,
   namesFood,
 } from './labels';
-import { asOne, inRows, type Phrase } from './phrases';
+import { asOne, inRows, joined, type Phrase } from './phrases';
 import type { Line } from './sourceLine';
-import { unwrapped } from './wrapping';
+import { paragraphsOf, unwrapped } from './wrapping';
 
 /** `margin` is where the cell's lines have to wrap. */
 export type Cell = { phrases: Phrase[]; margin: number };
@@ -34,7 +35,7 @@ export function tableLines(table: Table): Line[] {
     .flatMap(row => row.slice(Math.max(1, labels)))
     .filter(isFilled);
   if (shareOf(contents, cell => isFigure(whole(cell))) > 0.6)
-    return table.map(asRow);
+    return withHiddenWalls(table).map(asRow);
   if (titled[0]) return menuLines(head, body, labels);
   if (labels === 0 || head.length - labels >= GRID_COLUMNS)
     return table.flatMap(lineByLine);
@@ -44,6 +45,25 @@ export function tableLines(table: Table): Line[] {
     ...heading(row.slice(0, labels)),
     ...row.slice(labels).flatMap(cellLines),
   ]);
+}
+
+/** Parts a grid's column that holds figures side by side, since glare or a crease hid the rule between them. */
+function withHiddenWalls(table: Table): Table {
+  const spans = (table[0] ?? []).map((_, column) => {
+    const lines = table.flatMap(row => inRows(row[column]?.phrases ?? []));
+    const pairs = lines.filter(line => line.length > 1);
+    return pairs.length > 1 && pairs.some(line => line.every(isFigure))
+      ? spansOf(lines.flat())
+      : [];
+  });
+  return table.map(row =>
+    row.flatMap((cell, column) => {
+      const parts = spans[column] ?? [];
+      return parts.length > 1
+        ? dealt(cell.phrases, parts).map(phrases => ({ ...cell, phrases }))
+        : [cell];
+    }),
+  );
 }
 
 /** A table with days, meals or options along its top. */
@@ -97,23 +117,38 @@ function lineByLine(row: Cell[]): Line[] {
   return row.length > GRID_COLUMNS ? [asRow(row)] : byHeight(row);
 }
 
+/** A food and its amount belong together where they stand level, though either may have wrapped. */
 function byHeight(row: Cell[]): Line[] {
-  return inRows(row.flatMap(({ phrases }) => phrases)).map(level =>
-    row.map(({ phrases }) =>
-      level
-        .filter(phrase => phrases.includes(phrase))
-        .flatMap(({ words }) => words),
-    ),
+  const entries = row
+    .flatMap(({ phrases, margin }, column) =>
+      paragraphsOf(phrases, margin).map(rows => ({
+        ...joined(rows.flat()),
+        column,
+      })),
+    )
+    .sort((a, b) => a.box.top - b.box.top);
+  return runsOf(
+    entries,
+    (entry, level) =>
+      level.every(({ column }) => column !== entry.column) &&
+      areLevel(boundsOf(level), entry.box),
+  ).map(level =>
+    row.map((_, at) => level.find(({ column }) => column === at)?.words ?? []),
   );
 }
 
 /** How many columns, from the left, hold only meals, days and times. */
 function countLabelColumns(rows: Table): number {
-  const isLabels = (column: number): boolean =>
-    shareOf(
-      rows.flatMap(row => row.slice(column, column + 1)).filter(isFilled),
-      cell => isLabel(whole(cell)) && !cell.phrases.some(isWholeRow),
-    ) >= 0.5;
+  const isLabels = (column: number): boolean => {
+    const cells = rows
+      .flatMap(row => row.slice(column, column + 1))
+      .filter(isFilled);
+    const bare = cells.filter(cell => !cell.phrases.some(isWholeRow));
+    return (
+      bare.length > cells.length / 2 &&
+      bare.map(whole).filter(isLabel).length >= cells.length / 2
+    );
+  };
   let columns = 0;
   while (isLabels(columns)) columns++;
   return columns;

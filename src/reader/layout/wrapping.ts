@@ -3,12 +3,16 @@ import { isHeading, isOpenEnded, opensWithAmount } from './labels';
 import { inRows, joined, type Phrase, textOf } from './phrases';
 import type { Line } from './sourceLine';
 
-/** One line for each row of print, with those that wrapped at `margin` put together again. */
-export function unwrapped(phrases: Phrase[], margin: number): Line[] {
-  const paragraphs = runsOf(inRows(phrases), (row, above) =>
+/** The rows of print, with those that wrapped at `margin` together. */
+export function paragraphsOf(phrases: Phrase[], margin: number): Phrase[][][] {
+  return runsOf(inRows(phrases), (row, above) =>
     continues(joined(above.slice(-1).flat()), joined(row), margin),
   );
-  return paragraphs.map(rows =>
+}
+
+/** One line for each paragraph. */
+export function unwrapped(phrases: Phrase[], margin: number): Line[] {
+  return paragraphsOf(phrases, margin).map(rows =>
     (rows.length > 1 ? [joined(rows.flat())] : rows.flat()).map(
       ({ words }) => words,
     ),

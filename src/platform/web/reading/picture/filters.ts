@@ -29,14 +29,18 @@ export function smoothed({ width, height, data }: Gray): Gray {
   return { width, height, data: new Uint8ClampedArray(both.buffer) };
 }
 
-/** Paints over every dark mark narrower than twice the radius, leaving the bare paper. */
-export function closed(picture: Gray, radius: number): Gray {
+/** Paints over every dark mark narrower than twice the radius, leaving the bare paper. Broader shade spreads by `spread`. */
+export function closed(picture: Gray, radius: number, spread = 0): Gray {
   const lit = sweep(
     transposed(sweep(picture, radius, HIGHEST)),
     radius,
     HIGHEST,
   );
-  return sweep(transposed(sweep(lit, radius, LOWEST)), radius, LOWEST);
+  return sweep(
+    transposed(sweep(lit, radius + spread, LOWEST)),
+    radius + spread,
+    LOWEST,
+  );
 }
 
 /** Gives each pixel the highest value in the square around it. */

@@ -56,15 +56,16 @@ export function shrunk(picture: Gray, factor: number): Gray {
     Math.floor(picture.width / factor),
     Math.floor(picture.height / factor),
   );
-  for (let y = 0; y < small.height; y++) {
-    for (let x = 0; x < small.width; x++) {
+  const { width, data } = picture;
+  const share = 1 / (factor * factor);
+  for (let y = 0, to = 0; y < small.height; y++) {
+    for (let x = 0; x < small.width; x++, to++) {
+      const corner = factor * (y * width + x);
       let sum = 0;
-      for (let down = 0; down < factor; down++) {
-        for (let across = 0; across < factor; across++) {
-          sum += pixelAt(picture, x * factor + across, y * factor + down);
-        }
+      for (let row = corner; row < corner + factor * width; row += width) {
+        for (let at = row; at < row + factor; at++) sum += data[at] ?? 0;
       }
-      small.data[y * small.width + x] = sum / (factor * factor);
+      small.data[to] = sum * share;
     }
   }
   return small;

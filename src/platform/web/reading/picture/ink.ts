@@ -1,7 +1,7 @@
 import { median } from '../../../../reader/layout/geometry';
 
-import { brightest, closed, smoothed } from './filters';
-import { emptyGray, type Gray } from './gray';
+import { brightest, closed } from './filters';
+import { emptyGray, type Gray, pixelAt, shrunk } from './gray';
 import { emptyRow, sampled } from './warp';
 
 /** In an evened picture, a pixel above this is ink. */
@@ -9,25 +9,27 @@ export const INKED = 100;
 
 /** Marks fainter than this, of 255, are not brought up to full strength. */
 const FAINTEST_PRINT = 48;
+const ROWS_ALIKE = 4;
 const GRAIN_SAMPLES = 2000;
 
 /** How much darker each pixel is than the paper around it, whatever the light there. */
 export function darknessOf(picture: Gray, strokeRadius: number): Gray {
-  const paper = closed(smoothed(picture), strokeRadius).data;
-  const { data } = picture;
+  // Light changes slowly, so half the size will do. Shade is spread, or its edge would show as a line.
+  const paper = closed(shrunk(picture, 2), Math.round(strokeRadius / 2), 1);
   const grain = median(
     Array.from({ length: GRAIN_SAMPLES }, (_, index) => {
       // Steps of the golden ratio cover the picture without falling into a column.
-      const at = Math.floor(((index * 0.618034) % 1) * data.length);
-      return (paper[at] ?? 0) - (data[at] ?? 0);
+      const at = Math.floor(((index * 0.618034) % 1) * paper.data.length);
+      const [x, y] = [at % paper.width, Math.floor(at / paper.width)];
+      return pixelAt(paper, x, y) - pixelAt(picture, 2 * x, 2 * y);
     }),
   );
-  return { ...picture, data: depths(data, paper, 1.5 * grain) };
+  return { ...picture, data: depths(picture, paper, 1.5 * grain) };
 }
 
 function depths(
-  data: Gray['data'],
-  paper: Gray['data'],
+  { width, height, data }: Gray,
+  paper: Gray,
   floor: number,
 ): Gray['data'] {
   const byGroundAndValue = new Uint8ClampedArray(256 * 256).map((_, pair) => {
@@ -35,9 +37,15 @@ function depths(
     return (255 * (ground - (pair & 255) - floor)) / (ground + 8);
   });
   const darkness = new Uint8ClampedArray(data.length);
-  for (let at = 0; at < data.length; at++)
-    darkness[at] =
-      byGroundAndValue[((paper[at] ?? 0) << 8) | (data[at] ?? 0)] ?? 0;
+  const grounds = paper.data;
+  for (let y = 0; y < height; y++) {
+    const row = Math.min(y >> 1, paper.height - 1) * paper.width;
+    for (let x = 0, at = y * width; x < 2 * paper.width; x++, at++)
+      darkness[at] =
+        byGroundAndValue[
+          ((grounds[row + (x >> 1)] ?? 0) << 8) | (data[at] ?? 0)
+        ] ?? 0;
+  }
   return darkness;
 }
 
@@ -60,12 +68,16 @@ export function evened(darkness: Gray, tile: number): Gray {
   const strength = brightest(peaks, 1);
   const ink = emptyGray(width, height);
   const row = { ...emptyRow(width), values: new Float64Array(width) };
+  const gains = new Float64Array(width);
   row.xs = row.xs.map((_, at) => at / tile - 0.5);
   for (let y = 0; y < height; y++) {
-    row.ys.fill(y / tile - 0.5);
-    const strengths = sampled(strength, row);
+    if (y % ROWS_ALIKE === 0) {
+      row.ys.fill(y / tile - 0.5);
+      const strengths = sampled(strength, row);
+      for (let x = 0; x < width; x++) gains[x] = 255 / (strengths[x] ?? 1);
+    }
     for (let x = 0, at = y * width; x < width; x++, at++)
-      ink.data[at] = (255 * (data[at] ?? 0)) / (strengths[x] ?? 1);
+      ink.data[at] = (data[at] ?? 0) * (gains[x] ?? 1);
   }
   return ink;
 }

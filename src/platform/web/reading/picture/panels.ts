@@ -34,8 +34,10 @@ export function darkOnLight(picture: Gray): Gray {
 export function reversePanels(page: Gray): void {
   const coarse = shrunk(page, COARSE);
   const { width, height } = coarse;
-  const shades = groundsOf(coarse);
-  if (shades.every(shade => shade < 0)) return;
+  const grounds = groundsOf(coarse);
+  if (grounds.every(shade => shade < 0)) return;
+  const shades = steadied(grounds);
+  spreadSideways(shades, coarse);
 
   const bridgeRows = (): void => {
     for (let y = 0; y < height; y++) bridge(shades, y * width, 1, width, width);
@@ -53,7 +55,7 @@ export function reversePanels(page: Gray): void {
       const start = corner + down * page.width;
       for (let at = start; at < start + COARSE; at++)
         page.data[at] =
-          255 - 1.5 * (Math.abs((page.data[at] ?? 0) - shade) - GRAIN);
+          255 - 1.5 * (Math.abs((page.data[at] ?? 0) - shade) - GRAIN / 2);
     }
   });
 }
@@ -100,6 +102,36 @@ function groundsOf({ width, data }: Gray): Int16Array {
     }
   }
   return shades;
+}
+
+/** In a shadow, print is so soft that it passes for ground, so each shade is the usual one of its row nearby. */
+function steadied(shades: Int16Array): Int16Array {
+  const offsets = [-24, -17, -11, -5, 0, 5, 11, 17, 24];
+  return shades.map((shade, at) =>
+    shade < 0
+      ? shade
+      : quantile(
+          offsets
+            .map(offset => shades[at + offset] ?? PAPER)
+            .filter(near => near >= 0),
+          0.35,
+        ),
+  );
+}
+
+/** Above and below close-set print, the panel is too narrow to count as a ground, but has its shade. */
+function spreadSideways(shades: Int16Array, { data }: Gray): void {
+  const take = (at: number, from: number): void => {
+    const shade = shades[from] ?? PAPER;
+    if (
+      shade >= 0 &&
+      shades[at] === PRINT &&
+      Math.abs((data[at] ?? 0) - shade) < 2 * GRAIN
+    )
+      shades[at] = shade;
+  };
+  for (let at = 0; at < data.length; at++) take(at, at - 1);
+  for (let at = data.length - 1; at >= 0; at--) take(at, at + 1);
 }
 
 /** Along one row or column, carries a panel's shade across the print that stands on it. */

@@ -1,3 +1,4 @@
+import { median } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import { smoothed } from './filters';
@@ -20,6 +21,8 @@ const NEAR = 3;
 const FAR = 6;
 const FAINTEST_RULE = 10;
 const GRAIN = 25;
+/** Ink this many times as dark as a faint rule or a crease is print that it runs through. */
+const DARKER_THAN_RULE = 2.6;
 /** A rule drifts sideways by at most one pixel in this many. */
 const STRAIGHT_FOR = 10;
 /** No letter has a stroke this tall, nor do the tops of capitals join up for this long. */
@@ -30,29 +33,62 @@ const SHORTEST_LEVEL = 3.2 * LINE;
 export function liftRules(darkness: Gray): Box[] {
   const { width, height } = darkness;
   const soft = smoothed(darkness).data;
-  const found = [
-    { along: 1, across: width, shortest: SHORTEST_LEVEL, roomFrom: (at: number) => width - (at % width) },
-    { along: width, across: 1, shortest: SHORTEST_UPRIGHT, roomFrom: (at: number) => height - at / width },
-  ].map(way => ({ way, path: findPaths(soft, way) }));
-
-  const maps = found.map(({ way, path }) => {
+  const level: Way = {
+    along: 1,
+    across: width,
+    shortest: SHORTEST_LEVEL,
+    roomFrom: at => width - (at % width),
+  };
+  const upright: Way = {
+    along: width,
+    across: 1,
+    shortest: SHORTEST_UPRIGHT,
+    roomFrom: at => height - at / width,
+  };
+  const mapOf = (paths: number[][], { across }: Way): Gray => {
     const map = emptyGray(width, height);
-    for (const at of path) {
+    for (const at of paths.flat()) {
       for (let side = -NEAR; side <= NEAR; side++)
-        map.data[at + side * way.across] = 1;
+        map.data[at + side * across] = 1;
     }
     return map;
-  });
-  found.forEach(({ way, path }, index) => {
-    const crossing = maps[1 - index]?.data;
-    for (const at of path)
-      rubOut(darkness.data, soft, at, way, Boolean(crossing?.[at]));
-  });
-  return maps.flatMap(map => findMarks(map, 0)).map(({ box }) => box);
+  };
+  const lift = (paths: number[][], way: Way, crossing: Gray): void => {
+    for (const path of paths) {
+      const darkest = DARKER_THAN_RULE * median(path.map(at => soft[at] ?? 0));
+      for (const at of path)
+        rubOut(
+          darkness.data,
+          soft,
+          at,
+          way,
+          Boolean(crossing.data[at]),
+          darkest,
+        );
+    }
+  };
+
+  const floors = findPaths(soft, level);
+  const floorMap = mapOf(floors, level);
+  const corners = [-width - 1, -width + 1, width - 1, width + 1];
+  // The stems of two letters, one above the other, make a short upright too, but meet no other rule.
+  const walls = findPaths(soft, upright).filter(
+    path =>
+      path.length >= SHORTEST_LEVEL ||
+      path.some(at =>
+        corners.some(corner => floorMap.data[at + 2 * FAR * corner]),
+      ),
+  );
+  const wallMap = mapOf(walls, upright);
+  lift(floors, level, wallMap);
+  lift(walls, upright, floorMap);
+  return [floorMap, wallMap]
+    .flatMap(map => findMarks(map, 0))
+    .map(({ box }) => box);
 }
 
 /** The middle pixels of every long line that is thin for nearly all its length. */
-function findPaths(data: Pixels, way: Way): number[] {
+function findPaths(data: Pixels, way: Way): number[][] {
   const seen = new Uint8Array(data.length);
   const paths: number[][] = [];
   for (let at = 0; at < data.length; at++) {
@@ -66,7 +102,7 @@ function findPaths(data: Pixels, way: Way): number[] {
     if (path.length >= way.shortest && thin >= 0.8 * path.length)
       paths.push(path);
   }
-  return paths.flat();
+  return paths;
 }
 
 function follow(
@@ -78,7 +114,11 @@ function follow(
   const path: number[] = [];
   let [length, thin, strength] = [0, 0, 0];
   const room = way.roomFrom(start);
-  for (let at = start; path.length < Math.min(room, length + LINE / 2); at += way.along) {
+  for (
+    let at = start;
+    path.length < Math.min(room, length + LINE / 2);
+    at += way.along
+  ) {
     if (path.length % STRAIGHT_FOR === STRAIGHT_FOR - 1)
       at = steered(data, at, way);
     const value = data[at] ?? 0;
@@ -127,6 +167,7 @@ function rubOut(
   at: number,
   { across }: Way,
   isCrossing: boolean,
+  darkest: number,
 ): void {
   const passing = isCrossing
     ? 0
@@ -140,7 +181,8 @@ function rubOut(
         break;
       if (out > NEAR && (soft[near + step] ?? 0) > 0.8 * (soft[near] ?? 0))
         break;
-      data[near] = Math.min(data[near] ?? 0, passing);
+      if ((soft[near] ?? 0) < darkest)
+        data[near] = Math.min(data[near] ?? 0, passing);
     }
   }
 }

@@ -14,7 +14,7 @@ const LEAST_GAIN = 1.015;
 /** Ragged lines can seem to lean by chance, so a lean must do much better. */
 const LEAST_LEAN_GAIN = 1.12;
 const NONE: Slant = { slope: 0, fan: 0 };
-const MOST_POINTS = 30_000;
+const MOST_POINTS = 15_000;
 
 /**
  * The quad that holds all the print, its top and bottom running with the lines.

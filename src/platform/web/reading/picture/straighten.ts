@@ -3,6 +3,7 @@ import {
   heightOf,
   median,
   padded,
+  runsOf,
   widthOf,
 } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
@@ -77,11 +78,21 @@ function withWords(paper: Quad, ink: Gray): Survey {
   );
   const words = chainMarks(letters, height => 0.5 * height)
     .filter(looksLikeLetters)
+    .flatMap(inShortRuns)
     .map(boundsOf)
     .filter(
       box => widthOf(box) > 2.5 * heightOf(box) && isOnBarePaper(box, ink),
     );
   return { paper, ink, marks, words };
+}
+
+/** The box around a long, slanted run is far taller than its line. */
+function inShortRuns(chain: Mark[]): Mark[][] {
+  const longest = 10 * median(chain.map(({ box }) => heightOf(box)));
+  return runsOf(
+    chain,
+    ({ box }, [first]) => box.right - (first?.box.left ?? 0) < longest,
+  );
 }
 
 /** Several marks, and not the long streaks of wood or cloth. */

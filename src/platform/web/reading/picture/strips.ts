@@ -1,6 +1,7 @@
 import {
   areLevel,
   boundsOf,
+  centreX,
   centreY,
   heightOf,
   overlapX,
@@ -12,6 +13,7 @@ import {
 } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
+import { faintMarksBeside } from './faintMarks';
 import type { Gray } from './gray';
 import { INKED } from './ink';
 import { chainMarks, findMarks, type Mark } from './marks';
@@ -30,8 +32,10 @@ export function findStrips(ink: Gray, rules: Box[]): Strip[] {
     mark =>
       mark.area >= SMALLEST_MARK &&
       heightOf(mark.box) < TALLEST_LETTER &&
+      !isEmblem(mark) &&
       !isScrapOfRule(mark, rules),
   );
+  const letters = marks.filter(isLetter);
   const uprights = rules.filter(rule => heightOf(rule) > widthOf(rule));
   const strips = chained(partedByLine(marks.filter(isCharacter)))
     .flatMap(chain =>
@@ -42,8 +46,24 @@ export function findStrips(ink: Gray, rules: Box[]): Strip[] {
       ),
     )
     .map(toStrip);
+  const withFaintMarks = (strip: Strip): Strip =>
+    widthOf(strip.box) < 2 * LINE
+      ? strip
+      : toStrip([
+          ...strip.marks,
+          ...faintMarksBeside(strip.box, ink).filter(
+            faint =>
+              !isScrapOfRule(faint, rules) &&
+              !isWalledOff(faint.box, strip.box, uprights) &&
+              !isWalledOff(strip.box, faint.box, uprights) &&
+              !letters.some(
+                ({ box }) =>
+                  overlapX(box, faint.box) > 0 && overlapY(box, faint.box) > 0,
+              ),
+          ),
+        ]);
   const lettered = merged(
-    strips.filter(strip => strip.marks.some(isLetter)),
+    strips.filter(strip => strip.marks.some(isLetter)).map(withFaintMarks),
     uprights,
   );
   const taken = new Set(lettered.flatMap(strip => strip.marks));
@@ -68,6 +88,14 @@ export function isDash({ box }: Pick<Mark, 'box'>): boolean {
 
 export function isLetter({ box }: Mark): boolean {
   return heightOf(box) >= SHORTEST_LETTER;
+}
+
+/** A logo would tie the lines beside it into one. */
+function isEmblem({ box }: Mark): boolean {
+  return (
+    heightOf(box) > 2.4 * LINE &&
+    Math.abs(widthOf(box) / heightOf(box) - 1) < 0.2
+  );
 }
 
 function isCharacter(mark: Mark): boolean {
@@ -118,6 +146,7 @@ function isScrapOfRule({ box, area }: Mark, rules: Box[]): boolean {
   // The box of a slanted rule is wide enough to hold real letters.
   const isStroke = Math.min(widthOf(box), heightOf(box)) < LINE / 5;
   return rules.some(rule => {
+    if (turnsCorner(rule, box)) return true;
     if (!isStroke && Math.min(widthOf(rule), heightOf(rule)) > LINE / 2)
       return false;
     const reach = padded(rule, 5, 5);
@@ -126,6 +155,18 @@ function isScrapOfRule({ box, area }: Mark, rules: Box[]): boolean {
       overlapY(reach, box) >= heightOf(box)
     );
   });
+}
+
+/** The side of a low box or band is too short to be found as a rule, and would be read as a 1. */
+function turnsCorner(rule: Box, stroke: Box): boolean {
+  return (
+    widthOf(rule) > 6 * LINE &&
+    heightOf(stroke) > Math.max(0.9 * LINE, 2.5 * widthOf(stroke)) &&
+    overlapY(rule, stroke) > -LINE / 5 &&
+    [rule.left, rule.right].some(
+      end => Math.abs(end - centreX(stroke)) < LINE / 3,
+    )
+  );
 }
 
 /** Where a letter's tail touches the line below, gives each line its own part. */

@@ -22,7 +22,7 @@ type Lead = { mark: Mark; after: Box };
 
 const FEWEST_IN_A_RUN = 3;
 const SAMPLED = 5;
-const WIDEST_INDENT = 2.2 * LINE;
+const WIDEST_INDENT = 3 * LINE;
 
 /**
  * Takes off the ticks, arrows and stars that open several lines, and would be
@@ -41,25 +41,26 @@ export async function withoutBulletRuns(
     else runs.push([lead]);
   }
 
-  const shareReadAs = async (pattern: RegExp, boxes: Box[]): Promise<number> =>
-    shareOf(
-      await Promise.all(boxes.map(box => read(cutOut(ink, box, AS_IT_IS)))),
-      glyphs => pattern.test(textOf({ glyphs })),
+  const textsIn = (boxes: Box[]): Promise<string[]> =>
+    Promise.all(
+      boxes.map(async box =>
+        textOf({ glyphs: await read(cutOut(ink, box, AS_IT_IS)) }),
+      ),
     );
   const bullets: Mark[] = [];
   for (const run of runs.filter(({ length }) => length >= FEWEST_IN_A_RUN)) {
     const sample = run.filter(
       (_, at) => at % Math.ceil(run.length / SAMPLED) === 0,
     );
-    const whole = sample.map(({ mark, after }) => around([mark.box, after]));
-    if (
-      (await shareReadAs(
-        /^\d/,
-        sample.map(({ after }) => after),
-      )) >= 0.4 &&
-      // In a grid, a digit does stand before another. A tick passes for a 7, and a ring for a 0.
-      (await shareReadAs(/^[1-689]/, whole)) <= 0.6
-    )
+    const starts = await textsIn(sample.map(({ after }) => after));
+    const amounts = shareOf(starts, text => /^\d/.test(text));
+    const capitals = shareOf(starts, text => /^\p{Lu}/u.test(text));
+    if (amounts === 0 || amounts + capitals / 2 < 0.4) continue;
+    // In a grid, a digit does stand before another. A tick passes for a 7, and a ring for a 0.
+    const whole = await textsIn(
+      sample.map(({ mark, after }) => around([mark.box, after])),
+    );
+    if (shareOf(whole, text => /^[1-689]/.test(text)) <= 0.6)
       bullets.push(...run.map(({ mark }) => mark));
   }
 

@@ -9,6 +9,7 @@ const HALF = { text: '½', confidence: GUESSED };
 
 const ON_ITS_OWN: Repair[] = [
   [/^([lIİıi|!\]]1?|1[lIİıi|!\]])$/g, { text: '1' }],
+  [/^[%¥]$/g, HALF],
   [/^[Oo]$/g, { text: '0' }],
 ];
 
@@ -21,6 +22,8 @@ const IN_A_LINE: Repair[] = [
     /(?<=^|[(+,/] ?)B(?= (kaş|yemek|yk|adet|tane|tbsp))/g,
     { text: '8', confidence: GUESSED },
   ],
+  [/(?<=^|[(+/] ?)&(?= \p{Ll})/gu, { text: '6', confidence: GUESSED }],
+  [/(?<=\S )[—-]*»(?= )/g, { text: '→', confidence: 1 }],
   [/^[©€¢](?=\))/g, { text: 'c' }],
   [/^@(?=\))/g, { text: 'a' }],
   [/\{(?=\d)/g, { text: '(' }],
@@ -33,7 +36,7 @@ const IN_A_LINE: Repair[] = [
   [/(?<=\d ?)9(?=r\b)/g, { text: 'g' }],
   [/(?<=\d ?)(0o?|o0)(?=z\b)/g, { text: 'o' }],
   [/(?<=\d ?m)[iIı1|](?![\p{L}\d])/gu, { text: 'l' }],
-  [/(?<=^|[^\d] )([%¥]{1,2}[2:]?|[YVv][2%>])(?= \p{L})/gu, HALF],
+  [/(?<=^|\(|[^\d] )([%¥]{1,2}[2:>]?|[YVv][2%>])(?= \p{L})/gu, HALF],
 ];
 
 /** Undoes the usual confusions of digits with letters. `isLone` is for a mark that stands by itself. */

@@ -55,6 +55,6 @@ export function onPaper(
 
 function isSpelt(line: Word[]): boolean {
   return line.some(word =>
-    (isDoubtful(word) ? /\p{L}{5}/u : /\p{L}{3}/u).test(word.text),
+    (isDoubtful(word) ? /\p{L}{5}/u : /\p{L}{3}|\d[:.]\d\d/u).test(word.text),
   );
 }

@@ -1,6 +1,6 @@
 import { widthOf } from '../../../../reader/layout/geometry';
 import type { Word } from '../../../../types/recognition.type';
-import { dividersOf, isBullet, withoutBullet } from '../picture/bullets';
+import { isBullet, withoutBullet } from '../picture/bullets';
 import {
   AS_IT_IS,
   cutOut,
@@ -11,6 +11,7 @@ import type { Gray } from '../picture/gray';
 import { LINE } from '../picture/straighten';
 import { isDash, type Strip } from '../picture/strips';
 
+import { checkedAgainstInk } from './byInk';
 import type { Engines, Model } from './engine';
 import { repaired, withHalves } from './lookAlikes';
 import { type Opinion, textOf, vote } from './vote';
@@ -19,9 +20,6 @@ import {
   isGarbled,
   isKnown,
   toWords,
-  withComma,
-  withDividers,
-  withFractionDoubted,
   withNumberDoubted,
   withWholeApart,
 } from './words';
@@ -44,8 +42,14 @@ export async function readStrip(
   engines: Engines,
 ): Promise<Word[]> {
   if (isDash(strip)) return [{ text: '-', box: strip.box, confidence: 1 }];
-  if (strip.marks.every(mark => isBullet(mark, ink))) return [];
-  const { box } = withoutBullet(strip, ink);
+  // The thin outline of a tick box can fall into pieces.
+  if (
+    strip.marks.every(mark => isBullet(mark, ink)) ||
+    isBullet({ box: strip.box, area: 0 }, ink)
+  )
+    return [];
+  const line = withoutBullet(strip, ink);
+  const { box } = line;
   const isLone = widthOf(box) < LINE;
 
   async function ask(model: Model, treatment: Treatment): Promise<Opinion> {
@@ -81,12 +85,11 @@ export async function readStrip(
   );
   const wordsOf = (opinions: Opinion[]): Word[] =>
     opinions.flatMap(({ glyphs }) => toWords(glyphs, box));
-  const voted = withDividers(
+  const voted = checkedAgainstInk(
     toWords(repaired(vote(first, others), isLone), box),
-    dividersOf(strip),
-  ).map(word =>
-    withWholeApart(withFractionDoubted(withComma(word, strip), strip)),
-  );
+    line,
+    ink,
+  ).map(withWholeApart);
   const rivals = wordsOf([first, ...others]);
   const spelt = (): Word[] =>
     voted.map(word => bestSpelt(word, rivals, voted.length === 1));
@@ -98,7 +101,12 @@ export async function readStrip(
     ...wordsOf(await Promise.all([ask('tur', SOFTER), ask('tur', SHARPEST)])),
   );
   // The garbled word may have been a unit, so the numbers beside it cannot be trusted.
-  return hasGarble() ? spelt().map(withNumberDoubted) : spelt();
+  if (!hasGarble()) return spelt();
+  return spelt().map(word =>
+    isGarbled(word, rivals)
+      ? { ...word, confidence: 0 }
+      : withNumberDoubted(word),
+  );
 }
 
 function numbersIn(opinion: Opinion): string {

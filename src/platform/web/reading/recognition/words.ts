@@ -1,24 +1,12 @@
 import { fold } from '../../../../../core/helpers/text.helper';
-import {
-  centreX,
-  centreY,
-  heightOf,
-  median,
-  overlapX,
-  runsOf,
-  widthOf,
-} from '../../../../reader/layout/geometry';
+import { overlapX, runsOf, widthOf } from '../../../../reader/layout/geometry';
+import { ROUND_TIME } from '../../../../reader/layout/order';
 import { readTerms } from '../../../../reader/words/readTerms';
 import type { Box, Word } from '../../../../types/recognition.type';
-import type { Mark } from '../picture/marks';
 import { LINE } from '../picture/straighten';
-import { isLetter, type Strip } from '../picture/strips';
 
 import type { Glyph } from './engine';
 import { DISPUTED } from './vote';
-
-const ROUND_TIME =
-  /(?<![\d.,])(?:[01]\d|2[0-3]|[5-9])[:.](?:00|15|30|45)(?!\d)/g;
 
 export function toWords(glyphs: Glyph[], line: Box): Word[] {
   const words = runsOf(glyphs, ({ text }) => text !== ' ')
@@ -91,40 +79,9 @@ export function isKnown({ text }: Word): boolean {
   );
 }
 
-export function withDividers(words: Word[], dividers: Box[]): Word[] {
-  const isDivider = ({ text, box }: Word): boolean =>
-    /^[1lIİi|!]$/.test(text) && dividers.some(bar => overlapX(bar, box) > -2);
-  return words.map((word, index) =>
-    index > 0 && isDivider(word) ? { ...word, text: '|', confidence: 1 } : word,
-  );
-}
-
-/** With no words around it, both models can miss the comma of "1,5", though it is there in the ink. */
-export function withComma(word: Word, { box, marks }: Strip): Word {
-  const isComma = (mark: Mark): boolean =>
-    mark.box.top > centreY(box) &&
-    Math.abs(centreX(mark.box) - centreX(box)) < widthOf(box) / 4;
-  const lacksComma =
-    /^\d5$/.test(word.text) && widthOf(box) < 2 * LINE && marks.some(isComma);
-  return lacksComma ? { ...word, text: [...word.text].join(',') } : word;
-}
-
 /** No list asks for eleven halves: "11/2" has lost its space. */
 export function withWholeApart(word: Word): Word {
   return { ...word, text: word.text.replace(/^([1-9])(?=1\/2$)/, '$1 ') };
-}
-
-/** Both models can agree that "1½" is "1/2", or "1,5" is "15". A small mark in the ink gives it away. */
-export function withFractionDoubted(word: Word, { marks }: Strip): Word {
-  const baseline = median(marks.filter(isLetter).map(({ box }) => box.bottom));
-  const own = marks.filter(({ box }) => overlapX(box, word.box) > 0);
-  const isRaised = ({ box }: Mark): boolean =>
-    box.bottom < baseline - 0.2 * LINE && heightOf(box) > 0.3 * LINE;
-  const isLow = ({ box }: Mark): boolean => box.top > baseline - 0.25 * LINE;
-  const hidesFraction = /^\d5$/.test(word.text)
-    ? own.some(isLow)
-    : /[1247]$/.test(word.text) && own.some(isRaised);
-  return hidesFraction ? withNumberDoubted(word) : word;
 }
 
 /** No known word, and not what most of the readings saw. */
@@ -137,7 +94,7 @@ export function isGarbled(word: Word, rivals: Word[]): boolean {
 
 /** A round time is spared, since its shape bears it out and a doubted one is dropped. */
 export function withNumberDoubted(word: Word): Word {
-  return /\d/.test(word.text.replace(ROUND_TIME, ''))
+  return /\d/.test(word.text.replace(new RegExp(ROUND_TIME, 'g'), ''))
     ? { ...word, confidence: Math.min(DISPUTED, word.confidence ?? 1) }
     : word;
 }

@@ -1,0 +1,71 @@
+import type { Box } from '../../types/recognition.type';
+
+import { areLevel, boundsOf, standsBetween } from './geometry';
+import { joined, type Phrase, textOf } from './phrases';
+import { isDoubtful } from './sourceLine';
+
+/** In text heights. */
+const WIDEST_INDENT = 3;
+
+const NUMBERING = /^(\d\d?[.)]|[a-h]\))$/i;
+/** Dashes, stars, rings, ticks and arrows, as recognition gives them. */
+const BULLET = /^([-–—*»>©®°o0v/]|[*»>%+-]{2})$/i;
+
+/** A list's bullets or numbers can stand apart from their lines, but are no column. Bullets are dropped. */
+export function withMarkersSettled(
+  phrases: Phrase[],
+  uprights: Box[],
+  textHeight: number,
+): Phrase[] {
+  const whole = new Set(withoutMisreadBullets(phrases, textHeight));
+  for (const marker of [...whole]) {
+    const isNumber = NUMBERING.test(textOf(marker));
+    if (!isNumber && !BULLET.test(textOf(marker))) continue;
+    const line = [...whole].find(
+      phrase =>
+        leadsInto(marker.box, phrase, textHeight) &&
+        !uprights.some(rule => standsBetween(rule, marker.box, phrase.box)),
+    );
+    if (!line) continue;
+    whole.delete(marker);
+    if (!isNumber) continue;
+    whole.delete(line);
+    whole.add(joined([marker, line]));
+  }
+  return [...whole];
+}
+
+function leadsInto(marker: Box, line: Phrase, textHeight: number): boolean {
+  return (
+    areLevel(line.box, marker) &&
+    line.box.left > marker.left &&
+    line.box.left - marker.right < WIDEST_INDENT * textHeight &&
+    /\p{L}{2}/u.test(textOf(line))
+  );
+}
+
+/** In a column of bullets, a doubted character before a line's own start is one more bullet. */
+function withoutMisreadBullets(
+  phrases: Phrase[],
+  textHeight: number,
+): Phrase[] {
+  const bullets = phrases
+    .flatMap(({ words }) => words.slice(0, 1))
+    .filter(({ text }) => BULLET.test(text));
+  return phrases.flatMap(phrase => {
+    const [first, ...words] = phrase.words;
+    if (first?.text.length !== 1 || first.text === '½' || !isDoubtful(first))
+      return [phrase];
+    const rest = words.length > 0 ? [{ words, box: boundsOf(words) }] : [];
+    const isBullet =
+      bullets.filter(
+        ({ box }) => Math.abs(box.left - first.box.left) < textHeight / 3,
+      ).length > 1 &&
+      (words.length > 0 ? rest : phrases).some(
+        line =>
+          leadsInto(first.box, line, textHeight) &&
+          /^[\d\p{Lu}]/u.test(textOf(line)),
+      );
+    return isBullet ? rest : [phrase];
+  });
+}

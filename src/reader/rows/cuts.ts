@@ -1,22 +1,9 @@
-import { fold } from '../../../core/helpers/text.helper';
-import type { Amount } from '../counts/amounts';
-import { isSaladVegetable } from '../counts/named';
-import { HEAD_WORDS, KIND_WORDS } from '../vocabulary/compounds';
-import { namesIn } from '../vocabulary/names';
-import {
-  type FoodTerm,
-  is,
-  isFree,
-  isMark,
-  isMixed,
-  tableIdOf,
-  type Term,
-} from '../words/terms';
+import { isSaladVegetable, nameOf } from '../counts/named';
+import { weigh } from '../counts/weigh';
+import { type FoodTerm, has, is, isFree, isMark } from '../words/terms';
 
-type Atom = Term | Amount | { kind: 'bracket' };
-
-const HEADS = new Set(namesIn(fold(HEAD_WORDS)));
-const KINDS = new Set(namesIn(fold(KIND_WORDS)));
+import type { Atom } from './brackets';
+import { isCompound, lendsAmount } from './compounds';
 
 function isNumbered(atom: Atom | undefined): boolean {
   return is(atom, 'amount') && atom.number !== null;
@@ -38,82 +25,6 @@ function describes(atom: Atom | undefined): boolean {
   );
 }
 
-/** "Tavuk çorbası" is one food, and "peynir zeytin" two. */
-function isCompound(
-  first: FoodTerm,
-  second: FoodTerm,
-  between: Atom[],
-): boolean {
-  if (between.some(isMark)) return false;
-  // "Pırasa gibi bir sebze"
-  if (between.some(atom => is(atom, 'same'))) return true;
-  const isKin = first.food.group === second.food.group;
-  if (second.food.kind === 'dish' && (isKin || isMixed(second.food)))
-    return (
-      first.ending !== 'with' &&
-      !between.some(atom => is(atom, 'unknown', 'verb', 'participle'))
-    );
-  // "Köri soslu tavuk", "çavdar unlu ekmek"
-  if (
-    is(between[0], 'ingredient') &&
-    (/^(sos|un)$/.test(between[0].text) || isSaladVegetable(first.food))
-  )
-    return true;
-  if (between.some(atom => !is(atom, 'filler', 'cooked', 'dry'))) return false;
-  // "Ekmek çorbanın yanına"
-  if (
-    second.ending === 'with' ||
-    (first.text === 'ekmek' && second.text === 'corba')
-  )
-    return false;
-  if (
-    second.ending === 'owned' ||
-    (second.text === 'suyu' && second.ending === 'none')
-  )
-    return true;
-  if (isFree(second.food))
-    return (
-      second.text === 'salad' ||
-      (second.text.endsWith('si') && (isKin || isSaladVegetable(first.food)))
-    );
-  if (HEADS.has(second.text) || tableIdOf(second.food).includes('corba'))
-    return true;
-  return (
-    isKin &&
-    (KINDS.has(second.text) ||
-      // "Tavuğun göğüs kısmı", "Activia probiyotik yoğurt"
-      ((first.ending === 'other' ||
-        (first.food.kind === 'table' && second.food.kind === 'table')) &&
-        tableIdOf(first.food) === tableIdOf(second.food)) ||
-      / \w+[iu]$/.test(second.text) ||
-      [first, second].some(({ food }) => food.kind === 'group'))
-  );
-}
-
-/** Herbs and spices don't come by the gram or the bowl: "120 g köri tavuk" is chicken. */
-function lendsAmount(
-  amount: Atom | undefined,
-  first: FoodTerm,
-  second: FoodTerm,
-): boolean {
-  // Nor is a weighed food followed by another of its group with no amount: "100 g tam buğday penne".
-  if (
-    is(amount, 'amount') &&
-    amount.unit === 'gram' &&
-    first.food.group === 'bread' &&
-    second.food.group === 'bread'
-  )
-    return second.start - first.end === 1;
-  return (
-    first.food.kind === 'free' &&
-    second.food.group !== null &&
-    is(amount, 'amount') &&
-    /gram|tablespoon|bowl|ladle|portion|meatball|matchbox/.test(
-      amount.unit ?? '',
-    )
-  );
-}
-
 /** Whether the amount at `at` has a food of its own after it. */
 function leadsToFood(atoms: Atom[], at: number): boolean {
   const rest = atoms.slice(at + 1);
@@ -132,18 +43,42 @@ function startOfName(atoms: Atom[], at: number): number {
   return describes(atoms[at - 1]) ? startOfName(atoms, at - 1) : at;
 }
 
-/** A free food at the end shows nothing, since it needs no amount: "Peynir 2 dilim zeytin 5 çay". */
-function amountsFollow(atoms: Atom[]): boolean {
-  const isFreeFood = (atom: Atom | undefined): boolean =>
-    is(atom, 'food') && isFree(atom.food);
-  const run = atoms.filter(atom => is(atom, 'food') || isNumbered(atom));
-  const leads =
-    is(run[0], 'food') &&
-    !isFreeFood(run[0]) &&
-    isNumbered(run[1]) &&
-    isNumbered(run[3]) &&
-    !atoms.some(isMark);
-  return isNumbered(run.filter(atom => !leads || !isFreeFood(atom)).pop());
+/** Whether a food is ever measured so. */
+function fits(amount: Atom | undefined, food: FoodTerm): boolean {
+  if (!is(amount, 'amount') || isSaladVegetable(food.food)) return false;
+  const [reading] = weigh([amount], nameOf([food], [amount]), [], 'classic');
+  return (
+    !reading?.flagReason ||
+    (/Food|Dish/.test(reading.flagReason) && !!reading.group)
+  );
+}
+
+function isFreeFood(atom: Atom): boolean {
+  return is(atom, 'food') && isFree(atom.food);
+}
+
+/** A run's foods and amounts, as "FAFA". */
+function shapeOf(atoms: Atom[]): string {
+  return atoms
+    .map(atom => (is(atom, 'food') ? 'F' : isNumbered(atom) ? 'A' : ''))
+    .join('');
+}
+
+/** Whether the amount between two foods is the second one's: "çay 1 yumurta", but "tavuk 120 g salata". */
+function leadsSecond(
+  atoms: Atom[],
+  at: number,
+  first: FoodTerm,
+  second: FoodTerm,
+): boolean {
+  const shape = shapeOf(atoms);
+  if (/^(FA+)+$/.test(shape)) return false;
+  if (atoms.some(isMark) || !is(atoms[at - 1], 'food', 'cooked'))
+    return !shape.endsWith('A');
+  const [before, after] = [fits(atoms[at], first), fits(atoms[at], second)];
+  return before === after
+    ? !shapeOf(atoms.filter(atom => !isFreeFood(atom))).endsWith('A')
+    : after;
 }
 
 /**
@@ -152,7 +87,6 @@ function amountsFollow(atoms: Atom[]): boolean {
  */
 export function cutsIn(atoms: Atom[]): number[] {
   const cuts: number[] = [];
-  const endsInAmount = amountsFollow(atoms);
   let amounts: number[] = [];
   let food: { term: FoodTerm; at: number; leads: boolean } | null = null;
 
@@ -180,12 +114,23 @@ export function cutsIn(atoms: Atom[]): number[] {
         food = null;
       }
       amounts.push(at);
+    } else if (
+      food &&
+      amounts.length > 0 &&
+      is(atom, 'not') &&
+      /^\W/.test(atom.text) &&
+      has(atoms.slice(at + 1), 'food')
+    ) {
+      // "2 dilim ekmek ❌ poğaça"
+      cuts.push(at);
+      [amounts, food] = [[], null];
     } else if (is(atom, 'food')) {
       if (food?.leads && lastAmount !== undefined) {
         const isOwn =
           amounts.length === 1
-            ? !endsInAmount
-            : !atoms.slice(lastAmount, at).some(isMark);
+            ? leadsSecond(atoms, lastAmount, food.term, atom)
+            : !atoms.slice(lastAmount, at).some(isMark) &&
+              !/^(FAA)+$/.test(shapeOf(atoms));
         cuts.push(isOwn ? lastAmount : startOfName(atoms, at));
         amounts = isOwn ? [lastAmount] : [];
       } else if (

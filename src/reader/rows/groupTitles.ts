@@ -36,7 +36,8 @@ export function membersAfter(terms: Term[], at: number): number {
       !(
         is(term, 'food', 'dash', 'slash', 'comma', 'and') ||
         term.text === '&' ||
-        (is(term, 'same', 'unknown') && is(ahead[place - 1], 'and'))
+        (is(term, 'same', 'unknown', 'option') &&
+          is(ahead[place - 1], 'and', 'plus'))
       ) || (groupNamedBy(term) ?? group) !== group,
   );
   const end = at + 1 + members.length;

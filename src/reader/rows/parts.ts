@@ -61,6 +61,16 @@ function regroup(phrase: Phrase, context: Context): Slot | null {
   );
 }
 
+/** "Rice (2 cereal exchanges)" */
+function isInExchanges({ amounts, named }: Phrase, outer: Phrase): boolean {
+  return (
+    amounts.length > 0 &&
+    amounts.every(({ unit }) => (unit ?? 'exchange') === 'exchange') &&
+    amounts.some(({ unit }) => unit) &&
+    named?.food.group === outer.named?.food.group
+  );
+}
+
 function offers({ terms }: Bracket): boolean {
   return is(terms[0], 'or') || isAlternative(terms);
 }
@@ -116,7 +126,10 @@ function readBracket(
     : read;
   const slots = joinOptions(withStatedCounts(parts, context), context.text);
   const statesCounts =
-    (parts.every(part => part.isNote || isCount(part.phrase)) &&
+    (parts.every(
+      ({ isNote, phrase }) =>
+        isNote || isCount(phrase) || isInExchanges(phrase, outer),
+    ) &&
       !offers(bracket)) ||
     ((equates || bracket.terms[0]?.text === '=') &&
       rowsIn(slots).every(row => row.group === outer.named?.food.group));

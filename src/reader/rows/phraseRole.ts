@@ -67,7 +67,7 @@ function isNutrient({ named, amounts }: Phrase, sentence: Sentence): boolean {
 
 /** With no amount, a food is part of the meal only where nothing else is said of it. */
 export function roleWithoutAmount(
-  { named, words, brackets }: Phrase,
+  { named, words, brackets, joiner }: Phrase,
   sentence: Sentence,
 ): Role {
   if (!named || sentence.forbids || sentence.tells || named.term.doubtful)
@@ -78,7 +78,16 @@ export function roleWithoutAmount(
     has(words, 'cell', 'colon', 'dash', 'group') ||
     brackets.some(({ terms }) => terms.every(isMark));
   if (food.kind === 'group' && isBlank) return 'note';
-  if (has(words, 'share')) return 'item';
+  // "Elmanın yarısı", "yumruğunuz kadar meyve"
+  if (has(words, 'share') || (has(words, 'measured') && has(words, 'adverb')))
+    return 'item';
+  // "…, çekirdeği çıkarılarak"
+  if (
+    joiner === 'comma' &&
+    term.ending === 'owned' &&
+    is(words[words.length - 1], 'participle')
+  )
+    return 'note';
 
   const isBare =
     has(words, 'food') &&
@@ -218,7 +227,8 @@ export function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
       ? 'aside'
       : 'item';
   // "İki dilimden fazla ekmek yemeyin"
-  if (words.some(({ text }) => text === 'fazla')) return 'aside';
+  if (words.some(({ text }) => text === 'fazla' || text === 'az'))
+    return 'aside';
   // "2 yumurta sarısını yemeyin" and "120 g balık kızartmayın" forbid something else than the food.
   const forbidsAnother =
     !FORBIDS_EATING.test(not.text) ||

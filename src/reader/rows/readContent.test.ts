@@ -5,6 +5,13 @@ const read = (line: string): string => sketch(mealOf(line).items);
 it.each([
   ['2 dilim ekmek 1 yumurta 5 zeytin', 'bread 2, meat 1, fat 1'],
   ['Ekmek 2 Süt 1', 'bread 2, milk 1'],
+  ['tavuk 120 gr salata', 'meat 4'],
+  ['çay 1 yumurta 5 zeytin ekmek 2 dilim', 'meat 1, fat 1, bread 2'],
+  ['süt 1 bardak 200 ml elma 1 küçük 100 gr', 'milk 1, fruit 1'],
+  ['1 yumurta peynir 1 dilim', 'meat 1, meat 1'],
+  ['1 meyve ... 2 ceviz', 'fruit 1, fat 1'],
+  ['1 kase çorba - 2 ekmek - 3 köfte', 'bread 1, bread 2, meat 3'],
+  ['2 dilim ekmek ❌ poğaça', 'bread 2'],
   ['Yumurta, 1 adet', 'meat 1'],
   ['Süt\t1 su bardağı\t200 ml', 'milk 1'],
   ['orta boy 1 portakal', 'fruit 1'],

@@ -52,6 +52,12 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
   const reckoning = new Set(
     compares ? onFrom(phrases, phrase => phrase === reckoned[0]) : reckoned,
   );
+  // "Lor / yumurta: 2 yumurta"
+  const first = phrases.findIndex(isMeasured);
+  const titled =
+    phrases[first]?.named && is(phrases[first - 1]?.atoms.slice(-1)[0], 'colon')
+      ? first
+      : 0;
   const examples = examplesIn(phrases);
   const sentences = sentencesOf(clauses);
   return phrases.map((phrase, at) => {
@@ -72,6 +78,7 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
     )
       return 'note';
     if (
+      at < titled ||
       labelsNext(phrase, next) ||
       sumsUp(phrase, phrases.slice(Math.max(0, at - MOST_INGREDIENTS), at))
     )

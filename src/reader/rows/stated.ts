@@ -11,6 +11,7 @@ import {
   firstServings,
   flagAll,
   groupOf,
+  isMainCourse,
   type Part,
   type Row,
   rowsIn,
@@ -129,10 +130,25 @@ function isLinked({ phrase: first }: Part, { phrase: second }: Part): boolean {
   );
 }
 
+/** "1 meyve | 2 ceviz" are two foods in two cells. Pulses, though, are counted in more than one group. */
+function onlyStandsBeside(first: Part, second: Part, counts: Row[]): boolean {
+  const [food, count] = isBareCount(first) ? [second, first] : [first, second];
+  const [row] = countsOf([food]);
+  return (
+    is(first.phrase.atoms[first.phrase.atoms.length - 1], 'cell') &&
+    !saysExchange(count) &&
+    !!row &&
+    !row.flagReason &&
+    !(row.group === 'bread' && isMainCourse(food.slots[0])) &&
+    counts.every(({ group }) => group !== row.group)
+  );
+}
+
 /** Whether a food and some counts beside it say one thing, whichever comes first. */
 function explains(first: Part, second: Part, counts: Row[]): boolean {
   const food = isBareCount(first) ? second : first;
   const { joiner } = second.phrase;
+  if (onlyStandsBeside(first, second, counts)) return false;
   if (
     joiner === 'explains' ||
     (food === first && is(second.phrase.words[0], 'total')) ||
@@ -157,7 +173,9 @@ function explains(first: Part, second: Part, counts: Row[]): boolean {
     return (
       joiner === 'none' &&
       agrees &&
-      (saysExchange(first) || counts[0]?.group !== 'bread')
+      (saysExchange(first) ||
+        (counts[0]?.group !== 'bread' &&
+          food.phrase.amounts.some(({ unit }) => unit)))
     );
   // "1 kase yoğurt, 1 süt değişimi"
   return isMeasured(food.phrase)

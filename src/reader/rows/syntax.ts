@@ -1,4 +1,3 @@
-import { GROUPS } from '../../../core/schemas/basics.schema';
 import { upTo } from '../runs';
 import { COUNTS_AS } from '../vocabulary/markers';
 import { groupNamedBy, has, is, isMark, type Term } from '../words/terms';
@@ -43,16 +42,7 @@ function withCountsBracketed(terms: Term[]): Term[] {
     : terms;
 }
 
-/** Whether a run of bracketed numbers and groups begins with a number. */
-function leadsWithBracket(terms: Term[], open: number): boolean {
-  const step = '(2)E'.length;
-  let first = open;
-  while (is(terms[first - step], 'open') && open - first < GROUPS.length * step)
-    first -= step;
-  return !is(terms[first - 1], 'food');
-}
-
-/** "(2) Et (3) Ekmek" needs no brackets, and "1 (bir) dilim" no second number. */
+/** "1 (bir) dilim" needs no second number. */
 function isSpare(terms: Term[], at: number): boolean {
   const term = terms[at];
   // The dot of "e.g." and the slash of "w/"
@@ -66,18 +56,26 @@ function isSpare(terms: Term[], at: number): boolean {
     );
   const open = at - (is(term, 'open') ? 0 : is(term, 'close') ? 2 : 1);
   const [outer, number] = [terms[open - 1], terms[open + 1]];
-  if (
-    !is(terms[open], 'open') ||
-    !is(number, 'number') ||
-    !is(terms[open + 2], 'close')
-  )
-    return false;
-  if (is(outer, 'number')) return outer.value === number.value;
   return (
-    term !== number &&
-    leadsWithBracket(terms, open) &&
-    groupNamedBy(terms[open + 3]) !== null
+    is(terms[open], 'open') &&
+    is(terms[open + 2], 'close') &&
+    is(outer, 'number') &&
+    is(number, 'number') &&
+    outer.value === number.value
   );
+}
+
+/** In "(2) Et ( ) Süt (3) Ekmek", each bracket goes with the food after it. */
+function withBoxesApart(terms: Term[]): Term[] {
+  const first = terms.findIndex(term => is(term, 'open'));
+  const isForm =
+    (first === 0 || is(terms[first - 1], 'comma', 'cell')) &&
+    terms.every((term, at) => !is(term, 'close') || is(terms[at + 1], 'food'));
+  return isForm
+    ? terms.flatMap(term =>
+        is(term, 'open') ? [{ ...term, kind: 'comma' }, term] : term,
+      )
+    : terms;
 }
 
 function describes(term: Term | undefined): boolean {
@@ -171,7 +169,7 @@ function withLabelsAsOr(terms: Term[]): Term[] {
 
 /** Rewrites the rarer ways to put a line as the usual ones. */
 export function withSyntaxPlain(written: Term[]): Term[] {
-  const terms = withLabelsAsOr(written);
+  const terms = withBoxesApart(withLabelsAsOr(written));
   return withCountsBracketed(
     terms.filter((_, at) => !isSpare(terms, at)).map(plainOf),
   );

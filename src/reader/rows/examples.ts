@@ -58,6 +58,9 @@ export function examplesIn(phrases: Phrase[]): Set<Phrase> {
       measured &&
       isMeasured(phrase) &&
       (isInstance(phrase, measured) ||
+        (phrase.amounts[0]?.number?.text === 'bir' &&
+          before?.words[before.words.length - 1]?.text === 'gibi' &&
+          phrase.joiner === 'none') ||
         (phrase.joiner === 'or' &&
           before &&
           isMeasured(before) &&

@@ -210,7 +210,14 @@ export function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
     return 'note';
   // "…, etli ise 6 kaşık"
   if (is(named.term, 'ingredient') && has(words, 'sometimes')) return 'note';
-  if (isWeeklyLimit(phrase)) return 'note';
+  // "Meyve akşam 8'den önce"
+  const isHour =
+    has(words, 'relative') &&
+    has(words, 'meal', 'clock') &&
+    amounts.every(
+      ({ unit, size, start }) => !unit && !size && start > named.term.start,
+    );
+  if (isHour || isWeeklyLimit(phrase)) return 'note';
   // "Beyaz değil kepekli ekmek" forbids another kind.
   const not = words.find(
     word =>

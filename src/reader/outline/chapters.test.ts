@@ -21,6 +21,7 @@ const MEALS = [
 
 it.each([
   'MEYVE PORSİYONLARI\nElma: 1 küçük\nÇilek: 12 adet',
+  'Regl döneminde 1 porsiyon meyve',
   'Kaç kalori?\n1 simit 280',
   '04 / BONUS TARİF: FİNCANDA KEK\n1 yumurta\n1 küçük muz',
   'Yulaflı pankek\n1 yumurta\nYarım muz\nKarıştırıp pişirin.',
@@ -35,4 +36,17 @@ it.each([
 ])('takes no row or time from the chapter %j', chapter => {
   expect(outline(readText(`${PLAN}\n\n${chapter}`))).toEqual(MEALS);
   expect(outline(readText(`${chapter}\n\n${PLAN}`))).toEqual(MEALS);
+});
+
+it.each([
+  ['ESKİ ALIŞKANLIĞINIZ', 'YENİ DÜZEN'],
+  ['Şu an yedikleriniz', ''],
+])('leaves out the meals under %j', (old, next) => {
+  expect(
+    outline(
+      readText(
+        `${old}\nSabah: 2 poğaça\nAkşam: 4 dilim ekmek\n\n${next}\n${PLAN}`,
+      ),
+    ),
+  ).toEqual(MEALS);
 });

@@ -66,6 +66,12 @@ function digitalMinutes(
   return time ? Number(time.slice(0, 2)) * 60 + Number(time.slice(3)) : null;
 }
 
+/** "Öğün 5" */
+function countsMeal(terms: Term[], at: number): boolean {
+  const name = terms[at - (is(terms[at - 1], 'dash') ? 2 : 1)];
+  return is(name, 'meal') && name.meal === 'any';
+}
+
 function partsClock(term: Term | undefined): boolean {
   return is(term, 'comma', 'dash', 'colon', 'stop');
 }
@@ -73,7 +79,12 @@ function partsClock(term: Term | undefined): boolean {
 /** The minutes of "12-30", "8;30" and "altı otuz", where the hour is a number of its own. */
 function minutesAfter(terms: Term[], at: number): number | null {
   const hour = terms[at];
-  if (!is(hour, 'number') || !Number.isInteger(hour.value)) return null;
+  if (
+    !is(hour, 'number') ||
+    !Number.isInteger(hour.value) ||
+    countsMeal(terms, at)
+  )
+    return null;
   if (hour.upTo)
     return [30, 45].includes(hour.upTo.value) ? hour.upTo.value : null;
   const place = at + (partsClock(terms[at + 1]) ? 2 : 1);
@@ -103,6 +114,7 @@ function spokenMinutes(
   const { text, value } = hour;
   if (
     measuresFood(after) ||
+    (is(after, 'cell') && is(terms[at + 2], 'unit', 'size')) ||
     after?.text === 'saat' ||
     !(value <= 24) ||
     value % 0.5 > 0 ||
@@ -124,18 +136,21 @@ function spokenMinutes(
   const isAfternoon = is(terms[0], 'meal') && terms[0].meal === 'afternoon';
   const standsAlone =
     at > 0 &&
+    !(is(before, 'cell') && showsClock(terms.slice(0, at))) &&
+    // "Adım 5 - Akşam"
+    !(is(terms[at + 2], 'meal') && !has(terms.slice(0, at), 'meal')) &&
     (!after || isMark(after) || is(after, 'number')) &&
     (value >= (isAfternoon ? EARLIEST_TEA : EARLIEST_BARE_HOUR) ||
       !!hour.upTo ||
       (/^[a-z]/.test(text) && before?.text !== 'snack'));
-  const countsMeal = is(before, 'meal') && before.meal === 'any';
   // "Akşam: 7 8 kaşık sebze"
   const opensRange =
     is(before, 'colon') &&
     is(after, 'number') &&
     after.value === value + 1 &&
     measuresFood(terms[at + 2]);
-  if (!isCued && (!standsAlone || countsMeal || opensRange)) return null;
+  if (!isCued && (!standsAlone || countsMeal(terms, at) || opensRange))
+    return null;
   // In Turkish, "yarım" is half past twelve.
   const minutes = value * 60 + (value < 1 ? HALF_DAY : 0);
   return minutes + (minutesBefore(terms, at) ?? minutesAfter(terms, at) ?? 0);
@@ -150,19 +165,26 @@ function writtenMinutes(terms: Term[], at: number): number | null {
     terms.slice(0, at + 3).some(other => other.text === 'lunch')
   )
     return HALF_DAY;
+  if (!is(term, 'number') || isMinutes(terms, at)) return null;
+  const before = terms[at - 1];
+  const isDigital =
+    /^(\d\d?[:.,]\d\d|[012]\d[0-5][05])$/.test(term.text) ||
+    (is(before, 'meal') &&
+      before.meal === 'breakfast' &&
+      /^[7-9](00|15|30|45)$/.test(term.text) &&
+      !measuresFood(after));
+  if (is(after, 'otherUnit') && !(isDigital && /^(hour|hr)$/.test(after.text)))
+    return null;
   // "17 Şubat 2025"
   const isYear =
-    /^20\d\d$/.test(term?.text ?? '') &&
-    is(terms[at - 1], 'unknown') &&
+    is(before, 'unknown') &&
+    /^20\d\d$/.test(term.text) &&
     !has(terms.slice(0, at), 'meal');
-  if (
-    !is(term, 'number') ||
-    isYear ||
-    is(after, 'otherUnit') ||
-    isMinutes(terms, at)
-  )
-    return null;
-  return /^(\d\d?[:.,]\d\d|[012]\d[0-5][05])$/.test(term.text)
+  const isPhone = /^0\d{3} \d{3}(\d{4})?$/.test(
+    `${term.text} ${terms[at + (is(after, 'close', 'dash') ? 2 : 1)]?.text}`,
+  );
+  if (isYear || isPhone) return null;
+  return isDigital
     ? digitalMinutes(term, after)
     : spokenMinutes(terms, at, term);
 }
@@ -207,9 +229,12 @@ export function showsClock(terms: Term[]): boolean {
   );
 }
 
-export function asRead(clock: Clock, { doubts }: SourceLine): Clock {
+/** With what only the line's text shows: recognition's doubts, and the raised minutes of "10³⁰". */
+export function asRead(clock: Clock, { text, doubts }: SourceLine): Clock {
+  const raised = /^[⁰¹²³⁴⁵]{2}/.exec(text.slice(clock.end, clock.end + 2));
   return {
     ...clock,
+    minutes: clock.minutes + Number(raised?.[0].normalize('NFKC') ?? 0),
     isDoubted: doubts.some(
       ({ start, end }) => start < clock.end && end > clock.start,
     ),

@@ -90,6 +90,14 @@ export function isAboutElse(
   );
   const [sitting] = heading.sittings;
   if (!sitting?.clock && hints(title, 'lesson')) return true;
+  // "Gece çalışanlar için diyet"
+  const titlesList =
+    place.outline.sections.length === 0 &&
+    sitting?.kind === 'night' &&
+    place.headed.has('breakfast') &&
+    !sitting.clock &&
+    has(words, 'unknown');
+  if (titlesList) return true;
   const isSentence =
     only(words, 'unknown', 'verb').length > 1 && has(terms.slice(-1), 'stop');
   const next = ahead

@@ -34,6 +34,10 @@ function unknownIn(terms: Term[]): Term[] {
   return terms.filter(term => is(term, 'unknown') && term.text.length > 2);
 }
 
+function numbersMeal(term: Term): boolean {
+  return is(term, 'ordinal', 'number') || /^(i{1,3}|iv|vi?)$/.test(term.text);
+}
+
 /** "İyi akşamlar", "Konu: öğle yemeği" and "Öğün planı" name a meal and open none. */
 function onlyMentions(meal: Term, head: Term[]): boolean {
   const before = head.slice(0, head.indexOf(meal));
@@ -50,8 +54,7 @@ function onlyMentions(meal: Term, head: Term[]): boolean {
     (meal.ending === 'from' && !has(head, 'relative')) ||
     lead.length > (isBare && !has(before, 'colon', 'otherUnit') ? 1 : 0) ||
     unknownIn(head).length > (meal.doubtful ? 0 : MOST_UNKNOWN_WORDS) ||
-    (isUnnamed &&
-      !((isBare || has(head, 'clock')) && has(head, 'ordinal', 'number')))
+    (isUnnamed && !((isBare || has(head, 'clock')) && head.some(numbersMeal)))
   );
 }
 
@@ -59,6 +62,13 @@ function onlyMentions(meal: Term, head: Term[]): boolean {
 function endsSentence(terms: Term[]): boolean {
   const [word, stop] = terms.slice(-2);
   return is(stop, 'stop') && is(word, 'unknown') && mayEndSentence(word.text);
+}
+
+/** Any bullet, arrow or emoji after a name does a colon's work. */
+function followsSign({ text }: Line, head: Term[], rest: Term[]): boolean {
+  return /[^\s,.'’"()\u200b]/.test(
+    text.slice(wordsIn(head).pop()?.end, rest[0]?.start).replace(/\(.*\)/, ''),
+  );
 }
 
 function formByName(
@@ -89,6 +99,7 @@ function formByName(
     hasTime ||
     brackets.length > 0 ||
     has(head, 'dash') ||
+    followsSign(line, head, rest) ||
     is(rest[0], 'open', 'option', 'ordinal');
   const tells =
     has(rest, 'verb', 'sometimes') ||
@@ -116,8 +127,14 @@ function formByName(
   );
   // A name, a time and an amount are a meal's line, whatever is said after them.
   const isRow = hasTime && meal.ending === 'none' && is(rest[0], 'number');
-  if (forbids && !isRow) return null;
-  return (tells && !isRow) || followsWord ? 'prose' : 'title';
+  if (
+    forbids &&
+    !isRow &&
+    !(isSetApart && meal.ending === 'none' && has(rest.slice(0, -1), 'stop'))
+  )
+    return null;
+  const isLabel = meal.ending === 'none' && followsSign(line, head, rest);
+  return (tells && !isRow && !isLabel) || followsWord ? 'prose' : 'title';
 }
 
 /** "2 saat sonra" says when, though not by the clock. So, less surely, do "Ders arası" and "Dizi izlerken". */
@@ -151,6 +168,17 @@ function formByTime({ head, rest }: Head): Form | null {
   return rest.length > 0 && has(head, 'cell') ? 'row' : 'title';
 }
 
+/** Whether a heading's bracket is worth a note, beside the time, day or name that it gives. */
+function saysMore(bracket: Term[]): boolean {
+  return wordsIn(bracket).some(
+    term =>
+      (term.text.length > 1 || bracket.length > 1) &&
+      !is(term, 'number', 'ordinal', 'clock', 'am', 'pm', 'with') &&
+      !is(term, 'day', 'option', 'meal', 'otherUnit') &&
+      !(is(term, 'filler', 'same') && showsClock(bracket)),
+  );
+}
+
 function headingOn(line: Line): Heading | null {
   if (
     !line.terms.some(
@@ -172,25 +200,6 @@ function headingOn(line: Line): Heading | null {
   if (!form) return null;
 
   const all = [...head, ...brackets.flat()];
-  const remarks = brackets.filter(inner =>
-    inner.some(
-      term =>
-        !isMark(term) &&
-        !is(
-          term,
-          'number',
-          'ordinal',
-          'clock',
-          'am',
-          'pm',
-          'with',
-          'day',
-          'option',
-          'meal',
-          'otherUnit',
-        ),
-    ),
-  );
   return {
     sittings: sittingsIn(
       head,
@@ -208,7 +217,7 @@ function headingOn(line: Line): Heading | null {
           !is(head[at + 1], 'clock', 'otherUnit') &&
           !clockAt(head, at),
       ),
-    notes: remarks.flatMap(inner => noteOf(inner, line.text)),
+    notes: brackets.filter(saysMore).flatMap(inner => noteOf(inner, line.text)),
     rest: rest.length > 0 ? rest : only(all, 'pickOne').slice(0, 1),
   };
 }

@@ -28,6 +28,15 @@ it.each([
   ['Tea / Evening meal (18.00)', 'Evening meal', '18:00'],
   ['II. KUŞLUK', 'KUŞLUK', null],
   ['Snack two', 'Snack two', null],
+  ['Kutu 5 • Akşam • 19:00', 'Akşam', '19:00'],
+  ['Adım 5 – Akşam', 'Akşam', null],
+  ['ÖĞÜN 3 // 20:30', 'ÖĞÜN 3', '20:30'],
+  ['Ara 10:30 (en geç 11:00)', 'Ara', '10:30'],
+  ['Ara 10³⁰', 'Ara', '10:30'],
+  ['Kahvaltı 830', 'Kahvaltı', '08:30'],
+  ['Akşam 8e doğru', 'Akşam', '20:00'],
+  ['Öğün: Öğle\nNe zaman? 12:45', 'Öğle', '12:45'],
+  ['AK Ş AM', 'AKŞAM', null],
   ['Öğle 25:70', 'Öğle', null],
 ])('reads the heading %j', (heading, name, time) => {
   expect(readText(`${heading}\n15 adet üzüm`).meals).toMatchObject([
@@ -301,6 +310,7 @@ it.each([
 });
 
 it.each([
+  'Kedinin maması\nSabah: 1 kaşık yoğurt\nAkşam: 60 g tavuk',
   'Market listesi\nSabah: 2 ekmek, 1 süt\nAkşam: 1 ekmek, 6 yumurta',
   'Besin tüketim kaydı\nSabah: 1 simit\nAkşam: 4 dilim ekmek',
   'Dün sabah 2 dilim ekmek yedim. Öğlen 3 köfte yedim.',
@@ -321,4 +331,19 @@ it.each([
   expect(
     outline(readText(`${name} 10:00\n${line}\n1 süt\n\nAKŞAM 19:00\n2 et`)),
   ).toEqual([`${name} 10:00: ${rows}milk 1`, 'AKŞAM 19:00: meat 2']);
+});
+
+it('gives untimed meals the times of a one-line timetable', () => {
+  expect(
+    outline(
+      readText(
+        'Saatler: kahvaltı 07.30, ara 10.00, öğle 12.30, ara 16.00\nKahvaltı\n1 et\nAra\n1 süt\nÖğle\n3 et\nAra\n1 meyve',
+      ),
+    ),
+  ).toEqual([
+    'Kahvaltı 07:30: meat 1',
+    'Ara 10:00: milk 1',
+    'Öğle 12:30: meat 3',
+    'Ara 16:00: fruit 1',
+  ]);
 });

@@ -1,5 +1,5 @@
 import { GROUPS } from '../../../core/schemas/basics.schema';
-import { type Line, wordsIn } from '../lines/line';
+import type { Line } from '../lines/line';
 import { upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
@@ -17,11 +17,14 @@ import {
 import { isFed } from './falseHeadings';
 import { readHeading } from './heading';
 import { openerOf } from './opening';
-import { LONGEST_NAME, type Outline, type Place } from './place';
+import { isSomethingElse } from './otherTexts';
+import { type Outline, type Place } from './place';
+import type { Sitting } from './sittings';
 import { withSumAsRemark } from './sums';
 import { markTail } from './tail';
 import { takeDay, takeWeek } from './takeDay';
 import { takeMeal } from './takeMeal';
+import { giveTimes, timetableOn } from './timetable';
 import { takeTotals } from './totals';
 
 const LOOKAHEAD = 3;
@@ -32,17 +35,6 @@ function kindsHeaded(line: Line): MealKind[] {
   return heading?.form === 'title' || heading?.form === 'row'
     ? heading.sittings.map(({ kind }) => kind)
     : [];
-}
-
-/** The title just above the first meal may show the meals to be a food diary or a shopping list. */
-function isSomethingElse({ outline, inRecall }: Place): boolean {
-  const title = outline.header[outline.header.length - 1];
-  return (
-    !!title &&
-    wordsIn(title.terms).length <= LONGEST_NAME &&
-    !has(title.terms, 'food', 'verb', 'not') &&
-    ((inRecall && has(title.terms, 'recall')) || hints(title.text, 'shopping'))
-  );
 }
 
 /** Sorts lines under their days and meals, and sets aside totals and whatever is no part of the plan. */
@@ -81,11 +73,18 @@ export function outlineOf(lines: Line[]): Outline {
     opener: first ? openerOf(above, first) : undefined,
     menusBy: menusBy(lines),
   };
+  let timetable: Sitting[] = [];
   const headerTexts = new Set<string>();
   lines.forEach((line, at) => {
     place.hasMealsBelow = at < lastMeal;
     const ahead = lines.slice(at + 1, at + 1 + LOOKAHEAD);
+    const times =
+      has(ahead[0]?.terms ?? [], 'food') && !heads[at + 1]
+        ? []
+        : timetableOn(line);
+    if (times.length > 0) timetable = times;
     if (
+      times.length > 0 ||
       takeWeek(place, line) ||
       takeDay(place, line, ahead) ||
       takeAmendment(place, line) ||
@@ -114,6 +113,7 @@ export function outlineOf(lines: Line[]): Outline {
           outline.header,
         ),
       );
+  giveTimes(sections, timetable);
   markTail(sections, place.dress);
   return { ...outline, sections };
 }

@@ -15,6 +15,9 @@ export type Sitting = {
   clock: Clock | null;
 };
 
+/** In minutes. Two times closer than this are one snack's earliest and latest. */
+const SHORTEST_WAIT = 90;
+
 /** Times, calories and days are no part of a name; "İftardan 2 saat sonra" is one whole. */
 function isNamePart(head: Term[], at: number, kind: MealKind): boolean {
   const term = head[at];
@@ -43,24 +46,33 @@ function nameAround(
   let [from, to] = [head.indexOf(core), head.indexOf(core)];
   while (isNamePart(head, from - 1, kind)) from--;
   while (isNamePart(head, to + 1, kind)) to++;
+  while (is(head[to], 'filler')) to--;
+  if (head[from]?.text === 'for') from++;
   return tidy(text.slice(head[from]?.start, head[to]?.end));
+}
+
+/** "Sabah arası" is not breakfast, though "Öğle arası" may be lunch. */
+function isBreak(head: Term[]): boolean {
+  return head.some(
+    (term, at) => is(head[at - 1], 'meal') && /^arasi(nda)?$/.test(term.text),
+  );
 }
 
 /** "Öğle ile akşam arası" */
 function isBetween(head: Term[]): boolean {
   return (
     only(head, 'meal').length > 1 &&
-    head.some(
-      (term, at) =>
-        (/^arasi(nda)?$/.test(term.text) && is(head[at - 1], 'meal')) ||
-        (term.text === 'between' && is(head[at + 1], 'meal')),
-    )
+    (isBreak(head) ||
+      head.some(
+        (term, at) => term.text === 'between' && is(head[at + 1], 'meal'),
+      ))
   );
 }
 
 function kindOf(meals: TermOf<'meal'>[], head: Term[]): MealKind {
   const kinds = meals.map(term => term.meal);
-  if (isBetween(head)) return 'snack';
+  if (isBetween(head) || (isBreak(head) && kinds[0] === 'breakfast'))
+    return 'snack';
   if (kinds.includes('snack') || has(head, 'relative'))
     return (
       kinds.find(kind => kind === 'afternoon' || kind === 'night') ?? 'snack'
@@ -91,6 +103,11 @@ function isTimeLabel(head: Term[]): boolean {
   );
 }
 
+/** Lunch is one meal by any name. "Sabah" and "Kahvaltı" may be two, and so may dinner and supper. */
+function keyOf({ meal, text }: TermOf<'meal'>): string {
+  return meal === 'lunch' ? meal : text.replace(/ (yemegi|ogunu)$/, '');
+}
+
 /** The meals that a heading opens: one, or several that share a menu. */
 export function sittingsIn(
   head: Term[],
@@ -110,12 +127,13 @@ export function sittingsIn(
     return named.map((term, at) => ({
       name: text.slice(term.start, term.end),
       kind: term.meal,
-      key: term.text,
+      key: keyOf(term),
       clock: clocks[at] ?? null,
     }));
 
   const kind = kindOf(meals, head);
   const core =
+    named[0] ??
     meals[0] ??
     head.find(
       (term, at) =>
@@ -126,9 +144,11 @@ export function sittingsIn(
     : core && !isTimeLabel(head)
       ? nameAround(core, head, kind, text)
       : '';
-  const key = meals.map(term => term.text).join(' ');
+  const key = meals.map(keyOf).join(' ') + (isBreak(head) ? ' break' : '');
   const times =
     clocks.length > 1 &&
+    Math.abs((clocks[1]?.minutes ?? 0) - (clocks[0]?.minutes ?? 0)) >=
+      SHORTEST_WAIT &&
     !has(head, 'or') &&
     (kind === 'snack' || (!name && has(head, 'and', 'comma')))
       ? clocks

@@ -1,11 +1,23 @@
 import { type Line, wordsIn } from '../lines/line';
-import { has, is } from '../words/terms';
+import { has, is, only, type Term } from '../words/terms';
 
-/** "Toplam 5 değişim" and "Günlük enerji 1500, protein 70, yağ 50" count what is given elsewhere. */
+/** Beside calories, "protein" and "yağ" are nutrients. */
+function givesNutrients({ terms, text }: Line): boolean {
+  const foods = only(terms, 'food');
+  const weighs = (term: Term): boolean =>
+    is(term, 'unit') && term.unit === 'gram';
+  return (
+    foods.some(food => food.text === 'protein') &&
+    foods.every(food => /^(protein|yag|fat)$/.test(food.text)) &&
+    (terms.some(weighs) || has(terms, 'daily', 'total')) &&
+    /\b(k?[ck]al|kalori|calories|enerji|energy)\b/i.test(text)
+  );
+}
+
+/** "Toplam 5 değişim" and "400 kcal, 25 g protein" count what is given elsewhere. */
 export function withSumAsRemark(line: Line): Line {
-  const [first, second] = wordsIn(line.terms.slice(0, 4));
   const isSum =
-    is(first, 'total', 'daily') &&
-    (!has(line.terms, 'food', 'unknown') || is(second, 'column', 'otherUnit'));
-  return isSum ? { ...line, isRemark: true } : line;
+    is(wordsIn(line.terms.slice(0, 2))[0], 'total', 'daily') &&
+    !has(line.terms, 'food', 'unknown');
+  return isSum || givesNutrients(line) ? { ...line, isRemark: true } : line;
 }

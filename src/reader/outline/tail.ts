@@ -75,7 +75,9 @@ function styleOf(sections: Section[]): Style {
 /** "Veya …", "Yanında …", "Salı: …", "Haftada 2 gün: …". */
 function continuesMeal({ terms }: Line): boolean {
   return (
-    has(terms.slice(0, 3), 'or', 'option', 'with', 'plus', 'day') ||
+    has(terms.slice(0, 3), 'or', 'option') ||
+    has(terms.slice(0, 1), 'with', 'plus') ||
+    (has(terms.slice(0, 3), 'with', 'day') && !has(terms, 'verb')) ||
     has(terms, 'pickOne') ||
     (has(terms, 'dayWord') && has(terms, 'number') && !has(terms, 'verb'))
   );
@@ -88,6 +90,21 @@ function isMeasured({ terms }: Line): boolean {
     is(first, 'number') &&
     is(second, 'unit', 'size', 'food') &&
     !has(outsideBrackets(terms), 'verb')
+  );
+}
+
+/** A case or a habit comes before its amount: "Çok acıkırsan 1 ayran", "Regl döneminde 1 meyve". */
+function opensAsAdvice(line: Line): boolean {
+  const lead = upTo(line.terms, term => is(term, 'number'));
+  return (
+    !continuesMeal(line) &&
+    (has(lead, 'sometimes', 'occasion', 'dayWord', 'health') ||
+      (is(wordsIn(outsideBrackets(line.terms)).pop(), 'not') &&
+        !isMeasured(line)) ||
+      (!has(lead, 'relative', 'meal', 'colon') &&
+        lead.some(
+          term => is(term, 'unknown') && /[iu]nd[ae]$/.test(term.text),
+        )))
   );
 }
 
@@ -213,6 +230,10 @@ export function markTail(sections: Section[], dress: Dress): void {
       followsGap(line) ||
       mayBeTitle(line.terms) ||
       isStrange(line) ||
+      (!style.hasSentences &&
+        isSentence(line) &&
+        has(line.terms, 'verb') &&
+        !isMeasured(line)) ||
       (has(line.terms, 'habit') && !listsFood(line.terms)),
   );
   const prominence = (line: Line): number =>
@@ -241,6 +262,7 @@ export function markTail(sections: Section[], dress: Dress): void {
       at >= end ||
       (isProse(line) &&
         (style.oneLine || (at >= doubt && (at >= gap || !isMeasured(line))))) ||
+      (at >= gap && opensAsAdvice(line)) ||
       (isSignOff(line) && !style.hasSentences) ||
       (defines(line) && !style.defines);
     return {

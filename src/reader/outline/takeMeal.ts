@@ -1,6 +1,5 @@
 import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
-import { isMainMeal } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
 import { has } from '../words/terms';
 
@@ -21,6 +20,7 @@ import {
 } from './heading';
 import { looseHeading } from './looseHeading';
 import { takeHeadless } from './opening';
+import { replacesMeals } from './otherTexts';
 import { asOwnLine } from './ownLines';
 import { LONGEST_TITLE, type Place } from './place';
 import { sittingsIn } from './sittings';
@@ -42,7 +42,10 @@ function completed(
       ? { ...heading, sittings: [{ ...second, clock: first.clock }] }
       : null;
   // In a table, the time's cell may be a row or two below the name's.
-  const isNear = lines.length < (heading.form === 'row' ? 3 : 1);
+  const isNear =
+    lines.length < 3 &&
+    (heading.form === 'row' ||
+      !lines.some(({ terms }) => has(terms, 'food', 'unit', 'same', 'not')));
   return !first.clock && isNear
     ? { ...open, sittings: [{ ...first, clock: second.clock }] }
     : null;
@@ -87,12 +90,7 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
     section.heading = whole ?? section.heading;
     section.lines.push(...lines);
   } else {
-    if (
-      place.inRecall &&
-      heading.sittings.some(
-        ({ kind, key }) => isMainMeal(kind) && place.keys.has(key),
-      )
-    ) {
+    if (replacesMeals(place, heading)) {
       outline.sections.length = 0;
       place.inRecall = false;
     }

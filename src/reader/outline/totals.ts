@@ -69,7 +69,7 @@ function withoutAsides(terms: Term[]): Term[] {
   );
 }
 
-/** Without what introduces the counts ("1 günde:", "1600 kkal ("), or the old count of "8 → 6". */
+/** Without what introduces the counts ("1 günde:", "1600 kkal ("), or what leads up to one: "8 → 6", "2 + 4 = 6". */
 function countsIn(terms: Term[]): Term[] {
   const lead = upTo(terms, term => is(term, 'food'));
   const kinds = lead.map(term => (saysPerDay(term) ? 'colon' : term.kind));
@@ -88,7 +88,7 @@ function countsIn(terms: Term[]): Term[] {
 function isReplaced(terms: Term[], at: number): boolean {
   return (
     is(terms[at], 'number') &&
-    /^(→|-+>)$/.test(terms[at + 1]?.text ?? '') &&
+    /^(→|-+>|[+=])$/.test(terms[at + 1]?.text ?? '') &&
     is(terms[at + 2], 'number')
   );
 }

@@ -72,7 +72,7 @@ export const TIME_NAMES = {
   dayWord: 'gün, günü, günle, günkü, gündeki, günler, günleri, day, days',
   weekWord: 'hafta, week',
   clock: `saat, saati, sularında, civarı, civarında, de, da, te, ta, arası, arasında, at, around,
-    half past, quarter past, quarter to, between, uhr, hrs, en geç, en erken, no later than, not later than, no earlier than, at the latest,
+    e doğru, a doğru, ye doğru, ya doğru, half past, quarter past, quarter to, between, uhr, hrs, en geç, en erken, no later than, not later than, no earlier than, at the latest,
     o clock, oclock, time, ish`,
   am: 'am, a m',
   pm: 'pm, p m',

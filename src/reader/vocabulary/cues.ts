@@ -29,6 +29,11 @@ export const hints = hinterOf({
   nutrient: 'enerji, karbonhidrat, posa, energy, carbohydrates?, calories',
   cooking: `pişir\\w*, karıştır\\w*, blender\\w*, kaynat\\w*, çırp\\w*, haşlay\\w*, kişilik, çıkar, serves, makes, mix, bake,
     blend, stir`,
+  revised:
+    'yeni, güncel, önerilen, önerim, olması gereken, doğrusu, new, revised, updated, recommended',
+  /** Texts that name meals and amounts, and are nobody's diet. */
+  notDiet: `yapılacaklar, kedi\\w*, köpe[kğ]\\w*, piknik, fişi?, adisyon, testi, soru \\d+, şeker takibi, ilaç saatleri,
+    kalori cetveli, to.?do, dogs?, cats?, puppy, picnic, receipt, catering`,
   correction: `pardon, düzeltme, düzeltiyorum, düzeltelim, yanlış, değişiklik, güncelleme, güncelledim, değil, iptal, sorry,
     correction, oops, i meant, make that, actually`,
   addition: `ekleyelim, ekledim, ekliyorum, ekliyoruz, ekleyin, ekle, eklendi, eklenecek, ilave, unutmuşum, unuttum, bir de,
@@ -51,5 +56,5 @@ export const CHAPTER_NAMES = {
     fiziksel aktivite`,
   recipe: 'malzemeler, malzemeleri, ingredients',
   recall: `tüketim kaydı, yedikleriniz, yedikleri, beslenme öyküsü, mevcut beslenme, eski liste, eski listeniz,
-    önceki liste, önceki listeniz, yanlış örnek, şu anki, beslenme alışkanlıkları, geri hatırlatma, besin kaydı, current intake, hour recall, food recall, diet recall, food diary, usual intake`,
+    önceki liste, önceki listeniz, yanlış örnek, şu anki alışkanlıkları, şu anki beslenme, geri hatırlatma, besin kaydı, yediklerim, anamnez, diet history, what i ate, current intake, hour recall, food recall, diet recall, food diary, usual intake`,
 };

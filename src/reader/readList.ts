@@ -12,7 +12,6 @@ import { withMealsFirst } from './lines/mealsLast';
 import { rewrap } from './lines/rewrap';
 import { splitAtMeals } from './lines/splitAtMeals';
 import { unfoldTables } from './lines/tables';
-import { withTallCellsSplit } from './lines/tallCells';
 import { finishMeals } from './meals/finish';
 import { dailyTotals, limitsOf, withTotalsChecked } from './meals/limits';
 import { inOrderOfDay } from './meals/order';
@@ -34,7 +33,7 @@ export function readLines(
   sourceLines: SourceLine[],
   portionSize: PortionSize = 'classic',
 ): ParsedList {
-  const written = withDatesSettled(cleanLines(withTallCellsSplit(sourceLines)));
+  const written = withDatesSettled(cleanLines(sourceLines));
   const lines = withMealsFirst(rewrap(unfoldTables(written)));
   const outline = outlineOf(
     withSnackHoursSettled(withSlashesSettled(withGroupsSpelled(lines)))

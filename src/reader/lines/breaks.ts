@@ -30,7 +30,12 @@ function dangles(terms: Term[], next: Term[]): boolean {
   )
     return false;
   if (
-    is(before, 'dash', 'slash') ||
+    (is(before, 'dash', 'slash') &&
+      !(
+        is(next[0], 'food', 'unit', 'size') &&
+        has(terms, 'colon') &&
+        has(terms, 'meal')
+      )) ||
     (is(before, 'meal') && !has(tail, 'unit', 'size'))
   )
     return false;
@@ -103,7 +108,8 @@ export function breaksPhrase(line: Line, next: Line): boolean {
       is(first, 'unit', 'otherUnit') &&
       /^\s*\p{Ll}/u.test(next.text)) ||
     (has(terms, 'food') &&
-      (is(last, 'slash') || (is(first, 'slash') && !isMark(next.terms[1]))))
+      (is(last, 'slash') ||
+        (is(first, 'slash') && is(next.terms[1], 'number'))))
   )
     return true;
   const endsSentence =

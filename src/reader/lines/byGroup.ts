@@ -146,8 +146,12 @@ export function withGroupsByMeal(lines: Line[]): Line[] {
       blocks.push(block);
       next += block.height;
     }
-    rewritten.push(blocks.length > 1 ? byMeal(blocks) : [lines[at] as Line]);
-    at = blocks.length > 1 ? next : at + 1;
+    // "Ekmek 2", then "İkindi 4", may only be a meal's last food and the next one's hour.
+    const isByGroup =
+      blocks.length > 1 && blocks.some(({ shares }) => shares.length > 1);
+    const end = Math.max(next, at + 1);
+    rewritten.push(isByGroup ? byMeal(blocks) : lines.slice(at, end));
+    at = end;
   }
   return rewritten.flat();
 }

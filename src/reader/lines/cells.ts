@@ -20,6 +20,8 @@ export type Unfolded = { lines: Line[]; next: number };
 
 export const NO_CELL: Cell = { ...lineSaying(''), start: 0, end: 0 };
 
+export const DITTO = /^\s*(?:["“”〃]|''|-?\/\/-?|" ")\s*$/;
+
 export const MOST_COLUMNS = 40;
 const LONGEST_ROW = 4000;
 
@@ -177,5 +179,17 @@ export function isAmount(line: Line): boolean {
     ) &&
     holdsAmount(terms) &&
     !isTime(line)
+  );
+}
+
+export function isBareFood({ terms }: Line): boolean {
+  return has(terms, 'food') && !has(terms, 'number', 'meal', 'verb');
+}
+
+/** "30 g" is no count of exchanges. */
+export function isMeasure({ terms }: Line): boolean {
+  return (
+    has(terms, 'number') &&
+    terms.some(term => is(term, 'unit') && !/exchange|portion/.test(term.unit))
   );
 }

@@ -1,8 +1,7 @@
 import { tally } from '../runs';
-import { hints } from '../vocabulary/cues';
-import { has, is, only } from '../words/terms';
+import { is } from '../words/terms';
 
-import { type Line, lineSaying } from './line';
+import { lineSaying } from './line';
 import { isName, type Stamp, timedStampsOf } from './stamps';
 
 /** A chat copied without its times. Once, such a label is only a field of the header. */
@@ -16,7 +15,9 @@ const FEWEST_MESSAGES = 3;
 /** More lines than this under a name are no reply. */
 const LONGEST_REPLY = 3;
 
-const STRUCK_OUT = /^\s{0,12}(~~?)\d[^~]{0,80}[^~\s]\1$/;
+function repeats(speakers: unknown[]): boolean {
+  return new Set(speakers).size < speakers.length;
+}
 
 function labelsOf(texts: string[]): (Stamp | null)[] {
   const labels = texts.map((text): Stamp | null => {
@@ -27,7 +28,8 @@ function labelsOf(texts: string[]): (Stamp | null)[] {
   });
   const isUsual = (label: Stamp | null): boolean =>
     USUAL_SPEAKER.test(label?.speaker ?? '');
-  if (labels.filter(isUsual).length >= FEWEST_MESSAGES)
+  const usual = labels.filter(isUsual).map(label => label?.speaker);
+  if (usual.length >= FEWEST_MESSAGES && repeats(usual))
     return labels.map(label =>
       isUsual(label) || FULL_NAME.test(label?.speaker ?? '') ? label : null,
     );
@@ -40,7 +42,7 @@ function labelsOf(texts: string[]): (Stamp | null)[] {
       ? label.speaker
       : [];
   });
-  return new Set(names).size < names.length ? labels : [];
+  return repeats(names) ? labels : [];
 }
 
 /**
@@ -91,32 +93,4 @@ export function stampsOf(texts: string[]): (Stamp | null)[] {
     const named = labels[at] ?? names[at];
     return named && !stamp?.speaker ? { ...stamp, ...named } : stamp;
   });
-}
-
-/** In a chat, whoever names the most foods sent the list. What anyone has already eaten is no plan. */
-export function withRepliesAsRemarks(
-  lines: Line[],
-  stamps: (Stamp | null)[],
-): Line[] {
-  const foods = new Map<string, number>();
-  let speaker = '';
-  const said = lines.map((line, at) => {
-    speaker = stamps[at]?.speaker || speaker;
-    const isEaten =
-      has(line.terms, 'food') &&
-      has(line.terms, 'verb', 'unknown') &&
-      hints(line.text, 'eaten');
-    if (speaker && !isEaten)
-      foods.set(
-        speaker,
-        (foods.get(speaker) ?? 0) + only(line.terms, 'food').length,
-      );
-    return { line, by: speaker, isEaten };
-  });
-  const author = [...foods].sort(([, a], [, b]) => b - a)[0]?.[0];
-  return said.map(({ line, by, isEaten }) =>
-    isEaten || STRUCK_OUT.test(line.text) || (by && by !== author)
-      ? { ...line, isRemark: true }
-      : line,
-  );
 }

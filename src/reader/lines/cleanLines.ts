@@ -1,9 +1,14 @@
 import type { SourceLine } from '../../types/parsedList.type';
 
 import { withoutBullets } from './bullets';
-import { stampsOf, withRepliesAsRemarks } from './chat';
+import { stampsOf } from './chat';
+import { decoded } from './decoding';
+import { withBlanksFilled } from './forms';
 import { cutOut, type Line, lineOf } from './line';
+import { withLettersClosedUp } from './looseLetters';
 import { withNumberingSettled } from './numbering';
+import { withRepliesAsRemarks } from './replies';
+import { withTallCellsSplit } from './tallCells';
 import { closeUp, inPlace } from './typography';
 
 /** The edge of the facing page, caught in a photograph. */
@@ -14,7 +19,7 @@ const QUOTING = /^(?:> ?){1,8}/;
 
 /** A page's number or address, and the buttons under a message. */
 const FURNITURE =
-  /^\s*(?:(?:sayfa|page|s\.) ?:? ?\d\d?(?: ?(?:\/|of) ?\d\d?)?|[-–—] ?\d\d? ?[-–—]|(?:https?:\/\/|www\.)\S+(?:\s+\d\d?\/\d\d?)?|(?:(?:beğen|yanıtla|paylaş|[iİ]letildi|görüldü|reklam|like|reply|share|forwarded|seen|advertisement)[\s·•|]*){1,4})\s*$/i;
+  /^\s*(?:(?:sayfa|page|s\.) ?:? ?\d\d?(?: ?(?:\/|of) ?\d\d?)?|[-–—] ?\d\d? ?[-–—]|o|(?:https?:\/\/|www\.)\S+(?:\s+\d\d?\/\d\d?)?|(?:(?:beğen|yanıtla|paylaş|[iİ]letildi|görüldü|reklam|like|reply|share|forwarded|seen|advertisement)[\s·•|]*){1,4})\s*$/i;
 /** The part of a long text message, and its sender's code. */
 const MESSAGE_PART = /^\(\d\/\d\)(?= \p{Lu})| B\d{3}$/gu;
 
@@ -58,9 +63,10 @@ function withBarsAsOnes(lines: SourceLine[]): SourceLine[] {
 
 /** Drops blank lines, chat stamps, page numbers and bullets, and reads each line's terms. */
 export function cleanLines(sourceLines: SourceLine[]): Line[] {
-  const all = withoutMargins(
-    withBarsAsOnes(withoutIndent(sourceLines.map(closeUp))),
-  ).filter(({ text }) => text.length > 200 || !FURNITURE.test(text));
+  const closed = withTallCellsSplit(sourceLines.flatMap(decoded)).map(closeUp);
+  const all = withoutMargins(withBarsAsOnes(withoutIndent(closed))).filter(
+    ({ text }) => text.length > 200 || !FURNITURE.test(text),
+  );
   const isBlank = all.map(({ text }) => !text.trim());
   const written = all.filter((_, at) => !isBlank[at]);
   const followsGap = [false, ...isBlank].filter((_, at) => !isBlank[at]);
@@ -70,7 +76,11 @@ export function cleanLines(sourceLines: SourceLine[]): Line[] {
   );
   const bare = withoutBullets(
     withNumberingSettled(
-      said.map(({ text }) => text.replace(MESSAGE_PART, inPlace())),
+      withLettersClosedUp(
+        said.map(({ text }) =>
+          withBlanksFilled(text.replace(MESSAGE_PART, inPlace())),
+        ),
+      ),
     ),
   );
   const lines = said.map(({ text, doubts }, at) =>

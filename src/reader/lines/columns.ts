@@ -1,4 +1,4 @@
-import { holdsAmount } from '../counts/amounts';
+import { holdsAmount, listsFood } from '../counts/amounts';
 import { cutBefore } from '../runs';
 import { has, is, only } from '../words/terms';
 
@@ -7,12 +7,14 @@ import {
   type Cell,
   cellAt,
   cellsOf,
+  DITTO,
   isAmount,
   isBlank,
   isRuled,
   isTime,
   MOST_COLUMNS,
   namesDay,
+  namesGroup,
   namesMeal,
   NO_CELL,
   type Unfolded,
@@ -24,8 +26,6 @@ type Test = (cell: Line) => boolean;
 
 /** The cells under a table's headings, and what stands to their left. */
 type Row = { labels: Cell[]; cells: Cell[] };
-
-const DITTO = /^\s*(?:["“”〃]|''|-?\/\/-?|" ")\s*$/;
 
 /** "Seçenek 2", "Dışarıda", "2. hafta", "1500 kcal", "B". */
 function namesOption({ terms, text }: Line): boolean {
@@ -98,8 +98,11 @@ function rowsUnder(
     }
     const isLastOfColumn =
       !isBlank(header[0] ?? NO_CELL) &&
-      is(line.terms[0], 'number') &&
-      holdsAmount(line.terms);
+      (is(line.terms[0], 'number')
+        ? holdsAmount(line.terms)
+        : listsFood(line.terms) &&
+          !line.followsGap &&
+          !has(line.terms, 'verb', 'meal', 'daily', 'total', 'habit'));
     if (
       cells.length > MOST_COLUMNS ||
       (cells.length < 2 && !isLastOfColumn && !/^ {8}/.test(line.text)) ||
@@ -258,10 +261,16 @@ export function unfoldColumns(lines: Line[], at: number): Unfolded | null {
     heads === namesDay
       ? titles.flatMap((title, column) => [
           title,
-          ...bands.flatMap(band => [
-            ...labelsOf(band),
-            ...underDay(band, column, namesDay(title) ? width : 0),
-          ]),
+          ...bands.flatMap(band => {
+            const cells = underDay(band, column, namesDay(title) ? width : 0);
+            const labels = labelsOf(band).filter(
+              label =>
+                !namesGroup(label) ||
+                has(label.terms, 'meal') ||
+                !cells.every(isBlank),
+            );
+            return [...labels, ...cells];
+          }),
         ])
       : (namesCourses(bands, heads) ? [withoutLabels(bands)] : bands).flatMap(
           band => [

@@ -1,5 +1,5 @@
 import { fold } from '../../../core/helpers/text.helper';
-import { has, only } from '../words/terms';
+import { groupNamedBy, has, only } from '../words/terms';
 
 import {
   type Cell,
@@ -12,12 +12,13 @@ import {
 } from './cells';
 import { type Line, wordsIn } from './line';
 
-/** A `figure` is a row's number, its calories, a nutrient, a tick or an amount that no longer holds. */
+/** A `group` column counts one group. A `figure` is a row's number, its calories, a nutrient, a tick or an amount that no longer holds. */
 export type Role =
   | 'day'
   | 'meal'
   | 'time'
   | 'food'
+  | 'group'
   | 'alternative'
   | 'example'
   | 'remark'
@@ -77,13 +78,20 @@ export function labelsRows(field: Field | undefined): boolean {
 
 export function fieldsOf(cells: Cell[]): Field[] {
   let followsFood = false;
+  const groups = cells.filter(
+    ({ terms }) => terms.some(groupNamedBy) && !has(terms, 'unit'),
+  );
   return cells.map(cell => {
-    const role = roleOf(cell, followsFood);
+    const role =
+      groups.length > 2 && groups.includes(cell)
+        ? 'group'
+        : roleOf(cell, followsFood);
     followsFood ||= role === 'food' && !isBlank(cell);
     return {
       ...cell,
       role,
-      unit: role === 'day' ? cell.text.trim() : unitOver(cell),
+      unit:
+        role === 'day' || role === 'group' ? cell.text.trim() : unitOver(cell),
       counts: /degisim|karsili|grup|grubu|exchange|count|group/.test(
         fold(cell.text),
       ),

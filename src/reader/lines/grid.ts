@@ -22,7 +22,6 @@ import { holdsCount } from './gridCells';
 import { linesOf } from './gridLines';
 import { rowsUnder } from './gridRows';
 import { joinUp, type Line, lineOf, outsideBrackets, wordsIn } from './line';
-
 import { headerWordsOf, rowWordsOf } from './runTogether';
 
 const MOST_ROWS = 100;
@@ -156,6 +155,9 @@ export function unfoldMealGrid(lines: Line[], at: number): Unfolded | null {
 export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
   const groupsAcross = headsGroups(lines[at] as Line);
   if (!groupsAcross && !mayHeadMeals(lines[at] as Line)) return null;
+  // A row for each food, with its counts under the groups, is a table of foods.
+  if (groupsAcross && only(lines[at]?.terms ?? [], 'column').length > 1)
+    return null;
   const mayBeRow = ({ terms }: Line): boolean =>
     groupsAcross ? has(terms, 'number', 'meal') : terms.some(groupNamedBy);
   if (!lines.slice(at + 1, at + SAMPLE_ROWS).some(mayBeRow)) return null;

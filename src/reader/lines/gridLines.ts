@@ -1,10 +1,11 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import type { FlagReason } from '../../../core/schemas/list.schema';
-import { groupNamedBy, has, is, only } from '../words/terms';
+import { groupNamedBy, has, only } from '../words/terms';
 
 import {
   type Cell,
   isBlank,
+  isMeasure,
   isTime,
   namesDay,
   namesGroup,
@@ -13,8 +14,9 @@ import {
   NO_CELL,
   numbersRows,
 } from './cells';
-import { holdsCount, plainGrid, type Value, valueIn } from './gridCells';
+import { holdsCount, type Value, valueIn } from './gridCells';
 import { joinUp, type Line, lineOf, lineSaying, outsideBrackets } from './line';
+import { plainGrid } from './plainGrid';
 
 type MealColumn = { column: number; heading: Line; flag: FlagReason | null };
 
@@ -83,14 +85,6 @@ function isUnreadGroup(row: Cell[], meals: MealColumn[]): boolean {
   );
 }
 
-/** "30 g" is no count of exchanges. */
-function isMeasure({ terms }: Cell): boolean {
-  return (
-    has(terms, 'number') &&
-    terms.some(term => is(term, 'unit') && !/exchange|portion/.test(term.unit))
-  );
-}
-
 function cellLines(
   label: Cell,
   cell: Cell,
@@ -155,11 +149,16 @@ export function linesOf(grid: Cell[][]): Line[] {
     .filter(row => namesGroup(row[0] ?? NO_CELL) || isUnreadGroup(row, meals))
     .map(row => {
       const written = row[totalColumn] ?? NO_CELL;
-      const total = has(written.terms, 'number') ? valueIn(written) : null;
+
       const sum = sumOf(
         meals,
         ({ column }) => valueIn(row[column] ?? NO_CELL)?.count ?? 0,
       );
+      const total =
+        has(written.terms, 'number') ||
+        (sum > 1 && valueIn(written)?.count === sum)
+          ? valueIn(written)
+          : null;
       const flagOf = (value: Value): FlagReason | null =>
         total?.count === sum
           ? null

@@ -14,7 +14,6 @@ import {
   NO_CELL,
 } from './cells';
 import { joinUp, type Line, lineOf, wordsIn } from './line';
-
 import { rowWordsOf } from './runTogether';
 
 const MOST_SKIPPED = 4;
@@ -33,6 +32,9 @@ function cellsIn(line: Line, split: Cell[], isSpaced: boolean): Cell[] {
 function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
   const split = cellsOf(line);
   const written = cellsIn(line, split, isSpaced);
+  const times = written.filter(isTime);
+  if (times.length > 2 && times.length === header.filter(namesMeal).length)
+    return header.map(cell => (namesMeal(cell) && times.shift()) || NO_CELL);
   const [first = NO_CELL, second = NO_CELL, ...others] = written;
   const hasLabel =
     isBlank(first) || written.length === header.length
@@ -73,6 +75,14 @@ function isGridRow(
   line: Line,
   groupsAcross: boolean,
 ): boolean {
+  // "Süt: 1 su bardağı" is a key to the grid.
+  if (
+    !isRuled(line) &&
+    has(line.terms, 'colon') &&
+    has(line.terms, 'unit') &&
+    only(line.terms, 'number').length < 3
+  )
+    return false;
   const isKnown = groupsAcross
     ? namesMeal(label) || isTime(label)
     : namesGroup(label);
@@ -92,7 +102,7 @@ function isGridRow(
   );
 }
 
-/** A subtitle or a page's footer doesn't end a grid whose rows go on below it. It gives an empty row. */
+/** A subtitle or a page's footer doesn't end a grid whose rows go on below it. It gives a row with no counts. */
 export function rowsUnder(
   header: Cell[],
   lines: Line[],
@@ -104,7 +114,7 @@ export function rowsUnder(
   const headings = new Set(
     header.flatMap(({ terms }) => terms.map(({ text }) => text)),
   );
-  let skipped = 0;
+  let skipped: Cell[][] = [];
   for (const line of lines) {
     const row = fit(header, line, isSpaced);
     const [label = NO_CELL] = row;
@@ -116,15 +126,18 @@ export function rowsUnder(
         (isSnack || !labels.has(name)) &&
         (rows.length === 0 ||
           cellsIn(line, cellsOf(line), isSpaced).length === header.length);
-      if (skipped > 0 && !goesOn) break;
-      rows.push(...Array.from({ length: skipped }, () => []), row);
+      if (skipped.length > 0 && !goesOn) break;
+      rows.push(...skipped, row);
       labels.add(name);
-      skipped = 0;
+      skipped = [];
     } else if (
-      ++skipped > MOST_SKIPPED ||
-      endsGrid(line, headings, rows.length > 0)
+      skipped.length < MOST_SKIPPED &&
+      !endsGrid(line, headings, rows.length > 0)
     )
-      break;
+      skipped.push(
+        !groupsAcross && namesGroup(line) ? [{ ...NO_CELL, ...line }] : [],
+      );
+    else break;
   }
   return rows;
 }

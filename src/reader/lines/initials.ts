@@ -5,11 +5,14 @@ import { MEAL_INITIALS } from '../vocabulary/calendar';
 import { type Line, lineSaying } from './line';
 
 const LONE_LETTER = /(?<![\p{L}\d(])\p{L}(?![\p{L}\d)])/gu;
-const LABEL = /^\s{0,4}\p{L}(?= ?[:=)\t|-]|$| \(?\d\d?[:.]\d\d)/u;
+const LABEL =
+  /^\s{0,4}(?:\p{L}[1-3]?|Ak[şs]?)(?= ?[:=)\t|-]|$| \(?\d\d?[:.]\d\d| \(\d\d?\))/u;
 
 /** The meals that some letters stand for, if they spell a whole day in order. */
 function mealsFor(letters: string[]): string[] | undefined {
-  const initials = fold(letters.join('')).replace(/\s/g, '');
+  const initials = fold(
+    letters.map(letter => letter.trim().charAt(0)).join(''),
+  );
   return MEAL_INITIALS.flatMap(([day, names]) => {
     const found = day.exec(initials);
     return found ? [names.filter((_, at) => found[at + 1])] : [];

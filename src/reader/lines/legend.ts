@@ -1,10 +1,12 @@
+import { fold } from '../../../core/helpers/text.helper';
 import { USUAL_LETTERS } from '../vocabulary/tableFoods';
 import { readTerms } from '../words/readTerms';
 import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
-import type { Line } from './line';
+import { type Line, reworded } from './line';
 
 const LONGEST_LETTERS = 3;
+const LONE_LETTERS = /(?<=^|[\t|;] ?| {2})\p{L}{1,3}(?= ?[\t|;]| {2}|$)/gu;
 
 /** "E = Ekmek, S = Süt" */
 function legendOf(lines: Line[]): Map<string, Term> {
@@ -18,7 +20,9 @@ function legendOf(lines: Line[]): Map<string, Term> {
           terms[at + 3],
         ];
         const isLetters =
-          term.text.length <= LONGEST_LETTERS && is(term, 'unknown', 'unit');
+          term.text.length <= LONGEST_LETTERS &&
+          /^[a-z]/.test(term.text) &&
+          !is(term, 'food', 'meal', 'number', 'not', 'example', 'day');
         return isLetters &&
           is(mark, 'colon') &&
           group &&
@@ -72,6 +76,21 @@ export function withGroupsSpelled(lines: Line[]): Line[] {
           }),
         },
   );
+}
+
+/** Spells out the same letters where they head a grid's columns or rows. */
+export function withGridLettersSpelled(lines: Line[]): Line[] {
+  const legend = legendOf(lines);
+  if (legend.size < 2) return lines;
+  return lines.map(line => {
+    const text = line.text.replace(
+      LONE_LETTERS,
+      letters => legend.get(fold(letters))?.text ?? letters,
+    );
+    return text === line.text || line.doubts.length > 0
+      ? line
+      : reworded(line, { text, doubts: [] });
+  });
 }
 
 function slashesBetweenCounts({ terms }: Line): Term[] {

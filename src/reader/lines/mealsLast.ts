@@ -7,10 +7,19 @@ import { cutOut, joinUp, type Line, lineOf, wordsIn } from './line';
 
 type Clause = { meal: Term; foods: Term[] };
 
+/** The time that ends a line: "(sabah, 08:00)". */
+function closingTime({ terms }: Line): Term[] {
+  return wordsIn(terms)
+    .slice(-1)
+    .filter(({ text }) => /^\d\d?[:.]\d\d$/.test(text));
+}
+
 /** None unless each part of the line is some foods and then a meal. */
-function clausesOn({ terms, isRemark }: Line): Clause[] {
-  if (isRemark || !has(terms, 'meal') || !is(wordsIn(terms).pop(), 'meal'))
-    return [];
+function clausesOn(line: Line): Clause[] {
+  if (line.isRemark || !has(line.terms, 'meal')) return [];
+  const [time] = closingTime(line);
+  const terms = line.terms.filter(term => term !== time);
+  if (!is(wordsIn(terms).pop(), 'meal')) return [];
   const clauses = cutBefore(terms, (_, at) =>
     is(terms[at - 1], 'meal'),
   ).flatMap(part => {
@@ -37,9 +46,11 @@ export function withMealsFirst(lines: Line[]): Line[] {
   if (closing < 2 || mains(lines.flatMap(({ terms }) => terms.slice(0, 2))) > 1)
     return lines;
   return lines.flatMap((line, at) => {
-    const turned = (clauses[at] ?? []).map(({ meal, foods }) => {
+    const turned = (clauses[at] ?? []).map(({ meal, foods }, place, all) => {
       const parts = [
-        cutOut(line, meal.start, meal.end),
+        ...[meal, ...(place === all.length - 1 ? closingTime(line) : [])].map(
+          ({ start, end }) => cutOut(line, start, end),
+        ),
         cutOut(line, foods[0]?.start ?? 0, foods[foods.length - 1]?.end),
       ];
       return lineOf(joinUp(parts, '\t'), { source: line.source });

@@ -8,7 +8,7 @@ type Lead = { at: number; value: number; style: string; rest: string };
 export const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
 
 const LEAD =
-  /^[\s\u200b]{0,24}([([#]?)(\d\.(?=\d[. \t]))?(\d\d?|[ivxIVX]{1,4})((?: ?[-–.:)\]]){1,2}[ \t]?|[ \t])/;
+  /^[\s\u200b]{0,24}([([#]?)(\d\.(?=\d[. \t]))?(0?\d\d?|[ivxIVX]{1,4})((?: ?[-–.:)\]]){1,2}[ \t]?|[ \t])/;
 const LETTER = /^(\s{0,12})([a-hç])[.)](?=[ \t][^\t]*$)/i;
 
 const FEWEST_STEPS = 3;
@@ -29,7 +29,7 @@ function leadOn(text: string, at: number): Lead[] {
     {
       at,
       value: isRoman ? ROMAN.indexOf(number.toLowerCase()) + 1 : Number(number),
-      style: `${before}${chapter && '1.'}${isRoman ? 'i' : '1'}${after === '\t' ? after : after.trimEnd()}`,
+      style: `${before}${chapter && '1.'}${isRoman ? 'i' : /^0\d+\s$/.test(number + after) ? '01' : '1'}${after === '\t' ? after : after.trimEnd()}`,
       rest,
     },
   ];

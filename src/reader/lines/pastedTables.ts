@@ -3,7 +3,14 @@ import { cutBefore, onFrom, upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
-import { isAmount, isTime, namesMeal, NO_CELL, type Unfolded } from './cells';
+import {
+  isAmount,
+  isBareFood,
+  isTime,
+  namesMeal,
+  NO_CELL,
+  type Unfolded,
+} from './cells';
 import { cutOut, joinUp, type Line, lineOf } from './line';
 
 const LONGEST_COLUMN = 40;
@@ -96,10 +103,6 @@ function mealsThenFoods(lines: Line[], at: number): Unfolded | null {
       : [...labels, ...doubted(foods)],
     next: at + labels.length + foods.length,
   };
-}
-
-function isBareFood({ terms }: Line): boolean {
-  return has(terms, 'food') && !has(terms, 'number', 'meal', 'verb');
 }
 
 /** A meal's foods, then their amounts, or the other way round. */

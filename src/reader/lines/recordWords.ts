@@ -55,7 +55,10 @@ export function placedByWords(line: Line, fields: Field[]): Cell[] | undefined {
     ({ role, unit }) => role !== 'figure' && !unit,
   );
   const last = words.slice(Math.max(1, words.length - numeric.length));
-  const figures = last.every(([word]) => FIGURE.test(word)) ? last : [];
+  const figures =
+    last.length === numeric.length && last.every(([word]) => FIGURE.test(word))
+      ? last
+      : [];
   const end = figures[0]?.index ?? line.text.length;
   const isNumbered =
     fields[0]?.role === 'figure' && is(line.terms[0], 'number');

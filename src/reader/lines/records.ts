@@ -81,7 +81,20 @@ function unfoldRecord(line: Line, row: Line[], fields: Field[]): Line[] {
   // "Açıklama" may be where a table gives the amounts or the foods themselves.
   const isWhole = listsFood(cellsFor('food').flatMap(cell => cell.terms));
   const notes = isWhole ? cellsFor('remark') : [];
-  const foods = [...cellsFor('food'), ...(isWhole ? [] : cellsFor('remark'))];
+  const counts = cellsFor('group').filter(
+    ({ terms }) => only(terms, 'number')[0]?.value !== 0,
+  );
+  const written = [
+    ...cellsFor('food'),
+    ...(isWhole ? [] : cellsFor('remark')),
+    ...(counts.length > 0 ? [joined(counts, ', ')] : []),
+  ];
+  // A form names every group, and leaves some without a count.
+  const isLeftBlank =
+    written.length === 1 &&
+    fields.filter(field => field.counts).length > 1 &&
+    written.every(({ terms }) => statesCount(terms) && !holdsAmount(terms));
+  const foods = isLeftBlank ? [] : written;
   const examples = cellsFor('example');
   // One food can stand for one count. Several only show a way to eat what is counted beside them.
   const onlyShows =
@@ -171,15 +184,14 @@ export function unfoldRecords(
   lines: Line[],
   at: number,
   fields: Field[],
-): Unfolded {
+): Unfolded | null {
   const rows: Line[][] = [];
   for (const line of lines.slice(at, at + MOST_ROWS_OF_A_MEAL)) {
     const row = placed(line, fields);
     if (!row || (rows.length > 0 && !goesOnMeal(line))) break;
     rows.push(row);
   }
-  if (rows.length === 0)
-    return { lines: lines.slice(at, at + 1), next: at + 1 };
+  if (rows.length === 0) return null;
   return {
     lines:
       (rows.length > 1 ? countsBesideMenu(rows, fields) : null) ??

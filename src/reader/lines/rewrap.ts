@@ -3,14 +3,16 @@ import { upTo } from '../runs';
 import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
 import { breaksPhrase, HYPHEN } from './breaks';
-import { isAmount, isTime, NO_CELL } from './cells';
-import { cutOut, joinUp, type Line, lineOf, reworded } from './line';
+import { isAmount, isBareFood, NO_CELL } from './cells';
+import { cutOut, joinUp, type Line, reworded } from './line';
+import { withSideLabelsWhole } from './sideLabels';
 
 const LONGEST_JOIN = 400;
 const NARROWEST_PAGE = 18;
 /** Letters differ in width, so a full line may have fewer than the longest. */
 const FULL = 0.85;
 
+const CAPITAL = /^[^\p{L}\d]*\p{Lu}/u;
 const BULLETED = /^\s{0,12}(?:[^\p{L}\d\s([|/½¼¾"“]|\d\d?[.)] |o )/u;
 
 /** A wrapped cell goes on under empty ones. */
@@ -21,17 +23,21 @@ function withoutIndent(line: Line): Line {
     : line;
 }
 
+/** Where a list's meals have capitals, one in small letters is only a word of a sentence. */
+function opensMeal({ terms, text }: Line, hasCapitals: boolean): boolean {
+  const lead = upTo(terms, term => is(term, 'food', 'close'));
+  if (lead.some(term => /^\d\d?[:.]\d\d$/.test(term.text))) return true;
+  return CAPITAL.test(text)
+    ? has(lead, 'meal')
+    : is(lead[0], 'meal') && (!hasCapitals || has(lead, 'colon'));
+}
+
 function mayGoOn(line: Line, next: Line): boolean {
   return (
     line.text.length + next.text.length <= LONGEST_JOIN &&
     line.isRemark === next.isRemark &&
-    !is(next.terms[0], 'meal', 'day', 'daily', 'option', 'ordinal') &&
-    !has(next.terms, 'cell') &&
-    !upTo(next.terms, term => is(term, 'food', 'close')).some(
-      term =>
-        (is(term, 'meal') && /^\W*\p{Lu}/u.test(next.text)) ||
-        /^\d\d?[:.]\d\d$/.test(term.text),
-    )
+    !is(next.terms[0], 'day', 'daily', 'option', 'ordinal') &&
+    !has(next.terms, 'cell')
   );
 }
 
@@ -94,7 +100,12 @@ function fullLines(lines: Line[]): boolean[] {
   const isWrapped = lines.some((line, at) => {
     const next =
       isFull[at] && lines[at + 1] && withoutIndent(lines[at + 1] as Line);
-    if (!next || !has(line.terms, 'number') || !mayGoOn(line, next))
+    if (
+      !next ||
+      !has(line.terms, 'number') ||
+      !mayGoOn(line, next) ||
+      opensMeal(next, false)
+    )
       return false;
     return (
       breaksPhrase(line, next) ||
@@ -124,32 +135,13 @@ function joined(line: Line, next: Line): Line {
   };
 }
 
-/** Beside a wrapped cell, the meal's time may stand under its name. This moves it up. */
-function withTimesBesideNames(lines: Line[]): Line[] {
-  const moved = [...lines];
-  lines.forEach((line, at) => {
-    const below = lines[at + 1];
-    if (!below || !is(line.terms[0], 'meal')) return;
-    const [gap] = only(line.terms.slice(0, 3), 'cell');
-    const [end] = only(below.terms.slice(1, 6), 'cell');
-    if (!gap || !end || isTime(lineOf(cutOut(line, line.terms[0].end)))) return;
-    const time = lineOf(cutOut(below, 0, end.start));
-    if (!isTime(time) || has(below.terms, 'meal')) return;
-    const parts = [cutOut(line, 0, gap.start), time, cutOut(line, gap.start)];
-    moved[at] = reworded(line, joinUp(parts, ' '));
-    moved[at + 1] = reworded(below, cutOut(below, end.start));
-  });
-  return moved;
-}
-
-/** Where amounts have lines of their own, the last line of each meal shows which side of its food they are on. */
+/** Where amounts have lines of their own, whether they stand over their foods: each has one below it. */
 function amountsLead(lines: Line[]): boolean {
-  const ends = lines.flatMap((_, at) =>
-    is(lines[at + 1]?.terms[0], 'meal') || at === lines.length - 1 ? at : [],
+  const amounts = lines.flatMap((line, at) => (isAmount(line) ? at : []));
+  return (
+    amounts.length > 2 &&
+    amounts.every(at => isBareFood(lines[at + 1] ?? NO_CELL))
   );
-  const amountsAt = (up: number): number =>
-    ends.filter(end => isAmount(lines[end - up] ?? NO_CELL)).length;
-  return amountsAt(0) === 0 && amountsAt(1) > 1;
 }
 
 /** Under a heading or a whole row, a lone "2" counts the food below it. */
@@ -165,8 +157,12 @@ function countsBelow({ terms }: Line, next: Line): boolean {
 
 /** Joins the lines that a page's edge or a table's cells broke. */
 export function rewrap(written: Line[]): Line[] {
-  const lines = withTimesBesideNames(written);
+  const lines = withSideLabelsWhole(written);
   const isFull = fullLines(lines);
+  const hasCapitals =
+    lines.filter(
+      ({ terms, text }) => is(terms[0], 'meal') && CAPITAL.test(text),
+    ).length > 2;
   const isAmountFirst = amountsLead(lines);
   const whole: Line[] = [];
   lines.forEach((line, at) => {
@@ -175,6 +171,7 @@ export function rewrap(written: Line[]): Line[] {
     const goesOn =
       last &&
       mayGoOn(last, next) &&
+      !opensMeal(next, hasCapitals) &&
       !(isAmountFirst && isAmount(next)) &&
       (measuresAbove(last, next, whole[whole.length - 2]?.terms ?? []) ||
         countsBelow(last, next) ||

@@ -1,6 +1,6 @@
 import { listsFood } from '../counts/amounts';
 import { cutBefore } from '../runs';
-import { groupNamedBy, is } from '../words/terms';
+import { groupNamedBy, has, is } from '../words/terms';
 
 import { namesColumn } from './fields';
 import { type Line, lineSaying, outsideBrackets } from './line';
@@ -73,8 +73,10 @@ function cellsBetween(sign: string, line: Line | undefined): string[] {
 
 /** The sign that parts this line into headings, and the next two into as many cells, mostly counts. */
 function signOfHeader(lines: Line[], at: number): string | undefined {
-  const signs = lines[at]?.text.match(SIGN) ?? [];
-  if (signs.length < FEWEST_TYPED_CELLS - 1) return undefined;
+  const { text = '' } = lines[at] ?? {};
+  const signs = text.match(SIGN) ?? [];
+  if (/[\t|]/.test(text) || signs.length < FEWEST_TYPED_CELLS - 1)
+    return undefined;
   return [...new Set(signs)].find(sign =>
     [1, 2].every(down => {
       const cells = cellsBetween(sign, lines[at + down]);
@@ -116,6 +118,7 @@ function isLinedUp([header, ...rows]: Line[]): boolean {
   const widthOf = ({ text }: Line): number => text.trimEnd().split('\t').length;
   const headings = filledCells(header) + Number(header.text.startsWith('\t'));
   return (
+    (!has(header.terms, 'number') || has(header.terms, 'meal', 'dayWord')) &&
     rows.every(row => filledCells(row) <= headings) &&
     rows.some(
       row => filledCells(row) === headings && widthOf(row) !== widthOf(header),

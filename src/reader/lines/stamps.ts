@@ -138,6 +138,7 @@ export function timedStampsOf(texts: string[]): (Stamp | null)[] {
   const sure = all.filter(isNoMealTime);
   const speakers = new Set(sure.map(({ speaker }) => speaker));
   const times = [...new Set(sure.map(minutesOf))];
+  const shapes = new Set(sure.map(({ shape }) => shape));
   const agos = all.filter(
     stamp => stamp.speaker && Number.isNaN(minutesOf(stamp)),
   );
@@ -151,7 +152,8 @@ export function timedStampsOf(texts: string[]): (Stamp | null)[] {
     if (Number.isNaN(minutes)) return !!stamp.speaker && agos.length > 2;
     return (
       (!!stamp.speaker && speakers.has(stamp.speaker)) ||
-      times.some(time => Math.abs(time - minutes) <= LONGEST_PAUSE)
+      (shapes.has(stamp.shape) &&
+        times.some(time => Math.abs(time - minutes) <= LONGEST_PAUSE))
     );
   };
   return found.map(stamp => (stamp && isStamp(stamp) ? stamp : null));

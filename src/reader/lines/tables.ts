@@ -1,3 +1,4 @@
+import { upTo } from '../runs';
 import { groupNamedBy, has, is } from '../words/terms';
 
 import {
@@ -6,11 +7,12 @@ import {
   withStrungCountsParted,
 } from './brokenGrids';
 import { withGroupsByMeal } from './byGroup';
-import { isBlank } from './cells';
+import { isBlank, isMeasure, namesMeal, type Unfolded } from './cells';
 import { unfoldColumns } from './columns';
 import { type Field, fieldsOn } from './fields';
 import { unfoldGrid, unfoldMealGrid } from './grid';
 import { withInitialsSpelled } from './initials';
+import { withGridLettersSpelled } from './legend';
 import {
   cutOut,
   joinUp,
@@ -22,13 +24,14 @@ import {
 } from './line';
 import { unfoldByColumn, withColumnsParted } from './pastedTables';
 import { unfoldRecords } from './records';
-
 import {
   withCommasAsTabs,
   withSignsAsTabs,
   withTabsAsGaps,
 } from './spreadsheets';
 import { restack } from './stacks';
+
+const LONGEST_KEY = 12;
 
 /** A rule drawn across the page parts two lines as a blank one does. A lone "+" leads the line below, and a lone "/" offers it. */
 function withoutRules(lines: Line[]): Line[] {
@@ -69,6 +72,29 @@ function titleFrom({ terms }: Line): Line[] {
   return [lineSaying(has(terms, 'daily') ? 'daily' : '')];
 }
 
+/** The measures under a grid of counts are its key, and no part of its last meal. */
+function withKeyAsRemarks(grid: Unfolded, lines: Line[]): Unfolded {
+  const key = upTo(
+    lines.slice(grid.next, grid.next + LONGEST_KEY),
+    line =>
+      !isMeasure(line) ||
+      has(line.terms, 'meal', 'day', 'daily', 'total', 'habit') ||
+      /\d[:.]\d\d/.test(line.text),
+  );
+  return {
+    lines: [...grid.lines, ...key.map(line => ({ ...line, isRemark: true }))],
+    next: grid.next + key.length,
+  };
+}
+
+function tableAt(lines: Line[], at: number): Unfolded | null {
+  const ofOneMeal = unfoldMealGrid(lines, at);
+  const grid = ofOneMeal ? null : unfoldGrid(lines, at);
+  if (grid)
+    return grid.lines.some(namesMeal) ? withKeyAsRemarks(grid, lines) : grid;
+  return ofOneMeal ?? unfoldColumns(lines, at) ?? unfoldByColumn(lines, at);
+}
+
 /** Rewrites each table as the headings and lines that a plain list would have. */
 export function unfoldTables(written: Line[]): Line[] {
   const lines = [
@@ -78,6 +104,7 @@ export function unfoldTables(written: Line[]): Line[] {
     withGridRowsWhole,
     withTabsAsGaps,
     withInitialsSpelled,
+    withGridLettersSpelled,
     withCommasAsTabs,
     withSignsAsTabs,
     withColumnsParted,
@@ -87,25 +114,16 @@ export function unfoldTables(written: Line[]): Line[] {
   let fields: Field[] | null = null;
   for (let at = 0; at < lines.length;) {
     const line = lines[at] as Line;
-    const table =
-      unfoldMealGrid(lines, at) ??
-      unfoldGrid(lines, at) ??
-      unfoldColumns(lines, at) ??
-      unfoldByColumn(lines, at);
+    const table = tableAt(lines, at);
     const header = table ? null : fieldsOn(line);
     fields = header ?? fields;
     const read =
-      table ??
-      (fields && !header
-        ? unfoldRecords(lines, at, fields)
-        : {
-            lines: header
-              ? titleFrom(line)
-              : [withStrayRowFlagged(withoutBorder(line))],
-            next: at + 1,
-          });
-    plain.push(read.lines);
-    at = read.next;
+      table ?? (fields && !header ? unfoldRecords(lines, at, fields) : null);
+    plain.push(
+      read?.lines ??
+        (header ? titleFrom(line) : [withStrayRowFlagged(withoutBorder(line))]),
+    );
+    at = read?.next ?? at + 1;
   }
   return plain.flat();
 }

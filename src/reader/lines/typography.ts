@@ -10,7 +10,9 @@ const FORM_DOTS = /(?<!\.)\.\.(?=\d)|(?<=\d)\.\.(?!\.)/g;
 const SPACED_DOTS = /(?<=\p{L} )\.[. ]{3,60}\.(?= \S)(?![\d .]{4,80}$)/gu;
 /** Markdown's and a chat's marks, and what is left of a web page's. */
 const EMPHASIS =
-  /\*{2,3}|(?<=:)\*|^#{1,6}(?= )|<<|>>(?=\s*$)|<\/?(?:[abipu]|h\d|li|[ou]l|em|div|span|font|strong|table|t[rdh]|tbody|thead)(?: [^<>]{0,200})?>|\[\/?[biu]\](?! )|<br ?\/?>$/gi;
+  /\*{2,3}|(?<=:)\*|^#{1,6}(?= )|<<|>>(?=\s*$)|<\/?(?:[abipu]|h\d|li|[ou]l|em|div|span|font|strong|table|t[rdh]|tbody|thead)(?: [^<>]{0,200})?>|\[\/?[biu]\](?! )/gi;
+/** An amount that a chat strikes out for the one after it: "~3~ 2". */
+const STRUCK_AMOUNT = /(~~?)\d{1,3}(?: \p{L}{1,16}){0,5}\1(?= \S)/gu;
 const HTML_CELL = /<\/t[dh]> ?(?=<t[dh])/gi;
 const SECONDS = /(?<=\d:\d\d):00(?![\d\]])/g;
 const HOUR_SIGN = /(?<=\b[012]?\d)h(?=[0-5][05]\b)/gi;
@@ -48,8 +50,7 @@ export function closeUp(line: SourceLine): SourceLine {
     .replace(SECONDS, inPlace())
     .replace(HTML_CELL, inPlace('\t'))
     .replace(EMPHASIS, inPlace())
-    .replace(/<br ?\/?>/gi, inPlace(' + '))
-    .replace(/&nbsp;/g, inPlace(' '))
+    .replace(STRUCK_AMOUNT, inPlace())
     .replace(HOUR_SIGN, ':')
     .replace(SHORT_FOR_SAAT, inPlace(' '))
     .replace(SPACED_DOTS, dots => '.'.repeat(dots.length))

@@ -113,7 +113,7 @@ export function withGridRowsWhole(lines: Line[]): Line[] {
 export function rowsOnOneLine(line: Line): Line[] {
   const { text } = line;
   if (text.length < LONGEST_ROW / 2 || line.doubts.length > 0) return [line];
-  if (/\w.*\| \|[ :]{0,2}---/.test(text))
+  if (/\p{L} ?\| \|[ :]{0,2}---/u.test(text))
     return text.split(/(?<=\|) (?=\|)/).map(row => lineSaying(row));
   const [first = '', ...rows] = text.split(END_OF_ROW);
   if (rows.length < 2) return [line];

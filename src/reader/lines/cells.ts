@@ -9,7 +9,6 @@ import {
   lineSaying,
   onceEach,
   outsideBrackets,
-  wordsIn,
 } from './line';
 
 /** Its span is its place on the line, for tables that are laid out with spaces. */
@@ -109,7 +108,8 @@ export function namesMeal({ terms }: Line): boolean {
 }
 
 export function isTime({ terms }: Line): boolean {
-  const [first, second] = wordsIn(terms).filter(term => !is(term, 'clock'));
+  const at = terms.findIndex(term => !isMark(term) && !is(term, 'clock'));
+  const [first, second] = [terms[at], terms[at + 1]];
   const isClock = is(first, 'number')
     ? /^\d\d?[:.]\d\d$/.test(first.text) || is(second, 'am', 'pm')
     : first?.text === 'noon';

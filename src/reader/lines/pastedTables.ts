@@ -76,7 +76,9 @@ function isHeading(line: Line): boolean {
 
 /** All the meals' names, then perhaps their times, then a line or a paragraph for each. */
 function mealsThenFoods(lines: Line[], at: number): Unfolded | null {
-  const labels = columnAt(lines, at, line => isHeading(line) || isTime(line));
+  const isLabel = (line: Line): boolean => isHeading(line) || isTime(line);
+  if (isLabel(lines[at - 1] ?? NO_CELL)) return null;
+  const labels = columnAt(lines, at, isLabel);
   const names = labels.filter(isHeading);
   if (names.length < 3) return null;
   const times = labels.filter(line => !isHeading(line));
@@ -110,15 +112,12 @@ function foodsAndAmounts(lines: Line[], at: number): Unfolded | null {
   const [one, other] = isAmount(lines[at] as Line)
     ? [isAmount, isBareFood]
     : [isBareFood, isAmount];
+  // Under its food, "2 dilim" and "50 g" are one food's two measures.
+  const above = lines[at - 1] ?? NO_CELL;
+  if (one(above) || other(above)) return null;
   const left = columnAt(lines, at, one);
   const right = left.length > 1 ? columnAt(lines, at + left.length, other) : [];
-  // Under its food, "2 dilim" and "50 g" are one food's two measures.
-  if (
-    right.length < 2 ||
-    other(lines[at - 1] ?? NO_CELL) ||
-    one(lines[at - 1] ?? NO_CELL)
-  )
-    return null;
+  if (right.length < 2) return null;
   return {
     lines:
       left.length === right.length

@@ -38,7 +38,8 @@ function isLabel(line: Line): boolean {
  * headings, so it doesn't matter whether each row has them. It ends where a row is unlike the first.
  */
 export function stackedRecords(lines: Line[], at: number): Stack | null {
-  if (!namesColumn(lines[at] as Line)) return null;
+  if (!namesColumn(lines[at] as Line) || namesColumn(lines[at - 1] ?? NO_CELL))
+    return null;
   const header = upTo(
     lines.slice(at, at + MOST_COLUMNS),
     line => !namesColumn(line) || has(line.terms, 'cell'),

@@ -9,7 +9,7 @@ import { lineSaying } from './line';
 type Rows = { rows: string[][]; height: number };
 
 const MOST_LINES_IN_A_ROW = 60;
-const MOST_LINES = 300;
+const MOST_LINES = 150;
 
 const OPEN_CELL = /(?:^|[\t;,])"[^"\t;,][^"\t]*$/;
 const QUOTED_CELL = /(\t)"|"(\t)|([;,])"\S|\S"([;,])\S/;
@@ -64,7 +64,10 @@ function unquotedRows(texts: string[], at: number): Rows | null {
     cellsOf(header).filter(({ text }) => isLabel(text)).length < 2
   )
     return null;
-  const body = upTo(texts.slice(at + 1, at + MOST_LINES), text => !text.trim());
+  const body = upTo(
+    texts.slice(at + 1, at + MOST_LINES),
+    text => !text.trim() || text === top,
+  );
   const rows = cutBefore(
     body,
     (text, down) => down > 0 && isLabel(text.split('\t')[0]),

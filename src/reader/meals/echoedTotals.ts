@@ -4,6 +4,7 @@ import type { Line } from '../lines/line';
 import type { Total } from '../outline/place';
 import { cutBefore } from '../runs';
 import { hints } from '../vocabulary/cues';
+import { says } from '../vocabulary/menuCues';
 import {
   groupNamedBy,
   has,
@@ -89,7 +90,10 @@ export function echoedTotals(
         run.length <= MOST_LINES &&
         sumOf(run, ({ terms }) => terms.filter(groupNamedBy).length) >=
           FEWEST_AGREEING &&
-        !run.some(({ text }) => hints(text, 'past', 'least', 'weekly')),
+        !run.some(
+          ({ text }) =>
+            hints(text, 'past', 'least', 'weekly') && !says(text, 'present'),
+        ),
     )
     .slice(0, MOST_LINES)
     .flatMap(waysToRead)

@@ -212,7 +212,7 @@ export function splitLead(
   // "Ana yemek (birini seçin)" names no food of its own.
   if (
     has(terms.slice(opening.length), 'pickOne') &&
-    !has(terms, 'number') &&
+    !has(terms, 'number', 'not', 'habit', 'sometimes') &&
     only(terms, 'food').length === 1
   )
     return {

@@ -40,6 +40,7 @@ it.each([
     'Birini seç:\n1 yumurta\n3 köfte\nBirini seç:\n1 elma\n1 süt',
     'meat 1 | meat 3, fruit 1 | milk 1',
   ],
+  ['1 et\n2 ekmek\nKatmer ayda biri geçmesin', 'meat 1, bread 2'],
   ['Seçiniz:\n3 köfte\n1 süt', 'meat 3 | milk 1'],
   [
     '• Şunlardan biri:\n   - 3 köfte\n   - 2 yumurta\n• 1 süt',
@@ -163,6 +164,7 @@ it('gives a food for every main meal to each of them, flagged', () => {
 
 it.each([
   'Grup\tDeğişim\tkcal\nEt\t5\t345\nEkmek\t4\t272\nSüt\t2\t228',
+  'Günlük\tEski\tYeni\nEt\t3\t5\nEkmek\t6\t4\nSüt\t1\t2',
   'Et\tEkmek\tSüt\n5\t4\t2',
   'Cüzdanınızda 5 et, 4 ekmek ve 2 süt var gibi düşünün.',
 ])('knows %j for daily limits by what the meals add up to', totals => {

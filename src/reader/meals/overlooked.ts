@@ -41,10 +41,10 @@ function phrasesIn(sentence: Term[], slots: Slot[]): Term[][] {
       'daily',
       'colon',
     ) ||
-    // How often is no condition: "gün aşırı 1 yumurta".
+    // How often is no condition, and a meal's only food is kept whatever its case.
     terms.some(
       term =>
-        (isCondition(term) && !says(term.text, 'often')) ||
+        (isCondition(term) && slots.length > 0 && !says(term.text, 'often')) ||
         term.text === 'gunde',
     )
   )

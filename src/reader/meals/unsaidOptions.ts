@@ -56,7 +56,8 @@ function areNumberedMenus(entries: Entry[]): boolean {
     // A first option is a whole meal.
     entries.slice(0, 1).some(isCombination) &&
     !areCourses(entries) &&
-    entries.some(({ slots }) => rowsIn(slots).some(row => row.name))
+    (entries.every(isCombination) ||
+      entries.some(({ slots }) => rowsIn(slots).some(row => row.name)))
   );
 }
 

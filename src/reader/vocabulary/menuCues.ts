@@ -3,7 +3,7 @@ import { hinterOf } from './hinter';
 /** Whole words that tell how a line stands to the others of its meal. */
 export const says = hinterOf({
   choose: `seç, seçin, seçiniz, seçelim, seçiyoruz, seçilir, seçilecek, seçilecektir, seçebilirsin, seçebilirsiniz, seçmeli,
-    hangisini, hangisi, istediğini, istediğinizi, dilediğini, dilediğinizi, dönüşümlü, choose, pick, select, your choice`,
+    yalnız biri, sadece biri, hangisini, hangisi, istediğini, istediğinizi, dilediğini, dilediğinizi, dönüşümlü, choose, pick, select, your choice`,
   justOne:
     'biri, birini, birisini, bir tanesini, tek, bir satır, bir satırı, bir madde, bir maddeyi, bir seçenek, bir seçeneği, one',
   others: 'alternatifler, alternatifleri, diğer, başka, alternatives, other',
@@ -20,6 +20,7 @@ export const says = hinterOf({
     'kap, yemek, grup, liste, list, group, tur, adım, kutu, bölme, step, round, box',
   everyMeal: `her öğün, her öğünde, her öğüne, her öğünün, her öğünle, her ana öğün, her ana öğünde, her ana öğüne, her ana öğünün,
     ana öğünlerde, ana öğünlere, ana öğünlerin, üç öğünde de, every meal, each meal, every main meal, each main meal`,
+  present: 'yeni, şimdi, artık, new, now',
   differs:
     'ama, fakat, ancak, yalnız, sadece, yarısı, yarısını, daha az, daha hafif, but, half, less, minus',
 });

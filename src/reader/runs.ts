@@ -39,3 +39,10 @@ export function tally<T>(list: T[]): Map<T, number> {
   for (const entry of list) counts.set(entry, (counts.get(entry) ?? 0) + 1);
   return counts;
 }
+
+/** As `lists.flat()`, which engines run many times slower. */
+export function flattened<T>(lists: T[][]): T[] {
+  const all: T[] = [];
+  for (const list of lists) for (const entry of list) all.push(entry);
+  return all;
+}

@@ -1,7 +1,7 @@
 import { type Amount, withAmounts } from '../counts/amounts';
 import { FEWEST_GRAMS } from '../counts/quantities';
 import { qualifies } from '../counts/variants';
-import { cutBefore } from '../runs';
+import { cutBefore, flattened } from '../runs';
 import { COUNTS_AS } from '../vocabulary/markers';
 import {
   has,
@@ -44,7 +44,7 @@ export function toAtoms(terms: Term[]): Atom[] {
       closeAt(at, term.end);
     if (depth > 0 && at === terms.length - 1) closeAt(at + 1, term.end);
   });
-  return [...atoms, withAmounts(terms.slice(from))].flat();
+  return flattened([...atoms, withAmounts(terms.slice(from))]);
 }
 
 /** A bracket's terms without the "yerine" or "sayılır" that makes a count of them. "Yerine" before a food offers it. */

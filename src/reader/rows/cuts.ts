@@ -9,13 +9,19 @@ function isNumbered(atom: Atom | undefined): boolean {
   return is(atom, 'amount') && atom.number !== null;
 }
 
-function opensCount(amount: Atom, next: Atom | undefined): boolean {
+function opensCount([amount, next, unit]: Atom[]): boolean {
   return (
     is(amount, 'amount') &&
     (amount.unit ?? 'exchange') === 'exchange' &&
     is(next, 'food') &&
-    next.food.kind === 'group'
+    (next.food.kind === 'group' ||
+      (is(unit, 'amount') && unit.unit === 'exchange'))
   );
+}
+
+function equatesUnknown(atoms: Atom[], at: number): boolean {
+  const sign = atoms[at];
+  return is(sign, 'colon') && sign.text === '=' && is(atoms[at - 1], 'unknown');
 }
 
 function describes(atom: Atom | undefined): boolean {
@@ -72,7 +78,11 @@ function leadsSecond(
   second: FoodTerm,
 ): boolean {
   const shape = shapeOf(atoms);
-  if (/^(FA+)+$/.test(shape)) return false;
+  if (
+    /^(FA+)+$/.test(shape) ||
+    (isMark(atoms[at + 1]) && !isMark(atoms[at - 1]))
+  )
+    return false;
   if (atoms.some(isMark) || !is(atoms[at - 1], 'food', 'cooked'))
     return !shape.endsWith('A');
   const [before, after] = [fits(atoms[at], first), fits(atoms[at], second)];
@@ -102,9 +112,10 @@ export function cutsIn(atoms: Atom[]): number[] {
       // "100 g = 2 ekmek"
       const afterMeasure =
         !food &&
-        lastAmount !== undefined &&
+        at > 0 &&
         isMark(atoms[at - 1]) &&
-        opensCount(atom, atoms[at + 1]);
+        (lastAmount !== undefined || equatesUnknown(atoms, at - 1)) &&
+        opensCount(atoms.slice(at, at + 3));
       if (
         (afterUnknown || afterMeasure || (food && !food.leads)) &&
         leadsToFood(atoms, at)

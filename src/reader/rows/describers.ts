@@ -89,9 +89,9 @@ function measuresAlone(
 
 /** Where a series starts whose last word is written once: "domates, sebze veya yayla çorbası". */
 function startOfSeries(terms: Term[], last: number): number {
-  const [, ...rest] = (terms[last]?.text ?? '').split(' ');
-  const head = rest.pop();
-  if (!head || !is(terms[last - 1], 'or', 'slash')) return last;
+  if (last === 0 || !is(terms[last - 1], 'or', 'slash')) return last;
+  const head = terms[last]?.text.split(' ').slice(1).pop();
+  if (!head) return last;
   let start = last;
   for (
     let at = last - 2;
@@ -210,11 +210,13 @@ export function withDescribers(terms: Term[]): Term[] {
     from: number,
     to: number,
     kind: 'excluded' | 'filler' | 'or' | 'sometimes' | 'group',
-  ): void =>
-    terms.slice(from, to).forEach((term, at) => {
-      read[from + at] = { ...term, kind };
-    });
+  ): void => {
+    for (let at = from; at < Math.min(to, terms.length); at++)
+      read[at] = { ...(terms[at] as Term), kind };
+  };
   terms.forEach((term, at) => {
+    if (is(term, 'number', 'unit', 'size', 'comma') && term.text !== 'on')
+      return;
     if (opensExclusion(terms, at))
       mark(startOfExclusion(terms, at, terms[at + 2]), at + 2, 'excluded');
     else if (!is(term, 'food')) {
@@ -222,7 +224,9 @@ export function withDescribers(terms: Term[]): Term[] {
       // "Rice instead of bread" may only say how to swap.
       const swaps = is(term, 'instead') && has(terms.slice(at, end), 'food');
       mark(at, end, swaps ? 'sometimes' : 'filler');
-    } else if (membersAfter(terms, at) > 0)
+    } else if (at === terms.length - 1)
+      mark(startOfSeries(terms, at), at, 'filler');
+    else if (membersAfter(terms, at) > 0)
       mark(at + 1, at + 1 + membersAfter(terms, at), 'group');
     else if (isFirstFlavour(terms, at, term)) mark(at, at + 2, 'filler');
     else if (opensSwap(terms, at)) mark(at, at + 2, 'or');

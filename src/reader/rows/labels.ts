@@ -74,10 +74,11 @@ function isMadeFrom(phrase: Phrase, earlier: Phrase[]): boolean {
 /** "Ekmek ve kaşar ile tost", "60 g kıymadan 2 köfte": the last food is what those before it make. */
 export function sumsUp(phrase: Phrase, earlier: Phrase[]): boolean {
   const { named, amounts, words, joiner } = phrase;
+  if (!named || earlier.length === 0) return false;
   const saysAs = words.some(({ text }) =>
     /^(seklinde|halinde|olarak)$/.test(text),
   );
-  if (!named || (joiner === 'comma' && !saysAs)) return false;
+  if (joiner === 'comma' && !saysAs) return false;
   if (isMadeFrom(phrase, earlier)) return true;
   const { food } = named;
   const ingredient = earlier.find(

@@ -1,7 +1,8 @@
-import { cutBefore } from '../runs';
+import { cutBefore, flattened } from '../runs';
 
 import { withFallbacks } from './fallbacks';
 import {
+  firstRows,
   firstServings,
   flagAll,
   groupOf,
@@ -23,9 +24,9 @@ function swaps(one: Slot | undefined, other: Slot | undefined): boolean {
 }
 
 function hasGroupOf(slots: Slot[], slot: Slot | undefined): boolean {
-  return firstServings(slots.slice(-MOST_IN_AN_OPTION))
-    .flat()
-    .some(({ group }) => group && group === groupOf(slot));
+  return firstRows(slots.slice(-MOST_IN_AN_OPTION)).some(
+    ({ group }) => group && group === groupOf(slot),
+  );
 }
 
 /**
@@ -90,7 +91,7 @@ function slotsOf(parts: Part[]): Slot[] {
   let followsChoice = false;
   const close = (): void => {
     if (sides.length > 0) done.push(chooseBetween(sides));
-    done.push(extras.flat());
+    done.push(flattened(extras));
     [sides, extras, followsChoice] = [[], [], false];
   };
 
@@ -139,7 +140,7 @@ function slotsOf(parts: Part[]): Slot[] {
     } else sides.push(own);
   });
   close();
-  return done.flat();
+  return flattened(done);
 }
 
 /** A full stop, a label or capitals set an "or" apart: "…. Ya da …", "… VEYA …", "… b) …". */
@@ -156,10 +157,12 @@ function isSetApart(parts: Part[], at: number, text: string): boolean {
 function partsMenus(parts: Part[], at: number, text: string): boolean {
   if (at === 0 || parts[at]?.phrase.joiner !== 'or') return false;
   const slotsIn = (from: number, to: number): Slot[] =>
-    parts
-      .slice(Math.max(0, from), to)
-      .filter((part, place) => place === 0 || part.phrase.joiner !== 'or')
-      .flatMap(({ slots }) => slots);
+    flattened(
+      parts
+        .slice(Math.max(0, from), to)
+        .filter((part, place) => place === 0 || part.phrase.joiner !== 'or')
+        .map(({ slots }) => slots),
+    );
   const [left, right] = [
     slotsIn(at - MOST_IN_AN_OPTION, at),
     slotsIn(at, at + MOST_IN_AN_OPTION),

@@ -1,3 +1,4 @@
+import type { FlagReason } from '../../../core/schemas/list.schema';
 import {
   groupNamedBy,
   has,
@@ -9,102 +10,25 @@ import {
 import type { Span } from '../words/tokens';
 
 import { type Bracket, withoutCountsAs } from './brackets';
+import {
+  addsFood,
+  type Inside,
+  isInExchanges,
+  isPlainAddition,
+  offers,
+  regroup,
+  spellsOut,
+} from './insides';
 import { joinOptions } from './options';
 import { type Role, roleInBracket } from './phraseRole';
-import { isAlternative, isMeasured, type Phrase, toPhrases } from './phrases';
+import { isMeasured, type Phrase, toPhrases } from './phrases';
 import { applyCounts } from './restate';
 import { rolesOf } from './roles';
-import {
-  type Context,
-  firstServings,
-  flagAll,
-  groupOf,
-  type Part,
-  type Row,
-  rowsIn,
-  type Slot,
-} from './row';
-import { permits } from './sentence';
+import { type Context, firstRows, flagAll, type Part, rowsIn } from './row';
 import { shareAmounts } from './series';
 import { isCount, mayBeLoaf, slotOf } from './servings';
 import { withStatedCounts } from './stated';
 import { textOf, tidy } from './wording';
-
-type Inside = { bracket: Bracket; slots: Slot[]; statesCounts: boolean };
-
-/** "Peynir (et) 2": the bracket gives the group, so a bare number is the count. */
-function regroup(phrase: Phrase, context: Context): Slot | null {
-  const bracket = phrase.brackets.find(
-    ({ terms }) =>
-      groupNamedBy(terms[0]) &&
-      terms[0]?.ending !== 'with' &&
-      terms.slice(1).every(term => is(term, 'group', 'unit', 'instead')),
-  );
-  const group = groupNamedBy(bracket?.terms[0]);
-  if (!bracket || !group || !isMeasured(phrase)) return null;
-  const amounts = phrase.amounts.map(amount =>
-    !amount.unit && !amount.size && amount.start > bracket.start
-      ? { ...amount, unit: 'exchange' as const }
-      : amount,
-  );
-  const toGroup = (row: Row): Row =>
-    row.group === group
-      ? row
-      : {
-          ...row,
-          group,
-          foodId: null,
-          flagReason: row.countSource === 'stated' ? null : 'guessedFood',
-        };
-  return slotOf({ ...phrase, amounts }, [bracket], context).map(option =>
-    option.map(serving => serving.slice(0, 1).map(toGroup)),
-  );
-}
-
-/** "Rice (2 cereal exchanges)" */
-function isInExchanges({ amounts, named }: Phrase, outer: Phrase): boolean {
-  return (
-    amounts.length > 0 &&
-    amounts.every(({ unit }) => (unit ?? 'exchange') === 'exchange') &&
-    amounts.some(({ unit }) => unit) &&
-    named?.food.group === outer.named?.food.group
-  );
-}
-
-function offers({ terms }: Bracket): boolean {
-  return is(terms[0], 'or') || isAlternative(terms);
-}
-
-/** Foods in a bracket are added ("1 tk yağ ile"), unless they only say the same in other words. */
-function addsFood({ bracket, slots }: Inside, { named }: Phrase): boolean {
-  return (
-    has(bracket.terms, 'with') ||
-    is(bracket.terms[0], 'plus') ||
-    rowsIn(slots).every(row => row.group !== named?.food.group)
-  );
-}
-
-/** "1 kase yoğurt (4 kaşık yoğurt + 12 çilek)" and "1 kase tavuklu salata (90 g tavuk ile)" spell out the whole. */
-function spellsOut(inside: Inside, phrase: Phrase): boolean {
-  const own = inside.slots.filter(
-    slot => groupOf(slot) === phrase.named?.food.group,
-  );
-  if (is(phrase.named?.term, 'ingredient')) return own.length > 0;
-  if (is(phrase.named?.food, 'rough') && own.length > 1) return true;
-  return (
-    !addsFood(inside, phrase) &&
-    own.length < inside.slots.length &&
-    has(inside.bracket.terms, 'plus')
-  );
-}
-
-function isPlainAddition({ bracket, slots }: Inside): boolean {
-  return (
-    (has(bracket.terms, 'with', 'plus', 'ingredient') &&
-      !bracket.terms.some(permits)) ||
-    rowsIn(slots).every(row => row.group === 'fat')
-  );
-}
 
 /** "(3 et yerine)" and "(2 dilim ekmeğe denk)" state a count, as "(3 et)" does. */
 function readBracket(
@@ -112,6 +36,7 @@ function readBracket(
   outer: Phrase,
   context: Context,
 ): Inside[] {
+  if (!has(bracket.terms, 'number', 'food', 'ingredient', 'share')) return [];
   const terms = withoutCountsAs(bracket);
   const equates = terms.length < bracket.terms.length;
   const read = toParts(terms, context, outer);
@@ -139,6 +64,20 @@ function readBracket(
 }
 
 function partOf(phrase: Phrase, role: Role, context: Context): Part {
+  if (phrase.brackets.length > 0 || role === 'label')
+    return withBrackets(phrase, role, context);
+  const isNote = role === 'note';
+  const slots = isNote
+    ? []
+    : flagAll([slotOf(phrase, [], context)], doubtOf(role));
+  return { phrase, slots, extras: [], counts: [], isNote };
+}
+
+function doubtOf(role: Role): FlagReason | null {
+  return role === 'aside' ? 'unclearPlace' : null;
+}
+
+function withBrackets(phrase: Phrase, role: Role, context: Context): Part {
   const insides = phrase.brackets.flatMap(bracket =>
     readBracket(bracket, phrase, context),
   );
@@ -146,7 +85,7 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
   const isOwnCount = isCount(phrase) && !mayBeLoaf(phrase);
   const stating = insides.filter(inside => inside.statesCounts && !isOwnCount);
   const others = insides.filter(inside => !stating.includes(inside));
-  const counts = stating.flatMap(inside => firstServings(inside.slots).flat());
+  const counts = stating.flatMap(inside => firstRows(inside.slots));
   const part: Part = {
     phrase,
     slots: [],
@@ -171,7 +110,12 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
   if (role === 'note' && (counts.length === 0 || isRemark || !food?.group))
     return {
       ...part,
-      counts: isRemark && food ? [] : counts,
+      counts:
+        has(phrase.words, 'not', 'instead', 'habit') && food
+          ? []
+          : isRemark && food
+            ? counts.map(row => ({ ...row, flagReason: 'unclearPlace' }))
+            : counts,
       isNote: true,
       extras:
         isRemark && !(food && isFree(food))
@@ -183,9 +127,7 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
   const added = others.filter(inside => !offered.includes(inside));
   const [example] = added;
   if (isCount(phrase) && example && !example.statesCounts) {
-    const own = firstServings([
-      slotOf(phrase, [example.bracket], context),
-    ]).flat();
+    const own = firstRows([slotOf(phrase, [example.bracket], context)]);
     return {
       ...part,
       slots: applyCounts(
@@ -224,7 +166,7 @@ function partOf(phrase: Phrase, role: Role, context: Context): Part {
   return {
     ...part,
     counts,
-    slots: flagAll([slot], role === 'aside' ? 'unclearPlace' : null),
+    slots: flagAll([slot], doubtOf(role)),
     extras: extras.flatMap(inside =>
       flagAll(inside.slots, isPlainAddition(inside) ? null : 'unclearPlace'),
     ),

@@ -1,11 +1,9 @@
 import { LIMITS } from '../../../core/limits';
-import { isSaladVegetable } from '../counts/named';
-import { statedIn } from '../counts/weigh';
 import { FORBIDS_NEXT } from '../vocabulary/markers';
-import { has, is, isFree, isMark, only, tableIdOf } from '../words/terms';
+import { has, is, isMark, only, tableIdOf } from '../words/terms';
 
 import type { Phrase } from './phrases';
-import type { Sentence } from './sentence';
+import { isCondition, permits, type Sentence } from './sentence';
 
 /**
  * `aside` is a food that may be advice and not part of the meal. A `label` names what the foods
@@ -16,45 +14,6 @@ export type Role = 'item' | 'aside' | 'label' | 'note';
 const LONGEST_UNKNOWN_NAME = 3;
 const MOST_GRAMS = 500;
 const FORBIDS_EATING = /^(yok|yasak|ye|ic|tuket|al|haric|disinda|degil|kullan)/;
-
-/** "1 kaşık light sos (serbest)". Of a fruit or a meat, that would only leave the choice free. */
-function isCalledFree({ named, brackets }: Phrase): boolean {
-  return (
-    /^(vegetable|fat)?$/.test(named?.food.group ?? '') &&
-    brackets.some(
-      ({ terms: [word, more] }) =>
-        /^(free|serbest|sayilmaz)$/.test(word?.text ?? '') &&
-        (!more || more.text === 'food'),
-    )
-  );
-}
-
-export function isFreeFood(phrase: Phrase): boolean {
-  const { named, amounts, words } = phrase;
-  if (!named || statedIn(amounts, named)) return false;
-  if (isCalledFree(phrase)) return true;
-  const isMeasuredIn = (...units: string[]): boolean =>
-    amounts.some(({ unit }) => units.includes(unit ?? ''));
-  if (named.food.group !== 'vegetable' || named.mixedWith.length > 0)
-    return isFree(named.food);
-  // "1 kase domates aşı" is no tomato.
-  if (
-    named.guessed &&
-    !named.term.doubtful &&
-    isMeasuredIn('bowl', 'ladle', 'tablespoon')
-  )
-    return false;
-  if (has(words, 'cooked'))
-    return isSaladVegetable(named.food) && !isMeasuredIn('tablespoon');
-  const isRaw =
-    amounts.length === 0 &&
-    words.some(
-      word => is(word, 'dry') || /^(sogus|yaprakli|leafy)$/.test(word.text),
-    );
-  return (
-    isRaw || isSaladVegetable(named.food) || isMeasuredIn('handful', 'leaf')
-  );
-}
 
 /** "Protein: 60 g, yağ: 40 g" */
 function isNutrient({ named, amounts }: Phrase, sentence: Sentence): boolean {
@@ -163,17 +122,24 @@ function roleOfUnknown(
     words
       .slice(1)
       .every(word => is(word, 'filler', 'participle', 'cooked', 'dry'));
+  const endsInFood =
+    is(atoms[atoms.length - 1], 'unknown') &&
+    is(atoms[atoms.length - 2], 'amount') &&
+    !sentence.tells;
   const isNamed =
     atoms[0] === amounts[0] && unknown > 0 && unknown <= LONGEST_UNKNOWN_NAME;
   if (amounts.some(({ number, unit, size }) => number && (unit ?? size)))
-    return isProse && unknown !== 1 && !isNamed && !isListed ? 'note' : 'item';
+    return isProse && unknown !== 1 && !isNamed && !isListed && !endsInFood
+      ? 'note'
+      : 'item';
   // "2 el" is a misread "2 et", and "Babybel x1" a food that the vocabulary lacks.
   const isCounted =
     words.length <= LONGEST_UNKNOWN_NAME &&
     words.some(
-      word => is(word, 'unknown') && /[aeiou].|.[aeiou]/.test(word.text),
+      word =>
+        is(word, 'unknown', 'filler') && /[aeiou].|.[aeiou]/.test(word.text),
     ) &&
-    ((atoms[0] === amounts[0] && words.length === 1) ||
+    ((atoms[0] === amounts[0] && words.length === 1 && has(words, 'unknown')) ||
       has(words, 'times') ||
       amounts.some(({ unit }) => unit === 'exchange'));
   return (isNamed || isCounted) &&
@@ -196,16 +162,20 @@ function isWeeklyLimit({ words, amounts }: Phrase): boolean {
 
 export function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
   const { named, words, amounts, atoms } = phrase;
+  const numbered = amounts.filter(({ number }) => number);
   if (
-    amounts.every(amount => amount.number?.value === 0) ||
+    (numbered.length > 0 &&
+      numbered.every(({ number }) => number?.value === 0)) ||
     isNutrient(phrase, sentence)
   )
     return 'note';
   if (!named) return roleOfUnknown(phrase, sentence);
-  // "…, elma dilim şeklinde"
+  // "…, elma dilim şeklinde", "…, patatesini tabakta bırak"
   if (
-    amounts.every(({ number }) => !number) &&
-    words.some(({ text }) => text === 'seklinde')
+    numbered.length === 0 &&
+    phrase.joiner === 'comma' &&
+    atoms[0] === named.term &&
+    !is(atoms[atoms.length - 1], 'amount', 'bracket')
   )
     return 'note';
   // "…, etli ise 6 kaşık"
@@ -225,7 +195,7 @@ export function roleWithAmount(phrase: Phrase, sentence: Sentence): Role {
       (word.start > named.term.start || FORBIDS_NEXT.test(word.text)),
   );
   // A treat that is refused, or for now and then, is no part of the day's menu.
-  const isRefused = sentence.forbids && amounts.every(({ number }) => !number);
+  const isRefused = sentence.forbids && numbered.length === 0;
   if ((sentence.isRare || isRefused) && !named.food.group) return 'note';
   if (!not)
     return sentence.isOccasional ||
@@ -254,12 +224,15 @@ export function roleInBracket(
   const isNumbered = amounts.some(
     ({ number, unit }) => number && (named ?? unit),
   );
-  const isDressing =
-    outer.named?.food.kind === 'salad' &&
-    !!named &&
-    /yag/.test(tableIdOf(named.food)) &&
-    named.food.group === 'fat';
-  if (role !== 'item') return isDressing && isNumbered ? 'aside' : 'note';
+  const isOil =
+    named?.food.group === 'fat' && tableIdOf(named.food).includes('yag');
+  const isDressing = isOil && outer.named?.food.kind === 'salad';
+  const isAdded =
+    isOil &&
+    role === 'aside' &&
+    !words.some(word => isCondition(word) || permits(word));
+  if (role !== 'item')
+    return (isDressing || isAdded) && isNumbered ? 'aside' : 'note';
   const counts = named
     ? isNumbered || (isDressing && tableIdOf(named.food) === 'zeytinyagi')
     : isNumbered && isList && has(words, 'unknown');

@@ -5,6 +5,7 @@ const read = (line: string): string => sketch(mealOf(line).items);
 it.each([
   ['2 dilim ekmek 1 yumurta 5 zeytin', 'bread 2, meat 1, fat 1'],
   ['Ekmek 2 Süt 1', 'bread 2, milk 1'],
+  ['yumurta 1 adet - ekmek 1 dilim - roka', 'meat 1, bread 1'],
   ['tavuk 120 gr salata', 'meat 4'],
   ['çay 1 yumurta 5 zeytin ekmek 2 dilim', 'meat 1, fat 1, bread 2'],
   ['süt 1 bardak 200 ml elma 1 küçük 100 gr', 'milk 1, fruit 1'],

@@ -16,6 +16,9 @@ it.each([
   ['2 slices wholemeal bread instead of white', 'bread 2'],
   ['2 slices toast w/ 1 tsp butter', 'bread 2, fat 1'],
   ['1 egg, 2 tsp sugar-free jam (free)', 'meat 1'],
+  ['Eggs, boiled or poached: 2', 'meat 2'],
+  ['90 g tavuk, patatesini tabakta bırak', 'meat 3'],
+  ['Tavuklu salata, sosunu ayrı isteyin', 'meat 3 !missingAmount'],
   ['1 cup milk for cereal', 'milk 1'],
   ['1 piece of fruit, e.g. an apple or a pear', 'fruit 1'],
 ])('reads "%s" past what is said of the food', (line, expected) => {

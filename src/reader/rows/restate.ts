@@ -46,8 +46,9 @@ function restateAll(serving: Serving, counts: Row[]): Serving {
 function addsUp(slots: Slot[], { group, count }: Row): boolean {
   const rows = firstServings(slots).flat();
   return (
-    rows.every(row => row.group === group) &&
-    sumOf(rows, row => row.count) === count
+    rows.every(
+      row => row.group === group && row.flagReason !== 'missingAmount',
+    ) && sumOf(rows, row => row.count) === count
   );
 }
 

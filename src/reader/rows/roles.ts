@@ -1,14 +1,10 @@
-import { cutBefore, onFrom } from '../runs';
+import { cutBefore, onFrom, flattened } from '../runs';
 import { has, is, only } from '../words/terms';
 
 import { examplesIn } from './examples';
+import { isFreeFood } from './free';
 import { labelsNext, sumsUp } from './labels';
-import {
-  isFreeFood,
-  type Role,
-  roleWithAmount,
-  roleWithoutAmount,
-} from './phraseRole';
+import { type Role, roleWithAmount, roleWithoutAmount } from './phraseRole';
 import { isMeasured, type Phrase } from './phrases';
 import { isEquated, permits, reckons, sentencesOf } from './sentence';
 
@@ -46,8 +42,11 @@ function offersSwap(phrases: Phrase[], instead: number): boolean {
 function rolesInSentence(phrases: Phrase[]): Role[] {
   const instead = phrases.findIndex(({ words }) => has(words, 'instead'));
   const advisesSwap = instead >= 0 && offersSwap(phrases, instead);
-  const clauses = cutBefore(phrases, ({ link }) => /^[,;]$/.test(link));
-  const reckoned = clauses.filter(clause => clause.some(reckons)).flat();
+  const clauses = cutBefore(
+    phrases,
+    ({ link }) => link === ',' || link === ';',
+  );
+  const reckoned = flattened(clauses.filter(clause => clause.some(reckons)));
   const compares = reckoned.some(isMeasured);
   const reckoning = new Set(
     compares ? onFrom(phrases, phrase => phrase === reckoned[0]) : reckoned,
@@ -96,7 +95,7 @@ function rolesInSentence(phrases: Phrase[]): Role[] {
 
 /** Tells the foods to be eaten from free foods, forbidden ones and advice. */
 export function rolesOf(phrases: Phrase[]): Role[] {
-  return cutBefore(phrases, ({ joiner }) => joiner === 'stop').flatMap(
-    rolesInSentence,
+  return flattened(
+    cutBefore(phrases, ({ joiner }) => joiner === 'stop').map(rolesInSentence),
   );
 }

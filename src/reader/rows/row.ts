@@ -1,6 +1,7 @@
 import type { Group, PortionSize } from '../../../core/schemas/basics.schema';
 import type { FlagReason } from '../../../core/schemas/list.schema';
 import type { ParsedItem, RowReading } from '../../types/parsedList.type';
+import { flattened } from '../runs';
 
 import type { Phrase } from './phrases';
 
@@ -28,12 +29,16 @@ export type Content = { slots: Slot[]; notes: string[] };
 export type Context = { text: string; source: string; size: PortionSize };
 
 export function rowsIn(slots: Slot[]): Row[] {
-  return slots.flat(3);
+  return flattened(flattened(flattened(slots)));
 }
 
 /** The servings that are eaten if nobody picks another option. */
 export function firstServings(slots: Slot[]): Serving[] {
-  return slots.flatMap(slot => slot[0] ?? []);
+  return flattened(slots.map(slot => slot[0] ?? []));
+}
+
+export function firstRows(slots: Slot[]): Row[] {
+  return flattened(firstServings(slots));
 }
 
 /** The group of the first food. */

@@ -1,5 +1,6 @@
 import { isSaladVegetable } from '../counts/named';
 import { statedIn } from '../counts/weigh';
+import { flattened } from '../runs';
 import { mayEndSentence } from '../words/endings';
 import { has, is, isFree, isPrice, only, type Term } from '../words/terms';
 
@@ -65,77 +66,98 @@ function isForThePot({ named, amounts, words }: Phrase): boolean {
   );
 }
 
-function sentenceOf(phrases: Phrase[]): Sentence {
-  const words = phrases.flatMap(phrase => phrase.words);
-  const firstAmount = phrases.find(isMeasured)?.amounts[0]?.start ?? Infinity;
-  const leading = words.filter(word => word.start < firstAmount);
-  const remarks = phrases.flatMap(phrase =>
-    phrase.brackets.flatMap(bracket => bracket.terms),
+function isGeneral(words: Term[], leading: Term[], phrases: Phrase[]): boolean {
+  return (
+    words.some(
+      word => isPrice(word) || (is(word, 'question') && word.text !== '?'),
+    ) ||
+    (words.some(({ text }) => PAST.test(text)) &&
+      phrases.filter(isMeasured).length === 1) ||
+    // "Kalan 1 meyveyi istediğiniz saatte yiyebilirsiniz"
+    (leading.some(({ text }) => text === 'kalan') && words.some(permits)) ||
+    (has(leading, 'habit', 'daily') &&
+      only(words, 'verb', 'not', 'unknown').some(
+        ({ text }) => text !== 'var' && !/[dt][iu]g[iu]n[iu]z$/.test(text),
+      )) ||
+    (has(leading, 'health') && has(words, 'sometimes', 'section')) ||
+    phrases.filter((phrase, at) => isEquated(phrase, phrases[at + 1])).length >
+      1 ||
+    is(words[0], 'not')
   );
-  const asks = words.some(word => is(word, 'question') && word.text !== '?');
-  const hasPrice = words.some(isPrice);
-  const isLeave = words.some(permits);
-  const isHabit = has(leading, 'habit', 'daily');
-  const hasPreamble =
-    has(words, 'verb') && only(leading, 'unknown').length > (isLeave ? 0 : 1);
+}
+
+function isOccasional(words: Term[], leading: Term[]): boolean {
+  const unknown = only(leading, 'unknown');
+  return (
+    has(leading, 'habit', 'daily', 'sometimes', 'dayWord', 'health') ||
+    unknown.some(isCondition) ||
+    (has(words, 'verb') && unknown.length > (words.some(permits) ? 0 : 1))
+  );
+}
+
+function tells(words: Term[], hasAmount: boolean): boolean {
+  return (
+    has(
+      words,
+      'verb',
+      'sometimes',
+      'habit',
+      'instead',
+      'relative',
+      'health',
+      'equals',
+    ) ||
+    (!hasAmount &&
+      (endsInVerb(words) ||
+        has(words, 'remark', 'section', 'option', 'dayWord', 'meal', 'same')))
+  );
+}
+
+function namesFree({ named, words, brackets }: Phrase): boolean {
+  return (
+    has(words, 'free') ||
+    brackets.some(({ terms }) => has(terms, 'free')) ||
+    (!!named && (isFree(named.food) || isSaladVegetable(named.food)))
+  );
+}
+
+function sentenceOf(phrases: Phrase[]): Sentence {
+  const words = flattened(phrases.map(phrase => phrase.words));
+  const amounts = phrases.find(isMeasured)?.amounts ?? [];
+  const firstAmount =
+    (amounts.find(({ number }) => number) ?? amounts[0])?.start ?? Infinity;
+  const leading = words.filter(word => word.start < firstAmount);
+  // Most lines only list foods.
+  const speaks = !words.every(word => is(word, 'food', 'cooked', 'dry'));
+  const mayWeighProtein =
+    has(words, 'otherUnit') ||
+    (phrases.length > 1 && words[words.length - 1]?.text === 'protein');
   return {
-    forbids: has(words, 'not', 'excluded'),
-    tells:
-      has(
-        words,
-        'verb',
-        'sometimes',
-        'habit',
-        'instead',
-        'relative',
-        'health',
-        'equals',
-      ) ||
-      (firstAmount === Infinity &&
-        (endsInVerb(words) ||
-          has(
-            words,
-            'remark',
-            'section',
-            'option',
-            'dayWord',
-            'meal',
-            'same',
-          ))),
-    isGeneral:
-      asks ||
-      hasPrice ||
-      (phrases.filter(isMeasured).length === 1 &&
-        words.some(({ text }) => PAST.test(text))) ||
-      // "Kalan 1 meyveyi istediğiniz saatte yiyebilirsiniz"
-      (isLeave && leading.some(({ text }) => text === 'kalan')) ||
-      (isHabit &&
-        only(words, 'verb', 'not', 'unknown').some(
-          word =>
-            word.text !== 'var' && !/[dt][iu]g[iu]n[iu]z$/.test(word.text),
-        )) ||
-      (has(leading, 'health') && has(words, 'sometimes', 'section')) ||
-      phrases.filter((phrase, at) => isEquated(phrase, phrases[at + 1]))
-        .length > 1 ||
-      is(words[0], 'not'),
-    isOccasional:
-      isHabit ||
-      has(leading, 'sometimes', 'dayWord', 'health') ||
-      hasPreamble ||
-      leading.some(word => is(word, 'unknown') && isCondition(word)),
-    isRare: has(leading, 'sometimes', 'dayWord'),
-    namesFree:
-      has([...words, ...remarks], 'free') ||
-      phrases.some(
-        ({ named }) =>
-          named && (isFree(named.food) || isSaladVegetable(named.food)),
-      ),
-    givesNutrients: (has(words, 'otherUnit') ||
-    (phrases.length > 1 && words[words.length - 1]?.text === 'protein')
-      ? words
-      : leading
-    ).some(word => word.text === 'protein'),
+    forbids: speaks && has(words, 'not', 'excluded'),
+    tells: speaks && tells(words, firstAmount < Infinity),
+    isGeneral: speaks && isGeneral(words, leading, phrases),
+    isOccasional: speaks && isOccasional(words, leading),
+    isRare: speaks && has(leading, 'sometimes', 'dayWord'),
+    namesFree: phrases.some(namesFree),
+    givesNutrients: (mayWeighProtein ? words : leading).some(
+      ({ text }) => text === 'protein',
+    ),
   };
+}
+
+/** "Izgara köfte, pilavını yemeyin" names a food and then remarks on it, where "pilav, makarna yok" is one list. */
+function opensWithDish([first = [], second = []]: Phrase[][]): boolean {
+  const [[dish], [remark]] = [first, second];
+  if (first.length !== 1 || !dish?.named || !remark || isMeasured(dish))
+    return false;
+  const term = remark.named?.term;
+  const isItsOwn =
+    term?.ending === 'owned' &&
+    term.end - term.start - term.text.length >= 'ını'.length;
+  return (
+    dish.words.every(word => is(word, 'food', 'ingredient', 'cooked')) &&
+    (isItsOwn || (is(remark.named?.food, 'free') && remark.words.some(permits)))
+  );
 }
 
 /**
@@ -143,17 +165,19 @@ function sentenceOf(phrases: Phrase[]): Sentence {
  * foods before it alone: "1 elma, meyveyi günde 2 porsiyonla sınırlayın".
  */
 export function sentencesOf(clauses: Phrase[][]): Sentence[] {
-  const whole = sentenceOf(clauses.flat());
+  const whole = sentenceOf(flattened(clauses));
   const measured = clauses.map(clause => clause.some(isMeasured));
   const [first, last] = [measured.indexOf(true), measured.lastIndexOf(true)];
-  const tail = clauses.slice(last + 1).flat();
+  const tail = flattened(clauses.slice(last + 1));
   const tailTells = last >= 0 && tail.length > 0 && sentenceOf(tail).tells;
   let isForPot = false;
-  return clauses.flatMap((clause, at) => {
+  const said = clauses.map((clause, at) => {
+    if (at === 0 && opensWithDish(clauses)) return [sentenceOf(clause)];
     isForPot ||= clause.some(isForThePot);
     const speaks =
       at > first &&
       clause.some(({ words }) => has(words, 'habit', 'daily', 'sometimes'));
+    if (!speaks && !isForPot && !tailTells) return clause.map(() => whole);
     const own = speaks ? sentenceOf(clause) : whole;
     const sentence = {
       ...whole,
@@ -164,6 +188,7 @@ export function sentencesOf(clauses: Phrase[][]): Sentence[] {
     };
     return clause.map(() => sentence);
   });
+  return flattened(said);
 }
 
 /** "1 dilim ekmek = 2 kaşık pilav" gives two measures of one exchange, and no count. */

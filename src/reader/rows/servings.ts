@@ -90,7 +90,10 @@ function servingOf(
   const nameSpan = nameSpanOf(phrase);
   const stated = statedIn(phrase.amounts, phrase.named);
   const measures = phrase.amounts.filter(
-    amount => amount !== stated && amount.unit !== 'exchange',
+    amount =>
+      amount !== stated &&
+      amount.unit !== 'exchange' &&
+      !(stated && !amount.number && amount.unit === 'portion'),
   );
   const namesFood =
     !isCount(phrase) ||

@@ -25,6 +25,7 @@ function onlyList(parts: Part[], across: Part[]): boolean {
 
 /** Reads a line's slashes as "or" or as commas. Where they could be either, the foods are flagged. */
 export function withSlashesRead(parts: Part[]): Part[] {
+  if (!parts.some(({ phrase }) => phrase.joiner === 'slash')) return parts;
   const crosses = (at: number): boolean =>
     parts[at]?.phrase.joiner === 'slash' &&
     groupIn(parts[at]) !== groupIn(parts[at - 1]);

@@ -25,6 +25,13 @@ it.each([
   ['2 et değişimi 60 g peynir', 'meat 2'],
   ['2 dilim ekmek, çay, 5 zeytin = 2 ekmek + 1 yağ', 'bread 2, fat 1'],
   ['(1 meyve, 1 yağ) 1 elma, 2 ceviz', 'fruit 1, fat 1'],
+  ['Közlenmiş patlıcan ve kabak (2 sebze)', 'vegetable 2'],
+  ['2 x protein portions e.g. 2 eggs', 'meat 2'],
+  ['1 et, meyve değişimi: 0', 'meat 1'],
+  [
+    '3 et değişimi, 1 kepçe çorba, 1 ekmek değişimi',
+    'meat 3, bread 1, bread 1',
+  ],
   ['90 g tavuk (3)', 'meat 3'],
   ['2 ekmek / 3 et', 'bread 2, meat 3'],
   ['Yoğurtlu havuç (1 sebze / 1 süt)', 'vegetable 1 + milk 1'],

@@ -45,8 +45,10 @@ function withCountsBracketed(terms: Term[]): Term[] {
 /** "1 (bir) dilim" needs no second number. */
 function isSpare(terms: Term[], at: number): boolean {
   const term = terms[at];
-  // The dot of "e.g." and the slash of "w/"
-  if (is(term, 'stop')) return is(terms[at - 1], 'example');
+  // The dot of "e.g." or "zy.", the slash of "w/", the "or" of "meat or substitute"
+  if (is(term, 'stop'))
+    return is(terms[at - 1], 'example') || terms[at - 1]?.text === 'zy';
+  if (is(term, 'or')) return is(terms[at + 1], 'group');
   if (is(term, 'slash')) return terms[at - 1]?.text === 'w';
   // "Bir de yağ değişimi"
   if (term?.text === 'de')
@@ -55,9 +57,9 @@ function isSpare(terms: Term[], at: number): boolean {
       /^degisim/.test(terms[at + 2]?.text ?? '')
     );
   const open = at - (is(term, 'open') ? 0 : is(term, 'close') ? 2 : 1);
+  if (open < 1 || !is(terms[open], 'open')) return false;
   const [outer, number] = [terms[open - 1], terms[open + 1]];
   return (
-    is(terms[open], 'open') &&
     is(terms[open + 2], 'close') &&
     is(outer, 'number') &&
     is(number, 'number') &&
@@ -87,8 +89,10 @@ function joinsDescribers(terms: Term[], at: number): boolean {
   const [left, right] = [terms[at - 1], terms[at + 1]];
   if (!describes(left) || left?.kind !== right?.kind) return false;
   const isOther = (term: Term): boolean => !describes(term);
+  const after = terms.slice(at + 1, at + REACH).find(isOther);
+  if (!after || isMark(after)) return is(left, 'cooked');
   return (
-    is(terms.slice(at + 1, at + REACH).find(isOther), 'food') &&
+    is(after, 'food') &&
     !is(
       terms
         .slice(Math.max(0, at - REACH), at)
@@ -140,6 +144,7 @@ function optionLabelAt(terms: Term[], at: number): number {
     is(third, 'number', 'food')
   )
     return 2;
+  if (!is(first, 'option', 'number', 'ordinal')) return 0;
   const label = upTo(terms.slice(at, at + REACH - 1), term =>
     is(term, 'colon'),
   );
@@ -167,8 +172,13 @@ function withLabelsAsOr(terms: Term[]): Term[] {
   return read;
 }
 
+function isBasic(term: Term): boolean {
+  return is(term, 'food', 'number', 'unit', 'size', 'comma', 'plus', 'cooked');
+}
+
 /** Rewrites the rarer ways to put a line as the usual ones. */
 export function withSyntaxPlain(written: Term[]): Term[] {
+  if (written.every(isBasic)) return written;
   const terms = withBoxesApart(withLabelsAsOr(written));
   return withCountsBracketed(
     terms.filter((_, at) => !isSpare(terms, at)).map(plainOf),

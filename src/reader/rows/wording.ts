@@ -27,10 +27,10 @@ export function tidy(text: string): string {
 }
 
 export function textOf(text: string, { start, end }: Span): string {
-  return text
-    .slice(start, end)
-    .replace(/\u200b/g, '')
-    .replace(/\s+/g, ' ');
+  const written = text.slice(start, end);
+  return /[^\S ]|\u200b| {2}/.test(written)
+    ? written.replace(/\u200b/g, '').replace(/\s+/g, ' ')
+    : written;
 }
 
 /** Some terms whole, as a note; none if they hold no word. */
@@ -142,6 +142,7 @@ function withDigits(text: string, amount: Amount): string {
   const { number } = amount;
   const written = textOf(text, amount);
   return number &&
+    !text.startsWith(number.text, number.start) &&
     /^\d/.test(number.text) &&
     number.text.length === number.end - number.start
     ? written.replace(textOf(text, number), number.text)

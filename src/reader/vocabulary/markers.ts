@@ -51,7 +51,7 @@ export const MARKER_NAMES = {
   not: `yok, yasak, yasaktır, hariç, dışında, değil, olmaz, olmasın, olmayacak, olmamalı, asla, sakın, uzak,
     kaçının, kaçınınız, yeme, içme, alma, fazlası, hiç, none, no, not, never, avoid, without, except, skip, don,
     hayır, sınırlı, kısıtlı, sakıncalı, zararlı, no added, cut out, yokmuş, yoktur, yasakmış, değildir,
-    yemem, içmem, verilmez, nil, doyurma, dokunma, tüketme`,
+    yemem, içmem, verilmez, nil, nothing but, doyurma, dokunma, tüketme`,
   free: `serbest, serbesttir, sınırsız, sınır yok, limitsiz, istediğiniz kadar, istediğin kadar,
     dilediğiniz kadar, istenildiği kadar, bol, bolca, bol bol, free, unlimited, as desired, plenty of,
     as much as you like, as much as you want, as many as you like, dilediğin kadar, dilediğinizce, arzu edildiği kadar,
@@ -76,7 +76,7 @@ export const MARKER_NAMES = {
     remove, watch, weigh, go easy, enjoy, cook, stick to, be, etmek, ezmek, çekmek, da olur, de olur,
     da olabilir, de olabilir, geçirin, çırpın, doğrayın, rendeleyin, al, götür, götürün, ilave et, tercih et,
     dikkat et, devam et, dilimle, doğra, rendele, haşla, evet,
-    sarın, bulunsun, bulunmalı, kır, koy, sür, yap, serp, gezdir, karıştır, pişir, kullan, isteyin, söyleyin,
+    geçmeyiniz, aşmayınız, bırak, bring, sarın, bulunsun, bulunmalı, kır, koy, sür, yap, serp, gezdir, karıştır, pişir, kullan, isteyin, söyleyin,
     kafi, include, remember, be sure to, don forget, do not forget, don skip, do not skip, never skip`,
 };
 export type Marker = keyof typeof MARKER_NAMES;

@@ -60,12 +60,15 @@ function isMention({ sections, header }: Outline): boolean {
   );
 }
 
-/** Less than a day's food, in words that belong to another subject and not to a diet. */
+/** Less than a day's food, in a text that opens or closes on another subject, and has no word of a diet. */
 function isOffSubject(meals: ParsedMeal[], lines: Line[]): boolean {
   const items = meals.flatMap(meal => meal.items);
   if (items.length > 2 * FEW || meals.length >= FEW) return false;
-  const text = lines.map(line => line.text).join('\n');
-  return speaksOf(text, 'other') && !speaksOf(text, 'diet');
+  const ends = [...lines.slice(0, 2), ...lines.slice(-1)];
+  return (
+    ends.some(({ text }) => speaksOf(text, 'other')) &&
+    !lines.some(({ text }) => speaksOf(text, 'diet'))
+  );
 }
 
 /** Whether what was read as meals is some other text that names them. */

@@ -28,7 +28,7 @@ const LONGEST_WAIT = 8 * 60;
 const AFTER_NOON: Partial<Record<MealKind, [from: number, to: number]>> = {
   lunch: [1, 5],
   afternoon: [1, 7],
-  dinner: [4, 11],
+  dinner: [1, 11],
   night: [7, 12],
 };
 
@@ -116,6 +116,7 @@ function spokenMinutes(
     measuresFood(after) ||
     (is(after, 'cell') && is(terms[at + 2], 'unit', 'size')) ||
     after?.text === 'saat' ||
+    before?.text === 'her' ||
     !(value <= 24) ||
     value % 0.5 > 0 ||
     (text === 'half' && is(after, 'number')) ||

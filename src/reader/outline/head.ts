@@ -57,6 +57,7 @@ function belongs(terms: Term[], at: number, head: Term[]): boolean {
       !has([...head, ...terms.slice(at, at + 3)], 'colon', 'same') ||
       is(terms[at + 1], 'colon', 'number') ||
       terms[at + 1]?.text === 'arasi' ||
+      (is(terms[at - 1], 'with', 'and') && is(terms[at - 2], 'meal')) ||
       (only(head, 'meal').every(({ meal }) => meal === 'any') &&
         !has(terms.slice(0, at + 4), 'same'))
     );
@@ -68,7 +69,11 @@ function belongs(terms: Term[], at: number, head: Term[]): boolean {
       : is(terms[at - 1], 'slash') && is(terms[at - 2], 'meal');
   }
   if (is(term, 'ordinal')) return !has(head, 'meal');
-  if (is(term, 'same')) return is(terms[at - 1], 'number');
+  if (is(term, 'same'))
+    return (
+      is(terms[at - 1], 'number') ||
+      (is(terms[at - 2], 'with', 'and') && is(terms[at + 1], 'colon'))
+    );
   if (is(term, 'and', 'plus', 'or', 'through', 'with'))
     return (
       (at === 0 && is(term, 'plus')) ||
@@ -101,6 +106,18 @@ function isSpare(term: Term, head: Term[]): boolean {
   );
 }
 
+/** The dinner of "Öğle (akşam da aynı)". */
+export function mealSharing(bracket: Term[]): Term[] {
+  const [meal, too, same] = bracket;
+  return bracket.length === 3 &&
+    is(meal, 'meal') &&
+    meal.meal === 'dinner' &&
+    /^d[ae]$/.test(too?.text ?? '') &&
+    is(same, 'same')
+    ? [meal]
+    : [];
+}
+
 function holdsMenu(bracket: Term[]): boolean {
   return (
     listsFood(bracket) || (has(bracket, 'same') && has(bracket, 'meal', 'day'))
@@ -119,7 +136,7 @@ export function splitHead(terms: Term[]): Head {
         is(next, 'close'),
       );
       if (!has(head, 'meal') && has(inner, 'meal')) continue;
-      if (holdsMenu(inner)) break;
+      if (holdsMenu(inner) && mealSharing(inner).length === 0) break;
       head.push(...terms.slice(end, at));
       brackets.push(inner);
       at += inner.length + 1;

@@ -8,7 +8,7 @@ import { has, is, isMark, only, type Term } from '../words/terms';
 
 import { clockAt, clocksIn, laterClock, showsClock } from './clock';
 import { type Days, daysIn } from './days';
-import { type Head, MOST_UNKNOWN_WORDS, splitHead } from './head';
+import { type Head, mealSharing, MOST_UNKNOWN_WORDS, splitHead } from './head';
 import { type Sitting, sittingsIn } from './sittings';
 
 /**
@@ -42,7 +42,7 @@ function numbersMeal(term: Term): boolean {
 function onlyMentions(meal: Term, head: Term[]): boolean {
   const before = head.slice(0, head.indexOf(meal));
   const lead = only(before, 'unknown', 'filler').filter(
-    term => term.text.length > 2,
+    term => term.text.length > 2 && !/^(for|your|the)$/.test(term.text),
   );
   const isBare = meal.ending === 'none' || meal.ending === 'owned';
   const isUnnamed = only(head, 'meal').every(term =>
@@ -141,13 +141,21 @@ function formByName(
 function formByMoment({ head, rest }: Head): Form | null {
   const words = wordsIn(head);
   const last = words[words.length - 1];
-  if (!last || (rest.length > 0 && !has(head, 'colon', 'cell'))) return null;
+  if (!last) return null;
+  const isSetOff = rest.length === 0 || has(head, 'colon', 'cell');
   if (is(last, 'relative') && words.some(term => term.text === 'saat'))
-    return 'title';
-  const saysWhen = /^(arasi|oncesi|sonrasi|donusu|cikisi|vakti|\w+rken)$/.test(
-    last.text,
-  );
-  return saysWhen && has(words, 'unknown', 'participle') ? 'guess' : null;
+    return isSetOff ||
+      (last.text === 'sonra' &&
+        is(rest[0], 'number') &&
+        listsFood(rest) &&
+        !has(rest, 'verb', 'not'))
+      ? 'title'
+      : null;
+  return isSetOff &&
+    /^(arasi|oncesi|sonrasi|donusu|cikisi|vakti|\w+rken)$/.test(last.text) &&
+    has(words, 'unknown', 'participle')
+    ? 'guess'
+    : null;
 }
 
 function formByTime({ head, rest }: Head): Form | null {
@@ -202,7 +210,7 @@ function headingOn(line: Line): Heading | null {
   const all = [...head, ...brackets.flat()];
   return {
     sittings: sittingsIn(
-      head,
+      [...head, ...brackets.flatMap(mealSharing)],
       clocks.length > 0 ? clocks : laterClock(rest),
       line,
     ),

@@ -32,10 +32,22 @@ type Candidate = {
 
 const LONGEST_LABEL = 30;
 
+/** "Sebze ağırlıklı akşam yemeği", "Et öğünü (öğle)", "Tatlı krizi saati (16:00)". */
+function namesMealByFood(terms: Term[]): boolean {
+  const title = wordsIn(upTo(terms, term => is(term, 'open', 'number')));
+  const last = title[title.length - 1];
+  return (
+    (is(last, 'meal')
+      ? ['none', 'owned'].includes(last.ending)
+      : last?.text === 'saati') &&
+    terms.every((term, at) => !is(term, 'number') || clockAt(terms, at))
+  );
+}
+
 /** All of a line with no food, or what comes before the last colon or dash ahead of its foods. */
 function labelOf(terms: Term[]): Term[] {
   const lead = upTo(terms, term => namesCountedFood([term]));
-  if (lead.length === terms.length) return terms;
+  if (lead.length === terms.length || namesMealByFood(terms)) return terms;
   const kinds = lead.map(term => (term.text === ';' ? 'colon' : term.kind));
   const end = (['colon', 'cell', 'dash'] as const)
     .map(kind => kinds.lastIndexOf(kind))
@@ -165,7 +177,8 @@ function formByPlace(
       (has(label, 'unit') || !showsClock(label))) ||
     is(name[name.length - 1], 'verb') ||
     has(label, 'code', 'day', 'total', 'daily', 'question') ||
-    has(words, 'not', 'instead', 'option', 'or', 'with', 'remark', 'section')
+    has(words, 'not', 'instead', 'option', 'or', 'remark', 'section') ||
+    (has(words, 'with') && clocks.length === 0)
   )
     return null;
   // "11 gibi" and "4'te", though not a form's "… 5 …".
@@ -174,7 +187,13 @@ function formByPlace(
       !is(term, 'number') ||
       (!term.upTo && term.end - term.start > term.text.length),
   );
-  if (clocks.length > 0 && (showsClock(label) || (name.length === 0 && isCued)))
+  if (
+    clocks.length > 0 &&
+    (showsClock(label) ||
+      (isCued &&
+        (name.length === 0 ||
+          (has(words, 'clock') && looksLikeHeading(line, place.dress)))))
+  )
     return mayBeHeading(line, place.dress) && place.hasMealsBelow
       ? 'title'
       : 'guess';
@@ -192,6 +211,9 @@ function formByPlace(
   const isBetweenMeals = place.hasMealsBelow;
   const standsOut = rest.length > 0 || looksLikeHeading(line, place.dress);
   if (saysWhen(words)) return isBetweenMeals || standsOut ? 'guess' : null;
+  // In Britain, "tea" is a meal.
+  if (name.length === 1 && last?.text === 'tea')
+    return standsOut && place.keys.size > 1 ? 'guess' : null;
   const isUnread =
     has(name, 'unknown') &&
     name.length <= 2 &&

@@ -72,7 +72,12 @@ function belongs(
     return true;
   const isProper = isPlain(line, heading) && isSetOff(line, heading);
   if (namesSameMeal(section, heading) && !(isProper && key))
-    return !followsFoods(place) || (rest.length > 0 && !line.followsGap);
+    return (
+      !followsFoods(place) ||
+      (rest.length > 0 &&
+        !line.followsGap &&
+        !(kind === 'snack' && isPlain(line, heading) && !is(rest[0], 'filler')))
+    );
   if (followsFoods(place))
     // "Akşam hazırladığınız 1 yumurta" says how a food is made.
     return (
@@ -85,7 +90,7 @@ function belongs(
   const isTimed = !!section.heading.sittings[0]?.clock;
   if (!key)
     return (
-      form === 'guess' && !listsFood(rest) && (isTimed || !sittings[0]?.clock)
+      !sittings[0]?.clock || (form === 'guess' && !listsFood(rest) && isTimed)
     );
   const [meal] = only(line.terms, 'meal');
   return (

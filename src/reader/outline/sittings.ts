@@ -85,11 +85,16 @@ function namesSeveral(meals: TermOf<'meal'>[], head: Term[]): boolean {
   const kinds = new Set(meals.map(term => term.meal));
   const areDistinct =
     kinds.size === meals.length && !kinds.has('snack') && !kinds.has('waking');
+  const isBrunch =
+    kinds.size === 2 && kinds.has('breakfast') && kinds.has('lunch');
   return (
     meals.length > 1 &&
     areDistinct &&
     !isBetween(head) &&
-    has(head, 'and', 'dash', 'slash', 'comma', 'plus')
+    (isBrunch
+      ? has(head, 'and')
+      : has(head, 'and', 'dash', 'slash', 'comma', 'plus') ||
+        (kinds.has('lunch') && kinds.has('dinner') && !has(head, 'relative')))
   );
 }
 

@@ -111,7 +111,9 @@ function opensAsAdvice(line: Line): boolean {
 function isProse({ terms }: Line): boolean {
   return (
     has(terms, 'verb') ||
-    (only(terms, 'unknown').length > 1 && !is(terms[0], 'number'))
+    (only(terms, 'unknown').length > 1 &&
+      !is(terms[0], 'number') &&
+      !(has(terms, 'unit') && has(terms.slice(-1), 'close', 'unit')))
   );
 }
 
@@ -189,6 +191,15 @@ function mayBeCourse({ terms }: Line, next: Line | undefined): boolean {
   return titleIn(terms).length === 1 && !!next && isMeasured(next);
 }
 
+/** A page's head or foot has a gap under it too, and the meal goes on there. */
+function partsPages({ terms }: Line, next: Line | undefined): boolean {
+  return (
+    !!next?.followsGap &&
+    isMeasured(next) &&
+    !has(terms, 'colon', 'question', 'sometimes')
+  );
+}
+
 /** A last snack may be one food, but a day is not over before it has a dinner of several. */
 function completesDay(last: Section, lines: Line[]): boolean {
   const foods = lines.flatMap(({ terms }) =>
@@ -241,7 +252,10 @@ export function markTail(sections: Section[], dress: Dress): void {
   const standsApart = (line: Line): boolean =>
     followsGap(line) || style.oneLine || looksLikeHeading(line, dress);
   const chapter = firstThat(
-    line => standsApart(line) && titlesChapter(line, last, false),
+    (line, at) =>
+      standsApart(line) &&
+      titlesChapter(line, last, false) &&
+      (style.hasGaps || !partsPages(line, lines[at + 1])),
   );
   const end = Math.min(
     firstThat(

@@ -1,10 +1,11 @@
 import { listsFood } from '../counts/amounts';
-import type { Line } from '../lines/line';
+import { type Line, wordsIn } from '../lines/line';
+import { isMainMeal } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
-import { has } from '../words/terms';
+import { has, is } from '../words/terms';
 
 import { isPastPlan } from './chapters';
-import { laterClock } from './clock';
+import { asRead, laterClock } from './clock';
 import {
   headsNothing,
   isAboutElse,
@@ -14,6 +15,7 @@ import {
 } from './falseHeadings';
 import {
   type Heading,
+  kindOf,
   plainHeading,
   readHeading,
   type Section,
@@ -112,6 +114,65 @@ export function openMeal(place: Place, line: Line, heading: Heading): void {
   for (const { key } of heading.sittings) place.keys.add(key);
 }
 
+/** A snack told of between two main meals, which have no other between them. */
+function fillsGap(
+  { section }: Place,
+  { terms }: Line,
+  { sittings: [sitting] }: Heading,
+  next: Line | undefined,
+): boolean {
+  const after = next && readHeading(next)?.sittings[0];
+  return (
+    sitting?.kind === 'snack' &&
+    !!section &&
+    !!after &&
+    [kindOf(section), after.kind].every(isMainMeal) &&
+    !has(terms, 'sometimes', 'instead', 'not')
+  );
+}
+
+/** After "Sabah 8", the number of "Öğlen 1" is an hour too, and counts no option. */
+function withBareHour(
+  { section, keys }: Place,
+  line: Line,
+  heading: Heading,
+): Heading {
+  const [before, sitting] = [
+    section?.heading.sittings[0]?.clock,
+    heading.sittings[0],
+  ];
+  const [meal, hour] = wordsIn(
+    line.terms.slice(0, line.terms.length - heading.rest.length),
+  );
+  const fits = (value: number): boolean =>
+    sitting?.kind === 'lunch'
+      ? value <= 2 && !keys.has(sitting.key)
+      : value >= 4 && keys.has('lunch');
+  if (
+    !sitting ||
+    sitting.clock ||
+    !before ||
+    before.end - before.start > 2 ||
+    !is(meal, 'meal') ||
+    !is(hour, 'number') ||
+    !/^\d$/.test(hour.text) ||
+    !fits(hour.value) ||
+    has(line.terms, 'relative')
+  )
+    return heading;
+  const clock = {
+    start: hour.start,
+    end: hour.end,
+    minutes: hour.value * 60,
+    mayBeLater: true,
+  };
+  return {
+    ...heading,
+    isOption: false,
+    sittings: [{ ...sitting, clock: asRead(clock, line) }],
+  };
+}
+
 /** Right under a heading that has no time, a few words with one give it: "Ne zaman? 07:45". */
 function takeTime({ section }: Place, line: Line): boolean {
   const { terms } = line;
@@ -160,10 +221,11 @@ export function takeMeal(place: Place, line: Line, ahead: Line[]): boolean {
     return true;
   }
   const isAside = heading.form === 'prose' && place.headed.size > 1;
-  if (!isAside) openMeal(place, line, heading);
+  if (!isAside) openMeal(place, line, withBareHour(place, line, heading));
   else if (
     isPastPlan(place) ||
-    heading.sittings.some(({ kind }) => place.headed.has(kind))
+    (heading.sittings.some(({ kind }) => place.headed.has(kind)) &&
+      !fillsGap(place, line, heading, next))
   )
     place.section?.lines.push({ ...line, isRemark: true });
   else if (

@@ -39,7 +39,8 @@ export function headsTable(terms: Term[]): boolean {
     is(last, 'instead') ||
     (words[words.length - 2]?.text === 'yerine' &&
       /(ler|lar|leriniz)$/.test(last?.text ?? '')) ||
-    !!last?.text.endsWith('yerine gecenler') ||
+    (!!last?.text.endsWith('yerine gecenler') &&
+      !(has(words, 'number') && last.text.startsWith('ve '))) ||
     (last?.text === '?' &&
       words.some(word => /^(ne|nedir|kac|what|how)$/.test(word.text)))
   );

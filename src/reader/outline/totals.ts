@@ -27,6 +27,10 @@ function saysPerDay(term: Term): boolean {
   );
 }
 
+function isExchange(term: Term): boolean {
+  return is(term, 'unit') && term.unit === 'exchange';
+}
+
 /** What a line calls the counts on it or below it. */
 function calledBy({ terms }: Line): Totals['called'] {
   const beforeCount = upTo(
@@ -42,6 +46,9 @@ function calledBy({ terms }: Line): Totals['called'] {
   );
   const isPerDay =
     [...beforeCount, ...afterFoods].some(saysPerDay) ||
+    beforeCount.some(
+      (term, at) => is(term, 'dayWord') && is(terms[at - 1], 'slash', 'open'),
+    ) ||
     (has(afterFoods, 'dayWord') && has(afterFoods, 'slash'));
   if (isPerDay) return 'daily';
   return has(beforeCount, 'total') ? 'total' : null;
@@ -65,7 +72,7 @@ function withoutAsides(terms: Term[]): Term[] {
       outside.has(term) ||
       (!hasCounts &&
         (is(term, 'open', 'close') ||
-          (is(term, 'number') && is(terms[at - 1], 'open')))),
+          (is(term, 'number') && is(terms[at - 1], 'open', 'daily', 'habit')))),
   );
 }
 
@@ -138,7 +145,9 @@ function totalsOn(line: Line, followsTotals = false): Total[] {
     !has(terms, 'food') ||
     !has(terms, 'number') ||
     has(terms, 'instead') ||
-    (has(terms, 'equals') && !has(terms, 'daily'))
+    (has(terms, 'equals') &&
+      !has(terms, 'daily') &&
+      terms.filter(groupNamedBy).length <= SURE_NUMBER)
   )
     return [];
   const said = noteOf(terms, text)
@@ -157,8 +166,15 @@ function totalsOn(line: Line, followsTotals = false): Total[] {
   );
   const endsSentence =
     followsTotals && is(terms[0], 'number') && !has(terms, 'meal', 'not');
+  const prescribes =
+    terms.some(saysPerDay) &&
+    terms.some(isExchange) &&
+    !has(terms, 'not', 'meal', 'sometimes', 'occasion');
   const isAdvice =
-    (!caps && !endsSentence && has(countsIn(terms), 'verb', 'not')) ||
+    (!caps &&
+      !endsSentence &&
+      !prescribes &&
+      has(countsIn(terms), 'verb', 'not')) ||
     counts.length < phrases.length ||
     phrases.some(isNarrowed);
   // "En az 3 sebze" is no limit.
@@ -201,7 +217,12 @@ function startsWholeDay(line: Line, ahead: Line[]): boolean {
 export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
   const { outline, inTotals } = place;
   if (inTotals && line.terms.length === 0) return true;
-  const next = ahead.find(({ terms }) => terms.length > 0);
+  // The day's calories may stand between the title and the counts.
+  const next = ahead.find(
+    ({ terms }) =>
+      terms.length > 0 &&
+      (has(terms, 'food', 'meal') || !has(terms, 'otherUnit')),
+  );
   if (!inTotals && !has(line.terms, 'food') && !has(next?.terms ?? [], 'food'))
     return false;
   const called = calledBy(line);
@@ -228,18 +249,23 @@ export function takeTotals(place: Place, line: Line, ahead: Line[]): boolean {
   place.inTotals =
     counts ||
     ((inTotals
-      ? has(line.terms, 'food') || announces
+      ? has(line.terms, 'food', 'otherUnit') || announces
       : announces && !listsFood(line.terms)) &&
       goOn());
   if (!place.inTotals) return false;
-  if (!inTotals || !has(line.terms, 'food'))
+  if (!inTotals || !has(line.terms, 'food', 'otherUnit') || (called && !counts))
     outline.totals.push({
       called:
         hints(line.text, 'past') && !counts
           ? 'past'
           : isGeneralAdvice(line)
             ? null
-            : called,
+            : (called ??
+              (announces &&
+              counts &&
+              (has(line.terms, 'otherUnit') || line.terms.some(isExchange))
+                ? 'total'
+                : null)),
       counts: [],
     });
   for (const total of totals)

@@ -43,8 +43,8 @@ export const hints = hinterOf({
 /** Words that title the parts of a list around its meals. */
 export const CHAPTER_NAMES = {
   total: `toplam, toplamı, top değişim, özet, limit, limitler, limitleriniz, limitiniz, sınırınız, sınırlarınız,
-    gün sonu, haklarınız, bütçe, bütçen, bütçeniz, budget, total, totals, summary, allowance`,
-  daily: `günlük, bir günde, gün toplamı, genel toplam, tüm gün, bütün gün, whole day, for the day, daily, per day, a day, each day`,
+    gün sonu, sınırlar, haklarınız, bütçe, bütçen, bütçeniz, budget, total, totals, summary, allowance`,
+  daily: `günlük, bir günlük, bir günde, gün toplamı, genel toplam, tüm gün, bütün gün, whole day, for the day, daily, per day, a day, each day`,
   section: `notlar, fikirleri, örnekleri, tarifleri, içindekiler, değeri, değerleri, tablosu, grupları, ideas,
     öneriler, önerileri, önerilerim, tavsiyeler, uyarılar, kurallar, kuralları, ilkeler,
     ilkeleri, açıklamalar, hatırlatmalar, yasaklar, yasaklananlar, yasak yiyecekler, yasak besinler,

@@ -72,7 +72,9 @@ function splitRow(line: Line): Cell[] {
       from + Number(/[|│[]/.test(text.charAt(from))),
       to - Number(/[|│\]]/.test(text.charAt(to - 1))),
     );
-  return isRuled(line) ? split(line, /;/g) : split(line, /\s{2,}/g, from, to);
+  return isRuled(line)
+    ? split(line, /;/g)
+    : split(line, / ?\.{3,} ?|\s{2,}/g, from, to);
 }
 
 export const cellsOf = onceEach(splitRow);

@@ -40,15 +40,23 @@ const ENCODED = new RegExp(
   `${[...STANDS_FOR.keys()].join('|')}|&#(\\d{2,4});`,
   'g',
 );
+/** A PDF may give an accent after its letter, and a bullet as its place in a font. */
+const LOOSE_ACCENT = /[cgiosu][¸˘¨˙]/gi;
+const LOST_BULLET = /^\(cid:\d{1,5}\)/;
 const BREAK = /<br ?\/?>|<\/(?:p|li|tr|h\d)>(?=.)|\\n(?![a-z])/;
 
 /** Undoes what a mail program or a web page encoded, line breaks too. In a table's row, those are a cell's own. */
 export function decoded(line: SourceLine): SourceLine[] {
-  const text = line.text.replace(
-    ENCODED,
-    (written, code?: string) =>
-      STANDS_FOR.get(written) ?? String.fromCharCode(Number(code)),
-  );
+  const text = line.text
+    .replace(
+      ENCODED,
+      (written, code?: string) =>
+        STANDS_FOR.get(written) ?? String.fromCharCode(Number(code)),
+    )
+    .replace(LOOSE_ACCENT, pair =>
+      pair.normalize('NFKD').replace(' ', '').normalize(),
+    )
+    .replace(LOST_BULLET, '•');
   const parts = text.includes('|') ? [text] : text.split(BREAK);
   return line.doubts.length > 0 || parts[0] === line.text
     ? [line]

@@ -1,7 +1,7 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { groupNamedBy, has, is, namesCountedFood, only } from '../words/terms';
+import { groupNamedBy, has, namesCountedFood, only } from '../words/terms';
 
 import {
   alignUnder,
@@ -21,7 +21,7 @@ import {
 import { holdsCount } from './gridCells';
 import { linesOf } from './gridLines';
 import { rowsUnder } from './gridRows';
-import { joinUp, type Line, lineOf, outsideBrackets, wordsIn } from './line';
+import { joinUp, type Line, lineOf, outsideBrackets } from './line';
 import { headerWordsOf, rowWordsOf } from './runTogether';
 
 const MOST_ROWS = 100;
@@ -50,7 +50,10 @@ function headsMeals(
 function headsGroups(line: Line): boolean {
   const terms = outsideBrackets(line.terms);
   return (
-    terms.filter(groupNamedBy).length >= 3 &&
+    terms.filter(groupNamedBy).length >=
+      (/^(ogun|meal)$/.test(terms[0]?.text ?? '') && !has(terms, 'number')
+        ? 2
+        : 3) &&
     only(terms, 'number').length < 2 &&
     !/\(\d\).*\(\d\)/.test(line.text) &&
     only(terms, 'colon').length < 2
@@ -110,45 +113,6 @@ function withUnnamedColumn(
   return counts.pop() === total
     ? [corner, ...named, NO_CELL]
     : [corner, ...named];
-}
-
-/** Under a meal's heading, a row of groups over a row of counts is that meal's. */
-export function unfoldMealGrid(lines: Line[], at: number): Unfolded | null {
-  const [above, top, row] = [lines[at - 1], lines[at], lines[at + 1]];
-  if (
-    !above ||
-    !top ||
-    !row ||
-    !namesMeal(above) ||
-    has(top.terms, 'number') ||
-    has(above.terms, 'daily', 'total')
-  )
-    return null;
-  if (
-    !top.terms.some(groupNamedBy) ||
-    !has(row.terms, 'number') ||
-    !wordsIn(row.terms).every(term => is(term, 'number'))
-  )
-    return null;
-  const [groups, counts] = has(top.terms, 'cell')
-    ? [cellsOf(top), cellsOf(row)]
-    : [headerWordsOf(top, 0), rowWordsOf(row)];
-  const cells =
-    groups.length === counts.length || isRuled(row)
-      ? counts
-      : alignUnder(groups, counts);
-  if (
-    !cells ||
-    (groups.length < 2 && !isRuled(top)) ||
-    !groups.every(namesGroup)
-  )
-    return null;
-  const meal = { ...NO_CELL, ...above };
-  const grid = [
-    [NO_CELL, meal],
-    ...groups.map((group, column) => [group, cells[column] ?? NO_CELL]),
-  ];
-  return { lines: linesOf(grid).slice(1), next: at + 2 };
 }
 
 /** Reads a grid of groups by meals, in either direction, if one starts at this line. */

@@ -1,6 +1,6 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import type { FlagReason } from '../../../core/schemas/list.schema';
-import { groupNamedBy, has, only } from '../words/terms';
+import { groupNamedBy, has, is, only } from '../words/terms';
 
 import {
   type Cell,
@@ -76,7 +76,11 @@ function isUnreadGroup(row: Cell[], meals: MealColumn[]): boolean {
   const cells = meals.map(({ column }) => row[column] ?? NO_CELL);
   const isUnread =
     !isBlank(label) &&
-    !has(label.terms, 'total', 'daily', 'otherUnit', 'unit', 'clock', 'meal') &&
+    !has(label.terms, 'total', 'daily', 'otherUnit', 'clock', 'meal') &&
+    !is(label.terms[0], 'unit') &&
+    only(label.terms, 'unit').every(
+      ({ unit }) => unit === 'exchange' && !has(label.terms, 'number'),
+    ) &&
     !numbersRows(label);
   return (
     isUnread &&
@@ -167,16 +171,19 @@ export function linesOf(grid: Cell[][]): Line[] {
     });
 
   return [
-    ...meals.flatMap(({ column, heading, flag }) => [
-      heading,
-      ...groups.flatMap(({ row, label, flagOf }) =>
+    ...meals.flatMap(({ column, heading, flag }) => {
+      const foods = groups.flatMap(({ row, label, flagOf }) =>
         cellLines(
           label,
           row[column] ?? NO_CELL,
           value => flag ?? flagOf(value),
         ),
-      ),
-    ]),
+      );
+      // With no counts, it may still give the time of the meal before it.
+      return foods.length > 0 || has(heading.terms, 'number')
+        ? [heading, ...foods]
+        : [];
+    }),
     ...groups.flatMap(({ label, total }) =>
       total ? [countLine('daily', total, label, {})] : [],
     ),

@@ -1,4 +1,5 @@
 import { listsFood } from '../counts/amounts';
+import { upTo } from '../runs';
 import { has, only } from '../words/terms';
 
 import {
@@ -125,6 +126,7 @@ export function rowsUnder(
         !label.flag &&
         (isSnack || !labels.has(name)) &&
         (rows.length === 0 ||
+          (isRuled(line) && (groupsAcross ? namesMeal : namesGroup)(label)) ||
           cellsIn(line, cellsOf(line), isSpaced).length === header.length);
       if (skipped.length > 0 && !goesOn) break;
       rows.push(...skipped, row);
@@ -139,7 +141,14 @@ export function rowsUnder(
       );
     else break;
   }
-  return rows;
+  // A group with no counts may have lost its tabs.
+  return [
+    ...rows,
+    ...upTo(
+      skipped,
+      ([label]) => label?.terms.length !== 1 || label.followsGap,
+    ),
+  ];
 }
 
 /** The header may come again at the top of a page. */

@@ -1,5 +1,6 @@
+import { cutBefore } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { is, isMark, type Term } from '../words/terms';
+import { groupNamedBy, has, is, isMark, type Term } from '../words/terms';
 
 import { type Line, wordsIn } from './line';
 import { ROMAN } from './numbering';
@@ -61,6 +62,24 @@ function kindAt(terms: Term[], at: number): 'comma' | 'dayWord' | null {
     : null;
 }
 
+/** "Ekmek 2  Süt -  Et 1" names every group, and gives some a dash for their count. */
+function withoutBlankCounts(terms: Term[]): Term[] {
+  const [lead = [], ...fields] = cutBefore(terms, groupNamedBy);
+  const values = fields.map(field =>
+    field.filter(term => is(term, 'dash') || !isMark(term)).slice(1),
+  );
+  const isForm =
+    values.length > 2 &&
+    values.every(
+      value => value.length === 1 && is(value[0], 'number', 'dash'),
+    ) &&
+    has(values.flat(), 'number') &&
+    !/^\d$/.test(lead[lead.length - 1]?.text ?? '');
+  return isForm
+    ? [...lead, ...fields.filter(field => has(field, 'number')).flat()]
+    : terms;
+}
+
 /** Settles the terms that label a line's parts, and mean something else on their own. */
 export function withLabelsSettled(line: Line): Line {
   if (line.terms.length < 2) return line;
@@ -73,7 +92,10 @@ export function withLabelsSettled(line: Line): Line {
       ? []
       : withoutRange(term, at, line.terms);
   });
-  return { ...line, terms };
+  return {
+    ...line,
+    terms: has(terms, 'dash') ? withoutBlankCounts(terms) : terms,
+  };
 }
 
 const DAY_AND_MONTH = /^\d\d?\.(0[1-9]|1[0-2])$/;

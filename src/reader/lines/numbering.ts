@@ -93,7 +93,7 @@ function settler(
   return at => {
     const { value, style, rest, at: line } = leads[at] as Lead;
     // "2 - ekmek", and "2.Dilim" from a phone that puts a full stop for a space.
-    if (areAmounts && /^1 ?[-–.]$/.test(style)) return `${value}`;
+    if (areAmounts && /^1 ?[-–.)]$/.test(style)) return `${value}`;
     if (/^1 ?[-–]$/.test(style))
       return isHabit || isDashed(leads, at, texts[line] ?? '')
         ? `${value})`

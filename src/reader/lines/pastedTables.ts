@@ -1,7 +1,14 @@
 import { listsFood } from '../counts/amounts';
 import { cutBefore, onFrom, upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { groupNamedBy, has, is, only, type Term } from '../words/terms';
+import {
+  groupNamedBy,
+  has,
+  is,
+  namesCountedFood,
+  only,
+  type Term,
+} from '../words/terms';
 
 import {
   isAmount,
@@ -117,7 +124,12 @@ function foodsAndAmounts(lines: Line[], at: number): Unfolded | null {
   if (one(above) || other(above)) return null;
   const left = columnAt(lines, at, one);
   const right = left.length > 1 ? columnAt(lines, at + left.length, other) : [];
-  if (right.length < 2) return null;
+  if (
+    right.length < 2 ||
+    [...left, ...right].filter(({ terms }) => namesCountedFood(terms)).length <
+      2
+  )
+    return null;
   return {
     lines:
       left.length === right.length

@@ -81,7 +81,10 @@ const GROUPS = [
 function spelledOut(cell: Cell, names: string[]): Cell {
   if (has(cell.terms, 'meal', 'total') || cell.terms.some(groupNamedBy))
     return cell;
-  const [, start] = /^([a-z]{2,5})[^a-z]?$/.exec(fold(cell.text.trim())) ?? [];
+  const [, start] =
+    /^([a-z]{2,5})[^a-z]?(?: d(?:eg)?\.?)?$/.exec(
+      fold(cell.text.trim().replace(/^[Σ∑]$/, 'top')),
+    ) ?? [];
   const name = start && names.find(each => fold(each).startsWith(start));
   return name ? saying(cell, name) : cell;
 }

@@ -1,137 +1,23 @@
-import { holdsAmount, listsFood } from '../counts/amounts';
-import { groupNamedBy, has, is, namesCountedFood, only } from '../words/terms';
+import { holdsAmount } from '../counts/amounts';
+import { upTo } from '../runs';
+import { groupNamedBy, has, is, only } from '../words/terms';
 
-import {
-  alignUnder,
-  type Cell,
-  cellsOf,
-  isBlank,
-  isRuled,
-  isTime,
-  NO_CELL,
-  type Unfolded,
-} from './cells';
-import { type Field, labelsRows, type Role } from './fields';
-import { joinUp, type Line, lineOf, lineSaying, wordsIn } from './line';
-import { placedByWords, statesCount } from './recordWords';
-
-function suits(field: Field, cell: Cell): boolean {
-  if (field.role === 'figure')
-    return (
-      !has(cell.terms, 'food', 'meal') &&
-      !(isTime(cell) && cell.text.includes(':'))
-    );
-  return !labelsRows(field) || !namesCountedFood(cell.terms);
-}
-
-/** A line's cells under the fields. Rows under a meal's first one may leave out its column. */
-function placed(line: Line, fields: Field[]): Cell[] | undefined {
-  const cells = cellsOf(line);
-  const missing = fields.length - cells.length;
-  if (cells.length < 2 && !/^ {8}/.test(line.text))
-    return placedByWords(line, fields);
-  if (missing < 0) return undefined;
-  return [
-    isRuled(line) || missing === 0 ? cells : alignUnder(fields, cells),
-    [...fields.slice(0, missing).map(() => NO_CELL), ...cells],
-  ]
-    .filter(row => row !== null)
-    .find(row =>
-      fields.every((field, column) => suits(field, row[column] ?? NO_CELL)),
-    );
-}
-
-/** Whatever the order of its columns, a row gives its food and then, in a bracket, what that counts as. */
-function withCountLast(cells: Line[]): Line[] {
-  const counts = cells.filter(cell => statesCount(cell.terms));
-  const others = cells.filter(cell => !counts.includes(cell));
-  const [number, ...more] = counts.filter(cell => holdsAmount(cell.terms));
-  const groups = counts.filter(cell => has(cell.terms, 'food'));
-  const foods = others.flatMap(cell => cell.terms);
-  if (
-    !number ||
-    more.length > 0 ||
-    groups.length !== 1 ||
-    !has(foods, 'food') ||
-    has(foods, 'comma', 'plus')
-  )
-    return cells;
-  const count = joinUp([...new Set([number, ...groups])], ' ');
-  const both = joinUp([joinUp(others, ' '), count], ' (');
-  return [lineOf({ ...both, text: `${both.text})` })];
-}
-
-/** Rewrites a row in the usual order (day, meal, time, food), without its figures. */
-function unfoldRecord(line: Line, row: Line[], fields: Field[]): Line[] {
-  const cellsFor = (wanted: Role): Line[] =>
-    fields.flatMap(({ role, unit }, column) => {
-      const cell = row[column] ?? NO_CELL;
-      if (role !== wanted || isBlank(cell)) return [];
-      const isBare =
-        wordsIn(cell.terms).length === 1 && holdsAmount(cell.terms);
-      return isBare
-        ? lineOf({ ...cell, text: `${cell.text.trimEnd()} ${unit}` })
-        : cell;
-    });
-  const joined = (cells: Line[], separator = '\t'): Line =>
-    lineOf(joinUp(cells, separator), { source: line.source, flag: line.flag });
-  const foodsIn = (cells: Line[]): number =>
-    cells.flatMap(cell => only(cell.terms, 'food')).length;
-
-  // "Açıklama" may be where a table gives the amounts or the foods themselves.
-  const isWhole = listsFood(cellsFor('food').flatMap(cell => cell.terms));
-  const notes = isWhole ? cellsFor('remark') : [];
-  const counts = cellsFor('group').filter(
-    ({ terms }) => only(terms, 'number')[0]?.value !== 0,
-  );
-  const written = [
-    ...cellsFor('food'),
-    ...(isWhole ? [] : cellsFor('remark')),
-    ...(counts.length > 0 ? [joined(counts, ', ')] : []),
-  ];
-  // A form names every group, and leaves some without a count.
-  const isLeftBlank =
-    written.length === 1 &&
-    fields.filter(field => field.counts).length > 1 &&
-    written.every(({ terms }) => statesCount(terms) && !holdsAmount(terms));
-  const foods = isLeftBlank ? [] : written;
-  const examples = cellsFor('example');
-  // One food can stand for one count. Several only show a way to eat what is counted beside them.
-  const onlyShows =
-    foodsIn(examples) > 1 &&
-    foodsIn(foods) > 0 &&
-    foods.some(cell => holdsAmount(cell.terms));
-  const main = joined([
-    ...cellsFor('day'),
-    ...cellsFor('meal'),
-    ...cellsFor('time'),
-    ...withCountLast(foods),
-    ...(onlyShows ? [] : examples),
-  ]);
-  const offers = (cell: Line): boolean => is(cell.terms[0], 'or');
-  const others = [
-    ...cellsFor('alternative').map(cell =>
-      offers(cell) ? cell : joined([lineSaying('veya'), cell], ' '),
-    ),
-    ...notes.filter(offers),
-  ];
-  const remarks = [
-    ...(onlyShows ? examples : []),
-    ...notes.filter(cell => !offers(cell)),
-  ];
-  return [
-    ...(foodsIn(foods) > 1
-      ? [main, ...others]
-      : [joined([main, ...others], ' ')]),
-    ...remarks.map(cell => ({ ...joined([cell]), isRemark: true })),
-  ];
-}
+import { cellsOf, isBlank, NO_CELL, type Unfolded } from './cells';
+import { type Field, labelsRows } from './fields';
+import { joinUp, type Line, lineOf } from './line';
+import { placed, unfoldRecord } from './record';
+import { statesCount } from './recordWords';
 
 const MOST_ROWS_OF_A_MEAL = 16;
 
 function groupsIn(cells: Line[]): Set<unknown> {
   const foods = cells.flatMap(({ terms }) => only(terms, 'food'));
   return new Set(foods.map(({ food }) => food.group).filter(Boolean));
+}
+
+function isCounted(menu: Line[], by: Line[]): boolean {
+  const counted = groupsIn(by);
+  return [...groupsIn(menu)].every(group => counted.has(group));
 }
 
 /** A meal's counts and its menu may stand side by side, each in lines of its own. Then the counts are the plan, and the menu a note. */
@@ -149,8 +35,7 @@ function countsBesideMenu(rows: Line[][], fields: Field[]): Line[] | null {
       (_, at) => at !== column && /food|example/.test(fields[at]?.role ?? ''),
     ),
   );
-  const isCounted = (menu: Line[], by: Line[]): boolean =>
-    [...groupsIn(menu)].every(group => groupsIn(by).has(group));
+
   const unpaired = menus.filter(
     (menu, at) => !isCounted(menu, counts.slice(at, at + 1)),
   );
@@ -168,6 +53,27 @@ function countsBesideMenu(rows: Line[][], fields: Field[]): Line[] | null {
     ...counts,
     ...menus.flat().map(cell => ({ ...cell, isRemark: true })),
   ].filter(line => !isBlank(line));
+}
+
+/** With no header, a count's foods may go on under their own column: "2 starch   1 slice toast", then "½ cup oatmeal". */
+export function unfoldExamples(lines: Line[], at: number): Unfolded | null {
+  const isIndented = (line: Line | undefined): boolean =>
+    is(line?.terms[0], 'cell');
+  const line = lines[at] as Line;
+  if (!isIndented(lines[at + 1]) || !is(line.terms[0], 'number')) return null;
+  const [count = NO_CELL, ...menu] = cellsOf(line);
+  if (!statesCount(count.terms) || groupsIn(menu).size === 0) return null;
+  const more = upTo(
+    lines.slice(at + 1, at + MOST_ROWS_OF_A_MEAL),
+    next =>
+      !isIndented(next) ||
+      !isCounted([next], [count]) ||
+      groupsIn([next]).size === 0,
+  );
+  return {
+    lines: [line, ...more.map(next => ({ ...next, isRemark: true }))],
+    next: at + 1 + more.length,
+  };
 }
 
 function goesOnMeal({ terms, followsGap }: Line): boolean {

@@ -36,6 +36,22 @@ function isPlain({ terms }: Line): boolean {
   return listsFood(terms) && !has(terms, 'verb', 'question', 'unknown', 'not');
 }
 
+/** "Öğlen?" heads the foods that answer it. */
+function mealAskedFor(
+  { lines }: Message,
+  answer: Message | undefined,
+): Line | null {
+  const line = lines[lines.length - 1];
+  const [first] = answer?.lines.filter(({ terms }) => terms.length > 0) ?? [];
+  return line &&
+    !has(line.terms, 'food') &&
+    first &&
+    listsFood(first.terms) &&
+    !has(first.terms, 'meal', 'not', 'sometimes')
+    ? { ...line, terms: only(line.terms, 'meal').slice(0, 1) }
+    : null;
+}
+
 /** In a chat, whoever names the most foods sent the list. Others only reply, unless they plainly give a meal that it lacks. */
 export function withRepliesAsRemarks(
   lines: Line[],
@@ -56,10 +72,12 @@ export function withRepliesAsRemarks(
   const meals = new Set(author?.sent.flatMap(mealsIn));
   // Names that each come once may only be the stamps of a printout.
   const isChat = bySpeaker.length < speakers.length;
-  return messages.flatMap(message => {
+  return messages.flatMap((message, at) => {
     if (!message.speaker || message.speaker === author?.sent[0]?.speaker)
       return message.lines;
     const addsMeal = mealsIn(message).some(meal => !meals.has(meal));
+    const asked = addsMeal ? mealAskedFor(message, messages[at + 1]) : null;
+    if (asked) return asked;
     const mayBePlan = (addsMeal || !isChat) && message.lines.some(isPlain);
     return message.lines.map((line): Line =>
       mayBePlan

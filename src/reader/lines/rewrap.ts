@@ -42,8 +42,8 @@ function mayGoOn(line: Line, next: Line): boolean {
 }
 
 /** "Peynir", then "30 g" or "(1 et)". Under several foods, a bracket of several groups is their sum. */
-function measuresAbove({ terms }: Line, below: Line, above: Term[]): boolean {
-  const next = below.terms;
+function measuresAbove(line: Line, below: Line, above: Term[]): boolean {
+  const [terms, next] = [line.terms, below.terms];
   if (
     isAmount(below) ||
     (next.length === 2 && is(next[1], 'otherUnit') && !has(terms, 'number'))
@@ -52,6 +52,8 @@ function measuresAbove({ terms }: Line, below: Line, above: Term[]): boolean {
       (has(next, 'unit', 'size') || !has(terms, 'number')) &&
       is(only(terms, 'food', 'number')[0], 'food')
     );
+  if (is(next[0], 'number') && is(next[1], 'unit', 'size'))
+    return isBareFood(line) && !has(next, 'food', 'unknown', 'verb');
   const isBracket =
     is(next[0], 'open') &&
     next.findIndex(term => is(term, 'close')) === next.length - 1;

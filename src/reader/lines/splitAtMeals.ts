@@ -104,7 +104,8 @@ export function splitAtMeals(line: Line): Line[] {
       0,
       depth + Number(is(term, 'open')) - Number(is(term, 'close')),
     );
-    sawFood ||= is(term, 'food', 'verb');
+    sawFood ||=
+      is(term, 'food', 'verb') || (is(term, 'same') && isMark(terms[at + 1]));
     if (!sawFood || depth > 0 || !(startsMeal(terms, at) || isTitle(line, at)))
       return;
     starts.push(at - leadBefore(terms, at));

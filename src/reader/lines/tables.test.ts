@@ -155,3 +155,20 @@ it("flags a column of foods that can't be dealt out to its column of meals", () 
 
   expect(items.map(item => item.flagged)).toEqual([true, true, true, true]);
 });
+
+it.each([
+  [
+    'a dash for each group that a meal lacks',
+    'Sabah  Ekmek 2  Et 1  Süt -\nÖğle  Ekmek -  Et 3  Süt 1\nAkşam  Ekmek 1  Et -  Süt 1',
+  ],
+  [
+    'dotted lines between its counts',
+    'Öğün  Ekmek  Et  Süt\nSabah ... 2 ... 1 ... -\nÖğle ... - ... 3 ... 1\nAkşam ... 1 ... - ... 1',
+  ],
+  [
+    "a count's foods on two lines",
+    'Sabah\n2 ekmek    1 dilim ekmek\n           2 yk yulaf\n1 et\nÖğle\n3 et, 1 süt\nAkşam\n1 ekmek, 1 süt',
+  ],
+])('reads a typed table with %s', (_, text) => {
+  expect(outline(readText(text))).toEqual(READING);
+});

@@ -10,7 +10,7 @@ import { withGroupsByMeal } from './byGroup';
 import { isBlank, isMeasure, namesMeal, type Unfolded } from './cells';
 import { unfoldColumns } from './columns';
 import { type Field, fieldsOn } from './fields';
-import { unfoldGrid, unfoldMealGrid } from './grid';
+import { unfoldGrid } from './grid';
 import { withInitialsSpelled } from './initials';
 import { withGridLettersSpelled } from './legend';
 import {
@@ -22,8 +22,9 @@ import {
   reworded,
   wordsIn,
 } from './line';
+import { unfoldMealGrid } from './mealGrid';
 import { unfoldByColumn, withColumnsParted } from './pastedTables';
-import { unfoldRecords } from './records';
+import { unfoldExamples, unfoldRecords } from './records';
 import {
   withCommasAsTabs,
   withSignsAsTabs,
@@ -118,7 +119,10 @@ export function unfoldTables(written: Line[]): Line[] {
     const header = table ? null : fieldsOn(line);
     fields = header ?? fields;
     const read =
-      table ?? (fields && !header ? unfoldRecords(lines, at, fields) : null);
+      table ??
+      (fields && !header
+        ? unfoldRecords(lines, at, fields)
+        : unfoldExamples(lines, at));
     plain.push(
       read?.lines ??
         (header ? titleFrom(line) : [withStrayRowFlagged(withoutBorder(line))]),

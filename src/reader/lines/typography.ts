@@ -13,6 +13,10 @@ const EMPHASIS =
   /\*{2,3}|(?<=:)\*|^#{1,6}(?= )|<<|>>(?=\s*$)|<\/?(?:[abipu]|h\d|li|[ou]l|em|div|span|font|strong|table|t[rdh]|tbody|thead)(?: [^<>]{0,200})?>|\[\/?[biu]\](?! )/gi;
 /** An amount that a chat strikes out for the one after it: "~3~ 2". */
 const STRUCK_AMOUNT = /(~~?)\d{1,3}(?: \p{L}{1,16}){0,5}\1(?= \S)/gu;
+const FIELD_LABEL =
+  /(?<=^|\s\s|\t)(?:öğün (?:ad[ıI]|saat[iİ])|meal (?:name|time)|besin ad[ıI]|grup) ?:/giu;
+const DOTS_FOR_SPACES =
+  /^(?=.{3,40}\.\d)\p{L}{3,20}(?:\.[\p{L}\d]{1,20}){2,60}$/u;
 const HTML_CELL = /<\/t[dh]> ?(?=<t[dh])/gi;
 const SECONDS = /(?<=\d:\d\d):00(?![\d\]])/g;
 const HOUR_SIGN = /(?<=\b[012]?\d)h(?=[0-5][05]\b)/gi;
@@ -51,6 +55,10 @@ export function closeUp(line: SourceLine): SourceLine {
     .replace(HTML_CELL, inPlace('\t'))
     .replace(EMPHASIS, inPlace())
     .replace(STRUCK_AMOUNT, inPlace())
+    .replace(FIELD_LABEL, inPlace())
+    .replace(DOTS_FOR_SPACES, words =>
+      words.replace(/\.(?![0-5][05]\.\d)/g, ' '),
+    )
     .replace(HOUR_SIGN, ':')
     .replace(SHORT_FOR_SAAT, inPlace(' '))
     .replace(SPACED_DOTS, dots => '.'.repeat(dots.length))

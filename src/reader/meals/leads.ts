@@ -205,7 +205,7 @@ export function splitLead(
   // "Dışarıda yiyecekseniz 1 lahmacun"
   if (
     is(first, 'occasion') &&
-    /s[ae]n(iz)?$/.test(opening[1]?.text ?? '') &&
+    /[kry]s[ae]n(iz)?$/.test(opening[1]?.text ?? '') &&
     listsFood(terms)
   )
     return { lead: 'option', terms };

@@ -41,6 +41,7 @@ it.each([
     'meat 1 | meat 3, fruit 1 | milk 1',
   ],
   ['1 et\n2 ekmek\nKatmer ayda biri geçmesin', 'meat 1, bread 2'],
+  ['1 kase çorba\nEvde pişen köfteden 3 adet', 'bread 1, meat 3'],
   ['Seçiniz:\n3 köfte\n1 süt', 'meat 3 | milk 1'],
   [
     '• Şunlardan biri:\n   - 3 köfte\n   - 2 yumurta\n• 1 süt',

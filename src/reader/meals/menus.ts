@@ -4,7 +4,7 @@ import { has, is } from '../words/terms';
 
 import type { Entry } from './body';
 import { isLevelWith } from './nesting';
-import { slotsOf } from './rivals';
+import { doubtedAs, slotsOf } from './rivals';
 
 /** A meal's whole-meal options, and the slots that are in all of them. */
 export type Menu = { before: Slot[]; options: Slot[][]; after: Slot[] };
@@ -175,6 +175,13 @@ function endsChoices(block: Entry[], at: number): boolean {
   );
 }
 
+/** One line such as "Dışarıda: …", with no word for an option, may add to the foods above it and not replace them. */
+function withLoneCaseDoubted(above: Entry[], [entry]: Entry[]): Entry[] {
+  return has(entry?.line?.terms ?? [], 'option')
+    ? above
+    : above.flatMap(other => doubtedAs(other.lead, [other]));
+}
+
 /** Sorts a meal's lines into its options. */
 export function menuOf(entries: Entry[]): Menu {
   if (entries.every(entry => !entry.lead))
@@ -187,7 +194,10 @@ export function menuOf(entries: Entry[]): Menu {
   if (labelled.length > 0)
     return labelled.length > 1
       ? withShared(common, labelled)
-      : withShared([], [common, ...labelled]);
+      : withShared(
+          [],
+          [withLoneCaseDoubted(common, labelled.flat()), ...labelled],
+        );
 
   const [fixed = [], ...picks] = cutBefore(
     entries,

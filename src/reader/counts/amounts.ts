@@ -11,6 +11,9 @@ export type Amount = Span & {
   unit: Unit | null;
   /** An unknown word may be its unit, or part of it: "2 kürek pilav", "1 tatlu kaşığı". */
   guessed: boolean;
+  /** "Toplam 90 g" is not the weight of each piece. */
+  isTotal?: boolean;
+  isHeaped?: boolean;
 };
 
 /** How many describing words can stand inside an amount: "1 çok ince dilim". */
@@ -49,11 +52,15 @@ function accepts(amount: Amount, term: Term): boolean {
     return (
       amount.unit === null || amount.unit === 'piece' || term.text === 'adet'
     );
-  return is(term, 'measured') || (is(term, 'share') && amount.unit !== null);
+  return (
+    is(term, 'measured') ||
+    (is(term, 'share', 'andAHalf') && amount.unit !== null)
+  );
 }
 
 function extend(amount: Amount, term: Term): void {
   amount.end = term.end;
+  if (/^(tepeleme|heap)/.test(term.text)) amount.isHeaped = true;
   // "1 çay bardağının yarısı"
   if (is(term, 'share'))
     amount.number = {
@@ -61,6 +68,9 @@ function extend(amount: Amount, term: Term): void {
       kind: 'number',
       value: term.value * (amount.number?.value ?? 1),
     };
+  // "1 bardak buçuk", "a cup and a half"
+  if (is(term, 'andAHalf') && amount.number)
+    amount.number = { ...amount.number, value: amount.number.value + 0.5 };
   if (is(term, 'size', 'unit')) amount.size ??= term.size ?? null;
   if (is(term, 'unit') && (amount.unit === null || amount.unit === 'piece'))
     amount.unit = term.unit;
@@ -135,6 +145,7 @@ function readAmount(
     size: null,
     unit: null,
     guessed: false,
+    isTotal: /^(toplam|total)/.test(terms[from - 1]?.text ?? ''),
   };
   extend(amount, first);
   let next =

@@ -16,6 +16,8 @@ export type Quantity = {
   unit: Unit;
   size: Size | null;
   state: 'dry' | 'cooked' | null;
+  isTotal?: boolean;
+  isHeaped?: boolean;
 };
 
 /** Not yet rounded. It is `sure` where no measure had to be guessed. */
@@ -113,9 +115,12 @@ function byWeight(
   const isDry = state === 'dry' || (state === null && DRY.has(food.id));
   if (weight.basis === 'dry' && food.group === 'bread' && !isDry) return null;
   const swells = weight.basis === 'cooked' && food.group === 'bread' && isDry;
+  const shrinks =
+    (food.group === 'meat' && weight.basis === 'cooked' && isDry) ||
+    (food.group === 'vegetable' && state === 'cooked');
   return {
     exchanges: (value * grams * (swells ? SWELLING : 1)) / weight.value,
-    sure: !swells && !(food.group === 'vegetable' && state === 'cooked'),
+    sure: !swells && !shrinks,
   };
 }
 

@@ -1,7 +1,7 @@
 import { fold } from '../../../core/helpers/text.helper';
 import type { Group } from '../../../core/schemas/basics.schema';
 import { GENERIC_WORDS } from '../vocabulary/compounds';
-import { SALAD_VEGETABLES } from '../vocabulary/freeFoods';
+import { COOKED_FOR_SALAD, SALAD_VEGETABLES } from '../vocabulary/freeFoods';
 import { namesIn } from '../vocabulary/names';
 import {
   type FoodTerm,
@@ -15,6 +15,7 @@ import {
 } from '../words/terms';
 
 import type { Amount } from './amounts';
+import { filledWith } from './dishes';
 import { impliedBy, variantOf } from './variants';
 
 /** The food that some words come down to. */
@@ -30,6 +31,7 @@ export type Named = {
 
 const GENERIC = new Set(namesIn(fold(GENERIC_WORDS)));
 const SALAD_IDS = new Set(namesIn(SALAD_VEGETABLES));
+const COOKED_IDS = new Set(namesIn(COOKED_FOR_SALAD));
 
 export function isSaladVegetable(food: KnownFood): boolean {
   return SALAD_IDS.has(tableIdOf(food));
@@ -39,6 +41,17 @@ export function isSaladVegetable(food: KnownFood): boolean {
 function hidesIngredients(food: KnownFood): boolean {
   return /corba|ekme[kg]|biskuvi|galeta|grissini|peynir|simit/.test(
     tableIdOf(food),
+  );
+}
+
+/** Whether a part of a food's name is a group more to count. On bread, only a topping is: "peynirli ekmek". */
+function addsGroup({ food: part, kind }: FoodTerm, food: KnownFood): boolean {
+  if (isGarnish(part) || part.group === 'vegetable') return false;
+  return (
+    !hidesIngredients(food) ||
+    (/ekme[kg]|simit/.test(tableIdOf(food)) &&
+      (part.group === 'fruit' ||
+        (part.group === 'meat' && kind === 'ingredient')))
   );
 }
 
@@ -64,7 +77,11 @@ function measuredPart(
         part.food.group === head.food.group &&
         (part.ending === 'from'
           ? unit
-          : unit === 'piece' && tableIdOf(part.food) === 'yumurta'),
+          : (unit === 'piece' && tableIdOf(part.food) === 'yumurta') ||
+            (unit === 'gram' &&
+              part.kind === 'food' &&
+              part.food.kind === 'table' &&
+              part.food.group === 'meat')),
     );
   if (!isFree(head.food)) return undefined;
   const bySpoon = /poon/.test(unit ?? '');
@@ -77,15 +94,21 @@ function measuredPart(
     if (food.group === 'fat') return unit !== 'gram' || !isGarnish(food);
     return (
       !isGarnish(food) &&
-      (food.group !== 'vegetable' || (kind === 'food' && bySpoon))
+      (food.group !== 'vegetable' ||
+        (kind === 'food' &&
+          (bySpoon || (!!unit && COOKED_IDS.has(tableIdOf(food))))))
     );
   });
 }
 
+function groupsOf(food: KnownFood): Group[] {
+  if (food.kind === 'dish') return Object.keys(food.exchanges) as Group[];
+  return food.group ? [food.group] : [];
+}
+
 /** What else is in a dish whose eggs are counted. An omelette's fat is only cooking oil. */
 function groupsBesideEggs(food: KnownFood): Group[] {
-  const groups =
-    food.kind === 'dish' ? (Object.keys(food.exchanges) as Group[]) : [];
+  const groups = groupsOf(food);
   return groups.length > 2 ? groups : [];
 }
 
@@ -128,6 +151,9 @@ function alters(
   if (part.food.group === food.group)
     return (
       isMeasuredPart ||
+      part.food.kind === 'rough' ||
+      // "Sucuklu yumurta" is more than its eggs.
+      (part.kind === 'ingredient' && tableIdOf(food) === 'yumurta') ||
       (food.group === 'bread' &&
         part.kind === 'food' &&
         part.food.kind === 'table' &&
@@ -151,6 +177,20 @@ function headOf(foods: FoodTerm[]): FoodTerm | undefined {
     : last;
 }
 
+/** The groups that a dish is said to be filled with. The bread of "tam buğday tost" is no filling. */
+function fillingsOf(parts: FoodTerm[]): Group[] {
+  return parts.flatMap(({ food }) =>
+    isGarnish(food) || /ekme[kg]|lavas|yufka|-unu|yulaf/.test(tableIdOf(food))
+      ? []
+      : groupsOf(food),
+  );
+}
+
+/** The table's plain "bisküvi" is the diet kind, and others count over twice as much. */
+function isAnyBiscuit({ text }: Term, words: Term[]): boolean {
+  return text === 'biskuvi' && !words.some(word => word.text === 'diyet');
+}
+
 export function nameOf(words: Term[], amounts: Amount[]): Named | null {
   const implied = has(words, 'food') ? null : impliedIn(words, amounts);
   if (implied) return implied;
@@ -159,12 +199,11 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
   if (!head) return null;
   const parts = foods.filter(term => term !== head);
   const term = measuredPart(parts, head, amounts[0]) ?? head;
-  const food = variantOf(term.food, words);
-  const others = hidesIngredients(food)
-    ? []
-    : parts.filter(
-        part => !isGarnish(part.food) && part.food.group !== 'vegetable',
-      );
+  const food =
+    term.food.kind === 'dish'
+      ? filledWith(term.food, term.text, fillingsOf(parts), words)
+      : variantOf(term.food, words);
+  const others = parts.filter(part => addsGroup(part, food));
   const mixedWith = [
     ...new Set([
       ...others.flatMap(part => part.food.group ?? []),
@@ -177,6 +216,7 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
     mixedWith,
     guessed:
       term.doubtful ||
+      isAnyBiscuit(term, words) ||
       parts.some(part => part !== term && alters(part, food, term !== head)) ||
       (term !== head && isFree(head.food) && food.group !== 'fat') ||
       isRenamed({ ...head, food }, words[words.indexOf(head) + 1], words),

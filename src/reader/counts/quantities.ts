@@ -1,7 +1,7 @@
 import { roundToStep } from '../../../core/helpers/decimal.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { FlagReason } from '../../../core/schemas/list.schema';
-import { USUAL_GRAMS } from '../vocabulary/measures';
+import { CUSTOMARY } from '../vocabulary/measures';
 import { has, type MeasuredFood, only, type Term } from '../words/terms';
 
 import type { Amount } from './amounts';
@@ -24,11 +24,13 @@ export function quantitiesOf(amounts: Amount[], words: Term[]): Quantity[] {
       : null;
   const numbered = amounts.filter(amount => amount.number);
   const quantities = (numbered.length > 0 ? numbered : amounts.slice(0, 1)).map(
-    ({ number, unit, size }): Quantity => ({
+    ({ number, unit, size, isTotal, isHeaped }): Quantity => ({
       value: (number?.value ?? 1) * share,
       unit: unit ?? loneUnit ?? 'piece',
       size: size ?? loneSize,
       state,
+      isTotal,
+      isHeaped,
     }),
   );
   return quantities.length > 0
@@ -59,10 +61,10 @@ function shareOf(
       ...divide({ ...quantity, unit: 'gram' }, like, size),
       sure: false,
     };
-  const [, usual] = USUAL_GRAMS.find(([ids]) => ids.test(like.id)) ?? [];
+  const usual = CUSTOMARY.find(([ids]) => ids.test(like.id))?.[1][unit];
   if (
-    unit === 'gram' &&
     usual &&
+    !quantity.isHeaped &&
     value % usual === 0 &&
     roundToStep(share.exchanges) !== value / usual
   )
@@ -95,13 +97,16 @@ export function weighFood(
   // In "2 kutu süt (200 ml)", the weight is that of each.
   if (
     weight &&
-    several?.sure === false &&
+    !weight.quantity.isTotal &&
+    several &&
     !agree(several.exchanges, weight.exchanges) &&
     agree(several.exchanges, weight.exchanges * several.quantity.value)
   )
     return {
-      exchanges: weight.exchanges * several.quantity.value,
-      flag: 'guessedUnit',
+      exchanges: several.sure
+        ? several.exchanges
+        : weight.exchanges * several.quantity.value,
+      flag: several.sure ? 'countMismatch' : 'guessedUnit',
     };
 
   const [first, ...others] = shares.filter(share => share.sure);

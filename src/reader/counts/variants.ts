@@ -30,7 +30,11 @@ export function variantOf(food: KnownFood, words: Term[]): KnownFood {
     const like = findFood(
       VARIANT_IDS.get(`${tableIdOf(food)} ${word.text}`) ?? null,
     );
-    if (like && (food.kind === 'table' || food.group === 'milk'))
+    if (
+      like &&
+      (food.kind === 'table' ||
+        (food.group === 'milk' && food.kind !== 'rough'))
+    )
       return { kind: 'table', group: like.group, like };
   }
   return food;

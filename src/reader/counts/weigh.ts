@@ -13,6 +13,7 @@ import {
 } from '../words/terms';
 
 import type { Amount } from './amounts';
+import { GROUPS_IN_A_DISH } from './dishes';
 import { type Quantity, timesOf } from './divide';
 import type { Named } from './named';
 import { FEWEST_GRAMS, quantitiesOf, weighFood } from './quantities';
@@ -26,7 +27,8 @@ const MOST_IN_A_ROW: Record<Group, number> = {
   bread: 6,
   fat: 6,
 };
-const GROUPS_IN_A_DISH = 3;
+/** Less than this is stretched too far by rounding up to a half. */
+const LEAST_IN_A_ROW = 0.32;
 
 function reading(
   group: Group | null,
@@ -36,7 +38,8 @@ function reading(
 ): RowReading {
   const rounded = roundToStep(exchanges);
   const unusual =
-    rounded < COUNT_STEP || (group !== null && rounded > MOST_IN_A_ROW[group]);
+    exchanges < LEAST_IN_A_ROW ||
+    (group !== null && rounded > MOST_IN_A_ROW[group]);
   return {
     group,
     count: Math.min(LIMITS.count, Math.max(COUNT_STEP, rounded)),

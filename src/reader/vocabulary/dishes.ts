@@ -23,7 +23,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
   ],
   ['lahmacun, pizza', { bread: 2, meat: 1, fat: 1 }, { gram: 120 }],
   [
-    'kıymalı pide, kaşarlı pide, peynirli pide, kuşbaşılı pide, etli ekmek',
+    'kıymalı pide, kaşarlı pide, peynirli pide, kuşbaşılı pide, sucuklu pide, etli pide, tavuklu pide, karışık pide, ıspanaklı pide, etli ekmek',
     { bread: 4, meat: 2, fat: 2 },
     { slice: 4 },
   ],
@@ -33,7 +33,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { tablespoon: 4 },
   ],
   [
-    'imambayıldı, imam bayıldı, babagannuş, patlıcan kızartması, biber kızartması, kabak kızartması, coleslaw',
+    'imambayıldı, imam bayıldı, babagannuş, patlıcan kızartması, biber kızartması, kabak kızartması, sebze kızartması, karışık kızartma, coleslaw',
     { vegetable: 1, fat: 2 },
     { tablespoon: 4 },
   ],
@@ -63,13 +63,13 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { gram: 80 },
   ],
   [
-    'kruvasan, çörek, pişi, boyoz, katmer, croissant, muffin, scone',
+    'kruvasan, çörek, pişi, boyoz, katmer, kete, croissant, muffin, scone',
     { bread: 2, fat: 2 },
     { gram: 60 },
   ],
   ['gözleme', { bread: 3, meat: 1, fat: 1 }, {}],
-  ['tost, kaşarlı tost', { bread: 2.5, meat: 2 }, {}],
-  ['sandviç, sandöviç, sandwich', { bread: 3, meat: 2 }, {}],
+  ['tost, kaşarlı tost', { bread: 2.5, meat: 2 }, { slice: 2 }],
+  ['sandviç, sandöviç, kumru, sandwich', { bread: 3, meat: 2 }, {}],
   [
     'dürüm, tantuni, hamburger, burger, balık ekmek, wrap, burrito, taco',
     { bread: 2, meat: 3, fat: 1 },
@@ -95,9 +95,13 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { bread: 1, fat: 0.5 },
     { piece: 2, gram: 60, portion: 0.5 },
   ],
-  ['içli köfte, kadınbudu köfte', { bread: 1, meat: 1, fat: 1 }, { gram: 70 }],
   [
-    'sulu köfte, izmir köfte, ekşili köfte, analı kızlı, şinitzel, şnitzel, kızarmış tavuk, sezar salata, schnitzel, fried chicken, caesar salad',
+    'içli köfte, kadınbudu köfte, oruk',
+    { bread: 1, meat: 1, fat: 1 },
+    { gram: 70 },
+  ],
+  [
+    'sulu köfte, izmir köfte, ekşili köfte, analı kızlı, yuvalama, çerkez tavuğu, şinitzel, şnitzel, kızarmış tavuk, sezar salata, schnitzel, fried chicken, caesar salad',
     { meat: 3, bread: 1, fat: 1 },
     {},
   ],
@@ -107,7 +111,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { gram: 90 },
   ],
   [
-    'güveç, yahni, etli yemek, orman kebabı, hünkar beğendi, ali nazik, alinazik, fajita, stew, casserole, curry, stir fry, chili',
+    'güveç, yahni, etli yemek, orman kebabı, hünkar beğendi, ali nazik, alinazik, elbasan tava, fajita, stew, casserole, curry, stir fry, chili',
     { meat: 2, vegetable: 1, fat: 1 },
     {},
   ],
@@ -136,12 +140,25 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { piece: 2, slice: 2, gram: 20 },
   ],
   ['çubuk kraker, pretzel', { bread: 1 }, { piece: 15, pack: 0.5, gram: 20 }],
+  ['kuymak, muhlama, mıhlama', { meat: 2, bread: 1, fat: 3 }, {}],
+  ['muhammara, acuka, acıka', { fat: 1 }, { tablespoon: 1, gram: 20 }],
+  ['midye dolma, midye dolması', { bread: 1, fat: 1 }, { piece: 4 }],
+  ['kestane kebap, kestane kebabı', { bread: 1 }, { piece: 4, gram: 40 }],
+  [
+    'yer elması, yerelması',
+    { vegetable: 1 },
+    { piece: 2, gram: 150, tablespoon: 4 },
+  ],
   ['english muffin', { bread: 2 }, { gram: 60 }],
   ['bagel', { bread: 4 }, { gram: 120 }],
   ['üçgen peynir, karper, karper peynir', { meat: 1 }, { piece: 2, gram: 30 }],
   ['sosis, sausage, hot dog', { meat: 1 }, { gram: 35 }],
   ['bacon', { fat: 1 }, { gram: 10 }],
 ];
+
+/** These hold meat or cheese only when their name gives no other filling: "patatesli gözleme". */
+export const FILLED_DISHES = `börek, poğaça, gözleme, tost, sandviç, dürüm, güveç, yahni, sandwich, wrap, burger,
+  burrito, taco, stew, casserole, curry, stir fry, chili`;
 
 /** The serving of a dish that gives none of its own in these measures. */
 export const USUAL_SERVING: Measures = {

@@ -10,7 +10,7 @@ export const FREE_FOODS = `su, suyu, maden suyu, soda, limonlu su, limon suyu, d
   sumak, tarçın, zencefil, zerdeçal, karanfil, çörekotu, çörek otu, kakao, vanilya, kabartma tozu, et suyu,
   tavuk suyu, kemik suyu, vitamin, takviye, ilaç, hap, şurup, insülin, balık yağı, omega, kolajen, psyllium,
   kornişon, kapari, jalapeno, köri, mısır püskülü, hindiba, ısırgan, acılı ezme, magnezyum, yürüyüş, egzersiz,
-  water, sparkling water, tea, herbal tea, coffee, diet soda, sweetener, lettuce, romaine, greens, salad greens,
+  water, sparkling water, tea, herbal tea, coffee, diet soda, sweetener, sugar substitute, lettuce, romaine, greens, salad greens,
   rocket, arugula, parsley, mint, dill, basil, herb, spice, cinnamon, salt, black pepper, garlic, lemon,
   lemon juice, lime, vinegar, mustard, salsa, ketchup, soy sauce, pickle, broth, gelatin, raw vegetable,
   ekinezya, hibiskus, hibisküs, kombucha, kombu çayı, matcha, oolong, yasemin, lavanta, sinameki, sarı kantaron,
@@ -35,6 +35,10 @@ export const SALAD_VEGETABLES = `domates, kiraz-domates, salatalik, acur, sivri-
   kirmizi-biber, dolmalik-biber, kirmizi-turp, siyah-turp, kuru-sogan, yesil-sogan, kereviz-sapi,
   kirmizi-lahana, rezene`;
 
+/** A salad of one of these is cooked, and so counted. */
+export const COOKED_FOR_SALAD = `kirmizi-pancar, patlican, brokoli, karnabahar, kabak, enginar-canak,
+  taze-fasulye, taze-borulce, deniz-borulcesi`;
+
 /** Foods of none of the six groups. A person decides what each counts as. */
 export const UNGROUPED_FOODS = `bal, süzme bal, pekmez, reçel, marmelat, şeker, kesme şeker, helva,
   tahin helvası, tahin pekmez, çikolata, bitter, bitter çikolata, nutella, gofret, lokum, pestil, cezerye,
@@ -47,4 +51,5 @@ export const UNGROUPED_FOODS = `bal, süzme bal, pekmez, reçel, marmelat, şeke
   hurma topu, enerji topu, yulaf topu, turta, cheesecake, tiramisu, profiterol, magnolia, trileçe, zerde,
   lokma tatlısı, pişmaniye, krokan, draje, akçaağaç şurubu, agave, meyveli soda, soğuk çay, ice tea,
   enerji içeceği, sıcak çikolata, kaju sütü, soya yoğurdu, peynir altı suyu, ensure, glucerna, fortimel,
-  beşamel, beşamel sos, doughnut, donut, flapjack, crumble`;
+  beşamel, beşamel sos, doughnut, donut, flapjack, crumble, hurma özü, sarelle, çokokrem,
+  snickers, köme, şambali, pelte, tavuk göğsü tatlısı, powerade, gatorade, malt içeceği, soya içeceği`;

@@ -50,7 +50,7 @@ export const GRAMS: Measures = { gram: 1, ounce: 30, kilo: 1000 };
 
 /** One of these can be any size, so only the table's own size is counted without a flag. */
 export const UNEVEN_FOODS = `biftek, kusbasi-et, tavuk-gogsu-derisiz, tavuk-baget-kemiksiz, levrek, alabalik,
-  cipura, lavas, muz`;
+  cipura, lavas, muz, misir-taze`;
 
 /**
  * One exchange in measures that the table does not give. `foods` holds table ids or groups; the
@@ -167,6 +167,8 @@ export const RULES_OF_THUMB: {
     foods: 'ceviz-ici, findik-ici, badem, kaju, yer-fistigi, antep-fistigi',
     rough: { teaGlass: 1 / 4 },
   },
+  { foods: 'avokado', rough: { slice: 2, tablespoon: 2 } },
+  { foods: 'fistik-ezmesi', rough: { dessertSpoon: 1, tablespoon: 1 / 2 } },
   { foods: 'sivi-yag-bitkisel', usual: { portion: 1 } },
   { foods: 'fat', rough: { handful: 1 / 2, tablespoon: 1, gram: 10 } },
 ];
@@ -184,8 +186,10 @@ export const MOST_OIL: Measures = {
   exchange: 4,
 };
 
-/** Many dietitians reckon every cheese and bread at these. Where the table then counts otherwise, it is flagged. */
-export const USUAL_GRAMS: [ids: RegExp, grams: number][] = [
-  [/peynir/, 30],
-  [/ekme[kg]/, 25],
+/** Many dietitians reckon one exchange at these. Where the table then counts otherwise, it is flagged. */
+export const CUSTOMARY: [ids: RegExp, exchange: Measures][] = [
+  [/peynir/, { gram: 30 }],
+  [/ekme[kg]/, { gram: 25 }],
+  [/^yulaf-ezmesi/, { gram: 20 }],
+  [/mercimek$|^kuru-borulce|^bezelye/, { tablespoon: 4 }],
 ];

@@ -2,11 +2,14 @@ import type { Group } from '../../../core/schemas/basics.schema';
 
 /** With a bare number these state a count ("2 ekmek"); with a measure they mean `food`. */
 export const GROUP_NAMES: Record<Group, { food: string; names: string }> = {
-  meat: { food: 'kusbasi-et', names: 'et, protein, meat' },
+  meat: {
+    food: 'kusbasi-et',
+    names: 'et, protein, meat, meat and alternative',
+  },
   milk: { food: 'sut-tam-yagli', names: 'süt, milk, dairy' },
   vegetable: {
     food: 'sebze-yemegi-pismis',
-    names: 'sebze, sbz, kış sebzesi, vegetable, veg, veggie',
+    names: 'sebze, sbz, kış sebzesi, vegetable, veg, veggie, vegie',
   },
   fruit: {
     food: 'elma',
@@ -14,10 +17,14 @@ export const GROUP_NAMES: Record<Group, { food: string; names: string }> = {
   },
   bread: {
     food: 'beyaz-ekmek',
-    names:
-      'ekmek, ekm, eyg, e y g, tahıl, ekmek ve tahıl, bread, starch, grain',
+    names: `ekmek, ekm, eyg, e y g, tahıl, ekmek ve tahıl, bread, starch, grain, starchy, starchy food,
+      starchy carb, starchy carbohydrate, starchy vegetable, bread and cereal, cereal exchange, carb choice,
+      carb portion, carb serving, carbohydrate choice, carbohydrate portion, carbohydrate serving`,
   },
-  fat: { food: 'sivi-yag-bitkisel', names: 'yağ, yağlı tohum, fat' },
+  fat: {
+    food: 'sivi-yag-bitkisel',
+    names: 'yağ, yağlı tohum, sert kabuklu, sert kabuklu yemiş, fat',
+  },
 };
 
 /** What lists call the table's foods, beyond the table's own names. */
@@ -26,6 +33,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'sut-yagsiz': 'skim, skim milk',
   yogurt: 'yoghurt, yoort, yğrt, yourt',
   'probiyotik-yogurt-sade': 'activia',
+  'suzme-yogurt': 'kese yoğurdu, torba yoğurdu',
   kofte: 'ızgara köfte, dana köfte, kft',
   'kusbasi-et': `kuşbaşı, kırmızı et, dana, dana eti, sığır eti, dana kuşbaşı, et şiş, beef, red meat, veal,
     çöp şiş`,
@@ -35,9 +43,10 @@ export const OTHER_NAMES: Record<string, string> = {
   'tavuk-gogsu-derisiz': `tavuk, tavuk eti, tavuk göğüs, göğüs eti, göğüs, piliç, beyaz et, tavuk şiş,
     tavuk fileto, tavuk bonfile, chicken, tvk`,
   'tavuk-baget-kemiksiz':
-    'baget, but, tavuk but, tavuk budu, drumstick, chicken thigh, chicken leg',
+    'baget, but, tavuk but, tavuk budu, tavuk pirzola, drumstick, chicken thigh, chicken leg',
   'hindi-eti-derisiz': 'hindi, hindi göğsü, hindi göğüs, turkey breast',
   balik: 'balık eti, balık fileto',
+  barbun: 'barbunya balığı',
   levrek: 'levrek balığı, seabass',
   cipura: 'çupra, sea bream',
   somon: 'somon balığı, somon fileto, somon füme, salmon fillet, füme somon',
@@ -61,7 +70,7 @@ export const OTHER_NAMES: Record<string, string> = {
   mozzarella: 'mozarella, mozzarella peyniri, mozzarella cheese',
   'tam-bugday-ekmegi': `tam buğday, tb ekmeği, t b ekmeği, t buğday ekmeği, buğday ekmeği, whole wheat bread,
     wholewheat bread, whole wheat toast, wholemeal toast, tbe, tam buğday unlu ekmek`,
-  'cavdar-ekmegi': 'çavdar, tam çavdar, tam çavdar ekmeği, rye toast',
+  'cavdar-ekmegi': 'çavdar, tam çavdar, tam çavdar ekmeği, rye, rye toast',
   'kepekli-ekmek': 'kepek ekmeği, kepek',
   'tost-ekmegi': 'toast',
   lavas: 'lavaş ekmeği, tam buğday lavaş',
@@ -70,7 +79,8 @@ export const OTHER_NAMES: Record<string, string> = {
   galeta: 'breadstick',
   grissini: 'grisini, kırıkkırak',
   'etimek-kizarmis-kuru-ekmek': 'eti mek, peksimet, rusk',
-  'biskuvi-tuzlu-diyet': 'diyet bisküvi, tuzlu diyet bisküvi, light bisküvi',
+  'biskuvi-tuzlu-diyet':
+    'diyet bisküvi, tuzlu diyet bisküvi, diyet tuzlu bisküvi, light bisküvi',
   'kepekli-tatli-biskuvi': 'kepekli bisküvi',
   'misir-gevregi-sade': 'corn flakes',
   leblebi: 'sarı leblebi, beyaz leblebi',
@@ -90,7 +100,6 @@ export const OTHER_NAMES: Record<string, string> = {
   'kuru-fasulye': 'kurufasulye, k fasulye, kuru fasülye, bean',
   barbunya: 'barbunya pilaki, kidney bean, pinto bean',
   'yesil-mercimek': 'mercimek, y mercimek, lentil',
-  'kuru-borulce': 'börülce',
   kinoa: 'kinoa pilavı',
   karabugday: 'greçka, kara buğday, karabuğday pilavı',
   'esmer-pirinc': 'kepekli pirinç, esmer pirinç pilavı',
@@ -129,7 +138,7 @@ export const OTHER_NAMES: Record<string, string> = {
   nar: 'nar tanesi',
   'yesil-erik': 'erik, can erik, papaz eriği',
   'murdum-erigi': 'mürdüm, mor erik',
-  'kirmizi-erik': 'plum',
+  'babutsa-kaktus-meyvesi': 'dikenli incir, frenk inciri, hint inciri',
   kavun: 'cantaloupe, honeydew',
   uzum: 'grape, yaş üzüm',
   ahududu: 'frambuaz',
@@ -148,6 +157,7 @@ export const OTHER_NAMES: Record<string, string> = {
     'zeytinyağ, zeytin yağı, z yağı, zyağı, zyağ, zy, zyt yağı, zeytin yağ',
   'sivi-yag-bitkisel': 'sıvıyağ, bitkisel yağ, oil',
   'aycicek-yagi': 'ayçiçeği yağı, ayçiçekyağı',
+  simit: 'gevrek simit',
   tereyagi: 'tereyağ, tere yağı',
   'siyah-zeytin': 'zeytin, zytn, olive',
   'ceviz-ici': 'ceviz, walnut',
@@ -183,7 +193,8 @@ export const COUNTED_ALIKE: Record<string, string> = {
     karakılçık ekmeği, ruşeymli ekmek, trabzon ekmeği, sourdough, brown bread, multigrain bread`,
   'beyaz-peynir': `köy peyniri, urfa peyniri, antep peyniri, çerkez peyniri, sepet peyniri, mihaliç,
     mihaliç peyniri, tel peynir, civil peyniri, kaşkaval, gouda, edam, rokfor, swiss cheese, string cheese,
-    burgu peyniri, yörük peyniri, lavaş peyniri, abaza peyniri, van peyniri, brie, emmental`,
+    burgu peyniri, yörük peyniri, lavaş peyniri, abaza peyniri, van peyniri, kolot, kolot peyniri,
+    kelle peyniri, brie, emmental`,
   'kasar-peyniri': 'parmesan, tost peyniri',
   'lor-peyniri': 'ricotta, cottage cheese',
   kofte: 'tavuk köfte, hindi köfte, inegöl köfte, kasap köfte, turkey meatball',
@@ -199,7 +210,7 @@ export const COUNTED_ALIKE: Record<string, string> = {
   nohut: `baklagil, kurubaklagil, kuru baklagil, bakliyat, kuru bakliyat, meksika fasulyesi, maş,
     maş fasulyesi, legume, butter bean, black bean, baked bean, cannellini, k baklagil, k bakliyat`,
   'sebze-yemegi-pismis': `türlü, şakşuka, ot yemeği, ot kavurması, madımak, şevketi bostan, ratatouille,
-    sebze garnitür, kenger, radika, turp otu, arapsaçı, cibes`,
+    sebze garnitür, kenger, radika, turp otu, arapsaçı, cibes, haşlanmış ot, swede, sabzi, pak choi, mangetout`,
   'yulaf-ezmesi': 'yulaf kepeği, yulaf unu',
   'sut-tam-yagli': 'buttermilk',
   'sivi-yag-bitkisel':
@@ -211,6 +222,12 @@ export const COUNTED_ALIKE: Record<string, string> = {
 /** Foods that are only roughly like one of the table's. Their rows are flagged. */
 export const ROUGHLY_ALIKE: Record<string, string> = {
   'taze-fasulye': 'fasulye, fasülye',
+  'kuru-borulce': 'börülce',
+  'kirmizi-erik': 'plum',
+  cokelek: 'minci, ekşimik, keş, keş peyniri, sürk',
+  'bugday-unu': 'nohut unu, karabuğday unu, siyez unu, çavdar unu, galeta unu',
+  'hurma-kuru': 'hurma ezmesi',
+  biftek: 'hamburger köftesi, burger köftesi, patty',
   yogurt:
     'meyveli yoğurt, quark, kuark, skyr, greek yogurt, fruit yogurt, fruit yoghurt',
   'suzme-yogurt': 'haydari, tzatziki',
@@ -229,12 +246,11 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   'kuru-uzum':
     'kuş üzümü, turna yemişi, kuru yaban mersini, cranberry, goji, goji berry',
   'portakal-suyu': `meyve suyu, vişne suyu, üzüm suyu, greyfurt suyu, şeftali suyu, kayısı suyu, juice,
-    mandalina suyu, karpuz suyu, ananas suyu, karadut suyu`,
+    mandalina suyu, karpuz suyu, ananas suyu, karadut suyu, gilaburu suyu, kızılcık suyu, erik suyu`,
   'yaban-mersini': 'orman meyvesi, kırmızı meyve, berry',
   'keten-tohumu': `hindistan cevizi, haşhaş, zeytin ezmesi, coconut, dressing, salad dressing, vinaigrette,
     sour cream, pesto, pesto sos, badem unu, fındık unu, hindistan cevizi unu, kenevir tohumu, guacamole`,
   pastirma: 'füme, hindi füme, füme hindi, füme et, dana füme, jambon, salam',
-  kereviz: 'yer elması, yerelması',
   'havuc-suyu': 'sebze suyu, pancar suyu',
   elma: 'elma püresi, meyve püresi, ejder meyvesi, pitaya, çarkıfelek, passion fruit',
   yenidunya: 'muşmula, kumkuat, kamkat, liçi, lychee',
@@ -267,4 +283,9 @@ export const USUAL_LETTERS = {
   m: 'meyve',
   mey: 'meyve',
   y: 'yağ',
+  pro: 'et',
+  ed: 'ekmek',
+  sd: 'süt',
+  md: 'meyve',
+  yd: 'yağ',
 };

@@ -5,7 +5,7 @@ const ENDINGS = {
   plural: 'ler lar s es',
   // Also the object case, which reads the same.
   owned:
-    'i u si su yi yu leri lari ni nu ini unu sini sunu niz nuz iniz unuz miz muz imiz umuz',
+    'i u si su yi yu leri lari ni nu ini unu sini sunu niz nuz iniz unuz miz muz imiz umuz mizi muzu imizi umuzu',
   at: 'de da te ta nde nda inde inda unde unda sinde sinda lerde larda lerinde larinda nizda nizde inizde',
   from: 'den dan ten tan nden ndan inden indan unden undan sinden sindan lerden lardan lerinden larindan',
   with: 'le la yle yla iyle iyla uyla siyle siyla lerle larla nizle nizla inizle inizla unuzle unuzla',

@@ -3,6 +3,7 @@ import { namesIn } from '../vocabulary/names';
 
 import { type Ending, type Stem, stemsOf } from './endings';
 import { allEntries } from './meanings';
+import { remembering } from './remembering';
 import type { Meaning } from './terms';
 
 type Branch = { meaning?: Meaning; name: string; next?: Map<string, Branch> };
@@ -49,8 +50,16 @@ for (const { words, meaning } of NAMES)
     add([...words.slice(0, -1), ...words.slice(-1).map(withoutOwner)], meaning);
 
 /** The ways to read a folded word as one of the vocabulary's. */
-export function knownStems(word: string): Stem[] {
-  return stemsOf(word).filter(stem => WORDS.has(stem.word));
+export const knownStems = remembering((word): Stem[] =>
+  stemsOf(word).filter(stem => WORDS.has(stem.word)),
+);
+
+const STARTS = new Set<string>();
+for (const word of WORDS)
+  for (let end = word.length; end > 0; end--) STARTS.add(word.slice(0, end));
+
+export function startsWord(letters: string): boolean {
+  return STARTS.has(letters);
 }
 
 /** Short words take no endings: "onu" is no number, and "adı" no unit. */
@@ -92,3 +101,12 @@ export function matchName(
   }
   return best;
 }
+
+/** What one word means by itself. */
+export function kindOf(stems: Stem[]): Meaning['kind'] | undefined {
+  return matchName(at => (at === 0 ? stems : []))?.meaning.kind;
+}
+
+export const isName = remembering(
+  word => kindOf(knownStems(word)) !== undefined,
+);

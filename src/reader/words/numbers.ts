@@ -1,10 +1,7 @@
-import { hints } from '../vocabulary/cues';
-
+import { rereadAt } from './numberLookalikes';
 import { is, type Term, type TermOf } from './terms';
 
 type NumberTerm = TermOf<'number'>;
-
-const MISREAD_DIGITS: Record<string, number> = { t: 1, z: 2, s: 5, b: 8 };
 
 /** "1,5", "1.5", "3/2" and "½" as numbers. A time has no value. */
 export function valueOf(digits: string): number {
@@ -53,140 +50,6 @@ function combine(a: NumberTerm, b: NumberTerm): NumberTerm | null {
   return b.value === a.value + 1 ? rangeOf(a, b) : null;
 }
 
-/** A lone l or I before a food is a misread 1, and so is "a" in English. */
-function standsForOne(
-  term: Term,
-  before: Term | undefined,
-  after: Term | undefined,
-): boolean {
-  return (
-    term.kind === 'unknown' &&
-    /^(l|i|an?)$/.test(term.text) &&
-    !is(before, 'number') &&
-    is(
-      after,
-      'unit',
-      'size',
-      'food',
-      'cooked',
-      'ingredient',
-      'filler',
-      'measured',
-    )
-  );
-}
-
-/** "2." and "2)" number a line, a day or an option. */
-function isOrdinal(
-  term: NumberTerm,
-  mark: Term | undefined,
-  after: Term | undefined,
-  before: Term | undefined,
-): boolean {
-  if (!/^\d\d?$/.test(term.text) || mark?.start !== term.end) return false;
-  if (is(mark, 'close')) return before === undefined;
-  return (
-    is(mark, 'stop') &&
-    (before === undefined ||
-      is(after, 'meal', 'dayWord', 'weekWord', 'option') ||
-      hints(after?.text ?? '', 'course'))
-  );
-}
-
-/** Joins the pieces of each number, fraction and range into one term. */
-export function joinNumbers(terms: Term[]): Term[] {
-  const joined: Term[] = [];
-  for (let at = 0; at < terms.length; at++) {
-    const term = terms[at] as Term;
-    const next = terms[at + 1];
-    const last = joined[joined.length - 1];
-    const beforeLast = joined[joined.length - 2];
-
-    if (!last && /^[a-h]$/.test(term.text) && is(next, 'close')) {
-      joined.push({
-        ...term,
-        kind: 'ordinal',
-        value: parseInt(term.text, 36) - 9,
-        end: next.end,
-      });
-      at++;
-    } else if (
-      is(term, 'unknown') &&
-      term.text.length === 1 &&
-      MISREAD_DIGITS[term.text] &&
-      is(next, 'unit') &&
-      !is(last, 'number')
-    )
-      joined.push({
-        ...term,
-        kind: 'number',
-        value: MISREAD_DIGITS[term.text] ?? 1,
-        doubtful: true,
-      });
-    else if (standsForOne(term, last, next))
-      joined.push({ ...term, kind: 'number', value: 1, text: '1' });
-    else if (is(term, 'andAHalf') && is(last, 'number'))
-      joined.splice(-1, 1, {
-        ...last,
-        value: last.value + 0.5,
-        end: term.end,
-        ending: term.ending,
-      });
-    else if (!is(term, 'number')) joined.push(term);
-    else if (
-      term.text === '1' &&
-      (next?.text === 'tanesi' ||
-        (next?.text === 'tane' && next.ending === 'owned'))
-    ) {
-      joined.push({
-        ...term,
-        kind: 'pickOne',
-        text: 'bir tanesi',
-        end: next.end,
-      });
-      at++;
-    }
-    // A form's box: "( 2 ) ince dilim ekmek".
-    else if (
-      at === 1 &&
-      is(last, 'open') &&
-      is(next, 'close') &&
-      is(terms[at + 2], 'unit', 'size')
-    ) {
-      joined.splice(-1, 1, { ...term, start: last.start, end: next.end });
-      at++;
-    }
-    // "Simidin 1/4'ü"
-    else if (
-      /^\d\/\d$/.test(term.text) &&
-      term.end - term.start > term.text.length
-    )
-      joined.push({ ...term, kind: 'share' });
-    // English "egg on toast", not the Turkish ten.
-    else if (
-      term.text === 'on' &&
-      (is(last, 'food') || /^(the|a|your)$/.test(next?.text ?? '')) &&
-      !is(next, 'number', 'unit')
-    )
-      joined.push({ ...term, kind: 'with' });
-    else if (isOrdinal(term, next, terms[at + 2], last)) {
-      joined.push({ ...term, kind: 'ordinal', end: term.end + 1 });
-      at++;
-    } else if (
-      is(beforeLast, 'number') &&
-      is(last, 'dash', 'through', 'or') &&
-      isRange(beforeLast, term)
-    )
-      joined.splice(-2, 2, rangeOf(beforeLast, term));
-    else {
-      const both = is(last, 'number') ? combine(last, term) : null;
-      if (both) joined.pop();
-      joined.push(both ?? term);
-    }
-  }
-  return joined;
-}
-
 function isRange(low: NumberTerm, high: NumberTerm): boolean {
   const isClock = /[.,]\d\d$|^0\d/.test(low.text);
   return (
@@ -195,4 +58,60 @@ function isRange(low: NumberTerm, high: NumberTerm): boolean {
     high.value > low.value &&
     high.value <= low.value * 4
   );
+}
+
+/** Two numbers that a word or mark makes one: "2-3", "2 ile 3 dilim", "1 ve 1/2 bardak", "1, 5 bardak". */
+function link(
+  joined: Term[],
+  b: NumberTerm,
+  next: Term | undefined,
+): NumberTerm | null {
+  const a = joined[joined.length - 2];
+  if (!is(a, 'number')) return null;
+  const between = joined[joined.length - 1] as Term;
+  const measures = is(next, 'unit', 'size');
+  const spans =
+    between.text === 'ile' ? measures : is(between, 'dash', 'through', 'or');
+  if (spans) return isRange(a, b) ? rangeOf(a, b) : null;
+  // After a food or a colon the first number is an amount of its own: "Yumurta 1 + 1/2 dilim ekmek".
+  const before = joined[joined.length - 3];
+  if (
+    !measures ||
+    !/^[1-4]$/.test(a.text) ||
+    (before && !is(before, 'plus', 'comma'))
+  )
+    return null;
+  if (is(between, 'and', 'plus') && b.value < 1)
+    return { ...a, value: a.value + b.value, end: b.end };
+  return between.text === ',' && b.text === '5'
+    ? { ...a, value: a.value + 0.5, end: b.end, doubtful: true }
+    : null;
+}
+
+/** Joins the pieces of each number, fraction and range into one term. */
+export function joinNumbers(terms: Term[]): Term[] {
+  const joined: Term[] = [];
+  for (let at = 0; at < terms.length; at++) {
+    const term = terms[at] as Term;
+    const last = joined[joined.length - 1];
+    const reread = rereadAt(terms, at, last);
+    if (reread) {
+      joined.push(...reread.terms);
+      at += reread.taken - 1;
+    } else if (is(term, 'andAHalf') && is(last, 'number'))
+      joined.splice(-1, 1, {
+        ...last,
+        value: last.value + 0.5,
+        end: term.end,
+        ending: term.ending,
+      });
+    else if (!is(term, 'number')) joined.push(term);
+    else {
+      const linked = link(joined, term, terms[at + 1]);
+      const both = is(last, 'number') ? combine(last, term) : null;
+      joined.length -= linked ? 2 : both ? 1 : 0;
+      joined.push(linked ?? both ?? term);
+    }
+  }
+  return joined;
 }

@@ -1,18 +1,20 @@
 import type { SourceLine } from '../../types/parsedList.type';
 
+import { mendBreaks } from './breaks';
 import { type Ending, type Stem, verbKindOf } from './endings';
 import { knownStems, type Match, matchName } from './lexicon';
 import { joinNumbers, valueOf } from './numbers';
 import { remembering } from './remembering';
 import { mendSlips } from './slips';
 import { spell } from './spelling';
-import type { Meaning, Term } from './terms';
+import { has, isFree, type Meaning, type Term } from './terms';
 import { type Token, tokenize } from './tokens';
 
 type Word = Token & { stems: Stem[]; guessed: boolean };
 
 const LONGEST_ABBREVIATION = 4;
 const LONGEST_CELL = 24;
+const NO_STEMS: Stem[] = [];
 
 /** Only these are worth a guess at the spelling; any other word may as well stay unknown. */
 const WORTH_GUESSING = new Set<string>([
@@ -27,42 +29,13 @@ const WORTH_GUESSING = new Set<string>([
   'measured',
 ]);
 
-function isUnknown(word: string): boolean {
-  return spell(word).some(
-    ({ stems, guessed }) => guessed || stems.length === 0,
-  );
-}
-
-/** Recognition can break a word in two: "yu murta". */
-function mendBreaks(tokens: Token[]): Token[] {
-  const mended: Token[] = [];
-  for (const token of tokens) {
-    const last = mended[mended.length - 1];
-    const mayBeOne =
-      last?.kind === 'word' &&
-      token.kind === 'word' &&
-      (isUnknown(last.text) || isUnknown(token.text));
-    const text = mayBeOne ? last.text + token.text : '';
-    if (last && text.length > 3 && isWholeWord(text, last.text))
-      mended.splice(-1, 1, { ...last, text, end: token.end });
-    else mended.push(token);
-  }
-  return mended;
-}
-
-function isWholeWord(joined: string, firstPart: string): boolean {
-  return knownStems(joined).some(
-    ({ word }) =>
-      word.length > firstPart.length + 1 ||
-      (word === joined && knownStems(firstPart).length === 0),
-  );
-}
-
 function toWords(tokens: Token[]): Word[] {
   const words: Word[] = [];
   for (const { kind, text, start, end } of tokens) {
     if (kind !== 'word') {
-      words.push({ kind, text, start, end, stems: [], guessed: false });
+      // "Meat & alternatives"
+      const stems = text === '&' ? knownStems('and') : NO_STEMS;
+      words.push({ kind, text, start, end, stems, guessed: false });
       continue;
     }
     let cut = 0;
@@ -95,6 +68,30 @@ function nextPlace(words: Word[], at: number): number {
 
 function placeOf(words: Word[], from: number, steps: number): number {
   return steps === 0 ? from : placeOf(words, nextPlace(words, from), steps - 1);
+}
+
+/** Amid a sentence, a word one slip from a food is more often itself: "gider" is no "ciğer" unless it has an amount. */
+function isLikely(
+  meaning: Meaning,
+  before: Term[],
+  words: Word[],
+  at: number,
+): boolean {
+  if (!WORTH_GUESSING.has(meaning.kind)) return false;
+  if (
+    meaning.kind !== 'unit' &&
+    (meaning.kind !== 'food' || isFree(meaning.food))
+  )
+    return true;
+  const isWord = (step: number): boolean => words[at + step]?.kind === 'word';
+  const isInSentence = isWord(-1)
+    ? isWord(-2) || isWord(1)
+    : isWord(1) && isWord(2);
+  return (
+    !isInSentence ||
+    has(before.slice(-3), 'number', 'unit', 'size', 'or', 'cooked') ||
+    words[at + 1]?.kind === 'digits'
+  );
 }
 
 function meaningOf(word: Word, match: Match | null): Meaning {
@@ -161,18 +158,21 @@ function termsOf(line: SourceLine): Term[] {
   const doubted = doubts.length > 0 ? new Uint8Array(line.text.length) : null;
   for (const { start, end } of doubts) doubted?.fill(1, start, end);
 
-  const words = toWords(mendBreaks(tokenize(mended.text)));
+  const words = toWords(mendBreaks(tokenize(mended.text), mended.text));
   const terms: Term[] = [];
   for (let at = 0; at < words.length; at++) {
     const first = words[at] as Word;
     if (endsAbbreviation(first, terms[terms.length - 1])) continue;
     const from = at;
-    const found = matchName(
-      step => words[placeOf(words, from, step)]?.stems ?? [],
-    );
+    const found =
+      first.kind === 'word'
+        ? matchName(
+            step => words[placeOf(words, from, step)]?.stems ?? NO_STEMS,
+          )
+        : null;
     const guessed = found?.words === 1 && first.guessed;
     const match =
-      found && (!guessed || WORTH_GUESSING.has(found.meaning.kind))
+      found && (!guessed || isLikely(found.meaning, terms, words, at))
         ? found
         : null;
     if (match) at = placeOf(words, from, match.words - 1);

@@ -1,6 +1,6 @@
 import { fold } from '../../../core/helpers/text.helper';
 
-import { knownStems, matchName } from './lexicon';
+import { isName, knownStems, startsWord } from './lexicon';
 import type { Span } from './tokens';
 
 const DIGIT_FOR: Record<string, string> = {
@@ -23,12 +23,16 @@ const LETTER_FOR: Record<string, string> = {
   '!': 'i',
 };
 
+/** Most lines have none of the slips below, and this tells so at a fraction of their cost. */
+const MAY_HOLD_SLIP =
+  /[A-Za-zÀ-ſ][\d|!]|\d[A-Za-zÀ-ſ]|[$§¢]|[OoIlıİSB][:.,/][\dOoIlıİS]|\d[:.][OoIlıİS]|[IlıİSZ][Oo]|[05] ?(?:[qe]r|m[iI])/;
+
 const CLOCK =
   /(?<![\p{L}\d])[\dOoIlıİ]?[\dOoIlıİSB][:.][\dOoIlıİS][\dOoS](?![\p{L}\d])/gu;
 const NUMBER =
   /(?<![\p{L}\d])(?:[Ilıİ](?=\/\d|,5)|[IlıİSZ][\dOo]{1,2}|(?!\dS\))\d{1,2}[OoS]{1,2}|\d[OoIl]\d)(?=(?:gr?|ml|GR?|ML)?(?![\p{L}\d]|\.\p{L}))/gu;
 const IN_WORD =
-  /[05$§!¢](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
+  /[05$§!¢](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<=(?:^| )5)(?=ebze|abah|[üu]t)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
 
 const GRAMS = /(?<=\d[05] )[9qe]r(?!\p{L})/gu;
 const MILLILITRES = /(?<=\d[05] ?)m[1iI|](?![\p{L}\d?])/gu;
@@ -40,10 +44,7 @@ const WORD_WITH_DIGIT =
 function withoutDigits(written: string): string {
   const isKnown = (word: string): boolean => knownStems(fold(word)).length > 0;
   const letters = written.replace(/^\d+|\d+$/g, '');
-  if (
-    letters.length < 2 ||
-    matchName(at => (at === 0 ? knownStems(fold(letters)) : []))
-  )
+  if (letters.length < 2 || (isName(fold(letters)) && !/^..9$/.test(written)))
     return written;
   const lettered = written.replace(
     /[69]/g,
@@ -61,6 +62,35 @@ const WORD_WITH_BAR = /(?<![\p{L}|])\p{L}{1,8}\|\p{L}{1,8}(?![\p{L}|])/gu;
 function withoutBar(written: string): string {
   const word = written.replace('|', 'l');
   return knownStems(fold(word)).length > 0 ? word : written;
+}
+
+const LOST_LETTER = /\ufffd|\?[a-z]/;
+const WORD_WITH_GAPS = /[\p{L}?\ufffd]+/gu;
+const TURKISH_LETTERS = [...'igsuoc'];
+const LONGEST_WORD = 16;
+
+/** A wrong encoding leaves a mark for each Turkish letter: "yo?urt", "ka????". */
+function withoutGaps(written: string): string {
+  if (
+    written.length < 3 ||
+    written.length > LONGEST_WORD ||
+    !/[a-z]/i.test(written) ||
+    !/[?\ufffd]/.test(written)
+  )
+    return written;
+  let starts = [''];
+  for (const sign of fold(written)) {
+    const letters =
+      sign === '?' || sign === '\ufffd' ? TURKISH_LETTERS : [sign];
+    starts = starts
+      .flatMap(start => letters.map(letter => start + letter))
+      .filter(start => startsWord(start) || knownStems(start).length > 0);
+  }
+  return (
+    starts.find(
+      word => word.length === written.length && knownStems(word).length > 0,
+    ) ?? written
+  );
 }
 
 function toDigits(written: string): string {
@@ -82,8 +112,13 @@ export function mendSlips(text: string): { text: string; doubts: Span[] } {
       doubts.push({ start, end: start + written.length });
     return toDigits(written);
   };
+  const whole = LOST_LETTER.test(text)
+    ? text.replace(WORD_WITH_GAPS, withoutGaps)
+    : text;
+  if (!MAY_HOLD_SLIP.test(whole)) return { text: whole, doubts };
   return {
-    text: text
+    text: whole
+      .replace(/(?<=\p{L})[$§](?=1)/gu, 's')
       .replace(WORD_WITH_DIGIT, withoutDigits)
       .replace(WORD_WITH_BAR, withoutBar)
       .replace(CLOCK, mend)

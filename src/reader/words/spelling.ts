@@ -1,5 +1,5 @@
 import { type Stem, stemsOf, verbKindOf } from './endings';
-import { knownStems, matchName, WORDS } from './lexicon';
+import { kindOf, knownStems, matchName, WORDS } from './lexicon';
 import { remembering } from './remembering';
 
 /** A written word, or one of several that were run together. No stems means unknown. */
@@ -20,6 +20,9 @@ function shapeOf(word: string): string {
 /** Slips that leave no doubt of the word, once undone: a doubled key, "ri" for n, "d" for ğ. */
 const UNDOINGS: [RegExp, string][] = [
   [/l$/, 'i'],
+  [/ii/, 'il'],
+  [/iu/, 'u'],
+  [/j$/, 'g'],
   [/rn/g, 'm'],
   [/c(?=[^c]*$)/, 'e'],
   [/(?<=..)in(?=..)/, 'm'],
@@ -34,7 +37,11 @@ const UNDOINGS: [RegExp, string][] = [
   [/(.)\1/, '$1'],
 ];
 
-type Index = { byShape: Map<string, string>; byEdge: Map<string, string[]> };
+type Index = {
+  byShape: Map<string, string>;
+  byEdge: Map<string, string[]>;
+  byConsonants: Map<string, string[]>;
+};
 let index: Index | undefined;
 
 /** One slip leaves either the first two letters of a word as they were, or the last two. */
@@ -42,18 +49,29 @@ function edgesOf(word: string): string[] {
   return [`${word.slice(0, 2)}-`, `-${word.slice(-2)}`];
 }
 
+function consonantsOf(word: string): string {
+  return word.charAt(0) + word.slice(1).replace(/[aeiou]/g, '');
+}
+
+function file(lists: Map<string, string[]>, key: string, word: string): void {
+  const words = lists.get(key);
+  if (words) words.push(word);
+  else lists.set(key, [word]);
+}
+
 function buildIndex(): Index {
-  const built: Index = { byShape: new Map(), byEdge: new Map() };
+  const built: Index = {
+    byShape: new Map(),
+    byEdge: new Map(),
+    byConsonants: new Map(),
+  };
   for (const word of WORDS) {
     const shape = shapeOf(word);
     if (word.length > 2 && !built.byShape.has(shape))
       built.byShape.set(shape, word);
     if (word.length < SHORTEST_GUESS) continue;
-    for (const edge of edgesOf(word)) {
-      const words = built.byEdge.get(edge) ?? [];
-      words.push(word);
-      built.byEdge.set(edge, words);
-    }
+    for (const edge of edgesOf(word)) file(built.byEdge, edge, word);
+    file(built.byConsonants, consonantsOf(word), word);
   }
   return built;
 }
@@ -77,7 +95,7 @@ function isOneSlipFrom(a: string, b: string): boolean {
 function byShape(word: string, { byShape: known }: Index): Stem[] {
   const undone = UNDOINGS.map(([slip, right]) => word.replace(slip, right));
   const readings = [...new Set([word, ...undone])].filter(
-    reading => reading.length > 2,
+    reading => reading.length > 2 || reading === 'et',
   );
   const stems = readings
     .flatMap(stemsOf)
@@ -92,7 +110,10 @@ function byShape(word: string, { byShape: known }: Index): Stem[] {
   });
 }
 
-function bySlip(word: string, { byEdge }: Index): Stem[] {
+/** One typo, or every vowel left out: "yumrta", "pynr". */
+function bySlip(word: string, { byEdge, byConsonants }: Index): Stem[] {
+  const full = byConsonants.get(word);
+  if (full) return full.flatMap(knownStems);
   if (word.length < SHORTEST_GUESS - 1) return [];
   return edgesOf(word)
     .flatMap(
@@ -160,8 +181,7 @@ function work(word: string): Piece[] {
   if (shaped.length > 0) return [{ ...whole, stems: shaped }];
   const guess = { ...whole, stems: bySlip(word, index), guessed: true };
   // "Mondalina" is a fruit, though it comes apart into known words too.
-  const isFood =
-    matchName(at => (at === 0 ? guess.stems : []))?.meaning.kind === 'food';
+  const isFood = kindOf(guess.stems) === 'food';
   return withLeadingDigit(word) ?? (isFood ? null : unglue(word)) ?? [guess];
 }
 

@@ -27,8 +27,10 @@ export type Token = Span & {
   text: string;
 };
 
-/** Old PDFs give Turkish letters as Icelandic ones. */
-const STANDS_FOR: Record<string, string> = { ð: 'g', þ: 's', ý: 'i', '×': 'x' };
+/** Old PDFs give Turkish letters as Icelandic ones, and recognition mixes in Cyrillic and Greek twins. */
+const FOREIGN = 'ðþý×авекмнорстухѕіαβεζηικμνορτυχ';
+const LATIN = 'gsixabekmhopctyxsiabezhikmnoptyx';
+const FOREIGN_LETTER = new RegExp(`[${FOREIGN}]`, 'gi');
 
 const SUFFIX = /(?:['’`´]\p{L}{1,6})?/u.source;
 const PATTERNS: [Token['kind'] | null, string][] = [
@@ -44,7 +46,7 @@ const PATTERNS: [Token['kind'] | null, string][] = [
     'digits',
     `(?:\\d+(?:[.,]\\d+|:\\d\\d(?!\\d)| ?[/⁄] ?\\d+(?![.:]\\d))?|[¼-¾⅐-⅞])${SUFFIX}`,
   ],
-  ['word', `${/\p{L}[\p{L}\p{M}]*/u.source}${SUFFIX}|×`],
+  ['word', `${/\p{L}[\p{L}\p{M}¸˘¨]*/u.source}${SUFFIX}|×`],
   ...Object.entries(MARKS).map(([mark, { source }]): [Mark, string] => [
     mark as Mark,
     source,
@@ -62,8 +64,12 @@ function withoutSuffix(written: string): string {
 const foldWord = remembering(written =>
   fold(
     withoutSuffix(written)
+      .replace(/[¸˘¨]/g, '')
       .normalize('NFKC')
-      .replace(/[ðÐþÞýÝ×]/g, sign => STANDS_FOR[sign.toLowerCase()] ?? sign),
+      .replace(
+        FOREIGN_LETTER,
+        sign => LATIN[FOREIGN.indexOf(sign.toLowerCase())] ?? sign,
+      ),
   ),
 );
 

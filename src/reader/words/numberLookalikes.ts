@@ -1,0 +1,158 @@
+import { hints } from '../vocabulary/cues';
+
+import { is, type Term, type TermOf } from './terms';
+
+type NumberTerm = TermOf<'number'>;
+
+/** What some terms turn out to be, and how many of them. */
+type Reread = { terms: Term[]; taken: number };
+
+const MISREAD_DIGITS: Record<string, number> = { t: 1, z: 2, s: 5, b: 8 };
+
+function as(term: Term, taken = 1): Reread {
+  return { terms: [term], taken };
+}
+
+/** A lone l or I before a food or after a colon is a misread 1, and so is "a" in English. */
+function standsForOne(
+  term: Term,
+  before: Term | undefined,
+  after: Term | undefined,
+): boolean {
+  return (
+    /^(l|i|an?)$/.test(term.text) &&
+    !is(before, 'number') &&
+    ((is(before, 'colon') && !after && !term.text.startsWith('a')) ||
+      is(
+        after,
+        'unit',
+        'size',
+        'food',
+        'cooked',
+        'ingredient',
+        'filler',
+        'measured',
+      ))
+  );
+}
+
+/** "2." and "2)" number a line, a day or an option. */
+function isOrdinal(
+  term: NumberTerm,
+  mark: Term | undefined,
+  after: Term | undefined,
+  before: Term | undefined,
+): boolean {
+  if (!/^\d\d?$/.test(term.text) || mark?.start !== term.end) return false;
+  if (is(mark, 'close')) return before === undefined;
+  return (
+    is(mark, 'stop') &&
+    (before === undefined ||
+      is(after, 'meal', 'dayWord', 'weekWord', 'option') ||
+      hints(after?.text ?? '', 'course'))
+  );
+}
+
+/** A letter that stands for a digit. */
+function rereadLetter(
+  term: Term,
+  last: Term | undefined,
+  next: Term | undefined,
+): Reread | null {
+  const value = MISREAD_DIGITS[term.text];
+  if (value && is(next, 'unit') && !is(last, 'number'))
+    return as({ ...term, kind: 'number', value, doubtful: true });
+  return standsForOne(term, last, next)
+    ? as({ ...term, kind: 'number', value: 1, text: '1' })
+    : null;
+}
+
+/** English "egg on toast" and "sandwich on 2 slices", as against the Turkish ten. */
+function isEnglishOn(last: Term | undefined, next: Term | undefined): boolean {
+  return (
+    /^(the|a|your|\d)$/.test(next?.text ?? '') ||
+    (is(last, 'food') && !is(next, 'number', 'unit'))
+  );
+}
+
+/** A number that measures nothing, or that a stray dot cuts off from its unit. */
+function rereadNumber(
+  term: NumberTerm,
+  last: Term | undefined,
+  next: Term | undefined,
+  after: Term | undefined,
+): Reread | null {
+  const { text, start, end } = term;
+  if (
+    text === '1' &&
+    (next?.text === 'tanesi' ||
+      (next?.text === 'tane' && next.ending === 'owned'))
+  )
+    return as(
+      { ...term, kind: 'pickOne', text: 'bir tanesi', end: next.end },
+      2,
+    );
+  // "Simidin 1/4'ü"
+  if (end - start > text.length && /^\d\/\d$/.test(text))
+    return as({ ...term, kind: 'share' });
+  if (text === 'on' && isEnglishOn(last, next))
+    return as({ ...term, kind: 'with' });
+  // "İkindi dörtte bir meyve" is one fruit at four.
+  if (
+    text === 'dortte bir' &&
+    (is(last, 'clock') || (is(last, 'meal') && last.meal === 'afternoon'))
+  )
+    return {
+      terms: [
+        { ...term, text: 'dort', value: 4, ending: 'at', end: end - 4 },
+        { ...term, text: 'bir', value: 1, start: end - 3 },
+      ],
+      taken: 1,
+    };
+  // "100.gr"
+  if (next?.text === '.' && is(after, 'unit') && after.start === end + 1)
+    return as({ ...term, end: next.end }, 2);
+  return isOrdinal(term, next, after, last)
+    ? as({ ...term, kind: 'ordinal', end: end + 1 }, 2)
+    : null;
+}
+
+/** Tells by its neighbours whether a term is a number that doesn't look like one, or the reverse. */
+export function rereadAt(
+  terms: Term[],
+  at: number,
+  last: Term | undefined,
+): Reread | null {
+  const term = terms[at] as Term;
+  const next = terms[at + 1];
+  const after = terms[at + 2];
+  if (is(term, 'number')) return rereadNumber(term, last, next, after);
+  // "b)"
+  if (!last && is(next, 'close') && /^[a-h]$/.test(term.text)) {
+    const value = parseInt(term.text, 36) - 9;
+    return as({ ...term, kind: 'ordinal', value, end: next.end }, 2);
+  }
+  if (term.kind === 'unknown')
+    return term.text.length <= 2 ? rereadLetter(term, last, next) : null;
+  if (!is(next, 'number')) return null;
+  // A form's box: "( 2 ) ince dilim ekmek".
+  if (
+    at === 0 &&
+    is(term, 'open') &&
+    is(after, 'close') &&
+    is(terms[3], 'unit', 'size')
+  )
+    return as({ ...next, start: term.start, end: after.end }, 3);
+  // "[.5 milk]"
+  const isBareDecimal =
+    term.text === '.' &&
+    next.text === '5' &&
+    next.start === term.end &&
+    (last?.end !== term.start || is(last, 'open'));
+  return isBareDecimal
+    ? as(
+        { ...next, start: term.start, text: '0.5', value: 0.5, doubtful: true },
+        2,
+      )
+    : null;
+}

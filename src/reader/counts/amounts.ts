@@ -14,10 +14,13 @@ export type Amount = Span & {
   /** "Toplam 90 g" is not the weight of each piece. */
   isTotal?: boolean;
   isHeaped?: boolean;
+  /** "Kaşık", with no word of which spoon. */
+  isAnySpoon?: boolean;
 };
 
 /** How many describing words can stand inside an amount: "1 çok ince dilim". */
 const REACH = 3;
+const MOST_GRAMS = 1000;
 
 function measuresSomethingElse(
   number: TermOf<'number'>,
@@ -25,6 +28,8 @@ function measuresSomethingElse(
 ): boolean {
   return (
     !Number.isFinite(number.value) ||
+    // A year, or a day's calories.
+    (number.value > MOST_GRAMS && !is(next, 'unit')) ||
     next?.text === 'gunde' ||
     /^(\d\d|[5-9])\.[0-5][05]$/.test(number.text) ||
     is(
@@ -60,6 +65,7 @@ function accepts(amount: Amount, term: Term): boolean {
 
 function extend(amount: Amount, term: Term): void {
   amount.end = term.end;
+  if (term.text === 'kasik' || term.text === 'spoon') amount.isAnySpoon = true;
   if (/^(tepeleme|heap)/.test(term.text)) amount.isHeaped = true;
   // "1 çay bardağının yarısı"
   if (is(term, 'share'))
@@ -93,6 +99,19 @@ function takeSecondNumber(
     extend(amount, third);
     return 2;
   }
+  // "4 adet yarım ceviz"
+  if (
+    number &&
+    number.value > 1 &&
+    /^(adet|tane)$/.test(second?.text ?? '') &&
+    is(third, 'number') &&
+    third.text === 'yarim'
+  ) {
+    amount.number = { ...number, value: number.value / 2, upTo: undefined };
+    amount.unit = 'piece';
+    extend(amount, third);
+    return 2;
+  }
   if (
     !is(second, 'number') ||
     amount.unit ||
@@ -111,11 +130,11 @@ function takeSecondNumber(
 
 /** What is left of "tatlı kaşığı" or "çay bardağı" after a typo would read as the larger spoon or glass. */
 function guessUnit(amount: Amount, { text }: Term): void {
-  if (amount.unit !== 'tablespoon' && amount.unit !== 'glass') return;
-  amount.guessed = true;
-  if (amount.unit === 'tablespoon' && /^t[at]/.test(text))
+  amount.guessed =
+    text.length > 1 || amount.unit === 'tablespoon' || amount.unit === 'glass';
+  if (amount.unit === 'tablespoon' && /^t[at]|^at/.test(text))
     amount.unit = 'dessertSpoon';
-  else if (amount.unit === 'glass' && /^[cg].?[yv]/.test(text))
+  else if (amount.unit === 'glass' && /^[cg](a$|.?[yv])|^ac?y$/.test(text))
     amount.unit = 'teaGlass';
 }
 

@@ -79,6 +79,7 @@ function sized(
     return { exchanges: exchanges * 2 ** Math.sign(steps), sure: false };
   const isBig =
     steps > 0 &&
+    food.id !== 'yumurta' &&
     (SIZE_STEPS[size] === 2 || (unit === 'piece' && food.group === 'bread'));
   return { exchanges, sure: steps === 0 || (even && !isBig) };
 }

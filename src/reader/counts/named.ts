@@ -29,6 +29,7 @@ export type Named = {
   saysGroup: boolean;
 };
 
+const FEWEST_GREEN_PLUMS = 7;
 const GENERIC = new Set(namesIn(fold(GENERIC_WORDS)));
 const SALAD_IDS = new Set(namesIn(SALAD_VEGETABLES));
 const COOKED_IDS = new Set(namesIn(COOKED_FOR_SALAD));
@@ -186,8 +187,9 @@ function fillingsOf(parts: FoodTerm[]): Group[] {
   );
 }
 
-/** The table's plain "bisküvi" is the diet kind, and others count over twice as much. */
-function isAnyBiscuit({ text }: Term, words: Term[]): boolean {
+/** The table's plain "bisküvi" is the diet kind, and its "erik" the small green one. Others count twice as much. */
+function isVague({ text }: Term, words: Term[], [amount]: Amount[]): boolean {
+  if (text === 'erik') return (amount?.number?.value ?? 1) < FEWEST_GREEN_PLUMS;
   return text === 'biskuvi' && !words.some(word => word.text === 'diyet');
 }
 
@@ -216,7 +218,7 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
     mixedWith,
     guessed:
       term.doubtful ||
-      isAnyBiscuit(term, words) ||
+      isVague(term, words, amounts) ||
       parts.some(part => part !== term && alters(part, food, term !== head)) ||
       (term !== head && isFree(head.food) && food.group !== 'fat') ||
       isRenamed({ ...head, food }, words[words.indexOf(head) + 1], words),

@@ -194,7 +194,13 @@ export function weigh(
   const { exchanges, flag } = weighFood(food, quantities, size);
   const measured = amounts.some(amount => amount.number) || has(words, 'share');
   const mixed = named.mixedWith.length > 0 ? 'mixedDish' : null;
-  const oddUnit = amounts.some(({ guessed }) => guessed) ? 'guessedUnit' : null;
+  // Fats are as often measured by the small spoon as by the large one.
+  const oddUnit = amounts.some(
+    ({ guessed, isAnySpoon }) =>
+      guessed || (isAnySpoon && food.group === 'fat'),
+  )
+    ? 'guessedUnit'
+    : null;
   const oddName = hasOddName(words, food) ? 'guessedFood' : null;
   const rough = food.kind === 'rough' ? 'guessedFood' : null;
   return [

@@ -5,7 +5,7 @@ export const DESCRIPTION_NAMES = {
     közde, közleme, pişmiş, pişirilmiş, yemeği, yemeğinden, tava, tavada, sahanda, rafadan, poşe, zyt, boiled,
     grilled, baked, roasted, roast, steamed, cooked, poached, scrambled, sauteed, broiled, stewed, fried,
     stir fried, fırınlanan, haşlanan, pişen, kağıtta, güveçte, mangalda, teflonda, airfryer, airfryerda,
-    çırpılmış, pilaki, seared, braised, jacket, tencerede, zyt lı, zy lı, püre, lapa, dish`,
+    çırpılmış, pilaki, seared, braised, jacket, tencerede, zyt lı, zy lı, çevirme, püre, lapa, dish`,
   madeWith: 'yapılmış, yapılan, hazırlanmış, hazırlanan, made, oluşan',
   dry: 'çiğ, çiğden, kuru, pişmemiş, kurutulmuş, kurusu, raw, dry, dried, uncooked',
   measured: `kadar, büyüklüğünde, büyüklükte, boyutunda, boyunda, boy, kalınlığında, ölçüsünde, dolusu, dolu,
@@ -53,7 +53,9 @@ export const DESCRIPTION_NAMES = {
     böreklik, dolmalık, çorbalık, pilavlık, ızgaralık, sofralık, sıkmalık, erken hasat, taş baskı, yayık, küflü,
     kasap, halhalı, osmancık, ispir, niksar, osmaniye, yahyalı, tekirdağ, akçaabat, sivas, hatay, siirt, kokulu,
     sıkma, danet, namet, banvit, şenpiliç, superfresh, yörsan, muratbey, ekici, philadelphia, alpro, fomilk,
-    komili, tariş, fit`,
+    komili, tariş, fit, al dente, sokak, çömlek, teneke, deri, anne, cızbız, norveç,
+    çiftlik, tiftik, santa maria, ankara, çikita, ithal, çavuş, dağ, oily, deli, rotisserie, flank, part skim, live,
+    pitted, seedless`,
 };
 
 /** These leave out the food before them: "muz hariç", "şeker ilavesiz". */
@@ -72,4 +74,5 @@ export const LOOKALIKES = `hala, hemen, nasıl, orada, bugün, yavaş, yeterince
   altında, altından, altındaki, eder, gider, sizin, sizde, sorun, bitti, kalsın, karar, kararı, çocuk, çünkü, çabuk,
   kaynak, aşama, arama, kışlık, yaparken, alıştırma, başlık, başlama, durma, doldurma, sayma, oturma, bastırma,
   yüzme, yedek, torba, kapak, kaçak, kalça, mide, fizik, bilim, sahil, hassas, hayat, yurt, yara, kopya, grip,
-  kesik, suluk, sanat, kanıt, kusura, ülser, gain, think, class, card, floor, shall, grade`;
+  kesik, suluk, sanat, kanıt, kusura, ülser, gain, think, class, card, floor, shall, grade, hastane, başka,
+  herkes, dosya, hakiki, bırakan, koridor, dönerken, yarın, ettir`;

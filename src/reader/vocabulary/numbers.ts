@@ -4,7 +4,7 @@ export const NUMBER_NAMES: [number, string][] = [
   [1 / 3, 'üçte bir, a third, one third'],
   [
     1 / 2,
-    'yarım, yarımşar, yrm, yarm, half, half a, half an, a half, one half, half of a, half of an',
+    'yarım, yarımşar, yrm, half, half a, half an, a half, one half, half of a, half of an',
   ],
   [2 / 3, 'üçte iki, two thirds'],
   [3 / 4, 'dörtte üç, three quarters'],

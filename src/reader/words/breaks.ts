@@ -37,6 +37,8 @@ function wordFrom(tokens: Token[], at: number, line: string): Mended | null {
     for (const soFar of starts)
       for (const lost of LOST_LETTERS) {
         if (!startsWord(soFar + lost + piece.text.charAt(0))) continue;
+        // "Ara I" is not "arası".
+        if (lost === 's' && isName(soFar)) continue;
         const text = soFar + lost + piece.text;
         if (startsWord(text)) longer.push(text);
         const isLong =

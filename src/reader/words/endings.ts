@@ -12,7 +12,8 @@ const ENDINGS = {
   having: 'li lu',
   lacking: 'siz suz',
   other: `e a ye ya ne na ine ina una sine sina suna lere lara in un nin nun inin unun sinin lerin larin nizi
-    inizi nizin inizin unuzun unuzu niza nize inize unuza deki daki teki taki ndeki ndaki indeki sindaki ki`,
+    inizi nizin inizin unuzun unuzu niza nize inize unuza deki daki teki taki ndeki ndaki indeki sindaki ki
+    dir dur tir tur`,
 };
 export type Ending = keyof typeof ENDINGS | 'none';
 

@@ -102,6 +102,7 @@ export function joinNumbers(terms: Term[]): Term[] {
       joined.splice(-1, 1, {
         ...last,
         value: last.value + 0.5,
+        doubtful: last.doubtful || term.doubtful,
         end: term.end,
         ending: term.ending,
       });

@@ -67,15 +67,33 @@ it.each([
   ['yoðurt', ['yogurt']],
   ['lyumurta', ['1', 'yumurta']],
   ['strawberries', ['strawberry']],
+  ['yemek ka ş ı ğ ı', ['yemek kasigi']],
+  ['tatlı ka ı ı zeytinya ı', ['tatli kasigi', 'zeytinyagi']],
+  ['su barda?? yo?urt', ['su bardagi', 'yogurt']],
+  ['s\ufffdt', ['sut']],
+  ['c¸avdar ekmeg˘i', ['cavdar ekmegi']],
+  ['\u041c\u0435\u0443v\u0435', ['meyve']],
+  ['5ebze', ['sebze']],
+  ['ARA I', ['ara', 'i']],
+  ['Meat & alternatives', ['meat and alternative']],
 ])('finds the words of %s', (text, words) => {
   expect(termsOf(text).map(term => term.text)).toEqual(words);
 });
 
-it('guesses at a typo, and says so', () => {
-  expect(termsOf('yumrta')).toMatchObject([
-    { text: 'yumurta', doubtful: true },
-  ]);
+it.each([
+  ['yumrta', 'yumurta'],
+  ['pynr', 'peynir'],
+  ['çeyrk simit', 'ceyrek'],
+])('guesses at the typo in "%s", and says so', (written, text) => {
+  expect(termsOf(written)[0]).toMatchObject({ text, doubtful: true });
 });
+
+it.each(['kalanını dolapta sakla', 'nothing but rest'])(
+  'finds no food in "%s"',
+  text => {
+    expect(termsOf(text).map(term => term.kind)).not.toContain('food');
+  },
+);
 
 it.each([
   ['yemeyin', 'not'],

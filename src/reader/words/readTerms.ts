@@ -1,33 +1,19 @@
 import type { SourceLine } from '../../types/parsedList.type';
 
 import { mendBreaks } from './breaks';
+import { isGrammar, isLikely, type Word } from './context';
 import { type Ending, type Stem, verbKindOf } from './endings';
 import { knownStems, type Match, matchName } from './lexicon';
 import { joinNumbers, valueOf } from './numbers';
 import { remembering } from './remembering';
 import { mendSlips } from './slips';
 import { spell } from './spelling';
-import { has, isFree, type Meaning, type Term } from './terms';
+import type { Meaning, Term } from './terms';
 import { type Token, tokenize } from './tokens';
-
-type Word = Token & { stems: Stem[]; guessed: boolean };
 
 const LONGEST_ABBREVIATION = 4;
 const LONGEST_CELL = 24;
 const NO_STEMS: Stem[] = [];
-
-/** Only these are worth a guess at the spelling; any other word may as well stay unknown. */
-const WORTH_GUESSING = new Set<string>([
-  'food',
-  'unit',
-  'size',
-  'meal',
-  'day',
-  'cooked',
-  'option',
-  'filler',
-  'measured',
-]);
 
 function toWords(tokens: Token[]): Word[] {
   const words: Word[] = [];
@@ -70,28 +56,18 @@ function placeOf(words: Word[], from: number, steps: number): number {
   return steps === 0 ? from : placeOf(words, nextPlace(words, from), steps - 1);
 }
 
-/** Amid a sentence, a word one slip from a food is more often itself: "gider" is no "ciğer" unless it has an amount. */
-function isLikely(
-  meaning: Meaning,
-  before: Term[],
-  words: Word[],
-  at: number,
-): boolean {
-  if (!WORTH_GUESSING.has(meaning.kind)) return false;
-  if (
-    meaning.kind !== 'unit' &&
-    (meaning.kind !== 'food' || isFree(meaning.food))
-  )
-    return true;
-  const isWord = (step: number): boolean => words[at + step]?.kind === 'word';
-  const isInSentence = isWord(-1)
-    ? isWord(-2) || isWord(1)
-    : isWord(1) && isWord(2);
-  return (
-    !isInSentence ||
-    has(before.slice(-3), 'number', 'unit', 'size', 'or', 'cooked') ||
-    words[at + 1]?.kind === 'digits'
+/** The name that starts at a word, unless the words around it speak against it. */
+function matchAt(words: Word[], at: number, before: Term[]): Match | null {
+  const word = words[at] as Word;
+  if (word.kind !== 'word' || word.stems.length === 0) return null;
+  const match = matchName(
+    step => words[placeOf(words, at, step)]?.stems ?? NO_STEMS,
   );
+  if (match?.words !== 1) return match;
+  const fits = word.guessed
+    ? isLikely(match.meaning, before, words, at)
+    : !isGrammar(word, before[before.length - 1], words[at + 1]);
+  return fits ? match : null;
 }
 
 function meaningOf(word: Word, match: Match | null): Meaning {
@@ -111,6 +87,7 @@ function endsAbbreviation(word: Word, last: Term | undefined): boolean {
     word.text === '.' &&
     last?.end === word.start &&
     (['unit', 'size', 'otherUnit', 'day'].includes(last.kind) ||
+      last.text === 'zy' ||
       (last.text.length < 4 &&
         ['unknown', 'cooked', 'filler'].includes(last.kind)))
   );
@@ -163,19 +140,9 @@ function termsOf(line: SourceLine): Term[] {
   for (let at = 0; at < words.length; at++) {
     const first = words[at] as Word;
     if (endsAbbreviation(first, terms[terms.length - 1])) continue;
-    const from = at;
-    const found =
-      first.kind === 'word'
-        ? matchName(
-            step => words[placeOf(words, from, step)]?.stems ?? NO_STEMS,
-          )
-        : null;
-    const guessed = found?.words === 1 && first.guessed;
-    const match =
-      found && (!guessed || isLikely(found.meaning, terms, words, at))
-        ? found
-        : null;
-    if (match) at = placeOf(words, from, match.words - 1);
+    const match = matchAt(words, at, terms);
+    const guessed = match?.words === 1 && first.guessed;
+    if (match) at = placeOf(words, at, match.words - 1);
     const { end } = words[at] as Word;
     const meaning = meaningOf(first, match);
     // A word that is in the vocabulary was read right, however unsure recognition was.

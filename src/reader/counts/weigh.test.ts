@@ -1,0 +1,60 @@
+import { mealOf, sketch } from '../../../test/readings';
+
+const read = (line: string): string => sketch(mealOf(line).items);
+
+it.each([
+  ['1 ve 1/2 dilim ekmek', 'bread 1.5'],
+  ['1+1/2 su bardağı süt', 'milk 1.5'],
+  ['Yumurta 1 + 1/2 dilim ekmek', 'meat 1, bread 0.5'],
+  ['a cup and a half of milk', 'milk 1.5'],
+  ['4 adet yarım ceviz', 'fat 1'],
+  ['120.gr tavuk', 'meat 4'],
+  ['3 şiş köfte (toplam 90 gr)', 'meat 3'],
+  ['150 g barbunya balığı', 'meat 4.5'],
+  ['4 yk tatlı lor', 'meat 1'],
+  ['8 yk ıspanak kavurma', 'vegetable 2'],
+  ['8 yk zy. pırasa', 'vegetable 2'],
+  ['1/8 böreklik yufka', 'bread 1'],
+  ['4 tepeleme yk yeşil mercimek', 'bread 2'],
+  ['5 adet diyet tuzlu bisküvi', 'bread 1'],
+  ['10 erik', 'fruit 1'],
+  ['1 large egg', 'meat 1'],
+  ['2 starchy portions', 'bread 2'],
+])('counts "%s" without a doubt', (line, reading) => {
+  expect(read(line)).toBe(reading);
+});
+
+it.each([
+  ['30 gramlık 3 köfte', 'meat 3 !countMismatch'],
+  ['150 g çiğ tavuk', 'meat 5 !guessedUnit'],
+  ['8 yk mercimek yemeği', 'bread 4 !guessedUnit'],
+  ['1 kaşık zeytinyağı', 'fat 3 !guessedUnit'],
+  ['4 bisküvi', 'bread 1 !guessedFood'],
+  ['4 pötibör bisküvi', 'bread 1 !guessedFood'],
+  ['5 erik', 'fruit 0.5 !guessedFood'],
+  ['1 sucuklu yumurta', 'meat 1 !guessedFood'],
+  ['bir buçk dilim ekmek', 'bread 1.5 !doubtfulNumber'],
+  ['1, 5 su bardağı süt', 'milk 1.5 !doubtfulNumber'],
+  ['2 ile 3 dilim ekmek', 'bread 2 !range | bread 3'],
+])('flags the guess in "%s"', (line, reading) => {
+  expect(read(line)).toBe(reading);
+});
+
+it.each([
+  ['2 kıymalı kabak dolması', 'bread meat vegetable'],
+  ['2 zeytinyağlı biber dolması', 'bread fat vegetable'],
+  ['1 çiğ köfte dürüm', 'bread fat'],
+  ['1 tantuni dürüm', 'bread fat meat'],
+  ['1 patatesli gözleme', 'bread fat'],
+  ['1 tam buğday tost', 'bread meat'],
+  ['8 yk etsiz musakka', 'fat vegetable'],
+  ['1 sebzeli omlet', 'fat meat'],
+  ['1 tabak yoğurtlu mantı', 'bread meat milk'],
+  ['2 dilim yumurtalı ekmek', 'bread meat'],
+  ['4 kestane kebap', 'bread'],
+])('finds the groups of "%s", and flags each', (line, groups) => {
+  const { items } = mealOf(line);
+
+  expect(items.map(item => item.group).sort()).toEqual(groups.split(' '));
+  expect(items.filter(item => !item.flagReason)).toEqual([]);
+});

@@ -17,7 +17,7 @@ export const IMPLIED_FOODS: Record<string, string> = {
   'kusbasi-et': 'ızgara, eti',
   'sebze-yemegi-pismis': 'zeytinyağı, zeytinyağ',
   'tam-bugday-ekmegi':
-    'kepekli, tahıllı, tam tahıllı, çok tahıllı, ekşi mayalı, esmer',
+    'kepekli, tahıllı, tam tahıllı, çok tahıllı, ekşi mayalı, esmer, rye',
   'patates-puresi': 'püre',
   'suzme-yogurt': 'süzme',
 };

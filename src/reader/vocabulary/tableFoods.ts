@@ -70,7 +70,7 @@ export const OTHER_NAMES: Record<string, string> = {
   mozzarella: 'mozarella, mozzarella peyniri, mozzarella cheese',
   'tam-bugday-ekmegi': `tam buğday, tb ekmeği, t b ekmeği, t buğday ekmeği, buğday ekmeği, whole wheat bread,
     wholewheat bread, whole wheat toast, wholemeal toast, tbe, tam buğday unlu ekmek`,
-  'cavdar-ekmegi': 'çavdar, tam çavdar, tam çavdar ekmeği, rye, rye toast',
+  'cavdar-ekmegi': 'çavdar, tam çavdar, tam çavdar ekmeği, rye toast',
   'kepekli-ekmek': 'kepek ekmeği, kepek',
   'tost-ekmegi': 'toast',
   lavas: 'lavaş ekmeği, tam buğday lavaş',

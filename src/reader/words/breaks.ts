@@ -1,4 +1,4 @@
-import { isName, knownStems, startsWord } from './lexicon';
+import { isName, kindOf, knownStems, startsWord } from './lexicon';
 import type { Token } from './tokens';
 
 type Mended = { token: Token; pieces: number };
@@ -47,17 +47,17 @@ function wordFrom(tokens: Token[], at: number, line: string): Mended | null {
             hasLoneLetter &&
             !lost &&
             /[çğşÇĞŞ]/.test(line.slice(first.start, piece.end)));
-        if (
-          isBroken &&
-          isLong &&
-          found?.pieces !== pieces &&
-          isWholeWord(text, soFar)
-        )
+        if (isBroken && isLong && isWholeWord(text, soFar))
           found = { token: { ...first, text, end: piece.end }, pieces };
       }
     starts = longer;
   }
   return found;
+}
+
+/** The outline joins a spaced-out heading itself, since it must also mend the name that is shown. */
+function isHeading({ token, pieces }: Mended): boolean {
+  return pieces > 2 && kindOf(knownStems(token.text)) === 'meal';
 }
 
 /** Joins words that recognition or a PDF's font broke up: "yu murta", "ka ş ı ğ ı", "yo urt". */
@@ -70,7 +70,9 @@ export function mendBreaks(tokens: Token[], line: string): Token[] {
       tokens[at + 1]?.kind === 'word' &&
       startsWord(token.text);
     const whole = mayGoOn ? wordFrom(tokens, at, line) : null;
-    mended.push(whole?.token ?? token);
+    if (whole && isHeading(whole))
+      mended.push(...tokens.slice(at, at + whole.pieces));
+    else mended.push(whole?.token ?? token);
     at += whole?.pieces ?? 1;
   }
   return mended;

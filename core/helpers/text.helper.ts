@@ -3,6 +3,7 @@
  * Hermes has no reliable Turkish casing, so every kind of i is folded by hand.
  */
 export function fold(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text
     .replace(/[İIı]/g, 'i')
     .toLowerCase()

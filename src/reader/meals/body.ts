@@ -1,3 +1,4 @@
+import { LIMITS } from '../../../core/limits';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { listsFood } from '../counts/amounts';
 import type { Line } from '../lines/line';
@@ -28,6 +29,9 @@ import { withOverlooked } from './overlooked';
 import { withProseDoubted } from './prose';
 import { readReference, type Reference } from './reference';
 
+/** A list this far past the limit will be refused whole, so the rest of it is not worth the wait. */
+export const HOPELESS = 3 * LIMITS.itemsPerList;
+
 /** The foods of one line, and what the line says about where they go. */
 export type Entry = {
   slots: Slot[];
@@ -50,6 +54,8 @@ export type Body = {
 /** A body so far, and what its last lines said about those to come. */
 type Reading = Body & {
   size: PortionSize;
+  /** How many it has so far. */
+  foods: number;
   days: Days | null;
   dayTitle: string[];
   /** The meal's foods start on its heading's line. */
@@ -152,6 +158,7 @@ function takeFoods(reading: Reading, line: Line): void {
     line,
   );
   entry.slots = slots;
+  reading.foods += slots.length;
   // A day with only a remark under it has no meal of its own to keep it.
   for (const note of notes)
     reading.notes.push([...reading.dayTitle, note].join(': '));
@@ -203,6 +210,7 @@ export function readBody(section: Section, size: PortionSize): Body {
     notes: [],
     sameAs: null,
     size,
+    foods: 0,
     days: null,
     dayTitle: [],
     isOneLine: heading.rest.length > 0,
@@ -220,6 +228,7 @@ export function readBody(section: Section, size: PortionSize): Body {
         !takeReference(reading, line, line === lines[0] && !hasOwnFoods))
     )
       takeFoods(reading, line);
+    if (reading.foods > HOPELESS) break;
     const last = reading.entries[reading.entries.length - 1];
     reading.title = last?.line === line ? undefined : line;
   }

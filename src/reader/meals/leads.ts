@@ -3,8 +3,15 @@ import { type Line, wordsIn } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { onFrom, upTo } from '../runs';
 import { says } from '../vocabulary/menuCues';
-import { has, is, isMark, only, type Term } from '../words/terms';
+import { has, is, isMark, type Term } from '../words/terms';
 
+import {
+  asChoice,
+  asksToChoose,
+  headsChoices,
+  openingOf,
+  swapped,
+} from './choosing';
 import { nestingOf } from './nesting';
 import type { Title } from './optionTitles';
 
@@ -24,7 +31,10 @@ export type Lead =
   | 'someDays'
   | null;
 
+type Split = { lead: Lead; terms: Term[] };
+
 const LONGEST_LABEL = 5;
+const WIDEST_BULLET = 8;
 const OPENS_CHOICE = /^(ya|ister|either)$/;
 
 export function isPlain(lead: Lead): boolean {
@@ -83,79 +93,20 @@ function labelsOption(label: Term[]): boolean {
   );
 }
 
-function asChoice(terms: Term[]): Term[] {
-  return terms.map(term =>
-    is(term, 'comma') ? { ...term, kind: 'or' } : term,
-  );
-}
-
 /** "Haftada 2 gün balık", "2 gün balık", "Balık (haftada 2 gün)". */
 function isForSomeDays(terms: Term[], text: string): boolean {
   const bracket = onFrom(terms, term => is(term, 'open'));
   return (
     (is(terms[0], 'sometimes') && is(terms[2], 'dayWord', 'otherUnit')) ||
     (is(terms[0], 'number') && is(terms[1], 'dayWord')) ||
-    (bracket.length <= LONGEST_LABEL &&
+    (bracket.length > 0 &&
+      bracket.length <= LONGEST_LABEL &&
       says(noteOf(bracket, text).join(), 'often'))
   );
 }
 
-/** "Muadili: 120 g balık" and "120 g balık da olur" offer another food for the one above. */
-function swapped(
-  terms: Term[],
-  { text, source }: Line,
-  above: Line | undefined,
-): Term[] | null {
-  const label = upTo(terms, term => is(term, 'colon'));
-  const rest = terms.slice(label.length + 1);
-  if (label.length < 3 && listsFood(rest) && !has(label, 'food', 'number'))
-    return !says(noteOf(label, text).join(), 'swap')
-      ? null
-      : has(label, 'pickOne')
-        ? asChoice(rest)
-        : rest;
-  // "Tavuk yoksa 3 köfte"
-  if (is(terms[0], 'food') && /^(yoksa|olmazsa)$/.test(terms[1]?.text ?? ''))
-    return terms.slice(2);
-  const offers =
-    /^\s{0,12}[🔄🔁⇄⇆↔]/u.test(source) ||
-    (!terms.some(isMark) &&
-      only(terms, 'food').length === 1 &&
-      is(terms[terms.length - 2], 'food') &&
-      only(terms, 'food')[0]?.food.group ===
-        only(above?.terms ?? [], 'food')[0]?.food.group &&
-      says(text, 'alsoFine'));
-  return offers && listsFood(terms) ? terms : null;
-}
-
-/** "Seçiniz:", "Şunlardan 1'ini seç". */
-function asksToChoose(terms: Term[], text: string): boolean {
-  return (
-    terms.length <= 2 * LONGEST_LABEL &&
-    !has(terms, 'food', 'not') &&
-    only(terms, 'number').every(({ value }) => value === 1) &&
-    (has(terms, 'pickOne', 'number', 'colon') || terms.length === 1) &&
-    optionLength(terms) < 2 &&
-    says(text, 'choose')
-  );
-}
-
-export function splitLead(
-  all: Term[],
-  line: Line,
-  title: Title | undefined,
-  above: Line | undefined,
-): { lead: Lead; terms: Term[] } {
-  const words = wordsIn(all);
-  if (words.length === 1 && is(words[0], 'or'))
-    return { lead: 'loneOr', terms: [] };
-  const terms = afterMarks(all);
-  if (title && optionLength(terms) < 2)
-    return { lead: 'option', terms: title.rest };
-  if (asksToChoose(terms, line.text)) return { lead: 'pickOne', terms: [] };
-  const other = swapped(terms, line, above);
-  if (other) return { lead: 'or', terms: other };
-
+/** A line that opens with "seçenek", "veya" or its number. */
+function byFirstWord(terms: Term[], above: Line | undefined): Split | null {
   const [first] = terms;
   const length = optionLength(terms);
   const rest = afterMarks(terms.slice(Math.max(1, length)));
@@ -172,78 +123,82 @@ export function splitLead(
     !OPENS_CHOICE.test(afterMarks(above?.terms ?? [])[0]?.text ?? '')
   )
     return { lead: null, terms: rest };
-  if (is(first, 'or'))
-    return optionLength(rest) > 1
-      ? splitLead(rest, line, undefined, above)
-      : rest.length > 0 && !isTitle(rest)
-        ? { lead: 'or', terms: rest }
-        : { lead: 'loneOr', terms: [] };
   if (is(first, 'ordinal'))
     return {
       lead: /^[a-h]$/.test(first.text) ? 'lettered' : 'numbered',
       // The "kap" of "2. kap:" is no measure.
       terms: is(rest[0], 'unit') && is(rest[1], 'colon') ? rest.slice(2) : rest,
     };
+  if (!is(first, 'or')) return null;
+  if (optionLength(rest) > 1) return byFirstWord(rest, above);
+  return rest.length > 0 && !isTitle(rest)
+    ? { lead: 'or', terms: rest }
+    : { lead: 'loneOr', terms: [] };
+}
 
-  const label = upTo(terms, term => is(term, 'colon'));
-  if (
+/** "Evde: …", "Vejetaryen versiyon: …", "Dışarıda yiyecekseniz 1 lahmacun". */
+function opensOption(terms: Term[], label: Term[], text: string): boolean {
+  const namesOccasion =
     label.length < LONGEST_LABEL &&
     label.some(
       term => is(term, 'occasion') || /ys[ae]n(iz)?$/.test(term.text),
     ) &&
     !holdsAmount(label) &&
-    !is(label[label.length - 1], 'verb')
-  )
-    return { lead: 'option', terms };
-  if (
-    label.length < terms.length &&
-    !says(noteOf(label, line.text).join(), 'part') &&
-    (labelsOption(label) || says(noteOf(label, line.text).join(), 'version'))
-  )
-    return { lead: 'option', terms };
-  const opening = upTo(terms, term => is(term, 'food') || /\d/.test(term.text));
-  // "Dışarıda yiyecekseniz 1 lahmacun"
-  if (
-    is(first, 'occasion') &&
-    /[kry]s[ae]n(iz)?$/.test(opening[1]?.text ?? '') &&
-    listsFood(terms)
-  )
-    return { lead: 'option', terms };
-  // "Ana yemek (birini seçin)" names no food of its own.
-  if (
-    has(terms.slice(opening.length), 'pickOne') &&
-    !has(terms, 'number', 'not', 'habit', 'sometimes') &&
-    only(terms, 'food').length === 1
-  )
-    return {
-      lead: 'pickOne',
-      terms: onFrom(terms, term => is(term, 'pickOne')),
-    };
-  const isAdvice =
-    has(terms, 'food') && has(terms, 'verb') && !says(line.text, 'choose');
-  if (
-    has(opening, 'pickOne') &&
-    !isAdvice &&
-    !holdsAmount(terms.slice(opening.length))
-  )
-    return { lead: 'pickOne', terms };
+    !is(label[label.length - 1], 'verb');
+  const supposesOccasion =
+    is(terms[0], 'occasion') &&
+    /[kry]s[ae]n(iz)?$/.test(terms[1]?.text ?? '') &&
+    listsFood(terms);
+  if (namesOccasion || supposesOccasion) return true;
+  if (label.length === terms.length) return false;
+  const words = noteOf(label, text).join();
+  return (
+    !says(words, 'part') && (labelsOption(label) || says(words, 'version'))
+  );
+}
+
+/** "Yanında …", "Ek olarak …", or a lone "ve". */
+function addsOn(terms: Term[], text: string): boolean {
+  const opening = openingOf(terms);
+  return (
+    has(opening, 'with') ||
+    (is(terms[0], 'and') && terms.length === 1) ||
+    (opening.length > 0 && says(noteOf(opening, text).join(), 'shared'))
+  );
+}
+
+/** `title` is the line's, if it stands in parallel with others; `above` is the last line that gave something. */
+export function splitLead(
+  all: Term[],
+  line: Line,
+  title: Title | undefined,
+  above: Line | undefined,
+): Split {
+  const { text } = line;
+  if (has(all, 'or') && wordsIn(all).length === 1)
+    return { lead: 'loneOr', terms: [] };
+  const terms = afterMarks(all);
+  if (optionLength(terms) < 2) {
+    if (title) return { lead: 'option', terms: title.rest };
+    if (asksToChoose(terms, text)) return { lead: 'pickOne', terms: [] };
+  }
+  const other = swapped(terms, line, above);
+  if (other) return { lead: 'or', terms: other };
+  const split = byFirstWord(terms, above);
+  if (split) return split;
+
+  const label = upTo(terms, term => is(term, 'colon'));
+  if (opensOption(terms, label, text)) return { lead: 'option', terms };
+  const heading = has(terms, 'pickOne') && headsChoices(terms, text);
+  if (heading) return { lead: 'pickOne', terms: heading };
   // "Şunlardan biri: 1 elma, 3 kayısı"
   if (label.length < terms.length && has(label, 'pickOne'))
     return { lead: null, terms: asChoice(terms) };
-  if (
-    has(opening, 'with') ||
-    is(all[0], 'plus') ||
-    (is(first, 'and') && terms.length === 1) ||
-    (opening.length > 0 && says(noteOf(opening, line.text).join(), 'shared'))
-  )
-    return { lead: 'with', terms };
-  if (isForSomeDays(terms, line.text)) return { lead: 'someDays', terms };
+  if (is(all[0], 'plus') || addsOn(terms, text)) return { lead: 'with', terms };
+  if (isForSomeDays(terms, text)) return { lead: 'someDays', terms };
   const { bullet } = nestingOf(line);
-  if (
-    all[0] &&
-    all[0].start < 8 &&
-    (bullet === 'numbered' || bullet === 'lettered')
-  )
+  const opensLine = !!all[0] && all[0].start < WIDEST_BULLET;
+  if (opensLine && (bullet === 'numbered' || bullet === 'lettered'))
     return { lead: bullet, terms };
   const isLabelled =
     label.length < Math.min(LONGEST_LABEL, terms.length - 1) &&

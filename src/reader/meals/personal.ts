@@ -10,6 +10,7 @@ import {
   PRODUCT_WORDS,
   ROLES,
 } from '../vocabulary/personal';
+import { remembering } from '../words/remembering';
 import { has, is } from '../words/terms';
 
 /** Tells what identifies someone from what a list says about food. */
@@ -126,7 +127,7 @@ export function privacyOf(header: Line[]): Privacy {
   const isPrivateWord = (word: string): boolean =>
     isPersonal(fold(word).replace(ROLE, '')) ||
     (names.has(fold(word)) && /^\p{Lu}/u.test(word));
-  const cleared = (written: string): string => {
+  const cleared = remembering((written: string): string => {
     const text = withoutAddressed(written).replace(CAPITALISED, words =>
       // After an amount, they are a brand.
       areUnknown(words) && !/^\d/.test(written) ? GAP : words,
@@ -147,7 +148,7 @@ export function privacyOf(header: Line[]): Privacy {
       /\p{Ll} \p{Ll}/u.test(advice) &&
       !isPersonal(fold(advice).replace(ROLE, ''));
     return isLeft ? advice : '';
-  };
+  });
   const hidesLine = ({ terms, text }: Line): boolean => {
     // A dish may bear a name: "Ali Nazik".
     if (

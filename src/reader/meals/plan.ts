@@ -1,6 +1,5 @@
 import { type Weekday, WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { sumOf } from '../../../core/helpers/decimal.helper';
-import { LIMITS } from '../../../core/limits';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import type { Line } from '../lines/line';
 import { weekdaysResolver } from '../outline/days';
@@ -10,7 +9,7 @@ import type { Sitting } from '../outline/sittings';
 import { isMainMeal } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
 
-import { type Body, type Entry, readBody } from './body';
+import { type Body, type Entry, HOPELESS, readBody } from './body';
 import { boxReaderOf } from './boxes';
 import { saysTwice } from './countPairs';
 import { withAmendments, withRepeatsFlagged } from './doubts';
@@ -27,9 +26,6 @@ export type Planned = Sitting & {
   notes: string[];
   isOption: boolean;
 };
-
-/** A list this far past the limit will be refused whole, so the rest of it is not worth the wait. */
-const HOPELESS = 3 * LIMITS.itemsPerList;
 
 /** Day names inside a meal make it a meal for each set of days that eat the same. */
 function byWeekdays(

@@ -1,6 +1,10 @@
 import { fold } from '../../../core/helpers/text.helper';
+import { remembering } from '../words/remembering';
 
 import { namesIn } from './names';
+
+/** Several stages ask about the same line. */
+const foldedOnce = remembering(fold);
 
 /** Makes a test of whether a text holds, as whole words, any name of the cues asked for. */
 export function hinterOf<Cue extends string>(
@@ -13,7 +17,7 @@ export function hinterOf<Cue extends string>(
     ]),
   );
   return (text, ...cues) => {
-    const folded = fold(text);
+    const folded = foldedOnce(text);
     return cues.some(cue => patterns.get(cue)?.test(folded));
   };
 }

@@ -105,6 +105,11 @@ function isForSomeDays(terms: Term[], text: string): boolean {
   );
 }
 
+function leavesChoiceOpen(line: Line | undefined): boolean {
+  const [first, ...rest] = afterMarks(line?.terms ?? []);
+  return OPENS_CHOICE.test(first?.text ?? '') && !has(rest, 'or');
+}
+
 /** A line that opens with "seçenek", "veya" or its number. */
 function byFirstWord(terms: Term[], above: Line | undefined): Split | null {
   const [first] = terms;
@@ -120,7 +125,7 @@ function byFirstWord(terms: Term[], above: Line | undefined): Split | null {
   if (
     OPENS_CHOICE.test(first?.text ?? '') &&
     rest.length > 0 &&
-    !OPENS_CHOICE.test(afterMarks(above?.terms ?? [])[0]?.text ?? '')
+    !leavesChoiceOpen(above)
   )
     return { lead: null, terms: rest };
   if (is(first, 'ordinal'))

@@ -42,6 +42,10 @@ it.each([
   ],
   ['1 et\n2 ekmek\nKatmer ayda biri geçmesin', 'meat 1, bread 2'],
   ['1 kase çorba\nEvde pişen köfteden 3 adet', 'bread 1, meat 3'],
+  [
+    'Ya 3 köfte ya da 1 yumurta\nYa 1 elma ya da 1 süt',
+    'meat 3 | meat 1, fruit 1 | milk 1',
+  ],
   ['Seçiniz:\n3 köfte\n1 süt', 'meat 3 | milk 1'],
   [
     '• Şunlardan biri:\n   - 3 köfte\n   - 2 yumurta\n• 1 süt',

@@ -12,9 +12,11 @@ import {
   only,
 } from '../words/terms';
 
+import { isExchange } from './dayCounts';
 import { prominenceOf } from './dress';
 import { readHeading } from './heading';
 import { followsFoods, LONGEST_TITLE, type Place } from './place';
+import { isMeasured } from './shapes';
 import { titleIn } from './titles';
 
 /** Of calories, or grams of a nutrient. */
@@ -23,9 +25,7 @@ const FEWEST_A_DAY = 100;
 function isGroupTitle({ terms }: Line): boolean {
   const words = terms.filter(term => !isMark(term) && !is(term, 'ordinal'));
   const saysGroup = words.some(
-    term =>
-      is(term, 'group', 'section') ||
-      (is(term, 'unit') && term.unit === 'exchange'),
+    term => is(term, 'group', 'section') || isExchange(term),
   );
   return (
     !!groupNamedBy(words[0]) &&
@@ -45,9 +45,7 @@ function titlesOnePortion({ terms }: Line): boolean {
 
 /** Before a heading or another count, "meyve değişimi" is a row that has lost its number. */
 function opensTable(next: Line): boolean {
-  const isCount =
-    next.terms.length <= 3 &&
-    next.terms.some(term => is(term, 'unit') && term.unit === 'exchange');
+  const isCount = next.terms.length <= 3 && next.terms.some(isExchange);
   return !isCount && !readHeading(next);
 }
 
@@ -98,9 +96,9 @@ function isKnownTitle(
 
 /** A title on one of a booklet's usual subjects. Between two meals, it must also look like one. */
 function namesSubject(line: Line, place: Place): boolean {
+  if (isMeasured(line) || !followsFoods(place)) return false;
   const title = titleIn(line.terms);
-  if (title.length > LONGEST_TITLE || listsFood(title) || !followsFoods(place))
-    return false;
+  if (title.length > LONGEST_TITLE || listsFood(title)) return false;
   const text = noteOf(title, line.text).join();
   const isLast = !place.hasMealsBelow;
   const standsOut =

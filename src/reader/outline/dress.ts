@@ -39,10 +39,12 @@ const traitsOf = onceEach(({ source, terms, followsGap }): string[] => {
 
 function sharedBy(lines: Line[], share: number): string[] {
   const sample = lines.slice(0, SAMPLE);
-  const traits = sample.flatMap(traitsOf);
-  return [...new Set(traits)].filter(
-    trait =>
-      traits.filter(other => other === trait).length > share * sample.length,
+  const counts = new Map<string, number>();
+  for (const line of sample)
+    for (const trait of traitsOf(line))
+      counts.set(trait, (counts.get(trait) ?? 0) + 1);
+  return [...counts.keys()].filter(
+    trait => (counts.get(trait) ?? 0) > share * sample.length,
   );
 }
 

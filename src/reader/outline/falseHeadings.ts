@@ -2,7 +2,7 @@ import { holdsAmount } from '../counts/amounts';
 import { type Line, outsideBrackets, wordsIn } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { onFrom, upTo } from '../runs';
-import { isMainMeal } from '../vocabulary/calendar';
+import { isMainMeal, type MealKind } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
 import {
   has,
@@ -14,8 +14,8 @@ import {
 } from '../words/terms';
 
 import { isPastPlan } from './chapters';
-import { showsClock } from './clock';
 import { type Heading, kindOf, readHeading } from './heading';
+import { showsClock } from './minutes';
 import type { Place } from './place';
 
 function isDated(terms: Term[]): boolean {
@@ -65,58 +65,71 @@ export function isFed({ rest }: Heading, ahead: Line[]): boolean {
   );
 }
 
-/**
- * Among a plan's headings, a line may name a meal or a time to talk of something else: "Gece
- * hipoglisemisi", "Sabah açlık 07:45", "Gece 02.00'de sindirim yavaşlar."
- */
+/** "Gece hipoglisemisi", or over the whole list, "Gece çalışanlar için diyet". */
+function titlesText(
+  { outline, headed }: Place,
+  { terms, text }: Line,
+  kind: MealKind,
+): boolean {
+  const words = upTo(
+    onFrom(terms, term => !isMark(term)),
+    term => is(term, 'open', 'dash', 'colon', 'comma', 'number'),
+  );
+  if (words.length < 2) return false;
+  const isOnTop = outline.sections.length === 0 && headed.has('breakfast');
+  return (
+    (isOnTop && kind === 'night' && has(words, 'unknown')) ||
+    hints(noteOf(words, text).join(), 'lesson')
+  );
+}
+
+/** A whole sentence with no food right under it: "Gece 02.00'de sindirim yavaşlar." */
+function isStatement(
+  { dress }: Place,
+  { terms }: Line,
+  next: Line | undefined,
+): boolean {
+  if (!is(terms[terms.length - 1], 'stop')) return false;
+  const isClose = next && (!next.followsGap || dress.rows.has('gap'));
+  return (
+    only(outsideBrackets(terms), 'unknown', 'verb').length > 1 &&
+    !has(terms, 'same', 'unit', 'option', 'pickOne') &&
+    !(isClose && has(next.terms, 'food') && !has(next.terms, 'question'))
+  );
+}
+
+/** "Sabah açlık 07:45", or any time under "İnsülin saatleri". */
+function timesSomethingElse({ topic }: Place, { terms }: Line): boolean {
+  return (
+    has(
+      outsideBrackets(terms),
+      'unknown',
+      'otherUnit',
+      'health',
+      'section',
+      'day',
+    ) ||
+    (!!topic && !namesCountedFood(topic.terms) && hints(topic.text, 'care'))
+  );
+}
+
+/** Among a plan's headings, a line may name a meal or a time to talk of something else. */
 export function isAboutElse(
   place: Place,
   line: Line,
   heading: Heading,
   ahead: Line[],
 ): boolean {
-  const { terms, text } = line;
-  if (place.headed.size < 2) return false;
-  if (heading.rest.length > 0 && !isFed(heading, ahead) && isPastPlan(place))
-    return true;
-  if (has(terms, 'food')) return false;
-  const words = wordsIn(outsideBrackets(terms));
-  const [title = ''] = noteOf(
-    upTo(
-      onFrom(terms, term => !isMark(term)),
-      term => is(term, 'open', 'dash', 'colon', 'comma', 'number'),
-    ),
-    text,
-  );
   const [sitting] = heading.sittings;
-  if (!sitting?.clock && hints(title, 'lesson')) return true;
-  // "Gece çalışanlar için diyet"
-  const titlesList =
-    place.outline.sections.length === 0 &&
-    sitting?.kind === 'night' &&
-    place.headed.has('breakfast') &&
-    !sitting.clock &&
-    has(words, 'unknown');
-  if (titlesList) return true;
-  const isSentence =
-    only(words, 'unknown', 'verb').length > 1 && has(terms.slice(-1), 'stop');
-  const next = ahead
-    .slice(0, 1)
-    .filter(({ followsGap }) => !followsGap || place.dress.rows.has('gap'));
-  const listsFoods = next.some(
-    ({ terms: below }) => has(below, 'food') && !has(below, 'question'),
-  );
-  if (
-    isSentence &&
-    !listsFoods &&
-    !has(terms, 'same', 'unit', 'option', 'pickOne')
-  )
+  if (!sitting || place.headed.size < 2) return false;
+  if (heading.rest.length > 0 && isPastPlan(place) && !isFed(heading, ahead))
     return true;
+  if (has(line.terms, 'food')) return false;
   return (
-    !!sitting?.clock &&
-    (place.inCare ||
-      has(words, 'unknown', 'otherUnit', 'health', 'section', 'day')) &&
-    !isFed(heading, ahead)
+    isStatement(place, line, ahead[0]) ||
+    (sitting.clock
+      ? !isFed(heading, ahead) && timesSomethingElse(place, line)
+      : titlesText(place, line, sitting.kind))
   );
 }
 

@@ -3,7 +3,8 @@ import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
-import { clockAt, isMinutes, showsClock } from './clock';
+import { clockAt } from './clock';
+import { isMinutes, showsClock } from './minutes';
 
 /** The start of a line that can be a heading, the brackets in it, and the terms after it. */
 export type Head = { head: Term[]; brackets: Term[][]; rest: Term[] };
@@ -57,7 +58,7 @@ function belongs(terms: Term[], at: number, head: Term[]): boolean {
       !has([...head, ...terms.slice(at, at + 3)], 'colon', 'same') ||
       is(terms[at + 1], 'colon', 'number') ||
       terms[at + 1]?.text === 'arasi' ||
-      (is(terms[at - 1], 'with', 'and') && is(terms[at - 2], 'meal')) ||
+      (is(terms[at - 1], 'with', 'and') && is(terms[at + 2], 'colon')) ||
       (only(head, 'meal').every(({ meal }) => meal === 'any') &&
         !has(terms.slice(0, at + 4), 'same'))
     );

@@ -1,14 +1,16 @@
 import { listsFood } from '../counts/amounts';
-import { type Line, wordsIn, onceEach } from '../lines/line';
+import { type Line, onceEach, wordsIn } from '../lines/line';
 import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
 import { mayEndSentence } from '../words/endings';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
-import { clockAt, clocksIn, laterClock, showsClock } from './clock';
+import { clockAt, clocksIn, laterClock } from './clock';
 import { type Days, daysIn } from './days';
 import { type Head, mealSharing, MOST_UNKNOWN_WORDS, splitHead } from './head';
+import { showsClock } from './minutes';
+import { namesPartOfDay } from './moments';
 import { type Sitting, sittingsIn } from './sittings';
 
 /**
@@ -137,25 +139,19 @@ function formByName(
   return (tells && !isRow && !isLabel) || followsWord ? 'prose' : 'title';
 }
 
-/** "2 saat sonra" says when, though not by the clock. So, less surely, do "Ders arası" and "Dizi izlerken". */
+/** "2 saat sonra" says when, though not by the clock. So, less surely, does "Ders arası". */
 function formByMoment({ head, rest }: Head): Form | null {
   const words = wordsIn(head);
   const last = words[words.length - 1];
-  if (!last) return null;
   const isSetOff = rest.length === 0 || has(head, 'colon', 'cell');
-  if (is(last, 'relative') && words.some(term => term.text === 'saat'))
-    return isSetOff ||
-      (last.text === 'sonra' &&
-        is(rest[0], 'number') &&
-        listsFood(rest) &&
-        !has(rest, 'verb', 'not'))
-      ? 'title'
-      : null;
-  return isSetOff &&
-    /^(arasi|oncesi|sonrasi|donusu|cikisi|vakti|\w+rken)$/.test(last.text) &&
-    has(words, 'unknown', 'participle')
-    ? 'guess'
-    : null;
+  if (!is(last, 'relative') || !words.some(term => term.text === 'saat'))
+    return isSetOff && namesPartOfDay(words) ? 'guess' : null;
+  const opensRow =
+    last.text === 'sonra' &&
+    is(rest[0], 'number') &&
+    listsFood(rest) &&
+    !has(rest, 'verb', 'not');
+  return isSetOff || opensRow ? 'title' : null;
 }
 
 function formByTime({ head, rest }: Head): Form | null {
@@ -198,6 +194,7 @@ function headingOn(line: Line): Heading | null {
     return null;
   const parts = splitHead(line.terms);
   const { head, brackets, rest } = parts;
+  if (rest.length === line.terms.length) return null;
   const clocks = clocksIn(line.terms, line.terms.length - rest.length);
   const [meal] = only(head, 'meal');
   const form = meal
@@ -239,4 +236,9 @@ export function kindOf({ heading }: Section): MealKind {
 
 export function plainHeading(sittings: Sitting[], form: Form): Heading {
   return { sittings, form, days: null, isOption: false, notes: [], rest: [] };
+}
+
+/** The terms of a heading's line that come before its foods. */
+export function headOf({ terms }: Line, { rest }: Heading): Term[] {
+  return terms.slice(0, terms.length - rest.length);
 }

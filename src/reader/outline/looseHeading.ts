@@ -4,18 +4,13 @@ import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { has, is, namesCountedFood, only, type Term } from '../words/terms';
 
-import {
-  asRead,
-  type Clock,
-  clockAt,
-  clocksIn,
-  isMinutes,
-  showsClock,
-} from './clock';
+import { asRead, type Clock, clockAt, clocksIn } from './clock';
 import { looksLikeHeading, mayBeHeading } from './dress';
 import { type Heading, plainHeading, readHeading } from './heading';
+import { isMinutes, showsClock } from './minutes';
 import { saysWhen } from './moments';
 import { followsFoods, LONGEST_NAME, LONGEST_TITLE, type Place } from './place';
+import { isMeasured } from './shapes';
 import { sittingsIn, unusualSitting } from './sittings';
 
 /** A line with foods after it, on it or below it, that may be their heading. */
@@ -56,6 +51,7 @@ function labelOf(terms: Term[]): Term[] {
 }
 
 function candidateOn(line: Line, ahead: Line[]): Candidate | null {
+  if (isMeasured(line)) return null;
   const label = labelOf(line.terms);
   if (label.length === 0 || label.length > LONGEST_LABEL) return null;
   const rest = line.terms.slice(label.length);

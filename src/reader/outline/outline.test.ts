@@ -240,6 +240,9 @@ it.each([
   ],
   ['Günde en az 2 porsiyon meyve tüketin', {}],
   ['Öğün toplamı: 2 et', {}],
+  ['Günlük\nEkmek: 8 → 6\nEt (yağsız) × 5', { bread: 6, meat: 5 }],
+  ['Et grubu (günde 4 değişim)', { meat: 4 }],
+  ['Günlük ekmek 6 değişim olmalı. Haftada 2 kez yürüyün.', { bread: 6 }],
   ['Günlük: en az 3 sebze, en fazla 6 ekmek, 2 meyve', { bread: 6, fruit: 2 }],
   ['Gün toplamı\nEkmek: 2    Et: 2    Yağ: -', { bread: 2, meat: 2 }],
   ['Not: Günlük ekmek hakkınız 7 değişimdir', { bread: 7 }],
@@ -345,5 +348,19 @@ it('gives untimed meals the times of a one-line timetable', () => {
     'Ara 10:00: milk 1',
     'Öğle 12:30: meat 3',
     'Ara 16:00: fruit 1',
+  ]);
+});
+
+it.each([
+  ['Et öğünü (öğle)\n3 et', ['öğle: meat 3']],
+  ['Öğlen 1\n3 et', ['Öğlen 13:00: meat 3']],
+  ['2 saat sonra 1 meyve', ['2 saat sonra: fruit 1']],
+  ['Öğle (akşam da aynı)\n3 et', ['Öğle: meat 3', 'akşam: meat 3']],
+  ['Öğle ile akşam aynı:\n3 et', ['Öğle: meat 3', 'akşam: meat 3']],
+  ['ÖĞLE ☞ Aç kalmayın. 3 et', ['ÖĞLE: meat 3']],
+])('reads %j after a breakfast at 8', (lines, meals) => {
+  expect(outline(readText(`Sabah 8\n1 et\n${lines}`))).toEqual([
+    'Sabah 08:00: meat 1',
+    ...meals,
   ]);
 });

@@ -1,9 +1,7 @@
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import type { Line } from '../lines/line';
-import { upTo } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
-import { hints } from '../vocabulary/cues';
-import { has, namesCountedFood } from '../words/terms';
+import { has } from '../words/terms';
 
 import { takeAmendment } from './amendments';
 import { endsMeal } from './chapters';
@@ -18,13 +16,12 @@ import { isFed } from './falseHeadings';
 import { readHeading } from './heading';
 import { openerOf } from './opening';
 import { isSomethingElse } from './otherTexts';
-import { type Outline, type Place } from './place';
-import type { Sitting } from './sittings';
+import type { Outline, Place } from './place';
 import { withSumAsRemark } from './sums';
 import { markTail } from './tail';
 import { takeDay, takeWeek } from './takeDay';
 import { takeMeal } from './takeMeal';
-import { giveTimes, timetableOn } from './timetable';
+import { giveTimes, takeTimetable } from './timetable';
 import { takeTotals } from './totals';
 
 const LOOKAHEAD = 3;
@@ -37,8 +34,12 @@ function kindsHeaded(line: Line): MealKind[] {
     : [];
 }
 
-/** Sorts lines under their days and meals, and sets aside totals and whatever is no part of the plan. */
-export function outlineOf(lines: Line[]): Outline {
+/** The start of a reading, with what the whole list shows. `heads` marks the lines that surely open a meal. */
+function placeAbove(
+  lines: Line[],
+  heads: boolean[],
+  headed: Set<MealKind>,
+): Place {
   const outline: Outline = {
     header: [],
     sections: [],
@@ -47,15 +48,9 @@ export function outlineOf(lines: Line[]): Outline {
     amendments: new Map(),
     leftOut: [],
   };
-  const kinds = lines.map(kindsHeaded);
-  const heads = lines.map((line, at) => {
-    const heading = kinds[at]?.length ? readHeading(line) : null;
-    return !!heading && isFed(heading, lines.slice(at + 1, at + 1 + LOOKAHEAD));
-  });
-  const lastMeal = heads.lastIndexOf(true);
-  const above = upTo(lines, (_, at) => heads[at]);
-  const [first] = lines.slice(above.length, above.length + 1).map(readHeading);
-  const place: Place = {
+  const top = heads.indexOf(true);
+  const first = lines[top] && readHeading(lines[top]);
+  return {
     outline,
     section: null,
     days: null,
@@ -64,27 +59,34 @@ export function outlineOf(lines: Line[]): Outline {
     skips: null,
     inTotals: false,
     inRecall: false,
-    inCare: false,
+    topic: null,
+    timetable: [],
     aside: [],
     keys: new Set(),
-    headed: new Set(kinds.flat()),
+    headed,
     hasMealsBelow: true,
     dress: dressOf(lines, heads),
-    opener: first ? openerOf(above, first) : undefined,
+    opener: first ? openerOf(lines.slice(0, top), first) : undefined,
     menusBy: menusBy(lines),
   };
-  let timetable: Sitting[] = [];
+}
+
+/** Sorts lines under their days and meals, and sets aside totals and whatever is no part of the plan. */
+export function outlineOf(lines: Line[]): Outline {
+  const kinds = lines.map(kindsHeaded);
+  const heads = lines.map((line, at) => {
+    const heading = kinds[at]?.length ? readHeading(line) : null;
+    return !!heading && isFed(heading, lines.slice(at + 1, at + 1 + LOOKAHEAD));
+  });
+  const lastMeal = heads.lastIndexOf(true);
+  const place = placeAbove(lines, heads, new Set(kinds.flat()));
+  const { outline } = place;
   const headerTexts = new Set<string>();
   lines.forEach((line, at) => {
     place.hasMealsBelow = at < lastMeal;
     const ahead = lines.slice(at + 1, at + 1 + LOOKAHEAD);
-    const times =
-      has(ahead[0]?.terms ?? [], 'food') && !heads[at + 1]
-        ? []
-        : timetableOn(line);
-    if (times.length > 0) timetable = times;
     if (
-      times.length > 0 ||
+      takeTimetable(place, line, ahead[0]) ||
       takeWeek(place, line) ||
       takeDay(place, line, ahead) ||
       takeAmendment(place, line) ||
@@ -92,8 +94,7 @@ export function outlineOf(lines: Line[]): Outline {
       takeTotals(place, line, lines.slice(at + 1, at + 1 + GROUPS.length))
     )
       return;
-    if (!has(line.terms, 'meal'))
-      place.inCare = !namesCountedFood(line.terms) && hints(line.text, 'care');
+    if (!has(line.terms, 'meal')) place.topic = line;
     if (outline.sections.length === 0) {
       place.inRecall ||= has(line.terms, 'recall');
       outline.header.push(line);
@@ -113,7 +114,7 @@ export function outlineOf(lines: Line[]): Outline {
           outline.header,
         ),
       );
-  giveTimes(sections, timetable);
+  giveTimes(sections, place.timetable);
   markTail(sections, place.dress);
   return { ...outline, sections };
 }

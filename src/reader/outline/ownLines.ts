@@ -5,14 +5,12 @@ import { hints } from '../vocabulary/cues';
 import { has, is, namesCountedFood, only } from '../words/terms';
 
 import { looksLikeHeading } from './dress';
-import { type Heading, kindOf, type Section } from './heading';
+import { type Heading, headOf, kindOf, type Section } from './heading';
 import { followsFoods, type Place } from './place';
 
 /** Nothing but a meal's plain name, its number and its time. */
-function isPlain({ terms }: Line, { rest }: Heading): boolean {
-  const words = wordsIn(outsideBrackets(terms)).filter(
-    term => !rest.includes(term),
-  );
+function isPlain(line: Line, heading: Heading): boolean {
+  const words = wordsIn(outsideBrackets(headOf(line, heading)));
   return (
     words.length > 0 &&
     words.every(term =>
@@ -23,12 +21,11 @@ function isPlain({ terms }: Line, { rest }: Heading): boolean {
   );
 }
 
-function isSetOff({ terms }: Line, { rest, sittings }: Heading): boolean {
-  const head = terms.slice(0, terms.length - rest.length);
+function isSetOff(line: Line, heading: Heading): boolean {
   return (
-    rest.length === 0 ||
-    !!sittings[0]?.clock ||
-    has(head, 'colon', 'cell', 'dash')
+    heading.rest.length === 0 ||
+    !!heading.sittings[0]?.clock ||
+    has(headOf(line, heading), 'colon', 'cell', 'dash')
   );
 }
 
@@ -117,8 +114,8 @@ export function asOwnLine(
   )
     return null;
   if (!namesCountedFood(line.terms)) return line;
-  const lead = line.terms.slice(0, line.terms.length - heading.rest.length);
-  const isPlace = namesSameMeal(section, heading) || has(lead, 'relative');
+  const isPlace =
+    namesSameMeal(section, heading) || has(headOf(line, heading), 'relative');
   return {
     ...line,
     terms: isPlace ? heading.rest : line.terms,

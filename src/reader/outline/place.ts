@@ -6,6 +6,7 @@ import { has } from '../words/terms';
 import type { Days } from './days';
 import type { Dress } from './dress';
 import type { Section } from './heading';
+import type { Sitting } from './sittings';
 
 /** `label` tells apart the totals that add up to one group: bread, and pulses. */
 export type Total = {
@@ -46,8 +47,9 @@ export type Place = {
   inTotals: boolean;
   /** The meals so far are what the person used to eat, and the plan is still to come. */
   inRecall: boolean;
-  /** Under a line about medicines or measurements, which have times of their own. */
-  inCare: boolean;
+  /** The last line that names no meal. It may say what the times under it are for. */
+  topic: Line | null;
+  timetable: Sitting[];
   /** The lines since a title such as "Öneriler" ended the last meal. */
   aside: Line[];
   /** The keys of the meals so far. */

@@ -1,39 +1,36 @@
 import { listsFood } from '../counts/amounts';
-import { type Line, outsideBrackets, wordsIn } from '../lines/line';
-import { onFrom, upTo } from '../runs';
+import type { Line } from '../lines/line';
+import { onFrom } from '../runs';
 import { hints } from '../vocabulary/cues';
-import {
-  groupNamedBy,
-  has,
-  is,
-  isMark,
-  namesCountedFood,
-  only,
-} from '../words/terms';
+import { groupNamedBy, has, is, namesCountedFood } from '../words/terms';
 
-import { showsClock } from './clock';
 import { type Dress, looksLikeHeading, prominenceOf } from './dress';
 import { kindOf, type Section } from './heading';
-import { headsTable, mayBeTitle, titleIn } from './titles';
+import { showsClock } from './minutes';
+import {
+  continuesMeal,
+  defines,
+  isMeasured,
+  isProse,
+  isSentence,
+  isSignOff,
+  opensAsAdvice,
+} from './shapes';
+import {
+  explainsPortion,
+  headsTable,
+  mayBeTitle,
+  titleIn,
+  titlesRecipe,
+} from './titles';
 
 const LONGEST_MEAL_WORD = 6;
+/** In lines. */
+const LONGEST_MEAL = 200;
 const LONGEST_RECIPE = 16;
+/** Enough meals to tell a list's habits by. */
+const SAMPLE = 50;
 const FEWEST_AT_DINNER = 3;
-
-/** "1 ekmek = 1 ince dilim" */
-function defines({ terms }: Line): boolean {
-  if (terms.some(term => term.text === '=') && only(terms, 'food').length > 1)
-    return true;
-  const [first, ...others] = terms.slice(
-    terms.findIndex(term => !isMark(term)),
-  );
-  const sign = others.slice(0, 4).findIndex(term => is(term, 'colon'));
-  return (
-    is(first, 'number') &&
-    first.value === 1 &&
-    others.slice(0, Math.max(0, sign)).some(groupNamedBy)
-  );
-}
 
 /** How the meals before the last are written. */
 type Style = {
@@ -57,11 +54,10 @@ function styleOf(sections: Section[]): Style {
       !later.some(line => has(line.terms, 'number') && !line.flag),
     hasGaps:
       gaps.length > 1 ||
-      (sections.every(
-        ({ lines }) =>
-          lines[0]?.followsGap && lines.every(line => line.followsGap),
-      ) &&
-        sections.every(({ heading }) => heading.rest.length === 0)) ||
+      sections.every(
+        ({ heading, lines }) =>
+          heading.rest.length === 0 && lines.every(line => line.followsGap),
+      ) ||
       (foods.length > 0 && foods.every(line => line.followsGap)),
     hasSentences: sections.every(section =>
       fromFirstFood(section).slice(0, 1).some(isSentence),
@@ -70,94 +66,6 @@ function styleOf(sections: Section[]): Style {
       lines.some(line => has(line.terms.slice(1), 'colon')),
     ),
   };
-}
-
-/** "Veya …", "Yanında …", "Salı: …", "Haftada 2 gün: …". */
-function continuesMeal({ terms }: Line): boolean {
-  return (
-    has(terms.slice(0, 3), 'or', 'option') ||
-    has(terms.slice(0, 1), 'with', 'plus') ||
-    (has(terms.slice(0, 3), 'with', 'day') && !has(terms, 'verb')) ||
-    has(terms, 'pickOne') ||
-    (has(terms, 'dayWord') && has(terms, 'number') && !has(terms, 'verb'))
-  );
-}
-
-/** It starts as a row does, whatever it goes on to say. */
-function isMeasured({ terms }: Line): boolean {
-  const [first, second] = wordsIn(terms.slice(0, 4));
-  return (
-    is(first, 'number') &&
-    is(second, 'unit', 'size', 'food') &&
-    !has(outsideBrackets(terms), 'verb')
-  );
-}
-
-/** A case or a habit comes before its amount: "Çok acıkırsan 1 ayran", "Regl döneminde 1 meyve". */
-function opensAsAdvice(line: Line): boolean {
-  const lead = upTo(line.terms, term => is(term, 'number'));
-  return (
-    !continuesMeal(line) &&
-    (has(lead, 'sometimes', 'occasion', 'dayWord', 'health') ||
-      (is(wordsIn(outsideBrackets(line.terms)).pop(), 'not') &&
-        !isMeasured(line)) ||
-      (!has(lead, 'relative', 'meal', 'colon') &&
-        lead.some(
-          term => is(term, 'unknown') && /[iu]nd[ae]$/.test(term.text),
-        )))
-  );
-}
-
-function isProse({ terms }: Line): boolean {
-  return (
-    has(terms, 'verb') ||
-    (only(terms, 'unknown').length > 1 &&
-      !is(terms[0], 'number') &&
-      !(has(terms, 'unit') && has(terms.slice(-1), 'close', 'unit')))
-  );
-}
-
-function isSentence({ terms }: Line): boolean {
-  return terms.length > 3 && is(terms[terms.length - 1], 'stop');
-}
-
-/** A sentence that neither measures anything nor counts a known food: "13 kayıt listelendi." */
-function isSignOff(line: Line): boolean {
-  const foods = only(line.terms, 'food').filter(term => !term.doubtful);
-  const counts = only(line.terms, 'number').some(({ text }) => /\d/.test(text));
-  return (
-    isSentence(line) &&
-    !(namesCountedFood(foods) && (counts || has(line.terms, 'unit', 'size'))) &&
-    !(has(line.terms, 'unit') && has(line.terms, 'number')) &&
-    (!namesCountedFood(foods) || has(line.terms, 'verb'))
-  );
-}
-
-/** "1 porsiyon meyve:" and "Each of these counts as one fruit" lead into a table. */
-function explainsPortion({ terms }: Line): boolean {
-  const words = outsideBrackets(terms);
-  return (
-    only(terms, 'number').some(({ value }) => value === 1) &&
-    terms.some(groupNamedBy) &&
-    (has(words, 'equals') ||
-      is(words[words.length - 1], 'colon') ||
-      (has(words, 'group') && !has(words, 'number')))
-  );
-}
-
-/** A dish's name over its ingredients, with a word on how it is made or how much it makes. */
-function titlesRecipe([title, ...below]: Line[]): boolean {
-  const recipe = upTo(below, line => line.followsGap);
-  return (
-    !!title &&
-    !listsFood(titleIn(title.terms)) &&
-    recipe.filter(line => listsFood(line.terms)).length > 1 &&
-    [title, ...recipe].some(
-      line =>
-        (line === title || !listsFood(line.terms)) &&
-        hints(line.text, 'cooking'),
-    )
-  );
 }
 
 /** Not "GECF" or "Yemekten sonra", which may be one more meal, nor the foot of a page. */
@@ -220,15 +128,15 @@ export function markTail(sections: Section[], dress: Dress): void {
   const earlier = sections.filter(section => fromFirstFood(section).length > 0);
   const last = earlier.pop();
   if (!last || earlier.length < 2) return;
-  const style = styleOf(earlier);
   const { lines } = last;
   const start = lines.length - fromFirstFood(last).length;
+  if (start === lines.length - 1) return;
+  const style = styleOf(earlier.slice(-SAMPLE));
+  const candidates = [...lines.slice(0, LONGEST_MEAL).entries()].filter(
+    ([at, line]) => at > start && !line.isRemark && !continuesMeal(line),
+  );
   const firstThat = (test: (line: Line, at: number) => boolean): number =>
-    upTo(
-      lines,
-      (line, at) =>
-        at > start && !line.isRemark && !continuesMeal(line) && test(line, at),
-    ).length;
+    candidates.find(([at, line]) => test(line, at))?.[0] ?? lines.length;
   const followsGap = (line: Line): boolean => line.followsGap && !style.hasGaps;
   const isStrange = ({ terms }: Line): boolean =>
     (has(terms, 'unknown') ||

@@ -8,8 +8,8 @@ import { readDayTitle } from './dayTitles';
 import { type Days, daysIn, readDays } from './days';
 import { isStamp } from './falseHeadings';
 import { readHeading } from './heading';
+import { openMeal } from './openMeal';
 import { LONGEST_TITLE, type Place } from './place';
-import { openMeal } from './takeMeal';
 
 function leaveOut(place: Place, title: string[], what: 'week' | 'day'): void {
   if (what === 'day' && place.skips === 'week') return;

@@ -1,6 +1,7 @@
 import { listsFood } from '../counts/amounts';
-import { outsideBrackets, wordsIn } from '../lines/line';
+import { type Line, outsideBrackets, wordsIn } from '../lines/line';
 import { onFrom, upTo } from '../runs';
+import { hints } from '../vocabulary/cues';
 import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
 import { LONGEST_TITLE } from './place';
@@ -54,5 +55,32 @@ export function titleIn(terms: Term[]): Term[] {
     (is(all[0], 'number') && is(all[1], 'slash', 'dash', 'stop', 'close'));
   return wordsIn(
     upTo(all.slice(Number(isNumbered)), term => is(term, 'colon')),
+  );
+}
+
+/** "1 porsiyon meyve:" and "Each of these counts as one fruit" lead into a table. */
+export function explainsPortion({ terms }: Line): boolean {
+  const words = outsideBrackets(terms);
+  return (
+    only(terms, 'number').some(({ value }) => value === 1) &&
+    terms.some(groupNamedBy) &&
+    (has(words, 'equals') ||
+      is(words[words.length - 1], 'colon') ||
+      (has(words, 'group') && !has(words, 'number')))
+  );
+}
+
+/** A dish's name over its ingredients, with a word on how it is made or how much it makes. */
+export function titlesRecipe([title, ...below]: Line[]): boolean {
+  const recipe = upTo(below, line => line.followsGap);
+  return (
+    !!title &&
+    !listsFood(titleIn(title.terms)) &&
+    recipe.filter(line => listsFood(line.terms)).length > 1 &&
+    [title, ...recipe].some(
+      line =>
+        (line === title || !listsFood(line.terms)) &&
+        hints(line.text, 'cooking'),
+    )
   );
 }

@@ -1,24 +1,48 @@
-import type { Draft, DraftMeal } from '../types/draft.type';
+import type { Draft, DraftMeal, DraftRow } from '../types/draft.type';
 
 import type { Shelf } from './shelf';
 
 const WHOLE_KEY = 'draft';
 const CHANGES_KEY = 'draft/changes';
 
-/** A draft without what is stored whole: its base is left out, and an unchanged meal is only its id. */
+type MealChanges = Omit<DraftMeal, 'rows'> & { rows: (DraftRow | string)[] };
+
+/** A draft without what is stored whole: its base is left out, and an unchanged meal or row is only its id. */
 type Changes = Omit<Draft, 'base' | 'meals'> & {
-  meals: (DraftMeal | string)[];
+  meals: (MealChanges | string)[];
 };
 
-function changesSince(
-  whole: Draft,
-  { base, meals, ...fields }: Draft,
-): Changes {
-  const stored = new Set(whole.meals);
-  return {
-    ...fields,
-    meals: meals.map(meal => (stored.has(meal) ? meal.id : meal)),
-  };
+function byId<Part extends { id: string }>(
+  parts: Part[] = [],
+): Map<string, Part> {
+  return new Map(parts.map(part => [part.id, part]));
+}
+
+function changesSince(whole: Draft, { base, ...draft }: Draft): Changes {
+  const stored = byId(whole.meals);
+  const meals = draft.meals.map(meal => {
+    const before = stored.get(meal.id);
+    if (before === meal) return meal.id;
+    const rows = new Set(before?.rows);
+    return {
+      ...meal,
+      rows: meal.rows.map(row => (rows.has(row) ? row.id : row)),
+    };
+  });
+  return { ...draft, meals };
+}
+
+function mealFrom(
+  changes: MealChanges,
+  before?: DraftMeal,
+): DraftMeal | undefined {
+  const stored = byId(before?.rows);
+  const rows = changes.rows.map(row =>
+    typeof row === 'string' ? stored.get(row) : row,
+  );
+  return rows.every(row => row !== undefined)
+    ? { ...changes, rows }
+    : undefined;
 }
 
 /** The changes are emptied in the same write, so that old ones are never laid over a newer draft. */
@@ -50,9 +74,11 @@ export async function loadDraft(shelf: Shelf): Promise<Draft | null> {
   ]);
   if (!whole || changes?.id !== whole.id) return whole;
 
-  const stored = new Map(whole.meals.map(meal => [meal.id, meal]));
+  const stored = byId(whole.meals);
   const meals = changes.meals.map(meal =>
-    typeof meal === 'string' ? stored.get(meal) : meal,
+    typeof meal === 'string'
+      ? stored.get(meal)
+      : mealFrom(meal, stored.get(meal.id)),
   );
   // Another tab may have stored a draft that these changes do not fit.
   return meals.every(meal => meal !== undefined)

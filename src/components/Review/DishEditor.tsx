@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { PortionSize } from '../../../core/schemas/basics.schema';
 import { DishFormSchema } from '../../../core/schemas/draft.schema';
@@ -110,5 +110,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: RADIUS.panel,
+    // A browser then repaints only the row being typed in, not the whole list.
+    ...Platform.select<object>({ web: { contain: 'content' } }),
   },
 });

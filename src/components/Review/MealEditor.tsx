@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import type { Weekday } from '../../../core/helpers/calendar.helper';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
@@ -13,9 +12,6 @@ import { ConfirmAll } from './ConfirmAll';
 import { MealHead } from './MealHead';
 import { MealLine } from './MealLine';
 import { shortened } from './wording';
-
-/** A browser then repaints only the meal being typed in, not the whole list. */
-const CONTAINED = Platform.select<object>({ web: { contain: 'content' } });
 
 type Props = Slice & {
   day: Weekday;
@@ -45,7 +41,6 @@ export const MealEditor = memo(function MealEditor({
       role="group"
       aria-label={shortened(name) || t('review.meal.unnamed')}
       gap="xs"
-      style={CONTAINED}
     >
       <MealHead
         {...{

@@ -1,7 +1,14 @@
 import { holdsAmount } from '../counts/amounts';
 import { onFrom, upTo } from '../runs';
 import { readTerms } from '../words/readTerms';
-import { has, is, isMark, only, type Term } from '../words/terms';
+import {
+  has,
+  is,
+  isMark,
+  namesCountedFood,
+  only,
+  type Term,
+} from '../words/terms';
 
 import type { Line } from './line';
 
@@ -25,6 +32,7 @@ function dangles(terms: Term[], next: Term[]): boolean {
   const before = terms[terms.length - tail.length - 1];
   if (
     !holdsAmount(tail) ||
+    only(tail, 'number').length > 2 ||
     has(tail, 'food', 'option', 'dayWord', 'verb') ||
     is(next[0], 'number')
   )
@@ -41,8 +49,14 @@ function dangles(terms: Term[], next: Term[]): boolean {
     return false;
 
   // After "Ekmek: 2 dilim", or before "Peynir 30 g", the next line starts afresh.
+  const isBare =
+    !has(next, 'number') && has(terms, 'and', 'with', 'participle', 'plus');
   const foodLeads = is(
-    terms.find(term => is(term, 'food') || holdsAmount([term])),
+    terms.find(
+      term =>
+        (isBare ? namesCountedFood([term]) : is(term, 'food')) ||
+        holdsAmount([term]),
+    ),
     'food',
   );
   if (
@@ -87,14 +101,36 @@ function splitsName(line: Line, next: Line): boolean {
   );
 }
 
+/** In small letters, "dilim ekmek" and "kadar et" can't start a line, nor "ekmek" after "kızarmış". */
+function leansBack(terms: Term[], next: Term[]): boolean {
+  const [last, first] = [terms[terms.length - 1], next[0]];
+  if (has(terms.slice(-3), 'meal')) return false;
+  if (is(first, 'unit', 'otherUnit')) return is(last, 'number', 'size');
+  if (is(first, 'measured')) return is(last, 'unit', 'food');
+  return (
+    is(first, 'food') &&
+    is(last, 'cooked', 'ingredient') &&
+    isSeparator(terms[terms.length - 2]) &&
+    !is(terms[terms.length - 2], 'comma', 'dash')
+  );
+}
+
 function unclosed(terms: Term[]): number {
   return only(terms, 'open').length - only(terms, 'close').length;
+}
+
+export function breaksBracket(line: Line, next: Line): boolean {
+  // On its own, "1)" reads as a line's number.
+  const closes =
+    (next.terms.length === 1 && is(next.terms[0], 'ordinal')) ||
+    unclosed(next.terms) < 0;
+  return closes && unclosed(line.terms) > 0;
 }
 
 /** Whether the words on each side of a line break show that it falls inside a phrase. */
 export function breaksPhrase(line: Line, next: Line): boolean {
   const { terms } = line;
-  if (unclosed(terms) > 0 && unclosed(next.terms) < 0) return true;
+  if (breaksBracket(line, next)) return true;
   if (
     HYPHEN.test(line.text) &&
     (is(terms[terms.length - 2], 'unknown') ||
@@ -102,14 +138,11 @@ export function breaksPhrase(line: Line, next: Line): boolean {
   )
     return true;
   const [last, first] = [terms[terms.length - 1], next.terms[0]];
+  if (/^\s*\p{Ll}/u.test(next.text) && leansBack(terms, next.terms))
+    return true;
   if (
-    (is(last, 'number') &&
-      !has(terms.slice(-3), 'meal') &&
-      is(first, 'unit', 'otherUnit') &&
-      /^\s*\p{Ll}/u.test(next.text)) ||
-    (has(terms, 'food') &&
-      (is(last, 'slash') ||
-        (is(first, 'slash') && is(next.terms[1], 'number'))))
+    has(terms, 'food') &&
+    (is(last, 'slash') || (is(first, 'slash') && has(next.terms, 'number')))
   )
     return true;
   const endsSentence =

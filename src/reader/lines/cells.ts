@@ -19,6 +19,7 @@ export type Unfolded = { lines: Line[]; next: number };
 
 export const NO_CELL: Cell = { ...lineSaying(''), start: 0, end: 0 };
 
+export const CLOCK = /^\d\d?[:.]\d\d$/;
 export const DITTO = /^\s*(?:["“”〃]|''|-?\/\/-?|" ")\s*$/;
 
 export const MOST_COLUMNS = 40;
@@ -54,23 +55,24 @@ function split(
 
 /** Whether tabs, pipes or semicolons mark every cell, the empty ones too. */
 export function isRuled({ text }: Line): boolean {
-  return /[\t|│]|;.*;/.test(text);
+  return /[\t|]|;.*;/.test(text);
 }
 
 function splitRow(line: Line): Cell[] {
   const { text } = line;
-  if (text.length > LONGEST_ROW) return [{ ...NO_CELL, ...line }];
+  if (text.length > LONGEST_ROW || !/[\t|;]|^\s|\s\s|\.{3}/.test(text))
+    return [{ ...line, start: 0, end: text.length }];
   if (text.includes('\t')) return split(line, /\t/g);
   const [from, to] = [
     text.length - text.trimStart().length,
     text.trimEnd().length,
   ];
-  if (/[|│]/.test(text))
+  if (text.includes('|'))
     return split(
       line,
-      /[|│]/g,
-      from + Number(/[|│[]/.test(text.charAt(from))),
-      to - Number(/[|│\]]/.test(text.charAt(to - 1))),
+      /\|/g,
+      from + Number(/[|[]/.test(text.charAt(from))),
+      to - Number(/[|\]]/.test(text.charAt(to - 1))),
     );
   return isRuled(line)
     ? split(line, /;/g)
@@ -113,7 +115,7 @@ export function isTime({ terms }: Line): boolean {
   const at = terms.findIndex(term => !isMark(term) && !is(term, 'clock'));
   const [first, second] = [terms[at], terms[at + 1]];
   const isClock = is(first, 'number')
-    ? /^\d\d?[:.]\d\d$/.test(first.text) || is(second, 'am', 'pm')
+    ? CLOCK.test(first.text) || is(second, 'am', 'pm')
     : first?.text === 'noon';
   return isClock && !has(terms, 'food');
 }

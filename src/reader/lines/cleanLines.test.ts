@@ -154,3 +154,13 @@ it("takes no meal's odd time for a message's", () => {
     outline(readText('Sahur 04:52\n2 ekmek, 1 et\nİftar 19:07\n3 et')),
   ).toEqual(['Sahur 04:52: bread 2, meat 1', 'İftar 19:07: meat 3']);
 });
+
+it('takes a question in a chat for the heading of its answer', () => {
+  expect(
+    outline(
+      readText(
+        'Siz (09:02): Sabah?\nDyt (09:10): 2 ekmek, 1 et\nSiz (09:11): Peki akşam\nDyt (09:12): 3 et',
+      ),
+    ),
+  ).toEqual(['Sabah: bread 2, meat 1', 'akşam: meat 3']);
+});

@@ -117,6 +117,7 @@ export function namesColumn({ text, terms }: Line): boolean {
 /** Headings that are only a space apart. A word with an ending goes with the one before: "Değişim sayısı". */
 function headingWordsOf(line: Line): Cell[] {
   if (
+    line.terms.length < 2 ||
     !namesColumn(line) ||
     (has(line.terms, 'food') && !has(line.terms, 'column', 'otherUnit'))
   )

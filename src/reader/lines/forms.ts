@@ -19,6 +19,7 @@ const BOX_AND_LABEL = new RegExp(`${BOX} ?([^([]*)`, 'g');
 
 /** Writes a filled-in form's counts plainly, and leaves out the groups whose boxes are empty: "( 2 ) Ekmek  (   ) Süt". */
 export function withBlanksFilled(text: string): string {
+  if (!/[([._…]/.test(text)) return text;
   const row = text.length <= LONGEST_ROW ? text.search(ROW_OF_BOXES) : -1;
   if (row < 0)
     return text.replace(FILLED_LINE, (filled, count: string) =>

@@ -7,6 +7,7 @@ import {
   alignUnder,
   type Cell,
   cellsOf,
+  CLOCK,
   isAmount,
   isRuled,
   isTime,
@@ -48,6 +49,7 @@ function headsMeals(
 
 /** One misread heading may look like a number. */
 function headsGroups(line: Line): boolean {
+  if (line.terms.filter(groupNamedBy).length < 2) return false;
   const terms = outsideBrackets(line.terms);
   return (
     terms.filter(groupNamedBy).length >=
@@ -61,7 +63,7 @@ function headsGroups(line: Line): boolean {
 }
 
 function mayHeadMeals({ terms }: Line): boolean {
-  const times = terms.filter(term => /^\d\d?[:.]\d\d$/.test(term.text));
+  const times = terms.filter(term => CLOCK.test(term.text));
   return (
     (only(terms, 'meal').length > 1 || times.length > 2) &&
     // Protein and fat may head columns of nutrients.

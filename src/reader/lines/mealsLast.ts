@@ -3,6 +3,7 @@ import { cutBefore, onFrom } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
+import { CLOCK } from './cells';
 import { cutOut, joinUp, type Line, lineOf, wordsIn } from './line';
 
 type Clause = { meal: Term; foods: Term[] };
@@ -11,7 +12,7 @@ type Clause = { meal: Term; foods: Term[] };
 function closingTime({ terms }: Line): Term[] {
   return wordsIn(terms)
     .slice(-1)
-    .filter(({ text }) => /^\d\d?[:.]\d\d$/.test(text));
+    .filter(({ text }) => CLOCK.test(text));
 }
 
 /** None unless each part of the line is some foods and then a meal. */

@@ -2,8 +2,8 @@ import { holdsAmount } from '../counts/amounts';
 import { upTo } from '../runs';
 import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
-import { breaksPhrase, HYPHEN } from './breaks';
-import { isAmount, isBareFood, NO_CELL } from './cells';
+import { breaksBracket, breaksPhrase, HYPHEN } from './breaks';
+import { CLOCK, isAmount, isBareFood, NO_CELL } from './cells';
 import { cutOut, joinUp, type Line, reworded } from './line';
 import { withSideLabelsWhole } from './sideLabels';
 
@@ -26,7 +26,7 @@ function withoutIndent(line: Line): Line {
 /** Where a list's meals have capitals, one in small letters is only a word of a sentence. */
 function opensMeal({ terms, text }: Line, hasCapitals: boolean): boolean {
   const lead = upTo(terms, term => is(term, 'food', 'close'));
-  if (lead.some(term => /^\d\d?[:.]\d\d$/.test(term.text))) return true;
+  if (lead.some(term => CLOCK.test(term.text))) return true;
   return CAPITAL.test(text)
     ? has(lead, 'meal')
     : is(lead[0], 'meal') && (!hasCapitals || has(lead, 'colon'));
@@ -36,7 +36,8 @@ function mayGoOn(line: Line, next: Line): boolean {
   return (
     line.text.length + next.text.length <= LONGEST_JOIN &&
     line.isRemark === next.isRemark &&
-    !is(next.terms[0], 'day', 'daily', 'option', 'ordinal') &&
+    (!is(next.terms[0], 'day', 'daily', 'option', 'ordinal') ||
+      breaksBracket(line, next)) &&
     !has(next.terms, 'cell')
   );
 }
@@ -50,7 +51,10 @@ function measuresAbove(line: Line, below: Line, above: Term[]): boolean {
   )
     return (
       (has(next, 'unit', 'size') || !has(terms, 'number')) &&
-      is(only(terms, 'food', 'number')[0], 'food')
+      is(
+        only(terms, 'food', 'number').find(({ text }) => !CLOCK.test(text)),
+        'food',
+      )
     );
   if (is(next[0], 'number') && is(next[1], 'unit', 'size'))
     return isBareFood(line) && !has(next, 'food', 'unknown', 'verb');
@@ -82,7 +86,8 @@ function runsOn(line: Line, next: Line): boolean {
     return false;
   if (is(last, 'comma', 'with', 'dash')) return true;
   return is(next.terms[0], 'number')
-    ? isBulleted
+    ? isBulleted ||
+        (has(line.terms.slice(0, 4), 'meal') && has(line.terms, 'food'))
     : /^\s*[\p{Ll}([]/u.test(next.text) || is(last, 'participle', 'ingredient');
 }
 

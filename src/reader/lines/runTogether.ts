@@ -1,10 +1,8 @@
 import { upTo } from '../runs';
 import { groupNamedBy, is, only, type Term } from '../words/terms';
 
-import { type Cell, cellAt } from './cells';
+import { type Cell, cellAt, CLOCK } from './cells';
 import { type Line, outsideBrackets } from './line';
-
-const CLOCK = /^\d\d?[:.]\d\d$/;
 
 /** "Süt/Yoğurt", "Günlük toplam" and "08:00-08:30" are each one heading. */
 function goesOn(terms: Term[], at: number): boolean {

@@ -105,7 +105,13 @@ export function splitAtMeals(line: Line): Line[] {
       depth + Number(is(term, 'open')) - Number(is(term, 'close')),
     );
     sawFood ||=
-      is(term, 'food', 'verb') || (is(term, 'same') && isMark(terms[at + 1]));
+      is(term, 'food', 'verb') ||
+      (at > LONGEST_LEAD &&
+        starts.length === 1 &&
+        is(term, 'stop') &&
+        is(terms[at + 2], 'colon') &&
+        is(terms[at + 1], 'meal')) ||
+      (is(term, 'same') && isMark(terms[at + 1]));
     if (!sawFood || depth > 0 || !(startsMeal(terms, at) || isTitle(line, at)))
       return;
     starts.push(at - leadBefore(terms, at));

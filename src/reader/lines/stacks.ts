@@ -72,7 +72,7 @@ function evenGrid(lines: Line[], at: number): Stack | null {
   const [labels, heads] = namesGroup(first)
     ? [namesGroup, (line: Line) => namesMeal(line) || isTime(line)]
     : [namesMeal(first) ? namesMeal : isTime, namesGroup];
-  if (first.terms.length > LONGEST_LABEL || !labels(first)) return null;
+  if (!labels(first)) return null;
   const holdsCounts = (from: number, step: number): boolean =>
     from + step <= lines.length &&
     lines.slice(from + 1, from + step).filter(isCount).length * 2 > step;
@@ -175,6 +175,13 @@ function stackedMenus(lines: Line[], at: number): Stack | null {
   }
 }
 
+function isOneCell({ terms }: Line): boolean {
+  return (
+    terms.length <= LONGEST_LABEL &&
+    !terms.some((term, at) => at > 0 && term.kind === 'cell')
+  );
+}
+
 function withStacks(
   lines: Line[],
   stackAt: (lines: Line[], at: number) => Stack | null,
@@ -182,7 +189,7 @@ function withStacks(
   const parts: Line[][] = [];
   let done = 0;
   for (let at = 0; at < lines.length; at = Math.max(at + 1, done)) {
-    const stack = stackAt(lines, at);
+    const stack = isOneCell(lines[at] as Line) ? stackAt(lines, at) : null;
     if (!stack || stack.from < done) continue;
     parts.push(lines.slice(done, stack.from), stack.rows);
     done = stack.to;

@@ -40,9 +40,9 @@ export function inPlace(by = ''): (written: string) => string {
   return written => by.padEnd(written.length, '\u200b');
 }
 
-/** Undoes what markup, typesetting and recognition add to the words. */
-export function closeUp(line: SourceLine): SourceLine {
-  const text = line.text
+function withoutMarkup(text: string): string {
+  if (!/[*#<>~[\u00a0¦\u2000-\uffff]/.test(text)) return text;
+  return text
     .replace(/[\u00a0\u2000-\u200a\u202f\ufeff]/g, ' ')
     .replace(/[│┃║┆┊¦｜]/g, '|')
     .replace(
@@ -51,19 +51,29 @@ export function closeUp(line: SourceLine): SourceLine {
     )
     .replace(KEYCAP, '$1)\u200b')
     .replace(KEYCAP_CELL, inPlace())
-    .replace(SECONDS, inPlace())
     .replace(HTML_CELL, inPlace('\t'))
     .replace(EMPHASIS, inPlace())
     .replace(STRUCK_AMOUNT, inPlace())
+    .replace(NUMBER_SIGN, ' ');
+}
+
+function withStopsPlain(text: string): string {
+  if (!/[.:]/.test(text)) return text;
+  return text
+    .replace(SECONDS, inPlace())
     .replace(FIELD_LABEL, inPlace())
     .replace(DOTS_FOR_SPACES, words =>
       words.replace(/\.(?![0-5][05]\.\d)/g, ' '),
     )
-    .replace(HOUR_SIGN, ':')
     .replace(SHORT_FOR_SAAT, inPlace(' '))
     .replace(SPACED_DOTS, dots => '.'.repeat(dots.length))
-    .replace(FORM_DOTS, inPlace(' '))
-    .replace(NUMBER_SIGN, ' ')
+    .replace(FORM_DOTS, inPlace(' '));
+}
+
+/** Undoes what markup, typesetting and recognition add to the words. */
+export function closeUp(line: SourceLine): SourceLine {
+  const text = withStopsPlain(withoutMarkup(line.text))
+    .replace(HOUR_SIGN, ':')
     .replace(SPACED_OUT, written =>
       inPlace(written.replace(/ /g, ''))(written),
     );

@@ -52,13 +52,15 @@ export function isHeading(text: Text): boolean {
   return namesMeal(text) || namesDay(text);
 }
 
-/** A meal with an unknown name still shows by its time. */
+/** A meal with an unknown name still shows by its time. A sentence may only happen to open with one. */
 export function opensSection(text: Text): boolean {
+  const isSentence = has(termsOf(text), 'food', 'same', 'verb');
+  if (isHeading(text))
+    return !isSentence || /^.{3,25}[:–-] /.test(textOf(text));
   return (
-    isHeading(text) ||
-    (text.words.length <= LONGEST_LABEL &&
-      /\d[:.][0-5][05]\b/.test(textOf(text)) &&
-      !isWholeRow(text))
+    !isSentence &&
+    text.words.length <= LONGEST_LABEL &&
+    /\d[:.][0-5][05]\b/.test(textOf(text))
   );
 }
 

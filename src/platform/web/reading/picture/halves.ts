@@ -34,7 +34,7 @@ export function halvesIn({ marks }: Strip, ink: Gray): Half[] {
 }
 
 /** About square, with a small figure at the top left, and one at the bottom right. */
-function isHalf(box: Box, ink: Gray): boolean {
+export function isHalf(box: Box, ink: Gray): boolean {
   const [width, height] = [widthOf(box), heightOf(box)];
   if (height < 0.6 * LINE || width < 0.72 * height || width > 1.25 * height)
     return false;

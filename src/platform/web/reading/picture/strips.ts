@@ -16,6 +16,7 @@ import type { Box } from '../../../../types/recognition.type';
 import { faintMarksBeside } from './faintMarks';
 import type { Gray } from './gray';
 import { INKED } from './ink';
+import { liftLeaders } from './leaders';
 import { chainMarks, findMarks, type Mark } from './marks';
 import { isOnBarePaper, LINE } from './straighten';
 
@@ -28,9 +29,11 @@ const TALLEST_LETTER = 4 * LINE;
 const WIDEST_SPACE = 1.1 * LINE;
 
 export function findStrips(ink: Gray, rules: Box[]): Strip[] {
-  const marks = findMarks(ink, INKED).filter(
+  const found = findMarks(ink, INKED).filter(
+    ({ area }) => area >= SMALLEST_MARK,
+  );
+  const marks = liftLeaders(found, ink).filter(
     mark =>
-      mark.area >= SMALLEST_MARK &&
       heightOf(mark.box) < TALLEST_LETTER &&
       !isEmblem(mark) &&
       !isScrapOfRule(mark, rules),

@@ -9,6 +9,7 @@ import {
 import type { Box } from '../../../../types/recognition.type';
 import { lookAlike } from '../picture/bullets';
 import { AS_IT_IS, cutOut } from '../picture/cutOut';
+import { isHalf } from '../picture/halves';
 import type { Mark } from '../picture/marks';
 import type { Sheet } from '../picture/sheet';
 import { LINE } from '../picture/straighten';
@@ -34,6 +35,7 @@ export async function withoutBulletRuns(
 ): Promise<Strip[]> {
   const runs: Lead[][] = [];
   for (const lead of strips.flatMap(strip => leadOf(strip, strips) ?? [])) {
+    if (isHalf(lead.mark.box, ink)) continue;
     const run = runs.find(
       ([first]) => first && lookAlike(first.mark, lead.mark, ink),
     );
@@ -55,12 +57,13 @@ export async function withoutBulletRuns(
     const starts = await textsIn(sample.map(({ after }) => after));
     const amounts = shareOf(starts, text => /^\d/.test(text));
     const capitals = shareOf(starts, text => /^\p{Lu}/u.test(text));
-    if (amounts === 0 || amounts + capitals / 2 < 0.4) continue;
+    if ((amounts === 0 && run.length < SAMPLED) || amounts + capitals / 2 < 0.4)
+      continue;
     // In a grid, a digit does stand before another. A tick passes for a 7, and a ring for a 0.
     const whole = await textsIn(
       sample.map(({ mark, after }) => around([mark.box, after])),
     );
-    if (shareOf(whole, text => /^[1-689]/.test(text)) <= 0.6)
+    if (shareOf(whole, text => /^[1-689]/.test(text)) <= Math.min(0.6, amounts))
       bullets.push(...run.map(({ mark }) => mark));
   }
 

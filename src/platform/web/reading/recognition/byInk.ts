@@ -30,10 +30,35 @@ export function checkedAgainstInk(
   strip: Strip,
   ink: Gray,
 ): Word[] {
-  const checked = withDividers(words, dividersOf(strip)).map(word =>
-    withFractionDoubted(withComma(word, strip), strip),
-  );
+  const checked = withDividers(
+    withLeadingOne(words, strip),
+    dividersOf(strip),
+  ).map(word => withFractionDoubted(withComma(word, strip), strip));
   return withWideGaps(halvesIn(strip, ink).reduce(withHalf, checked), strip);
+}
+
+/** Where a 1 is a bare stroke, every reading can pass over it at the start of a line. */
+export function withLeadingOne(words: Word[], { marks }: Strip): Word[] {
+  const [stroke, next] = marks.map(({ box }) => box);
+  const [first] = words;
+  const isLost =
+    stroke &&
+    next &&
+    first &&
+    heightOf(stroke) > Math.max(0.55 * LINE, 2.5 * widthOf(stroke)) &&
+    next.left - stroke.right > 0.3 * LINE &&
+    next.left - stroke.right < WIDE_GAP &&
+    /^[^\P{Ll}lıitj]/u.test(first.text);
+  if (!isLost) return words;
+  return [
+    {
+      text: '1',
+      confidence: DISPUTED,
+      box: { ...first.box, right: stroke.right },
+    },
+    { ...first, box: { ...first.box, left: next.left } },
+    ...words.slice(1),
+  ];
 }
 
 /** The place of the word that ends nearest to `x`; -1 if none ends near it. */

@@ -19,7 +19,7 @@ const IN_A_LINE: Repair[] = [
   [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
   [/(?<=^|\(|\+ ?)Z(?= \p{Ll})/gu, { text: '2', confidence: GUESSED }],
   [
-    /(?<=^|[(+,/] ?)B(?= (kaş|yemek|yk|adet|tane|tbsp))/g,
+    /(?<=^|[(+,/] ?)B(?= (ka[sş]|yemek|yk|adet|tane|tbsp))/g,
     { text: '8', confidence: GUESSED },
   ],
   [/(?<=^|[(+/] ?)&(?= \p{Ll})/gu, { text: '6', confidence: GUESSED }],

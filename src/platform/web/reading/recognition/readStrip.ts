@@ -11,7 +11,7 @@ import type { Gray } from '../picture/gray';
 import { LINE } from '../picture/straighten';
 import { isDash, type Strip } from '../picture/strips';
 
-import { checkedAgainstInk } from './byInk';
+import { checkedAgainstInk, withLeadingOne } from './byInk';
 import type { Engines, Model } from './engine';
 import { repaired, withHalves } from './lookAlikes';
 import { type Opinion, textOf, vote } from './vote';
@@ -71,7 +71,8 @@ export async function readStrip(
     weak.length === 0 ||
     (weak.every(({ text }) => /\p{L}/u.test(text)) &&
       toWords(first.glyphs, box).every(isKnown));
-  if (isSure && !numbersIn(first) && !isLone) return toWords(first.glyphs, box);
+  if (isSure && !numbersIn(first) && !isLone)
+    return withLeadingOne(toWords(first.glyphs, box), line);
   const second = await ask('eng', SHARPER);
   const isSettled =
     isSure && numbersIn(first) !== '' && numbersIn(first) === numbersIn(second);

@@ -37,6 +37,8 @@ test.each([
   ['3? köfte', ['3 köfte', '3 kofte', '8 köfte', '3 kofte']],
   ['2? ceviz', ['2 ceviz', '12 ceviz', '2 ceviz', '2 ceviz']],
   ['50? g', ['S0 g', 'S0 g']],
+  ['8? kaşık', ['B kaşık', 'B kasik']],
+  ['Meyve: 1', ['Meyve: |', 'Meyve: |']],
   ['½? yağ', ['Ya yağ', '% yag']],
 ])('settles on “%s”', (expected, readings) => {
   expect(settled(readings)).toBe(expected);

@@ -1,0 +1,133 @@
+import { describe, expect, test } from '@jest/globals';
+
+import { drawnPage } from '../../../test/pages';
+
+import { layOut } from './layOut';
+
+/** A word drawn with a leading ~ is doubted. */
+function linesOf(drawing: string) {
+  const page = drawnPage(drawing);
+  const words = page.words.map(word => ({
+    ...word,
+    text: word.text.replace('~', ''),
+    confidence: word.text.startsWith('~') ? 0.5 : 1,
+  }));
+  return layOut({ ...page, words });
+}
+
+const read = (drawing: string) =>
+  linesOf(drawing)
+    .map(({ text }) => text)
+    .filter(Boolean)
+    .join('; ');
+
+const MEALS = 'Sabah; 1 yumurta; 5 zeytin; Öğle; 90 g tavuk';
+
+describe('is not misled into columns by', () => {
+  test('a letterhead and a footer', () => {
+    expect(
+      read(`
+      Örnek Hastanesi      Tel: 000 00 00
+      Sabah                1 yumurta
+                           5 zeytin
+      Öğle                 90 g tavuk
+      \n\n\n\n
+      www.ornek.example    Sayfa 1`),
+    ).toBe(
+      `Örnek Hastanesi; Tel: 000 00 00; ${MEALS}; www.ornek.example; Sayfa 1`,
+    );
+  });
+
+  test('bullets that stand apart, one of them read as a digit', () => {
+    expect(
+      read(`
+      Sabah     v    1 yumurta
+                ~4   5 zeytin
+      Öğle      v    90 g tavuk`),
+    ).toBe(MEALS);
+  });
+
+  test('headings in the middle of the page', () => {
+    expect(
+      read(`
+                        Sabah
+      1 yumurta
+      5 zeytin
+                        Öğle
+      90 g tavuk`),
+    ).toBe(MEALS);
+  });
+
+  test('a count beside each food', () => {
+    expect(
+      read(`
+      Sabah
+      2 dilim ekmek      2 ekmek
+      1 yumurta          1 et
+      Öğle
+      90 g tavuk         3 et`),
+    ).toBe(
+      'Sabah; 2 dilim ekmek\t2 ekmek; 1 yumurta\t1 et; Öğle\t; 90 g tavuk\t3 et',
+    );
+  });
+
+  test('times beside the meals', () => {
+    expect(
+      read(`
+      08:00     Sabah     1 yumurta
+                          5 zeytin
+      12:30     Öğle      90 g tavuk`),
+    ).toBe('08:00 Sabah; 1 yumurta; 5 zeytin; 12:30 Öğle; 90 g tavuk');
+  });
+});
+
+test('reads cards across where only their alignment shows it', () => {
+  expect(
+    read(`
+    Sabah            Öğle
+    1 yumurta        90 g tavuk
+    5 zeytin
+
+    Ara              Akşam
+    1 elma           Öğle gibi`),
+  ).toBe(`${MEALS}; Ara; 1 elma; Akşam; Öğle gibi`);
+});
+
+test('parts the columns of a grid whose rule is hidden', () => {
+  expect(
+    read(`
+    ┼───────┼───────────────┼───────┼
+    │       │ Sabah    Öğle │ Akşam │
+    ┼───────┼───────────────┼───────┼
+    │ Et    │ 1        3    │ 2     │
+    ┼───────┼───────────────┼───────┼
+    │ Süt   │          1    │ 1     │
+    ┼───────┼───────────────┼───────┼`),
+  ).toBe('\tSabah\tÖğle\tAkşam; Et\t1\t3\t2; Süt\t\t1\t1');
+});
+
+test('does not take a row with a time in words for titles', () => {
+  expect(
+    read(`
+    ┼───────┼────────┼──────────┼
+    │ Noon  │ Lunch  │ 2 starch │
+    ┼───────┼────────┼──────────┼
+    │ 18:00 │ Dinner │ 3 meat   │
+    ┼───────┼────────┼──────────┼`),
+  ).toBe('Noon Lunch; 2 starch; 18:00 Dinner; 3 meat');
+});
+
+test('keeps the space that sets a paragraph apart', () => {
+  const lines = ['Akşam', '1 kase çorba', '1 elma', '', 'Öneriler'];
+  expect(linesOf(lines.join('\n')).map(({ text }) => text)).toEqual(lines);
+});
+
+test.each([
+  ['10:30', 0],
+  ['19:30', 1],
+  ['10:38', 1],
+])('between 08:00 and 13:00, a doubted %s keeps %d doubts', (time, doubts) => {
+  expect(
+    linesOf(`Sabah 08:00\nAra ~${time}\nÖğle 13:00`)[1]?.doubts,
+  ).toHaveLength(doubts);
+});

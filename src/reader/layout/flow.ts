@@ -1,19 +1,14 @@
 import type { Box } from '../../types/recognition.type';
 
 import { areSetInRows, cardsAcross } from './cards';
-import { boundsOf, shareOf } from './geometry';
+import { boundsOf } from './geometry';
 import { dealt, findColumns, findGutters, sidesOf } from './gutters';
 import { labelledRows } from './labelledRows';
-import {
-  areLabels,
-  areTitles,
-  isFigure,
-  namesFood,
-  opensSection,
-} from './labels';
+import { areLabels, areTitles, namesFood, opensSection } from './labels';
+import { gridLines, isGrid } from './openGrid';
 import { stepsBack } from './order';
 import { findPageColumn, partsMeals } from './pageColumns';
-import { inRows, joined, type Phrase } from './phrases';
+import { inRows, type Phrase } from './phrases';
 import type { Line } from './sourceLine';
 import { tableLines } from './table';
 import { unwrapped } from './wrapping';
@@ -81,7 +76,7 @@ function openTableLines(
   columns: Box[],
   { textHeight, margin, rules }: Setting,
 ): Line[] {
-  if (isGrid(rows, columns)) return gridLines(rows, columns);
+  if (isGrid(rows, columns)) return gridLines(rows, columns, textHeight);
   const head = rows.slice(0, 1).filter(areTitles);
   const [first = [], ...others] = dealt(
     rows.slice(head.length).flat(),
@@ -98,26 +93,5 @@ function openTableLines(
         margin: margins[index] ?? margin,
       })),
     ),
-  );
-}
-
-/** Word by word where need be, since a grid's headings can stand as close as words do. */
-function gridLines(rows: Phrase[][], columns: Box[]): Line[] {
-  const words = rows.map(row => joined(row).words);
-  const isOneToOne =
-    new Set(words.map(row => row.length)).size === 1 &&
-    rows.some(row => row.every(isFigure));
-  if (isOneToOne) return words.map(row => row.map(word => [word]));
-  return rows.map(row =>
-    row.length === columns.length
-      ? row.map(phrase => phrase.words)
-      : dealt(joined(row).words, columns),
-  );
-}
-
-function isGrid(rows: Phrase[][], columns: Box[]): boolean {
-  return (
-    shareOf(dealt(rows.slice(1).flat(), columns).slice(1).flat(), isFigure) >
-    0.6
   );
 }

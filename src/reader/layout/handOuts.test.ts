@@ -106,6 +106,40 @@ test('parts the columns of a grid whose rule is hidden', () => {
   ).toBe('\tSabah\tÖğle\tAkşam; Et\t1\t3\t2; Süt\t\t1\t1');
 });
 
+test('parts the rows of a table whose rule is hidden', () => {
+  expect(
+    read(`
+    ┼───────┼─────────────┼
+    │ Sabah │ 1 yumurta   │
+    │       │ 5 zeytin    │
+    │ Öğle  │ 90 g tavuk  │
+    ┼───────┼─────────────┼
+    │ Akşam │ 1 elma      │
+    ┼───────┼─────────────┼`),
+  ).toBe(`${MEALS}; Akşam; 1 elma`);
+});
+
+test('joins the titles of an open grid that take two lines', () => {
+  expect(
+    read(`
+    Food      Breakfast    Bedtime
+                           Snack
+    Starch    2            1
+    Milk      1            1`),
+  ).toBe('Food\tBreakfast\tBedtime Snack; Starch\t2\t1; Milk\t1\t1');
+});
+
+test('gives a meal the time in the row under its name', () => {
+  expect(
+    read(`
+    Sabah       1 yumurta
+
+    (08:00)     5 zeytin
+
+    Öğle        90 g tavuk`),
+  ).toBe(MEALS.replace('Sabah', 'Sabah (08:00)'));
+});
+
 test('does not take a row with a time in words for titles', () => {
   expect(
     read(`

@@ -3,9 +3,9 @@ import type { Word } from '../../types/recognition.type';
 import { opensSection, placeInDay } from './labels';
 import { isDoubtful, type Line } from './sourceLine';
 
-/** On the hour or a quarter. */
+/** To five minutes. */
 export const ROUND_TIME =
-  /(?<![\d.,])([01]\d|2[0-3]|[5-9])[:.](00|15|30|45)(?!\d)/;
+  /(?<![\d.,])([01]\d|2[0-3]|[5-9])[:.]([0-5][05])(?!\d)/;
 /** Under this, not even most readings agreed on it. */
 const LIKELY = 0.5;
 /** In minutes, between one meal and the next. */

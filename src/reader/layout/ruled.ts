@@ -10,8 +10,16 @@ import {
   overlapY,
   runsOf,
 } from './geometry';
-import { isFigure, isHeading, isLabel, namesDay, namesOneMeal } from './labels';
-import { asOne, inRows, joined, type Phrase } from './phrases';
+import { labelledRows } from './labelledRows';
+import {
+  isFigure,
+  isHeading,
+  isLabel,
+  namesDay,
+  namesOneMeal,
+  namesTime,
+} from './labels';
+import { asOne, inRows, joined, type Phrase, textOf } from './phrases';
 import { type Place, sharedByDays } from './sharedCells';
 import type { Cell, Table } from './table';
 
@@ -33,7 +41,9 @@ export function findRuledTables(
       return {
         box,
         phrases: inside,
-        table: cellsOf(inside, frame, textHeight),
+        table: cellsOf(inside, frame, textHeight).flatMap(row =>
+          partedByLabels(row, textHeight),
+        ),
       };
     })
     .filter(
@@ -97,17 +107,21 @@ function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
     phrases.filter(namesDay).map(day => placeOf(day, lines, bounds)),
   );
   // Glare and shading hide stretches of rule, so a gap counts only where it merges the cell of one label.
-  const placed = drawn.flatMap(place => {
-    const mates = drawn
-      .filter(({ top, left }) => top === place.top && left === place.left)
+  const walled = drawn.map(place => ({
+    ...placeOf(place.phrase, lines, bounds),
+    top: place.top,
+  }));
+  const placed = drawn.flatMap((place, at) => {
+    const merged = walled[at] ?? place;
+    const mates = walled
+      .filter(
+        ({ top, left }) =>
+          Math.hypot(top - merged.top, left - merged.left) < 0.8 * textHeight,
+      )
       .map(({ phrase }) => phrase);
-    const isMerged =
-      isLabel(asOne(mates)) &&
-      (mates.filter(isHeading).length < 2 || namesOneMeal(asOne(mates))) &&
-      !mates.some(isFigure);
     return (
       shared.get(place) ??
-      (isMerged ? place : placeOf(place.phrase, lines, bounds))
+      (isOneLabel(mates) ? merged : placeOf(place.phrase, lines, bounds))
     );
   });
   const along = (edge: 'top' | 'left'): Place[][] =>
@@ -128,6 +142,37 @@ function cellsOf(phrases: Phrase[], frame: Box[], textHeight: number): Table {
           right - Math.min(textHeight, Math.abs(boundsOf(within).left - left)),
       };
     }),
+  );
+}
+
+function isOneLabel(cell: Phrase[]): boolean {
+  return (
+    isLabel(asOne(cell)) &&
+    (cell.filter(isHeading).length < 2 || namesOneMeal(asOne(cell))) &&
+    cell.filter(phrase => namesTime(phrase) && !/[-–]$/.test(textOf(phrase)))
+      .length < 2 &&
+    !cell.some(isFigure)
+  );
+}
+
+/** Two meals' names that stand apart in one cell have lost the rule between their rows. */
+function partedByLabels(row: Cell[], textHeight: number): Table {
+  const [labels = [], ...contents] = row.map(({ phrases }) => phrases);
+  const isApart = inRows(labels)
+    .map(joined)
+    .some(
+      (line, at, lines) =>
+        isHeading(line) &&
+        line.box.top - (lines[at - 1] ?? line).box.bottom > 0.7 * textHeight,
+    );
+  if (!isApart || !labels.every(isLabel) || isOneLabel(labels)) return [row];
+  return labelledRows(labels, contents.flat(), [], textHeight).map(part =>
+    row.map(cell => ({
+      ...cell,
+      phrases: cell.phrases.filter(({ words }) =>
+        words.every(word => joined(part).words.includes(word)),
+      ),
+    })),
   );
 }
 

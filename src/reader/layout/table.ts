@@ -3,12 +3,16 @@ import { dealt, spansOf } from './gutters';
 import {
   areTitles,
   isFigure,
+  isHeading,
   isLabel,
   isWholeRow,
   namesDay,
   namesFood,
+  namesTime,
+  placeInDay,
 } from './labels';
-import { asOne, inRows, joined, type Phrase } from './phrases';
+import { ROUND_TIME } from './order';
+import { asOne, inRows, joined, type Phrase, textOf } from './phrases';
 import type { Line } from './sourceLine';
 import { paragraphsOf, unwrapped } from './wrapping';
 
@@ -41,10 +45,29 @@ export function tableLines(table: Table): Line[] {
     return table.flatMap(lineByLine);
   if (head.length - labels > 1)
     return table.flatMap(row => withLabels(row, labels));
-  return table.flatMap(row => [
-    ...heading(row.slice(0, labels)),
-    ...row.slice(labels).flatMap(cellLines),
+  return withTimesBelow(table, labels).flatMap(rows => [
+    ...heading(rows.flatMap(row => row.slice(0, labels))),
+    ...rows.flatMap(row => row.slice(labels)).flatMap(cellLines),
   ]);
+}
+
+/** Where each meal's time stands in the row under its name, the two rows are one meal. */
+function withTimesBelow(table: Table, labels: number): Table[] {
+  const labelOf = (row: Cell[]): Phrase =>
+    joined(row.slice(0, labels).map(whole));
+  const first = table
+    .map(labelOf)
+    .find(label => namesTime(label) || placeInDay(label) !== null);
+  const namesComeFirst = first !== undefined && !namesTime(first);
+  return runsOf(
+    table,
+    (row, run) =>
+      namesComeFirst &&
+      namesTime(labelOf(row)) &&
+      run
+        .map(labelOf)
+        .every(label => isHeading(label) && !ROUND_TIME.test(textOf(label))),
+  );
 }
 
 /** Parts a grid's column that holds figures side by side, since glare or a crease hid the rule between them. */

@@ -1,5 +1,10 @@
 import { heightOf, runsOf, widthOf } from './geometry';
-import { isHeading, isOpenEnded, opensWithAmount } from './labels';
+import {
+  isHeading,
+  isOpenEnded,
+  opensSection,
+  opensWithAmount,
+} from './labels';
 import { inRows, joined, type Phrase, textOf } from './phrases';
 import type { Line } from './sourceLine';
 
@@ -24,7 +29,10 @@ function continues(above: Phrase, below: Phrase, margin: number): boolean {
   const nextWord = widthOf(below.words[0]?.box ?? below.box);
   const hadRoom = above.box.right + nextWord + height < margin;
   if (hadRoom || below.box.top - above.box.bottom > 1.2 * height) return false;
-  if (isHeading(below) || textOf(above).endsWith(':')) return false;
+  const isLowerCase = /^\p{Ll}(?![).])/u.test(textOf(below));
+  // "yemek kaşığı" and "sabahları" only sound like meals.
+  const startsMeal = isHeading(below) && (opensSection(below) || !isLowerCase);
+  if (startsMeal || textOf(above).endsWith(':')) return false;
   if (isOpenEnded(above) || /^[(+]/.test(textOf(below))) return true;
-  return /^\p{Ll}(?![).])/u.test(textOf(below)) && !opensWithAmount(below);
+  return isLowerCase && !opensWithAmount(below);
 }

@@ -22,7 +22,11 @@ export function withoutBullet(strip: Strip, ink: Gray): Strip {
   const box = boundsOf(marks);
   if (!first || widthOf(box) < LINE || box.left - first.box.right < LINE / 6)
     return strip;
-  return !isLetter(first) || isBullet(first, ink) ? { box, marks } : strip;
+  // A capital O is a ring too, but stands close to its word.
+  const isApart = box.left - first.box.right > LINE / 4;
+  return !isLetter(first) || (isApart && isBullet(first, ink))
+    ? { box, marks }
+    : strip;
 }
 
 /** As wide as it is tall, and either solid or an empty ring. Digits are narrower. */

@@ -21,7 +21,7 @@ export type Sheet = {
 /** Print is at least this share as dark as the print nearest to it. */
 const FAINTEST_SHARE = 0.36;
 /** Of 255. Glare can leave a digit this faint, and its neighbours dark. */
-const SURELY_PRINTED = 55;
+const SURELY_PRINTED = 30;
 
 export function sheetOf(photo: Gray): Sheet {
   const page = straightened(darkOnLight(photo));

@@ -102,9 +102,9 @@ function looksLikeLetters(chain: Mark[]): boolean {
 }
 
 /** The grain of a table top makes marks too, but leaves no clean space between them. */
-export function isOnBarePaper(box: Box, ink: Gray): boolean {
+export function isOnBarePaper(box: Box, ink: Gray, grain = INKED / 4): boolean {
   const margin = Math.max(4, heightOf(box) / 2);
-  return shareUnder(ink, padded(box, margin, margin), INKED / 4) > 0.5;
+  return shareUnder(ink, padded(box, margin, margin), grain) > 0.5;
 }
 
 function isClearOfEdges(box: Box, { width, height }: Gray): boolean {

@@ -26,6 +26,7 @@ export type Strip = { box: Box; marks: Mark[] };
 const SMALLEST_MARK = 6;
 const SHORTEST_LETTER = 0.36 * LINE;
 const TALLEST_LETTER = 4 * LINE;
+const GRAIN_IN_SHADOW = INKED / 2;
 const WIDEST_SPACE = 1.1 * LINE;
 
 export function findStrips(ink: Gray, rules: Box[]): Strip[] {
@@ -78,7 +79,10 @@ export function findStrips(ink: Gray, rules: Box[]): Strip[] {
     ...loose.filter(isDash).map(mark => [mark]),
   ]
     .map(toStrip)
-    .filter(({ box }) => !isInMargin(box, ink) && isOnBarePaper(box, ink))
+    .filter(
+      ({ box }) =>
+        !isInMargin(box, ink) && isOnBarePaper(box, ink, GRAIN_IN_SHADOW),
+    )
     .sort((a, b) => a.box.top - b.box.top);
 }
 
@@ -91,6 +95,12 @@ export function isDash({ box }: Pick<Mark, 'box'>): boolean {
 
 export function isLetter({ box }: Mark): boolean {
   return heightOf(box) >= SHORTEST_LETTER;
+}
+
+/** A dot above a stroke makes it an İ, and no 1. */
+export function hasAccent({ marks }: Strip): boolean {
+  const { top } = boundsOf(marks.filter(isLetter));
+  return marks.some(({ box }) => box.bottom <= top);
 }
 
 /** A logo would tie the lines beside it into one. */

@@ -73,7 +73,8 @@ function withHalf(words: Word[], { box, isJoined }: Half): Word[] {
     // A bold 5 or 6 has much the same outline.
     const isPlain =
       /[568]$/.test(word.text) ||
-      (!isDoubtful(word) && /^(\p{Ll}+|\d\/\d)\W?$/u.test(word.text));
+      (!isDoubtful(word) &&
+        (isJoined ? /^\p{Ll}+$/u : /^(\p{Ll}+|\d\/\d)$/u).test(word.text));
     if (at !== place || isPlain || !MISREAD_HALF.test(word.text)) return word;
     const text = word.text.replace(MISREAD_HALF, misread =>
       isJoined && /^\d./.test(misread) ? `${misread[0]}½` : '½',

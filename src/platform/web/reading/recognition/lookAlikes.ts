@@ -15,7 +15,7 @@ const ON_ITS_OWN: Repair[] = [
 
 const IN_A_LINE: Repair[] = [
   // A stroke that is no word, where an amount is due.
-  [/(?<=^|[(+]|[,:+] )[lIİıi|!\]](?= |$|[/,.-]\d)/g, { text: '1' }],
+  [/(?<=^|[(+=]|[,:+] )[lIİıi|!\]](?= |$|[/,.-]\d)/g, { text: '1' }],
   [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
   [/(?<=^|\(|\+ ?)Z(?= \p{Ll})/gu, { text: '2', confidence: GUESSED }],
   [
@@ -24,11 +24,18 @@ const IN_A_LINE: Repair[] = [
   ],
   [/(?<=^|[(+/] ?)&(?= \p{Ll})/gu, { text: '6', confidence: GUESSED }],
   [/(?<=\S )[—-]*»(?= )/g, { text: '→', confidence: 1 }],
+  [/(?<=\d ?)I(?=t\b)/g, { text: 'l' }],
+  // A bullet, unless it is what is left of "0,5".
+  [/^0(?= [1-46-9] \p{L})/gu, { text: '•' }],
   [/^[©€¢](?=\))/g, { text: 'c' }],
   [/^@(?=\))/g, { text: 'a' }],
-  [/\{(?=\d)/g, { text: '(' }],
+  [/\{/g, { text: '(' }],
   [/\+\+/g, { text: '+' }],
-  [/(?<=^| )[YVv]½/g, HALF],
+  [/(?<=^| )[YVv]½|(?<=\d)\/½/g, HALF],
+  [
+    /(?<=^|[(:+] ?)[YV][aeo](?= (su b|çay |tatlı |yemek |adet|kase|porsiyon|cup))|(?<=: )[YV][aeo]$/g,
+    HALF,
+  ],
   // A letter that leads into a number, or stands inside one.
   [/(?<=^|[ +])S(?=\d)|(?<=\d)S(?=\d)/g, { text: '5', confidence: GUESSED }],
   [/(?<=^|[ +\d:])[lIı](?=\d)/g, { text: '1', confidence: GUESSED }],

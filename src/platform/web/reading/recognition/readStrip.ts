@@ -9,7 +9,7 @@ import {
 } from '../picture/cutOut';
 import type { Gray } from '../picture/gray';
 import { LINE } from '../picture/straighten';
-import { isDash, type Strip } from '../picture/strips';
+import { hasAccent, isDash, type Strip } from '../picture/strips';
 
 import { checkedAgainstInk, withLeadingOne } from './byInk';
 import type { Engines, Model } from './engine';
@@ -42,15 +42,10 @@ export async function readStrip(
   engines: Engines,
 ): Promise<Word[]> {
   if (isDash(strip)) return [{ text: '-', box: strip.box, confidence: 1 }];
-  // The thin outline of a tick box can fall into pieces.
-  if (
-    strip.marks.every(mark => isBullet(mark, ink)) ||
-    isBullet({ box: strip.box, area: 0 }, ink)
-  )
-    return [];
+  if (strip.marks.every(mark => isBullet(mark, ink))) return [];
   const line = withoutBullet(strip, ink);
   const { box } = line;
-  const isLone = widthOf(box) < LINE;
+  const isLone = widthOf(box) < LINE && !hasAccent(line);
 
   async function ask(model: Model, treatment: Treatment): Promise<Opinion> {
     const onPage = (x: number): number =>

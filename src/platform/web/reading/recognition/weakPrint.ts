@@ -12,7 +12,8 @@ const FEWEST_WEAK = 4;
 
 /** Where much of the print reads weakly, even a number that every reading agreed on may be wrong. */
 export function withWeakPrintDoubted(words: Word[]): Word[] {
-  const isWeak = ({ confidence }: Word): boolean => (confidence ?? 1) < WEAK;
+  const isWeak = ({ text, confidence }: Word): boolean =>
+    (confidence ?? 1) < WEAK && !/^[-–—=]+$/.test(text);
   const readWeakly = (some: Word[]): boolean =>
     some.filter(isWeak).length >= FEWEST_WEAK &&
     shareOf(some, isWeak) > MOST_WEAK_SHARE;

@@ -31,7 +31,8 @@ function measuresSomethingElse(
     // A year, or a day's calories.
     (number.value > MOST_GRAMS && !is(next, 'unit')) ||
     next?.text === 'gunde' ||
-    /^(\d\d|[5-9])\.[0-5][05]$/.test(number.text) ||
+    (next?.text === 'tahilli' && number.value > 4) ||
+    (number.text.length > 3 && /^(\d\d|[5-9])\.[0-5][05]$/.test(number.text)) ||
     is(
       next,
       'otherUnit',
@@ -66,7 +67,15 @@ function accepts(amount: Amount, term: Term): boolean {
 function extend(amount: Amount, term: Term): void {
   amount.end = term.end;
   if (term.text === 'kasik' || term.text === 'spoon') amount.isAnySpoon = true;
-  if (/^(tepeleme|heap)/.test(term.text)) amount.isHeaped = true;
+  // One finger's thickness says little of a slice's size.
+  if (
+    amount.unit === 'finger' &&
+    amount.number?.value === 1 &&
+    term.text.startsWith('kalinl')
+  )
+    amount.guessed = true;
+  if (is(term, 'measured') && /^(tepeleme|heap)/.test(term.text))
+    amount.isHeaped = true;
   // "1 çay bardağının yarısı"
   if (is(term, 'share'))
     amount.number = {
@@ -164,6 +173,8 @@ function readAmount(
     size: null,
     unit: null,
     guessed: false,
+    isHeaped: false,
+    isAnySpoon: false,
     isTotal: /^(toplam|total)/.test(terms[from - 1]?.text ?? ''),
   };
   extend(amount, first);

@@ -80,8 +80,21 @@ function sized(
   const isBig =
     steps > 0 &&
     food.id !== 'yumurta' &&
-    (SIZE_STEPS[size] === 2 || (unit === 'piece' && food.group === 'bread'));
+    (SIZE_STEPS[size] === 2 ||
+      (unit === 'piece' && /bread|fruit/.test(food.group)));
   return { exchanges, sure: steps === 0 || (even && !isBig) };
+}
+
+/** The table's spoons hold oats dry, and rice and pulses cooked. */
+function isInOtherState(
+  { state }: Quantity,
+  { id, group, portions }: Food,
+): boolean {
+  return DRY.has(id)
+    ? state === 'cooked'
+    : state === 'dry' &&
+        group === 'bread' &&
+        portions.current.weight?.basis === 'dry';
 }
 
 function byMeasure(
@@ -98,12 +111,13 @@ function byMeasure(
   if (!measure) return null;
   const { unit, size, times = 1 } = TABLE_UNITS[measure.unit];
   const written = (quantity.value * (ratio(quantity.unit, unit) ?? 1)) / times;
-  return sized(
+  const share = sized(
     (2 * written) / (measure.quantity + measure.upTo),
     quantity,
     size,
     food,
   );
+  return isInOtherState(quantity, food) ? { ...share, sure: false } : share;
 }
 
 function byWeight(

@@ -11,6 +11,20 @@ import { divide, type Quantity, type Share } from './divide';
 export const FEWEST_GRAMS = 20;
 const MOST_EXCHANGES_IN_PIECES = 8;
 
+/** In "1 adet 3 yumurtalı omlet", the first amount is the dish's and the second the food's. */
+function countsDish(
+  { number, unit, end }: Amount,
+  next: Amount | undefined,
+): boolean {
+  return (
+    number?.value === 1 &&
+    (unit === 'piece' || unit === 'portion' || unit === 'plate') &&
+    next?.start === end + 1 &&
+    next.number !== null &&
+    next.unit === null
+  );
+}
+
 /** Each measure that a row gives of its food. With none, that is one portion. */
 export function quantitiesOf(amounts: Amount[], words: Term[]): Quantity[] {
   const share = only(words, 'share')[0]?.value ?? 1;
@@ -22,7 +36,9 @@ export function quantitiesOf(amounts: Amount[], words: Term[]): Quantity[] {
     : has(words, 'cooked')
       ? 'cooked'
       : null;
-  const numbered = amounts.filter(amount => amount.number);
+  const numbered = amounts.filter(
+    (amount, at) => amount.number && !countsDish(amount, amounts[at + 1]),
+  );
   const quantities = (numbered.length > 0 ? numbered : amounts.slice(0, 1)).map(
     ({ number, unit, size, isTotal, isHeaped }): Quantity => ({
       value: (number?.value ?? 1) * share,
@@ -47,10 +63,17 @@ export function quantitiesOf(amounts: Amount[], words: Term[]): Quantity[] {
 
 function shareOf(
   quantity: Quantity,
-  { like, group }: MeasuredFood,
+  { like, group, kind }: MeasuredFood,
   size: PortionSize,
 ): Share {
-  const share = divide(quantity, like, size);
+  // "1 orta boy meyve" is not measured against the apple that stands in for it.
+  const isAnySize =
+    kind === 'group' && quantity.size === 'medium' && group === 'fruit';
+  const share = divide(
+    isAnySize ? { ...quantity, size: null } : quantity,
+    like,
+    size,
+  );
   const { unit, value } = quantity;
   if (
     unit === 'piece' &&

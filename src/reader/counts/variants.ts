@@ -1,6 +1,10 @@
 import { findFood } from '../../../core/foods/foods';
 import { fold } from '../../../core/helpers/text.helper';
-import { IMPLIED_FOODS, VARIANTS } from '../vocabulary/compounds';
+import {
+  ALTERING_WORDS,
+  IMPLIED_FOODS,
+  VARIANTS,
+} from '../vocabulary/compounds';
 import { namesIn } from '../vocabulary/names';
 import { is, type KnownFood, tableIdOf, type Term } from '../words/terms';
 
@@ -19,6 +23,22 @@ const VARIANT_IDS = new Map(
 const VARIANT_WORDS = new Set(
   VARIANTS.flatMap(([, words]) => namesIn(fold(words))),
 );
+
+const ALTERED_BY = new Map(
+  ALTERING_WORDS.flatMap(([words, foods]) =>
+    namesIn(fold(words)).map(word => [word, foods]),
+  ),
+);
+
+/** Whether a word may make the food another: "pane tavuk", "30 g kabuklu ceviz". Any soup or bread counts alike. */
+export function hasOddName(words: Term[], food: KnownFood): boolean {
+  const id = tableIdOf(food);
+  return words.some(({ kind, text }) =>
+    kind === 'unknown'
+      ? text.length > 1 && !/corba|ekme[kg]/.test(id)
+      : ALTERED_BY.get(text)?.test(`${food.group} ${id}`),
+  );
+}
 
 /** Whether a word can change how a food is counted, and so belongs in its name: "light", "çiğ". */
 export function qualifies(word: Term): boolean {

@@ -4,19 +4,14 @@ import type { Group, PortionSize } from '../../../core/schemas/basics.schema';
 import type { FlagReason } from '../../../core/schemas/list.schema';
 import type { RowReading } from '../../types/parsedList.type';
 import { USUAL_SERVING } from '../vocabulary/dishes';
-import {
-  type Dish,
-  has,
-  type KnownFood,
-  tableIdOf,
-  type Term,
-} from '../words/terms';
+import { type Dish, has, type KnownFood, type Term } from '../words/terms';
 
 import type { Amount } from './amounts';
 import { GROUPS_IN_A_DISH } from './dishes';
 import { type Quantity, timesOf } from './divide';
 import type { Named } from './named';
 import { FEWEST_GRAMS, quantitiesOf, weighFood } from './quantities';
+import { hasOddName } from './variants';
 
 /** More than this in one row is more often a misreading than a prescription. */
 const MOST_IN_A_ROW: Record<Group, number> = {
@@ -153,14 +148,6 @@ function isBelied(
     size,
   );
   return !flag && roundToStep(exchanges) !== stated.number?.value;
-}
-
-/** An unknown word may make the food another: "120 g pane tavuk". Any soup or bread counts alike. */
-function hasOddName(words: Term[], food: KnownFood): boolean {
-  return (
-    !/corba|ekme[kg]/.test(tableIdOf(food)) &&
-    words.some(({ kind, text }) => kind === 'unknown' && text.length > 1)
-  );
 }
 
 /** What amounts of a food come to: one reading, or one for each group of a mixed dish. */

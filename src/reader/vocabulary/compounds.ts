@@ -51,3 +51,12 @@ export const VARIANTS: [food: string, words: string, becomes: string][] = [
   ['dut', DRIED, 'kuru-dut'],
   ['elma', DRIED, 'kuru-elma'],
 ];
+
+/** Words that are harmless on most foods, but leave the count of these in doubt: by table id or group. */
+export const ALTERING_WORDS: [words: string, foods: RegExp][] = [
+  ['kabuklu, kabuğuyla', /ceviz|findik|badem|fistigi|karpuz|kavun/],
+  ['kılçıklı, kılçığıyla', /meat/],
+  ['kızarmış, fried', /vegetable|patates|pilav|balik|tavuk|kofte/],
+  ['konserve, canned, tinned', /fruit/],
+  ['kakao', /ezmesi/],
+];

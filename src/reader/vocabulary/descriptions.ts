@@ -9,7 +9,8 @@ export const DESCRIPTION_NAMES = {
   madeWith: 'yapılmış, yapılan, hazırlanmış, hazırlanan, made, oluşan',
   dry: 'çiğ, çiğden, kuru, pişmemiş, kurutulmuş, kurusu, raw, dry, dried, uncooked',
   measured: `kadar, büyüklüğünde, büyüklükte, boyutunda, boyunda, boy, kalınlığında, ölçüsünde, dolusu, dolu,
-    genişliğinde, uzunluğunda, iriliğinde, ebadında, cesametinde, kalınlıkta, silme, tepeleme, lik, luk, sized, size, heaped, heaping, level`,
+    genişliğinde, uzunluğunda, iriliğinde, ebadında, cesametinde, kalınlıkta, silme, tepeleme, lik, luk, sized,
+    size, heaped, heaping, level`,
   // These leave a food's count as it is. Any other word in its name has it flagged.
   filler: `etsiz, kıymasız, yağsız, az yağlı, yarım yağlı, tam yağlı, y yağlı, yarı yağlı, orta yağlı, light, layt, diyet,
     tuzsuz, az tuzlu, tuzlu, tuzu alınmış, şekersiz, sade, taze, doğal, organik, ev yapımı, ev, köy, açık, ılık,
@@ -75,4 +76,4 @@ export const LOOKALIKES = `hala, hemen, nasıl, orada, bugün, yavaş, yeterince
   kaynak, aşama, arama, kışlık, yaparken, alıştırma, başlık, başlama, durma, doldurma, sayma, oturma, bastırma,
   yüzme, yedek, torba, kapak, kaçak, kalça, mide, fizik, bilim, sahil, hassas, hayat, yurt, yara, kopya, grip,
   kesik, suluk, sanat, kanıt, kusura, ülser, gain, think, class, card, floor, shall, grade, hastane, başka,
-  herkes, dosya, hakiki, bırakan, koridor, dönerken, yarın, ettir`;
+  herkes, dosya, hakiki, bırakan, koridor, dönerken, yarın, ettir, lamba, paydos`;

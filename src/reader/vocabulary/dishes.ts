@@ -38,7 +38,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { tablespoon: 4 },
   ],
   [
-    'sarma, yaprak sarma, lahana sarma, yaprak dolması',
+    'sarma, yaprak sarma, lahana sarma, yaprak dolması, stuffed vine leaves, stuffed grape leaves',
     { bread: 1, fat: 2 },
     { piece: 4, gram: 100 },
   ],
@@ -48,7 +48,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { piece: 5, gram: 120 },
   ],
   [
-    'dolma, biber dolması, kabak dolması',
+    'dolma, biber dolması, kabak dolması, stuffed pepper, stuffed tomato',
     { bread: 1, vegetable: 1, fat: 1 },
     {},
   ],
@@ -91,7 +91,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { tablespoon: 3, gram: 70, portion: 0.5, plate: 0.4, bowl: 0.5 },
   ],
   [
-    'mercimek köftesi, çiğ köfte, çiğköfte, bulgur köftesi, nohut köftesi, patates köftesi, fellah köftesi, falafel',
+    'mercimek köftesi, çiğ köfte, çiğköfte, etsiz köfte, bulgur köftesi, nohut köftesi, patates köftesi, fellah köftesi, falafel',
     { bread: 1, fat: 0.5 },
     { piece: 2, gram: 60, portion: 0.5 },
   ],
@@ -117,7 +117,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
   ],
   ['keşkek, kumpir, risotto', { bread: 3, meat: 1, fat: 1 }, {}],
   [
-    'patates kızartması, kızarmış patates, rus salatası, amerikan salatası, cips, fries, french fries, chips, crisps',
+    'patates kızartması, kızarmış patates, rus salatası, amerikan salatası, soğan halkası, cips, fries, french fries, chips, crisps',
     { bread: 2, fat: 2 },
     { piece: 20, gram: 90 },
   ],
@@ -140,6 +140,11 @@ export const DISHES: [string, Exchanges, Measures][] = [
     { piece: 2, slice: 2, gram: 20 },
   ],
   ['çubuk kraker, pretzel', { bread: 1 }, { piece: 15, pack: 0.5, gram: 20 }],
+  [
+    'şef salata, greek salata, yunan salatası, nicoise salata, greek salad, chef salad, nicoise salad',
+    { meat: 2, fat: 2 },
+    {},
+  ],
   ['kuymak, muhlama, mıhlama', { meat: 2, bread: 1, fat: 3 }, {}],
   ['muhammara, acuka, acıka', { fat: 1 }, { tablespoon: 1, gram: 20 }],
   ['midye dolma, midye dolması', { bread: 1, fat: 1 }, { piece: 4 }],

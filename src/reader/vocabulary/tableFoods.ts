@@ -23,7 +23,7 @@ export const GROUP_NAMES: Record<Group, { food: string; names: string }> = {
   },
   fat: {
     food: 'sivi-yag-bitkisel',
-    names: 'yağ, yağlı tohum, sert kabuklu, sert kabuklu yemiş, fat',
+    names: 'yağ, yağlı tohum, y tohum, sert kabuklu, sert kabuklu yemiş, fat',
   },
 };
 
@@ -68,7 +68,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'cheddar-peyniri': 'çedar, cheddar cheese',
   'gravyer-peyniri': 'gravyer',
   mozzarella: 'mozarella, mozzarella peyniri, mozzarella cheese',
-  'tam-bugday-ekmegi': `tam buğday, tb ekmeği, t b ekmeği, t buğday ekmeği, buğday ekmeği, whole wheat bread,
+  'tam-bugday-ekmegi': `tam buğday, tb ekmeği, t b ekmeği, t buğday, t buğday ekmeği, buğday ekmeği, whole wheat bread,
     wholewheat bread, whole wheat toast, wholemeal toast, tbe, tam buğday unlu ekmek`,
   'cavdar-ekmegi': 'çavdar, tam çavdar, tam çavdar ekmeği, rye toast',
   'kepekli-ekmek': 'kepek ekmeği, kepek',
@@ -155,7 +155,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'kuru-erik':
     'erik kurusu, kuru mürdüm, kuru mürdüm eriği, prune, dried plum, k erik',
   zeytinyagi:
-    'zeytinyağ, zeytin yağı, z yağı, zyağı, zyağ, zy, zyt yağı, zeytin yağ',
+    'zeytinyağ, zeytin yağı, z yağı, z yağ, zyağı, zyağ, zy, zyt yağı, zeytin yağ',
   'sivi-yag-bitkisel': 'sıvıyağ, bitkisel yağ, oil',
   'aycicek-yagi': 'ayçiçeği yağı, ayçiçekyağı',
   margarin: 'becel',
@@ -200,7 +200,8 @@ export const COUNTED_ALIKE: Record<string, string> = {
   'kasar-peyniri': 'parmesan, tost peyniri',
   'lor-peyniri': 'ricotta, cottage cheese',
   kofte: 'tavuk köfte, hindi köfte, inegöl köfte, kasap köfte, turkey meatball',
-  'kusbasi-et': `rosto, döner, kavurma, tandır, pork, pork loin, pork tenderloin, ham, roast beef, külbastı, nuar, incik, keçi eti`,
+  'kusbasi-et': `rosto, döner, kavurma, tandır, pork, pork loin, pork tenderloin, ham, roast beef, külbastı, nuar,
+    incik, keçi eti`,
   balik: `sardalye, çinekop, dil balığı, tekir, orkinos, kılıç balığı, kalamar, cod, tilapia, haddock,
     halibut, prawn, mercan, karagöz, sarıkanat, zargana, lagos, minekop, kolyoz, fener balığı, ahtapot, sole,
     hake, herring`,
@@ -213,7 +214,9 @@ export const COUNTED_ALIKE: Record<string, string> = {
     maş fasulyesi, legume, butter bean, black bean, baked bean, cannellini, k baklagil, k bakliyat`,
   'sebze-yemegi-pismis': `türlü, şakşuka, ot yemeği, ot kavurması, madımak, şevketi bostan, ratatouille,
     sebze garnitür, kenger, radika, turp otu, arapsaçı, cibes, haşlanmış ot,
-    ıspanak kavurma, pırasa kavurma, pazı kavurma, mantar kavurma, sebze kavurma, kabak kavurma, swede, sabzi, pak choi, mangetout`,
+    ıspanak kavurma, pırasa kavurma, pazı kavurma, mantar kavurma, sebze kavurma, kabak kavurma,
+    domates yemeği, biber yemeği, soğan yemeği, ısırgan yemeği, hindiba yemeği, şalgam yemeği, hardal otu,
+    swede, sabzi, pak choi, mangetout`,
   'yulaf-ezmesi': 'yulaf kepeği, yulaf unu',
   'sut-tam-yagli': 'buttermilk',
   'sivi-yag-bitkisel':
@@ -227,6 +230,9 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   'taze-fasulye': 'fasulye, fasülye',
   'kuru-borulce': 'börülce',
   'kirmizi-erik': 'siyah erik, anjelik erik, plum',
+  corba:
+    'detoks çorbası, lahana çorbası, işkembe çorbası, paça çorbası, kelle paça çorbası, beyran',
+  kiyma: 'bolonez, bolonez sos, bolognese',
   'lor-peyniri': 'curd cheese',
   'trabzon-hurmasi': 'taze hurma',
   'tavuk-gogsu-derisiz': 'tavuk sarma',
@@ -252,10 +258,12 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   'kuru-uzum':
     'kuş üzümü, turna yemişi, kuru yaban mersini, cranberry, goji, goji berry',
   'portakal-suyu': `meyve suyu, vişne suyu, üzüm suyu, greyfurt suyu, şeftali suyu, kayısı suyu, juice,
-    mandalina suyu, karpuz suyu, ananas suyu, karadut suyu, gilaburu suyu, kızılcık suyu, erik suyu`,
+    mandalina suyu, karpuz suyu, ananas suyu, karadut suyu, gilaburu suyu, kızılcık suyu, erik suyu,
+    koruk suyu, aronya suyu, hindistan cevizi suyu, coconut water`,
   'yaban-mersini': 'orman meyvesi, kırmızı meyve, berry',
   'keten-tohumu': `hindistan cevizi, haşhaş, zeytin ezmesi, coconut, dressing, salad dressing, vinaigrette,
-    sour cream, pesto, pesto sos, badem unu, fındık unu, hindistan cevizi unu, kenevir tohumu, guacamole`,
+    sour cream, ranch, ranch sos, sezar sos, pesto, pesto sos, badem unu, fındık unu, hindistan cevizi unu,
+    kenevir tohumu, guacamole`,
   pastirma: 'füme, hindi füme, füme hindi, füme et, dana füme, jambon, salam',
   'havuc-suyu': 'sebze suyu, pancar suyu',
   elma: 'elma püresi, meyve püresi, ejder meyvesi, pitaya, çarkıfelek, passion fruit',
@@ -278,6 +286,9 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   margarin: 'low fat spread, olive spread',
   'yesil-erik': 'çağla, çağla badem',
 };
+
+/** A dot after one of these ends no sentence: "Sebze yem. 4 kaşık". */
+export const ABBREVIATED_FOODS = 'ekm, yum, peyn, çor, sebze yem, sebze y, zy';
 
 /** What a group's initials most often mean, in a list that gives no key. Such rows are flagged. */
 export const USUAL_LETTERS = {

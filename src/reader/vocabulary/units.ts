@@ -2,7 +2,8 @@ export const UNIT_NAMES = {
   piece: `adet, ad, adt, tane, tn, bütün, tam, baş, koçan, fileto, çiçek, dal, kalem, tanecik, ea, piece, pc, pcs, whole,
     each, fillet, ear, link, spear, floret`,
   part: 'parça, lokma, küp, halka, chunk, cube, fındık kadar, fındık büyüklüğünde, knob',
-  slice: 'dilim, kare dilim, dlm, dl, slice, sl, strip, rasher, wedge, ring',
+  slice:
+    'dilim, kare dilim, dil, dlm, dl, slice, sl, strip, rasher, wedge, ring',
   tablespoon: `yemek kaşığı, çorba kaşığı, kaşık, yk, y k, y kaşığı, yem kaşığı, yemek k, yemek kaş, yem kaş,
     y kaş, ymk kaşığı, ymk, kşk, yemek kşk, tablespoon, tbsp, tbs, tbl, tblsp, spoon, spoonful, soup spoon, çorba k,
     çorba kaş, kaş, yemekkaşığı, yeme kaşığı, y kşk, y kşğ`,
@@ -15,16 +16,16 @@ export const UNIT_NAMES = {
     ç bard, ç brd, çay bar`,
   coffeeCup: 'fincan, kahve fincanı',
   cup: 'kupa, kupa bardak, çay fincanı, cup, c, mug',
-  bowl: 'kase, çorba kasesi, kap, bowl, katori',
+  bowl: 'kase, çorba kasesi, kap, bowl, cereal bowl, soup bowl, katori',
   ladle: 'kepçe, servis kaşığı, ladle, kevgir, tahta kaşık, kep',
   plate: 'tabak, yemek tabağı, plate, tbk',
   portion:
     'porsiyon, pors, por, prs, servis, portion, serving, serve, helping, şiş, skewer',
-  matchbox: `kibrit kutusu, kibrit, kk, k k, k kutusu, kib kutusu, kib kut, kibrit k, kibrit kut, karper kadar, karper büyüklüğünde,
-    matchbox`,
+  matchbox: `kibrit kutusu, kibrit, kk, k k, k kutusu, kib kutusu, kib kut, kibrit k, kibrit kut, karper kadar,
+    karper büyüklüğünde, matchbox`,
   meatball: `köfte kadar, köfte büyüklüğünde, köfte boyutunda, köftelik, köfte büyüklüğü, köfte miktarı,
-    köfte miktarında, köfte ölçüsünde, köfte ölçüsü, köfteye denk, köfteye eşdeğer, köfte karşılığı,
-    köfte ebadında, köfte hacminde, köfte iriliğinde, ızgara köfte kadar, ızgara köfte büyüklüğünde, köfte k, meatball sized`,
+    köfte miktarında, köfte ölçüsünde, köfte ölçüsü, köfteye denk, köfteye eşdeğer, köfte karşılığı, köfte ebadında,
+    köfte hacminde, köfte iriliğinde, ızgara köfte kadar, ızgara köfte büyüklüğünde, köfte k, meatball sized`,
   eggSize:
     'yumurta kadar, yumurta büyüklüğünde, ceviz kadar, ceviz büyüklüğünde, egg sized',
   palm: `avuç içi, el ayası, el kadar, el büyüklüğünde, el içi, palm, iskambil destesi, iskambil kağıdı,
@@ -40,7 +41,7 @@ export const UNIT_NAMES = {
   gram: 'gram, gıram, gr, g, grm, gm, ml, cc, mililitre, millilitre, milliliter',
   kilo: 'kg, kilo, kilogram, litre, lt, liter',
   ounce: 'oz, ounce, fl oz',
-  exchange: `değişim, değişimi, dğş, döş, değ, değş, dğşm, değiş, dg, d, birim, hak, hakkı, exchange, exch,
+  exchange: `değişim, değişimi, dğş, döş, değ, değş, dğşm, değiş, dg, d, birim, pay, hak, hakkı, exchange, exch,
     ex, choice, değişimdir`,
 };
 export type Unit = keyof typeof UNIT_NAMES;

@@ -27,16 +27,14 @@ function wordFrom(tokens: Token[], at: number, line: string): Mended | null {
   const first = tokens[at] as Token;
   let found: Mended | null = null;
   let starts = [first.text];
-  let isBroken = isFragment(first, line);
   for (let pieces = 2; pieces <= MOST_PIECES && starts.length > 0; pieces++) {
     const piece = tokens[at + pieces - 1];
     if (piece?.kind !== 'word') break;
-    isBroken ||= isFragment(piece, line);
     const hasLoneLetter = first.text.length === 1 || piece.text.length === 1;
     const longer: string[] = [];
     for (const soFar of starts)
       for (const lost of LOST_LETTERS) {
-        if (!startsWord(soFar + lost + piece.text.charAt(0))) continue;
+        if (lost && !startsWord(soFar + lost)) continue;
         // "Ara I" is not "arası".
         if (lost === 's' && isName(soFar)) continue;
         const text = soFar + lost + piece.text;
@@ -47,7 +45,7 @@ function wordFrom(tokens: Token[], at: number, line: string): Mended | null {
             hasLoneLetter &&
             !lost &&
             /[çğşÇĞŞ]/.test(line.slice(first.start, piece.end)));
-        if (isBroken && isLong && isWholeWord(text, soFar))
+        if (isLong && isWholeWord(text, soFar))
           found = { token: { ...first, text, end: piece.end }, pieces };
       }
     starts = longer;
@@ -65,10 +63,12 @@ export function mendBreaks(tokens: Token[], line: string): Token[] {
   const mended: Token[] = [];
   for (let at = 0; at < tokens.length;) {
     const token = tokens[at] as Token;
+    const next = tokens[at + 1];
     const mayGoOn =
       token.kind === 'word' &&
-      tokens[at + 1]?.kind === 'word' &&
-      startsWord(token.text);
+      next?.kind === 'word' &&
+      startsWord(token.text) &&
+      (isFragment(token, line) || isFragment(next, line));
     const whole = mayGoOn ? wordFrom(tokens, at, line) : null;
     if (whole && isHeading(whole))
       mended.push(...tokens.slice(at, at + whole.pieces));

@@ -50,18 +50,17 @@ export function isLikely(
   );
 }
 
-/** "But" is a drumstick and "can" a tin only where something is measured. Elsewhere they are English grammar. */
-export function isGrammar(
-  { text }: Word,
+/** "But" is a drumstick, "can" a tin and "form" a biscuit only where something is measured. */
+export function isEverydayWord(
+  name: string,
   last: Term | undefined,
   next: Word | undefined,
 ): boolean {
-  if ((text !== 'but' && text !== 'can') || next?.kind !== 'word') return false;
-  return !(
-    is(last, 'number', 'unit', 'size', 'cooked') ||
-    last?.text === 'a' ||
-    (text === 'but' &&
-      is(last, 'food') &&
-      /^(hindi|kuzu|dana|pilic)$/.test(last.text))
+  if (name !== 'but' && name !== 'can' && name !== 'form') return false;
+  if (is(last, 'number', 'unit', 'size', 'cooked', 'or') || last?.text === 'a')
+    return false;
+  if (name === 'form') return !is(last, 'filler', 'ingredient');
+  return (
+    next?.kind === 'word' && !/^(hindi|kuzu|dana|pilic)$/.test(last?.text ?? '')
   );
 }

@@ -56,8 +56,10 @@ export const knownStems = remembering((word): Stem[] =>
 
 const STARTS = new Set<string>();
 for (const word of WORDS)
-  for (let end = word.length; end > 0; end--) STARTS.add(word.slice(0, end));
+  for (let end = word.length - 1; end > 0; end--)
+    STARTS.add(word.slice(0, end));
 
+/** Whether some word of the vocabulary goes on from these letters. */
 export function startsWord(letters: string): boolean {
   return STARTS.has(letters);
 }

@@ -1,13 +1,13 @@
 import { hints } from '../vocabulary/cues';
 
-import { is, type Term, type TermOf } from './terms';
+import { groupNamedBy, is, type Term, type TermOf } from './terms';
 
 type NumberTerm = TermOf<'number'>;
 
 /** What some terms turn out to be, and how many of them. */
 type Reread = { terms: Term[]; taken: number };
 
-const MISREAD_DIGITS: Record<string, number> = { t: 1, z: 2, s: 5, b: 8 };
+const MISREAD_DIGITS: Record<string, number> = { t: 1, z: 2, з: 3, s: 5, b: 8 };
 
 function as(term: Term, taken = 1): Reread {
   return { terms: [term], taken };
@@ -60,7 +60,10 @@ function rereadLetter(
   next: Term | undefined,
 ): Reread | null {
   const value = MISREAD_DIGITS[term.text];
-  if (value && is(next, 'unit') && !is(last, 'number'))
+  // Before a food, the other letters are initials: "B. peynir".
+  const isCount =
+    is(next, 'unit') || (/[zз]/.test(term.text) && groupNamedBy(next));
+  if (value && isCount && !is(last, 'number'))
     return as({ ...term, kind: 'number', value, doubtful: true });
   return standsForOne(term, last, next)
     ? as({ ...term, kind: 'number', value: 1, text: '1' })

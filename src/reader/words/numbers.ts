@@ -43,6 +43,7 @@ function combine(a: NumberTerm, b: NumberTerm): NumberTerm | null {
       : null;
   // "4 yarım ceviz" is four halves.
   if (b.value < 1 && a.value <= 12) return as(a.value * b.value);
+  if (b.text === 'cift') return as(a.value * 2);
   if (!isSpelled(a)) return null;
   if (b.value === 100) return as(a.value * 100);
   if (a.value % 10 === 0 && b.value < (a.value % 100 === 0 ? 100 : 10))

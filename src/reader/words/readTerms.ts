@@ -1,7 +1,10 @@
+import { fold } from '../../../core/helpers/text.helper';
 import type { SourceLine } from '../../types/parsedList.type';
+import { namesIn } from '../vocabulary/names';
+import { ABBREVIATED_FOODS } from '../vocabulary/tableFoods';
 
 import { mendBreaks } from './breaks';
-import { isGrammar, isLikely, type Word } from './context';
+import { isEverydayWord, isLikely, type Word } from './context';
 import { type Ending, type Stem, verbKindOf } from './endings';
 import { knownStems, type Match, matchName } from './lexicon';
 import { joinNumbers, valueOf } from './numbers';
@@ -13,6 +16,7 @@ import { type Token, tokenize } from './tokens';
 
 const LONGEST_ABBREVIATION = 4;
 const LONGEST_CELL = 24;
+const ABBREVIATED = new Set(namesIn(fold(ABBREVIATED_FOODS)));
 const NO_STEMS: Stem[] = [];
 
 function toWords(tokens: Token[]): Word[] {
@@ -66,7 +70,7 @@ function matchAt(words: Word[], at: number, before: Term[]): Match | null {
   if (match?.words !== 1) return match;
   const fits = word.guessed
     ? isLikely(match.meaning, before, words, at)
-    : !isGrammar(word, before[before.length - 1], words[at + 1]);
+    : !isEverydayWord(match.name, before[before.length - 1], words[at + 1]);
   return fits ? match : null;
 }
 
@@ -87,7 +91,7 @@ function endsAbbreviation(word: Word, last: Term | undefined): boolean {
     word.text === '.' &&
     last?.end === word.start &&
     (['unit', 'size', 'otherUnit', 'day'].includes(last.kind) ||
-      last.text === 'zy' ||
+      ABBREVIATED.has(last.text) ||
       (last.text.length < 4 &&
         ['unknown', 'cooked', 'filler'].includes(last.kind)))
   );

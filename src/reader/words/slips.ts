@@ -25,7 +25,7 @@ const LETTER_FOR: Record<string, string> = {
 
 /** Most lines have none of the slips below, and this tells so at a fraction of their cost. */
 const MAY_HOLD_SLIP =
-  /[A-Za-zÀ-ſ][\d|!]|\d[A-Za-zÀ-ſ]|[$§¢]|[OoIlıİSB][:.,/][\dOoIlıİS]|\d[:.][OoIlıİS]|[IlıİSZ][Oo]|[05] ?(?:[qe]r|m[iI])/;
+  /[A-Za-zÀ-ſ][\d|!]|\d[A-Za-zÀ-ſ]|[$§¢]|['’`]\/|[OoIlıİSB][:.,/][\dOoIlıİS]|\d[:.][OoIlıİS]|[IlıİSZ][Oo]|[05] ?(?:[qe]r|m[iI])/;
 
 const CLOCK =
   /(?<![\p{L}\d])[\dOoIlıİ]?[\dOoIlıİSB][:.][\dOoIlıİS][\dOoS](?![\p{L}\d])/gu;
@@ -121,6 +121,7 @@ export function mendSlips(text: string): { text: string; doubts: Span[] } {
       .replace(/(?<=\p{L})[$§](?=1)/gu, 's')
       .replace(WORD_WITH_DIGIT, withoutDigits)
       .replace(WORD_WITH_BAR, withoutBar)
+      .replace(/(?<!\S)['’`](?=\/[2-8])/g, '1')
       .replace(CLOCK, mend)
       .replace(NUMBER, mend)
       .replace(GRAMS, 'gr')

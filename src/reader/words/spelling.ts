@@ -23,6 +23,8 @@ const UNDOINGS: [RegExp, string][] = [
   [/ii/, 'il'],
   [/iu/, 'u'],
   [/j$/, 'g'],
+  [/sch/g, 's'],
+  [/w$/, 'v'],
   [/rn/g, 'm'],
   [/c(?=[^c]*$)/, 'e'],
   [/(?<=..)in(?=..)/, 'm'],
@@ -35,6 +37,13 @@ const UNDOINGS: [RegExp, string][] = [
   [/lc/, 'k'],
   [/ti/, 'u'],
   [/(.)\1/, '$1'],
+];
+
+/** Three groups' names are too short for any slip to be guessed at, save these. */
+const SHORT_NAMES: [RegExp, string][] = [
+  [/^s[uo][tlf]$/, 'sut'],
+  [/^yo[gq]$/, 'yag'],
+  [/^ef$/, 'et'],
 ];
 
 type Index = {
@@ -168,8 +177,10 @@ function withLeadingDigit(word: string): Piece[] | null {
 
 function work(word: string): Piece[] {
   const whole = pieceOf(word);
+  if (whole.stems.length > 0) return [whole];
+  const short = SHORT_NAMES.find(([slips]) => slips.test(word))?.[1];
+  if (short) return [{ ...whole, stems: knownStems(short), guessed: true }];
   if (
-    whole.stems.length > 0 ||
     word.length > LONGEST_WORD ||
     word.length < 3 ||
     // "Ckmek" and "yeşilmercimek" only look like verbs.

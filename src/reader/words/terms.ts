@@ -67,14 +67,21 @@ export function is<T extends { kind: string }, K extends T['kind']>(
   term: T | undefined,
   ...kinds: K[]
 ): term is T & { kind: K } {
-  return term !== undefined && (kinds as string[]).includes(term.kind);
+  if (term === undefined) return false;
+  // Nothing runs more often than this, and a plain loop lets engines inline it.
+  for (let at = 0; at < kinds.length; at++)
+    if (kinds[at] === term.kind) return true;
+  return false;
 }
 
 export function has<T extends { kind: string }>(
   terms: T[],
   ...kinds: T['kind'][]
 ): boolean {
-  return terms.some(term => kinds.includes(term.kind));
+  for (const { kind } of terms)
+    for (let at = 0; at < kinds.length; at++)
+      if (kinds[at] === kind) return true;
+  return false;
 }
 
 export function only<T extends { kind: string }, K extends T['kind']>(

@@ -3,6 +3,8 @@ import { rangeOf } from '../words/numbers';
 import { is, namesCountedFood, type Term, type TermOf } from '../words/terms';
 import type { Span } from '../words/tokens';
 
+import { mayBeRange, unitAfter } from './typos';
+
 /** "2 ince dilim". Any of the three parts may be missing. */
 export type Amount = Span & {
   kind: 'amount';
@@ -137,28 +139,6 @@ function takeSecondNumber(
   return 1;
 }
 
-/** What is left of "tatlı kaşığı" or "çay bardağı" after a typo would read as the larger spoon or glass. */
-function guessUnit(amount: Amount, { text }: Term): void {
-  amount.guessed =
-    text.length > 1 || amount.unit === 'tablespoon' || amount.unit === 'glass';
-  if (amount.unit === 'tablespoon' && /^t[at]|^at/.test(text))
-    amount.unit = 'dessertSpoon';
-  else if (amount.unit === 'glass' && /^[cg](a$|.?[yv])|^ac?y$/.test(text))
-    amount.unit = 'teaGlass';
-}
-
-/** Nobody measures "3/4 kaşık" or "2,3 dilim": these are ranges, hastily typed. */
-function mayBeRange({ text }: Term, unit: Unit | null): boolean {
-  return (
-    /^[2-8][/,.]\d$/.test(text) &&
-    Number(text[2]) === Number(text[0]) + 1 &&
-    (unit === null ||
-      unit === 'piece' ||
-      unit === 'slice' ||
-      unit === 'tablespoon')
-  );
-}
-
 /** Reads the amount that starts at `from`, and says where the terms go on. */
 function readAmount(
   terms: Term[],
@@ -189,7 +169,13 @@ function readAmount(
       (at === next || amount.unit === null || amount.unit === 'piece')
     ) {
       extend(amount, term);
-      if (skipped) guessUnit(amount, skipped);
+      if (skipped) {
+        amount.guessed =
+          skipped.text.length > 1 ||
+          amount.unit === 'tablespoon' ||
+          amount.unit === 'glass';
+        amount.unit = unitAfter(skipped, amount.unit);
+      }
       next = at + 1;
     } else if (is(term, 'unknown') && amount.number && !amount.unit)
       skipped = term;

@@ -47,7 +47,7 @@ it.each([
   ['5 erik', 'fruit 0.5 !guessedFood'],
   ['1 sucuklu yumurta', 'meat 1 !guessedFood'],
   ['bir buçk dilim ekmek', 'bread 1.5 !doubtfulNumber'],
-  ['1, 5 su bardağı süt', 'milk 1.5 !doubtfulNumber'],
+  ['1, 5 bardak süt', 'milk 1.5 !doubtfulNumber'],
   ['2 ile 3 dilim ekmek', 'bread 2 !range | bread 3'],
 ])('flags the guess in "%s"', (line, reading) => {
   expect(read(line)).toBe(reading);

@@ -4,7 +4,7 @@ import type { Group, PortionSize } from '../../../core/schemas/basics.schema';
 import type { FlagReason } from '../../../core/schemas/list.schema';
 import type { RowReading } from '../../types/parsedList.type';
 import { USUAL_SERVING } from '../vocabulary/dishes';
-import { type Dish, has, type KnownFood, type Term } from '../words/terms';
+import { type Dish, has, type Term } from '../words/terms';
 
 import type { Amount } from './amounts';
 import { GROUPS_IN_A_DISH } from './dishes';

@@ -67,7 +67,7 @@ it.each([
   ['yoðurt', ['yogurt']],
   ['lyumurta', ['1', 'yumurta']],
   ['strawberries', ['strawberry']],
-  ['yemek ka ş ı ğ ı', ['yemek kasigi']],
+  ['çorba ka ş ı ğ ı', ['corba kasigi']],
   ['tatlı ka ı ı zeytinya ı', ['tatli kasigi', 'zeytinyagi']],
   ['su barda?? yo?urt', ['su bardagi', 'yogurt']],
   ['s\ufffdt', ['sut']],

@@ -16,6 +16,16 @@ import type { Atom } from './brackets';
 const HEADS = new Set(namesIn(fold(HEAD_WORDS)));
 const KINDS = new Set(namesIn(fold(KIND_WORDS)));
 
+/** No dish is named after these: "5 zeytin menemen", "1 ayran lahmacun". */
+function isEatenBeside({ food, ending }: FoodTerm): boolean {
+  return (
+    ending === 'none' &&
+    (food.group === 'milk' ||
+      (food.group === 'fruit' && food.kind === 'group') ||
+      /ekme[kg]|corba|zeytin$/.test(tableIdOf(food)))
+  );
+}
+
 /** "Tavuk çorbası" is one food, and "peynir zeytin" two. */
 export function isCompound(
   first: FoodTerm,
@@ -29,6 +39,7 @@ export function isCompound(
   if (second.food.kind === 'dish' && (isKin || isMixed(second.food)))
     return (
       first.ending !== 'with' &&
+      (isKin ? !/corba/.test(tableIdOf(first.food)) : !isEatenBeside(first)) &&
       !between.some(atom => is(atom, 'unknown', 'verb', 'participle'))
     );
   // "Köri soslu tavuk", "çavdar unlu ekmek"

@@ -1,6 +1,5 @@
 import { is } from '../words/terms';
 
-import { isMeasured } from './phrases';
 import { groupOf, type Part, type Row } from './row';
 
 export function isCountedBy({ phrase, slots }: Part, { group }: Row): boolean {
@@ -62,26 +61,7 @@ function withCountsLast(parts: Part[]): Part[] {
     : parts;
 }
 
-/** In "1 kase çorba - 2 ekmek - 3 köfte", the dashes only list, and no count is another food's. */
-function withListedApart(parts: Part[]): Part[] {
-  const isList =
-    parts.length > 2 &&
-    parts.every(
-      ({ phrase, slots }, at) =>
-        isMeasured(phrase) &&
-        groupOf(slots[0]) &&
-        (at === 0 || phrase.joiner === 'dash') &&
-        !is(phrase.named?.food, 'dish'),
-    );
-  return isList
-    ? parts.map(part => ({
-        ...part,
-        phrase: { ...part.phrase, joiner: 'and' },
-      }))
-    : parts;
-}
-
 /** Moves each bracket's counts to the last food that they are for. */
 export function withCountsPlaced(parts: Part[]): Part[] {
-  return withCountsHandedBack(withCountsLast(withListedApart(parts)));
+  return withCountsHandedBack(withCountsLast(parts));
 }

@@ -1,4 +1,4 @@
-import { has, is } from '../words/terms';
+import { has, is, tableIdOf } from '../words/terms';
 
 import { isMeasured, type Phrase } from './phrases';
 import { isCount } from './servings';
@@ -46,6 +46,16 @@ function isInstance(
   );
 }
 
+/** "1 porsiyon meyve, elma, armut" lists kinds of fruit, where "2 dilim ekmek, çorba" lists a meal. */
+function listsKinds({ named }: Phrase, next: Phrase | undefined): boolean {
+  return next?.joiner === 'comma'
+    ? (named?.food.group !== 'bread' ||
+        !next.named ||
+        tableIdOf(next.named.food).includes('ekme')) &&
+        !is(next.named?.food, 'dish')
+    : next?.joiner !== 'and';
+}
+
 /** The foods that only say what a measured one can be: "1 porsiyon meyve: elma, armut". */
 export function examplesIn(phrases: Phrase[]): Set<Phrase> {
   const examples = new Set<Phrase>();
@@ -70,7 +80,7 @@ export function examplesIn(phrases: Phrase[]): Set<Phrase> {
     else if (isMeasured(phrase)) {
       measured = phrase;
       isListing = is(named?.food, 'group')
-        ? phrases[at + 1]?.joiner !== 'and'
+        ? listsKinds(phrase, phrases[at + 1])
         : is(atoms[atoms.length - 1], 'colon');
     } else if (
       named?.food.group &&

@@ -105,7 +105,8 @@ export function explains(first: Part, second: Part, counts: Row[]): boolean {
   // "1 kase yoğurt, 1 süt değişimi"
   return isMeasured(food.phrase)
     ? saysExchange(second) && agrees && !isBesideBread(countsOf([food])[0])
-    : joiner === 'none' || saysExchange(second);
+    : joiner === 'none' ||
+        (saysExchange(second) && !isBesideBread(countsOf([food])[0]));
 }
 
 /**
@@ -129,7 +130,7 @@ export function mayRestate([food, ...rest]: Part[]): boolean {
   return (
     own.length > 1 ||
     (saysExchange(next) &&
-      (!!own[0].flagReason ||
+      (own[0].flagReason === 'guessedUnit' ||
         Math.abs(own[0].count - (stated[0]?.count ?? 0)) < 1)) ||
     (agrees ? !isBesideBread(own[0]) : next.phrase.joiner === 'slash')
   );

@@ -25,6 +25,7 @@ export function labelsNext(phrase: Phrase, next: Phrase | undefined): boolean {
   const { joiner } = next;
   const isKin = food.group === next.named.food.group;
   const isRecipe = food.kind === 'dish' && next.named.food.kind !== 'dish';
+  const isInIt = isRecipe && (next.named.food.group ?? '') in food.exchanges;
   // "1 tost - 2 dilim ekmek", "Menemen, 2 yumurtayla"
   if (
     isRecipe &&
@@ -49,8 +50,12 @@ export function labelsNext(phrase: Phrase, next: Phrase | undefined): boolean {
   if (has(next.words, 'total') && joiner === 'and') return isKin;
   if (joiner !== 'none' && joiner !== 'dash') return joiner === 'explains';
   return (
-    isRecipe ||
-    isKin ||
+    isInIt ||
+    (isKin &&
+      (food.kind !== 'table' ||
+        food.group !== 'bread' ||
+        /corba/.test(tableIdOf(food)) ===
+          /corba/.test(tableIdOf(next.named.food)))) ||
     endsIn(phrase, 'participle') ||
     (joiner === 'none' && has(phrase.words, 'participle')) ||
     phrase.words[phrase.words.length - 1]?.text === 'olarak'
@@ -66,7 +71,7 @@ function isMadeFrom(phrase: Phrase, earlier: Phrase[]): boolean {
   return (
     phrase.link === 'ile' &&
     (isMadeOf(phrase, before) ||
-      (is(phrase.named?.food, 'dish', 'ungrouped') &&
+      (is(phrase.named?.food, 'ungrouped') &&
         earlier.filter(isMeasured).length > 1))
   );
 }
@@ -100,7 +105,7 @@ export function sumsUp(phrase: Phrase, earlier: Phrase[]): boolean {
   return (
     amounts.length === 0 &&
     food.kind === 'dish' &&
-    (isMixed(food) ||
-      tableIdOf(ingredient.named?.food ?? food).includes('yogurt'))
+    (earlier.some(other => isMeasured(other) && isMadeOf(phrase, other)) ||
+      (isMixed(food) && (joiner !== 'and' || phrase.link === 'ile')))
   );
 }

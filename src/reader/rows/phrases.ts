@@ -174,6 +174,27 @@ function goesOn(last: Phrase, next: Phrase): boolean {
   );
 }
 
+/** The dashes of "1 kase çorba - 2 ekmek - salata" are commas, though not those of "Tost - 2 ekmek - 1 et". */
+function withDashesListing(phrases: Phrase[]): Phrase[] {
+  const [first, ...rest] = phrases;
+  const isList =
+    rest.length > 1 &&
+    !!first?.named &&
+    rest.every(({ joiner, named }) => joiner === 'dash' && named) &&
+    rest.some(({ named }) => named?.food.group !== first.named?.food.group) &&
+    !(
+      is(first.named.food, 'dish') &&
+      rest.every(({ amounts, named }) => statedIn(amounts, named))
+    );
+  return isList
+    ? phrases.map((phrase, at) => ({
+        ...phrase,
+        joiner: at > 0 ? 'comma' : phrase.joiner,
+        words: phrase.words.filter(word => !is(word, 'dash')),
+      }))
+    : phrases;
+}
+
 /** Splits a line's terms into phrases, at separators and wherever a second food begins. */
 export function toPhrases(terms: Term[]): Phrase[] {
   const phrases: Phrase[] = [];
@@ -214,5 +235,5 @@ export function toPhrases(terms: Term[]): Phrase[] {
       [joiner, link] = [separator, 'text' in atom ? atom.text : ''];
   }
   endChunk();
-  return phrases;
+  return withDashesListing(phrases);
 }

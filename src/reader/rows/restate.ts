@@ -2,7 +2,8 @@ import { findFood } from '../../../core/foods/foods';
 import { sumOf } from '../../../core/helpers/decimal.helper';
 
 import {
-  firstServings,
+  firstRows,
+  flagAll,
   groupOf,
   type Row,
   rowsIn,
@@ -44,7 +45,7 @@ function restateAll(serving: Serving, counts: Row[]): Serving {
 }
 
 function addsUp(slots: Slot[], { group, count }: Row): boolean {
-  const rows = firstServings(slots).flat();
+  const rows = firstRows(slots);
   return (
     rows.every(
       row => row.group === group && row.flagReason !== 'missingAmount',
@@ -69,14 +70,16 @@ export function applyCounts(
   if (slots.length === 1 && slots.every(isOneFood))
     return slots.map(slot => restated(slot, counts));
 
-  // A food of another group takes the count that no other food has.
+  // A food of another group takes the count that no other food has. If there is none, a sure one is a row of its own.
   const spare = counts.find(({ group }) =>
     slots.every(slot => groupOf(slot) !== group),
   );
   const countFor = (slot: Slot): Row | undefined =>
-    counts.length === 1
+    counts.find(({ group }) => group === groupOf(slot)) ??
+    spare ??
+    (counts.length === 1 && rowsIn([slot])[0]?.flagReason
       ? counts[0]
-      : (counts.find(({ group }) => group === groupOf(slot)) ?? spare);
+      : undefined);
   const stated = counts.flatMap((count): Slot[] => {
     const own = slots.filter(slot => countFor(slot) === count);
     if (own.length === 1 && own.every(isOneFood))
@@ -87,5 +90,11 @@ export function applyCounts(
       ? own
       : [[[[{ ...count, name: words }]]]];
   });
-  return [...stated, ...slots.filter(slot => !countFor(slot))];
+  return [
+    ...stated,
+    ...flagAll(
+      slots.filter(slot => !countFor(slot)),
+      'unclearOptions',
+    ),
+  ];
 }

@@ -133,7 +133,14 @@ function sentenceOf(phrases: Phrase[]): Sentence {
     has(words, 'otherUnit') ||
     (phrases.length > 1 && words[words.length - 1]?.text === 'protein');
   return {
-    forbids: speaks && has(words, 'not', 'excluded'),
+    forbids:
+      speaks &&
+      (has(words, 'not') ||
+        phrases.some(
+          phrase =>
+            has(phrase.words, 'excluded') &&
+            phrase.atoms[0] !== phrase.amounts[0],
+        )),
     tells: speaks && tells(words, firstAmount < Infinity),
     isGeneral: speaks && isGeneral(words, leading, phrases),
     isOccasional: speaks && isOccasional(words, leading),

@@ -30,6 +30,7 @@ function isAllOneGroup(phrases: Phrase[]): boolean {
     hasUnit &&
     phrases.length > 2 &&
     phrases.length < LONGEST_SERIES &&
+    !phrases.some(phrase => phrase.joiner === 'comma' && isMeasured(phrase)) &&
     phrases.every(({ named }) => named?.food.group === first?.named?.food.group)
   );
 }
@@ -69,7 +70,7 @@ function isForEach({ amounts }: Phrase): boolean {
   if (!number || number.upTo) return false;
   const hasSuffix =
     /^\d$/.test(number.text) &&
-    Number.isInteger(number.value) &&
+    Number(number.text) === number.value &&
     number.end - number.start >= "1'er".length;
   return hasSuffix || /^(?!quart).*[ae]r$/.test(number.text);
 }

@@ -46,6 +46,7 @@ it.each([
   ['5 yk pilav, 2 ekmek değişimi', 'bread 2 !unclearOptions'],
   ['1 tost 2 ekmek 1 et', 'bread 2 !unclearOptions + meat 1 !unclearOptions'],
   ['1 küçük elma / 2 ceviz', 'fruit 1 !unclearOptions | fat 1'],
+  ['2 et: 1 yumurta, 30 g peynir, 5 zeytin', 'meat 2, fat 1 !unclearOptions'],
   ['Zorbix x1', 'null 1 !unknownFood'],
 ])('flags "%s", which can be read another way', (line, expected) => {
   expect(read(line)).toBe(expected);

@@ -77,6 +77,14 @@ function leadsSecond(
   first: FoodTerm,
   second: FoodTerm,
 ): boolean {
+  // "Etten üç, ekmekten iki"
+  if (
+    first.ending === 'from' &&
+    first.food.kind === 'group' &&
+    first.food.group !== second.food.group &&
+    atoms[at - 1] === first
+  )
+    return false;
   const shape = shapeOf(atoms);
   if (
     /^(FA+)+$/.test(shape) ||

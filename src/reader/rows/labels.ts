@@ -71,6 +71,7 @@ function isMadeFrom(phrase: Phrase, earlier: Phrase[]): boolean {
   return (
     phrase.link === 'ile' &&
     (isMadeOf(phrase, before) ||
+      phrase.named?.term.text === before.named?.term.text ||
       (is(phrase.named?.food, 'ungrouped') &&
         earlier.filter(isMeasured).length > 1))
   );

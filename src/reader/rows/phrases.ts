@@ -135,8 +135,15 @@ function joinerAfter(atom: Atom | undefined): Joiner {
 
 /** A comma can stand inside one row: "Yumurta, 1 adet", "1 dilim tuzsuz, az yağlı peynir". */
 function goesOn(last: Phrase, next: Phrase): boolean {
-  if (next.joiner === 'stop' || last.atoms.length > LONGEST_PHRASE)
-    return false;
+  if (last.atoms.length > LONGEST_PHRASE) return false;
+  // "Sebze yem. 4 kaşık"
+  if (next.joiner === 'stop')
+    return (
+      !!last.named &&
+      !isMeasured(last) &&
+      !has(last.words, 'verb', 'not') &&
+      isOnlyAmount(next)
+    );
   const offers = next.joiner === 'or' || next.joiner === 'slash';
   if (
     next.joiner === 'comma' &&

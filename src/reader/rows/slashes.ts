@@ -15,6 +15,8 @@ function onlyList(parts: Part[], across: Part[]): boolean {
   const groups = parts.map(groupIn).join();
   return (
     across.length > 1 ||
+    // Nuts go with a fruit, and are seldom offered for one.
+    groups === 'fruit,fat' ||
     (parts.every(({ phrase }) => isCount(phrase))
       ? /meat|fat/.test(groups)
       : parts.length > 2 &&

@@ -32,6 +32,8 @@ it.each([
     '3 et değişimi, 1 kepçe çorba, 1 ekmek değişimi',
     'meat 3, bread 1, bread 1',
   ],
+  ['1 meyve + 1 süt (1 elma + 1 bardak süt)', 'fruit 1, milk 1'],
+  ['etten üç ekmekten iki değişim yarım süt', 'meat 3, bread 2, milk 0.5'],
   ['90 g tavuk (3)', 'meat 3'],
   ['2 ekmek / 3 et', 'bread 2, meat 3'],
   ['Yoğurtlu havuç (1 sebze / 1 süt)', 'vegetable 1 + milk 1'],
@@ -45,7 +47,7 @@ it.each([
 it.each([
   ['5 yk pilav, 2 ekmek değişimi', 'bread 2 !unclearOptions'],
   ['1 tost 2 ekmek 1 et', 'bread 2 !unclearOptions + meat 1 !unclearOptions'],
-  ['1 küçük elma / 2 ceviz', 'fruit 1 !unclearOptions | fat 1'],
+  ['1 küçük elma / 1 bardak süt', 'fruit 1 !unclearOptions | milk 1'],
   ['2 et: 1 yumurta, 30 g peynir, 5 zeytin', 'meat 2, fat 1 !unclearOptions'],
   ['Zorbix x1', 'null 1 !unknownFood'],
 ])('flags "%s", which can be read another way', (line, expected) => {

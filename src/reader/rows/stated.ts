@@ -22,7 +22,7 @@ import {
   rowsIn,
   type Slot,
 } from './row';
-import { slotOf } from './servings';
+import { isCount, slotOf } from './servings';
 import { tidy } from './wording';
 
 const LONGEST_RUN = 8;
@@ -164,6 +164,24 @@ function takeFoodFirst(
   return 1 + trailing.length;
 }
 
+/** In "1 meyve + 1 süt (1 elma + 1 kefir)", the apple that the last count leaves over is an earlier count's. */
+function withoutLeftovers(parts: Part[]): Part[] {
+  const counted = new Set<Row['group']>();
+  return parts.map(part => {
+    const [own, ...others] = part.slots;
+    if (!own || !isCount(part.phrase)) return part;
+    const kept = others.filter(
+      slot =>
+        !counted.has(groupOf(slot)) ||
+        rowsIn([slot])[0]?.countSource === 'stated',
+    );
+    counted.add(groupOf(own));
+    return kept.length < others.length
+      ? { ...part, slots: [own, ...kept] }
+      : part;
+  });
+}
+
 /** Pairs stated counts with the foods that they are stated for, before or after them. */
 export function withStatedCounts(written: Part[], context: Context): Part[] {
   const parts = withCountsPlaced(written);
@@ -177,5 +195,5 @@ export function withStatedCounts(written: Part[], context: Context): Part[] {
     const take = isBareCount(parts[at]) ? takeCountsFirst : takeFoodFirst;
     at += take(done, parts, at, context);
   }
-  return done;
+  return done.length > 1 ? withoutLeftovers(done) : done;
 }

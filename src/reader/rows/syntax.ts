@@ -53,8 +53,11 @@ function isSpare(terms: Term[], at: number): boolean {
   // "Bir de yağ değişimi"
   if (term?.text === 'de')
     return (
-      terms[at - 1]?.text === 'bir' &&
-      /^degisim/.test(terms[at + 2]?.text ?? '')
+      is(terms[at - 1], 'number') &&
+      groupNamedBy(terms[at + 1]) !== null &&
+      (terms[at - 1]?.text !== 'bir' ||
+        /^degisim/.test(terms[at + 2]?.text ?? '')) &&
+      is(terms[at - 2], 'comma', 'food')
     );
   const open = at - (is(term, 'open') ? 0 : is(term, 'close') ? 2 : 1);
   if (open < 1 || !is(terms[open], 'open')) return false;

@@ -4,7 +4,7 @@ import { DESCRIPTION_NAMES } from './descriptions';
 
 /** Words that are no food, unit, meal or day, by the part they play in a line. */
 export const MARKER_NAMES = {
-  or: `veya, ya da, yada, yahut, veyahut, vya, ya, olmazsa, yoksa, or, olmadı, ister, alternatif olarak, değilse,
+  or: `veya, ya da, yada, yahut, veyahut, vya, yda, ya, olmazsa, yoksa, or, olmadı, ister, alternatif olarak, değilse,
     değişiklik isterseniz, değişiklik istersen, değişiklik için, sıkılırsanız, sıkılırsan`,
   and: `ve, artı, ayrıca, ardından, and, plus, then`,
   with: `ile, ile birlikte, ile beraber, yanında, yanına, üzerine, üstüne, içine, içerisine, içinde, arasına,
@@ -76,7 +76,8 @@ export const MARKER_NAMES = {
     remove, watch, weigh, go easy, enjoy, cook, stick to, be, etmek, ezmek, çekmek, da olur, de olur,
     da olabilir, de olabilir, geçirin, çırpın, doğrayın, rendeleyin, al, götür, götürün, ilave et, tercih et,
     dikkat et, devam et, dilimle, doğra, rendele, haşla, evet,
-    geçmeyiniz, aşmayınız, bırak, bring, sarın, bulunsun, bulunmalı, kır, koy, sür, yap, serp, gezdir, karıştır, pişir, kullan, isteyin, söyleyin,
+    geçmeyiniz, geçmiyor, geçmiyoruz, geçmeyelim, geçme, aşmayınız,
+    bırak, bring, sarın, bulunsun, bulunmalı, kır, koy, sür, yap, serp, gezdir, karıştır, pişir, kullan, isteyin, söyleyin,
     kafi, include, remember, be sure to, don forget, do not forget, don skip, do not skip, never skip`,
 };
 export type Marker = keyof typeof MARKER_NAMES;

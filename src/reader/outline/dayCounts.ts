@@ -5,7 +5,7 @@ import { shareAmounts } from '../rows/series';
 import { noteOf } from '../rows/wording';
 import { cutBefore, upTo } from '../runs';
 import { hints } from '../vocabulary/cues';
-import { groupNamedBy, has, is, type Term } from '../words/terms';
+import { groupNamedBy, has, is, isFree, type Term } from '../words/terms';
 
 import type { Total } from './place';
 
@@ -117,6 +117,7 @@ export function totalsOn(line: Line, followsTotals = false): Total[] {
   const phrases = shareAmounts(toPhrases(countsIn(terms))).filter(
     ({ named, joiner, amounts }) =>
       named &&
+      !isFree(named.food) &&
       (caps || joiner !== 'or') &&
       amounts.some(amount => amount.number),
   );

@@ -17,6 +17,7 @@ import { isPastPlan } from './chapters';
 import { type Heading, kindOf, readHeading } from './heading';
 import { showsClock } from './minutes';
 import type { Place } from './place';
+import type { Sitting } from './sittings';
 
 function isDated(terms: Term[]): boolean {
   return (
@@ -50,11 +51,22 @@ export function isPause({ terms }: Line): boolean {
 }
 
 /** Whether there is anything to eat on a heading's line, or close under it. */
-export function isFed({ rest }: Heading, ahead: Line[]): boolean {
+export function isFed({ rest, sittings }: Heading, ahead: Line[]): boolean {
+  const opensAnother = (next: Line): boolean => {
+    const other = readHeading(next);
+    const [sitting] = other?.sittings ?? [];
+    return (
+      !!sitting?.key &&
+      (sitting.kind !== sittings[0]?.kind ||
+        !!sitting.clock ||
+        next.followsGap ||
+        other?.rest.length === 0)
+    );
+  };
   const below = upTo(
     ahead,
     (next, at) =>
-      readHeading(next)?.sittings[0]?.key ||
+      opensAnother(next) ||
       (at > 0 && next.followsGap && !ahead[0]?.followsGap),
   );
   return [rest, ...below.map(({ terms }) => terms)].some(
@@ -98,6 +110,21 @@ function isStatement(
   );
 }
 
+/** After the last meal, "Egzersiz öncesi" over "Şekeriniz düşükse …". */
+function titlesPrecaution(
+  { hasMealsBelow }: Place,
+  { kind, key, clock }: Sitting,
+  next: Line | undefined,
+): boolean {
+  return (
+    !hasMealsBelow &&
+    kind === 'snack' &&
+    !clock &&
+    /^(egzersiz|spor|yuruyus)/.test(key) &&
+    has(next?.terms.slice(0, 2) ?? [], 'health')
+  );
+}
+
 /** "Sabah açlık 07:45", or any time under "İnsülin saatleri". */
 function timesSomethingElse({ topic }: Place, { terms }: Line): boolean {
   return (
@@ -127,6 +154,7 @@ export function isAboutElse(
   if (has(line.terms, 'food')) return false;
   return (
     isStatement(place, line, ahead[0]) ||
+    titlesPrecaution(place, sitting, ahead[0]) ||
     (sitting.clock
       ? !isFed(heading, ahead) && timesSomethingElse(place, line)
       : titlesText(place, line, sitting.kind))

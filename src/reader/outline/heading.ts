@@ -106,7 +106,10 @@ function formByName(
   const tells =
     has(rest, 'verb', 'sometimes') ||
     (!isSetApart &&
-      (meal.ending === 'at' || meal.ending === 'other' || endsSentence(rest)));
+      (meal.ending === 'at' ||
+        meal.ending === 'other' ||
+        has(head, 'sometimes') ||
+        endsSentence(rest)));
   // In "Öğlen 4 köfte ekmek yok", only the last food is forbidden.
   const forbids = upTo(rest, isMark).some(
     (term, at) =>

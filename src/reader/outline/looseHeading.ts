@@ -151,7 +151,8 @@ function standsAsHeading(place: Place, { line, rest }: Candidate): boolean {
   const { section, dress } = place;
   return rest.length > 0
     ? !section ||
-        (listsFood(section.heading.rest) && section.lines.length === 1)
+        (has(section.heading.rest, 'food', 'same') &&
+          section.lines.length === 1)
     : mayBeHeading(line, dress);
 }
 
@@ -212,6 +213,7 @@ function formByPlace(
     return standsOut && place.keys.size > 1 ? 'guess' : null;
   const isUnread =
     has(name, 'unknown') &&
+    !(place.section?.heading.sittings[0]?.clock && name.length > 1) &&
     name.length <= 2 &&
     name.every(term => is(term, 'unknown', 'cooked'));
   return isUnread &&

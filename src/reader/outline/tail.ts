@@ -86,7 +86,7 @@ function titlesChapter(
   const mayBeMeal =
     has(title, 'relative', 'habit') ||
     (showsClock(terms) && !has(terms, 'verb', 'not', 'code')) ||
-    (title.length <= 2 &&
+    (title.length <= (isProminent && !has(title, 'meal') ? 1 : 2) &&
       title.every(
         word =>
           is(word, 'unknown', 'meal') && word.text.length <= LONGEST_MEAL_WORD,

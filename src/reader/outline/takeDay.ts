@@ -6,7 +6,7 @@ import { has, is, isMark, only, type Term } from '../words/terms';
 
 import { readDayTitle } from './dayTitles';
 import { type Days, daysIn, readDays } from './days';
-import { isStamp } from './falseHeadings';
+import { isAboutElse, isStamp } from './falseHeadings';
 import { readHeading } from './heading';
 import { openMeal } from './openMeal';
 import { LONGEST_TITLE, type Place } from './place';
@@ -133,6 +133,8 @@ function openDay(
   const heading = readHeading({ ...line, terms: rest });
   if (heading && isStamp(place, line, heading)) return true;
   if (heading?.form === 'prose' && place.headed.size > 1 && !place.section)
+    return false;
+  if (heading && isAboutElse(place, { ...line, terms: rest }, heading, ahead))
     return false;
   const isInMeal = has(rest, 'food') && !place.days && place.section !== null;
   if (!heading && (isInMeal || !(below && readHeading(below)))) return false;

@@ -12,7 +12,7 @@ export const MEAL_NAMES = {
   afternoon: `ikindi, ikindi vakti, ikindi kahvaltısı, ikindi çayı, öğleden sonra, akşamüstü, akşam üstü,
     akşamüzeri, akşam üzeri, akşama doğru, beş çayı, çay saati, çay vakti, afternoon, mid afternoon, midafternoon, teatime,
     tea time, afternoon tea, mid pm`,
-  dinner: `akşam, akş, akşm, akşamleyin, akşam yemeği, akşam öğünü, iftar, iftar yemeği, dinner, supper,
+  dinner: `akşam, akş, akşm, akşamleyin, akşam yemeği, akşam öğünü, iftar, iftar açılış, iftar yemeği, dinner, supper,
     evening, evening meal`,
   night: `gece, geceleyin, gece yemeği, gece öğünü, yatarken, yatmadan, yatmadan önce, yatsı, uyumadan,
     uyumadan önce, uyku öncesi, yatağa girmeden,

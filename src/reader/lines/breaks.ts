@@ -49,12 +49,14 @@ function dangles(terms: Term[], next: Term[]): boolean {
     return false;
 
   // After "Ekmek: 2 dilim", or before "Peynir 30 g", the next line starts afresh.
-  const isBare =
-    !has(next, 'number') && has(terms, 'and', 'with', 'participle', 'plus');
+  // "Çay, 2 dilim" is no amount of tea.
+  const isLater =
+    has(terms, 'and', 'with', 'participle', 'plus', 'comma') &&
+    (!has(next, 'number') || has(next, 'comma'));
   const foodLeads = is(
     terms.find(
       term =>
-        (isBare ? namesCountedFood([term]) : is(term, 'food')) ||
+        (isLater ? namesCountedFood([term]) : is(term, 'food')) ||
         holdsAmount([term]),
     ),
     'food',

@@ -14,7 +14,7 @@ import { closeUp, inPlace } from './typography';
 /** The edge of the facing page, caught in a photograph. */
 const MARGIN = /^[^\d|\t]{0,2} {0,3}\|(?=[^|]*$)/;
 const BAR_FOR_ONE =
-  /(?:(?<=^(?:[•*+e-] )?)\|(?= ?\p{Ll}{2}| \p{Lu}\p{Ll}\D*$)|(?<=[,+:] )\|(?= ?\p{L}{2}|$))(?!.*\|)/u;
+  /(?:(?<=^(?:[•*+e-] )?)\|(?= ?\p{Ll}{2}| \p{Lu}\p{Ll}\D*$)|(?<=[,+:] |\.\. )\|(?= ?\p{L}{2}|$))(?!.*\|)/u;
 const QUOTING = /^(?:> ?){1,8}/;
 
 /** A page's number or address, and the buttons under a message. */

@@ -1,6 +1,6 @@
 import type { SourceLine } from '../../types/parsedList.type';
 
-/** UTF-8 that was read as Windows-1252, and a web page's entities. */
+/** UTF-8 that was read as Windows-1252, some PDFs' Turkish letters, and a web page's entities. */
 const STANDS_FOR = new Map(
   Object.entries({
     'Ã§': 'ç',
@@ -16,6 +16,9 @@ const STANDS_FOR = new Map(
     'Ã¼': 'ü',
     Ãœ: 'Ü',
     'Ã¢': 'â',
+    Ġ: 'İ',
+    Ģ: 'ş',
+    ġ: 'Ş',
     'Â½': '½',
     'â€¢': '•',
     'â€“': '–',

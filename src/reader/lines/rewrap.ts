@@ -1,3 +1,4 @@
+import { sumOf } from '../../../core/helpers/decimal.helper';
 import { holdsAmount } from '../counts/amounts';
 import { upTo } from '../runs';
 import { groupNamedBy, has, is, only, type Term } from '../words/terms';
@@ -84,6 +85,13 @@ function runsOn(line: Line, next: Line): boolean {
     (next.terms.length === 1 && is(next.terms[0], 'or'))
   )
     return false;
+  // Joined to a whole food, advice would take it along into the notes.
+  if (
+    is(last, 'food', 'with', 'close') &&
+    has(next.terms, 'verb', 'not', 'question') &&
+    !has(next.terms, 'number')
+  )
+    return false;
   if (is(last, 'comma', 'with', 'dash')) return true;
   return is(next.terms[0], 'number')
     ? isBulleted ||
@@ -104,7 +112,7 @@ function fullLines(lines: Line[]): boolean[] {
     const [word = ''] = /\S+/.exec(lines[at + 1]?.text ?? '') ?? [];
     return text.length + 1 + word.length > width * FULL;
   });
-  const isWrapped = lines.some((line, at) => {
+  const proofs = lines.map((line, at) => {
     const next =
       isFull[at] && lines[at + 1] && withoutIndent(lines[at + 1] as Line);
     if (
@@ -113,18 +121,19 @@ function fullLines(lines: Line[]): boolean[] {
       !mayGoOn(line, next) ||
       opensMeal(next, false)
     )
-      return false;
-    return (
-      breaksPhrase(line, next) ||
-      (is(line.terms[0], 'meal') &&
-        is(line.terms[line.terms.length - 1], 'comma')) ||
-      (BULLETED.test(line.source) &&
-        /^ {0,3}\p{Ll}/u.test(next.source) &&
-        !has(line.terms, 'meal') &&
-        runsOn(line, next))
-    );
+      return 0;
+    const endsInComma =
+      is(line.terms[0], 'meal') &&
+      is(line.terms[line.terms.length - 1], 'comma');
+    if (endsInComma || breaksPhrase(line, next)) return 1;
+    // One line that has no bullet may only be a remark.
+    return BULLETED.test(line.source) &&
+      /^ {0,3}\p{Ll}/u.test(next.source) &&
+      runsOn(line, next)
+      ? 0.5
+      : 0;
   });
-  return isWrapped ? isFull : [];
+  return sumOf(proofs, proof => proof) >= 1 ? isFull : [];
 }
 
 function joined(line: Line, next: Line): Line {

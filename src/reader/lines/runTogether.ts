@@ -77,7 +77,13 @@ export function rowWordsOf(line: Line): Cell[] {
     'group',
   );
   const tails = [
-    ...only(upTo(line.terms, isCount), 'close', 'unit'),
+    ...upTo(line.terms, isCount).filter(
+      term =>
+        is(term, 'close', 'unit') ||
+        (is(names[0], 'meal', 'food') &&
+          /^[a-z]{3}/.test(term.text) &&
+          !is(term, 'not', 'free', 'number')),
+    ),
     ...line.terms.filter(
       (term, at) =>
         is(term, 'close') && CLOCK.test(line.terms[at - 1]?.text ?? ''),

@@ -17,6 +17,10 @@ it.each([
     'no line breaks',
     `Besin grubu ve öğünler: ${GRID.slice(5).replace(/\s/g, ' ')}`,
   ],
+  [
+    'long labels and only spaces',
+    GRID.replace(/^E\w+/gm, '$& ve benzerleri').replace(/\t/g, ' '),
+  ],
   ['drawn counts', GRID.replace(/\d/g, count => '●'.repeat(Number(count)))],
   ['words for none', GRID.replace(/-/g, 'yok')],
   [

@@ -5,9 +5,9 @@ const SPACED_OUT =
   /(?<![\p{L}\d])(?:(?:\p{L} ){2,12}\p{L}|\d ?\d ?: ?[0-5O] ?[05O]|\d ?: ?[03]0|[012]\d ?\. ?[03]0(?! ?(?:g|ml))|\d ?, 5(?= (?:su|dilim|kase)))(?![\p{L}\d])|(?<![\d.,])\d , 5(?= )/giu;
 
 /** What is left of a form's dotted line, on each side of what was filled in: "..2..". */
-const FORM_DOTS = /(?<!\.)\.\.(?=\d)|(?<=\d)\.\.(?!\.)/g;
+const FORM_DOTS = /(?<!\.)\.\.(?=\d)|(?<=\d)\.\.(?!\.)|(?<=^\.\.\d)\.{3,12}/g;
 /** A dotted line as recognition gives it. Between counts, the dots are a grid's empty cells. */
-const SPACED_DOTS = /(?<=\p{L} )\.[. ]{3,60}\.(?= \S)(?![\d .]{4,80}$)/gu;
+const SPACED_DOTS = /(?<=\p{L} )[.,][.,: ]{3,60}\.(?= \S)(?![\d .]{4,80}$)/gu;
 /** Markdown's and a chat's marks, and what is left of a web page's. */
 const EMPHASIS =
   /\*{2,3}|(?<=:)\*|^#{1,6}(?= )|<<|>>(?=\s*$)|<\/?(?:[abipu]|h\d|li|[ou]l|em|div|span|font|strong|table|t[rdh]|tbody|thead)(?: [^<>]{0,200})?>|\[\/?[biu]\](?! )/gi;

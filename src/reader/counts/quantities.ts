@@ -138,8 +138,11 @@ export function weighFood(
       exchanges: (weight ?? shares[0])?.exchanges ?? 1,
       flag: 'guessedUnit',
     };
+  // Pieces are exact, and spoons say how full a bowl is.
   const agreed = others.every(({ exchanges, quantity }) =>
-    quantity.unit === 'piece' && first.quantity.unit === 'piece'
+    /^(piece piece|bowl tablespoon)$/.test(
+      `${first.quantity.unit} ${quantity.unit}`,
+    )
       ? exchanges === first.exchanges
       : agree(first.exchanges, exchanges),
   );

@@ -24,6 +24,9 @@ it.each([
   ['1 adet 3 yumurtalı omlet', 'meat 3'],
   ['bir çift ceviz', 'fat 1'],
   ['5 tahıllı 1 dilim ekmek', 'bread 1'],
+  ['1\\2 bardak süt', 'milk 0.5'],
+  ['1/3 pint milk', 'milk 1'],
+  ['one hundred and twenty grams chicken', 'meat 4'],
   ['1 large egg', 'meat 1'],
   ['2 starchy portions', 'bread 2'],
 ])('counts "%s" without a doubt', (line, reading) => {
@@ -44,6 +47,8 @@ it.each([
   ['30 g kabuklu ceviz', 'fat 4 !guessedFood'],
   ['1 konserve şeftali', 'fruit 1 !guessedFood'],
   ['1 tabak biber yemeği', 'vegetable 2 !guessedUnit'],
+  ["4'te 1 simit", 'bread 1 !doubtfulNumber'],
+  ['1 kase (6 yk) yoğurt', 'milk 1 !countMismatch'],
   ['5 erik', 'fruit 0.5 !guessedFood'],
   ['1 sucuklu yumurta', 'meat 1 !guessedFood'],
   ['bir buçk dilim ekmek', 'bread 1.5 !doubtfulNumber'],

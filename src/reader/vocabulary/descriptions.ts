@@ -56,7 +56,7 @@ export const DESCRIPTION_NAMES = {
     sıkma, danet, namet, banvit, şenpiliç, superfresh, yörsan, muratbey, ekici, philadelphia, alpro, fomilk,
     komili, tariş, fit, al dente, sokak, çömlek, teneke, deri, anne, cızbız, norveç,
     çiftlik, tiftik, santa maria, ankara, çikita, ithal, çavuş, dağ, oily, deli, rotisserie, flank, part skim, live,
-    pitted, seedless`,
+    pitted, seedless, bardacık, dilme`,
 };
 
 /** These leave out the food before them: "muz hariç", "şeker ilavesiz". */

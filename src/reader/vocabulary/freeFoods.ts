@@ -22,7 +22,7 @@ export const FREE_FOODS = `su, suyu, maden suyu, soda, limonlu su, limon suyu, d
   glifor, glukofen, matofin, diaformin, levotiron, euthyrox, omega 3, fish oil, supplement, medication, chamomile,
   coriander, cilantro, oregano, thyme, cumin, turmeric, ginger, watercress, balsamic, beypazarı, lantus, novorapid,
   humalog, levemir, kış çayı, bebek ıspanak, baby ıspanak, çiğ ıspanak, baby spinach, dereot, çörekot, still tee,
-  çörek ot, köri sos, soya sos, domates sos, limon sos, hardal sos`;
+  çörek ot, köri sos, soya sos, domates sos, limon sos, hardal sos, koruk suyu`;
 
 /** Free by itself, but not once it is made of a counted food: "patates salatası". */
 export const SALADS = `salata, çoban salata, çoban salatası, mevsim salata, mevsim salatası, yeşil salata,

@@ -45,8 +45,8 @@ export const VOLUMES: Measures[] = [
   { glass: 200, teaGlass: 100 },
 ];
 
-/** Exchange lists round the ounce to 30 g. */
-export const GRAMS: Measures = { gram: 1, ounce: 30, kilo: 1000 };
+/** Exchange lists round the ounce to 30 g. Only British ones measure in pints. */
+export const GRAMS: Measures = { gram: 1, ounce: 30, pint: 570, kilo: 1000 };
 
 /** One of these can be any size, so only the table's own size is counted without a flag. */
 export const UNEVEN_FOODS = `biftek, kusbasi-et, tavuk-gogsu-derisiz, tavuk-baget-kemiksiz, levrek, alabalik,

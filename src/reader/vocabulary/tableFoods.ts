@@ -259,7 +259,7 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
     'kuş üzümü, turna yemişi, kuru yaban mersini, cranberry, goji, goji berry',
   'portakal-suyu': `meyve suyu, vişne suyu, üzüm suyu, greyfurt suyu, şeftali suyu, kayısı suyu, juice,
     mandalina suyu, karpuz suyu, ananas suyu, karadut suyu, gilaburu suyu, kızılcık suyu, erik suyu,
-    koruk suyu, aronya suyu, hindistan cevizi suyu, coconut water`,
+    aronya suyu, hindistan cevizi suyu, coconut water`,
   'yaban-mersini': 'orman meyvesi, kırmızı meyve, berry',
   'keten-tohumu': `hindistan cevizi, haşhaş, zeytin ezmesi, coconut, dressing, salad dressing, vinaigrette,
     sour cream, ranch, ranch sos, sezar sos, pesto, pesto sos, badem unu, fındık unu, hindistan cevizi unu,

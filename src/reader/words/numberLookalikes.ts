@@ -9,6 +9,9 @@ type Reread = { terms: Term[]; taken: number };
 
 const MISREAD_DIGITS: Record<string, number> = { t: 1, z: 2, з: 3, s: 5, b: 8 };
 
+/** Foods so large that a list gives a part of one. */
+const CUT_UP = /simit|avokado|yufka|bazlama|ayva|pide|kavun|karpuz/;
+
 function as(term: Term, taken = 1): Reread {
   return { terms: [term], taken };
 }
@@ -120,6 +123,26 @@ function rereadNumber(
     : null;
 }
 
+/** "4'te 1 simit" is a quarter of one, though it could be one at four o'clock. */
+function fractionOpening([parts, ...rest]: Term[]): Reread | null {
+  if (!is(parts, 'number') || !/^[348]$/.test(parts.text)) return null;
+  const gap = /^[dt]e$/.test(rest[0]?.text ?? '') ? 1 : 0;
+  const [one, food] = [rest[gap], rest[gap + 1]];
+  const hasEnding = gap > 0 || parts.end - parts.start === "4'te".length;
+  return hasEnding && one?.text === '1' && CUT_UP.test(food?.text ?? '')
+    ? as(
+        {
+          ...parts,
+          text: `1/${parts.text}`,
+          value: 1 / parts.value,
+          end: one.end,
+          doubtful: true,
+        },
+        gap + 2,
+      )
+    : null;
+}
+
 /** Tells by its neighbours whether a term is a number that doesn't look like one, or the reverse. */
 export function rereadAt(
   terms: Term[],
@@ -129,7 +152,11 @@ export function rereadAt(
   const term = terms[at] as Term;
   const next = terms[at + 1];
   const after = terms[at + 2];
-  if (is(term, 'number')) return rereadNumber(term, last, next, after);
+  if (is(term, 'number'))
+    return (
+      (at === 0 ? fractionOpening(terms) : null) ??
+      rereadNumber(term, last, next, after)
+    );
   // "b)"
   if (!last && is(next, 'close') && /^[a-h]$/.test(term.text)) {
     const value = parseInt(term.text, 36) - 9;

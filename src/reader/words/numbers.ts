@@ -71,6 +71,31 @@ function link(
   if (!is(a, 'number')) return null;
   const between = joined[joined.length - 1] as Term;
   const measures = is(next, 'unit', 'size');
+  const sum = { ...a, value: a.value + b.value, end: b.end };
+  // "Twenty-four", "a hundred and twenty"
+  if (
+    isSpelled(b) &&
+    ((between.text === 'and' && a.value % 100 === 0) ||
+      (is(between, 'dash') && isSpelled(a) && a.value >= 20 && b.value < 10))
+  )
+    return sum;
+  // "1\2"
+  if (
+    between.text === '\\' &&
+    b.start === a.end + 1 &&
+    a.value === 1 &&
+    /^[2348]$/.test(b.text)
+  )
+    return { ...sum, value: 1 / b.value };
+  // "1-1/2 cups"
+  if (
+    is(between, 'dash') &&
+    b.start === a.end + 1 &&
+    measures &&
+    /^\d$/.test(a.text) &&
+    b.text === '1/2'
+  )
+    return { ...sum, doubtful: true };
   const spans =
     between.text === 'ile' ? measures : is(between, 'dash', 'through', 'or');
   if (spans) return isRange(a, b) ? rangeOf(a, b) : null;
@@ -82,8 +107,7 @@ function link(
     (before && !is(before, 'plus', 'comma'))
   )
     return null;
-  if (is(between, 'and', 'plus') && b.value < 1)
-    return { ...a, value: a.value + b.value, end: b.end };
+  if (is(between, 'and', 'plus') && b.value < 1) return sum;
   return between.text === ',' && b.text === '5'
     ? { ...a, value: a.value + 0.5, end: b.end, doubtful: true }
     : null;

@@ -32,6 +32,7 @@ it.each([
   ['two', 2],
   ['l2', 12],
   ['9O', 90],
+  ['O,5', 0.5],
 ])('reads %s as the one number %d', (text, value) => {
   expect(termsOf(text)).toMatchObject([
     { kind: 'number', value, doubtful: false },

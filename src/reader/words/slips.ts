@@ -1,6 +1,7 @@
 import { fold } from '../../../core/helpers/text.helper';
 
 import { isName, knownStems, startsWord } from './lexicon';
+import { remembering } from './remembering';
 import type { Span } from './tokens';
 
 const DIGIT_FOR: Record<string, string> = {
@@ -30,7 +31,7 @@ const MAY_HOLD_SLIP =
 const CLOCK =
   /(?<![\p{L}\d])[\dOoIlıİ]?[\dOoIlıİSB][:.][\dOoIlıİS][\dOoS](?![\p{L}\d])/gu;
 const NUMBER =
-  /(?<![\p{L}\d])(?:[Ilıİ](?=\/\d|,5)|[IlıİSZ][\dOo]{1,2}|(?!\dS\))\d{1,2}[OoS]{1,2}|\d[OoIl]\d)(?=(?:gr?|ml|GR?|ML)?(?![\p{L}\d]|\.\p{L}))/gu;
+  /(?<![\p{L}\d])(?:[Ilıİ](?=\/\d|,5)|[Oo](?=[,.]5(?!\d))|[IlıİSZ][\dOo]{1,2}|(?!\dS\))\d{1,2}[OoS]{1,2}|\d[OoIl]\d)(?=(?:gr?|ml|GR?|ML)?(?![\p{L}\d]|\.\p{L}))/gu;
 const IN_WORD =
   /[05$§!¢](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<=(?:^| )5)(?=ebze|abah|[üu]t)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
 
@@ -70,7 +71,7 @@ const TURKISH_LETTERS = [...'igsuoc'];
 const LONGEST_WORD = 16;
 
 /** A wrong encoding leaves a mark for each Turkish letter: "yo?urt", "ka????". */
-function withoutGaps(written: string): string {
+const withoutGaps = remembering((written): string => {
   if (
     written.length < 3 ||
     written.length > LONGEST_WORD ||
@@ -91,7 +92,7 @@ function withoutGaps(written: string): string {
       word => word.length === written.length && knownStems(word).length > 0,
     ) ?? written
   );
-}
+});
 
 function toDigits(written: string): string {
   return written.replace(

@@ -6,6 +6,7 @@ import { remembering } from './remembering';
 type Piece = { length: number; stems: Stem[]; guessed: boolean };
 
 const LONGEST_WORD = 40;
+const LONGEST_PIECE = 14;
 const SHORTEST_GUESS = 5;
 
 /** The same for the letters that recognition confuses: ü and ii, ç and g, m and rn, ı and l. */
@@ -102,15 +103,17 @@ function isOneSlipFrom(a: string, b: string): boolean {
 }
 
 function byShape(word: string, { byShape: known }: Index): Stem[] {
-  const undone = UNDOINGS.map(([slip, right]) => word.replace(slip, right));
-  const readings = [...new Set([word, ...undone])].filter(
-    reading => reading.length > 2 || reading === 'et',
-  );
-  const stems = readings
-    .flatMap(stemsOf)
-    .filter(
-      stem => stem.ending === 'none' || stem.word.length >= SHORTEST_GUESS,
-    );
+  const readings = [word];
+  for (const [slip, right] of UNDOINGS) {
+    const undone = word.replace(slip, right);
+    if (undone !== word && (undone.length > 2 || undone === 'et'))
+      readings.push(undone);
+  }
+  const stems: Stem[] = [];
+  for (const reading of readings)
+    for (const stem of stemsOf(reading))
+      if (stem.ending === 'none' || stem.word.length >= SHORTEST_GUESS)
+        stems.push(stem);
   const exact = stems.filter(stem => WORDS.has(stem.word));
   if (exact.length > 0) return exact;
   return stems.flatMap(stem => {
@@ -124,12 +127,11 @@ function bySlip(word: string, { byEdge, byConsonants }: Index): Stem[] {
   const full = byConsonants.get(word);
   if (full) return full.flatMap(knownStems);
   if (word.length < SHORTEST_GUESS - 1) return [];
-  return edgesOf(word)
-    .flatMap(
-      edge =>
-        byEdge.get(edge)?.filter(known => isOneSlipFrom(word, known)) ?? [],
-    )
-    .flatMap(knownStems);
+  const stems: Stem[] = [];
+  for (const edge of edgesOf(word))
+    for (const known of byEdge.get(edge) ?? [])
+      if (isOneSlipFrom(word, known)) stems.push(...knownStems(known));
+  return stems;
 }
 
 function pieceOf(word: string): Piece {
@@ -142,6 +144,7 @@ function unglue(word: string, piecesLeft = 4): Piece[] | null {
   if (whole.stems.some(stem => stem.word.length > 2 || word === 'et'))
     return [whole];
   for (let cut = word.length - 2; piecesLeft > 1 && cut >= 2; cut--) {
+    if (cut > LONGEST_PIECE) continue;
     const first = word.slice(0, cut);
     if (
       !(

@@ -16,7 +16,7 @@ const MARKS = {
   close: /[)\]}]/u,
   stop: /[.!]/u,
   question: /\?/u,
-  not: /[❌❎✖🚫⛔]/u,
+  not: /[❌❎✖✗✘🚫⛔]|^×(?= \p{L})/u,
 };
 export type Mark = keyof typeof MARKS;
 

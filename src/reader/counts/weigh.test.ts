@@ -49,6 +49,8 @@ it.each([
   ['1 tabak biber yemeği', 'vegetable 2 !guessedUnit'],
   ["4'te 1 simit", 'bread 1 !doubtfulNumber'],
   ['1 kase (6 yk) yoğurt', 'milk 1 !countMismatch'],
+  ['1 porsiyon zeytinyağlı sebze', 'vegetable 1 !guessedUnit'],
+  ['yemek kaşığı bulgur pilav1', 'bread 0.5 !doubtfulNumber'],
   ['5 erik', 'fruit 0.5 !guessedFood'],
   ['1 sucuklu yumurta', 'meat 1 !guessedFood'],
   ['bir buçk dilim ekmek', 'bread 1.5 !doubtfulNumber'],

@@ -150,6 +150,28 @@ function isBelied(
   return !flag && roundToStep(exchanges) !== stated.number?.value;
 }
 
+/** "1 porsiyon zeytinyağlı sebze" may be a plateful, which is two exchanges. */
+function mayBePlateful(
+  { unit }: Amount,
+  named: Named | null,
+  words: Term[],
+): boolean {
+  return (
+    unit === 'portion' &&
+    named?.food.group === 'vegetable' &&
+    has(words, 'ingredient', 'cooked')
+  );
+}
+
+/** In "yemek kaşığı pilav1", the real number is lost and the 1 is a misread letter. */
+function endsInFalseOne([first, last]: Amount[], named: Named | null): boolean {
+  return (
+    !first?.number &&
+    last?.number?.text === '1' &&
+    last.start === named?.term.end
+  );
+}
+
 /** What amounts of a food come to: one reading, or one for each group of a mixed dish. */
 export function weigh(
   amounts: Amount[],
@@ -157,11 +179,13 @@ export function weigh(
   words: Term[],
   size: PortionSize,
 ): RowReading[] {
-  const doubt = amounts.some(amount => amount.number?.doubtful)
-    ? 'doubtfulNumber'
-    : named?.guessed
-      ? 'guessedFood'
-      : null;
+  const doubt =
+    amounts.some(amount => amount.number?.doubtful) ||
+    endsInFalseOne(amounts, named)
+      ? 'doubtfulNumber'
+      : named?.guessed
+        ? 'guessedFood'
+        : null;
   const stated = statedIn(amounts, named);
   if (stated)
     return [
@@ -169,6 +193,7 @@ export function weigh(
         stated,
         named,
         doubt ??
+          (mayBePlateful(stated, named, words) ? 'guessedUnit' : null) ??
           (isBelied(stated, amounts, named, size) ? 'countMismatch' : null),
       ),
     ];

@@ -20,6 +20,8 @@ const QUOTING = /^(?:> ?){1,8}/;
 /** A page's number or address, and the buttons under a message. */
 const FURNITURE =
   /^\s*(?:(?:sayfa|page|s\.) ?:? ?\d\d?(?: ?(?:\/|of) ?\d\d?)?|[-–—] ?\d\d? ?[-–—]|o|(?:https?:\/\/|www\.)\S+(?:\s+\d\d?\/\d\d?)?|(?:(?:beğen|yanıtla|paylaş|[iİ]letildi|görüldü|reklam|like|reply|share|forwarded|seen|advertisement)[\s·•|]*){1,4})\s*$/i;
+const CONTACTS =
+  /^[^\p{L}]*[a-z][\w.@-]*\.(?:com|net|org)(?:\.tr)?[^\p{L}]*$/iu;
 /** The part of a long text message, and its sender's code. */
 const MESSAGE_PART = /^\(\d\/\d\)(?= \p{Lu})| B\d{3}$/gu;
 
@@ -65,7 +67,8 @@ function withBarsAsOnes(lines: SourceLine[]): SourceLine[] {
 export function cleanLines(sourceLines: SourceLine[]): Line[] {
   const closed = withTallCellsSplit(sourceLines.flatMap(decoded)).map(closeUp);
   const all = withoutMargins(withBarsAsOnes(withoutIndent(closed))).filter(
-    ({ text }) => text.length > 200 || !FURNITURE.test(text),
+    ({ text }) =>
+      text.length > 200 || !(FURNITURE.test(text) || CONTACTS.test(text)),
   );
   const isBlank = all.map(({ text }) => !text.trim());
   const written = all.filter((_, at) => !isBlank[at]);

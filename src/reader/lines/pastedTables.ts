@@ -78,7 +78,21 @@ function doubted(lines: Line[]): Line[] {
 }
 
 function isHeading(line: Line): boolean {
-  return namesMeal(line) && !has(line.terms, 'unknown', 'verb', 'same');
+  return (
+    namesMeal(line) && !has(line.terms, 'unknown', 'verb', 'same', 'otherUnit')
+  );
+}
+
+/** A timetable may stand right above the plan. Then the last name is set apart, or has come before. */
+function endsInAnotherList(names: Line[]): boolean {
+  const mains = names
+    .flatMap(({ terms }) => only(terms, 'meal').slice(-1))
+    .map(({ meal }) => meal)
+    .filter(isMainMeal);
+  return (
+    new Set(mains).size < mains.length ||
+    (!!names[names.length - 1]?.followsGap && !names[1]?.followsGap)
+  );
 }
 
 /** All the meals' names, then perhaps their times, then a line or a paragraph for each. */
@@ -87,7 +101,7 @@ function mealsThenFoods(lines: Line[], at: number): Unfolded | null {
   if (isLabel(lines[at - 1] ?? NO_CELL)) return null;
   const labels = columnAt(lines, at, isLabel);
   const names = labels.filter(isHeading);
-  if (names.length < 3) return null;
+  if (names.length < 3 || endsInAnotherList(names)) return null;
   const times = labels.filter(line => !isHeading(line));
   const foods = columnAt(
     lines,

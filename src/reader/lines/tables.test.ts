@@ -1,4 +1,4 @@
-import { outline } from '../../../test/readings';
+import { outline, sketch } from '../../../test/readings';
 import { readText } from '../readList';
 
 const READING = [
@@ -176,3 +176,17 @@ it.each([
 ])('reads a typed table with %s', (_, text) => {
   expect(outline(readText(text))).toEqual(READING);
 });
+
+it.each(['Sabah 07:30 1 tablet\nAkşam 20:00 1 tablet\n', 'Sabah\nÖğle\nAkşam'])(
+  'deals no foods out to %j above the plan',
+  above => {
+    const { meals } = readText(
+      `${above}\nKahvaltı\n2 ekmek\n1 et\n1 yağ\n1 süt\nÖğle\n3 et`,
+    );
+
+    expect(meals.map(({ items }) => sketch(items))).toEqual([
+      'bread 2, meat 1, fat 1, milk 1',
+      'meat 3',
+    ]);
+  },
+);

@@ -96,13 +96,12 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
     term.food.kind === 'dish'
       ? filledWith(term.food, term.text, fillingsOf(parts), words)
       : variantOf(term.food, words);
-  const others = parts.filter(part => addsGroup(part, food));
-  const mixedWith = [
-    ...new Set([
-      ...others.flatMap(part => part.food.group ?? []),
-      ...(term === head ? [] : groupsBesideEggs(head.food)),
-    ]),
-  ].filter(group => group !== food.group);
+  const groups = term === head ? [] : groupsBesideEggs(head.food);
+  for (const part of parts)
+    if (part.food.group && addsGroup(part, food)) groups.push(part.food.group);
+  const mixedWith = groups.filter(
+    (group, at) => group !== food.group && groups.indexOf(group) === at,
+  );
   return {
     term,
     food,

@@ -60,13 +60,13 @@ export function statedIn(
     (named?.food.kind === 'group' || named?.term.text.includes('baklagil')) &&
     named?.mixedWith.length === 0;
 
-  const loneUnits = amounts.flatMap(
-    ({ number, unit }) => (!number && unit) || [],
+  const saysExchange = amounts.some(
+    ({ number, unit }) => !number && unit === 'exchange',
   );
-  const saysExchange = loneUnits.includes('exchange');
   // "Sebze (yemek kaşığı): 4"
-  const saysMeasure = loneUnits.some(
-    unit => unit !== 'exchange' && unit !== 'portion',
+  const saysMeasure = amounts.some(
+    ({ number, unit }) =>
+      !number && unit && unit !== 'exchange' && unit !== 'portion',
   );
   return amounts.find(
     ({ number, unit, size, start }) =>

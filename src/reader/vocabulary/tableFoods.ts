@@ -53,7 +53,8 @@ export const OTHER_NAMES: Record<string, string> = {
   'ton-baligi-konserve-light': 'ton, tonbalığı, tuna fish',
   'kuzu-eti-but': 'kuzu, koyun eti, kuzu şiş, kuzu kol, kuzu gerdan',
   'dana-cigeri': 'ciğer, karaciğer, liver',
-  yumurta: 'yum, ymrt, tavuk yumurtası, omega 3 yumurta, kayısı yumurta',
+  yumurta:
+    'yum, ymrt, göz yumurta, tavuk yumurtası, omega 3 yumurta, kayısı yumurta',
   'yumurta-aki': 'yumurta beyazı, yumurtanın beyazı, yumurtanın akı',
   'beyaz-peynir':
     'peynir, b peynir, peyn, inek peyniri, feta, feta cheese, cheese, penir',
@@ -108,7 +109,7 @@ export const OTHER_NAMES: Record<string, string> = {
     wholewheat pasta`,
   'bezelye-ic': 'pea',
   'misir-taze': 'süt mısır, corn, sweetcorn',
-  'sebze-yemegi-pismis': 'sebze yem, sebze y',
+  'sebze-yemegi-pismis': 'sebze yem, sebze y, tencere sebze yemeği',
   salatalik: 'hıyar, salatalık söğüş',
   'kirmizi-turp': 'turp, radish',
   'kuru-sogan': 'soğan',
@@ -233,6 +234,7 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   corba:
     'detoks çorbası, lahana çorbası, işkembe çorbası, paça çorbası, kelle paça çorbası, beyran',
   kiyma: 'bolonez, bolonez sos, bolognese',
+  'tam-bugday-ekmegi': 'protein ekmeği, keto ekmek, keto ekmeği',
   'lor-peyniri': 'curd cheese',
   'trabzon-hurmasi': 'taze hurma',
   'tavuk-gogsu-derisiz': 'tavuk sarma',

@@ -3,7 +3,7 @@ export const UNIT_NAMES = {
     each, fillet, ear, link, spear, floret`,
   part: 'parça, lokma, küp, halka, chunk, cube, fındık kadar, fındık büyüklüğünde, knob',
   slice:
-    'dilim, kare dilim, dil, dlm, dl, slice, sl, strip, rasher, wedge, ring',
+    'dilim, kare dilim, üçgen dilim, dil, dlm, dl, slice, sl, strip, rasher, wedge, ring',
   tablespoon: `yemek kaşığı, çorba kaşığı, kaşık, yk, y k, y kaşığı, yem kaşığı, yemek k, yemek kaş, yem kaş,
     y kaş, ymk kaşığı, ymk, kşk, yemek kşk, tablespoon, tbsp, tbs, tbl, tblsp, spoon, spoonful, soup spoon, çorba k,
     çorba kaş, kaş, yemekkaşığı, yeme kaşığı, y kşk, y kşğ, yem k, çor kaş`,

@@ -88,7 +88,10 @@ export function matchName(
     const child = branch.next?.get(stem.word);
     if (!child) continue;
     const goesOn =
-      child.next && ['none', 'owned', 'plural'].includes(stem.ending);
+      child.next &&
+      (stem.ending === 'none' ||
+        stem.ending === 'owned' ||
+        stem.ending === 'plural');
     const match =
       (goesOn ? matchName(wordAt, child, index + 1) : null) ??
       (child.meaning && takes(child.meaning, stem)

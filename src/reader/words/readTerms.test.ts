@@ -83,6 +83,7 @@ it.each([
 
 it.each([
   ['yumrta', 'yumurta'],
+  ['zytin', 'zeytin'],
   ['pynr', 'peynir'],
   ['çeyrk simit', 'ceyrek'],
 ])('guesses at the typo in "%s", and says so', (written, text) => {

@@ -180,7 +180,12 @@ function withLeadingDigit(word: string): Piece[] | null {
 
 function work(word: string): Piece[] {
   const whole = pieceOf(word);
-  if (whole.stems.length > 0) return [whole];
+  // "Zytin" only seems to be the abbreviation "zyt" with an ending.
+  const isFalseStem =
+    word.length >= SHORTEST_GUESS &&
+    whole.stems.every(stem => !/[aeiou]/.test(stem.word)) &&
+    !kindOf(whole.stems);
+  if (whole.stems.length > 0 && !isFalseStem) return [whole];
   const short = SHORT_NAMES.find(([slips]) => slips.test(word))?.[1];
   if (short) return [{ ...whole, stems: knownStems(short), guessed: true }];
   if (

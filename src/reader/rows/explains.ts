@@ -18,13 +18,16 @@ export function isBareCount(part: Part | undefined): boolean {
   );
 }
 
-/** After a food, "– 3 cereal exchanges" and "= 2 değişim pilav" are counts too. */
+/** After a food, "– 3 cereal exchanges" is a count too. */
 export function closesFood(part: Part | undefined): boolean {
   return (
     isBareCount(part) ||
     (!!part &&
       /dash|explains/.test(part.phrase.joiner) &&
-      saysExchange(part) &&
+      part.phrase.amounts.some(
+        ({ number, unit }) => !number && unit === 'exchange',
+      ) &&
+      part.phrase.brackets.length === 0 &&
       part.slots.length > 0 &&
       rowsIn(part.slots).every(row => row.group && !row.amountText))
   );

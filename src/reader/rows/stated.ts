@@ -143,7 +143,11 @@ function takeFoodFirst(
 ): number {
   const [part, next] = [parts[at] as Part, parts[at + 1]];
   const run =
-    closesFood(next) && (isBareCount(next) || !saysExchange(part))
+    closesFood(next) &&
+    (isBareCount(next) ||
+      (isMeasured(part.phrase) &&
+        !saysExchange(part) &&
+        groupOf(part.slots[0]) === groupOf(next?.slots[0])))
       ? runFrom(parts, at + 1, isBareCount)
       : [];
   const trailing =

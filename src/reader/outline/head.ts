@@ -19,8 +19,10 @@ function numberBelongs(terms: Term[], at: number): boolean {
     (!after ||
       (isMark(after) &&
         (!is(after, 'slash', 'plus') || showsClock(terms.slice(at, at + 4)))));
+  const name =
+    is(before, 'dash') && before.end === term?.start ? terms[at - 2] : before;
   const numbersSnack =
-    is(before, 'meal') && !isMainMeal(before.meal) && is(after, 'number');
+    is(name, 'meal') && !isMainMeal(name.meal) && is(after, 'number');
   const isTime =
     clockAt(terms, at) !== null ||
     isMinutes(terms, at) ||

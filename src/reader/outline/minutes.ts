@@ -111,6 +111,8 @@ function spokenMinutes(
     (/^\d+$/.test(text) && !hour.upTo && hour.end - hour.start > text.length);
   const isCued =
     hasSuffix ||
+    // "o'clock" has lost what follows its apostrophe.
+    (after?.text === 'o' && after.end - after.start > 1) ||
     // "19 akşam"; a smaller number counts the meals.
     (at === 0 && is(after, 'meal') && value > MOST_MEALS) ||
     is(before, 'clock') ||

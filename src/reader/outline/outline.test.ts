@@ -353,6 +353,8 @@ it('gives untimed meals the times of a one-line timetable', () => {
 
 it.each([
   ['Et öğünü (öğle)\n3 et', ['öğle: meat 3']],
+  ['Lunch (2 carb choices)\n2 starch', ['Lunch: bread 2']],
+  ["Lunch 1 o'clock\n3 meat", ['Lunch 13:00: meat 3']],
   ['Öğlen 1\n3 et', ['Öğlen 13:00: meat 3']],
   ['2 saat sonra 1 meyve', ['2 saat sonra: fruit 1']],
   ['Öğle (akşam da aynı)\n3 et', ['Öğle: meat 3', 'akşam: meat 3']],

@@ -17,7 +17,7 @@ import { readHeading } from './heading';
 import { openerOf } from './opening';
 import { isSomethingElse } from './otherTexts';
 import type { Outline, Place } from './place';
-import { withSumAsRemark } from './sums';
+import { markCarbSum, withSumAsRemark } from './sums';
 import { markTail } from './tail';
 import { takeDay, takeWeek } from './takeDay';
 import { takeMeal } from './takeMeal';
@@ -114,6 +114,7 @@ export function outlineOf(lines: Line[]): Outline {
           outline.header,
         ),
       );
+  sections.forEach(markCarbSum);
   giveTimes(sections, place.timetable);
   markTail(sections, place.dress);
   return { ...outline, sections };

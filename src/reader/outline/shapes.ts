@@ -80,7 +80,11 @@ export function isSentence({ terms }: Line): boolean {
 export function isSignOff(line: Line): boolean {
   if (!isSentence(line)) return false;
   const { terms } = line;
-  if (has(terms, 'unit') && has(terms, 'number')) return false;
+  const measures = terms.some(
+    (term, at) =>
+      is(term, 'unit') && has(terms.slice(Math.max(0, at - 2), at), 'number'),
+  );
+  if (measures) return false;
   if (!namesCountedFood(terms.filter(term => !term.doubtful))) return true;
   return (
     has(terms, 'verb') &&

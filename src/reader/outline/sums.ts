@@ -1,5 +1,8 @@
+import { listsFood } from '../counts/amounts';
 import { type Line, wordsIn } from '../lines/line';
 import { has, is, only, type Term } from '../words/terms';
+
+import type { Section } from './heading';
 
 /** Beside calories, "protein" and "yağ" are nutrients. */
 function givesNutrients({ terms, text }: Line): boolean {
@@ -20,4 +23,17 @@ export function withSumAsRemark(line: Line): Line {
     is(wordsIn(line.terms.slice(0, 2))[0], 'total', 'daily') &&
     !has(line.terms, 'food', 'unknown');
   return isSum || givesNutrients(line) ? { ...line, isRemark: true } : line;
+}
+
+/** Over a meal's foods, "Breakfast (3 carb choices)" is their sum. */
+export function markCarbSum(section: Section): void {
+  const [first, next] = section.lines;
+  if (first?.terms !== section.heading.rest || !next) return;
+  const foods = only(first.terms, 'food');
+  if (
+    foods.length === 1 &&
+    foods[0]?.text.startsWith('carb') &&
+    listsFood(next.terms)
+  )
+    section.lines[0] = { ...first, isRemark: true };
 }

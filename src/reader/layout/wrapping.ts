@@ -31,7 +31,9 @@ function continues(above: Phrase, below: Phrase, margin: number): boolean {
   if (hadRoom || below.box.top - above.box.bottom > 1.2 * height) return false;
   const isLowerCase = /^\p{Ll}(?![).])/u.test(textOf(below));
   // "yemek kaşığı" and "sabahları" only sound like meals.
-  const startsMeal = isHeading(below) && (opensSection(below) || !isLowerCase);
+  const startsMeal =
+    isHeading(below) &&
+    (opensSection(below) || !(isLowerCase || textOf(below).startsWith('(')));
   if (startsMeal || textOf(above).endsWith(':')) return false;
   if (isOpenEnded(above) || /^[(+]/.test(textOf(below))) return true;
   return isLowerCase && !opensWithAmount(below);

@@ -14,7 +14,7 @@ import { halvesIn } from './halves';
 import { findMarks } from './marks';
 import { reversePanels } from './panels';
 import { liftRules } from './rules';
-import { findStrips } from './strips';
+import { findStrips, hasAccent } from './strips';
 import { type Quad, warped } from './warp';
 
 /** Left, top, width, height and value. */
@@ -108,6 +108,15 @@ describe('strips', () => {
     const ink = painted(600, 120, [...letters(100, 50, 1), ...dots]);
     expect(findStrips(ink, []).map(({ box }) => box.right)).toEqual([112]);
     expect(pixelAt(ink, 117, 67)).toBe(0);
+  });
+
+  test('tells an İ from a 1 by its dot', () => {
+    const ink = painted(600, 120, [
+      [100, 50, 4, 22, 255],
+      [100, 43, 4, 4, 255],
+      [300, 50, 4, 22, 255],
+    ]);
+    expect(findStrips(ink, []).map(hasAccent)).toEqual([true, false]);
   });
 
   test('sees a ½ by its shape', () => {

@@ -97,10 +97,13 @@ export function isLetter({ box }: Mark): boolean {
   return heightOf(box) >= SHORTEST_LETTER;
 }
 
-/** A dot above a stroke makes it an İ, and no 1. */
+/** Dots above make a stroke an İ and a ring an Ö, where they would be a 1 and a bullet. */
 export function hasAccent({ marks }: Strip): boolean {
-  const { top } = boundsOf(marks.filter(isLetter));
-  return marks.some(({ box }) => box.bottom <= top);
+  const letters = marks.filter(isLetter);
+  return (
+    letters.length > 0 &&
+    marks.some(({ box }) => box.bottom <= boundsOf(letters).top)
+  );
 }
 
 /** A logo would tie the lines beside it into one. */

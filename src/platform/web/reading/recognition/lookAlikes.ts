@@ -15,7 +15,8 @@ const ON_ITS_OWN: Repair[] = [
 
 const IN_A_LINE: Repair[] = [
   // A stroke that is no word, where an amount is due.
-  [/(?<=^|[(+=]|[,:+] )[lIİıi|!\]](?= |$|[/,.-]\d)/g, { text: '1' }],
+  [/(?<=^|[(+=]|[,:+] )[lIİıi|!\]](?= |[/,.-]\d)/g, { text: '1' }],
+  [/(?<=[:=] ?)[lIİıi|!\]]$/g, { text: '1' }],
   [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
   [/(?<=^|\(|\+ ?)Z(?= \p{Ll})/gu, { text: '2', confidence: GUESSED }],
   [

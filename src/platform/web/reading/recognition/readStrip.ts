@@ -42,7 +42,8 @@ export async function readStrip(
   engines: Engines,
 ): Promise<Word[]> {
   if (isDash(strip)) return [{ text: '-', box: strip.box, confidence: 1 }];
-  if (strip.marks.every(mark => isBullet(mark, ink))) return [];
+  if (!hasAccent(strip) && strip.marks.every(mark => isBullet(mark, ink)))
+    return [];
   const line = withoutBullet(strip, ink);
   const { box } = line;
   const isLone = widthOf(box) < LINE && !hasAccent(line);

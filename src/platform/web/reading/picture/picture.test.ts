@@ -9,11 +9,12 @@ import {
 import { bendOf } from './bend';
 import { creasesAmong } from './creases';
 import { findPaper } from './findPaper';
-import { emptyGray, type Gray, pixelAt } from './gray';
+import { emptyGray, type Gray, pixelAt, quarterTurned } from './gray';
 import { halvesIn } from './halves';
 import { findMarks } from './marks';
 import { reversePanels } from './panels';
 import { liftRules } from './rules';
+import { straightened } from './straighten';
 import { findStrips, hasAccent } from './strips';
 import { type Quad, warped } from './warp';
 
@@ -190,4 +191,21 @@ test('finds the paper on a checked cloth', () => {
     painted(480, 624, [...checks, [110, 130, 280, 400, 230]]),
   );
   expect(Math.hypot(corner.x - 110, corner.y - 130)).toBeLessThan(16);
+});
+
+test('turns a page by its print, though a pattern runs further the other way', () => {
+  const weave = Array.from({ length: 16 * 9 }, (_, at): Patch[] => {
+    const [top, step] = [100 + 76 * Math.floor(at / 9), 8 * (at % 9)];
+    return [
+      [900 + step, top, 2, 66, 30],
+      [900, top + step, 66, 2, 30],
+    ];
+  }).flat();
+  const photo = painted(1200, 1600, [
+    [0, 0, 1200, 1600, 230],
+    ...[200, 250, 300, 350].flatMap(top => letters(200, top, 10, 30)),
+    ...weave,
+  ]);
+  const page = straightened(quarterTurned(photo));
+  expect(page?.height).toBeGreaterThan(page?.width ?? Infinity);
 });

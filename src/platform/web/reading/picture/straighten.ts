@@ -114,6 +114,7 @@ function isClearOfEdges(box: Box, { width, height }: Gray): boolean {
   );
 }
 
+/** In heights of each word, so that a broad band of table top counts for a few letters only. */
 function lengthOf(words: Box[]): number {
-  return words.reduce((sum, box) => sum + widthOf(box), 0);
+  return words.reduce((sum, box) => sum + widthOf(box) / heightOf(box), 0);
 }

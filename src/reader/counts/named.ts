@@ -38,6 +38,8 @@ export type Named = {
 };
 
 const FEWEST_GREEN_PLUMS = 7;
+/** In grams of meat. */
+const LARGEST_HELPING = 120;
 const GENERIC = new Set(namesIn(fold(GENERIC_WORDS)));
 
 /** An unknown word straight after a food often makes it another: "elma şekerlemesi", "apple crumble". */
@@ -84,6 +86,22 @@ function isVague({ text }: Term, words: Term[], [amount]: Amount[]): boolean {
   return text === 'biskuvi' && !words.some(word => word.text === 'diyet');
 }
 
+/** Not all of "200 g mantarlı tavuk" is chicken. */
+function isWeighedWithVegetables(
+  food: KnownFood,
+  parts: FoodTerm[],
+  amounts: Amount[],
+): boolean {
+  return (
+    food.group === 'meat' &&
+    parts.some(part => part.food.group === 'vegetable') &&
+    amounts.some(
+      ({ unit, number }) =>
+        unit === 'gram' && (number?.value ?? 0) > LARGEST_HELPING,
+    )
+  );
+}
+
 export function nameOf(words: Term[], amounts: Amount[]): Named | null {
   const implied = has(words, 'food') ? null : impliedIn(words, amounts);
   if (implied) return implied;
@@ -109,6 +127,7 @@ export function nameOf(words: Term[], amounts: Amount[]): Named | null {
     guessed:
       term.doubtful ||
       isVague(term, words, amounts) ||
+      isWeighedWithVegetables(food, parts, amounts) ||
       parts.some(part => part !== term && alters(part, food, term !== head)) ||
       (term !== head && isFree(head.food) && food.group !== 'fat') ||
       isRenamed({ ...head, food }, words[words.indexOf(head) + 1], words),

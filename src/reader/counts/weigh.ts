@@ -63,10 +63,16 @@ export function statedIn(
   const saysExchange = amounts.some(
     ({ number, unit }) => !number && unit === 'exchange',
   );
-  // "Sebze (yemek kaşığı): 4"
+  // "Sebze (yemek kaşığı): 4", though not "3 et (avuç içi kadar)".
+  const countLeads =
+    !!amounts[0]?.number && amounts[0].start < (named?.term.start ?? 0);
   const saysMeasure = amounts.some(
     ({ number, unit }) =>
-      !number && unit && unit !== 'exchange' && unit !== 'portion',
+      !number &&
+      unit &&
+      unit !== 'exchange' &&
+      unit !== 'portion' &&
+      !countLeads,
   );
   return amounts.find(
     ({ number, unit, size, start }) =>

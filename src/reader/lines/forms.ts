@@ -6,7 +6,7 @@ const COUNT = /\d{1,3}(?:[.,]5)?|\d?½|1\/2/.source;
 
 /** What was written on a form's dotted line: "...2... dilim ekmek". */
 const FILLED_LINE = new RegExp(
-  `(?<![._…])(?:[._]{2,12}|…{1,4}) ?(${COUNT}) ?(?:[._]{2,12}|…{1,4})(?= ?\\p{L})`,
+  `(?<![._…])(?:[._]{2,12}|…{1,4}) ?(${COUNT}|[lI]) ?(?:[._]{2,12}|…{1,4})(?= ?\\p{L})`,
   'gu',
 );
 

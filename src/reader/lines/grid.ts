@@ -149,11 +149,16 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
     return null;
   const [corner = NO_CELL] = cells;
   // Foods in several columns, with bare amounts between them, are meals side by side.
-  const [, amount = NO_CELL, food = NO_CELL] = cellsOf(below[0] ?? NO_CELL);
+  const [label = NO_CELL, amount = NO_CELL, food = NO_CELL] = cellsOf(
+    below[0] ?? NO_CELL,
+  );
   if (namesMeal(corner) && isAmount(amount) && namesGroup(food)) return null;
   const lacksCorner = groupsAcross
     ? namesGroup(corner) && !corner.terms[0]?.doubtful
-    : namesMeal(corner) || isTime(corner) || (!isSpaced && namesTotal(corner));
+    : namesMeal(corner) ||
+      isTime(corner) ||
+      (namesTotal(corner) &&
+        (!isSpaced || (!isRuled(top) && corner.start >= label.end)));
   const named = lacksCorner ? [NO_CELL, ...cells] : cells;
   const header =
     isSpaced && !isRuled(top)

@@ -14,10 +14,12 @@ import {
   namesMeal,
   NO_CELL,
 } from './cells';
-import { joinUp, type Line, lineOf, wordsIn } from './line';
+import { joinUp, type Line, lineOf, wordsIn, reworded } from './line';
 import { rowWordsOf } from './runTogether';
 
 const MOST_SKIPPED = 4;
+/** A rule between two cells, as recognition may give it. */
+const MISREAD_BAR = /(?<=[^\s|] )[!\][lI}{/](?= (?:[\dlI_—–-]|\d[.,]5)(?: |$))/;
 
 function cellsIn(line: Line, split: Cell[], isSpaced: boolean): Cell[] {
   const isOneValue = (cell: Cell): boolean =>
@@ -29,9 +31,29 @@ function cellsIn(line: Line, split: Cell[], isSpaced: boolean): Cell[] {
     : rowWordsOf(line);
 }
 
+/** Tabs at a row's end are often trimmed, but a barred row that is short has two cells run together. */
+function hasLostRule({ text }: Line, cells: Cell[], header: Cell[]): boolean {
+  return (
+    cells.length < header.length &&
+    !text.includes('\t') &&
+    text.includes('|') &&
+    !text.endsWith('|')
+  );
+}
+
 /** A line's cells under the header's. If they can't be lined up, they are flagged. */
 function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
   const split = cellsOf(line);
+  if (
+    split.length < header.length &&
+    line.text.includes('|') &&
+    MISREAD_BAR.test(line.text)
+  )
+    return fit(
+      header,
+      reworded(line, { ...line, text: line.text.replace(MISREAD_BAR, '|') }),
+      isSpaced,
+    );
   const written = cellsIn(line, split, isSpaced);
   const times = written.filter(isTime);
   if (times.length > 2 && times.length === header.filter(namesMeal).length)
@@ -59,7 +81,9 @@ function fit(header: Cell[], line: Line, isSpaced: boolean): Cell[] {
       : [NO_CELL, ...written];
   if (
     cells.length === header.length ||
-    (isRuled(line) && cells.slice(header.length).every(isBlank))
+    (isRuled(line) &&
+      cells.slice(header.length).every(isBlank) &&
+      !hasLostRule(line, cells, header))
   )
     return cells;
   const aligned =

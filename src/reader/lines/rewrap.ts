@@ -67,6 +67,7 @@ function measuresAbove(line: Line, below: Line, above: Term[]): boolean {
   return (
     isBracket &&
     holdsAmount(next) &&
+    !(is(next[1], 'or') && has(next, 'comma', 'plus')) &&
     has(terms, 'food') &&
     (next.filter(groupNamedBy).length < 2 || isLoneFood)
   );

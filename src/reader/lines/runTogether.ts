@@ -8,6 +8,9 @@ import { type Line, outsideBrackets } from './line';
 function goesOn(terms: Term[], at: number): boolean {
   const [before, term] = [terms[at - 1], terms[at]];
   if (is(term, 'total')) return is(before, 'daily');
+  // A row's time and name are one label.
+  if (at === 1 && is(before, 'clock'))
+    return is(term, 'meal') && term.meal === 'any';
   return (
     is(before, 'slash', 'and', 'comma', 'plus', 'dash') &&
     terms[at - 2]?.kind === term?.kind &&

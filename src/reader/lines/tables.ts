@@ -78,7 +78,7 @@ function withKeyAsRemarks(grid: Unfolded, lines: Line[]): Unfolded {
   const key = upTo(
     lines.slice(grid.next, grid.next + LONGEST_KEY),
     line =>
-      !isMeasure(line) ||
+      !(isMeasure(line) || has(line.terms, 'size')) ||
       has(line.terms, 'meal', 'day', 'daily', 'total', 'habit') ||
       /\d[:.]\d\d/.test(line.text),
   );

@@ -7,7 +7,7 @@ const SPACED_OUT =
 /** What is left of a form's dotted line, on each side of what was filled in: "..2..". */
 const FORM_DOTS = /(?<!\.)\.\.(?=\d)|(?<=\d)\.\.(?!\.)|(?<=^\.\.\d)\.{3,12}/g;
 /** A dotted line as recognition gives it. Between counts, the dots are a grid's empty cells. */
-const SPACED_DOTS = /(?<=\p{L} )[.,][.,: ]{3,60}\.(?= \S)(?![\d .]{4,80}$)/gu;
+const SPACED_DOTS = /(?<=\p{L} )[.,][.,: ]{3,60}[.,](?= \S)(?![\d .]{4,80}$)/gu;
 /** Markdown's and a chat's marks, and what is left of a web page's. */
 const EMPHASIS =
   /\*{2,3}|(?<=:)\*|^#{1,6}(?= )|<<|>>(?=\s*$)|<\/?(?:[abipu]|h\d|li|[ou]l|em|div|span|font|strong|table|t[rdh]|tbody|thead)(?: [^<>]{0,200})?>|\[\/?[biu]\](?! )/gi;

@@ -20,8 +20,6 @@ import {
 import type { Entry } from './body';
 import { nestingOf } from './nesting';
 
-const BLANK = /^\W{0,12}(?:_{2}|\.{3}|…)|: ?(?:[-–—] ?$|_{2}|\.{3}|…)/;
-
 /** "Not: …" and "Dikkat! …" are remarks, whatever foods they name. */
 export function isRemark([first, second]: Term[]): boolean {
   const isLabel =
@@ -45,22 +43,6 @@ export function announcesCourse(line: Line, next: Line | undefined): boolean {
     !!next &&
     listsFood(next.terms)
   );
-}
-
-/** A line of a form that was not filled in: "…… değişim meyve", "Yoğurt: -". */
-export function isLeftBlank({ terms, source }: Line): boolean {
-  const opensEmpty =
-    (/^(\.{3}|…)/.test(terms[0]?.text ?? '') ||
-      has(
-        upTo(terms, term => !isMark(term)),
-        'close',
-      )) &&
-    is(
-      terms.find(term => !isMark(term)),
-      'unit',
-      'size',
-    );
-  return !has(terms, 'number') && (opensEmpty || BLANK.test(source));
 }
 
 /** A title that the reader doesn't know, or a heading that it couldn't read. What follows may belong elsewhere. */
@@ -158,7 +140,14 @@ export function titleOver(
   const [slot, ...more] = above?.slots ?? [];
   const title = slot?.length === 1 ? slot[0]?.[0]?.[0] : undefined;
   const [first] = firstServings(slots.slice(0, 1)).flat();
-  if (!title || more.length > 0 || !above?.line || !line) return undefined;
+  if (
+    !title ||
+    more.length > 0 ||
+    !above?.line ||
+    !line ||
+    above.line.flag === 'missingAmount'
+  )
+    return undefined;
   const isOver =
     is(above.terms?.[above.terms.length - 1], 'colon') ||
     (nestingOf(line).indent > nestingOf(above.line).indent + 1 &&

@@ -13,7 +13,6 @@ import {
   announcesCourse,
   describesAbove,
   explainsCount,
-  isLeftBlank,
   isRemark,
   isUnknownTitle,
   opensWithLabel,
@@ -21,6 +20,7 @@ import {
   swapsAbove,
   titleOver,
 } from './asides';
+import { isLeftBlank } from './blanks';
 import { orIllegibleRow } from './illegible';
 import { isPlain, isStructure, type Lead, splitLead } from './leads';
 import { type Dated, splitDays } from './lineDays';

@@ -53,6 +53,15 @@ function afterMarks(terms: Term[]): Term[] {
   );
 }
 
+/** "(veya 2 dilim peynir, 5 zeytin)" */
+function withoutOuterBracket(terms: Term[]): Term[] {
+  return is(terms[0], 'open') &&
+    is(terms[1], 'or') &&
+    is(terms[terms.length - 1], 'close')
+    ? terms.slice(1, -1)
+    : terms;
+}
+
 function isLabel(term: Term | undefined): boolean {
   return (
     is(term, 'number', 'ordinal') || /^([a-e]|i{1,3})$/.test(term?.text ?? '')
@@ -182,7 +191,7 @@ export function splitLead(
   const { text } = line;
   if (has(all, 'or') && wordsIn(all).length === 1)
     return { lead: 'loneOr', terms: [] };
-  const terms = afterMarks(all);
+  const terms = withoutOuterBracket(afterMarks(all));
   if (optionLength(terms) < 2) {
     if (title) return { lead: 'option', terms: title.rest };
     if (asksToChoose(terms, text)) return { lead: 'pickOne', terms: [] };

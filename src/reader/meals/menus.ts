@@ -57,7 +57,10 @@ function partsMenus(above: Entry[], below: Entry[]): boolean {
   const [first, second] = [above, below].map(block =>
     block.filter(entry => entry.slots.length > 0),
   ) as [Entry[], Entry[]];
-  const [before, after] = [slotsOf(first), slotsOf(second)];
+  const [before, after] = [
+    slotsOf(first.filter((entry, at) => at === 0 || entry.lead !== 'or')),
+    slotsOf(second),
+  ];
   if (before.length < 2 || after.length < 2)
     return (
       below[0]?.lead === 'loneOr' &&

@@ -13,7 +13,9 @@ const FEW = 4;
 
 /** Menus, price lists and shopping lists name meals and foods too, but give few amounts that one person eats. */
 function isPlan(meals: ParsedMeal[]): boolean {
-  const items = meals.flatMap(meal => meal.items);
+  const items = meals
+    .flatMap(meal => meal.items)
+    .filter(({ dishId }, at, all) => !dishId || dishId !== all[at - 1]?.dishId);
   const measured = items.filter(
     item =>
       item.group &&

@@ -9,6 +9,7 @@ import type { Sitting } from '../outline/sittings';
 import { isMainMeal } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
 
+import { withLostCount } from './blanks';
 import { type Body, type Entry, HOPELESS, readBody } from './body';
 import { boxReaderOf } from './boxes';
 import { saysTwice } from './countPairs';
@@ -80,11 +81,13 @@ function readSections(
 ): ReadSection[] {
   const written: (ReadSection & { changes: Line[] })[] = [];
   const withBox = boxReaderOf(sections);
+
   let slots = 0;
   for (const section of sections) {
     const lines = section.lines
       .filter(line => !privacy.hidesLine(line))
-      .map(withBox);
+      .map(withBox)
+      .map(withLostCount);
     const body = readBody({ ...section, lines }, size);
     written.push({ ...section, body, changes: amendments.get(section) ?? [] });
     slots += sizeOf(body);

@@ -1,3 +1,4 @@
+import { fold } from '../../../core/helpers/text.helper';
 import { outsideBrackets } from '../lines/line';
 import { flagAll, groupOf, rowsIn, type Slot } from '../rows/row';
 import { onFrom } from '../runs';
@@ -29,7 +30,9 @@ export function withProseDoubted(
     const isDoubtful =
       at === 0
         ? isWordy &&
-          !/\d|^(bir|iki|yarım)/i.test(rowsIn([slot])[0]?.amountText || '1')
+          !/\d|^(bir|iki|yarim)/.test(
+            fold(rowsIn([slot])[0]?.amountText || '1'),
+          )
         : has(followsFood, 'sometimes', 'occasion', 'instead') ||
           (isWordy && slots.slice(0, at).map(groupOf).includes(groupOf(slot)));
     return flagAll([slot], isDoubtful ? 'unclearPlace' : null);

@@ -1,5 +1,5 @@
 import { listsFood } from '../counts/amounts';
-import type { Line } from '../lines/line';
+import { type Line, lineSaying } from '../lines/line';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { has } from '../words/terms';
@@ -12,14 +12,19 @@ const LONGEST_POOL = 40;
 export function withoutPreamble(sections: Section[]): Section[] {
   const above = upTo(sections, section => kindOf(section) === 'breakfast');
   const below = new Set(sections.slice(above.length).map(kindOf));
+  // One sentence may speak of several meals.
+  const sentences = new Set(
+    above
+      .filter(section => !section.days && below.has(kindOf(section)))
+      .flatMap(({ lines }) => lines.filter(({ terms }) => has(terms, 'food')))
+      .map(({ text }) => text),
+  );
+  const advice = new Set(
+    [...sentences].filter(text => has(lineSaying(text).terms, 'verb')),
+  );
   return sections.filter(
-    (section, at) =>
-      at >= above.length ||
-      section.days ||
-      !below.has(kindOf(section)) ||
-      !section.lines.some(
-        ({ terms }) => has(terms, 'verb') && has(terms, 'food'),
-      ),
+    ({ lines }, at) =>
+      at >= above.length || !lines.some(({ text }) => advice.has(text)),
   );
 }
 

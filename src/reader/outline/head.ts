@@ -59,6 +59,9 @@ function belongs(terms: Term[], at: number, head: Term[]): boolean {
       !has(head, 'meal') ||
       !has([...head, ...terms.slice(at, at + 3)], 'colon', 'same') ||
       is(terms[at + 1], 'colon', 'number') ||
+      (term.meal === 'snack' &&
+        is(terms[at - 1], 'meal') &&
+        !has(terms.slice(at, at + 3), 'same')) ||
       terms[at + 1]?.text === 'arasi' ||
       (is(terms[at - 1], 'with', 'and') && is(terms[at + 2], 'colon')) ||
       (only(head, 'meal').every(({ meal }) => meal === 'any') &&

@@ -120,6 +120,12 @@ function formByName(
         is(rest[at - 2], 'food')
       ),
   );
+  // "Ara meyve"
+  if (
+    meal.text === 'ara' &&
+    rest.every(term => is(term, 'food', 'plus', 'comma', 'or', 'and'))
+  )
+    return 'title';
   // "Öğle 12:30 geciktirmeyin" is a title with a remark.
   if (!listsFood(rest))
     return isSetApart &&

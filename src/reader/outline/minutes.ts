@@ -128,12 +128,11 @@ function spokenMinutes(
     (value >= (isAfternoon ? EARLIEST_TEA : EARLIEST_BARE_HOUR) ||
       !!hour.upTo ||
       (/^[a-z]/.test(text) && before?.text !== 'snack'));
-  // "Akşam: 7 8 kaşık sebze"
-  const opensRange =
-    is(before, 'colon') &&
-    is(after, 'number') &&
-    after.value === value + 1 &&
-    measuresFood(terms[at + 2]);
+  // "Akşam: 7 8 kaşık sebze", "İkindi üç beş tane badem"
+  const step = is(after, 'number') ? after.value - value : 0;
+  const opensRange = /^(tane|adet)$/.test(terms[at + 2]?.text ?? '')
+    ? step === 1 || step === 2
+    : step === 1 && is(before, 'colon') && measuresFood(terms[at + 2]);
   if (!isCued && (!standsAlone || countsMeal(terms, at) || opensRange))
     return null;
   // In Turkish, "yarım" is half past twelve.

@@ -1,3 +1,4 @@
+import { listsFood } from '../counts/amounts';
 import { type Line, wordsIn } from '../lines/line';
 import { hints } from '../vocabulary/cues';
 import { has, is } from '../words/terms';
@@ -8,7 +9,7 @@ import { completed } from './openMeal';
 import { LONGEST_TITLE, type Place } from './place';
 import { sittingsIn } from './sittings';
 
-/** After "Sabah 8", the number of "Öğlen 1" is an hour too, and counts no option. */
+/** After "Sabah 8" or "Sabah 8.30", the number of "Öğlen 1" is an hour too, and counts no option. */
 export function withBareHour(
   { section, keys }: Place,
   line: Line,
@@ -16,7 +17,12 @@ export function withBareHour(
 ): Heading {
   const before = section?.heading.sittings[0]?.clock;
   const [sitting] = heading.sittings;
-  if (!sitting || sitting.clock || !before || before.end - before.start > 2)
+  if (
+    !sitting ||
+    sitting.clock ||
+    !before ||
+    before.end - before.start > '8.30'.length
+  )
     return heading;
   const [meal, hour] = wordsIn(headOf(line, heading));
   if (!is(meal, 'meal') || !is(hour, 'number') || has(line.terms, 'relative'))
@@ -61,7 +67,9 @@ export function takeClosingTime(
   if (!section || heading.rest.length > 0 || heading.sittings[0]?.name)
     return false;
   const timed =
-    (!next || readHeading(next)) &&
+    (!next ||
+      readHeading(next) ||
+      (next.followsGap && !listsFood(next.terms))) &&
     completed({ ...section, lines: [] }, heading);
   if (timed) section.heading = timed;
   return !!timed;

@@ -133,7 +133,10 @@ export function markTail(sections: Section[], dress: Dress): void {
   if (start === lines.length - 1) return;
   const style = styleOf(earlier.slice(-SAMPLE));
   const candidates = [...lines.slice(0, LONGEST_MEAL).entries()].filter(
-    ([at, line]) => at > start && !line.isRemark && !continuesMeal(line),
+    ([at, line]) =>
+      at > start &&
+      !line.isRemark &&
+      (!continuesMeal(line) || headsTable(line.terms)),
   );
   const firstThat = (test: (line: Line, at: number) => boolean): number =>
     candidates.find(([at, line]) => test(line, at))?.[0] ?? lines.length;
@@ -144,9 +147,13 @@ export function markTail(sections: Section[], dress: Dress): void {
     !has(terms, 'number', 'open');
 
   const gap = firstThat(followsGap);
+  const asideAt = lines.findIndex(
+    (line, at) => at > start && line.isRemark && followsGap(line),
+  );
   const doubt = firstThat(
-    line =>
+    (line, at) =>
       followsGap(line) ||
+      (asideAt > 0 && at > asideAt) ||
       mayBeTitle(line.terms) ||
       isStrange(line) ||
       (!style.hasSentences &&

@@ -4,6 +4,7 @@ import { onFrom, upTo } from '../runs';
 import { hints } from '../vocabulary/cues';
 import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
+import { isExchange } from './dayCounts';
 import { LONGEST_TITLE } from './place';
 
 /** A few words with no amount, which may be a title over the lines below. */
@@ -30,14 +31,19 @@ export function mayBeTitle(terms: Term[]): boolean {
 export function headsTable(terms: Term[]): boolean {
   const words = wordsIn(outsideBrackets(terms));
   const last = words[words.length - 1];
+  const afterInstead = onFrom(words, word => is(word, 'instead'));
   const isGroups =
     words.length === 1 && !!groupNamedBy(last) && last?.ending === 'plural';
   return (
     isGroups ||
     (/^(list|liste|tablo|table|ek|bolum)$/.test(words[0]?.text ?? '') &&
       is(words[1], 'number') &&
-      only(words, 'number', 'unit').length === 1) ||
+      only(words, 'number', 'unit').filter(word => !isExchange(word)).length ===
+        1) ||
     is(last, 'instead') ||
+    (words[0]?.text === '1' &&
+      has(afterInstead, 'pickOne', 'verb') &&
+      !has(afterInstead, 'food')) ||
     (words[words.length - 2]?.text === 'yerine' &&
       /(ler|lar|leriniz)$/.test(last?.text ?? '')) ||
     (!!last?.text.endsWith('yerine gecenler') &&

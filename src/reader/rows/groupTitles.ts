@@ -16,7 +16,9 @@ function belongsTo(group: Group, term: Term): boolean {
 
 /** Whether some terms begin with a count, and no measure: "2", ": 2 değişim". */
 function opensWithCount(terms: Term[]): boolean {
-  const [number, next] = terms.slice(is(terms[0], 'colon', 'cell') ? 1 : 0);
+  const [number, next] = terms.slice(
+    is(terms[0], 'colon', 'cell', 'times') ? 1 : 0,
+  );
   return (
     is(number, 'number') &&
     (is(next, 'unit')
@@ -42,11 +44,12 @@ export function membersAfter(terms: Term[], at: number): number {
   );
   const end = at + 1 + members.length;
   if (is(terms[end], 'group')) return members.length;
+  const count = end + Number(/^degisim/.test(terms[end]?.text ?? ''));
   const isTitle =
     (at === 0 || isMark(terms[at - 1])) &&
     (has(members, 'and', 'plus') || only(members, 'comma').length > 1) &&
     !is(members[members.length - 1], 'and', 'plus', 'comma', 'slash') &&
     members.every(term => belongsTo(group, term)) &&
-    opensWithCount(terms.slice(end, end + 3));
+    opensWithCount(terms.slice(count, count + 3));
   return isTitle ? members.length : 0;
 }

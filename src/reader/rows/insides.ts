@@ -1,8 +1,15 @@
-import { groupNamedBy, has, is } from '../words/terms';
+import { groupNamedBy, has, is, only } from '../words/terms';
 
 import type { Bracket } from './brackets';
 import { isAlternative, isMeasured, type Phrase } from './phrases';
-import { type Context, groupOf, type Row, rowsIn, type Slot } from './row';
+import {
+  type Context,
+  groupOf,
+  type Row,
+  rowsIn,
+  type Slot,
+  flagAll,
+} from './row';
 import { permits } from './sentence';
 import { slotOf } from './servings';
 
@@ -87,4 +94,14 @@ export function isPlainAddition({ bracket, slots }: Inside): boolean {
       !bracket.terms.some(permits)) ||
     rowsIn(slots).every(row => row.group === 'fat')
   );
+}
+
+/** The bracket of "peynirli dürüm (yarım yufkadan)" leaves the cheese out, so it may not be the whole dish. */
+export function withFillingsChecked(recipe: Slot[], { words }: Phrase): Slot[] {
+  const groups = rowsIn(recipe).map(({ group }) => group);
+  const lacksOne = only(words, 'ingredient').some(
+    ({ food }) =>
+      /meat|bread|milk/.test(food.group ?? '') && !groups.includes(food.group),
+  );
+  return flagAll(recipe, lacksOne ? 'guessedFood' : null);
 }

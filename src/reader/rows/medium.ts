@@ -8,6 +8,7 @@ import {
   only,
   tableIdOf,
   type Term,
+  isFree,
 } from '../words/terms';
 
 const REACH = 6;
@@ -79,7 +80,7 @@ export function endOfMedium(
     link.some(({ text }) => /m[iu]s$/.test(text));
   return isLinked &&
     is(cooked, 'food') &&
-    cooked.food.group &&
+    !isFree(cooked.food) &&
     !isMeasuredMedium(terms, at, medium, cooked)
     ? end
     : at;

@@ -18,6 +18,7 @@ import {
   offers,
   regroup,
   spellsOut,
+  withFillingsChecked,
 } from './insides';
 import { joinOptions } from './options';
 import { type Role, roleInBracket } from './phraseRole';
@@ -120,7 +121,9 @@ function withBrackets(phrase: Phrase, role: Role, context: Context): Part {
       extras:
         isRemark && !(food && isFree(food))
           ? []
-          : others.flatMap(inside => inside.slots),
+          : others.flatMap(({ bracket, slots }) =>
+              flagAll(slots, offers(bracket) ? 'unclearOptions' : null),
+            ),
     };
 
   const offered = others.filter(({ bracket }) => offers(bracket));
@@ -151,7 +154,10 @@ function withBrackets(phrase: Phrase, role: Role, context: Context): Part {
     return {
       ...part,
       isNote: food?.kind !== 'group',
-      slots: added.flatMap(inside => inside.slots),
+      slots: withFillingsChecked(
+        added.flatMap(inside => inside.slots),
+        phrase,
+      ),
       counts,
     };
 

@@ -73,7 +73,7 @@ export function roleWithoutAmount(
     isSaidOf ||
     isKind ||
     isRuledOn ||
-    only(words, 'unknown').length > 1
+    only(words, 'unknown').filter(({ text }) => !/^an?$/.test(text)).length > 1
   )
     return 'note';
   const isCooked =

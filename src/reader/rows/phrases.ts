@@ -151,6 +151,15 @@ function goesOn(last: Phrase, next: Phrase): boolean {
     next.atoms.every(atom => is(atom, 'filler', 'cooked', 'dry'))
   )
     return true;
+  // "80 g tuna, drained (or 2 eggs)"
+  if (
+    next.joiner === 'comma' &&
+    last.named &&
+    !next.named &&
+    !isMeasured(next) &&
+    is(next.brackets[0]?.terms[0], 'or')
+  )
+    return true;
   // "1 dilim ekmek, doymazsanız 1 dilim daha"
   if (isMeasured(last) && has(next.words, 'instead', 'sometimes')) return false;
   if (isOnlyAmount(next))

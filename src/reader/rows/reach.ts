@@ -101,11 +101,16 @@ export function partsMenus(parts: Part[], at: number, text: string): boolean {
   const isEven = left.length === right.length;
   if (swaps(left[left.length - 1], right[0]))
     return isEven && /[.;]|\/\//.test(gap);
+  const nearby = parts.slice(
+    Math.max(0, at - left.length + 1),
+    at + right.length,
+  );
   // Punctuation or capitals set an "or" apart.
   return (
     /[.,;]|\/\//.test(gap) ||
     (/[A-Z]{2}/.test(gap) && /[a-z]/.test(textOf(text, after.phrase))) ||
     (before.slots.length > 0 &&
+      !nearby.some(({ phrase }) => phrase.joiner === 'stop') &&
       (swaps(left[0], right[0]) ||
         (hasStaple(left) && hasStaple(right)) ||
         (isEven && isSnack(left))))

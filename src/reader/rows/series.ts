@@ -22,6 +22,32 @@ function isBareFood(phrase: Phrase): boolean {
   );
 }
 
+/** "… veya balık (90 g)" */
+function isMeasuredInBracket({ atoms, amounts, named }: Phrase): boolean {
+  return !!named && amounts.length > 0 && !has(atoms, 'amount');
+}
+
+/** In "100 g et veya tavuk (3 değişim)", the count is stated for both. */
+function withCountForAll(phrases: Phrase[]): Phrase[] {
+  const [first, last] = [phrases[0], phrases[phrases.length - 1]];
+  const isShared =
+    first &&
+    last &&
+    offers(last) &&
+    isMeasuredInBracket(last) &&
+    last.amounts[0]?.unit === 'exchange' &&
+    isMeasured(first) &&
+    !statedIn(first.amounts, first.named) &&
+    first.named?.food.group === last.named?.food.group &&
+    phrases.slice(1, -1).every(isBareFood);
+  return isShared
+    ? [
+        { ...first, amounts: [...first.amounts, ...last.amounts] },
+        ...phrases.slice(1),
+      ]
+    : phrases;
+}
+
 /** "90 g et, tavuk, balık" is a series too, though "1 yumurta, peynir" is not. */
 function isAllOneGroup(phrases: Phrase[]): boolean {
   const [first] = phrases;
@@ -60,7 +86,9 @@ function continuesSeries(phrases: Phrase[], at: number): boolean {
     .find(next => next.joiner !== 'comma' || !isBareFood(next));
   return (
     phrase.joiner === 'comma' &&
-    (ahead ? offers(ahead) && isBareFood(ahead) : isAllOneGroup(phrases))
+    (ahead
+      ? offers(ahead) && (isBareFood(ahead) || isMeasuredInBracket(ahead))
+      : isAllOneGroup(phrases))
   );
 }
 
@@ -159,7 +187,7 @@ function withFoodOf({ named, words }: Phrase, phrase: Phrase): Phrase {
 
 /** Alternatives share an amount that is written once: "1 bardak süt veya kefir", "Süt / yoğurt: 1 bardak". */
 export function shareAmounts(written: Phrase[]): Phrase[] {
-  const phrases = [...written];
+  const phrases = [...withCountForAll(written)];
   written.forEach((phrase, at) => {
     const before = phrases[at - 1];
     if (!before) return;

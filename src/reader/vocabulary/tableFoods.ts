@@ -42,8 +42,7 @@ export const OTHER_NAMES: Record<string, string> = {
   pirzola: 'kuzu pirzola, lamb chop',
   'tavuk-gogsu-derisiz': `tavuk, tavuk eti, tavuk göğüs, göğüs eti, göğüs, piliç, beyaz et, tavuk şiş,
     tavuk fileto, tavuk bonfile, chicken, tvk`,
-  'tavuk-baget-kemiksiz':
-    'baget, but, tavuk but, tavuk budu, tavuk pirzola, tavuk kalça, drumstick, chicken thigh, chicken leg',
+  'tavuk-baget-kemiksiz': 'baget, drumstick',
   'hindi-eti-derisiz': 'hindi, hindi göğsü, hindi göğüs, turkey breast',
   balik: 'balık eti, balık fileto',
   barbun: 'barbunya balığı',
@@ -199,6 +198,8 @@ export const COUNTED_ALIKE: Record<string, string> = {
     burgu peyniri, yörük peyniri, lavaş peyniri, abaza peyniri, van peyniri, kolot, kolot peyniri,
     kelle peyniri, brie, emmental`,
   'kasar-peyniri': 'parmesan, tost peyniri',
+  'tavuk-gogsu-derisiz':
+    'but, tavuk but, tavuk budu, tavuk pirzola, tavuk kalça, chicken thigh, chicken leg',
   'lor-peyniri': 'ricotta, cottage cheese',
   kofte: 'tavuk köfte, hindi köfte, inegöl köfte, kasap köfte, turkey meatball',
   'kusbasi-et': `rosto, döner, kavurma, tandır, pork, pork loin, pork tenderloin, ham, roast beef, külbastı, nuar,
@@ -247,7 +248,7 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   'suzme-yogurt': 'haydari, tzatziki',
   'krem-peynir': 'labne, labne peyniri, labneh',
   'biskuvi-tuzlu-diyet': `bisküvi, büsküvi, kraker, form, eti form, altınbaşak, burçak, pötibör, petibör,
-    yulaflı bisküvi, biscuit, cracker, saltine, graham, digestive`,
+    yulaflı bisküvi, biscuit, cracker, saltine, graham, digestive, digestive biscuit`,
   'etimek-kizarmis-kuru-ekmek': 'wasa, kıtır ekmek, crispbread, oatcake',
   musli:
     'granola, gevrek, kahvaltılık gevrek, tahıl gevreği, nesfit, cereal, bran flakes',
@@ -284,7 +285,7 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   'sut-tam-yagli':
     'kakaolu süt, protein süt, proteinli süt, aromalı süt, chocolate milk',
   'sebze-yemegi-pismis': `sulu yemek, ana yemek, ev yemeği, pirinçli ıspanak, pirinçli pırasa,
-    pirinçli semizotu, bulgurlu ıspanak, bulgurlu semizotu, portakallı kereviz, tencere yemeği, zeytinyağlılar`,
+    pirinçli semizotu, bulgurlu ıspanak, bulgurlu semizotu, portakallı kereviz, turşu kavurması, turşusu kavurması, tencere yemeği, zeytinyağlılar`,
   margarin: 'low fat spread, olive spread',
   'yesil-erik': 'çağla, çağla badem',
 };
@@ -303,6 +304,7 @@ export const USUAL_LETTERS = {
   mey: 'meyve',
   y: 'yağ',
   pro: 'et',
+  el: 'et',
   ed: 'ekmek',
   sd: 'süt',
   md: 'meyve',

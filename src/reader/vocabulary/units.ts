@@ -5,7 +5,7 @@ export const UNIT_NAMES = {
   slice:
     'dilim, kare dilim, üçgen dilim, dil, dlm, dl, slice, sl, strip, rasher, wedge, ring',
   tablespoon: `yemek kaşığı, çorba kaşığı, kaşık, yk, y k, y kaşığı, yem kaşığı, yemek k, yemek kaş, yem kaş,
-    y kaş, ymk kaşığı, ymk, kşk, yemek kşk, tablespoon, tbsp, tbs, tbl, tblsp, spoon, spoonful, soup spoon, çorba k,
+    y kaş, ymk kaşığı, ymk, kşk, kş, yemek kşk, tablespoon, tbsp, tbs, tbl, tblsp, spoon, spoonful, soup spoon, çorba k,
     çorba kaş, kaş, yemekkaşığı, yeme kaşığı, y kşk, y kşğ, yem k, çor kaş`,
   dessertSpoon: `tatlı kaşığı, tk, t k, t kaşığı, tat kaşığı, tatlı k, tatlı kaş, t kaş, tatlı kşk, teaspoon,
     tsp, tea spoon, dessertspoon, dessert spoon, pat, tat kaş, ttl kaşığı, t kşk, t kşğ`,

@@ -68,6 +68,11 @@ export function mendBreaks(tokens: Token[], line: string): Token[] {
       token.kind === 'word' &&
       next?.kind === 'word' &&
       startsWord(token.text) &&
+      // In "l orta", the letter is a misread 1.
+      !(
+        token.text === 'l' &&
+        /unit|size/.test(kindOf(knownStems(next.text)) ?? '')
+      ) &&
       (isFragment(token, line) || isFragment(next, line));
     const whole = mayGoOn ? wordFrom(tokens, at, line) : null;
     if (whole && isHeading(whole))

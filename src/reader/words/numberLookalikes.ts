@@ -1,6 +1,6 @@
 import { hints } from '../vocabulary/cues';
 
-import { groupNamedBy, is, type Term, type TermOf } from './terms';
+import { groupNamedBy, is, type Term, type TermOf, has } from './terms';
 
 type NumberTerm = TermOf<'number'>;
 
@@ -16,7 +16,7 @@ function as(term: Term, taken = 1): Reread {
   return { terms: [term], taken };
 }
 
-/** A lone l or I before a food or after a colon is a misread 1, and so is "a" in English. */
+/** A lone l or I before a food or after a colon or dots is a misread 1, and so is "a" in English. */
 function standsForOne(
   term: Term,
   before: Term | undefined,
@@ -25,7 +25,7 @@ function standsForOne(
   return (
     /^(l|i|an?)$/.test(term.text) &&
     !is(before, 'number') &&
-    ((is(before, 'colon') && !after && !term.text.startsWith('a')) ||
+    ((is(before, 'colon', 'cell') && !after && !term.text.startsWith('a')) ||
       is(
         after,
         'unit',
@@ -157,6 +157,39 @@ export function rereadAt(
       (at === 0 ? fractionOpening(terms) : null) ??
       rereadNumber(term, last, next, after)
     );
+  if (
+    /^(noon|midday)$/.test(term.text) &&
+    /^12([:.]\d\d)?$/.test(last?.text ?? '') &&
+    has(terms.slice(0, Math.min(at, 4)), 'meal')
+  )
+    return as({ ...term, kind: 'pm' });
+  // "Arada bir orta portakal" is one at the snack, and not "now and then".
+  if (
+    at === 0 &&
+    term.text === 'arada bir' &&
+    is(next, 'size', 'unit', 'food') &&
+    !has(terms, 'verb')
+  )
+    return {
+      terms: [
+        {
+          ...term,
+          kind: 'meal',
+          meal: 'snack',
+          text: 'arada',
+          end: term.end - 4,
+        },
+        {
+          ...term,
+          kind: 'number',
+          text: 'bir',
+          value: 1,
+          start: term.end - 3,
+          doubtful: true,
+        },
+      ],
+      taken: 1,
+    };
   // "b)"
   if (!last && is(next, 'close') && /^[a-h]$/.test(term.text)) {
     const value = parseInt(term.text, 36) - 9;

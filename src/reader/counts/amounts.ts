@@ -69,12 +69,8 @@ function accepts(amount: Amount, term: Term): boolean {
 function extend(amount: Amount, term: Term): void {
   amount.end = term.end;
   if (term.text === 'kasik' || term.text === 'spoon') amount.isAnySpoon = true;
-  // One finger's thickness says little of a slice's size.
-  if (
-    amount.unit === 'finger' &&
-    amount.number?.value === 1 &&
-    term.text.startsWith('kalinl')
-  )
+  // A thickness says little of a slice's size.
+  if (amount.unit === 'finger' && term.text.startsWith('kalinl'))
     amount.guessed = true;
   if (is(term, 'measured') && /^(tepeleme|heap)/.test(term.text))
     amount.isHeaped = true;

@@ -1,5 +1,9 @@
 import type { Group } from '../../../core/schemas/basics.schema';
-import { COOKED_FOR_SALAD, SALAD_VEGETABLES } from '../vocabulary/freeFoods';
+import {
+  COOKED_FOR_SALAD,
+  SALAD_VEGETABLES,
+  NEVER_RAW,
+} from '../vocabulary/freeFoods';
 import { namesIn } from '../vocabulary/names';
 import {
   type FoodTerm,
@@ -11,10 +15,15 @@ import {
 import type { Amount } from './amounts';
 
 const SALAD_IDS = new Set(namesIn(SALAD_VEGETABLES));
+const NEVER_RAW_IDS = new Set(namesIn(NEVER_RAW));
 const COOKED_IDS = new Set(namesIn(COOKED_FOR_SALAD));
 
 export function isSaladVegetable(food: KnownFood): boolean {
   return SALAD_IDS.has(tableIdOf(food));
+}
+
+export function isNeverRaw(food: KnownFood): boolean {
+  return NEVER_RAW_IDS.has(tableIdOf(food));
 }
 
 /** Soups, breads and biscuits count as bread, and cheeses as meat, whatever flavours them. */
@@ -79,7 +88,8 @@ export function measuredPart(
       !isGarnish(food) &&
       (food.group !== 'vegetable' ||
         (kind === 'food' &&
-          (bySpoon || (!!unit && COOKED_IDS.has(tableIdOf(food))))))
+          (bySpoon ||
+            ((!!unit || isNeverRaw(food)) && COOKED_IDS.has(tableIdOf(food))))))
     );
   });
 }

@@ -160,8 +160,13 @@ export function unfoldGrid(lines: Line[], at: number): Unfolded | null {
       (namesTotal(corner) &&
         (!isSpaced || (!isRuled(top) && corner.start >= label.end)));
   const named = lacksCorner ? [NO_CELL, ...cells] : cells;
-  const header =
-    isSpaced && !isRuled(top)
+  // The meals' times may stand in a last column, with no heading.
+  const endsInTime = isTime(
+    cellsOf(below[0] ?? NO_CELL)[named.length] ?? NO_CELL,
+  );
+  const header = endsInTime
+    ? [...named, NO_CELL]
+    : isSpaced && !isRuled(top)
       ? named
       : withUnnamedColumn(named, below[0] ?? NO_CELL);
 

@@ -1,5 +1,6 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import type { FlagReason } from '../../../core/schemas/list.schema';
+import { upTo } from '../runs';
 import { groupNamedBy, has, is, only } from '../words/terms';
 
 import {
@@ -43,8 +44,16 @@ function mealAt(column: number, header: Cell[], rows: Cell[][]): MealColumn[] {
   const under = (row: Cell[]): Cell => row[column] ?? NO_CELL;
   const top = under(header);
   const titleRows = rows.filter(([label = NO_CELL]) => !namesGroup(label));
+  // A day under the counts is a footer's.
+  const above = [
+    top,
+    ...upTo(rows, ([label = NO_CELL]) => namesGroup(label)).map(under),
+  ];
   const title = [top, ...titleRows.map(under)].filter(
-    cell => namesDay(cell) || namesMeal(cell) || isTime(cell),
+    cell =>
+      (namesDay(cell) && above.includes(cell)) ||
+      namesMeal(cell) ||
+      isTime(cell),
   );
   const isUnread =
     !title.some(namesMeal) &&

@@ -13,7 +13,8 @@ const NARROWEST_PAGE = 18;
 /** Letters differ in width, so a full line may have fewer than the longest. */
 const FULL = 0.85;
 
-const CAPITAL = /^[^\p{L}\d]*\p{Lu}/u;
+/** Recognition often gives an İ as a small i. */
+const CAPITAL = /^[^\p{L}\d]*[il]?\p{Lu}/u;
 const BULLETED = /^\s{0,12}(?:[^\p{L}\d\s([|/½¼¾"“]|\d\d?[.)] |o )/u;
 
 /** A wrapped cell goes on under empty ones. */

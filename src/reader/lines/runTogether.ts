@@ -38,7 +38,10 @@ export function headerWordsOf(line: Line, width: number): Cell[] {
       timesLead && is(term, 'meal', 'number')
         ? isClock(term)
         : is(term, 'meal', 'food', 'total', 'daily', 'clock', 'otherUnit') ||
-          term.text === 'top';
+          term.text === 'top' ||
+          (term.text === 'degisim' &&
+            term.ending === 'none' &&
+            is(terms[at - 1], 'column', 'group'));
     return starts && !goesOn(terms, at) ? at : [];
   });
   // "Sabah Ara" is two headings, and "Morning Snack" one. The rows tell which.
@@ -47,6 +50,7 @@ export function headerWordsOf(line: Line, width: number): Cell[] {
     only(terms.slice(at, at + 1), 'meal')[0]?.meal === 'snack';
   const starts = places
     .filter(at => places.length <= width || !isQualified(at))
+    .filter(at => places.length < width || terms[at]?.text !== 'degisim')
     .map(
       at =>
         terms[

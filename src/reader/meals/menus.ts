@@ -45,7 +45,7 @@ function withRowOptions(entries: Entry[]): Slot[] {
 
 /** "--- veya ---" */
 function isDrawnAsRule({ line }: Entry): boolean {
-  return /[-–—=_*~]{2}/.test(line?.source ?? '');
+  return /[-–—=_*~].*[-–—=_*~]/.test(line?.source ?? '');
 }
 
 function isMainCourse(slot: Slot | undefined): boolean {

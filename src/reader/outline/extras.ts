@@ -2,11 +2,12 @@ import { listsFood } from '../counts/amounts';
 import { type Line, lineSaying } from '../lines/line';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { has } from '../words/terms';
+import { has, only } from '../words/terms';
 
 import { kindOf, type Section } from './heading';
 
 const LONGEST_POOL = 40;
+const SHORTEST_SENTENCE = 3;
 
 /** Above breakfast, a meal that is only talked about, and comes again below, is advice. */
 export function withoutPreamble(sections: Section[]): Section[] {
@@ -26,6 +27,24 @@ export function withoutPreamble(sections: Section[]): Section[] {
     ({ lines }, at) =>
       at >= above.length || !lines.some(({ text }) => advice.has(text)),
   );
+}
+
+/** Above the plan, a meal's name may open a line about pills or habits. The meal itself then comes again. */
+export function withoutFalseStart(sections: Section[]): Section[] {
+  const above = upTo(
+    sections,
+    ({ heading: { rest }, days }) =>
+      days ||
+      rest.length < SHORTEST_SENTENCE ||
+      only(rest, 'food').some(({ food }) => food.group) ||
+      has(rest, 'option', 'pickOne', 'occasion'),
+  );
+  const below = new Set(sections.slice(above.length).map(kindOf));
+  return above.every(
+    section => isMainMeal(kindOf(section)) && below.has(kindOf(section)),
+  )
+    ? sections.slice(above.length)
+    : sections;
 }
 
 /**

@@ -14,9 +14,10 @@ import {
 } from '../words/terms';
 
 import { isPastPlan } from './chapters';
-import { type Heading, kindOf, readHeading } from './heading';
+import { type Heading, kindOf, readHeading, endsSentence } from './heading';
 import { showsClock } from './minutes';
-import type { Place } from './place';
+import { type Place, LONGEST_NAME } from './place';
+import { isSentence } from './shapes';
 import type { Sitting } from './sittings';
 
 function isDated(terms: Term[]): boolean {
@@ -104,9 +105,16 @@ function isStatement(
   if (!is(terms[terms.length - 1], 'stop')) return false;
   const isClose = next && (!next.followsGap || dress.rows.has('gap'));
   return (
-    only(outsideBrackets(terms), 'unknown', 'verb').length > 1 &&
+    only(outsideBrackets(terms), 'unknown', 'verb').length >
+      Number(!endsSentence(terms) || terms.length <= LONGEST_NAME + 1) &&
     !has(terms, 'same', 'unit', 'option', 'pickOne') &&
-    !(isClose && has(next.terms, 'food') && !has(next.terms, 'question'))
+    !(
+      isClose &&
+      (isSentence(next)
+        ? namesCountedFood(next.terms)
+        : has(next.terms, 'food')) &&
+      !has(next.terms, 'question')
+    )
   );
 }
 

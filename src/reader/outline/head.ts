@@ -4,7 +4,7 @@ import { isMainMeal } from '../vocabulary/calendar';
 import { has, is, isMark, only, type Term } from '../words/terms';
 
 import { clockAt } from './clock';
-import { isMinutes, showsClock } from './minutes';
+import { isMinutes, showsClock, opensRange } from './minutes';
 
 /** The start of a line that can be a heading, the brackets in it, and the terms after it. */
 export type Head = { head: Term[]; brackets: Term[][]; rest: Term[] };
@@ -22,7 +22,10 @@ function numberBelongs(terms: Term[], at: number): boolean {
   const name =
     is(before, 'dash') && before.end === term?.start ? terms[at - 2] : before;
   const numbersSnack =
-    is(name, 'meal') && !isMainMeal(name.meal) && is(after, 'number');
+    is(name, 'meal') &&
+    !isMainMeal(name.meal) &&
+    is(after, 'number') &&
+    !(name.meal === 'afternoon' && opensRange(terms, at));
   const isTime =
     clockAt(terms, at) !== null ||
     isMinutes(terms, at) ||

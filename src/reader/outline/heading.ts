@@ -61,7 +61,7 @@ function onlyMentions(meal: Term, head: Term[]): boolean {
 }
 
 /** "… tok kalır." */
-function endsSentence(terms: Term[]): boolean {
+export function endsSentence(terms: Term[]): boolean {
   const [word, stop] = terms.slice(-2);
   return is(stop, 'stop') && is(word, 'unknown') && mayEndSentence(word.text);
 }

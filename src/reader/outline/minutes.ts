@@ -86,6 +86,16 @@ export function showsClock(terms: Term[]): boolean {
   );
 }
 
+/** "Akşam: 7 8 kaşık sebze", "İkindi üç beş tane badem" */
+export function opensRange(terms: Term[], at: number): boolean {
+  const [low, high, unit] = terms.slice(at, at + 3);
+  if (!is(low, 'number') || !is(high, 'number')) return false;
+  const step = high.value - low.value;
+  return /^(tane|adet)$/.test(unit?.text ?? '') && low.value > 2
+    ? step === 1 || step === 2
+    : step === 1 && is(terms[at - 1], 'colon') && measuresFood(unit);
+}
+
 /** "saat 8", "4'te", "7 buçukta", "1 gibi", "6 pm". */
 function spokenMinutes(
   terms: Term[],
@@ -128,12 +138,10 @@ function spokenMinutes(
     (value >= (isAfternoon ? EARLIEST_TEA : EARLIEST_BARE_HOUR) ||
       !!hour.upTo ||
       (/^[a-z]/.test(text) && before?.text !== 'snack'));
-  // "Akşam: 7 8 kaşık sebze", "İkindi üç beş tane badem"
-  const step = is(after, 'number') ? after.value - value : 0;
-  const opensRange = /^(tane|adet)$/.test(terms[at + 2]?.text ?? '')
-    ? step === 1 || step === 2
-    : step === 1 && is(before, 'colon') && measuresFood(terms[at + 2]);
-  if (!isCued && (!standsAlone || countsMeal(terms, at) || opensRange))
+  if (
+    !isCued &&
+    (!standsAlone || countsMeal(terms, at) || opensRange(terms, at))
+  )
     return null;
   // In Turkish, "yarım" is half past twelve.
   const minutes = value * 60 + (value < 1 ? HALF_DAY : 0);

@@ -11,6 +11,7 @@ import {
   withCentredNamesDoubted,
   withoutPreamble,
   withSnacksShared,
+  withoutFalseStart,
 } from './extras';
 import { isFed } from './falseHeadings';
 import { readHeading } from './heading';
@@ -110,7 +111,7 @@ export function outlineOf(lines: Line[]): Outline {
     ? []
     : withSnacksShared(
         withCentredNamesDoubted(
-          withoutPreamble(outline.sections),
+          withoutPreamble(withoutFalseStart(outline.sections)),
           outline.header,
         ),
       );

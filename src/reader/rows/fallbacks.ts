@@ -1,5 +1,6 @@
-import { is, isFree, type Term } from '../words/terms';
+import { is, isFree, type Term, has } from '../words/terms';
 
+import { swaps } from './reach';
 import { flagAll, groupOf, type Part } from './row';
 import { isCondition } from './sentence';
 
@@ -31,11 +32,15 @@ function isFallback(part: Part, between: Part[], before: Part): boolean {
   )
     return !opening.named || !isFree(opening.named.food);
   const lead = leadTo(part, between, before);
+  // "3 gün sebze, 2 gün et"
+  const takesTurns =
+    has(lead, 'dayWord') && has(before.phrase.words, 'dayWord');
   return (
     (lead.some(({ text }) => /^(onun|bunun) yerine$/.test(text)) &&
       opening?.joiner !== 'stop') ||
-    (lead.some(word => isCondition(word) && !WANTS_MORE.test(word.text)) &&
-      groupOf(before.slots[0]) === groupOf(slots[0]) &&
+    ((takesTurns ||
+      lead.some(word => isCondition(word) && !WANTS_MORE.test(word.text))) &&
+      swaps(before.slots[0], slots[0]) &&
       phrase.joiner !== 'and' &&
       !phrase.words.some(word => !is(word, 'food') && ADDS.test(word.text)))
   );

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../../core/limits';
+import { isNeverRaw } from '../counts/ingredients';
 import { FORBIDS_NEXT } from '../vocabulary/markers';
 import { has, is, isMark, only, tableIdOf } from '../words/terms';
 
@@ -26,7 +27,7 @@ function isNutrient({ named, amounts }: Phrase, sentence: Sentence): boolean {
 
 /** With no amount, a food is part of the meal only where nothing else is said of it. */
 export function roleWithoutAmount(
-  { named, words, brackets, joiner }: Phrase,
+  { named, words, brackets, joiner, atoms }: Phrase,
   sentence: Sentence,
 ): Role {
   if (!named || sentence.forbids || sentence.tells || named.term.doubtful)
@@ -36,7 +37,8 @@ export function roleWithoutAmount(
   const isBlank =
     has(words, 'cell', 'colon', 'dash', 'group') ||
     brackets.some(({ terms }) => terms.every(isMark));
-  if (food.kind === 'group' && isBlank) return 'note';
+  if (food.kind === 'group' && isBlank && !is(atoms[0], 'amount'))
+    return 'note';
   // "Elmanın yarısı", "yumruğunuz kadar meyve"
   if (has(words, 'share') || (has(words, 'measured') && has(words, 'adverb')))
     return 'item';
@@ -79,6 +81,7 @@ export function roleWithoutAmount(
   const isCooked =
     has(words, 'cooked', 'ingredient') ||
     food.kind === 'dish' ||
+    isNeverRaw(food) ||
     (food.kind !== 'group' && tableIdOf(food).startsWith('sebze'));
   return food.group === 'vegetable' && sentence.namesFree && !isCooked
     ? 'note'

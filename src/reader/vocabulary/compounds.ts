@@ -59,4 +59,5 @@ export const ALTERING_WORDS: [words: string, foods: RegExp][] = [
   ['kızarmış, fried', /vegetable|patates|pilav|balik|tavuk|kofte/],
   ['konserve, canned, tinned', /fruit/],
   ['kakao', /ezmesi/],
+  ['köy, ev', /yufka/],
 ];

@@ -71,7 +71,7 @@ export const WITHOUT_BEFORE = 'without, no, no added, except';
 export const LOOKALIKES = `hala, hemen, nasıl, orada, bugün, yavaş, yeterince, kısa, ağır, karın, böbrek, yanma,
   masa, masada, çanta, kantin, tatil, tatilde, tahlil, kısım, balon, kasa, salon, selam, mutlu, etki, para,
   risk, süre, dökme, koyma, yapma, dahil, cinsi, yazan, kaplı, pastane, bizim, tatlım, birçok, better, both, let,
-  good, great, later, rather, since, while, sayısı, kardeş, alınması, gerisi, günaydın, plan, program, programı, diye,
+  good, great, later, rather, since, while, sayısı, kardeş, alınması, gerisi, günaydın, atmadan, plan, program, programı, diye,
   altında, altından, altındaki, eder, gider, sizin, sizde, sorun, bitti, kalsın, karar, kararı, çocuk, çünkü, çabuk,
   kaynak, aşama, arama, kışlık, yaparken, alıştırma, başlık, başlama, durma, doldurma, sayma, oturma, bastırma,
   yüzme, yedek, torba, kapak, kaçak, kalça, mide, fizik, bilim, sahil, hassas, hayat, yurt, yara, kopya, grip,

@@ -58,7 +58,7 @@ export const DISHES: [string, Exchanges, Measures][] = [
     {},
   ],
   [
-    'poğaça, açma, börek, sigara böreği, su böreği, kiş, quiche',
+    'poğaça, açma, börek, sigara böreği, su böreği, quiche',
     { bread: 2, meat: 1, fat: 1 },
     { gram: 80 },
   ],

@@ -38,6 +38,9 @@ export const SALAD_VEGETABLES = `domates, kiraz-domates, salatalik, acur, sivri-
 export const COOKED_FOR_SALAD = `kirmizi-pancar, patlican, brokoli, karnabahar, kabak, enginar-canak,
   taze-fasulye, taze-borulce, deniz-borulcesi`;
 
+/** These are counted even among raw vegetables. */
+export const NEVER_RAW = 'patlican, taze-fasulye, bamya, pirasa';
+
 /** Foods of none of the six groups. A person decides what each counts as. */
 export const UNGROUPED_FOODS = `bal, süzme bal, pekmez, reçel, marmelat, şeker, kesme şeker, helva,
   tahin helvası, tahin pekmez, çikolata, bitter, bitter çikolata, nutella, gofret, lokum, pestil, cezerye,

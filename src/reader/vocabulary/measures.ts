@@ -191,5 +191,6 @@ export const CUSTOMARY: [ids: RegExp, exchange: Measures][] = [
   [/peynir/, { gram: 30 }],
   [/ekme[kg]/, { gram: 25 }],
   [/^yulaf-ezmesi/, { gram: 20 }],
+  [/yagi$|^sivi-yag/, { tablespoon: 1 / 2 }],
   [/mercimek$|^kuru-borulce|^bezelye/, { tablespoon: 4 }],
 ];

@@ -9,7 +9,8 @@ export const GROUP_NAMES: Record<Group, { food: string; names: string }> = {
   milk: { food: 'sut-tam-yagli', names: 'süt, milk, dairy' },
   vegetable: {
     food: 'sebze-yemegi-pismis',
-    names: 'sebze, sbz, kış sebzesi, vegetable, veg, veggie, vegie',
+    names:
+      'sebze, sbz, zerzevat, zerzavat, kış sebzesi, vegetable, veg, veggie, vegie',
   },
   fruit: {
     food: 'elma',
@@ -77,7 +78,7 @@ export const OTHER_NAMES: Record<string, string> = {
   'hamburger-ekmegi-kucuk': 'bun, hamburger bun, sandwich bun',
   'ramazan-pidesi': 'pide',
   galeta: 'breadstick',
-  grissini: 'grisini, kırıkkırak',
+  grissini: 'grisini, gırisini, kırıkkırak',
   'etimek-kizarmis-kuru-ekmek': 'eti mek, peksimet, rusk',
   'biskuvi-tuzlu-diyet':
     'diyet bisküvi, tuzlu diyet bisküvi, diyet tuzlu bisküvi, light bisküvi',

@@ -18,7 +18,7 @@ export const UNIT_NAMES = {
   cup: 'kupa, kupa bardak, çay fincanı, cup, c, mug',
   bowl: 'kase, çorba kasesi, kap, bowl, cereal bowl, soup bowl, çanak, katori',
   ladle: 'kepçe, servis kaşığı, ladle, kevgir, tahta kaşık, kep',
-  plate: 'tabak, yemek tabağı, plate, tbk',
+  plate: 'tabak, yemek tabağı, plate, tbk, sahan',
   portion:
     'porsiyon, pors, por, prs, servis, portion, serving, serve, helping, şiş, skewer',
   matchbox: `kibrit kutusu, kibrit, kk, k k, k kutusu, kib kutusu, kib kut, kibrit k, kibrit kut, karper kadar,
@@ -65,6 +65,6 @@ export const THIN_SLICE = 'i d, id, i dilim, ince d';
 /** A number before one of these is no amount of food. */
 export const OTHER_UNITS = `dakika, dk, dak, saniye, kez, kere, defa, sefer, ay, yıl, yaş, kalori, kkal, kcal,
   cal, kal, kj, tablet, tb, kapsül, damla, doz, saşe, ampul, ünite, mg, mcg, iu, adım, km, cm, metre, derece,
-  kişi, kişilik, tutam, diş, çeşit, kh, cho, karbonhidrat, puan, minute, min, hour, hr, times, month, year, wk,
+  kişi, kişilik, tutam, diş, çeşit, kh, cho, prot, karbonhidrat, puan, minute, min, hour, hr, times, month, year, wk,
   calorie, capsule, drop, pill, step, pinch, dash, clove, carb, carbohydrate, lif, posa, sodyum, fibre, fiber,
   oran, puf, set, tur, seans, efervesan, yağ oranı, yağ kaybı, katına, misli`;

@@ -12,20 +12,29 @@ const MISREAD_DIGITS: Record<string, number> = { t: 1, z: 2, з: 3, s: 5, b: 8 }
 /** Foods so large that a list gives a part of one. */
 const CUT_UP = /simit|avokado|yufka|bazlama|ayva|pide|kavun|karpuz/;
 
+/** Fractions that are also "one, at" the usual hour of a meal. */
+const MEAL_AT = new Map([
+  ['dortte bir', 'afternoon'],
+  ['sekizde bir', 'breakfast'],
+]);
+
 function as(term: Term, taken = 1): Reread {
   return { terms: [term], taken };
 }
 
-/** A lone l or I before a food or after a colon or dots is a misread 1, and so is "a" in English. */
+/** A lone l or I before a food or where its count is due is a misread 1, and so is "a" in English. */
 function standsForOne(
   term: Term,
   before: Term | undefined,
   after: Term | undefined,
 ): boolean {
+  const endsCount = groupNamedBy(before)
+    ? !after || is(after, 'comma', 'plus')
+    : !after && is(before, 'colon', 'cell');
   return (
     /^(l|i|an?)$/.test(term.text) &&
     !is(before, 'number') &&
-    ((is(before, 'colon', 'cell') && !after && !term.text.startsWith('a')) ||
+    ((endsCount && !term.text.startsWith('a')) ||
       is(
         after,
         'unit',
@@ -104,13 +113,23 @@ function rereadNumber(
   if (text === 'on' && isEnglishOn(last, next))
     return as({ ...term, kind: 'with' });
   // "İkindi dörtte bir meyve" is one fruit at four.
+  const meal = MEAL_AT.get(text);
   if (
-    text === 'dortte bir' &&
-    (is(last, 'clock') || (is(last, 'meal') && last.meal === 'afternoon'))
+    meal &&
+    (is(last, 'clock') ||
+      (is(last, 'meal') &&
+        last.meal === meal &&
+        (meal === 'afternoon' || !CUT_UP.test(next?.text ?? ''))))
   )
     return {
       terms: [
-        { ...term, text: 'dort', value: 4, ending: 'at', end: end - 4 },
+        {
+          ...term,
+          text: text.slice(0, -6),
+          value: 1 / term.value,
+          ending: 'at',
+          end: end - 4,
+        },
         { ...term, text: 'bir', value: 1, start: end - 3 },
       ],
       taken: 1,

@@ -120,6 +120,7 @@ export function mendSlips(text: string): { text: string; doubts: Span[] } {
   return {
     text: whole
       .replace(/(?<=\p{L})[$§](?=1)/gu, 's')
+      .replace(/(?<=\b[Yy][Aa])[$§](?!\p{L})/gu, 'g')
       .replace(WORD_WITH_DIGIT, withoutDigits)
       .replace(WORD_WITH_BAR, withoutBar)
       .replace(/(?<!\S)['’`](?=\/[2-8])/g, '1')

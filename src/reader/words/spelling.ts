@@ -22,6 +22,7 @@ function shapeOf(word: string): string {
 const UNDOINGS: [RegExp, string][] = [
   [/l$/, 'i'],
   [/ii/, 'il'],
+  [/ii/, 'li'],
   [/iu/, 'u'],
   [/j$/, 'g'],
   [/sch/g, 's'],
@@ -44,7 +45,7 @@ const UNDOINGS: [RegExp, string][] = [
 const SHORT_NAMES: [RegExp, string][] = [
   [/^s[uo][tlf]$/, 'sut'],
   [/^yo[gq]$/, 'yag'],
-  [/^ef$/, 'et'],
+  [/^(ef|ct)$/, 'et'],
 ];
 
 type Index = {

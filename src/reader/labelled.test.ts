@@ -3,6 +3,9 @@ import { LABELLED_LISTS, type LabelledRow } from '../../test/labelledLists';
 import type { ParsedItem } from '../types/parsedList.type';
 
 import { readRow, readText } from './readList';
+import { remembering } from './words/remembering';
+
+const readOnce = remembering(readText);
 
 /** A sure row must be read exactly. An unsure one may be flagged instead, as up to three rows. */
 function faultsIn(
@@ -32,7 +35,7 @@ function faultsIn(
 
 describe.each(LABELLED_LISTS)('$name', ({ text, meals, dayLimits }) => {
   it('is read as labelled', () => {
-    const reading = readText(text);
+    const reading = readOnce(text);
     const menu = firstMenu(reading);
 
     expect(menu.map(meal => meal.time)).toEqual(meals.map(meal => meal.time));
@@ -48,7 +51,7 @@ it('flags no more than one plain row in twenty', () => {
     list.meals.flatMap(meal => meal.items),
   );
   const flagged = LABELLED_LISTS.flatMap(({ text }) =>
-    firstMenu(readText(text)),
+    firstMenu(readOnce(text)),
   )
     .flatMap(meal => meal.items)
     .filter(item => item.flagged && item.flagReason !== 'mixedDish');

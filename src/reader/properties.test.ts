@@ -12,6 +12,7 @@ import { LABELLED_LISTS } from '../../test/labelledLists';
 import { sketch } from '../../test/readings';
 
 import { readText } from './readList';
+import { remembering } from './words/remembering';
 
 const SEED = 20270310;
 
@@ -160,8 +161,10 @@ const REWRITES: Record<string, (text: string) => string> = {
   'no-break spaces': text => text.replace(/ /g, '\u00a0'),
 };
 
+const readOnce = remembering(readText);
+
 function meaningOf(text: string) {
-  const { meals, dayLimits } = readText(text);
+  const { meals, dayLimits } = readOnce(text);
   return {
     dayLimits,
     meals: meals.map(({ time, weekdays, items }) => [
@@ -191,7 +194,7 @@ it.each([
   'loses no row, and adds none unflagged, when blank lines are %s',
   (_, lineEnd) => {
     const rowsOf = (text: string) =>
-      readText(text).meals.flatMap(({ time, items }) =>
+      readOnce(text).meals.flatMap(({ time, items }) =>
         items.map(({ group, count, name, flagged }) => ({
           flagged,
           row: [time, group, count, name].join(),

@@ -25,8 +25,14 @@ import {
   withoutStamps,
 } from './meals/repeats';
 import { outlineOf } from './outline/outline';
+import { flatMapped } from './runs';
+import { has } from './words/terms';
 
 export { readRow } from './rows/readRow';
+
+function noPlan(): ParsedList {
+  return { meals: [], dayLimits: {}, leftOut: [] };
+}
 
 /** Reads a dietitian's list from its lines. docs/reader.md walks through the stages. */
 export function readLines(
@@ -34,11 +40,14 @@ export function readLines(
   portionSize: PortionSize = 'classic',
 ): ParsedList {
   const written = withDatesSettled(cleanLines(sourceLines));
+  if (!written.some(({ terms }) => has(terms, 'food', 'meal', 'unknown')))
+    return noPlan();
   const lines = withMealsFirst(rewrap(unfoldTables(written)));
   const outline = outlineOf(
-    withSnackHoursSettled(withSlashesSettled(withGroupsSpelled(lines)))
-      .map(withLabelsSettled)
-      .flatMap(splitAtMeals),
+    flatMapped(
+      withSnackHoursSettled(withSlashesSettled(withGroupsSpelled(lines))),
+      line => splitAtMeals(withLabelsSettled(line)),
+    ),
   );
   const privacy = privacyOf(outline.header);
   const planned = withoutEmpty(
@@ -49,8 +58,7 @@ export function readLines(
     privacy,
   );
 
-  if (isOtherText(meals, outline, written))
-    return { meals: [], dayLimits: {}, leftOut: [] };
+  if (isOtherText(meals, outline, written)) return noPlan();
   const totals = dailyTotals(outline.totals, meals, written);
   return {
     meals: withTotalsChecked(meals, totals),

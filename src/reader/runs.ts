@@ -2,13 +2,15 @@ type Test<T> = (entry: T, at: number) => unknown;
 
 /** The entries before the first that passes the test; all of them if none does. */
 export function upTo<T>(list: T[], test: Test<T>): T[] {
-  const end = list.findIndex(test);
-  return end < 0 ? list : list.slice(0, end);
+  for (let at = 0; at < list.length; at++)
+    if (test(list[at] as T, at)) return list.slice(0, at);
+  return list;
 }
 
 /** The entries from the first that passes the test; none if none does. */
 export function onFrom<T>(list: T[], test: Test<T>): T[] {
-  return list.slice(upTo(list, test).length);
+  const start = list.findIndex(test);
+  return start < 0 ? [] : list.slice(start);
 }
 
 /** Cuts a list before each entry that passes the test. The first run may be empty. */
@@ -44,5 +46,17 @@ export function tally<T>(list: T[]): Map<T, number> {
 export function flattened<T>(lists: T[][]): T[] {
   const all: T[] = [];
   for (const list of lists) for (const entry of list) all.push(entry);
+  return all;
+}
+
+/** As `list.flatMap(pieces)`, for the same reason. */
+export function flatMapped<T, U>(
+  list: readonly T[],
+  pieces: (entry: T, at: number) => U[],
+): U[] {
+  const all: U[] = [];
+  list.forEach((entry, at) => {
+    for (const piece of pieces(entry, at)) all.push(piece);
+  });
   return all;
 }

@@ -66,7 +66,11 @@ function startsLabel(above: Line, row: Line): boolean {
 export function withGridRowsWhole(lines: Line[]): Line[] {
   const whole: Line[] = [];
   const countsOn = (line: Line | undefined): number =>
-    line && line.text.length < LONGEST_ROW ? line.text.search(COUNTS) : -1;
+    line &&
+    line.text.length < LONGEST_ROW &&
+    /[\d½–—-]/.test(line.text.slice(-1))
+      ? line.text.search(COUNTS)
+      : -1;
   for (const line of lines) {
     let row = line;
     const above = whole[whole.length - 1];

@@ -19,7 +19,7 @@ function hidden(bullet: string): string {
 /** An "l" may be a misread 1 and an "a" an English one, but not before another number. */
 function letterBulletsIn(texts: string[]): Set<string> {
   const leads = texts
-    .filter(text => !/\t.*\t.*\t/.test(text))
+    .filter(text => LONE_SIGN.test(text) && !/\t.*\t.*\t/.test(text))
     .map(text => LONE_SIGN.exec(text) ?? []);
   const uses = tally(
     leads.flatMap(([, sign, next = '']) =>

@@ -1,6 +1,6 @@
 import { fold } from '../../../core/helpers/text.helper';
 import { holdsAmount } from '../counts/amounts';
-import { cutBefore, onFrom, upTo } from '../runs';
+import { cutBefore, onFrom, upTo, flattened } from '../runs';
 import { MEAL_NAMES } from '../vocabulary/calendar';
 import { groupNamedBy, has, is, only, type Term } from '../words/terms';
 
@@ -89,7 +89,8 @@ function totalOn(line: Line, title: Term[], group: Term): Line[] {
 /** "Ekmek (günde 5): sabah 2, öğle 3", with the shares on the group's line or on those below it. */
 function blockAt(lines: Line[], at: number): Block | null {
   const top = lines[at];
-  if (!top || top.terms.length > LONGEST_LINE) return null;
+  if (!top || top.terms.length > LONGEST_LINE || !top.terms.some(groupNamedBy))
+    return null;
   const lead = upTo(
     top.terms,
     (term, place) => is(term, 'meal') || (place > 0 && is(term, 'ordinal')),
@@ -153,5 +154,5 @@ export function withGroupsByMeal(lines: Line[]): Line[] {
     rewritten.push(isByGroup ? byMeal(blocks) : lines.slice(at, end));
     at = end;
   }
-  return rewritten.flat();
+  return flattened(rewritten);
 }

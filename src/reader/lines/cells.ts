@@ -26,14 +26,11 @@ export const MOST_COLUMNS = 40;
 const LONGEST_ROW = 4000;
 
 export function cellAt(line: Line, start: number, end: number): Cell {
-  return {
-    ...lineOf(cutOut(line, start, end), {
-      source: line.source,
-      flag: line.flag,
-    }),
+  const { source, flag } = line;
+  return Object.assign(lineOf(cutOut(line, start, end), { source, flag }), {
     start,
     end,
-  };
+  });
 }
 
 function split(
@@ -101,23 +98,22 @@ export function isBlank(cell: Line): boolean {
 }
 
 export function namesMeal({ terms }: Line): boolean {
+  if (!has(terms, 'meal') || has(terms, 'food')) return false;
   const [meal, ...others] = only(terms, 'meal');
   return (
-    !!meal &&
-    !has(terms, 'food') &&
-    (meal.text !== 'ogun' && meal.text !== 'meal'
-      ? true
-      : others.length > 0 || has(terms, 'ordinal', 'number'))
+    (meal?.text !== 'ogun' && meal?.text !== 'meal') ||
+    others.length > 0 ||
+    has(terms, 'ordinal', 'number')
   );
 }
 
 export function isTime({ terms }: Line): boolean {
+  if (has(terms, 'food')) return false;
   const at = terms.findIndex(term => !isMark(term) && !is(term, 'clock'));
   const [first, second] = [terms[at], terms[at + 1]];
-  const isClock = is(first, 'number')
+  return is(first, 'number')
     ? CLOCK.test(first.text) || is(second, 'am', 'pm')
     : first?.text === 'noon';
-  return isClock && !has(terms, 'food');
 }
 
 export function namesDay({ terms }: Line): boolean {

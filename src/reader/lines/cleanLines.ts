@@ -1,4 +1,5 @@
 import type { SourceLine } from '../../types/parsedList.type';
+import { flatMapped } from '../runs';
 
 import { withoutBullets } from './bullets';
 import { stampsOf } from './chat';
@@ -65,7 +66,9 @@ function withBarsAsOnes(lines: SourceLine[]): SourceLine[] {
 
 /** Drops blank lines, chat stamps, page numbers and bullets, and reads each line's terms. */
 export function cleanLines(sourceLines: SourceLine[]): Line[] {
-  const closed = withTallCellsSplit(sourceLines.flatMap(decoded)).map(closeUp);
+  const closed = withTallCellsSplit(flatMapped(sourceLines, decoded)).map(
+    closeUp,
+  );
   const all = withoutMargins(withBarsAsOnes(withoutIndent(closed))).filter(
     ({ text }) =>
       text.length > 200 || !(FURNITURE.test(text) || CONTACTS.test(text)),

@@ -1,7 +1,7 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import { upTo } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
-import { groupNamedBy, has, namesCountedFood, only } from '../words/terms';
+import { groupNamedBy, has, namesCountedFood, only, is } from '../words/terms';
 
 import {
   alignUnder,
@@ -63,7 +63,10 @@ function headsGroups(line: Line): boolean {
 }
 
 function mayHeadMeals({ terms }: Line): boolean {
-  const times = terms.filter(term => CLOCK.test(term.text));
+  if (has(terms, 'same')) return false;
+  const times = terms.filter(
+    term => is(term, 'number') && CLOCK.test(term.text),
+  );
   return (
     (only(terms, 'meal').length > 1 || times.length > 2) &&
     // Protein and fat may head columns of nutrients.

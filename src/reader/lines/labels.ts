@@ -1,4 +1,4 @@
-import { cutBefore } from '../runs';
+import { cutBefore, flatMapped } from '../runs';
 import { isMainMeal } from '../vocabulary/calendar';
 import { groupNamedBy, has, is, isMark, type Term } from '../words/terms';
 
@@ -80,11 +80,20 @@ function withoutBlankCounts(terms: Term[]): Term[] {
     : terms;
 }
 
+function mayLabel(term: Term): boolean {
+  return is(term, 'number')
+    ? !!term.upTo
+    : is(term, 'cell', 'dash') ||
+        term.text === 'gunun' ||
+        (is(term, 'unknown', 'unit') &&
+          (term.text.length === 1 || ROMAN.includes(term.text)));
+}
+
 /** Settles the terms that label a line's parts, and mean something else on their own. */
 export function withLabelsSettled(line: Line): Line {
-  if (line.terms.length < 2) return line;
+  if (!line.terms.some(mayLabel)) return line;
   const numbers = line.terms.map((_, at) => numberAt(line.terms, at));
-  const terms = line.terms.flatMap((term, at): Term[] => {
+  const terms = flatMapped(line.terms, (term, at): Term[] => {
     const [value, kind] = [numbers[at], kindAt(line.terms, at)];
     if (value) return [{ ...term, kind: 'ordinal', value }];
     if (kind) return [{ ...term, kind }];

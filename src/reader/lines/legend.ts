@@ -11,7 +11,11 @@ const LONE_LETTERS = /(?<=^|[\t|;] ?| {2})\p{L}{1,3}(?= ?[\t|;]| {2}|$)/gu;
 /** "E = Ekmek, S = Süt" */
 function legendOf(lines: Line[]): Map<string, Term> {
   const entries = lines
-    .filter(({ terms }) => has(terms, 'colon'))
+    .filter(({ terms }) =>
+      terms.some(
+        (term, at) => is(term, 'colon') && groupNamedBy(terms[at + 1]),
+      ),
+    )
     .flatMap(({ terms }) =>
       terms.flatMap((term, at): [string, Term][] => {
         const [mark, group, after] = [
@@ -36,19 +40,17 @@ function legendOf(lines: Line[]): Map<string, Term> {
   return new Map(entries);
 }
 
-function guessed(): [string, Term][] {
-  return Object.entries(USUAL_LETTERS).flatMap(([letters, text]) =>
-    readTerms({ text, doubts: [] }).map((term): [string, Term] => [
-      letters,
-      { ...term, doubtful: true },
-    ]),
-  );
-}
+const GUESSED = Object.entries(USUAL_LETTERS).flatMap(([letters, text]) =>
+  readTerms({ text, doubts: [] }).map((term): [string, Term] => [
+    letters,
+    { ...term, doubtful: true },
+  ]),
+);
 
 /** Spells out the groups of "2 E + 1 S", by the list's own key where it has one. */
 export function withGroupsSpelled(lines: Line[]): Line[] {
   const legend = legendOf(lines);
-  const letters = new Map([...guessed(), ...legend]);
+  const letters = new Map([...GUESSED, ...legend]);
   return lines.map(line =>
     !line.terms.some(term => letters.has(term.text))
       ? line

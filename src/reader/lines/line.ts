@@ -1,5 +1,6 @@
 import type { FlagReason } from '../../../core/schemas/list.schema';
 import type { SourceLine } from '../../types/parsedList.type';
+import { flatMapped } from '../runs';
 import { readTerms } from '../words/readTerms';
 import { groupNamedBy, has, is, isMark, only, type Term } from '../words/terms';
 
@@ -42,11 +43,10 @@ export function lineOf(
     text,
     doubts,
     terms: withoutGuessesInTitle(readTerms({ text, doubts })),
-    source: text,
-    isRemark: false,
-    followsGap: false,
-    flag: null,
-    ...more,
+    source: more?.source ?? text,
+    isRemark: more?.isRemark ?? false,
+    followsGap: more?.followsGap ?? false,
+    flag: more?.flag ?? null,
   };
 }
 
@@ -76,7 +76,7 @@ export function cutOut(
 
 export function joinUp(lines: SourceLine[], separator: string): SourceLine {
   let offset = 0;
-  const doubts = lines.flatMap(line => {
+  const doubts = flatMapped(lines, line => {
     const moved = line.doubts.map(({ start, end }) => ({
       start: start + offset,
       end: end + offset,
@@ -97,6 +97,7 @@ export function wordsIn(terms: Term[]): Term[] {
 }
 
 export function outsideBrackets(terms: Term[]): Term[] {
+  if (!has(terms, 'open')) return [...terms];
   let depth = 0;
   return terms.filter(term => {
     const wasInside = depth > 0;
@@ -112,8 +113,8 @@ export function outsideBrackets(terms: Term[]): Term[] {
 export function onceEach<T>(read: (line: Line) => T): (line: Line) => T {
   const known = new WeakMap<Line, { result: T }>();
   return line => {
-    const entry = known.get(line) ?? { result: read(line) };
-    known.set(line, entry);
+    let entry = known.get(line);
+    if (!entry) known.set(line, (entry = { result: read(line) }));
     return entry.result;
   };
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../runs';
+import { groupBy, flatMapped } from '../runs';
 
 import { inPlace } from './typography';
 
@@ -133,7 +133,7 @@ function withLettersSettled(texts: string[]): string[] {
 /** Tells the numbers that count a list's lines from those that count its foods, by how each style of them runs. */
 export function withNumberingSettled(texts: string[]): string[] {
   const settled = [...texts];
-  for (const leads of groupBy(texts.flatMap(leadOn), lead => lead.style)) {
+  for (const leads of groupBy(flatMapped(texts, leadOn), lead => lead.style)) {
     const settle = settler(leads, texts);
     leads.forEach(({ at: line, rest }, at) => {
       const lead = settle(at);

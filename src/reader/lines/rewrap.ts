@@ -155,7 +155,7 @@ function joined(line: Line, next: Line): Line {
 
 /** Where amounts have lines of their own, whether they stand over their foods: each has one below it. */
 function amountsLead(lines: Line[]): boolean {
-  const amounts = lines.flatMap((line, at) => (isAmount(line) ? at : []));
+  const amounts = [...lines.keys()].filter(at => isAmount(lines[at] as Line));
   return (
     amounts.length > 2 &&
     amounts.every(at => isBareFood(lines[at + 1] ?? NO_CELL))

@@ -58,6 +58,7 @@ function withLabelOnTop(block: Line[]): Line[] {
 
 /** Gives each meal's name, in a column to the left of its foods, whole and before them. */
 export function withSideLabelsWhole(lines: Line[]): Line[] {
+  if (!lines.some(({ terms }) => has(terms, 'cell'))) return lines;
   return cutBefore(withLabelsWhole(lines), line => line.followsGap).flatMap(
     withLabelOnTop,
   );

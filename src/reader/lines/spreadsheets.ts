@@ -128,6 +128,7 @@ function isLinedUp([header, ...rows]: Line[]): boolean {
 
 /** Writes such tabs as the gaps that they show as. Where a count stands in a row with empty cells is then a guess. */
 export function withTabsAsGaps(lines: Line[]): Line[] {
+  if (!lines.some(({ text }) => TABS_BETWEEN.test(text))) return lines;
   const hasTabs = (at: number): boolean => !!lines[at]?.text.includes('\t');
   return cutBefore(lines, (_, at) => hasTabs(at) !== hasTabs(at - 1)).flatMap(
     block => {

@@ -1,4 +1,4 @@
-import { upTo } from '../runs';
+import { upTo, flattened } from '../runs';
 import { has, is, isMark } from '../words/terms';
 
 import {
@@ -41,7 +41,7 @@ function stackOf(
 }
 
 function isCount(line: Line): boolean {
-  return isValue(line) && !has(line.terms, 'food', 'meal');
+  return !has(line.terms, 'food', 'meal') && isValue(line);
 }
 
 /** So many cells that end just above a line. A time or a bracket goes with the name above it. */
@@ -194,13 +194,20 @@ function withStacks(
     parts.push(lines.slice(done, stack.from), stack.rows);
     done = stack.to;
   }
-  return [...parts, lines.slice(done)].flat();
+  return flattened([...parts, lines.slice(done)]);
 }
 
 /** A table copied out of a PDF, a mail or an app comes a cell to a line. This puts its rows together. */
 export function restack(lines: Line[]): Line[] {
-  return [evenGrid, raggedGrid, stackedMenus, stackedRecords].reduce(
-    (some, stackAt) => withStacks(some, stackAt),
+  const hasCounts = lines.some(line => isCount(line) || isTime(line));
+  const hasDays = lines.some(namesDay);
+  return [
+    hasCounts && evenGrid,
+    hasCounts && raggedGrid,
+    hasDays && stackedMenus,
+    stackedRecords,
+  ].reduce(
+    (some, stackAt) => (stackAt ? withStacks(some, stackAt) : some),
     lines,
   );
 }

@@ -1,4 +1,4 @@
-import { upTo } from '../runs';
+import { upTo, flatMapped, flattened } from '../runs';
 import { groupNamedBy, has, is } from '../words/terms';
 
 import {
@@ -36,6 +36,7 @@ const LONGEST_KEY = 12;
 
 /** A rule drawn across the page parts two lines as a blank one does. A lone "+" leads the line below, and a lone "/" offers it. */
 function withoutRules(lines: Line[]): Line[] {
+  if (!lines.some(isBlank)) return lines;
   return lines.flatMap((line, at) => {
     if (/^\/\/?$/.test(line.text.trim())) return lineSaying('or');
     if (isBlank(line)) return [];
@@ -110,7 +111,7 @@ export function unfoldTables(written: Line[]): Line[] {
     withSignsAsTabs,
     withColumnsParted,
     withGroupsByMeal,
-  ].reduce((some, step) => step(some), written.flatMap(rowsOnOneLine));
+  ].reduce((some, step) => step(some), flatMapped(written, rowsOnOneLine));
   const plain: Line[][] = [];
   let fields: Field[] | null = null;
   for (let at = 0; at < lines.length;) {
@@ -129,5 +130,5 @@ export function unfoldTables(written: Line[]): Line[] {
     );
     at = read?.next ?? at + 1;
   }
-  return plain.flat();
+  return flattened(plain);
 }

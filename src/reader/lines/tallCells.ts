@@ -1,5 +1,5 @@
 import type { SourceLine } from '../../types/parsedList.type';
-import { cutBefore, upTo } from '../runs';
+import { cutBefore, upTo, flattened } from '../runs';
 
 import { cellsOf, isTime, MOST_COLUMNS, namesDay, namesMeal } from './cells';
 import { fieldsOn } from './fields';
@@ -105,6 +105,7 @@ function linesOf(row: string[]): string[] {
 /** Rewrites the rows whose cells hold several lines. */
 export function withTallCellsSplit(lines: SourceLine[]): SourceLine[] {
   const texts = lines.map(({ text }) => text);
+  if (!texts.some(text => /["\t|]/.test(text))) return lines;
   const parts: SourceLine[][] = [];
   for (let at = 0; at < lines.length;) {
     const found =
@@ -118,5 +119,5 @@ export function withTallCellsSplit(lines: SourceLine[]): SourceLine[] {
     );
     at += table?.height ?? 1;
   }
-  return parts.flat();
+  return flattened(parts);
 }

@@ -3,7 +3,7 @@ import { GROUPS } from '../../../core/schemas/basics.schema';
 import { listsFood } from '../counts/amounts';
 import { type Line, lineSaying, outsideBrackets } from '../lines/line';
 import { headsTable, mayBeTitle } from '../outline/titles';
-import { firstServings, rowsIn, type Slot } from '../rows/row';
+import { rowsIn, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
 import { upTo } from '../runs';
 import { MADE_OF } from '../vocabulary/menuCues';
@@ -139,7 +139,7 @@ export function titleOver(
 ): string | undefined {
   const [slot, ...more] = above?.slots ?? [];
   const title = slot?.length === 1 ? slot[0]?.[0]?.[0] : undefined;
-  const [first] = firstServings(slots.slice(0, 1)).flat();
+  const first = slots[0]?.[0]?.[0]?.[0];
   if (
     !title ||
     more.length > 0 ||
@@ -148,15 +148,15 @@ export function titleOver(
     above.line.flag === 'missingAmount'
   )
     return undefined;
+  const hasAmount = has(above.terms ?? [], 'number');
+  if (!first?.amountText || (hasAmount && title.flagReason !== 'mixedDish'))
+    return undefined;
   const isOver =
     is(above.terms?.[above.terms.length - 1], 'colon') ||
     (nestingOf(line).indent > nestingOf(above.line).indent + 1 &&
       !above.isOnHeading);
   // A dish with an amount is a title only where it is plainly set over its recipe.
-  const isFood =
-    has(above.terms ?? [], 'number') &&
-    !(isOver && title.flagReason === 'mixedDish');
-  if (!first?.amountText || isFood) return undefined;
+  if (hasAmount && !isOver) return undefined;
 
   const [words = ''] = noteOf(above.terms ?? [], above.line.text);
   const [dish, food] = [fold(words), fold(first.name)];

@@ -1,9 +1,9 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import type { Group } from '../../../core/schemas/basics.schema';
 import type { Line } from '../lines/line';
-import { firstServings, groupOf, type Row } from '../rows/row';
+import { firstRows, groupOf, type Row } from '../rows/row';
 import { noteOf } from '../rows/wording';
-import { cutBefore, upTo } from '../runs';
+import { cutBefore, upTo, flatMapped } from '../runs';
 import { says } from '../vocabulary/menuCues';
 import { has, is } from '../words/terms';
 
@@ -14,7 +14,7 @@ import { isLevelWith, isUnder } from './nesting';
 export type Pair = { above: Entry[]; below: Entry[] };
 
 export function rowsOf(entries: Entry[]): Row[] {
-  return entries.flatMap(({ slots }) => firstServings(slots).flat());
+  return flatMapped(entries, ({ slots }) => firstRows(slots));
 }
 
 export function isCounts(entry: Entry | undefined): boolean {
@@ -32,9 +32,10 @@ export function totalOf(group: Group | null, rows: Row[]): number {
 }
 
 export function pairsIn(entries: Entry[]): Pair[] {
+  const counts = entries.map(isCounts);
   const blocks = cutBefore(
     entries,
-    (entry, at) => at > 0 && isCounts(entry) !== isCounts(entries[at - 1]),
+    (_, at) => at > 0 && counts[at] !== counts[at - 1],
   );
   return blocks.slice(1).map((below, at) => ({
     above: blocks[at] ?? [],
@@ -139,6 +140,7 @@ function isCalledSum({ below }: Pair): boolean {
 /** Whether a list gives most of its foods beside their counts. */
 export function saysTwice(bodies: Body[]): boolean {
   const pairs = bodies.flatMap(body => pairsIn(body.entries)).filter(isCovered);
+  if (pairs.length === 0) return false;
   const paired = new Set(pairs.flatMap(pair => [...pair.above, ...pair.below]));
   const foods = bodies
     .flatMap(body => body.entries)

@@ -32,6 +32,7 @@ export function withAmendments(body: Body, amendments: Line[]): Body {
 
 /** Oil is often given twice, for the pot and for the salad. */
 export function repeatsFood(slots: Slot[]): boolean {
+  if (slots.length < 2) return false;
   const foods = slots.flatMap(slot => {
     const [row, ...others] = slot[0]?.[0] ?? [];
     return row?.group && row.group !== 'fat' && others.length === 0 ? row : [];
@@ -39,8 +40,11 @@ export function repeatsFood(slots: Slot[]): boolean {
   const repeats = (keys: string[]): number => keys.length - new Set(keys).size;
   // Bread and pulses may be counted apart, so one bare group can come twice.
   return (
-    repeats(foods.flatMap(({ name }) => (name ? fold(name) : []))) > 0 ||
-    repeats(foods.flatMap(({ name, group }) => (name ? [] : String(group)))) > 1
+    repeats(foods.filter(({ name }) => name).map(({ name }) => fold(name))) >
+      0 ||
+    repeats(
+      foods.filter(({ name }) => !name).map(({ group }) => String(group)),
+    ) > 1
   );
 }
 

@@ -5,7 +5,7 @@ import { kindOf } from '../outline/heading';
 import { readContent } from '../rows/readContent';
 import { flagAll, groupOf, type Slot } from '../rows/row';
 import { noteOf } from '../rows/wording';
-import { upTo } from '../runs';
+import { upTo, flatMapped } from '../runs';
 import { isMainMeal, type MealKind } from '../vocabulary/calendar';
 import { hints } from '../vocabulary/cues';
 import { says } from '../vocabulary/menuCues';
@@ -46,9 +46,10 @@ export function withEveryMealFoods(
   header: Line[],
   size: PortionSize,
 ): ReadSection[] {
-  const extras = [...header, ...sections.flatMap(({ lines }) => lines)]
-    .flatMap(line => extraOn(line, size))
-    .slice(0, MOST_LINES);
+  const extras = flatMapped(
+    [...header, ...flatMapped(sections, ({ lines }) => lines)],
+    line => extraOn(line, size),
+  ).slice(0, MOST_LINES);
   return extras.reduce((all, { line, kinds, slots }) => {
     const takes = (section: ReadSection): boolean =>
       kinds?.includes(kindOf(section)) ?? isMainMeal(kindOf(section));

@@ -5,6 +5,7 @@ import { type DayLimits, isServedOn } from '../../../core/schemas/list.schema';
 import type { ParsedItem, ParsedMeal } from '../../types/parsedList.type';
 import type { Line } from '../lines/line';
 import type { Total, Totals } from '../outline/place';
+import { flatMapped } from '../runs';
 
 import { echoedTotals } from './echoedTotals';
 
@@ -15,7 +16,7 @@ const TOLERANCE = 1 / 3;
 function servedOf(group: Group, meals: ParsedMeal[]): number {
   const day = meals.find(meal => meal.weekdays)?.weekdays?.[0] ?? 1;
   return sumOf(
-    meals.filter(meal => isServedOn(meal, day)).flatMap(meal => meal.items),
+    flatMapped(meals, meal => (isServedOn(meal, day) ? meal.items : [])),
     item =>
       item.group === group && item.option === 0 && !item.mealOption
         ? item.count
@@ -46,7 +47,7 @@ export function dailyTotals(
     return called !== 'past' && !isWild && off <= allowed ? counts : [];
   });
   const sources = new Set(
-    meals.flatMap(meal => meal.items).map(item => item.sourceLine),
+    flatMapped(meals, meal => meal.items).map(item => item.sourceLine),
   );
   const echoed = echoedTotals(
     lines.map(line =>

@@ -21,10 +21,9 @@ const COUNTING = [
 function titleOn(line: Line): Title | null {
   const all = onFrom(line.terms, term => !isMark(term));
   const terms = upTo(all, term => is(term, 'colon', 'dash'));
+  if (listsFood(terms) || wordsIn(terms).length > LONGEST) return null;
   const [text] = noteOf(terms, line.text);
-  return text && wordsIn(terms).length <= LONGEST && !listsFood(terms)
-    ? { line, terms, text, rest: all.slice(terms.length + 1) }
-    : null;
+  return text ? { line, terms, text, rest: all.slice(terms.length + 1) } : null;
 }
 
 /** "Tabak 1" and "Tabak 2": the same word, counted on. The courses of one meal are counted too. */
@@ -67,7 +66,7 @@ export function saysOption({ terms }: Title): boolean {
 
 /** Titles that stand in parallel part a meal's options, whatever they call them. */
 export function optionTitlesIn(lines: Line[]): Map<Line, Title> {
-  const titles = lines.flatMap(line => titleOn(line) ?? []);
+  const titles = lines.map(titleOn).filter(title => title !== null);
   if (titles.length < 2) return new Map();
   const counted = countedOn(titles);
   const cases = titles.filter(

@@ -1,5 +1,5 @@
 import { flagAll, groupOf } from '../rows/row';
-import { cutBefore, upTo } from '../runs';
+import { cutBefore, upTo, flatMapped } from '../runs';
 import { says } from '../vocabulary/menuCues';
 
 import type { Entry } from './body';
@@ -103,7 +103,7 @@ function isRule(line: Entry['title']): boolean {
 }
 
 export function slotsOf(entries: Entry[]): Entry['slots'] {
-  return entries.flatMap(entry => entry.slots);
+  return flatMapped(entries, entry => entry.slots);
 }
 
 /** Marks the lines that compete for one place in a meal. */

@@ -152,6 +152,7 @@ export function withUnsaidOptions(
   entries: Entry[],
   style: OptionStyle,
 ): Entry[] {
+  if (entries.length < 2) return entries;
   const { menus, shared } = numberedMenusIn(entries);
   if (
     style !== 'bullets' &&

@@ -103,6 +103,11 @@ function endsRange(terms: Term[], at: number, clock: Clock): boolean {
 /** The times among the first `length` terms, leaving out the end of each range. */
 export function clocksIn(terms: Term[], length: number): Clock[] {
   const head = terms.slice(0, length);
+  if (
+    !has(head, 'number') &&
+    !head.some(({ text }) => /^(noon|midday)$/.test(text))
+  )
+    return [];
   const digital = head.findIndex(({ text }) => DIGITAL.test(text));
   return head.flatMap((_, at) => {
     // In "Kutu 5 • Akşam • 19:00", the first number only counts.

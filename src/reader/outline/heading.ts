@@ -1,7 +1,7 @@
 import { listsFood } from '../counts/amounts';
 import { type Line, onceEach, wordsIn } from '../lines/line';
 import { noteOf } from '../rows/wording';
-import { upTo } from '../runs';
+import { upTo, flatMapped, flattened } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
 import { mayEndSentence } from '../words/endings';
 import { has, is, isMark, only, type Term } from '../words/terms';
@@ -206,17 +206,17 @@ function headingOn(line: Line): Heading | null {
   if (rest.length === line.terms.length) return null;
   const clocks = clocksIn(line.terms, line.terms.length - rest.length);
   const [meal] = only(head, 'meal');
+  const all = [...head, ...flattened(brackets)];
   const form = meal
     ? formByName(meal, parts, line, clocks.length > 0)
     : clocks.length > 0
-      ? formByTime({ ...parts, head: [...head, ...brackets.flat()] })
+      ? formByTime({ ...parts, head: all })
       : formByMoment(parts);
   if (!form) return null;
 
-  const all = [...head, ...brackets.flat()];
   return {
     sittings: sittingsIn(
-      [...head, ...brackets.flatMap(mealSharing)],
+      [...head, ...flatMapped(brackets, mealSharing)],
       clocks.length > 0 ? clocks : laterClock(rest),
       line,
     ),
@@ -231,7 +231,9 @@ function headingOn(line: Line): Heading | null {
           !is(head[at + 1], 'clock', 'otherUnit') &&
           !clockAt(head, at),
       ),
-    notes: brackets.filter(saysMore).flatMap(inner => noteOf(inner, line.text)),
+    notes: flatMapped(brackets.filter(saysMore), inner =>
+      noteOf(inner, line.text),
+    ),
     rest: rest.length > 0 ? rest : only(all, 'pickOne').slice(0, 1),
   };
 }

@@ -1,5 +1,6 @@
 import { GROUPS } from '../../../core/schemas/basics.schema';
 import type { Line } from '../lines/line';
+import { flattened } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
 import { has } from '../words/terms';
 
@@ -80,7 +81,7 @@ export function outlineOf(lines: Line[]): Outline {
     return !!heading && isFed(heading, lines.slice(at + 1, at + 1 + LOOKAHEAD));
   });
   const lastMeal = heads.lastIndexOf(true);
-  const place = placeAbove(lines, heads, new Set(kinds.flat()));
+  const place = placeAbove(lines, heads, new Set(flattened(kinds)));
   const { outline } = place;
   const headerTexts = new Set<string>();
   lines.forEach((line, at) => {

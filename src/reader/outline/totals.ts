@@ -61,8 +61,11 @@ function startsWholeDay(line: Line, ahead: Line[]): boolean {
   const run = has(line.terms, 'food')
     ? [line]
     : upTo(ahead, next => !has(next.terms, 'food') || has(next.terms, 'meal'));
-  const groups = run.flatMap(({ terms }) => terms.filter(groupNamedBy)).length;
-  if (groups < SURE_NUMBER) return false;
+  const groups = sumOf(run, ({ terms }) => terms.filter(groupNamedBy).length);
+  const most = sumOf(run, ({ terms }) =>
+    sumOf(only(terms, 'number'), ({ value }) => value || 0),
+  );
+  if (groups < SURE_NUMBER || most < MORE_THAN_A_MEAL) return false;
   const totals = run.flatMap(each => totalsOn(each));
   return (
     totals.length > SURE_NUMBER &&

@@ -1,5 +1,6 @@
 import { COUNT_STEP } from '../../../core/limits';
 import type { PortionSize } from '../../../core/schemas/basics.schema';
+import { type RowReading } from '../../types/parsedList.type';
 import type { Amount } from '../counts/amounts';
 import { type Named, nameOf } from '../counts/named';
 import { statedIn, weigh } from '../counts/weigh';
@@ -80,6 +81,24 @@ function withNumberStated(row: Row, { brackets }: Phrase): Row {
   };
 }
 
+/** Spelled out, since engines copy a spread many times slower. */
+function rowOf(
+  { group, count, countSource, foodId, flagReason }: RowReading,
+  { name, amountText, note, sourceLine }: Omit<Row, keyof RowReading>,
+): Row {
+  return {
+    group,
+    count,
+    countSource,
+    foodId,
+    flagReason,
+    name,
+    amountText,
+    note,
+    sourceLine,
+  };
+}
+
 function servingOf(
   phrase: Phrase,
   end: 'low' | 'high',
@@ -120,7 +139,7 @@ function servingOf(
 
   return weigh(amounts, phrase.named, words, size).map(reading =>
     withNumberStated(
-      narrow(Object.assign(reading, wording), phrase, amounts, size),
+      narrow(rowOf(reading, wording), phrase, amounts, size),
       phrase,
     ),
   );

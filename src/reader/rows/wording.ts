@@ -9,10 +9,12 @@ import { type Atom, isPartOfName } from './brackets';
 import type { Phrase } from './phrases';
 
 const GRAMMAR = new Set(namesIn(fold(GRAMMAR_WORDS)));
+const PLAIN_WORDS = /^[a-z\dçğıöşüİ]+(?: [a-z\dçğıöşüİ]+){0,12}$/i;
 const EDGE = /[\s,;:.=+*_|/>→•·–—-]/;
 
 /** Without the punctuation and spacing left over from cutting a line up. */
 export function tidy(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text;
   if (!text.trim()) return '';
   const spaced = text
     .replace(/[([][ ,/=-]{0,6}[)\]]|\u200b/g, '')

@@ -88,9 +88,11 @@ export function only<T extends { kind: string }, K extends T['kind']>(
   terms: T[],
   ...kinds: K[]
 ): (T & { kind: K })[] {
-  return terms.filter((term): term is T & { kind: K } =>
-    (kinds as string[]).includes(term.kind),
-  );
+  const found: T[] = [];
+  for (const term of terms)
+    for (let at = 0; at < kinds.length; at++)
+      if (kinds[at] === term.kind) found.push(term);
+  return found as (T & { kind: K })[];
 }
 
 const MARKS = new Set<string>([

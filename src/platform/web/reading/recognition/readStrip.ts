@@ -1,5 +1,5 @@
 import { widthOf } from '../../../../reader/layout/geometry';
-import type { Word } from '../../../../types/recognition.type';
+import type { Box, Word } from '../../../../types/recognition.type';
 import { isBullet, withoutBullet } from '../picture/bullets';
 import {
   AS_IT_IS,
@@ -12,8 +12,9 @@ import { LINE } from '../picture/straighten';
 import { hasAccent, isDash, type Strip } from '../picture/strips';
 
 import { checkedAgainstInk, withLeadingOne } from './byInk';
-import type { Engines, Model } from './engine';
+import type { Engines, Glyph, Model } from './engine';
 import { repaired, withHalves } from './lookAlikes';
+import { numberedPart } from './numberedPart';
 import { type Opinion, textOf, vote } from './vote';
 import {
   bestSpelt,
@@ -33,8 +34,8 @@ const SURE = 0.9;
 
 /**
  * Reads one line. Unless that gives plain, sure words, the English model reads
- * it too, and where the two see different numbers, both look again. A word
- * that is garbled even then gets two last tries.
+ * its numbers too, and where the two differ, both look again. A word that is
+ * garbled even then gets two last tries.
  */
 export async function readStrip(
   strip: Strip,
@@ -48,10 +49,14 @@ export async function readStrip(
   const { box } = line;
   const isLone = widthOf(box) < LINE && !hasAccent(line);
 
-  async function ask(model: Model, treatment: Treatment): Promise<Opinion> {
+  async function ask(
+    model: Model,
+    treatment: Treatment,
+    part: Box = box,
+  ): Promise<Opinion> {
     const onPage = (x: number): number =>
       box.left - SIDE_MARGIN + x / treatment.stretch;
-    const glyphs = await engines[model](cutOut(ink, box, treatment));
+    const glyphs = await engines[model](cutOut(ink, part, treatment));
     const placed = glyphs.map(glyph => ({
       ...glyph,
       left: onPage(glyph.left),
@@ -69,6 +74,12 @@ export async function readStrip(
       toWords(first.glyphs, box).every(isKnown));
   if (isSure && !numbersIn(first) && !isLone)
     return withLeadingOne(toWords(first.glyphs, box), line);
+  const checked = (glyphs: Glyph[]): Word[] =>
+    checkedAgainstInk(toWords(glyphs, box), line, ink).map(withWholeApart);
+  const part = isSure && numberedPart(toWords(first.glyphs, box), line);
+  if (part && figuresIn(await ask('eng', SHARPER, part)) === figuresIn(first))
+    return checked(first.glyphs);
+
   const second = await ask('eng', SHARPER);
   const isSettled =
     isSure && numbersIn(first) !== '' && numbersIn(first) === numbersIn(second);
@@ -82,11 +93,7 @@ export async function readStrip(
   );
   const wordsOf = (opinions: Opinion[]): Word[] =>
     opinions.flatMap(({ glyphs }) => toWords(glyphs, box));
-  const voted = checkedAgainstInk(
-    toWords(repaired(vote(first, others), isLone), box),
-    line,
-    ink,
-  ).map(withWholeApart);
+  const voted = checked(repaired(vote(first, others), isLone));
   const rivals = wordsOf([first, ...others]);
   const spelt = (): Word[] =>
     voted.map(word => bestSpelt(word, rivals, voted.length === 1));
@@ -110,6 +117,15 @@ function numbersIn(opinion: Opinion): string {
   return (
     textOf(opinion)
       .match(/(?<![\p{L}\d])\d+([,.:/-]\d+)*/gu)
+      ?.join(' ') ?? ''
+  );
+}
+
+/** The numbers and the signs between them. */
+function figuresIn(opinion: Opinion): string {
+  return (
+    textOf(opinion)
+      .match(/\d+([,.]\d+)*|[^\p{L}\s,.]/gu)
       ?.join(' ') ?? ''
   );
 }

@@ -45,16 +45,19 @@ function whiteSheet(width: number, height: number): Drawing {
 /** Uses the drawing up: its memory is freed at once. */
 export function toGray(drawing: Drawing): Gray {
   const { width, height } = drawing.canvas;
-  const gray = emptyGray(width, height);
-  const { data } = drawing.getImageData(0, 0, width, height);
+  const colours = new DataView(
+    drawing.getImageData(0, 0, width, height).data.buffer,
+  );
   drawing.canvas.width = 0;
-  for (let at = 0; at < data.length; at += 4) {
-    gray.data[at >> 2] =
-      (77 * (data[at] ?? 0) +
-        150 * (data[at + 1] ?? 0) +
-        29 * (data[at + 2] ?? 0) +
+  const { data } = emptyGray(width, height);
+  for (let at = 0; at < data.length; at++) {
+    const colour = colours.getInt32(4 * at, true);
+    data[at] =
+      (77 * (colour & 255) +
+        150 * ((colour >> 8) & 255) +
+        29 * ((colour >> 16) & 255) +
         128) >>
       8;
   }
-  return gray;
+  return { width, height, data };
 }

@@ -3,7 +3,7 @@ import type { Box } from '../../../../types/recognition.type';
 
 import { inverted, smoothed } from './filters';
 import { emptyGray, type Gray } from './gray';
-import { emptyRow, sampled } from './warp';
+import { copyAlong } from './warp';
 
 /** How to present a line: how much wider to draw it, and how much to sharpen it. */
 export type Treatment = { stretch: number; sharpen: number };
@@ -26,11 +26,17 @@ export function cutOut(
   const line = emptyGray(Math.round(widthOf(frame) * stretch), heightOf(frame));
   const columnAt = (x: number): number => Math.ceil((x - frame.left) * stretch);
   const first = columnAt(kept.left);
-  const row = emptyRow(columnAt(kept.right) - first);
-  row.xs = row.xs.map((_, at) => frame.left + (first + at) / stretch);
+  const length = columnAt(kept.right) - first;
+  const left = frame.left + first / stretch;
   for (let y = kept.top; y < kept.bottom; y++) {
-    row.ys.fill(y);
-    line.data.set(sampled(ink, row), (y - frame.top) * line.width + first);
+    copyAlong(
+      ink,
+      { x: left, y },
+      { x: left + length / stretch, y },
+      line.data,
+      (y - frame.top) * line.width + first,
+      length,
+    );
   }
   if (sharpen === 0) return inverted(line);
 

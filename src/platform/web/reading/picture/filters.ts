@@ -6,27 +6,20 @@ const BAND = 32;
 
 /** Evens out the grain of the sensor. */
 export function smoothed({ width, height, data }: Gray): Gray {
-  const across = new Uint8Array(data);
-  for (let row = 0; row < data.length; row += width) {
-    let before = data[row] ?? 0;
-    let here = data[row + 1] ?? 0;
+  const soft = data.slice();
+  const columnAt = (at: number): number =>
+    (data[at - width] ?? 0) + 2 * (data[at] ?? 0) + (data[at + width] ?? 0);
+  for (let row = width; row < data.length - width; row += width) {
+    let before = columnAt(row);
+    let here = columnAt(row + 1);
     for (let at = row + 1; at < row + width - 1; at++) {
-      const after = data[at + 1] ?? 0;
-      across[at] = (before + 2 * here + after + 2) >> 2;
+      const after = columnAt(at + 1);
+      soft[at] = (before + 2 * here + after + 8) >> 4;
       before = here;
       here = after;
     }
   }
-  const both = across.slice();
-  for (let at = width; at < data.length - width; at++) {
-    both[at] =
-      ((across[at - width] ?? 0) +
-        2 * (across[at] ?? 0) +
-        (across[at + width] ?? 0) +
-        2) >>
-      2;
-  }
-  return { width, height, data: new Uint8ClampedArray(both.buffer) };
+  return { width, height, data: soft };
 }
 
 /** Paints over every dark mark narrower than twice the radius, leaving the bare paper. Broader shade spreads by `spread`. */

@@ -18,6 +18,7 @@ const STEEPEST_EDGE = 0.3;
 const CLEAR_STEP = 0.12;
 const LEAST_EDGE_SHARE = 0.35;
 const MARGIN = 7;
+const GLANCE = 11;
 const TILE = 16;
 const MOST_PRINT_OUTSIDE = 5;
 
@@ -65,12 +66,10 @@ function findEdge(picture: Gray, side: Side, print: Point[]): Line {
   for (let from = -tilt; from < reach; from++) {
     for (let to = Math.max(from - tilt, -from); to <= from + tilt; to++) {
       const slope = (to - from) / length;
-      let score = 0;
-      for (let along = 0; along < length; along += 2) {
-        const depth = (from + slope * along + 0.5) | 0;
-        if (depth > 0 && depth < reach)
-          score += 2 * (steps[depth * length + along] ?? 0);
-      }
+      // Most lines show at a glance that they are no edge.
+      if (scoreOf(steps, side, from, slope, GLANCE) < 0.6 * best.score)
+        continue;
+      const score = scoreOf(steps, side, from, slope, 2);
       if (
         score > best.score &&
         !cutsPrint([place(0, from), place(length, to)], print)
@@ -81,6 +80,21 @@ function findEdge(picture: Gray, side: Side, print: Point[]): Line {
     }
   }
   return [place(0, best.from), place(length, best.to)];
+}
+
+function scoreOf(
+  steps: Float32Array,
+  { length, reach }: Side,
+  from: number,
+  slope: number,
+  stride: number,
+): number {
+  let sum = 0;
+  for (let along = 0; along < length; along += stride) {
+    const depth = (from + slope * along + 0.5) | 0;
+    if (depth > 0 && depth < reach) sum += steps[depth * length + along] ?? 0;
+  }
+  return stride * sum;
 }
 
 function stepsFrom(

@@ -1,8 +1,8 @@
 import { median } from '../../../../reader/layout/geometry';
 
 import { brightest, closed } from './filters';
-import { emptyGray, type Gray, pixelAt, shrunk } from './gray';
-import { emptyRow, sampled } from './warp';
+import { eachAbove, emptyGray, type Gray, pixelAt, shrunk } from './gray';
+import { copyAlong } from './warp';
 
 /** In an evened picture, a pixel above this is ink. */
 export const INKED = 100;
@@ -11,6 +11,10 @@ export const INKED = 100;
 const FAINTEST_PRINT = 48;
 const ROWS_ALIKE = 4;
 const GRAIN_SAMPLES = 2000;
+/** In 256ths, for each strength of print. */
+const GAINS = Uint16Array.from({ length: 256 }, (_, strength) =>
+  Math.round((255 * 256) / Math.max(1, strength)),
+);
 
 /** How much darker each pixel is than the paper around it, whatever the light there. */
 export function darknessOf(picture: Gray, strokeRadius: number): Gray {
@@ -40,11 +44,12 @@ function depths(
   const grounds = paper.data;
   for (let y = 0; y < height; y++) {
     const row = Math.min(y >> 1, paper.height - 1) * paper.width;
-    for (let x = 0, at = y * width; x < 2 * paper.width; x++, at++)
-      darkness[at] =
-        byGroundAndValue[
-          ((grounds[row + (x >> 1)] ?? 0) << 8) | (data[at] ?? 0)
-        ] ?? 0;
+    const end = row + paper.width;
+    for (let from = row, at = y * width; from < end; from++, at += 2) {
+      const ground = (grounds[from] ?? 0) << 8;
+      darkness[at] = byGroundAndValue[ground | (data[at] ?? 0)] ?? 0;
+      darkness[at + 1] = byGroundAndValue[ground | (data[at + 1] ?? 0)] ?? 0;
+    }
   }
   return darkness;
 }
@@ -52,32 +57,41 @@ function depths(
 /** Brings print under glare, and coloured print, up to the strength of black. */
 export function evened(darkness: Gray, tile: number): Gray {
   const { width, height, data } = darkness;
+  const strength = brightest(peaksOf(darkness, tile), 1);
+  const ink = new Uint8ClampedArray(data.length);
+  const strengths = new Uint8ClampedArray(width);
+  for (let top = 0; top < height; top += ROWS_ALIKE) {
+    const y = top / tile - 0.5;
+    copyAlong(
+      strength,
+      { x: -0.5, y },
+      { x: width / tile - 0.5, y },
+      strengths,
+      0,
+      width,
+    );
+    const end = Math.min(height, top + ROWS_ALIKE) * width;
+    for (let x = 0; x < width; x++) {
+      const gain = GAINS[strengths[x] ?? 0] ?? 0;
+      for (let at = top * width + x; at < end; at += width)
+        ink[at] = (Math.imul(data[at] ?? 0, gain) + 128) >> 8;
+    }
+  }
+  return { width, height, data: ink };
+}
+
+/** The darkest print in each tile. */
+function peaksOf({ width, height, data }: Gray, tile: number): Gray {
   const peaks = emptyGray(
     Math.ceil(width / tile) + 1,
     Math.ceil(height / tile) + 1,
   );
   peaks.data.fill(FAINTEST_PRINT);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const value = data[y * width + x] ?? 0;
-      if (value <= FAINTEST_PRINT) continue;
-      const at = Math.floor(y / tile) * peaks.width + Math.floor(x / tile);
-      peaks.data[at] = Math.max(value, peaks.data[at] ?? 0);
-    }
-  }
-  const strength = brightest(peaks, 1);
-  const ink = emptyGray(width, height);
-  const row = { ...emptyRow(width), values: new Float64Array(width) };
-  const gains = new Float64Array(width);
-  row.xs = row.xs.map((_, at) => at / tile - 0.5);
-  for (let y = 0; y < height; y++) {
-    if (y % ROWS_ALIKE === 0) {
-      row.ys.fill(y / tile - 0.5);
-      const strengths = sampled(strength, row);
-      for (let x = 0; x < width; x++) gains[x] = 255 / (strengths[x] ?? 1);
-    }
-    for (let x = 0, at = y * width; x < width; x++, at++)
-      ink.data[at] = (data[at] ?? 0) * (gains[x] ?? 1);
-  }
-  return ink;
+  eachAbove(data, FAINTEST_PRINT, at => {
+    const place =
+      Math.floor(at / width / tile) * peaks.width +
+      Math.floor((at % width) / tile);
+    peaks.data[place] = Math.max(data[at] ?? 0, peaks.data[place] ?? 0);
+  });
+  return peaks;
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
-import type { Gray } from './gray';
+import { eachAbove, type Gray } from './gray';
 
 /** One connected patch of ink: a letter, an accent, a rule or a speck. */
 export type Mark = { box: Box; area: number };
@@ -14,37 +14,51 @@ export type Mark = { box: Box; area: number };
 export function findMarks({ width, data }: Gray, threshold: number): Mark[] {
   const unseen = data.slice();
   const marks: Mark[] = [];
-  const waiting: number[] = [];
-  const visit = (at: number): void => {
-    if ((unseen[at] ?? 0) <= threshold) return;
-    unseen[at] = 0;
-    waiting.push(at);
+  eachAbove(unseen, threshold, start => {
+    marks.push(takeMark(unseen, width, start, threshold));
+  });
+  return marks;
+}
+
+/** Clears the mark whose top is at `start`, a run of pixels at a time. */
+function takeMark(
+  unseen: Gray['data'],
+  width: number,
+  start: number,
+  threshold: number,
+): Mark {
+  const box = {
+    left: width,
+    top: Math.floor(start / width),
+    right: 0,
+    bottom: 0,
   };
-  for (let start = 0; start < unseen.length; start++) {
-    if ((unseen[start] ?? 0) <= threshold) continue;
-    const box = {
-      left: width,
-      top: Math.floor(start / width),
-      right: 0,
-      bottom: 0,
-    };
-    let area = 0;
-    visit(start);
-    for (let at = waiting.pop(); at !== undefined; at = waiting.pop()) {
-      const x = at % width;
-      area++;
-      box.left = Math.min(box.left, x);
-      box.right = Math.max(box.right, x + 1);
-      box.bottom = Math.max(box.bottom, (at - x) / width + 1);
-      for (let row = at - width; row <= at + width; row += width) {
-        if (x > 0) visit(row - 1);
-        visit(row);
-        if (x < width - 1) visit(row + 1);
+  const isInked = (at: number): boolean => (unseen[at] ?? 0) > threshold;
+  const waiting = [start];
+  let area = 0;
+  for (let at = waiting.pop(); at !== undefined; at = waiting.pop()) {
+    if (!isInked(at)) continue;
+    const row = at - (at % width);
+    let left = at - row;
+    let right = left + 1;
+    while (left > 0 && isInked(row + left - 1)) left--;
+    while (right < width && isInked(row + right)) right++;
+    for (let x = left; x < right; x++) unseen[row + x] = 0;
+    area += right - left;
+    box.left = Math.min(box.left, left);
+    box.right = Math.max(box.right, right);
+    box.bottom = Math.max(box.bottom, row / width + 1);
+    for (let next = row - width; next <= row + width; next += 2 * width) {
+      if (next < 0 || next >= unseen.length) continue;
+      const end = next + Math.min(width, right + 1);
+      for (let near = next + Math.max(0, left - 1); near < end; near++) {
+        if (!isInked(near)) continue;
+        waiting.push(near);
+        while (near + 1 < end && isInked(near + 1)) near++;
       }
     }
-    marks.push({ box, area });
   }
-  return marks;
+  return { box, area };
 }
 
 /** Links marks from left to right, across gaps of up to `reach` of the text's height. */

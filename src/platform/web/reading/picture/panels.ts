@@ -35,7 +35,7 @@ export function reversePanels(page: Gray): void {
   const coarse = shrunk(page, COARSE);
   const { width, height } = coarse;
   const grounds = groundsOf(coarse);
-  if (grounds.every(shade => shade < 0)) return;
+  if (!grounds) return;
   const shades = steadied(grounds);
   spreadSideways(shades, coarse);
 
@@ -60,22 +60,17 @@ export function reversePanels(page: Gray): void {
   });
 }
 
-/** For each pixel, the shade of the panel whose bare ground it is; else PAPER, or PRINT. */
-function groundsOf({ width, data }: Gray): Int16Array {
-  const isEven = new Uint8Array(data.length);
-  for (let at = width; at < data.length - width; at++) {
-    const value = data[at] ?? 0;
-    isEven[at] = Number(
-      Math.abs(value - (data[at + 1] ?? 0)) <= GRAIN &&
-        Math.abs(value - (data[at + width] ?? 0)) <= GRAIN,
-    );
-  }
-
+/** For each pixel, the shade of the panel whose bare ground it is; else PAPER, or PRINT. Null if there is no panel. */
+function groundsOf(picture: Gray): Int16Array | null {
+  const { width, data } = picture;
+  const { isEven, belowSteps } = evenPixels(picture);
   const shades = new Int16Array(data.length).fill(PRINT);
   const ground = new Int32Array(data.length);
   const steps = [-1, 1, -width, width];
-  for (let start = 0; start < data.length; start++) {
-    if (!isEven[start] || shades[start] !== PRINT) continue;
+
+  /** Marks the ground around a pixel, and says whether it is a panel. */
+  function flood(start: number): boolean {
+    if (!isEven[start] || shades[start] !== PRINT) return false;
     let [size, rim, lighter] = [1, 0, 0];
     ground[0] = start;
     shades[start] = PAPER;
@@ -85,9 +80,7 @@ function groundsOf({ width, data }: Gray): Int16Array {
         if (!isEven[at + step]) {
           const [here, beyond] = [data[at] ?? 0, data[at + 3 * step] ?? 0];
           rim += Number(Math.abs(beyond - here) > 2 * GRAIN);
-          lighter += Number(
-            beyond > Math.max(STEP_UP * here, here + 2 * GRAIN),
-          );
+          lighter += Number(stepsUp(here, beyond));
         } else if (shades[at + step] === PRINT) {
           shades[at + step] = PAPER;
           ground[size++] = at + step;
@@ -95,13 +88,43 @@ function groundsOf({ width, data }: Gray): Int16Array {
       }
     }
     const isSmall = size < SMALLEST_GROUND;
-    if (!isSmall && lighter <= 0.7 * rim) continue;
+    if (!isSmall && lighter <= 0.7 * rim) return false;
     for (const at of ground.subarray(0, size)) {
       shades[at] = isSmall ? PRINT : (data[at] ?? 0);
       isEven[at] = Number(!isSmall);
     }
+    return !isSmall;
   }
+
+  // Few pages have a panel, so the paper itself is gone over only once one is found.
+  if (!belowSteps.some(flood)) return null;
+  for (let start = 0; start < data.length; start++) flood(start);
   return shades;
+}
+
+/** The pixels that match their neighbours, and those of them that could be the top rim of a panel. */
+function evenPixels({ width, data }: Gray): {
+  isEven: Uint8Array;
+  belowSteps: number[];
+} {
+  const isEven = new Uint8Array(data.length);
+  const belowSteps: number[] = [];
+  for (let at = width; at < data.length - width; at++) {
+    const value = data[at] ?? 0;
+    if (
+      Math.abs(value - (data[at + 1] ?? 0)) > GRAIN ||
+      Math.abs(value - (data[at + width] ?? 0)) > GRAIN
+    )
+      continue;
+    isEven[at] = 1;
+    if (at >= 3 * width && stepsUp(value, data[at - 3 * width] ?? 0))
+      belowSteps.push(at);
+  }
+  return { isEven, belowSteps };
+}
+
+function stepsUp(here: number, beyond: number): boolean {
+  return beyond > here + 2 * GRAIN && beyond > STEP_UP * here;
 }
 
 /** In a shadow, print is so soft that it passes for ground, so each shade is the usual one of its row nearby. */

@@ -206,6 +206,6 @@ test('turns a page by its print, though a pattern runs further the other way', (
     ...[200, 250, 300, 350].flatMap(top => letters(200, top, 10, 30)),
     ...weave,
   ]);
-  const page = straightened(quarterTurned(photo));
+  const page = straightened(quarterTurned(photo))?.page;
   expect(page?.height).toBeGreaterThan(page?.width ?? Infinity);
 });

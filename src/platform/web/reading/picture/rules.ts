@@ -2,7 +2,7 @@ import { median } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import { smoothed } from './filters';
-import { emptyGray, type Gray } from './gray';
+import { eachAbove, emptyGray, type Gray } from './gray';
 import { findMarks } from './marks';
 import { LINE } from './straighten';
 
@@ -91,17 +91,17 @@ export function liftRules(darkness: Gray): Box[] {
 function findPaths(data: Pixels, way: Way): number[][] {
   const seen = new Uint8Array(data.length);
   const paths: number[][] = [];
-  for (let at = 0; at < data.length; at++) {
+  eachAbove(data, 2 * FAINTEST_RULE, at => {
+    if (seen[at]) return;
     const value = data[at] ?? 0;
-    if (value <= 2 * FAINTEST_RULE || seen[at]) continue;
     const isCrest =
       value >= (data[at - way.across] ?? 0) &&
       value >= (data[at + way.across] ?? 0);
-    if (!isCrest || !isThin(data, at, way)) continue;
+    if (!isCrest || !isThin(data, at, way)) return;
     const { path, thin } = follow(data, at, way, seen);
     if (path.length >= way.shortest && thin >= 0.8 * path.length)
       paths.push(path);
-  }
+  });
   return paths;
 }
 

@@ -7,6 +7,7 @@ import { type Gray, peakIn, upsideDown } from './gray';
 import { darknessOf, evened } from './ink';
 import { darkOnLight, reversePanels } from './panels';
 import { liftRules } from './rules';
+import type { Sides } from './slant';
 import { LINE, straightened } from './straighten';
 import { findStrips, type Strip } from './strips';
 
@@ -16,6 +17,8 @@ export type Sheet = {
   ink: Gray;
   rules: Box[];
   strips: Strip[];
+  /** The empty paper left out on each side, as shares of the width. */
+  bare: Sides;
 };
 
 /** Print is at least this share as dark as the print nearest to it. */
@@ -24,8 +27,9 @@ const FAINTEST_SHARE = 0.36;
 const SURELY_PRINTED = 30;
 
 export function sheetOf(photo: Gray): Sheet {
-  const page = straightened(darkOnLight(photo));
-  if (!page) throw new PageError('blank');
+  const found = straightened(darkOnLight(photo));
+  if (!found) throw new PageError('blank');
+  const { page, bare } = found;
   reversePanels(page);
   const ruled = darknessOf(page, 0.4 * LINE);
   const darkness = { ...ruled, data: ruled.data.slice() };
@@ -35,10 +39,11 @@ export function sheetOf(photo: Gray): Sheet {
     darkness,
     ink: evened(darkness, 0.8 * LINE),
     rules: lines.filter(line => !creases.includes(line)),
+    bare,
   });
 }
 
-export function turnedOver({ darkness, ink, rules }: Sheet): Sheet {
+export function turnedOver({ darkness, ink, rules, bare }: Sheet): Sheet {
   return withStrips({
     darkness: upsideDown(darkness),
     ink: upsideDown(ink),
@@ -48,6 +53,7 @@ export function turnedOver({ darkness, ink, rules }: Sheet): Sheet {
       right: ink.width - left,
       bottom: ink.height - top,
     })),
+    bare: { left: bare.right, right: bare.left },
   });
 }
 

@@ -7,6 +7,8 @@ import type { Point, Quad } from './warp';
 
 /** `fan` is how much the slope grows with each pixel down a page seen from one side. */
 type Slant = { slope: number; fan: number };
+/** Packed, since they are gone through hundreds of times. */
+type Points = { xs: Float64Array; ys: Float64Array };
 
 const STEEPEST = 0.3;
 /** A fan must line the ink up this much better than none does. */
@@ -16,23 +18,26 @@ const LEAST_LEAN_GAIN = 1.12;
 const NONE: Slant = { slope: 0, fan: 0 };
 const MOST_POINTS = 15_000;
 
+/** The top and bottom of `quad` run with the lines. `bare` is the paper left out on each side, as shares of its width. */
+export type Frame = { quad: Quad; bare: Sides };
+export type Sides = { left: number; right: number };
+
 /**
- * The quad that holds all the print, its top and bottom running with the lines.
- * It keeps the same margin on both sides, which shows where lines had to wrap.
+ * The frame around all the print, and any `traces` beside it. With the bare
+ * paper it has the same margin on both sides, which shows where lines had to wrap.
  */
 export function slantedFrame(
   ink: Gray,
-  words: Box[],
-  print: Box[],
+  { words, print, traces }: Record<'words' | 'print' | 'traces', Box[]>,
   margin: number,
-): Quad {
+): Frame {
   const points = inkedPoints(ink, around(words));
   const mean = (axis: keyof Point): number =>
     points.reduce((sum, point) => sum + point[axis], 0) / points.length;
   const middle = { x: mean('x'), y: mean('y') };
   const size = Math.max(ink.width, ink.height);
   const { slope, fan } = slantOf(
-    points.map(({ x, y }) => ({ x: x - middle.x, y: y - middle.y })),
+    packed(points.map(({ x, y }) => ({ x: x - middle.x, y: y - middle.y }))),
     size,
   );
 
@@ -45,7 +50,7 @@ export function slantedFrame(
       y: across,
     };
   };
-  const lean = leanOf(points.map(sideways), size);
+  const lean = leanOf(packed(points.map(sideways)), size);
 
   const onPage = (upright: number, down: number): Point => {
     const across = upright + (lean.slope + lean.fan * upright) * down;
@@ -57,30 +62,50 @@ export function slantedFrame(
   const levelled = (x: number, y: number): Box => {
     const { x: down, y: across } = sideways({ x, y });
     const upright = (across - lean.slope * down) / (1 + lean.fan * down);
-    const mirrored = ink.width - 2 * middle.x - upright;
-    return {
-      left: Math.min(upright, mirrored),
-      right: Math.max(upright, mirrored),
-      top: down,
-      bottom: down,
-    };
+    return { left: upright, right: upright, top: down, bottom: down };
   };
-  const corners = print.flatMap(box =>
-    [box.left, box.right].flatMap(x => [
-      levelled(x, box.top),
-      levelled(x, box.bottom),
-    ]),
-  );
-  const { left, top, right, bottom } = padded(around(corners), margin, margin);
-  return [
-    onPage(left, top),
-    onPage(right, top),
-    onPage(right, bottom),
-    onPage(left, bottom),
+  const extentOf = (boxes: Box[]): Box =>
+    around(
+      boxes.flatMap(box =>
+        [box.left, box.right].flatMap(x => [
+          levelled(x, box.top),
+          levelled(x, box.bottom),
+        ]),
+      ),
+    );
+  const printed = padded(extentOf([...words, ...print]), margin, margin);
+  const mirror = ink.width - 2 * middle.x;
+  const page = around([
+    printed,
+    { ...printed, left: mirror - printed.right, right: mirror - printed.left },
+  ]);
+  const used = padded(around([printed, extentOf(traces)]), 2 * margin, 0);
+  const [left, right] = [
+    Math.max(page.left, used.left),
+    Math.min(page.right, used.right),
   ];
+  return {
+    quad: [
+      onPage(left, page.top),
+      onPage(right, page.top),
+      onPage(right, page.bottom),
+      onPage(left, page.bottom),
+    ],
+    bare: {
+      left: (left - page.left) / (right - left),
+      right: (page.right - right) / (right - left),
+    },
+  };
 }
 
-function leanOf(points: Point[], size: number): Slant {
+function packed(points: Point[]): Points {
+  return {
+    xs: new Float64Array(points.map(({ x }) => x)),
+    ys: new Float64Array(points.map(({ y }) => y)),
+  };
+}
+
+function leanOf(points: Points, size: number): Slant {
   const lean = slantOf(points, size);
   return sharpnessOf(points, lean, size) >
     LEAST_LEAN_GAIN * sharpnessOf(points, NONE, size)
@@ -88,7 +113,7 @@ function leanOf(points: Point[], size: number): Slant {
     : NONE;
 }
 
-function slantOf(points: Point[], size: number): Slant {
+function slantOf(points: Points, size: number): Slant {
   const sharpness = (slant: Slant): number => sharpnessOf(points, slant, size);
   const improve = (
     from: Slant,
@@ -137,13 +162,15 @@ function inkedPoints(ink: Gray, box: Box): Point[] {
 
 /** Seen along its lines, a page's ink piles up in a few rows. */
 function sharpnessOf(
-  points: Point[],
+  { xs, ys }: Points,
   { slope, fan }: Slant,
   size: number,
 ): number {
-  const rows = new Uint32Array(4 * size);
+  const rows = new Uint16Array(4 * size);
   let pairs = 0;
-  for (const { x, y } of points) {
+  for (let at = 0; at < xs.length; at++) {
+    const x = xs[at] ?? 0;
+    const y = ys[at] ?? 0;
     const row = ((y - slope * x) / (1 + fan * x) + 2 * size + 0.5) | 0;
     const others = rows[row] ?? 0;
     pairs += others;

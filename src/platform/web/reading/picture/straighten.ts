@@ -1,7 +1,10 @@
 import {
+  around,
   boundsOf,
   heightOf,
   median,
+  overlapX,
+  overlapY,
   padded,
   runsOf,
   widthOf,
@@ -13,7 +16,7 @@ import { findPaper } from './findPaper';
 import { type Gray, quarterTurned, shareUnder } from './gray';
 import { darknessOf, evened, INKED } from './ink';
 import { chainMarks, findMarks, type Mark } from './marks';
-import { slantedFrame } from './slant';
+import { type Sides, slantedFrame } from './slant';
 import { mapQuad, pointIn, type Quad, sizeOf, warped } from './warp';
 
 /** The height, in pixels, of a line of body text on a straightened page. */
@@ -24,26 +27,41 @@ const SURVEY_SIZE = 1600;
 const BEND_LINE = 12;
 const MOST_PIXELS = 9_000_000;
 
+/** `bare` is the empty paper left out on each side, as shares of the page's width. */
+type Straightened = { page: Gray; bare: Sides };
 type Survey = { paper: Quad; ink: Gray; marks: Mark[]; words: Box[] };
 
 /**
  * The printed part of a photo, squared up, level and scaled to LINE, though
  * perhaps upside down. Null if nothing is printed on it.
  */
-export function straightened(photo: Gray): Gray | null {
+export function straightened(photo: Gray): Straightened | null {
   const { paper, ink, marks, words } = survey(photo);
   if (words.length === 0) return null;
   const line = median(words.map(heightOf));
   const print = marks
     .map(({ box }) => box)
     .filter(box => heightOf(box) > line / 2 && isClearOfEdges(box, ink));
-  const slanted = slantedFrame(ink, words, [...words, ...print], 1.5 * line);
+  const text = padded(around(words), 0, 2 * line);
+  // A speck may be all that shows, at this size, of a faint rule or digit.
+  const traces = marks
+    .map(({ box }) => box)
+    .filter(
+      box =>
+        overlapY(box, text) > 0 &&
+        (overlapX(box, text) > 0 || isClearOfEdges(box, ink)),
+    );
+  const { quad: slanted, bare } = slantedFrame(
+    ink,
+    { words, print, traces },
+    1.5 * line,
+  );
   const frame = mapQuad(slanted, ({ x, y }) =>
     pointIn(paper, x / ink.width, y / ink.height),
   );
   const { width, height } = sizeOf(frame);
   const scale = (LINE / line) * (ink.height / sizeOf(paper).height);
-  return warped(
+  const page = warped(
     photo,
     frame,
     Math.min(scale, Math.sqrt(MOST_PIXELS / (width * height))),
@@ -52,6 +70,7 @@ export function straightened(photo: Gray): Gray | null {
       Math.min(line, BEND_LINE),
     ),
   );
+  return { page, bare };
 }
 
 /** A first, small look at the page, turned so that its lines run across. */
@@ -80,6 +99,8 @@ function withWords(paper: Quad, ink: Gray): Survey {
     .filter(looksLikeLetters)
     .flatMap(inShortRuns)
     .map(boundsOf)
+    // What lies along the very edge is table top, or print too cut off to read.
+    .filter(({ top, bottom }) => top > 0 && bottom < ink.height)
     .filter(
       box => widthOf(box) > 2.5 * heightOf(box) && isOnBarePaper(box, ink),
     );

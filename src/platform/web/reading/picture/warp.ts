@@ -13,12 +13,10 @@ const FLAT: Bend = [
   [0, 0],
 ];
 
-/** Points to sample a picture at. Taken a row at a time, no number has to be boxed. */
-type Row = {
-  xs: Float64Array;
-  ys: Float64Array;
-  values: Uint8ClampedArray | Float64Array;
-};
+/** Over this many pixels, perspective and bend are as good as straight. */
+const STRAIGHT_FOR = 32;
+/** Places are kept in whole parts of a pixel, which is far faster than fractions. */
+const PARTS = 1 << 16;
 
 type Perspective = Record<
   'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h',
@@ -43,7 +41,14 @@ export function sizeOf([a, b, c, d]: Quad): { width: number; height: number } {
 
 /** Where a point of the unit square falls within the quad. */
 export function pointIn(quad: Quad, u: number, v: number): Point {
-  const { a, b, c, d, e, f, g, h } = perspectiveOf(quad);
+  return projected(perspectiveOf(quad), u, v);
+}
+
+function projected(
+  { a, b, c, d, e, f, g, h }: Perspective,
+  u: number,
+  v: number,
+): Point {
   const depth = g * u + h * v + 1;
   return { x: (a * u + b * v + c) / depth, y: (d * u + e * v + f) / depth };
 }
@@ -63,30 +68,29 @@ export function warped(
   // Sampling alone would skip over thin strokes when it shrinks by much.
   const factor = Math.max(1, Math.floor(1 / scale));
   const source = shrunk(picture, factor);
-  const { a, b, c, d, e, f, g, h } = perspectiveOf(
+  const perspective = perspectiveOf(
     mapQuad(quad, ({ x, y }) => ({ x: x / factor, y: y / factor })),
   );
-  const row = emptyRow(flat.width);
-  const { xs, ys } = row;
-  const pixel = 1 / flat.width;
-  for (let y = 0; y < flat.height; y++) {
-    const sags = sagsAt(bend, y / flat.height);
-    const span = flat.width / (sags.length - 1);
-    for (let x = 0, band = 0; x < flat.width; band++) {
-      const [from = 0, to = from] = sags.slice(band, band + 2);
-      const slope = (to - from) / span;
-      const start = y / flat.height + from - slope * band * span;
-      for (const end = Math.min(flat.width, (band + 1) * span); x < end; x++) {
-        const u = x * pixel;
-        const v = start + slope * x;
-        const near = 1 / (g * u + h * v + 1);
-        xs[x] = (a * u + b * v + c) * near;
-        ys[x] = (d * u + e * v + f) * near;
-      }
+  const { width, height } = flat;
+  for (let y = 0; y < height; y++) {
+    const sags = sagsAt(bend, y / height);
+    const inSource = (x: number): Point =>
+      projected(perspective, x / width, y / height + partWay(sags, x / width));
+    for (let x = 0, from = inSource(0); x < width; x += STRAIGHT_FOR) {
+      const length = Math.min(STRAIGHT_FOR, width - x);
+      const to = inSource(x + length);
+      copyAlong(source, from, to, flat.data, y * width + x, length);
+      from = to;
     }
-    flat.data.set(sampled(source, row), y * flat.width);
   }
   return flat;
+}
+
+function partWay(values: number[], share: number): number {
+  const place = share * (values.length - 1);
+  const at = Math.min(Math.floor(place), values.length - 2);
+  const before = values[at] ?? 0;
+  return before + (place - at) * ((values[at + 1] ?? 0) - before);
 }
 
 function sagsAt(bend: Bend, share: number): number[] {
@@ -95,35 +99,42 @@ function sagsAt(bend: Bend, share: number): number[] {
   return above.map((sag, at) => sag + (place % 1) * ((below[at] ?? sag) - sag));
 }
 
-export function emptyRow(length: number): Row {
-  return {
-    xs: new Float64Array(length),
-    ys: new Float64Array(length),
-    values: new Uint8ClampedArray(length),
-  };
-}
-
-/** Fills in the values between pixels. Past the picture's edge, they are those of the edge. */
-export function sampled(
+/** Fills `length` pixels of `target` from a straight line in the picture. Past its edge, they are those of the edge. */
+export function copyAlong(
   { width, height, data }: Gray,
-  { xs, ys, values }: Row,
-): Row['values'] {
-  const [lastX, lastY] = [width - 1.001, height - 1.001];
-  for (let index = 0; index < values.length; index++) {
-    const atX = xs[index] ?? 0;
-    const atY = ys[index] ?? 0;
+  from: Point,
+  to: Point,
+  target: Gray['data'],
+  start: number,
+  length: number,
+): void {
+  const lastX = (width - 1) * PARTS - 1;
+  const lastY = (height - 1) * PARTS - 1;
+  const stepX = (((to.x - from.x) * PARTS) / length) | 0;
+  const stepY = (((to.y - from.y) * PARTS) / length) | 0;
+  let atX = (from.x * PARTS) | 0;
+  let atY = (from.y * PARTS) | 0;
+  for (let index = start; index < start + length; index++) {
     const x = atX < 0 ? 0 : atX > lastX ? lastX : atX;
     const y = atY < 0 ? 0 : atY > lastY ? lastY : atY;
-    const across = x - (x | 0);
-    const down = y - (y | 0);
-    const at = (y | 0) * width + (x | 0);
-    const above = (data[at] ?? 0) * (1 - across) + (data[at + 1] ?? 0) * across;
-    const below =
-      (data[at + width] ?? 0) * (1 - across) +
-      (data[at + width + 1] ?? 0) * across;
-    values[index] = above * (1 - down) + below * down;
+    const across = (x >> 8) & 255;
+    const down = (y >> 8) & 255;
+    const at = (y >> 16) * width + (x >> 16);
+    const above = blend(data[at] ?? 0, data[at + 1] ?? 0, across);
+    const below = blend(
+      data[at + width] ?? 0,
+      data[at + width + 1] ?? 0,
+      across,
+    );
+    target[index] = (blend(above, below, down) + (1 << 15)) >> 16;
+    atX = (atX + stepX) | 0;
+    atY = (atY + stepY) | 0;
   }
-  return values;
+}
+
+/** 256 times the value that lies `share` 256ths of the way from one to the other. */
+function blend(one: number, other: number, share: number): number {
+  return ((one << 8) + Math.imul(other - one, share)) | 0;
 }
 
 /** The projective map from the unit square onto the quad. */

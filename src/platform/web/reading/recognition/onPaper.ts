@@ -7,11 +7,7 @@ import {
   padded,
 } from '../../../../reader/layout/geometry';
 import { isDoubtful } from '../../../../reader/layout/sourceLine';
-import type {
-  Box,
-  RecognizedPage,
-  Word,
-} from '../../../../types/recognition.type';
+import type { Box, Word } from '../../../../types/recognition.type';
 import { type Gray, shareUnder } from '../picture/gray';
 import { INKED } from '../picture/ink';
 import { LINE } from '../picture/straighten';
@@ -23,12 +19,12 @@ export function onPaper(
   lines: Word[][],
   rules: Box[],
   ink: Gray,
-): RecognizedPage {
+): { words: Word[]; rules: Box[] } {
   const { width, height } = ink;
   const spelt = lines
     .filter(line => line.some(word => isSpelt([word]) && isKnown(word)))
     .map(boundsOf);
-  if (spelt.length === 0) return { width, height, words: lines.flat(), rules };
+  if (spelt.length === 0) return { words: lines.flat(), rules };
 
   const known = around(spelt);
   const ruled = rules.filter(
@@ -46,8 +42,6 @@ export function onPaper(
     Math.min(box.top, height - box.bottom) > LINE / 2 &&
     (isAmongPrint(box) || endsRow(box));
   return {
-    width,
-    height,
     words: lines.filter(line => isSpelt(line) || isKept(boundsOf(line))).flat(),
     rules: rules.filter(isAmongPrint),
   };

@@ -1,5 +1,5 @@
-import { shareOf, widthOf } from '../../../../reader/layout/geometry';
-import type { RecognizedPage } from '../../../../types/recognition.type';
+import { moved, shareOf, widthOf } from '../../../../reader/layout/geometry';
+import type { Box, RecognizedPage } from '../../../../types/recognition.type';
 import { AS_IT_IS, cutOut } from '../picture/cutOut';
 import type { Gray } from '../picture/gray';
 import { type Sheet, sheetOf, turnedOver } from '../picture/sheet';
@@ -21,13 +21,23 @@ export async function recognizePhoto(
   engines: Engines,
 ): Promise<RecognizedPage> {
   const sheet = await upright(sheetOf(photo), engines);
-  const { ink, rules } = sheet;
+  const { ink, bare } = sheet;
   const strips = await withoutBulletRuns(sheet, engines.tur);
   const lines = await Promise.all(
     strips.map(strip => readStrip(strip, ink, engines)),
   );
-  const page = onPaper(lines, rules, ink);
-  return { ...page, words: withWeakPrintDoubted(page.words) };
+  const { words, rules } = onPaper(lines, sheet.rules, ink);
+  const onPage = (box: Box): Box =>
+    moved(box, Math.round(bare.left * ink.width), 0);
+  return {
+    width: Math.round((bare.left + 1 + bare.right) * ink.width),
+    height: ink.height,
+    words: withWeakPrintDoubted(words).map(word => ({
+      ...word,
+      box: onPage(word.box),
+    })),
+    rules: rules.map(onPage),
+  };
 }
 
 async function upright(sheet: Sheet, engines: Engines): Promise<Sheet> {

@@ -2,6 +2,7 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Pocket } from '../types/device.type';
 
+import { writesIn } from './pocket';
 import { Shelf } from './shelf';
 
 /** All that Denk keeps on a device. Each account has a shelf of its own. */
@@ -29,6 +30,7 @@ export async function emptyPocket(
   storage: AsyncStorage,
   pocket: Pocket | null,
 ): Promise<void> {
-  const left = pocket?.read();
-  if (left) await new Shelf(storage, '', pocket).write(JSON.parse(left));
+  const left = writesIn(pocket);
+  if (left.size > 0)
+    await new Shelf(storage, '', pocket).write(Object.fromEntries(left));
 }

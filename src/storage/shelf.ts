@@ -2,6 +2,8 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Pocket } from '../types/device.type';
 
+import { changePocket } from './pocket';
+
 /** JSON values under one prefix of the device's storage, written in the order given. */
 export class Shelf {
   private readonly storage: AsyncStorage;
@@ -46,18 +48,27 @@ export class Shelf {
 
   /** For a tab that may be closing: `emptyPocket` finishes its writes at the next launch. */
   pocketUnwritten(): void {
-    if (this.unwritten.size > 0)
-      this.pocket?.write(JSON.stringify(Object.fromEntries(this.unwritten)));
+    if (this.unwritten.size === 0) return;
+    changePocket(this.pocket, pocketed =>
+      this.unwritten.forEach((value, key) => pocketed.set(key, value)),
+    );
   }
 
   wipe(spared?: RegExp): Promise<void> {
+    const isWiped = (key: string): boolean =>
+      key.startsWith(this.prefix) &&
+      !spared?.test(key.slice(this.prefix.length));
     return this.inTurn(async () => {
+      changePocket(this.pocket, pocketed =>
+        [...pocketed.keys()]
+          .filter(isWiped)
+          .forEach(key => pocketed.delete(key)),
+      );
       const keys = [
         ...this.unwritten.keys(),
         ...(await this.keysUnder('')),
-      ].filter(key => !spared?.test(key.slice(this.prefix.length)));
+      ].filter(isWiped);
       keys.forEach(key => this.unwritten.delete(key));
-      this.pocket?.clear();
       await this.storage.removeMany(keys);
     });
   }
@@ -79,7 +90,13 @@ export class Shelf {
     for (const [key, value] of batch) {
       if (this.unwritten.get(key) === value) this.unwritten.delete(key);
     }
-    if (batch.length > 0 && this.unwritten.size === 0) this.pocket?.clear();
+    // What the pocket holds for these keys must not be replayed over them.
+    changePocket(this.pocket, pocketed => {
+      for (const [key] of batch) {
+        if (pocketed.delete(key) && this.unwritten.has(key))
+          pocketed.set(key, this.unwritten.get(key));
+      }
+    });
   }
 
   private async keysUnder(path: string): Promise<string[]> {

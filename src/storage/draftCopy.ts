@@ -5,6 +5,9 @@ import type { Shelf } from './shelf';
 const WHOLE_KEY = 'draft';
 const CHANGES_KEY = 'draft/changes';
 
+/** They fit no draft, so an earlier release may go on writing the whole alone. */
+const NO_CHANGES = { id: null };
+
 type MealChanges = Omit<DraftMeal, 'rows'> & { rows: (DraftRow | string)[] };
 
 /** A draft without what is stored whole: its base is left out, and an unchanged meal or row is only its id. */
@@ -52,7 +55,7 @@ export function saveWholeDraft(
 ): Promise<void> {
   return shelf.write({
     [WHOLE_KEY]: draft,
-    [CHANGES_KEY]: draft && changesSince(draft, draft),
+    [CHANGES_KEY]: draft && NO_CHANGES,
   });
 }
 
@@ -70,7 +73,7 @@ export function saveDraftChanges(
 export async function loadDraft(shelf: Shelf): Promise<Draft | null> {
   const [whole, changes] = await Promise.all([
     shelf.read<Draft>(WHOLE_KEY),
-    shelf.read<Changes>(CHANGES_KEY),
+    shelf.read<Changes | typeof NO_CHANGES>(CHANGES_KEY),
   ]);
   if (!whole || changes?.id !== whole.id) return whole;
 

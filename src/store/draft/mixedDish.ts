@@ -22,16 +22,33 @@ function isGuessed(part: DraftRow, size: PortionSize): boolean {
   return few?.group === part.group && few.count === many?.count;
 }
 
-/** Recipes vary, so a dish's new amount always asks for a look. A guessed part keeps its share of the main food. */
+/** Recipes vary, so a dish's new words always ask for a look. */
+function flagged(part: DraftRow): DraftRow {
+  return part.flagged
+    ? part
+    : { ...part, flagged: true, flagReason: 'mixedDish' };
+}
+
+/** A part that is still a guess keeps its count, which may have followed a new amount. */
+export function withDishName(
+  before: DraftRow,
+  counted: DraftRow,
+  size: PortionSize,
+): DraftRow {
+  const part = flagged(counted);
+  return isGuessed(before, size) && isGuessed(part, size)
+    ? { ...part, count: before.count }
+    : part;
+}
+
+/** A guessed part keeps its share of the main food. */
 export function withDishAmount(
   before: DraftRow,
   counted: DraftRow,
   size: PortionSize,
   language: Language,
 ): DraftRow {
-  const part: DraftRow = counted.flagged
-    ? counted
-    : { ...counted, flagged: true, flagReason: 'mixedDish' };
+  const part = flagged(counted);
   if (part.countSource !== 'worked' || !isGuessed(part, size)) return part;
 
   const mainCount = (row: DraftRow): number =>

@@ -120,6 +120,23 @@ describe('editing a row', () => {
     );
   });
 
+  test.each([
+    ['8 yemek kaşığı etli taze fasulye', '16 yemek kaşığı', 'etli bamya'],
+    [
+      '1 porsiyon etli sebze (1 et + 1 sebze)',
+      '2 porsiyon',
+      'etli sebze yemeği',
+    ],
+  ])(
+    '“%s”, made “%s” and then renamed, keeps its counts and its flag',
+    (line, amountText, name) => {
+      const doubled = reword(lunch(line, BULGUR), { amountText });
+      expect(dishAt(reword(doubled, { name }))).toMatchObject(
+        dishAt(doubled).map(({ count }) => ({ count, flagged: true })),
+      );
+    },
+  );
+
   test('a food picked from the table is counted by the list’s amount', () => {
     const draft = lunch('100 g elma');
     expect(

@@ -8,7 +8,7 @@ import type {
 import type { Draft, DraftRow } from '../../types/draft.type';
 import type { RowReading } from '../../types/parsedList.type';
 
-import { withDishAmount } from './mixedDish';
+import { withDishAmount, withDishName } from './mixedDish';
 import { read } from './read';
 import { changeRows, type Dish, UNFLAGGED, wordsOf } from './rows';
 
@@ -91,10 +91,13 @@ export function setWords(
   language: Language,
 ): Draft {
   const size = draft.portionSize;
+  const isMixed = dish.length > 1;
   return changeRows(draft, dish, row => {
     const edited = { ...row, ...words, ...UNFLAGGED };
-    if (words.name !== undefined)
-      return recounted(renamed(edited, size, dish.length > 1), size, language);
+    if (words.name !== undefined) {
+      const named = recounted(renamed(edited, size, isMixed), size, language);
+      return isMixed ? withDishName(row, named, size) : named;
+    }
     // Rubbing out "90 g" passes through "9", whose count must not be left standing.
     const isRubbedOut =
       edited.amountText.trim() === '' &&
@@ -103,7 +106,7 @@ export function setWords(
     const counted: DraftRow = isRubbedOut
       ? { ...edited, count: '1', flagged: true, flagReason: 'missingAmount' }
       : recounted(edited, size, language);
-    if (dish.length > 1) return withDishAmount(row, counted, size, language);
+    if (isMixed) return withDishAmount(row, counted, size, language);
     return isHeldByBracket(row, counted)
       ? { ...counted, ...NOT_RECOUNTED }
       : counted;

@@ -59,6 +59,12 @@ test('a mixed dish is one flag, settled by one tap', async () => {
   expect(screen.queryByText('1 row needs a look')).toBeNull();
 });
 
+test('an unknown food keeps Save off, but not the way from flag to flag', async () => {
+  await openReview('Sabah 08:00\n1 yumurta\n5-10 adet zeytin\n2 adet zırvana');
+  expect(button('Save list')).toBeDisabled();
+  expect(button('Next flag')).toBeEnabled();
+});
+
 test('the totals above Save are what Today will allow', async () => {
   await openReview('Öğle 12:00\n4 ekmek\n2 et');
   await type('Bread: daily limit', '3');

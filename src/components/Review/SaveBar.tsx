@@ -64,7 +64,7 @@ export const SaveBar = memo(function SaveBar({
         </AppText>
       )}
       <Box horizontal gap="xs" align="stretch">
-        {!problem && nextFlagId !== undefined && (
+        {nextFlagId !== undefined && (
           <NextButton
             kind="warning"
             icon="warning"

@@ -17,14 +17,22 @@ const ROW_OF_BOXES = new RegExp(
 );
 const BOX_AND_LABEL = new RegExp(`${BOX} ?([^([]*)`, 'g');
 
+/** A box has room to spare, which a line's number in brackets has not. */
+const FILLED_BOX = new RegExp(
+  `^\\s{0,12}[([] {1,6}(${COUNT}) {0,4}[)\\]](?= ?\\p{L})`,
+  'u',
+);
+
+function asCount(filled: string, count: string): string {
+  return inPlace(` ${count}`)(filled);
+}
+
 /** Writes a filled-in form's counts plainly, and leaves out the groups whose boxes are empty: "( 2 ) Ekmek  (   ) Süt". */
 export function withBlanksFilled(text: string): string {
   if (!/[([._…]/.test(text)) return text;
   const row = text.length <= LONGEST_ROW ? text.search(ROW_OF_BOXES) : -1;
   if (row < 0)
-    return text.replace(FILLED_LINE, (filled, count: string) =>
-      inPlace(` ${count}`)(filled),
-    );
+    return text.replace(FILLED_LINE, asCount).replace(FILLED_BOX, asCount);
   return (
     text.slice(0, row) +
     text

@@ -1,6 +1,6 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import type { FlagReason } from '../../../core/schemas/list.schema';
-import { upTo } from '../runs';
+import { upTo, groupBy } from '../runs';
 import { groupNamedBy, has, is, only } from '../words/terms';
 
 import {
@@ -150,6 +150,24 @@ function totalColumnOf(
       );
 }
 
+/** The rows of "Sebze A" and "Sebze B" have one total between them. */
+function totalLines(groups: { label: Cell; total: Value | null }[]): Line[] {
+  return groupBy(
+    groups,
+    ({ label }) => label.terms.find(groupNamedBy)?.text ?? label,
+  ).flatMap(rows => {
+    const count = sumOf(rows, ({ total }) => total?.count ?? 0);
+    return rows[0] && count > 0
+      ? countLine(
+          'daily',
+          { text: String(count), count, flag: null },
+          rows[0].label,
+          {},
+        )
+      : [];
+  });
+}
+
 /** The lines of a grid that has a column for each meal and a row for each group. Totals are checked. */
 export function linesOf(grid: Cell[][]): Line[] {
   const [header = [], ...rows] = plainGrid(grid);
@@ -193,8 +211,6 @@ export function linesOf(grid: Cell[][]): Line[] {
         ? [heading, ...foods]
         : [];
     }),
-    ...groups.flatMap(({ label, total }) =>
-      total ? [countLine('daily', total, label, {})] : [],
-    ),
+    ...totalLines(groups),
   ];
 }

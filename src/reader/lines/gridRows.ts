@@ -121,7 +121,7 @@ function isGridRow(
   return (
     holdsValues &&
     !label.flag &&
-    !(has(line.terms, 'verb') && !has(line.terms, 'number')) &&
+    !(has(line.terms, 'verb', 'colon') && !has(line.terms, 'number')) &&
     values.length > 1 &&
     (!listsFood(label.terms) || !/\s/.test(label.text.trim())) &&
     !values.some(cell => has(cell.terms, 'food'))

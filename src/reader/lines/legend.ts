@@ -69,7 +69,7 @@ export function withGroupsSpelled(lines: Line[]): Line[] {
                 is(after, 'number') ||
                 (isMark(after) && !is(after, 'stop')));
             const isLabel =
-              legend.has(term.text) &&
+              (legend.has(term.text) || /^(mey|seb)$/.test(term.text)) &&
               !is(before, 'number') &&
               is(isMark(after) ? terms[at + 2] : after, 'number');
             return isCounted || isLabel

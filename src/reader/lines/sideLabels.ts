@@ -1,5 +1,7 @@
 import { fold } from '../../../core/helpers/text.helper';
+import { listsFood } from '../counts/amounts';
 import { cutBefore } from '../runs';
+import { type MealKind } from '../vocabulary/calendar';
 import { has, is, only } from '../words/terms';
 
 import { isTime } from './cells';
@@ -26,6 +28,42 @@ function withLabelsWhole(lines: Line[]): Line[] {
     moved[at + 1] = reworded(below, cutOut(below, end.start));
   });
   return moved;
+}
+
+/** The hours at which a time under a main meal's name is its own, and no snack's. */
+const USUAL_HOURS: Partial<Record<MealKind, RegExp>> = {
+  breakfast: /^0?[6-8][:.]\d\d$/,
+  lunch: /^1[23][:.]\d\d$/,
+  dinner: /^1[89][:.]\d\d$/,
+};
+
+/** The same where only a space parts the columns: "SABAH 1 yumurta," over "08:00 2 dilim ekmek". */
+function withTimesMovedUp(lines: Line[]): Line[] {
+  const moved = [...lines];
+  lines.forEach((line, at) => {
+    const [meal, below] = [line.terms[0], lines[at + 1]];
+    const time = below?.terms[0];
+    if (
+      !is(meal, 'meal') ||
+      !below ||
+      !time ||
+      !USUAL_HOURS[meal.meal]?.test(time.text) ||
+      !listsFood(line.terms) ||
+      /\d[:.]\d\d/.test(line.text) ||
+      has(below.terms, 'cell', 'colon', 'meal')
+    )
+      return;
+    const parts = [
+      cutOut(line, 0, meal.end),
+      cutOut(below, 0, time.end),
+      cutOut(line, meal.end),
+    ];
+    moved[at] = reworded(line, joinUp(parts, ' '));
+    moved[at + 1] = reworded(below, cutOut(below, time.end));
+  });
+  return moved.filter(
+    ({ terms }, at) => terms.length > 0 || moved[at] === lines[at],
+  );
 }
 
 /** A meal's name may be centred beside its lines. Where gaps or rules part the meals, it moves to the top of its own. */
@@ -57,7 +95,8 @@ function withLabelOnTop(block: Line[]): Line[] {
 }
 
 /** Gives each meal's name, in a column to the left of its foods, whole and before them. */
-export function withSideLabelsWhole(lines: Line[]): Line[] {
+export function withSideLabelsWhole(written: Line[]): Line[] {
+  const lines = withTimesMovedUp(written);
   if (!lines.some(({ terms }) => has(terms, 'cell'))) return lines;
   return cutBefore(withLabelsWhole(lines), line => line.followsGap).flatMap(
     withLabelOnTop,

@@ -1,5 +1,12 @@
 import { parseTime } from '../../../core/helpers/time.helper';
-import { has, is, isMark, type Term, type TermOf } from '../words/terms';
+import {
+  has,
+  is,
+  isMark,
+  type Term,
+  type TermOf,
+  groupNamedBy,
+} from '../words/terms';
 
 export const HALF_DAY = 12 * 60;
 
@@ -64,7 +71,9 @@ function minutesAfter(terms: Term[], at: number): number | null {
   const next = terms[place];
   return is(next, 'number') &&
     ([0, 15, 30, 45].includes(next.value) || /^[0-5][05]$/.test(next.text)) &&
-    !measuresFood(terms[place + 1]) &&
+    (!measuresFood(terms[place + 1]) ||
+      next.text === '00' ||
+      !!groupNamedBy(terms[place + 1])) &&
     !is(terms[place + 1], 'otherUnit')
     ? next.value
     : null;

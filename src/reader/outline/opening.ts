@@ -1,10 +1,12 @@
-import { listsFood } from '../counts/amounts';
+import { listsFood, holdsAmount } from '../counts/amounts';
 import type { Line } from '../lines/line';
-import { upTo } from '../runs';
+import { upTo, onFrom } from '../runs';
 import { has, is } from '../words/terms';
 
+import { laterClock } from './clock';
 import { type Heading, plainHeading, type Section } from './heading';
 import type { Outline } from './place';
+import { sittingsIn } from './sittings';
 
 const LONGEST_MEAL = 12;
 const LATEST_BREAKFAST = 10 * 60;
@@ -39,10 +41,38 @@ export function openerOf(above: Line[], first: Heading): Line | undefined {
     : above[above.length - foodsEnding(above).length - 1];
 }
 
+/** A letter may come to breakfast in the middle of its greeting. */
+function takeToldBreakfast(header: Line[]): Section[] {
+  const line = header[header.length - 1];
+  const told = onFrom(
+    line?.terms ?? [],
+    term => is(term, 'meal') && term.meal === 'breakfast',
+  );
+  const terms = onFrom(
+    told,
+    (term, at) => is(term, 'food') || holdsAmount(told.slice(at, at + 1)),
+  );
+  if (!line || !listsFood(terms)) return [];
+  header.pop();
+  const clocks = laterClock(line.terms.slice(0, -terms.length));
+  return [
+    {
+      heading: plainHeading(
+        sittingsIn(told.slice(0, 1), clocks, line),
+        'guess',
+      ),
+      days: null,
+      lines: [{ ...line, terms: terms.filter(term => !is(term, 'question')) }],
+    },
+  ];
+}
+
 /** Foods just above a list's first heading, when that is not breakfast, have lost their own. */
 export function takeHeadless({ header }: Outline, next: Heading): Section[] {
   const lines = foodsEnding(header);
-  if (startsDay(next) || !lines.some(line => listsFood(line.terms))) return [];
+  if (startsDay(next)) return [];
+  if (!lines.some(line => listsFood(line.terms)))
+    return takeToldBreakfast(header);
   header.length -= lines.length;
   const sitting = { name: '', kind: 'any' as const, key: '', clock: null };
   return [{ heading: plainHeading([sitting], 'guess'), days: null, lines }];

@@ -1,4 +1,5 @@
 import { fold } from '../../../core/helpers/text.helper';
+import { outsideBrackets } from '../lines/line';
 import { upTo } from '../runs';
 import { WITHOUT_AFTER, WITHOUT_BEFORE } from '../vocabulary/descriptions';
 import { namesIn } from '../vocabulary/names';
@@ -175,7 +176,12 @@ function qualifierAt(terms: Term[], at: number): number {
     term => isMark(term) || is(term, 'and', 'or', 'with'),
   );
   const food = only(
-    upTo(terms.slice(Math.max(0, at - LONGEST_NAME), at).reverse(), isMark),
+    upTo(
+      outsideBrackets(terms.slice(Math.max(0, at - 2 * LONGEST_SERIES), at))
+        .slice(-LONGEST_NAME)
+        .reverse(),
+      isMark,
+    ),
     'food',
   )[0];
   return food?.food.group &&

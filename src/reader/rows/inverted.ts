@@ -1,8 +1,9 @@
 import { knownStems, type Match, matchName } from '../words/lexicon';
 import { has, is, type Term } from '../words/terms';
 
-function nameFrom(...words: Term[]): Match | null {
-  const match = matchName(step => knownStems(words[step]?.text ?? ''));
+function nameFrom(...terms: Term[]): Match | null {
+  const words = terms.flatMap(({ text }) => text.split(' '));
+  const match = matchName(step => knownStems(words[step] ?? ''));
   return match?.words === words.length ? match : null;
 }
 
@@ -29,4 +30,18 @@ export function withNameTurned(terms: Term[]): Term[] {
         ...rest,
       ]
     : terms;
+}
+
+/** The same after an amount, where a weight closes the name: "2 dilim ekmek, tam buğday (50 g)". */
+export function withLaterNameTurned(terms: Term[]): Term[] {
+  const at = terms.findIndex(term => is(term, 'food'));
+  if (at <= 0) return withNameTurned(terms);
+  if (
+    !is(terms[at + 1], 'comma') ||
+    !is(terms[terms.length - 2], 'unit') ||
+    !is(terms[terms.length - 1], 'close')
+  )
+    return terms;
+  const named = withNameTurned(terms.slice(at));
+  return named[0]?.doubtful ? terms : [...terms.slice(0, at), ...named];
 }

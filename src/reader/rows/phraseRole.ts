@@ -54,7 +54,9 @@ export function roleWithoutAmount(
     has(words, 'food') &&
     ['none', 'owned', 'plural', 'having'].includes(term.ending);
   const isRuledOn =
-    has(words, 'free') ||
+    only(words, 'free').some(
+      ({ text }) => !/^(bol|plenty)/.test(text) || !has(words, 'cooked'),
+    ) ||
     words[words.length - 1]?.text === 'olarak' ||
     brackets.some(
       ({ terms }) => terms.length === 1 && has(terms, 'not', 'free'),

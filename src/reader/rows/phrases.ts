@@ -15,7 +15,7 @@ import {
 } from './brackets';
 import { cutsIn } from './cuts';
 import { withDescribers } from './describers';
-import { withNameTurned } from './inverted';
+import { withLaterNameTurned } from './inverted';
 import { withSyntaxPlain } from './syntax';
 
 /** What stands between a phrase and the one before it. */
@@ -242,7 +242,7 @@ export function toPhrases(terms: Term[]): Phrase[] {
     chunk = [];
   };
 
-  const named = has(terms, 'number') ? withNameTurned(terms) : terms;
+  const named = has(terms, 'number') ? withLaterNameTurned(terms) : terms;
   for (const atom of toAtoms(withDescribers(withSyntaxPlain(named)))) {
     const separator = SEPARATORS[atom.kind];
     if (separator || chunk.length >= LONGEST_PHRASE) endChunk();

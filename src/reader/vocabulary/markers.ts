@@ -34,7 +34,7 @@ export const MARKER_NAMES = {
     azaltılmalı, eksiltilir, eksiltilmeli, çıkarılır, çıkarılmalı, düşülür, düşülmeli, eksik yiyin, az yiyin,
     equivalent to, equal to, swap, swapped, may substitute, can substitute, substituted, exchanged for,
     is the size of, is about, omit, subtract`,
-  adverb: `no more than, not more than, at most, tek başına, bir süre, bir şey, bir şeyler, bir tık, bir an önce, bir sonraki,
+  adverb: `no more than, not more than, at most, tek başına, tamam mı, bir süre, bir şey, bir şeyler, bir tık, bir an önce, bir sonraki,
     bir güzel, tek tek, bir yandan, bir seferde, tek seferde`,
   health: `kan şekeri, kan şekeriniz, kan şekerinizi, kan şekerini, açlık şekeri, tokluk şekeri, şekeriniz,
     şekerinizi, tansiyonunuz, blood sugar, blood glucose`,

@@ -219,7 +219,7 @@ export const COUNTED_ALIKE: Record<string, string> = {
     sebze garnitür, kenger, radika, turp otu, arapsaçı, cibes, haşlanmış ot,
     ıspanak kavurma, pırasa kavurma, pazı kavurma, mantar kavurma, sebze kavurma, kabak kavurma,
     domates yemeği, biber yemeği, soğan yemeği, ısırgan yemeği, hindiba yemeği, şalgam yemeği, hardal otu,
-    swede, sabzi, pak choi, mangetout`,
+    swede, sabzi, steamed greens, cooked greens, pak choi, mangetout`,
   'yulaf-ezmesi': 'yulaf kepeği, yulaf unu',
   'sut-tam-yagli': 'buttermilk',
   'sivi-yag-bitkisel':
@@ -285,7 +285,7 @@ export const ROUGHLY_ALIKE: Record<string, string> = {
   yumurta: 'yumurta sarısı, egg yolk',
   'sut-tam-yagli':
     'kakaolu süt, protein süt, proteinli süt, aromalı süt, chocolate milk',
-  'sebze-yemegi-pismis': `sulu yemek, ana yemek, ev yemeği, pirinçli ıspanak, pirinçli pırasa,
+  'sebze-yemegi-pismis': `sulu yemek, ne piştiyse, ne pişerse, ana yemek, ev yemeği, pirinçli ıspanak, pirinçli pırasa,
     pirinçli semizotu, bulgurlu ıspanak, bulgurlu semizotu, portakallı kereviz, turşu kavurması, turşusu kavurması, tencere yemeği, zeytinyağlılar`,
   margarin: 'low fat spread, olive spread',
   'yesil-erik': 'çağla, çağla badem',

@@ -71,6 +71,14 @@ function rereadLetter(
   last: Term | undefined,
   next: Term | undefined,
 ): Reread | null {
+  // "(6p)"
+  if (
+    /^[ap]$/.test(term.text) &&
+    is(last, 'number') &&
+    last.end === term.start &&
+    is(next, 'close')
+  )
+    return as({ ...term, kind: term.text === 'a' ? 'am' : 'pm' });
   const value = MISREAD_DIGITS[term.text];
   // Before a food, the other letters are initials: "B. peynir".
   const isCount =
@@ -135,8 +143,12 @@ function rereadNumber(
       taken: 1,
     };
   // "100.gr"
-  if (next?.text === '.' && is(after, 'unit') && after.start === end + 1)
-    return as({ ...term, end: next.end }, 2);
+  if (
+    next?.text === '.' &&
+    (is(after, 'unit') || (last && is(after, 'size', 'food'))) &&
+    after?.start === end + 1
+  )
+    return as(term, 2);
   return isOrdinal(term, next, after, last)
     ? as({ ...term, kind: 'ordinal', end: end + 1 }, 2)
     : null;

@@ -12,7 +12,8 @@ function faultsIn(
   labelled: LabelledRow[],
   items: ParsedItem[],
 ): (LabelledRow | ParsedItem)[] {
-  const left = [...items];
+  // A plain row must not be paired with the like part of a mixed dish.
+  const left = items.toSorted((a, b) => Number(a.flagged) - Number(b.flagged));
   const take = (test: (item: ParsedItem) => boolean): boolean => {
     const at = left.findIndex(test);
     return at >= 0 && left.splice(at, 1).length > 0;

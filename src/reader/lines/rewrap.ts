@@ -1,7 +1,14 @@
 import { sumOf } from '../../../core/helpers/decimal.helper';
 import { holdsAmount } from '../counts/amounts';
-import { upTo } from '../runs';
-import { groupNamedBy, has, is, only, type Term } from '../words/terms';
+import { upTo, onFrom } from '../runs';
+import {
+  groupNamedBy,
+  has,
+  is,
+  only,
+  type Term,
+  namesCountedFood,
+} from '../words/terms';
 
 import { breaksBracket, breaksPhrase, HYPHEN } from './breaks';
 import { CLOCK, isAmount, isBareFood, NO_CELL } from './cells';
@@ -31,7 +38,8 @@ function opensMeal({ terms, text }: Line, hasCapitals: boolean): boolean {
   if (lead.some(term => CLOCK.test(term.text))) return true;
   return CAPITAL.test(text)
     ? has(lead, 'meal')
-    : is(lead[0], 'meal') && (!hasCapitals || has(lead, 'colon'));
+    : is(lead[lead[0]?.text === '[' ? 1 : 0], 'meal') &&
+        (!hasCapitals || has(lead, 'colon'));
 }
 
 function mayGoOn(line: Line, next: Line): boolean {
@@ -74,6 +82,17 @@ function measuresAbove(line: Line, below: Line, above: Term[]): boolean {
   );
 }
 
+/** "Ceviz, 2 adet" is whole, in whatever case the next line starts. */
+function endsInItsAmount(terms: Term[]): boolean {
+  const amount = onFrom(terms, term => is(term, 'number'));
+  return (
+    has(terms, 'food') &&
+    !has(amount, 'food') &&
+    is(amount[amount.length - 1], 'unit') &&
+    namesCountedFood(terms)
+  );
+}
+
 /** On a page that breaks its lines, whether a full line goes on in the next. */
 function runsOn(line: Line, next: Line): boolean {
   const last = line.terms[line.terms.length - 1];
@@ -95,10 +114,13 @@ function runsOn(line: Line, next: Line): boolean {
   )
     return false;
   if (is(last, 'comma', 'with', 'dash')) return true;
+  if (endsInItsAmount(line.terms)) return false;
   return is(next.terms[0], 'number')
     ? isBulleted ||
         (has(line.terms.slice(0, 4), 'meal') && has(line.terms, 'food'))
-    : /^\s*[\p{Ll}([]/u.test(next.text) || is(last, 'participle', 'ingredient');
+    : /^\s*[\p{Ll}([]/u.test(next.text) ||
+        (is(next.terms[0], 'or') && !/\p{Ll}/u.test(next.text)) ||
+        is(last, 'participle', 'ingredient');
 }
 
 /** For each line, whether a page's edge ended it. None did unless one that fills the width is clearly broken. */

@@ -20,7 +20,7 @@ export function isLeftBlank({ terms, source, flag }: Line): boolean {
       'unit',
       'size',
     );
-  return opensEmpty || BLANK.test(source);
+  return opensEmpty || /^\( ?[-–—] ?\)/.test(source) || BLANK.test(source);
 }
 
 /** A form's smudged count was lost, and not left out. The line's food is kept, with no amount. */

@@ -13,9 +13,7 @@ const FEW = 4;
 
 /** Menus, price lists and shopping lists name meals and foods too, but give few amounts that one person eats. */
 function isPlan(meals: ParsedMeal[]): boolean {
-  const items = meals
-    .flatMap(meal => meal.items)
-    .filter(({ dishId }, at, all) => !dishId || dishId !== all[at - 1]?.dishId);
+  const items = meals.flatMap(meal => meal.items);
   const measured = items.filter(
     item =>
       item.group &&

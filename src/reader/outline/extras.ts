@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { listsFood } from '../counts/amounts';
 import { type Line, lineSaying } from '../lines/line';
 import { upTo } from '../runs';
@@ -34,7 +35,7 @@ export function withoutFalseStart(sections: Section[]): Section[] {
   const above = upTo(
     sections,
     ({ heading: { rest }, days }) =>
-      days ||
+      (days && days.named.length < WEEKDAYS.length) ||
       rest.length < SHORTEST_SENTENCE ||
       only(rest, 'food').some(({ food }) => food.group) ||
       has(rest, 'option', 'pickOne', 'occasion'),

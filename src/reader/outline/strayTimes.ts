@@ -7,6 +7,7 @@ import { asRead, laterClock } from './clock';
 import { type Heading, headOf, plainHeading, readHeading } from './heading';
 import { completed } from './openMeal';
 import { LONGEST_TITLE, type Place } from './place';
+import { isSentence } from './shapes';
 import { sittingsIn } from './sittings';
 
 /** After "Sabah 8" or "Sabah 8.30", the number of "Öğlen 1" is an hour too, and counts no option. */
@@ -69,7 +70,7 @@ export function takeClosingTime(
   const timed =
     (!next ||
       readHeading(next) ||
-      (next.followsGap && !listsFood(next.terms))) &&
+      ((next.followsGap || isSentence(next)) && !listsFood(next.terms))) &&
     completed({ ...section, lines: [] }, heading);
   if (timed) section.heading = timed;
   return !!timed;

@@ -161,7 +161,8 @@ function goesOn(last: Phrase, next: Phrase): boolean {
   )
     return true;
   // "1 dilim ekmek, doymazsanız 1 dilim daha"
-  if (isMeasured(last) && has(next.words, 'instead', 'sometimes')) return false;
+  if (isMeasured(last) && has(next.words, 'instead', 'sometimes', 'example'))
+    return false;
   if (isOnlyAmount(next))
     return (
       next.joiner !== 'and' &&

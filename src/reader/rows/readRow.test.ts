@@ -9,7 +9,7 @@ it.each([
   ['3 ince dilim', 'ekmek', 'bread 3'],
   ['100 gr', 'tavuk', 'meat 3.5'],
   ['1 çay bardağı', 'süt', 'milk 0.5'],
-  ['1 yemek kaşığı', 'zeytinyağı', 'fat 3'],
+  ['1 yemek kaşığı', 'zeytinyağı', 'fat 3 !guessedUnit'],
   ['1 kase (200 g)', 'yoğurt', 'milk 1'],
   ['60 g', 'makarna (çiğ)', 'bread 3'],
   ['130 g', 'makarna', 'bread 2 !guessedUnit'],

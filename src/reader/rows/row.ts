@@ -1,3 +1,4 @@
+import { fold } from '../../../core/helpers/text.helper';
 import type { Group, PortionSize } from '../../../core/schemas/basics.schema';
 import type { FlagReason } from '../../../core/schemas/list.schema';
 import type { ParsedItem, RowReading } from '../../types/parsedList.type';
@@ -52,8 +53,8 @@ export function isMainCourse(slot: Slot | undefined): boolean {
   return (
     row?.group === 'vegetable' ||
     (row?.group === 'meat' && row.count >= 2) ||
-    /nohut|fasulye|barbunya|baklagil|mercimek($| yem)|chickpea|beans/i.test(
-      row?.name ?? '',
+    /nohut|fasulye|barbunya|baklagil|mercimek($| yem)|chickpea|beans/.test(
+      fold(row?.name ?? ''),
     )
   );
 }

@@ -73,7 +73,7 @@ export const LOOKALIKES = `hala, hemen, nasıl, orada, bugün, yavaş, yeterince
   risk, süre, dökme, koyma, yapma, dahil, cinsi, yazan, kaplı, pastane, bizim, tatlım, birçok, better, both, let,
   good, great, later, rather, since, while, sayısı, kardeş, alınması, gerisi, günaydın, atmadan, plan, program, programı, diye,
   altında, altından, altındaki, eder, gider, sizin, sizde, sorun, bitti, kalsın, karar, kararı, çocuk, çünkü, çabuk,
-  kaynak, aşama, arama, kışlık, yaparken, alıştırma, başlık, başlama, durma, doldurma, sayma, oturma, bastırma,
+  kaynak, aşama, arama, kışlık, yaparken, alıştırma, başlık, başlama, durma, doldurma, sayma, oturma, oturum, oturuma, bastırma,
   yüzme, yedek, torba, kapak, kaçak, kalça, mide, fizik, bilim, sahil, hassas, hayat, yurt, yara, kopya, grip,
   kesik, suluk, sanat, kanıt, kusura, ülser, gain, think, class, card, floor, shall, grade, hastane, başka,
   herkes, dosya, hakiki, bırakan, koridor, dönerken, yarın, ettir, lamba, paydos`;

@@ -1,5 +1,6 @@
 import { findFood, FOODS } from '../../../core/foods/foods';
 import type { Group } from '../../../core/schemas/basics.schema';
+import { COUNTED_ALIKE, ROUGHLY_ALIKE } from '../vocabulary/alikeFoods';
 import { DAY_NAMES, MEAL_NAMES } from '../vocabulary/calendar';
 import { LOOKALIKES } from '../vocabulary/descriptions';
 import { DISHES } from '../vocabulary/dishes';
@@ -10,12 +11,7 @@ import {
   ORDINAL_NAMES,
   SHARE_NAMES,
 } from '../vocabulary/numbers';
-import {
-  COUNTED_ALIKE,
-  GROUP_NAMES,
-  OTHER_NAMES,
-  ROUGHLY_ALIKE,
-} from '../vocabulary/tableFoods';
+import { GROUP_NAMES, OTHER_NAMES } from '../vocabulary/tableFoods';
 import {
   OTHER_UNITS,
   SIZE_NAMES,

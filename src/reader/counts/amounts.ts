@@ -33,6 +33,7 @@ function measuresSomethingElse(
     // A year, or a day's calories.
     (number.value > MOST_GRAMS && !is(next, 'unit')) ||
     next?.text === 'gunde' ||
+    next?.text === 'besin' ||
     (next?.text === 'tahilli' && number.value > 4) ||
     (number.text.length > 3 && /^(\d\d|[5-9])\.[0-5][05]$/.test(number.text)) ||
     is(

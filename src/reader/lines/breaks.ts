@@ -30,6 +30,13 @@ function dangles(terms: Term[], next: Term[]): boolean {
     term => isSeparator(term) || is(term, 'meal'),
   ).reverse();
   const before = terms[terms.length - tail.length - 1];
+  // "Sabah, 340 kcal, P 19 g" weighs a nutrient.
+  if (
+    has(terms, 'otherUnit') &&
+    !has(terms, 'food') &&
+    /^gr?$/.test(tail[tail.length - 1]?.text ?? '')
+  )
+    return false;
   if (
     !holdsAmount(tail) ||
     only(tail, 'number').length > 2 ||

@@ -129,7 +129,7 @@ export function rowsOnOneLine(line: Line): Line[] {
 }
 
 const STRUNG =
-  /^([^\d]{2,30}?(?:\d\d?[:.]\d\d\)?)?)(?::| [-–—=])? ((?:\d(?:[.,]5)?)( ?[-/+] ?)\d(?:[.,]5)?(?:\3\d(?:[.,]5)?){1,8}(?: ?= ?[\d.,]{1,4})?)$/;
+  /^([^\d]{2,30}?(?:\d\d?[:.]\d\d\)?)?)(?::| [-–—=])? {1,12}((?:\d(?:[.,]5)?)( ?[-/+] ?)\d(?:[.,]5)?(?:\3\d(?:[.,]5)?){1,8}(?: {0,6}= ?[\d.,]{1,4})?)$/;
 
 /** "Ekmek: 2-0-2-1", under a line that gives the order. */
 export function withStrungCountsParted(lines: Line[]): Line[] {

@@ -143,7 +143,7 @@ export function namesTotal({ terms }: Line): boolean {
 export function isValue(cell: Line): boolean {
   return (
     isBlank(cell) ||
-    cell.text.replace(/"/g, '').trim().length <= 3 ||
+    /^(.{0,3}|none)$/i.test(cell.text.replace(/"/g, '').trim()) ||
     is(
       cell.terms.find(term => !isMark(term)),
       'number',

@@ -23,8 +23,9 @@ const FURNITURE =
   /^\s*(?:(?:sayfa|page|s\.) ?:? ?\d\d?(?: ?(?:\/|of) ?\d\d?)?|[-–—] ?\d\d? ?[-–—]|o|(?:https?:\/\/|www\.)\S+(?:\s+\d\d?\/\d\d?)?|(?:(?:beğen|yanıtla|paylaş|[iİ]letildi|görüldü|reklam|like|reply|share|forwarded|seen|advertisement)[\s·•|]*){1,4})\s*$/i;
 const CONTACTS =
   /^[^\p{L}]*[a-z][\w.@-]*\.(?:com|net|org)(?:\.tr)?[^\p{L}]*$/iu;
-/** The part of a long text message, and its sender's code. */
-const MESSAGE_PART = /^\(\d\/\d\)(?= \p{Lu})| B\d{3}$/gu;
+/** The part of a long text message, its sender's code, and a clause's number. */
+const MESSAGE_PART =
+  /^\(\d\/\d\)(?= \p{Lu})| B\d{3}$|^(?:Madde|MADDE|madde) \d\d? ?[-–:.)]/gu;
 
 /** An indent that every line has says nothing. */
 function withoutIndent(lines: SourceLine[]): SourceLine[] {

@@ -150,6 +150,14 @@ function totalColumnOf(
       );
 }
 
+/** "Süt (2)", under "Besin grubu (günlük)". */
+function totalInLabel({ text }: Cell, corner: Cell): Value | null {
+  const [, count] = /\((\d\d?)\)\s*$/.exec(text) ?? [];
+  return count && has(corner.terms, 'daily', 'total')
+    ? { text: count, count: Number(count), flag: null }
+    : null;
+}
+
 /** The rows of "Sebze A" and "Sebze B" have one total between them. */
 function totalLines(groups: { label: Cell; total: Value | null }[]): Line[] {
   return groupBy(
@@ -189,7 +197,7 @@ export function linesOf(grid: Cell[][]): Line[] {
         has(written.terms, 'number') ||
         (sum > 1 && valueIn(written)?.count === sum)
           ? valueIn(written)
-          : null;
+          : totalInLabel(row[0] ?? NO_CELL, header[0] ?? NO_CELL);
       const flagOf = (value: Value): FlagReason | null =>
         total?.count === sum
           ? null

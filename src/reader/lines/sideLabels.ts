@@ -20,7 +20,9 @@ function withLabelsWhole(lines: Line[]): Line[] {
     if (!gap || !end || isTime(lineOf(cutOut(line, meal.end)))) return;
     const label = lineOf(cutOut(below, 0, end.start));
     const goesUp =
-      (isTime(label) && !has(below.terms, 'meal')) ||
+      (isTime(label) &&
+        !has(below.terms, 'meal') &&
+        !/\d['’][dt]/i.test(label.text)) ||
       END_OF_NAME.test(fold(label.text.trim()));
     if (!goesUp) return;
     const parts = [cutOut(line, 0, gap.start), label, cutOut(line, gap.start)];

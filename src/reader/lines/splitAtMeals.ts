@@ -32,7 +32,10 @@ function startsMeal(terms: Term[], at: number): boolean {
       is(before, 'ordinal') ||
       (is(terms[at + 1], 'number') && is(terms[at + 2], 'colon'))
     );
-  const ahead = terms.slice(at + 1, at + 9);
+  const ahead = terms.slice(
+    at + 1,
+    at + (has(terms.slice(at + 1, at + 3), 'open') ? 13 : 9),
+  );
   const [after] = ahead.filter(next => !is(next, 'meal', 'clock', 'filler'));
   const copies = has(
     upTo(ahead, next => is(next, 'comma', 'stop', 'food')),

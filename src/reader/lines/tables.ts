@@ -1,5 +1,5 @@
 import { upTo, flatMapped, flattened } from '../runs';
-import { groupNamedBy, has, is } from '../words/terms';
+import { groupNamedBy, has, is, only } from '../words/terms';
 
 import {
   rowsOnOneLine,
@@ -62,8 +62,11 @@ function withStrayRowFlagged(line: Line): Line {
   const [label, ...values] = wordsIn(line.terms);
   const isRow =
     groupNamedBy(label) &&
-    values.length > 1 &&
-    values.every(term => is(term, 'number'));
+    only(values, 'number').length > 1 &&
+    values.every(
+      term =>
+        is(term, 'number') || (is(term, 'unknown') && term.text.length === 1),
+    );
   return isRow ? { ...line, flag: 'unclearPlace' } : line;
 }
 

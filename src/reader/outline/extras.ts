@@ -1,4 +1,3 @@
-import { WEEKDAYS } from '../../../core/helpers/calendar.helper';
 import { listsFood } from '../counts/amounts';
 import { type Line, lineSaying } from '../lines/line';
 import { upTo } from '../runs';
@@ -32,11 +31,12 @@ export function withoutPreamble(sections: Section[]): Section[] {
 
 /** Above the plan, a meal's name may open a line about pills or habits. The meal itself then comes again. */
 export function withoutFalseStart(sections: Section[]): Section[] {
+  const hasDays = !!sections[sections.length - 1]?.days;
   const above = upTo(
     sections,
     ({ heading: { rest }, days }) =>
-      (days && days.named.length < WEEKDAYS.length) ||
-      rest.length < SHORTEST_SENTENCE ||
+      (days && hasDays) ||
+      rest.length < (days ? 1 : SHORTEST_SENTENCE) ||
       only(rest, 'food').some(({ food }) => food.group) ||
       has(rest, 'option', 'pickOne', 'occasion'),
   );

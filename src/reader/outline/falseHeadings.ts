@@ -159,7 +159,17 @@ export function isAboutElse(
   if (!sitting || place.headed.size < 2) return false;
   if (heading.rest.length > 0 && isPastPlan(place) && !isFed(heading, ahead))
     return true;
-  if (has(line.terms, 'food')) return false;
+  const named = ahead[0] && readHeading(ahead[0])?.sittings[0];
+  // A time may stand over its meal's name.
+  if (
+    has(line.terms, 'food') ||
+    (!sitting.name &&
+      heading.rest.length === 0 &&
+      named &&
+      named.key &&
+      !named.clock)
+  )
+    return false;
   return (
     isStatement(place, line, ahead[0]) ||
     titlesPrecaution(place, sitting, ahead[0]) ||

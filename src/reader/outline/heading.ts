@@ -101,6 +101,7 @@ function formByName(
     hasTime ||
     brackets.length > 0 ||
     has(head, 'dash') ||
+    head.some(({ text }) => /^k[ck]al$/.test(text)) ||
     followsSign(line, head, rest) ||
     is(rest[0], 'open', 'option', 'ordinal');
   const tells =

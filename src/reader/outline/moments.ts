@@ -3,7 +3,7 @@ import { has, is, type Term } from '../words/terms';
 const PART_OF_DAY = /^(arasi|oncesi|sonrasi|donusu|cikisi|vakti|\w+rken)$/;
 /** "… molası", "… çıkınca", "… gitmeden", "… geldiğinizde". */
 const CLOSES =
-  /^(bitimi|zamani?|saati|molasi|paydosu|later|time|\w{2,}([iu]nc[ae]|m[ae]d[ae]n|[dt][iu]g[iu]n([iu]z)?d[ae]))$/;
+  /^(bitimi|karsisinda|sirasinda|zamani?|saati|molasi|paydosu|later|time|\w{2,}([iu]nc[ae]|m[ae]d[ae]n|[dt][iu]g[iu]n([iu]z)?d[ae]))$/;
 const OPENS = /^(after|before|when|during|pre|post)$/;
 
 /** Steps of one meal, and cases that may not arise, are no time of day. */

@@ -27,7 +27,8 @@ export function completed(
   // In a table, the time's cell may be a row or two below the name's.
   const isNear =
     lines.length < 3 &&
-    (heading.form === 'row' ||
+    ((heading.form === 'row' &&
+      !lines.some(({ terms }) => has(terms, 'same'))) ||
       !lines.some(({ terms }) => has(terms, 'food', 'unit', 'same', 'not')));
   return !first.clock && isNear
     ? { ...open, sittings: [{ ...first, clock: second.clock }] }

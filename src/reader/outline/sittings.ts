@@ -93,7 +93,14 @@ function namesSeveral(meals: TermOf<'meal'>[], head: Term[]): boolean {
     !isBetween(head) &&
     (isBrunch
       ? has(head, 'and')
-      : has(head, 'and', 'dash', 'slash', 'comma', 'plus') ||
+      : has(
+          head.slice(0, head.indexOf(meals[meals.length - 1] as Term)),
+          'and',
+          'dash',
+          'slash',
+          'comma',
+          'plus',
+        ) ||
         (kinds.has('lunch') && kinds.has('dinner') && !has(head, 'relative')))
   );
 }

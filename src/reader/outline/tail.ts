@@ -190,7 +190,15 @@ export function markTail(sections: Section[], dress: Dress): void {
     const isRemark =
       at >= end ||
       (isProse(line) &&
-        (style.oneLine || (at >= doubt && (at >= gap || !isMeasured(line))))) ||
+        (style.oneLine ||
+          (at >= doubt &&
+            (at >= gap ||
+              !(
+                isMeasured(line) ||
+                (groupNamedBy(line.terms[0]) &&
+                  is(line.terms[1], 'group') &&
+                  listsFood(line.terms))
+              ))))) ||
       (at >= gap && opensAsAdvice(line)) ||
       (isSignOff(line) && !style.hasSentences) ||
       (defines(line) && !style.defines);

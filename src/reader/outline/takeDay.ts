@@ -35,7 +35,8 @@ export function takeWeek(place: Place, line: Line): boolean {
   if (
     !is(number, 'number', 'ordinal') ||
     words.length > LONGEST_TITLE ||
-    has(words, 'verb', 'not', 'food')
+    has(words, 'verb', 'not', 'food') ||
+    (has(words, 'meal') && has(words, 'otherUnit'))
   )
     return false;
   if (place.outline.sections.length === 0) place.week = number.value;

@@ -10,7 +10,7 @@ function isPartOfCounts(term: Term): boolean {
     groupNamedBy(term) !== null ||
     (is(term, 'unit') && term.unit === 'exchange') ||
     is(term, 'number', 'and', 'plus', 'comma') ||
-    term.text === 'olarak'
+    /^(olarak|lean)$/.test(term.text)
   );
 }
 
@@ -32,8 +32,9 @@ function withCountsBracketed(terms: Term[]): Term[] {
   const food = terms.slice(0, is(terms[from - 1], 'comma') ? from - 1 : from);
   return first &&
     terms.slice(from).some(groupNamedBy) &&
-    has(food, 'food') &&
-    has(food, 'number')
+    (first.text.startsWith('count')
+      ? has(food, 'food', 'unknown')
+      : has(food, 'food') && has(food, 'number'))
     ? [
         ...food,
         { ...first, kind: 'open', end: first.start },

@@ -14,7 +14,7 @@ export const MEAL_NAMES = {
     tea time, afternoon tea, mid pm`,
   dinner: `akşam, akş, akşm, akşamleyin, akşam yemeği, akşam öğünü, iftar, iftar açılış, iftar yemeği, dinner, supper,
     evening, evening meal`,
-  night: `gece, geceleyin, gece yemeği, gece öğünü, yatarken, yatmadan, yatmadan önce, yatsı, uyumadan,
+  night: `gece, geceleyin, gece yemeği, gece öğünü, yatarken, yatmadan, yatmdn, yatmadan önce, yatsı, uyumadan,
     uyumadan önce, uyku öncesi, yatağa girmeden,
     yatmadan evvel, yatma saati, teravih sonrası, teravihten, uykudan,
     yatmaya yakın, yatana kadar, uyku vakti, before sleep, nightcap, h s, yatma öncesi, yatış öncesi, bedtime, bed time, before bed, bed, last thing at night, night, hs`,

@@ -20,7 +20,7 @@ export const DESCRIPTION_NAMES = {
     süzülmüş, kabuklu, kabuksuz, kabuğuyla, rendelenmiş, rende, rendesi, doğranmış, dilimlenmiş, didiklenmiş,
     ezilmiş, dövülmüş, öğütülmüş, kızarmış, katı, lop, iyi, az, çok, biraz, birkaç, bir kaç, bir miktar,
     yaklaşık, ortalama, en fazla, geçmeyecek, geçmesin, geçmeyin, geçmemeli, aşmayın, şekilde, şeklinde,
-    halinde, daha, en az, en çok, max, maksimum, sadece, yalnızca, mutlaka, mevsim, karışık, yeşil, kırmızı,
+    halinde, daha, en az, hiç değilse, en çok, max, maksimum, sadece, yalnızca, mutlaka, mevsim, karışık, yeşil, kırmızı,
     beyaz, siyah, sarı, mor, ekşi, acı, pastörize, konserve, dondurulmuş, tercihen, olarak, için, içi, iç,
     herhangi, herhangi bir, veya değişimi, ya da değişimi, çeşitleri, türü, vb, vs, yani, hafif, laktozsuz, glutensiz, probiyotik, kepekli,
     tam tahıllı, tahıllı, çok tahıllı, tam buğdaylı, bebek, toz, eti, yemek, of, the, some, about, approx,

@@ -104,6 +104,7 @@ function rereadNumber(
   last: Term | undefined,
   next: Term | undefined,
   after: Term | undefined,
+  third: Term | undefined,
 ): Reread | null {
   const { text, start, end } = term;
   if (
@@ -142,6 +143,23 @@ function rereadNumber(
       ],
       taken: 1,
     };
+  // "1.00 adet" is no time.
+  if (
+    /^\d\d?[.,]00$/.test(text) &&
+    !text.startsWith('0') &&
+    is(next, 'unit', 'size') &&
+    is(last, 'food', 'cooked', 'close')
+  )
+    return as({ ...term, text: String(term.value) });
+  // "1 (bir) dilim"
+  if (
+    is(next, 'open') &&
+    is(after, 'number') &&
+    after.value === term.value &&
+    /^[a-z]/.test(after.text) &&
+    is(third, 'close')
+  )
+    return as(term, 4);
   // "100.gr"
   if (
     next?.text === '.' &&
@@ -186,7 +204,7 @@ export function rereadAt(
   if (is(term, 'number'))
     return (
       (at === 0 ? fractionOpening(terms) : null) ??
-      rereadNumber(term, last, next, after)
+      rereadNumber(term, last, next, after, terms[at + 3])
     );
   if (
     /^(noon|midday)$/.test(term.text) &&

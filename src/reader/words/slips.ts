@@ -33,7 +33,7 @@ const CLOCK =
 const NUMBER =
   /(?<![\p{L}\d])(?:[Ilıİ](?=\/\d|,5)|[Oo](?=[,.]5(?!\d))|[IlıİSZ][\dOo]{1,2}|(?!\dS\))\d{1,2}[OoS]{1,2}|\d[OoIl]\d)(?=(?:gr?|ml|GR?|ML)?(?![\p{L}\d]|\.\p{L}))/gu;
 const IN_WORD =
-  /[05$§!¢](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<=(?:^| )5)(?=ebze|abah|[üu]t)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
+  /[05$§!¢](?:(?<=\p{L}.)(?=\p{L})|(?<=\p{L}[gğ]!)|(?<=(?:^| )5)(?=ebze|abah|ABAH|tarch|[üu]t)|(?<![\p{L}\d].|[5!])(?=\p{L}{3}))/gu;
 
 const GRAMS = /(?<=\d[05] )[9qe]r(?!\p{L})/gu;
 const MILLILITRES = /(?<=\d[05] ?)m[1iI|](?![\p{L}\d?])/gu;

@@ -2,7 +2,13 @@ import type { Box } from '../../types/recognition.type';
 
 import { areSetInRows, cardsAcross } from './cards';
 import { boundsOf } from './geometry';
-import { dealt, findColumns, findGutters, sidesOf } from './gutters';
+import {
+  areTitlesOver,
+  dealt,
+  findColumns,
+  findGutters,
+  sidesOf,
+} from './gutters';
 import { labelledRows } from './labelledRows';
 import { areLabels, areTitles, namesFood, opensSection } from './labels';
 import { gridLines, isGrid } from './openGrid';
@@ -28,7 +34,13 @@ export function flowLines(phrases: Phrase[], setting: Setting): Line[] {
   const split =
     betweenMeals?.x ??
     (isGrid(tabled, columns) ? null : findPageColumn(gutter, tabled, columns));
-  const block = split === null ? tabled : gutter.rows;
+  const titles = rows.filter(
+    (row, at) =>
+      rows[at + 1] === tabled[0] &&
+      isGrid(tabled, columns) &&
+      areTitlesOver(row, columns),
+  );
+  const block = split === null ? [...titles, ...tabled] : gutter.rows;
   const isParted =
     split === null
       ? block.length > 0

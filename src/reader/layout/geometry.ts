@@ -22,6 +22,17 @@ export function standsBetween(rule: Box, before: Box, after: Box): boolean {
   return overlapY(rule, after) > 0 && x > centreX(before) && x < centreX(after);
 }
 
+/** Whether other print starts where the box does: twice on the page, or once in the next line up or down. */
+export function isColumnEdge(box: Box, others: Box[], slack: number): boolean {
+  const aligned = others.filter(
+    ({ left }) => Math.abs(left - box.left) < slack,
+  );
+  return (
+    aligned.length > 1 ||
+    aligned.some(other => overlapY(other, box) > -1.6 * heightOf(other))
+  );
+}
+
 export function around(boxes: Box[]): Box {
   return boxes.reduce(
     (all, box) => ({

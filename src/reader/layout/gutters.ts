@@ -9,7 +9,11 @@ import {
   runsOf,
   shareOf,
 } from './geometry';
-import type { Phrase } from './phrases';
+import { isLabel, namesFood, namesTime } from './labels';
+import { joined, type Phrase, textOf } from './phrases';
+
+/** In lines. */
+const LONGEST_TITLE = 2;
 
 /** Rows of print with an empty channel running down through them, just left of `x`. */
 export type Gutter = { x: number; rows: Phrase[][] };
@@ -27,7 +31,7 @@ export function findGutters(rows: Phrase[][], textHeight: number): Gutter[] {
     for (const run of runsOf(
       rows,
       (row, [first = []]) => isClear(row) && isClear(first),
-    )) {
+    ).map(clear => belowTitle(clear, x))) {
       const height = Math.min(
         run.filter(row => row.some(({ box }) => box.right < x)).length,
         run.filter(row => row.some(({ box }) => box.left > x)).length,
@@ -44,6 +48,17 @@ export function findGutters(rows: Phrase[][], textHeight: number): Gutter[] {
     }
   }
   return found.sort((a, b) => b.weight - a.weight);
+}
+
+/** A title in the middle of the page is no part of the right side, if the lines under it have none. */
+function belowTitle(rows: Phrase[][], x: number): Phrase[][] {
+  const start = rows.findIndex(row => row.some(({ box }) => box.left < x));
+  const under = rows[start];
+  if (!under || start > LONGEST_TITLE || under.some(isLabel)) return rows;
+  const [, right] = sidesOf(rows.flat(), x);
+  return right.some(({ box }) => overlapY(box, boundsOf(under)) > 0)
+    ? rows
+    : rows.slice(start);
 }
 
 export function sidesOf(phrases: Phrase[], x: number): [Phrase[], Phrase[]] {
@@ -74,7 +89,13 @@ export function findColumns(
   textHeight: number,
 ): { columns: Box[]; rows: Phrase[][] } {
   const reach = padded(boundsOf(sidesOf(rows.flat(), x)[1]), 0, textHeight / 2);
-  const beside = rows.filter(row => overlapY(boundsOf(row), reach) > 0);
+  // The end of the last label can hang below its one food.
+  const endsLabel = (phrase: Phrase): boolean =>
+    namesTime(phrase) || /^[^(]*\)$/.test(textOf(phrase));
+  const beside = rows.filter(
+    row =>
+      overlapY(boundsOf(row), reach) > (row.every(endsLabel) ? -textHeight : 0),
+  );
   const fullest = Math.max(...beside.map(row => row.length));
   if (fullest < 3)
     return { columns: sidesOf(beside.flat(), x).map(boundsOf), rows: beside };
@@ -89,6 +110,18 @@ export function findColumns(
   const kept = beside.map(isOfTable);
   const table = beside.slice(kept.indexOf(true), kept.lastIndexOf(true) + 1);
   return { columns: spansOf(table.flat().filter(fits)), rows: table };
+}
+
+/** Close-set titles make one phrase, with a word over each column. */
+export function areTitlesOver(row: Phrase[], columns: Box[]): boolean {
+  const titles = dealt(joined(row).words, columns)
+    .slice(1)
+    .map(words => ({ words }));
+  return (
+    titles.length > 2 &&
+    titles.every(({ words }) => words.length > 0) &&
+    shareOf(titles, title => isLabel(title) || namesFood(title)) > 0.5
+  );
 }
 
 export function spansOf(phrases: Phrase[]): Box[] {

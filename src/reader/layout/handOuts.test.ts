@@ -165,3 +165,83 @@ test.each([
     linesOf(`Sabah 08:00\nAra ~${time}\nÖğle 13:00`)[1]?.doubts,
   ).toHaveLength(doubts);
 });
+
+describe('a table with no rules', () => {
+  test('keeps the counts in its labels out of its foods', () => {
+    expect(
+      read(`
+      Sabah (1       1 yumurta
+      et, 1 yağ)     5 zeytin
+
+      Öğle (3        90 g tavuk
+      et)`),
+    ).toBe('Sabah (1 et, 1 yağ); 1 yumurta; 5 zeytin; Öğle (3 et); 90 g tavuk');
+  });
+
+  test('takes in neither a centred title nor the lines under it', () => {
+    expect(
+      read(`
+                        Öğün Planı
+      Günlük toplam
+      Et 4
+
+      Sabah             1 yumurta
+      08:00             5 zeytin
+      Öğle              90 g tavuk
+      12:30`),
+    ).toBe(
+      'Öğün Planı; Günlük toplam; Et 4; Sabah 08:00; 1 yumurta; 5 zeytin; Öğle 12:30; 90 g tavuk',
+    );
+  });
+
+  test('gives a time with a colon a row of its own', () => {
+    expect(
+      read(`
+      Sabah:     1 yumurta
+      10.00:     1 elma
+      Öğle:      90 g tavuk`),
+    ).toBe('Sabah:; 1 yumurta; 10.00:; 1 elma; Öğle:; 90 g tavuk');
+  });
+
+  test.each([
+    `
+              Sabah Öğle Akşam
+      Süt       1     2    1
+      Et        2     3    2`,
+    `
+              Sabah Öğle    Akşam
+      Süt       1     2       1
+      Et        2     3       2`,
+  ])(
+    'parts titles that stand a space apart by the figures under them',
+    grid => {
+      expect(read(grid)).toBe(
+        '\tSabah\tÖğle\tAkşam; Süt\t1\t2\t1; Et\t2\t3\t2',
+      );
+    },
+  );
+
+  test('is no letterhead, though its figures look like a phone number', () => {
+    expect(
+      read(`
+      Grup      KH     Protein    Yağ
+      Süt       18     12         12
+      Toplam    156    60         47
+
+      Sabah
+      1 yumurta`),
+    ).toContain('Süt\t18\t12\t12');
+  });
+});
+
+test('reads numbered options down their columns', () => {
+  expect(
+    read(`
+    Sabah-1          Öğle-2
+    1 yumurta        120 g balık
+    Sabah-2          Akşam-1
+    30 g peynir      1 kase çorba
+    Öğle-1           Akşam-2
+    90 g tavuk       1 kase yoğurt`).match(/\S+-\d/g),
+  ).toEqual(['Sabah-1', 'Sabah-2', 'Öğle-1', 'Öğle-2', 'Akşam-1', 'Akşam-2']);
+});

@@ -1,8 +1,8 @@
 import type { Box } from '../../types/recognition.type';
 
 import { boundsOf, centreY, runsOf } from './geometry';
-import { isHeading, namesOneMeal, namesTime } from './labels';
-import { inRows, joined, type Phrase } from './phrases';
+import { isHeading, isInBrackets, namesOneMeal, namesTime } from './labels';
+import { inRows, joined, type Phrase, textOf } from './phrases';
 
 /** What leaving a line above the first label costs, in text heights of misalignment. */
 const UNLABELLED_LINE = 0.3;
@@ -60,8 +60,11 @@ function labelCells(labels: Phrase[], textHeight: number): Phrase[][] {
     const isNear = line.box.top - boundsOf(cell).bottom < textHeight;
     const repeats = (test: typeof isHeading): boolean =>
       test(line) && cell.some(test);
+    if (isNear && isInBrackets(joined(cell)) && textOf(line).includes(')'))
+      return true;
     return (
       isNear &&
+      !repeats(text => textOf(text).endsWith(':')) &&
       !repeats(namesTime) &&
       (!repeats(isHeading) || namesOneMeal(joined([...cell, line])))
     );

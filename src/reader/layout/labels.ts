@@ -1,13 +1,24 @@
+import { fold } from '../../../core/helpers/text.helper';
 import type { MealKind } from '../vocabulary/calendar';
 import { readTerms } from '../words/readTerms';
 import { remembering } from '../words/remembering';
-import { has, is, isMark, type Kind, only, type Term } from '../words/terms';
+import {
+  has,
+  is,
+  isMark,
+  type Kind,
+  namesCountedFood,
+  only,
+  type Term,
+} from '../words/terms';
 
+import { runsOf } from './geometry';
 import { type Phrase, textOf } from './phrases';
 
 type Text = Pick<Phrase, 'words'>;
 
 const TIME = /^\W*(saat|time|\d\d?[:.]\d\d)[\W\d]*$/i;
+const PAGE_TITLE = /^(ogun|meal) (plan|liste|program)/;
 const LONGEST_LABEL = 5;
 const DAY_ORDER: MealKind[] = [
   'breakfast',
@@ -31,9 +42,11 @@ function opensWith(text: Text, ...kinds: Kind[]): boolean {
   );
 }
 
-const namesMeal = (text: Text): boolean => opensWith(text, 'meal');
+const namesMeal = (text: Text): boolean =>
+  opensWith(text, 'meal') && !PAGE_TITLE.test(fold(textOf(text)));
 const namesOption = (text: Text): boolean => opensWith(text, 'option');
 export const namesFood = (text: Text): boolean => has(termsOf(text), 'food');
+export const isUnknown = (text: Text): boolean => has(termsOf(text), 'unknown');
 export const namesTime = (text: Text): boolean => TIME.test(textOf(text));
 
 export function namesDay(text: Text): boolean {
@@ -44,9 +57,15 @@ export function namesDay(text: Text): boolean {
   );
 }
 
-/** "Ara" over "Öğün" is one meal, though each could name one. */
-export const namesOneMeal = (text: Text): boolean =>
-  only(termsOf(text), 'meal').length === 1;
+/** "Ara" over "Öğün" is one heading, though each could name a meal, and so is "Öğle ve" over "Akşam". */
+export function namesOneMeal(text: Text): boolean {
+  const terms = termsOf(text);
+  return (
+    terms.filter(
+      (term, at) => is(term, 'meal') && !is(terms[at - 1], 'and', 'or'),
+    ).length === 1
+  );
+}
 
 export function isHeading(text: Text): boolean {
   return namesMeal(text) || namesDay(text);
@@ -69,7 +88,13 @@ export function isLabel(text: Text): boolean {
 }
 
 /** A title or a column's name may stand among them, but a food would make it running text. */
-export function areLabels(column: Text[]): boolean {
+export function areLabels(lines: Text[]): boolean {
+  const column = runsOf(
+    lines,
+    (line, above) => !isHeading(line) && isInBrackets(wordsOf(above)),
+  )
+    .map(wordsOf)
+    .map(withoutRemark);
   const labels = column.filter(
     text => isLabel(text) && !isWholeRow(text),
   ).length;
@@ -77,6 +102,22 @@ export function areLabels(column: Text[]): boolean {
     labels > 0.6 * column.length ||
     (labels > 1 && !column.slice(column.findIndex(isLabel)).some(namesFood))
   );
+}
+
+const wordsOf = (lines: Text[]): Text => ({
+  words: lines.flatMap(({ words }) => words),
+});
+
+/** Whether a bracket is still open at its end. */
+export const isInBrackets = (text: Text): boolean =>
+  /\([^)]*$/.test(textOf(text));
+
+/** "Öğle (3 et, 2 ekmek)" is a label, whatever its brackets hold. */
+export function withoutRemark(text: Text): Text {
+  const start = text.words.findIndex(word => word.text.startsWith('('));
+  return start > 0 && isHeading(text) && /^[^)]*\)?:?$/.test(textOf(text))
+    ? { words: text.words.slice(0, start) }
+    : text;
 }
 
 /** As against a page's header or footer. */
@@ -119,6 +160,15 @@ export function opensWithAmount(text: Text): boolean {
 export function isWholeRow(text: Text): boolean {
   const terms = termsOf(text);
   return has(terms, 'number') && has(terms, 'food');
+}
+
+/** A short line with a food and no amount, or with a measure and no food. */
+export function isHalfARow(text: Text): boolean {
+  const terms = termsOf(text);
+  if (text.words.length > LONGEST_LABEL || isLabel(text)) return false;
+  return namesCountedFood(terms)
+    ? !has(terms, 'number')
+    : opensWithAmount(text) && !has(terms, 'food');
 }
 
 /** Text that stops at a comma, an "or", an open bracket or a sentence's first word. */

@@ -1,9 +1,16 @@
 import type { SourceLine } from '../../types/parsedList.type';
-import type { RecognizedPage } from '../../types/recognition.type';
+import type { RecognizedPage, Word } from '../../types/recognition.type';
 
 import { withBlankLines } from './blankLines';
 import { flowLines, type Setting } from './flow';
-import { boundsOf, centreY, heightOf, isUpright, quantile } from './geometry';
+import {
+  areLevel,
+  boundsOf,
+  centreY,
+  heightOf,
+  isUpright,
+  quantile,
+} from './geometry';
 import { levelled } from './level';
 import { partedAtMargins } from './margins';
 import { withMarkersSettled } from './markers';
@@ -41,7 +48,10 @@ export function layOut(...pages: RecognizedPage[]): SourceLine[] {
 }
 
 function sheetOf({ width, words, rules = [] }: RecognizedPage): Sheet {
-  const printed = words.filter(({ text }) => text.trim() && !BULLET.test(text));
+  const printed = words.filter(
+    word =>
+      word.text.trim() && (!BULLET.test(word.text) || partsFoods(word, words)),
+  );
   const textHeight = Math.max(
     1,
     quantile(
@@ -64,6 +74,19 @@ function sheetOf({ width, words, rules = [] }: RecognizedPage): Sheet {
     margin: Math.max(right, width - left),
     rules: rules.filter(rule => !isUpright(rule)),
   });
+}
+
+/** Within a line, a dot stands for a comma. */
+function partsFoods({ text, box }: Word, words: Word[]): boolean {
+  return (
+    /[•·]/.test(text) &&
+    words.some(
+      other =>
+        other.box.left < box.left &&
+        areLevel(other.box, box) &&
+        box.left - other.box.right <= heightOf(other.box) / 2,
+    )
+  );
 }
 
 function aroundTables(

@@ -1,6 +1,6 @@
 import { boundsOf } from './geometry';
 import { isLabel, isWholeRow, speaksOfPlan } from './labels';
-import { inRows, joined, type Phrase, textOf } from './phrases';
+import { inRows, type Phrase, textOf } from './phrases';
 
 type Parts = { head: Phrase[][]; body: Phrase[]; foot: Phrase[][] };
 
@@ -25,7 +25,7 @@ export function partedAtMargins(phrases: Phrase[], textHeight: number): Parts {
           rows.findIndex(row => row.some(isLabel) || row.some(isWholeRow)),
         ),
       )
-      .map(row => CONTACT.test(textOf(joined(row))))
+      .map(row => row.some(phrase => CONTACT.test(textOf(phrase))))
       .lastIndexOf(true) + 1;
   const apart = rows.findIndex(
     (row, at) =>

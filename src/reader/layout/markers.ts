@@ -2,7 +2,7 @@ import type { Box } from '../../types/recognition.type';
 
 import { areLevel, boundsOf, standsBetween } from './geometry';
 import { joined, type Phrase, textOf } from './phrases';
-import { isDoubtful } from './sourceLine';
+import { DOUBTED, isDoubtful } from './sourceLine';
 
 /** In text heights. */
 const WIDEST_INDENT = 3;
@@ -17,7 +17,11 @@ export function withMarkersSettled(
   uprights: Box[],
   textHeight: number,
 ): Phrase[] {
-  const whole = new Set(withoutMisreadBullets(phrases, textHeight));
+  const whole = new Set(
+    withoutMisreadBullets(phrases, textHeight)
+      .map(withoutStrayDigit)
+      .map(withOptionDoubted),
+  );
   for (const marker of [...whole]) {
     const isNumber = NUMBERING.test(textOf(marker));
     if (!isNumber && !BULLET.test(textOf(marker))) continue;
@@ -68,4 +72,31 @@ function withoutMisreadBullets(
       );
     return isBullet ? rest : [phrase];
   });
+}
+
+/** A doubted digit before a line's own amount is most often a tick box. The amount takes over the doubt. */
+function withoutStrayDigit(phrase: Phrase): Phrase {
+  const [first, amount, ...rest] = phrase.words;
+  if (
+    !first ||
+    !amount ||
+    !isDoubtful(first) ||
+    !/^[01] [1-9]\d* \p{L}/u.test(textOf(phrase))
+  )
+    return phrase;
+  return {
+    ...phrase,
+    words: [{ ...amount, confidence: first.confidence }, ...rest],
+  };
+}
+
+/** A ringed number is read as a © or an @, and may have made its line one option of several. */
+function withOptionDoubted(phrase: Phrase): Phrase {
+  if (!/^[©®@] \d/.test(textOf(phrase))) return phrase;
+  return {
+    ...phrase,
+    words: phrase.words.map(word =>
+      /^\d/.test(word.text) ? { ...word, confidence: DOUBTED } : word,
+    ),
+  };
 }

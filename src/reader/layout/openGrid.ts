@@ -1,9 +1,9 @@
 import type { Box } from '../../types/recognition.type';
 
 import { boundsOf, centreY, runsOf, shareOf } from './geometry';
-import { dealt } from './gutters';
+import { dealt, spansOf } from './gutters';
 import { isFigure } from './labels';
-import { joined, type Phrase } from './phrases';
+import { inRows, joined, type Phrase, textOf } from './phrases';
 import type { Line } from './sourceLine';
 
 /** In text heights. Lines nearer than this are staggered: cells of one and two lines, centred on each other. */
@@ -20,9 +20,16 @@ export function isGrid(rows: Phrase[][], columns: Box[]): boolean {
 /** A grid with no frame, a line for each row, however many lines its cells take. */
 export function gridLines(
   rows: Phrase[][],
-  columns: Box[],
+  spans: Box[],
   textHeight: number,
 ): Line[] {
+  const columns = dealt(rows.flat(), spans).flatMap((column, at) => {
+    // Two titles that stand close are one phrase, but their figures stand apart.
+    const figures = column.filter(isFigure);
+    return at > 0 && inRows(figures).filter(row => row.length > 1).length > 1
+      ? spansOf(figures)
+      : spans.slice(at, at + 1);
+  });
   const words = rows.map(row => joined(row).words);
   const isOneToOne =
     new Set(words.map(row => row.length)).size === 1 &&
@@ -46,8 +53,7 @@ export function gridLines(
       titles.includes(row) &&
       above.length > columns.length / 2 &&
       cellsOf(row)[0]?.length === 0;
-    const endsName =
-      row.length === 1 && /^\p{Ll}/u.test(cellsOf(row)[0]?.[0]?.text ?? '');
+    const endsName = row.every(cell => /^\p{Ll}{2}/u.test(textOf(cell)));
     return step < (endsTitles || endsName ? WIDEST_LEADING : NEAREST_LINES);
   };
   return runsOf(rows, belongs)

@@ -1,6 +1,7 @@
 import type { Word } from '../../types/recognition.type';
 
 import { opensSection, placeInDay } from './labels';
+import { textOf } from './phrases';
 import { isDoubtful, type Line } from './sourceLine';
 
 /** To five minutes. */
@@ -13,9 +14,13 @@ const [SHORTEST_GAP, LONGEST_GAP] = [90, 390];
 
 /** How often the meals on these lines go back in the day, by name or by the clock. */
 export function stepsBack(lines: Line[]): number {
-  const places = lines.flatMap(
-    line => placeInDay({ words: line.flat() }) ?? [],
-  );
+  const places = lines.flatMap(line => {
+    const words = line.flat();
+    const place = placeInDay({ words });
+    // "Öğle-2" follows "Öğle-1".
+    const option = /[\p{L} -](\d)$/u.exec(textOf({ words }))?.[1] ?? 0;
+    return place === null ? [] : place + Number(option) / 10;
+  });
   return [places, timesOn(lines).map(minutesOf)].flatMap(order =>
     order.filter((place, at) => place <= (order[at - 1] ?? -1)),
   ).length;

@@ -8,9 +8,10 @@ import {
   isHeading,
   isWholeRow,
   namesFood,
+  namesTime,
   opensWithAmount,
 } from './labels';
-import { inRows, type Phrase } from './phrases';
+import { inRows, type Phrase, textOf } from './phrases';
 
 /** Whether each side of a gutter holds meals of its own, with their foods under their names. */
 export function partsMeals({ x, rows }: Gutter): boolean {
@@ -43,6 +44,16 @@ export function findPageColumn(
   if (!others.flat().some(namesFood) && others.flat().some(opensWithAmount))
     return null;
 
+  // A form has a meal's time out to the right of its name.
+  const isTimed = ([name, time, ...rest]: Phrase[]): boolean =>
+    !!name &&
+    !!time &&
+    rest.length === 0 &&
+    isHeading(name) &&
+    /^(saat|time)\b/i.test(textOf(time)) &&
+    namesTime(time);
+  if (rows.some(isTimed) && !others.flat().some(isHeading)) return null;
+
   const isLabelled = areLabels(first);
   // Beside a column of labels, the top cell may name a day or a meal too.
   const headed = others.find((column, at) =>
@@ -56,13 +67,16 @@ export function findPageColumn(
     return isLabelled || goTogether(rows, gutter.x) ? null : gutter.x;
   // Lines above and below these rows may start a little further left.
   const { left } = boundsOf(headed);
-  return (
+  const x =
     left -
     Math.min(
       2 * median(headed.map(({ box }) => heightOf(box))),
       (left - boundsOf(first).left) / 4,
-    )
-  );
+    );
+  // A long heading of the first column only reaches into the second.
+  return first.filter(({ box }) => box.right > x).length > first.length / 2
+    ? null
+    : x;
 }
 
 /** Whether what stands right of `x` belongs to the line on its left, as an amount or a count does. */

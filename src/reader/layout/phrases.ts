@@ -6,6 +6,7 @@ import {
   boundsOf,
   centreY,
   heightOf,
+  isColumnEdge,
   median,
   runsOf,
   standsBetween,
@@ -18,6 +19,8 @@ export type Phrase = { words: Word[]; box: Box };
 const WIDEST_SPACE = 1.1;
 /** Nor is this one, where it ends at the left edge of a column. */
 const NARROWEST_GUTTER = 0.6;
+/** Nor even this, if it is also so many times as wide as the line's usual space. */
+const [TIGHTEST_GUTTER, WIDER_THAN_SPACE] = [0.4, 1.5];
 
 export function textOf({ words }: Pick<Phrase, 'words'>): string {
   return words.map(word => word.text).join(' ');
@@ -61,13 +64,22 @@ function partedAtColumns(
   textHeight: number,
 ): Phrase[] {
   const startsColumn = ({ box }: Word): boolean =>
-    all.filter(other => Math.abs(other.box.left - box.left) < textHeight / 4)
-      .length > 1;
+    isColumnEdge(
+      box,
+      all.map(other => other.box),
+      textHeight / 4,
+    );
+  const space = median(
+    words.slice(1).map(({ box }, at) => box.left - (words[at]?.box.right ?? 0)),
+  );
+  const gutter = Math.min(
+    NARROWEST_GUTTER * textHeight,
+    Math.max(TIGHTEST_GUTTER * textHeight, WIDER_THAN_SPACE * space),
+  );
   return runsOf(
     words,
     (word, run) =>
-      word.box.left - boundsOf(run).right < NARROWEST_GUTTER * textHeight ||
-      !startsColumn(word),
+      word.box.left - boundsOf(run).right < gutter || !startsColumn(word),
   ).map(run => ({ words: run, box: boundsOf(run) }));
 }
 

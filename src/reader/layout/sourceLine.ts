@@ -1,12 +1,17 @@
 import type { SourceLine } from '../../types/parsedList.type';
 import type { Word } from '../../types/recognition.type';
 
+import { isHalfARow } from './labels';
+import { withLostSpaces } from './lostSpaces';
+
 /** The words of each cell of one line. */
 export type Line = Word[][];
 
 // A slip in a word is caught by the vocabulary. Nothing catches one in a number.
 const SURE_OF_WORD = 0.45;
 const SURE_OF_NUMBER = 0.75;
+/** Low enough to doubt a number. */
+export const DOUBTED = 0.5;
 
 export function isDoubtful({ text, confidence }: Word): boolean {
   const needed = /[\d½]/.test(text) ? SURE_OF_NUMBER : SURE_OF_WORD;
@@ -15,7 +20,7 @@ export function isDoubtful({ text, confidence }: Word): boolean {
 
 export function toSourceLine(cells: Line): SourceLine {
   const line: SourceLine = { text: '', doubts: [] };
-  cells.forEach((words, cell) => {
+  cells.map(withLostSpaces).forEach((words, cell) => {
     // Full stops before a wide gap are the first of a row of dots.
     if (cell > 0) line.text = `${line.text.replace(/([^\d.])\.+$/, '$1 ')}\t`;
     words.forEach((word, index) => {
@@ -26,7 +31,10 @@ export function toSourceLine(cells: Line): SourceLine {
         line.doubts.push({ start, end: line.text.length });
     });
   });
-  return line;
+  // The doubted word may have been the half that is missing, so the line must not pass for a note.
+  return line.doubts.length > 0 && isHalfARow({ words: cells.flat() })
+    ? { ...line, doubts: [{ start: 0, end: line.text.length }] }
+    : line;
 }
 
 /** A number that runs into a scrap of something else may have lost a digit or a ½ to it. */

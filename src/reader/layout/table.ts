@@ -10,6 +10,7 @@ import {
   namesFood,
   namesTime,
   placeInDay,
+  withoutRemark,
 } from './labels';
 import { ROUND_TIME } from './order';
 import { asOne, inRows, joined, type Phrase, textOf } from './phrases';
@@ -64,6 +65,7 @@ function withTimesBelow(table: Table, labels: number): Table[] {
     (row, run) =>
       namesComeFirst &&
       namesTime(labelOf(row)) &&
+      !textOf(labelOf(row)).endsWith(':') &&
       run
         .map(labelOf)
         .every(label => isHeading(label) && !ROUND_TIME.test(textOf(label))),
@@ -166,10 +168,18 @@ function countLabelColumns(rows: Table): number {
     const cells = rows
       .flatMap(row => row.slice(column, column + 1))
       .filter(isFilled);
-    const bare = cells.filter(cell => !cell.phrases.some(isWholeRow));
+    const bare = cells
+      .filter(
+        cell =>
+          !cell.phrases.some(isWholeRow) ||
+          !namesFood(withoutRemark(whole(cell))),
+      )
+      .map(whole);
+    const labels = bare.filter(isLabel).length;
     return (
       bare.length > cells.length / 2 &&
-      bare.map(whole).filter(isLabel).length >= cells.length / 2
+      labels >= cells.length / 2 &&
+      labels > bare.filter(cell => !isLabel(cell) && namesFood(cell)).length
     );
   };
   let columns = 0;

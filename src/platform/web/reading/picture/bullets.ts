@@ -3,6 +3,8 @@ import {
   centreX,
   centreY,
   heightOf,
+  median,
+  overlapX,
   padded,
   quantile,
   shareOf,
@@ -46,6 +48,23 @@ export function isBullet({ box, area }: Mark, ink: Gray): boolean {
     (core < 0.1 ||
       (core === 1 && area > 0.7 * width * height && height < 0.62 * LINE))
   );
+}
+
+/** The round dots, half way up a line, that part one food from the next. They would be read as = or -. */
+export function dotsOf({ marks }: Strip): Box[] {
+  const baseline = median(marks.filter(isLetter).map(({ box }) => box.bottom));
+  return marks
+    .filter(
+      mark =>
+        Math.abs(widthOf(mark.box) / heightOf(mark.box) - 1.1) < 0.35 &&
+        heightOf(mark.box) > LINE / 6 &&
+        mark.area > 0.68 * widthOf(mark.box) * heightOf(mark.box) &&
+        mark.box.bottom < baseline - LINE / 10 &&
+        marks.every(
+          other => other === mark || overlapX(other.box, mark.box) < -LINE / 8,
+        ),
+    )
+    .map(({ box }) => box);
 }
 
 /** Whether two marks are prints of the same sign. */

@@ -98,6 +98,23 @@ describe('strips', () => {
     ]);
   });
 
+  test('takes in the side of a first letter that glare left faint', () => {
+    expect(startsOf([[110, 50, 8, 20, 80], ...letters(118, 50, 6)])).toEqual([
+      110,
+    ]);
+  });
+
+  test('parts a full cell from the next where a column starts', () => {
+    const cell = (left: number, top: number) => [
+      ...letters(left, top, 3),
+      ...letters(left + 56, top, 3),
+    ];
+    expect(startsOf([...cell(100, 25), ...cell(220, 25)])).toEqual([100]);
+    expect(
+      startsOf([...cell(100, 25), ...cell(220, 25), ...cell(220, 70)]),
+    ).toEqual([100, 220, 220]);
+  });
+
   test('leaves out the dots of a form', () => {
     const dots = Array.from({ length: 5 }, (_, at): Patch => [
       116 + 8 * at,

@@ -1,5 +1,10 @@
 import { PageError } from '../../../../reader/layout/failures';
-import { centreX, centreY, widthOf } from '../../../../reader/layout/geometry';
+import {
+  areLevel,
+  centreX,
+  centreY,
+  widthOf,
+} from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
 import { creasesAmong } from './creases';
@@ -63,6 +68,14 @@ function withStrips(sheet: Omit<Sheet, 'strips'>): Sheet {
   const words = strips.filter(
     ({ box, marks }) => widthOf(box) > 2 * LINE && marks.length > 1,
   );
+  // Far from any word, a grid's figure can only be held against the figures around it.
+  const isInGrid = ({ box }: Strip): boolean =>
+    words.some(word => areLevel(word.box, box)) &&
+    strips.filter(
+      other =>
+        Math.abs(centreX(other.box) - centreX(box)) < LINE / 4 &&
+        peakIn(sheet.darkness, other.box) > 2 * SURELY_PRINTED,
+    ).length > 1;
   const isPrinted = (strip: Strip): boolean => {
     if (words.length === 0 || words.includes(strip)) return true;
     const distance = ({ box }: Strip): number =>
@@ -70,7 +83,9 @@ function withStrips(sheet: Omit<Sheet, 'strips'>): Sheet {
         centreX(box) - centreX(strip.box),
         centreY(box) - centreY(strip.box),
       );
-    const nearest = words.reduce((a, b) => (distance(b) < distance(a) ? b : a));
+    const nearest = (
+      isInGrid(strip) ? strips.filter(other => other !== strip) : words
+    ).reduce((a, b) => (distance(b) < distance(a) ? b : a));
     return (
       peakIn(sheet.darkness, strip.box) >
       Math.min(

@@ -13,7 +13,8 @@ import {
 } from '../../../../reader/layout/geometry';
 import type { Box } from '../../../../types/recognition.type';
 
-import { faintMarksBeside } from './faintMarks';
+import { partedAtColumns } from './columnEdges';
+import { faintMarksBeside, withFaintSide } from './faintMarks';
 import type { Gray } from './gray';
 import { INKED } from './ink';
 import { liftLeaders } from './leaders';
@@ -75,7 +76,13 @@ export function findStrips(ink: Gray, rules: Box[]): Strip[] {
     mark => !taken.has(mark) && !adopt(lettered, mark),
   );
   return [
-    ...lettered.map(strip => strip.marks),
+    ...partedAtColumns(
+      lettered.map(({ box, marks: own }) =>
+        own.map((mark, at) =>
+          at === 0 ? withFaintSide(mark, box, ink) : mark,
+        ),
+      ),
+    ),
     ...loose.filter(isDash).map(mark => [mark]),
   ]
     .map(toStrip)

@@ -11,14 +11,15 @@ import {
 } from '../../../../reader/layout/geometry';
 import { isDoubtful } from '../../../../reader/layout/sourceLine';
 import type { Box, Word } from '../../../../types/recognition.type';
-import { dividersOf } from '../picture/bullets';
+import { dividersOf, dotsOf } from '../picture/bullets';
 import type { Gray } from '../picture/gray';
 import { type Half, halvesIn } from '../picture/halves';
 import type { Mark } from '../picture/marks';
 import { LINE } from '../picture/straighten';
 import { isLetter, type Strip } from '../picture/strips';
 
-import { DISPUTED } from './vote';
+import type { Glyph } from './engine';
+import { DISPUTED, textOf } from './vote';
 import { withNumberDoubted } from './words';
 
 const WIDE_GAP = 0.75 * LINE;
@@ -31,7 +32,7 @@ export function checkedAgainstInk(
   ink: Gray,
 ): Word[] {
   const checked = withDividers(
-    withLeadingOne(words, strip),
+    withDots(withLeadingOne(words, strip), dotsOf(strip)),
     dividersOf(strip),
   ).map(word => withFractionDoubted(withComma(word, strip), strip));
   return withWideGaps(halvesIn(strip, ink).reduce(withHalf, checked), strip);
@@ -112,6 +113,15 @@ function withDividers(words: Word[], dividers: Box[]): Word[] {
   );
 }
 
+function withDots(words: Word[], dots: Box[]): Word[] {
+  const isDot = ({ text, box }: Word): boolean =>
+    /^[-=*«»+]{1,2}$/.test(text) &&
+    dots.some(dot => overlapX(dot, box) > -LINE / 3);
+  return words.map(word =>
+    isDot(word) ? { ...word, text: '•', confidence: 1 } : word,
+  );
+}
+
 /** With no words around it, both models can miss the comma of "1,5", though it is there in the ink. */
 function withComma(word: Word, { box, marks }: Strip): Word {
   const isComma = (mark: Mark): boolean =>
@@ -133,4 +143,11 @@ function withFractionDoubted(word: Word, { marks }: Strip): Word {
     ? own.some(isLow)
     : /[1247]$/.test(word.text) && own.some(isRaised);
   return hidesFraction ? withNumberDoubted(word) : word;
+}
+
+/** One narrow mark is one character, though a model that wavers between two digits writes both. */
+export function asManyAsInked(glyphs: Glyph[], { box, marks }: Strip): Glyph[] {
+  const isOne = marks.length === 1 && widthOf(box) < 0.8 * heightOf(box);
+  if (!isOne || !/^\d\d$/.test(textOf({ glyphs }))) return glyphs;
+  return [...glyphs].sort((a, b) => b.confidence - a.confidence).slice(0, 1);
 }

@@ -16,7 +16,12 @@ const ON_ITS_OWN: Repair[] = [
 const IN_A_LINE: Repair[] = [
   // A stroke that is no word, where an amount is due.
   [/(?<=^|[(+=]|[,:+] )[lIİıi|!\]](?= |[/,.-]\d)/g, { text: '1' }],
-  [/(?<=[:=] ?)[lIİıi|!\]]$/g, { text: '1' }],
+  [/(?<=[:=] ?|\p{L}-)[lIİıi|!\]]$/gu, { text: '1' }],
+  [
+    /(?<=\p{Ll}:? )S$|(?<=^|[,+] )S(?= \p{Ll})/gu,
+    { text: '5', confidence: GUESSED },
+  ],
+  [/(?<=^| )(5S|S5)(?= |$)/g, { text: '5', confidence: GUESSED }],
   [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
   [/(?<=^|\(|\+ ?)Z(?= \p{Ll})/gu, { text: '2', confidence: GUESSED }],
   [
@@ -28,11 +33,11 @@ const IN_A_LINE: Repair[] = [
   [/(?<=\d ?)I(?=t\b)/g, { text: 'l' }],
   // A bullet, unless it is what is left of "0,5".
   [/^0(?= [1-46-9] \p{L})/gu, { text: '•' }],
-  [/^[©€¢](?=\))/g, { text: 'c' }],
+  [/^[©€¢](?=[.)])/g, { text: 'c' }],
   [/^@(?=\))/g, { text: 'a' }],
   [/\{/g, { text: '(' }],
   [/\+\+/g, { text: '+' }],
-  [/(?<=^| )[YVv]½|(?<=\d)\/½/g, HALF],
+  [/(?<=^| )[YVv]½|(?<=\d)\/½|(?<=^|[(+,] ?)\/2(?= \p{L})/gu, HALF],
   [
     /(?<=^|[(:+] ?)[YV][aeo](?= (su b|çay |tatlı |yemek |adet|kase|porsiyon|cup))|(?<=: )[YV][aeo]$/g,
     HALF,
@@ -44,7 +49,7 @@ const IN_A_LINE: Repair[] = [
   [/(?<=\d ?)9(?=r\b)/g, { text: 'g' }],
   [/(?<=\d ?)(0o?|o0)(?=z\b)/g, { text: 'o' }],
   [/(?<=\d ?m)[iIı1|](?![\p{L}\d])/gu, { text: 'l' }],
-  [/(?<=^|\(|[^\d] )([%¥]{1,2}[2:>]?|[YVv][2%>])(?= \p{L})/gu, HALF],
+  [/(?<=^|\(|[^\d] )([%¥]{1,2}[2:>]?|[YVv][24%>])(?= \p{L})/gu, HALF],
 ];
 
 /** Undoes the usual confusions of digits with letters. `isLone` is for a mark that stands by itself. */

@@ -1,4 +1,4 @@
-import { widthOf } from '../../../../reader/layout/geometry';
+import { runsOf, widthOf } from '../../../../reader/layout/geometry';
 import type { Box, Word } from '../../../../types/recognition.type';
 import { isBullet, withoutBullet } from '../picture/bullets';
 import {
@@ -11,19 +11,13 @@ import type { Gray } from '../picture/gray';
 import { LINE } from '../picture/straighten';
 import { hasAccent, isDash, type Strip } from '../picture/strips';
 
-import { checkedAgainstInk, withLeadingOne } from './byInk';
+import { asManyAsInked, checkedAgainstInk, withLeadingOne } from './byInk';
 import type { Engines, Glyph, Model } from './engine';
 import { repaired, withHalves } from './lookAlikes';
 import { numberedPart } from './numberedPart';
+import { isGarbled, mayHideAmount, respelt } from './respell';
 import { type Opinion, textOf, vote } from './vote';
-import {
-  bestSpelt,
-  isGarbled,
-  isKnown,
-  toWords,
-  withNumberDoubted,
-  withWholeApart,
-} from './words';
+import { isKnown, toWords, withNumberDoubted, withWholeApart } from './words';
 
 const SHARPER: Treatment = { stretch: 1.1, sharpen: 1.5 };
 const WIDER: Treatment = { stretch: 1.3, sharpen: 1.5 };
@@ -62,21 +56,17 @@ export async function readStrip(
       left: onPage(glyph.left),
       right: onPage(glyph.right),
     }));
-    return { model, glyphs: repaired(placed, isLone) };
+    return { model, glyphs: repaired(asManyAsInked(placed, line), isLone) };
   }
 
   const first = await ask('tur', AS_IT_IS);
-  // A weak letter does no harm in a word that the vocabulary knows.
-  const weak = first.glyphs.filter(glyph => glyph.confidence <= SURE);
-  const isSure =
-    weak.length === 0 ||
-    (weak.every(({ text }) => /\p{L}/u.test(text)) &&
-      toWords(first.glyphs, box).every(isKnown));
+  const words = toWords(first.glyphs, box);
+  const isSure = readsSurely(first, words);
   if (isSure && !numbersIn(first) && !isLone)
-    return withLeadingOne(toWords(first.glyphs, box), line);
+    return withLeadingOne(words, line);
   const checked = (glyphs: Glyph[]): Word[] =>
     checkedAgainstInk(toWords(glyphs, box), line, ink).map(withWholeApart);
-  const part = isSure && numberedPart(toWords(first.glyphs, box), line);
+  const part = isSure && numberedPart(words, line);
   if (part && figuresIn(await ask('eng', SHARPER, part)) === figuresIn(first))
     return checked(first.glyphs);
 
@@ -91,12 +81,11 @@ export async function readStrip(
       ? other
       : { ...other, glyphs: withHalves(other.glyphs) },
   );
-  const wordsOf = (opinions: Opinion[]): Word[] =>
-    opinions.flatMap(({ glyphs }) => toWords(glyphs, box));
+  const wordsOf = (opinions: Opinion[]): Word[][] =>
+    opinions.map(({ glyphs }) => toWords(glyphs, box));
   const voted = checked(repaired(vote(first, others), isLone));
   const rivals = wordsOf([first, ...others]);
-  const spelt = (): Word[] =>
-    voted.map(word => bestSpelt(word, rivals, voted.length === 1));
+  const spelt = (): Word[] => respelt(voted, rivals);
   const hasGarble = (): boolean =>
     spelt().some(word => isGarbled(word, rivals));
   if (isSettled || !hasGarble()) return spelt();
@@ -110,6 +99,24 @@ export async function readStrip(
     isGarbled(word, rivals)
       ? { ...word, confidence: 0 }
       : withNumberDoubted(word),
+  );
+}
+
+/** A weak letter does no harm in a known word, unless that is so short as to be one letter from another. */
+function readsSurely({ glyphs }: Opinion, words: Word[]): boolean {
+  const isWeak = ({ confidence }: Glyph): boolean => confidence <= SURE;
+  const weak = runsOf(glyphs, ({ text }) => text !== ' ').filter(run =>
+    run.some(isWeak),
+  );
+  if (mayHideAmount(words)) return false;
+  return (
+    weak.length === 0 ||
+    (words.every(isKnown) &&
+      weak.every(
+        run =>
+          /\p{L}{4}/u.test(textOf({ glyphs: run })) &&
+          run.filter(isWeak).every(({ text }) => /\p{L}/u.test(text)),
+      ))
   );
 }
 

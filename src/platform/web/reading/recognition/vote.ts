@@ -136,12 +136,10 @@ function elect(ballot: Ballot, turkishWeight: number): Glyph[] {
   const isDisputed =
     saying(ballot, DIGIT).length > agreeing.length ||
     agreeing.length <= ballot.length / 2;
-  const doubt = agreeing.reduce(
-    (left, opinion) => left * (1 - confidenceOf(opinion)),
-    1,
-  );
+  // The readings all look at the same ink, so weak ones do not add up to a sure one.
+  const surest = Math.max(...agreeing.map(confidenceOf));
   return winner.glyphs.map(glyph => ({
     ...glyph,
-    confidence: isDisputed ? DISPUTED : 1 - doubt,
+    confidence: isDisputed ? DISPUTED : surest,
   }));
 }

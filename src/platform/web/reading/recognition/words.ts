@@ -1,5 +1,4 @@
-import { fold } from '../../../../../core/helpers/text.helper';
-import { overlapX, runsOf, widthOf } from '../../../../reader/layout/geometry';
+import { runsOf, widthOf } from '../../../../reader/layout/geometry';
 import { ROUND_TIME } from '../../../../reader/layout/order';
 import { readTerms } from '../../../../reader/words/readTerms';
 import type { Box, Word } from '../../../../types/recognition.type';
@@ -49,30 +48,6 @@ function confidenceOf(word: Glyph[]): number {
   );
 }
 
-/** Where the vote gave no known word but one of the readings did, that reading wins. */
-export function bestSpelt(word: Word, rivals: Word[], isAlone: boolean): Word {
-  const isWordy = ({ text }: Word): boolean => /^\D*\p{L}{2}\D*$/u.test(text);
-  if (!isWordy(word) || isKnown(word)) return word;
-  const better = rivals.find(
-    rival =>
-      overlapX(rival.box, word.box) > widthOf(word.box) / 2 &&
-      (areAlike(fold(rival.text), fold(word.text)) ||
-        (isAlone && rival.text.length === word.text.length)) &&
-      isWordy(rival) &&
-      isKnown(rival),
-  );
-  return better ? { ...word, text: better.text } : word;
-}
-
-/** The same but for two letters side by side, at most. */
-function areAlike(a: string, b: string): boolean {
-  const shortest = Math.min(a.length, b.length);
-  let [start, end] = [0, 0];
-  while (start < shortest && a[start] === b[start]) start++;
-  while (start + end < shortest && a.at(-1 - end) === b.at(-1 - end)) end++;
-  return start + end >= Math.max(2, a.length - 2, b.length - 2);
-}
-
 export function isKnown({ text }: Word): boolean {
   return readTerms({ text, doubts: [] }).every(
     term => term.kind !== 'unknown' && !term.doubtful,
@@ -82,14 +57,6 @@ export function isKnown({ text }: Word): boolean {
 /** No list asks for eleven halves: "11/2" has lost its space. */
 export function withWholeApart(word: Word): Word {
   return { ...word, text: word.text.replace(/^([1-9])(?=1\/2$)/, '$1 ') };
-}
-
-/** No known word, and not what most of the readings saw. */
-export function isGarbled(word: Word, rivals: Word[]): boolean {
-  const lettersOf = ({ text }: Word): string =>
-    fold(text).replace(/[^a-z]/g, '');
-  const backers = rivals.filter(rival => lettersOf(rival) === lettersOf(word));
-  return lettersOf(word).length > 1 && backers.length < 3 && !isKnown(word);
 }
 
 /** A round time is spared, since its shape bears it out and a doubted one is dropped. */

@@ -71,6 +71,9 @@ function dangles(terms: Term[], next: Term[]): boolean {
   if (
     foodLeads &&
     (only(terms, 'food').length < 2 ||
+      (has(next, 'not') &&
+        !has(next, 'number') &&
+        is(next[next.length - 1], 'stop')) ||
       has(terms, 'colon', 'cell') ||
       (is(next[0], 'food') &&
         holdsAmount(next) &&

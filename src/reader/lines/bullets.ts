@@ -8,7 +8,7 @@ const BULLET =
 const LONE_SIGN = /^\s{0,12}([\p{Ll}ØÞ0])[ \t]{1,8}(?=(\S))/u;
 /** Beside a food with no amount, an empty box is a count left blank. */
 const TICK_BOX = /^\s{0,12}[([][ x✓✔]?[)\]](?=.*\d)/i;
-const PICTURE = /(?![↔⇄⇔])[\p{So}\p{Co}]\ufe0f?/gu;
+const PICTURE = /(?![↔⇄⇔🔄🔁])[\p{So}\p{Co}]\ufe0f?/gu;
 
 const FEWEST_BULLETS = 3;
 

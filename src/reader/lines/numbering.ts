@@ -104,6 +104,8 @@ function settler(
 
     if (/^1[.)]$/.test(style))
       return rest.includes('\t') ? null : `${value}${style.charAt(1)}`;
+    // No amount is written "02".
+    if (style === '01' && /\d/.test(rest)) return '';
     if (!isCounted) return null;
     if (style.includes('i'))
       return /^\s*(g[uü]n|hafta|[oö][gğ][uü]n|ara|se[cç]|men[uü]|alt)/i.test(

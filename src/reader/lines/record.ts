@@ -60,6 +60,16 @@ function withCountLast(cells: Line[]): Line[] {
   return [lineOf({ ...both, text: `${both.text})` })];
 }
 
+/** In a column of alternatives, "1 elma, 3 kayısı" offers two. */
+function asChoices(cell: Line): Line {
+  const groups = new Set(
+    only(cell.terms, 'food').map(({ food }) => food.group),
+  );
+  return groups.size === 1
+    ? lineOf({ ...cell, text: cell.text.replace(/,(?= \d)/g, '/') })
+    : cell;
+}
+
 /** Rewrites a row in the usual order (day, meal, time, food), without its figures. */
 export function unfoldRecord(line: Line, row: Line[], fields: Field[]): Line[] {
   const cellsFor = (wanted: Role): Line[] =>
@@ -110,7 +120,7 @@ export function unfoldRecord(line: Line, row: Line[], fields: Field[]): Line[] {
   const offers = (cell: Line): boolean => is(cell.terms[0], 'or');
   const others = [
     ...cellsFor('alternative').map(cell =>
-      offers(cell) ? cell : joined([lineSaying('veya'), cell], ' '),
+      offers(cell) ? cell : joined([lineSaying('veya'), asChoices(cell)], ' '),
     ),
     ...notes.filter(offers),
   ];

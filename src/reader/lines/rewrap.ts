@@ -22,7 +22,7 @@ const FULL = 0.85;
 
 /** Recognition often gives an İ as a small i. */
 const CAPITAL = /^[^\p{L}\d]*[il]?\p{Lu}/u;
-const BULLETED = /^\s{0,12}(?:[^\p{L}\d\s([|/½¼¾"“]|\d\d?[.)] |o )/u;
+const BULLETED = /^\s{0,12}(?:[^\p{L}\d\s([|/½¼¾"“]|(?:\d\.)?\d\d?[.)] |o )/u;
 
 /** A wrapped cell goes on under empty ones. */
 function withoutIndent(line: Line): Line {
@@ -195,6 +195,16 @@ function countsBelow({ terms }: Line, next: Line): boolean {
   );
 }
 
+/** Two foods that each have a bullet. */
+function areItems(...lines: Line[]): boolean {
+  return lines.every(
+    ({ source, terms }) =>
+      BULLETED.test(source) &&
+      has(terms, 'food', 'unknown') &&
+      !is(terms[terms.length - 1], 'or', 'slash', 'plus', 'and', 'dash'),
+  );
+}
+
 /** Joins the lines that a page's edge or a table's cells broke. */
 export function rewrap(written: Line[]): Line[] {
   const lines = withSideLabelsWhole(written);
@@ -215,7 +225,7 @@ export function rewrap(written: Line[]): Line[] {
       !(isAmountFirst && isAmount(next)) &&
       (measuresAbove(last, next, whole[whole.length - 2]?.terms ?? []) ||
         countsBelow(last, next) ||
-        breaksPhrase(last, next) ||
+        (breaksPhrase(last, next) && !areItems(last, next)) ||
         (isFull[at - 1] && runsOn(last, next)));
     if (goesOn) whole[whole.length - 1] = joined(last, next);
     else whole.push(line);

@@ -154,7 +154,8 @@ export function titleOver(
   const isOver =
     is(above.terms?.[above.terms.length - 1], 'colon') ||
     (nestingOf(line).indent > nestingOf(above.line).indent + 1 &&
-      !above.isOnHeading);
+      !above.isOnHeading &&
+      !is(above.line.terms[0], 'cell'));
   // A dish with an amount is a title only where it is plainly set over its recipe.
   if (hasAmount && !isOver) return undefined;
 

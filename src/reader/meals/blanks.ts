@@ -26,7 +26,7 @@ export function isLeftBlank({ terms, source, flag }: Line): boolean {
 /** A form's smudged count was lost, and not left out. The line's food is kept, with no amount. */
 export function withLostCount(line: Line): Line {
   const { terms, source } = line;
-  return !has(terms, 'number', 'dash', 'verb', 'not', 'free') &&
+  return !has(terms, 'number', 'verb', 'not', 'free') &&
     namesCountedFood(terms) &&
     SMUDGE.test(source)
     ? { ...line, terms: only(terms, 'food').slice(0, 1), flag: 'missingAmount' }

@@ -66,7 +66,7 @@ export function opensAsAdvice(line: Line): boolean {
 export function isProse({ terms }: Line): boolean {
   return (
     has(terms, 'verb') ||
-    (only(terms, 'unknown').length > 1 &&
+    (only(terms, 'unknown').filter(({ text }) => text.length > 1).length > 1 &&
       !is(terms[0], 'number') &&
       !(has(terms, 'unit') && has(terms.slice(-1), 'close', 'unit')))
   );

@@ -1,5 +1,5 @@
 export const UNIT_NAMES = {
-  piece: `adet, ad, adt, tane, tn, bütün, tam, baş, koçan, fileto, çiçek, dal, kalem, tanecik, ea, piece, pc, pcs, whole,
+  piece: `adet, ad, adt, tane, tn, bütün, tam, baş, koçan, fileto, çiçek, dal, kalem, tanecik, ea, piece, pc, pcs, nos, whole,
     each, fillet, ear, link, spear, floret`,
   part: 'parça, lokma, küp, halka, chunk, cube, fındık kadar, fındık büyüklüğünde, knob',
   slice:
@@ -38,7 +38,7 @@ export const UNIT_NAMES = {
   bunch: 'salkım, demet, bağ, bunch',
   leaf: 'yaprak, sap, leaf, leaves, stalk, stick, sheet',
   scoop: 'top, ölçek, ölçü, scoop',
-  gram: 'gram, gıram, gr, g, grm, gm, ml, cc, mililitre, millilitre, milliliter',
+  gram: 'gram, gıram, gr, g, grm, gm, gms, ml, cc, mililitre, millilitre, milliliter',
   kilo: 'kg, kilo, kilogram, litre, lt, liter',
   ounce: 'oz, ounce, fl oz',
   pint: 'pint',

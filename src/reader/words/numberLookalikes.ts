@@ -160,6 +160,10 @@ function rereadNumber(
     is(third, 'close')
   )
     return as(term, 4);
+  // In "4 mü 6 mı kaşık" only the number is in question, and "1 no." is one piece.
+  if (is(next, 'question') && next.text !== '?')
+    return as({ ...term, doubtful: true }, 2);
+  if (next?.text === 'no' && after?.text === '.') return as(term, 3);
   // "100.gr"
   if (
     next?.text === '.' &&

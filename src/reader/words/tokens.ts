@@ -10,7 +10,7 @@ const MARKS = {
   // Recognition often gives "*" for "+".
   plus: /[+&➕]|\*(?= ?\d)|(?<=\S ?)#(?= ?\d)|(?<= )\*(?= )|(?<=[\p{L})])\*(?=\p{L})/u,
   comma: /[,;•·●▪]/u,
-  slash: /[/\\↔⇄⇔]|<[-=]>/u,
+  slash: /[/\\↔⇄⇔🔄🔁]|<[-=]>/u,
   dash: /[-–—−]+/u,
   open: /[([{]/u,
   close: /[)\]}]/u,

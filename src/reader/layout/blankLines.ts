@@ -3,7 +3,7 @@ import { isHeading, namesFood } from './labels';
 import type { Line } from './sourceLine';
 
 /** In text heights: this much more space than usual sets a line apart. */
-const EXTRA_SPACE = 0.6;
+const EXTRA_SPACE = 0.45;
 
 /** Keeps the space between paragraphs, which tells a title or a closing remark from one more food. */
 export function withBlankLines(lines: Line[], textHeight: number): Line[] {

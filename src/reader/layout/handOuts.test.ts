@@ -194,6 +194,29 @@ describe('a table with no rules', () => {
     );
   });
 
+  test('is not parted by rules that stop short of its labels', () => {
+    expect(
+      read(`
+                1 yumurta
+               ──────────────
+      Sabah     5 zeytin
+               ──────────────
+                1 elma
+      ───────────────────────
+      Öğle      90 g tavuk`),
+    ).toBe('Sabah; 1 yumurta; 5 zeytin; 1 elma; Öğle; 90 g tavuk');
+  });
+
+  test('is not two columns, though a line stands between its rows', () => {
+    expect(
+      read(`
+      Öğle           90 g tavuk
+      Saat 4 gibi
+      1 elma
+      Akşam          1 kase çorba`),
+    ).toMatch(/Öğle.*tavuk.*elma.*Akşam.*çorba/);
+  });
+
   test('gives a time with a colon a row of its own', () => {
     expect(
       read(`

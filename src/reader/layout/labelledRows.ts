@@ -1,11 +1,17 @@
 import type { Box } from '../../types/recognition.type';
 
-import { boundsOf, centreY, runsOf } from './geometry';
-import { isHeading, isInBrackets, namesOneMeal, namesTime } from './labels';
+import { boundsOf, centreX, centreY, runsOf } from './geometry';
+import {
+  isHeading,
+  isInBrackets,
+  isWholeRow,
+  namesOneMeal,
+  namesTime,
+} from './labels';
 import { inRows, joined, type Phrase, textOf } from './phrases';
 
 /** What leaving a line above the first label costs, in text heights of misalignment. */
-const UNLABELLED_LINE = 0.3;
+const [UNLABELLED_LINE, UNLABELLED_FOOD] = [0.3, 1];
 
 type Parting = { rows: Phrase[][]; cost: number };
 
@@ -22,8 +28,10 @@ export function labelledRows(
   const cells = labelCells(labels, textHeight);
   const lines = inRows(contents);
   const boxes = lines.map(boundsOf);
+  // A rule that stops short of the labels only parts the foods of one meal.
+  const floors = rules.filter(({ left }) => left < centreX(boundsOf(labels)));
   const breaks = boxes.map((box, index) =>
-    breakAbove(box, boxes[index - 1], rules, textHeight),
+    breakAbove(box, boxes[index - 1], floors, textHeight),
   );
 
   function part(anchor: (box: Box) => number): Parting {
@@ -47,7 +55,13 @@ export function labelledRows(
       end = start;
     }
     const head = end > 0 ? [lines.slice(0, end).flat()] : [];
-    return { rows: [...head, ...rows], cost: cost + end * UNLABELLED_LINE };
+    return {
+      rows: [...head, ...rows],
+      cost:
+        cost +
+        end * UNLABELLED_LINE +
+        head.flat().filter(isWholeRow).length * UNLABELLED_FOOD,
+    };
   }
 
   const [atTop, inMiddle] = [part(box => box.top), part(centreY)];
@@ -80,10 +94,7 @@ function breakAbove(
 ): number {
   if (!above) return 1;
   const isRuled = rules.some(
-    rule =>
-      rule.left < line.left &&
-      centreY(rule) > centreY(above) &&
-      centreY(rule) < centreY(line),
+    rule => centreY(rule) > centreY(above) && centreY(rule) < centreY(line),
   );
   return isRuled
     ? 2

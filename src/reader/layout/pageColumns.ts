@@ -82,6 +82,12 @@ export function findPageColumn(
 /** Whether what stands right of `x` belongs to the line on its left, as an amount or a count does. */
 function goTogether(rows: Phrase[][], x: number): boolean {
   const pairs = rows.map(row => sidesOf(row, x));
+  // In a column of running text, a meal has its foods under it.
+  const lefts = pairs.map(([left]) => left).filter(left => left.length > 0);
+  const headings = lefts.filter(left => left.some(isHeading));
+  const standsAlone = (heading: Phrase[]): boolean =>
+    ![...heading, ...(lefts[lefts.indexOf(heading) + 1] ?? [])].some(namesFood);
+  if (headings.length > 1 && headings.every(standsAlone)) return true;
   if (shareOf(pairs, ([left]) => left.length > 0) <= 0.7) return false;
   // A second column runs on past the first one's headings, where a table leaves a gap.
   const besideHeadings = pairs

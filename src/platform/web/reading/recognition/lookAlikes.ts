@@ -21,7 +21,7 @@ const IN_A_LINE: Repair[] = [
     /(?<=\p{Ll}:? )S$|(?<=^|[,+] )S(?= \p{Ll})/gu,
     { text: '5', confidence: GUESSED },
   ],
-  [/(?<=^| )(5S|S5)(?= |$)/g, { text: '5', confidence: GUESSED }],
+  [/(?<=^| )(5S|S5)(?=[ .]|$)/g, { text: '5', confidence: GUESSED }],
   [/(?<= )[lIı|](?= \p{Ll}|[/,.-]\d)/gu, { text: '1' }],
   [/(?<=^|\(|\+ ?)Z(?= \p{Ll})/gu, { text: '2', confidence: GUESSED }],
   [

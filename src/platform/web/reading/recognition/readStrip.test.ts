@@ -46,6 +46,8 @@ test.each([
   ['Eve dönünce 00.30', 'Eve dönünce 00.30', 'Eve do~ni~nce 00.30'],
   ['3 ana öğün', '3 ana öğün', '3 ana ogun'],
   ['1 elma • 2 ceviz', '1 elma = 2 ceviz', '1 elma = 2 ceviz'],
+  ['4. Sebzeler', '4. Sebzeler', '4 Sebzeler'],
+  ['1 elma öneren', '1 elma öneren', '1 elma 6neren'],
   ['3', '32~', '32~'],
 ])('reads “%s” from “%s” and “%s”', async (printed, turkish, english) => {
   expect(await read(printed, turkish, english)).toBe(printed);

@@ -62,7 +62,7 @@ export async function readStrip(
   const first = await ask('tur', AS_IT_IS);
   const words = toWords(first.glyphs, box);
   const isSure = readsSurely(first, words);
-  if (isSure && !numbersIn(first) && !isLone)
+  if (isSure && !/\d/.test(textOf(first)) && !isLone)
     return withLeadingOne(words, line);
   const checked = (glyphs: Glyph[]): Word[] =>
     checkedAgainstInk(toWords(glyphs, box), line, ink).map(withWholeApart);

@@ -19,19 +19,13 @@ export function respelt(line: Word[], readings: Word[][]): Word[] {
   const rivals = [...readings.flat(), ...readings.flatMap(inPairs)].filter(
     ({ text }) => /^(\d ?)?\D*\p{L}{2}\D*$/u.test(text),
   );
-  return line.map((word, at) => {
+  return line.map(word => {
     if (!/^\D*\p{L}{2}\D*$/u.test(word.text)) return word;
-    const [before = '', after = ''] = [line[at - 1]?.text, line[at + 1]?.text];
-    const repeatsNeighbour = (text: string): boolean =>
-      text.startsWith(`${fold(before)} `) ||
-      text.endsWith(` ${fold(after)}`) ||
-      (/^\d/.test(text) && /[\d½]$/.test(before));
     const better = rivals.filter(
       rival =>
         overlapX(rival.box, word.box) > widthOf(word.box) / 2 &&
         (areAlike(fold(rival.text), fold(word.text)) ||
           (line.length === 1 && rival.text.length === word.text.length)) &&
-        !repeatsNeighbour(fold(rival.text)) &&
         improvesOn(word, rival),
     );
     // One that only puts a space back loses nothing.
@@ -47,8 +41,12 @@ export function respelt(line: Word[], readings: Word[][]): Word[] {
 function improvesOn(word: Word, rival: Word): boolean {
   const partsOf = ({ text }: Word): number =>
     text.match(/\p{L}+|\d+/gu)?.length ?? 0;
-  if (partsOf(rival) > partsOf(word)) return senseIn(rival) > senseIn(word);
-  if (isKnown(word) || !isKnown(rival)) return false;
+  if (partsOf(rival) > partsOf(word))
+    return (
+      rival.text.replace(' ', '').length === word.text.length &&
+      senseIn(rival) > senseIn(word) + 1
+    );
+  if (isKnown(word) || !isKnown(rival) || /\d/.test(rival.text)) return false;
   const [ours, theirs] = [word.confidence ?? 1, rival.confidence ?? 1];
   return theirs >= Math.min(ours, SURE) || (ours < SURE && senseIn(rival) > 0);
 }

@@ -268,3 +268,13 @@ test('reads numbered options down their columns', () => {
     90 g tavuk       1 kase yoğurt`).match(/\S+-\d/g),
   ).toEqual(['Sabah-1', 'Sabah-2', 'Öğle-1', 'Öğle-2', 'Akşam-1', 'Akşam-2']);
 });
+
+test('reads cards across, though a heading has advice in brackets', () => {
+  expect(
+    read(`
+    08.00 Sabah       10.30 Ara (atlamayın!)
+    1 yumurta         1 elma
+    13.00 Öğle        15.30 Ara (atlamayın!)
+    90 g tavuk        2 ceviz`).match(/\d\d\.\d\d/g),
+  ).toEqual(['08.00', '10.30', '13.00', '15.30']);
+});

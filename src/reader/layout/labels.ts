@@ -73,7 +73,7 @@ export function isHeading(text: Text): boolean {
 
 /** A meal with an unknown name still shows by its time. A sentence may only happen to open with one. */
 export function opensSection(text: Text): boolean {
-  const isSentence = has(termsOf(text), 'food', 'same', 'verb');
+  const isSentence = has(termsOf(withoutRemark(text)), 'food', 'same', 'verb');
   if (isHeading(text))
     return !isSentence || /^.{3,25}[:–-] /.test(textOf(text));
   return (

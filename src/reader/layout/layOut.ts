@@ -47,7 +47,8 @@ export function layOut(...pages: RecognizedPage[]): SourceLine[] {
   ]).map(toSourceLine);
 }
 
-function sheetOf({ width, words, rules = [] }: RecognizedPage): Sheet {
+function sheetOf(page: RecognizedPage): Sheet {
+  const { width, words, rules = [] } = page;
   const printed = words.filter(
     word =>
       word.text.trim() && (!BULLET.test(word.text) || partsFoods(word, words)),
@@ -59,8 +60,8 @@ function sheetOf({ width, words, rules = [] }: RecognizedPage): Sheet {
       0.7,
     ),
   );
-  // A recogniser that finds rules has already levelled the page.
-  const level = rules.length > 0 ? printed : levelled(printed, textHeight);
+  // A recogniser that looks for rules has already levelled the page.
+  const level = page.rules ? printed : levelled(printed, textHeight);
   const uprights = rules.filter(isUpright);
   const phrases = withMarkersSettled(
     findPhrases(level, uprights, textHeight),

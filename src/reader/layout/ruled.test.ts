@@ -95,6 +95,17 @@ describe('with rules', () => {
     );
   });
 
+  test('knows a label by its time, whatever its name', () => {
+    expect(
+      read(`
+      ┼──────────┼───────────┼
+      │ Yola     │ 2 yumurta │
+      │ çıkmadan │           │
+      │ (05.30)  │           │
+      ┼──────────┼───────────┼`),
+    ).toEqual(['Yola çıkmadan (05.30)', '2 yumurta']);
+  });
+
   test('takes no food for a label in a table of two rows', () => {
     expect(
       read(`

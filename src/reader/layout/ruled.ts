@@ -18,6 +18,7 @@ import {
   namesDay,
   namesOneMeal,
   namesTime,
+  opensSection,
 } from './labels';
 import { asOne, inRows, joined, type Phrase, textOf } from './phrases';
 import { type Place, sharedByDays } from './sharedCells';
@@ -64,7 +65,10 @@ function holdsWholeMeals(table: Table): boolean {
   // A long table may leave just one row for its last page.
   const [first, ...others] = table[0] ?? [];
   const isRowOfFoods =
-    (others.length > 1 || (first?.phrases.every(isLabel) ?? false)) &&
+    (others.length > 1 ||
+      (first !== undefined &&
+        (first.phrases.every(isLabel) ||
+          opensSection(asOne(first.phrases))))) &&
     !others.some(({ phrases }) => phrases.some(isHeading));
   return (
     (table.length === 1 && !isRowOfFoods) ||

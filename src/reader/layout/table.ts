@@ -9,6 +9,7 @@ import {
   namesDay,
   namesFood,
   namesTime,
+  opensSection,
   placeInDay,
   withoutRemark,
 } from './labels';
@@ -175,7 +176,9 @@ function countLabelColumns(rows: Table): number {
           !namesFood(withoutRemark(whole(cell))),
       )
       .map(whole);
-    const labels = bare.filter(isLabel).length;
+    const labels = bare.filter(
+      cell => isLabel(cell) || opensSection(cell),
+    ).length;
     return (
       bare.length > cells.length / 2 &&
       labels >= cells.length / 2 &&

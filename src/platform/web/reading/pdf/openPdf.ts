@@ -60,12 +60,11 @@ async function readPage(
   }).promise;
   const picture = toGray(drawing);
   const { width, height } = picture;
-  const asSet = (): RecognizedPage => ({
-    width,
-    height,
-    words,
-    rules: liftRules(darknessOf(picture, 6)),
-  });
+  const asSet = (): RecognizedPage => {
+    const rules = liftRules(darknessOf(picture, 6));
+    // A scanner's text layer can be skewed, and only a page without rules is levelled.
+    return { width, height, words, ...(rules.length > 0 && { rules }) };
+  };
 
   if (words.length === 0 || shareOf(words, isGarbled) > 0.05)
     return recognize(picture);

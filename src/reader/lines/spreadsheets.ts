@@ -83,7 +83,10 @@ function signOfHeader(lines: Line[], at: number): string | undefined {
       return (
         cells.length >= FEWEST_TYPED_CELLS &&
         Math.abs(cells.length - cellsBetween(sign, lines[at]).length) < 2 &&
-        cells.filter(cell => !/\p{L}{2}/u.test(cell)).length * 2 > cells.length
+        cells.filter(cell => !/\p{L}{2}/u.test(cell.replace(/yok|none/i, '')))
+          .length *
+          2 >
+          cells.length
       );
     }),
   );

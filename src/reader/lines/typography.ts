@@ -28,7 +28,9 @@ const NUMBER_SIGN =
 const CIRCLED = /^( {0,12})([①-⑨❶-❾➀-➈➊-➒]) /;
 const KEYCAP = /^( {0,12}\d)\ufe0f\u20e3/;
 
-const KEYCAP_CELL = /(?<=[\t|] ?\d)\ufe0f?\u20e3(?= ?(?:[\t|]|$))/g;
+/** Inside a line, or in a cell, a keycap is an amount. */
+const KEYCAP_AMOUNT =
+  /(?<=[\t|] ?\d)\ufe0f?\u20e3(?= ?(?:[\t|]|$))|(?<=\S \d)\ufe0f?\u20e3(?= \p{L})/gu;
 
 function digitIn(circled: string): number {
   const one = circled <= '⑨' ? '①' : '❶';
@@ -50,7 +52,7 @@ function withoutMarkup(text: string): string {
       (_, indent: string, sign: string) => `${indent}${digitIn(sign)})`,
     )
     .replace(KEYCAP, '$1)\u200b')
-    .replace(KEYCAP_CELL, inPlace())
+    .replace(KEYCAP_AMOUNT, inPlace())
     .replace(HTML_CELL, inPlace('\t'))
     .replace(EMPHASIS, inPlace())
     .replace(STRUCK_AMOUNT, inPlace())

@@ -4,7 +4,7 @@ import { has, is, isMark, namesCountedFood, only } from '../words/terms';
 
 const BLANK = /^\W{0,12}(?:_{2}|\.{2}|…)|: ?(?:[-–—] ?$|_{2}|\.{3}|…)/;
 /** What recognition makes of a count that it can't read, beside the dots or colon that lead to it. */
-const SMUDGE = /(?:\.\.|[…_:]) ?(?:[#~%&@?$£§*■▪]|\p{L}(?= ?\.\.|$))/u;
+const SMUDGE = /(?:\.\.|[…_:]) ?(?:[#~%&@?$£§*■▪|]|\p{L}(?= ?\.\.|$))/u;
 
 /** A line of a form that was not filled in: "…… değişim meyve", "Yoğurt: -". */
 export function isLeftBlank({ terms, source, flag }: Line): boolean {

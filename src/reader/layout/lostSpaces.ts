@@ -3,7 +3,7 @@ import type { Word } from '../../types/recognition.type';
 import { isUnknown, namesFood } from './labels';
 
 /** A one-letter unit that has run into its food, as in "90 get" and "2Dekmek". */
-const AFTER_UNIT = /^([(\d,.]*(?:gr?|GR?|D))(\p{L}{2,}\W*)$/u;
+const AFTER_UNIT = /^([(\d,.]*(?:gr?|GR?|D))(\p{L}{2}.*)$/u;
 /** "Etx3" */
 const BEFORE_TIMES = /^(\p{L}{2,})(x\d.*)$/u;
 
@@ -17,7 +17,8 @@ export function withLostSpaces(words: Word[]): Word[] {
     const [, unit, food = ''] = AFTER_UNIT.exec(word.text) ?? [];
     const [, group = '', times] = BEFORE_TIMES.exec(word.text) ?? [];
     if (!(unit ?? times) || !isUnknown({ words: [word] })) return word;
-    if (isCounted && isFood(food)) return { ...word, text: `${unit} ${food}` };
+    if (isCounted && isFood(food.replace(/\P{L}.*/u, '')))
+      return { ...word, text: `${unit} ${food}` };
     return isFood(group) ? { ...word, text: `${group} ${times}` } : word;
   });
 }

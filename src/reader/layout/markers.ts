@@ -58,6 +58,19 @@ function withoutMisreadBullets(
     .filter(({ text }) => BULLET.test(text));
   return phrases.flatMap(phrase => {
     const [first, ...words] = phrase.words;
+    // One side of its own bullet may have become its first digit: "160 g" for "☐ 60 g".
+    if (
+      first &&
+      /^[01]\d+$/.test(first.text) &&
+      bullets.some(
+        ({ box }) =>
+          box.left - textHeight / 3 < first.box.left &&
+          first.box.left < box.right,
+      )
+    )
+      return [
+        { ...phrase, words: [{ ...first, confidence: DOUBTED }, ...words] },
+      ];
     if (first?.text.length !== 1 || first.text === '½' || !isDoubtful(first))
       return [phrase];
     const rest = words.length > 0 ? [{ words, box: boundsOf(words) }] : [];

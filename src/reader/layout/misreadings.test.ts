@@ -24,6 +24,7 @@ function rowsOf(line: string) {
 
 test.each([
   ['90 get', 'meat 3'],
+  ['O 1 yumurta\n160 g tavuk\nO 5 zeytin', 'meat 1, meat 5.5?, fat 1'],
   ['Etx3', 'meat 3'],
   ['2Dekmek', 'bread 2'],
   ['~1 2 yumurta', 'meat 2?'],

@@ -106,6 +106,17 @@ describe('with rules', () => {
     ).toEqual(['Yola çıkmadan (05.30)', '2 yumurta']);
   });
 
+  test('gives a snack in a table of its own the time under its name', () => {
+    expect(
+      read(`
+      ┼───────┼─────────┼
+      │ Ara   │ 1 elma  │
+      ┼───────┼─────────┼
+      │ 09.30 │ 2 ceviz │
+      ┼───────┼─────────┼`),
+    ).toEqual(['Ara 09.30', '1 elma', '2 ceviz']);
+  });
+
   test('takes no food for a label in a table of two rows', () => {
     expect(
       read(`

@@ -57,10 +57,13 @@ export function tableLines(table: Table): Line[] {
 function withTimesBelow(table: Table, labels: number): Table[] {
   const labelOf = (row: Cell[]): Phrase =>
     joined(row.slice(0, labels).map(whole));
-  const first = table
-    .map(labelOf)
-    .find(label => namesTime(label) || placeInDay(label) !== null);
-  const namesComeFirst = first !== undefined && !namesTime(first);
+  const first = table.find(
+    row =>
+      namesTime(labelOf(row)) ||
+      placeInDay(labelOf(row)) !== null ||
+      (isHeading(labelOf(row)) && row.map(whole).some(isWholeRow)),
+  );
+  const namesComeFirst = first !== undefined && !namesTime(labelOf(first));
   return runsOf(
     table,
     (row, run) =>

@@ -44,7 +44,11 @@ function withTimesMovedUp(lines: Line[]): Line[] {
   const moved = [...lines];
   lines.forEach((line, at) => {
     const [meal, below] = [line.terms[0], lines[at + 1]];
-    const time = below?.terms[0];
+    const [first, second, third] = below?.terms ?? [];
+    const [time, end = 0] =
+      is(first, 'open') && is(third, 'close')
+        ? [second, third.end]
+        : [first, first?.end];
     if (
       !is(meal, 'meal') ||
       !below ||
@@ -57,11 +61,11 @@ function withTimesMovedUp(lines: Line[]): Line[] {
       return;
     const parts = [
       cutOut(line, 0, meal.end),
-      cutOut(below, 0, time.end),
+      cutOut(below, 0, end),
       cutOut(line, meal.end),
     ];
     moved[at] = reworded(line, joinUp(parts, ' '));
-    moved[at + 1] = reworded(below, cutOut(below, time.end));
+    moved[at + 1] = reworded(below, cutOut(below, end));
   });
   return moved.filter(
     ({ terms }, at) => terms.length > 0 || moved[at] === lines[at],

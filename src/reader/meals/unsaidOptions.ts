@@ -96,7 +96,11 @@ function numberingOf(meals: Entry[][]): OptionStyle {
     .map(entries => numberedMenusIn(entries).menus)
     .filter(areNumbered);
   const menus = numbered.filter(areNumberedMenus).length;
-  if (menus * 2 > numbered.length) return 'numbered';
+  if (
+    menus * 2 > numbered.length ||
+    (menus > 1 && menus * 2 === numbered.length)
+  )
+    return 'numbered';
   return numbered.length > 2 && menus === 1 ? 'bullets' : null;
 }
 

@@ -59,9 +59,12 @@ function styleOf(sections: Section[]): Style {
           heading.rest.length === 0 && lines.every(line => line.followsGap),
       ) ||
       (foods.length > 0 && foods.every(line => line.followsGap)),
-    hasSentences: sections.every(section =>
-      fromFirstFood(section).slice(0, 1).some(isSentence),
-    ),
+    hasSentences:
+      sections.filter(section =>
+        fromFirstFood(section).slice(0, 1).some(isSentence),
+      ).length *
+        3 >=
+      sections.length * 2,
     defines: sections.some(({ lines }) =>
       lines.some(line => has(line.terms.slice(1), 'colon')),
     ),

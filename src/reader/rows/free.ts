@@ -23,7 +23,8 @@ export function isFreeFood(phrase: Phrase): boolean {
   const isMeasuredIn = (...units: string[]): boolean =>
     amounts.some(({ unit }) => units.includes(unit ?? ''));
   if (named.food.group !== 'vegetable' || named.mixedWith.length > 0)
-    return isFree(named.food);
+    // "2 köfte kadar ot" is misread meat.
+    return isFree(named.food) && !isMeasuredIn('meatball', 'matchbox');
   // "1 kase domates aşı" is no tomato.
   if (
     named.guessed &&

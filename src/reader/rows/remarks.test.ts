@@ -62,3 +62,10 @@ it.each([
 it('shows a look-alike as the digit that it was read as', () => {
   expect(mealOf('9O g tavuk').items).toMatchObject([{ amountText: '90 g' }]);
 });
+
+it.each(['Dön kaşık bulgur', '2 köfte kadar ot'])(
+  'flags the misread row "%s", and does not drop it',
+  line => {
+    expect(mealOf(line).items.map(item => item.flagged)).toEqual([true]);
+  },
+);

@@ -18,7 +18,7 @@ export const MEAL_NAMES = {
     uyumadan önce, uyku öncesi, yatağa girmeden,
     yatmadan evvel, yatma saati, teravih sonrası, teravihten, uykudan,
     yatmaya yakın, yatana kadar, uyku vakti, before sleep, nightcap, h s, yatma öncesi, yatış öncesi, bedtime, bed time, before bed, bed, last thing at night, night, hs`,
-  snack: `ara, arada, aralarda, öğün aralarında, aramız, aran, aranız, ara öğün, ara öğünü, ara ö, a ö, aö, atıştırma, atıştırmalık, antrenman öncesi,
+  snack: `ara, arada, aralarda, öğün aralarında, aramız, aran, aranız, ara öğün, ara öyün, ara öğünü, ara ö, a ö, aö, atıştırma, atıştırmalık, antrenman öncesi,
     antrenman sonrası, spor öncesi, spor sonrası, egzersiz öncesi, egzersiz sonrası, spordan, antrenmandan, antremandan, antreman öncesi,
     antreman sonrası, antrenman bitince, idmandan, idman öncesi, idman sonrası, egzersizden, okuldan,
     çay molası, kahve molası, kahve saati, meyve saati, meyve molası, tatlı saati, çay arası, kahve arası,

@@ -243,6 +243,9 @@ export function rereadAt(
       ],
       taken: 1,
     };
+  // Only "don't" forbids.
+  if (term.text === 'don' && term.end - term.start === 3)
+    return as({ ...term, kind: 'unknown' });
   // "b)"
   if (!last && is(next, 'close') && /^[a-h]$/.test(term.text)) {
     const value = parseInt(term.text, 36) - 9;

@@ -43,7 +43,7 @@ const UNDOINGS: [RegExp, string][] = [
 
 /** Three groups' names are too short for any slip to be guessed at, save these. */
 const SHORT_NAMES: [RegExp, string][] = [
-  [/^s[uo][tlf]$/, 'sut'],
+  [/^s([uo][tlf]|ilt)$/, 'sut'],
   [/^yo[gq]$/, 'yag'],
   [/^(ef|ct)$/, 'et'],
 ];

@@ -45,11 +45,13 @@ const ENCODED = new RegExp(
 );
 /** A PDF may give an accent after its letter, and a bullet as its place in a font. */
 const LOOSE_ACCENT = /[cgiosu][¸˘¨˙]/gi;
+const MAY_BE_ENCODED = /[ÃÄÅÂâĠĢġ&¸˘¨˙<\\]|cid:/;
 const LOST_BULLET = /^\(cid:\d{1,5}\)/;
 const BREAK = /<br ?\/?>|<\/(?:p|li|tr|h\d)>(?=.)|\\n(?![a-z])/;
 
 /** Undoes what a mail program or a web page encoded, line breaks too. In a table's row, those are a cell's own. */
 export function decoded(line: SourceLine): SourceLine[] {
+  if (!MAY_BE_ENCODED.test(line.text)) return [line];
   const text = line.text
     .replace(
       ENCODED,

@@ -112,6 +112,16 @@ function isNoMealTime(found: Found): boolean {
   return DATED.test(found.when) || minutesOf(found) % 5 > 0;
 }
 
+const ANY_AGO = new RegExp(AGO, 'i');
+
+function mayBeSureStamp(text: string): boolean {
+  return (
+    /\d\]|\d:\d[^05]/.test(text) ||
+    ANY_AGO.test(text) ||
+    (/\d:\d\d/.test(text) && (text.includes(']') || DATED.test(text)))
+  );
+}
+
 function isUntimedHeading(text = ''): boolean {
   const { terms } = lineSaying(text);
   return (
@@ -124,6 +134,8 @@ function isUntimedHeading(text = ''): boolean {
 
 /** Finds the stamps that hold a time. One that could be a meal's counts only among others that can't. */
 export function timedStampsOf(texts: string[]): (Stamp | null)[] {
+  // The shapes take longer to compile than a list does to read.
+  if (!texts.some(mayBeSureStamp)) return texts.map(() => null);
   const found = texts.map((text, at) => {
     const stamp = foundOn(text);
     const timesMeal =

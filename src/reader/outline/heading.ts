@@ -193,15 +193,14 @@ function saysMore(bracket: Term[]): boolean {
   );
 }
 
+function mayHead(term: Term): boolean {
+  return (
+    is(term, 'meal', 'clock', 'am', 'pm', 'same', 'unknown') ||
+    (is(term, 'number') && term.end - term.start > 3)
+  );
+}
+
 function headingOn(line: Line): Heading | null {
-  if (
-    !line.terms.some(
-      term =>
-        is(term, 'meal', 'clock', 'am', 'pm', 'same', 'unknown') ||
-        (is(term, 'number') && term.end - term.start > 3),
-    )
-  )
-    return null;
   const parts = splitHead(line.terms);
   const { head, brackets, rest } = parts;
   if (rest.length === line.terms.length) return null;
@@ -239,8 +238,12 @@ function headingOn(line: Line): Heading | null {
   };
 }
 
+const headingOnce = onceEach(headingOn);
+
 /** Reads a meal's name, its time or both from the start of a line. */
-export const readHeading = onceEach(headingOn);
+export function readHeading(line: Line): Heading | null {
+  return line.terms.some(mayHead) ? headingOnce(line) : null;
+}
 
 export function kindOf({ heading }: Section): MealKind {
   return heading.sittings[0]?.kind ?? 'any';

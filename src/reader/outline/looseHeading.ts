@@ -51,7 +51,8 @@ function labelOf(terms: Term[]): Term[] {
 }
 
 function candidateOn(line: Line, ahead: Line[]): Candidate | null {
-  if (isMeasured(line)) return null;
+  const hasFood = ({ terms }: Line): boolean => has(terms, 'food');
+  if (!(hasFood(line) || ahead.some(hasFood)) || isMeasured(line)) return null;
   const label = labelOf(line.terms);
   if (label.length === 0 || label.length > LONGEST_LABEL) return null;
   const rest = line.terms.slice(label.length);

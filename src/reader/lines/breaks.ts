@@ -99,7 +99,13 @@ function dangles(terms: Term[], next: Term[]): boolean {
 /** "… sebze" and "yemeği" are one name. */
 function splitsName(line: Line, next: Line): boolean {
   const [last, first] = [line.terms[line.terms.length - 1], next.terms[0]];
-  if (!last || !first || isMark(last) || is(first, 'number', 'or'))
+  if (
+    !last ||
+    !first ||
+    isMark(last) ||
+    isMark(first) ||
+    is(first, 'number', 'or', 'ordinal', 'code')
+  )
     return false;
   const before = line.text.slice(last.start, last.end);
   const [term] = readTerms({

@@ -55,10 +55,32 @@ export function isRuled({ text }: Line): boolean {
   return /[\t|]|;.*;/.test(text);
 }
 
+function wholeCell({
+  text,
+  doubts,
+  terms,
+  source,
+  isRemark,
+  followsGap,
+  flag,
+}: Line): Cell {
+  return {
+    text,
+    doubts,
+    terms,
+    source,
+    isRemark,
+    followsGap,
+    flag,
+    start: 0,
+    end: text.length,
+  };
+}
+
 function splitRow(line: Line): Cell[] {
   const { text } = line;
   if (text.length > LONGEST_ROW || !/[\t|;]|^\s|\s\s|\.{3}/.test(text))
-    return [{ ...line, start: 0, end: text.length }];
+    return [wholeCell(line)];
   if (text.includes('\t')) return split(line, /\t/g);
   const [from, to] = [
     text.length - text.trimStart().length,

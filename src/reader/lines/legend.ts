@@ -115,10 +115,14 @@ export function withSlashesSettled(lines: Line[]): Line[] {
   );
   if (slashes.every(found => found.length < 2)) return lines;
   const commas = new Set(slashes.flat());
-  return lines.map(line => ({
-    ...line,
-    terms: line.terms.map(term =>
-      commas.has(term) ? { ...term, kind: 'comma' } : term,
-    ),
-  }));
+  return lines.map((line, at) =>
+    slashes[at]?.length
+      ? {
+          ...line,
+          terms: line.terms.map(term =>
+            commas.has(term) ? { ...term, kind: 'comma' } : term,
+          ),
+        }
+      : line,
+  );
 }

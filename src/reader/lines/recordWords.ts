@@ -49,7 +49,9 @@ export function placedByWords(line: Line, fields: Field[]): Cell[] | undefined {
   const main = fields.findIndex(({ role }) => role === 'food');
   if (main < 0 || line.terms.length > LONGEST_ROW || !has(line.terms, 'food'))
     return undefined;
-  const words = [...line.text.matchAll(/\S+/g)];
+  const words = /[\d-]\s*$/.test(line.text.slice(-8))
+    ? [...line.text.matchAll(/\S+/g)]
+    : [];
   const numeric = upTo(
     fields.slice(main + 1).reverse(),
     ({ role, unit }) => role !== 'figure' && !unit,

@@ -67,13 +67,13 @@ export function mendBreaks(tokens: Token[], line: string): Token[] {
     const mayGoOn =
       token.kind === 'word' &&
       next?.kind === 'word' &&
+      (isFragment(token, line) || isFragment(next, line)) &&
       startsWord(token.text) &&
       // In "l orta", the letter is a misread 1.
       !(
         token.text === 'l' &&
         /unit|size/.test(kindOf(knownStems(next.text)) ?? '')
-      ) &&
-      (isFragment(token, line) || isFragment(next, line));
+      );
     const whole = mayGoOn ? wordFrom(tokens, at, line) : null;
     if (whole && isHeading(whole))
       mended.push(...tokens.slice(at, at + whole.pieces));

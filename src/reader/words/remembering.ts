@@ -1,4 +1,4 @@
-const MOST_WORDS = 5000;
+const MOST_WORDS = 20_000;
 
 /** Lists repeat their words and cells, so the work on each is done once. */
 export function remembering<T>(work: (word: string) => T): (word: string) => T {

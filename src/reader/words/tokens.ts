@@ -73,19 +73,37 @@ const foldWord = remembering(written =>
   ),
 );
 
+/** Most tokens are a plain word before a space, which this finds in a fraction of the time. */
+const PLAIN_WORD = / ?[a-zA-ZçğıöşüÇĞİÖŞÜ]+(?=[ ,]|$)/y;
+
 /** Words, numbers and punctuation. Emoji, bullets and quotes are passed over. */
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
-  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
+  for (let end = 0; end < text.length;) {
+    PLAIN_WORD.lastIndex = TOKEN.lastIndex = end;
+    if (PLAIN_WORD.test(text)) {
+      const start = text[end] === ' ' ? end + 1 : end;
+      end = PLAIN_WORD.lastIndex;
+      tokens.push({
+        kind: 'word',
+        text: foldWord(text.slice(start, end)),
+        start,
+        end,
+      });
+      continue;
+    }
+    const match = TOKEN.exec(text);
+    if (!match) break;
     const [written] = match;
     const kind = PATTERNS[match.indexOf(written, 1) - 1]?.[0];
-    if (!kind) continue;
-    tokens.push({
-      kind,
-      text: kind === 'word' ? foldWord(written) : withoutSuffix(written),
-      start: match.index,
-      end: match.index + written.length,
-    });
+    end = TOKEN.lastIndex;
+    if (kind)
+      tokens.push({
+        kind,
+        text: kind === 'word' ? foldWord(written) : withoutSuffix(written),
+        start: match.index,
+        end,
+      });
   }
   return tokens;
 }

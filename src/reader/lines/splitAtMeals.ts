@@ -7,6 +7,15 @@ import type { Line } from './line';
 const LONGEST_LEAD = 4;
 const LONGEST_MEAL = 24;
 
+/** In "gece 1 bardak süt tatlı yok", what is banned is the treat, and not the meal before it. */
+export function withoutTreats(terms: Term[]): Term[] {
+  const own = upTo(
+    terms,
+    term => is(term, 'food') && term.food.kind === 'ungrouped',
+  );
+  return listsFood(own) ? own : terms;
+}
+
 /** Whether a meal's name in the middle of a line starts that meal: "… 2 dilim ekmek. Öğle: 3 köfte". */
 function startsMeal(terms: Term[], at: number): boolean {
   const [before, term] = [terms[at - 1], terms[at]];
@@ -59,7 +68,7 @@ function startsMeal(terms: Term[], at: number): boolean {
     opens &&
     has(ahead, 'number') &&
     namesCountedFood(ahead) &&
-    !has(ahead, 'not')
+    !has(withoutTreats(ahead), 'not')
   );
 }
 

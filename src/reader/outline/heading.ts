@@ -1,5 +1,6 @@
 import { listsFood } from '../counts/amounts';
 import { type Line, onceEach, wordsIn } from '../lines/line';
+import { withoutTreats } from '../lines/splitAtMeals';
 import { noteOf } from '../rows/wording';
 import { upTo, flatMapped, flattened } from '../runs';
 import type { MealKind } from '../vocabulary/calendar';
@@ -112,7 +113,7 @@ function formByName(
         has(head, 'sometimes') ||
         endsSentence(rest)));
   // In "Öğlen 4 köfte ekmek yok", only the last food is forbidden.
-  const forbids = upTo(rest, isMark).some(
+  const forbids = upTo(withoutTreats(rest), isMark).some(
     (term, at) =>
       is(term, 'not') &&
       !(

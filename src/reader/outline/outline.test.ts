@@ -206,3 +206,16 @@ it.each([
     ...meals,
   ]);
 });
+
+it('keeps the last meals of an unpunctuated line that ends in a ban', () => {
+  const { meals } = readText(
+    'sabah bir yumurta iki dilim ekmek akşam üç köfte dört kaşık bulgur yatarken bir bardak süt şeker hamur işi yasak dedi',
+  );
+  expect(
+    meals.map(({ name, items }) => [name, items.map(item => item.count)]),
+  ).toEqual([
+    ['sabah', [1, 2]],
+    ['akşam', [3, 2]],
+    ['yatarken', [1]],
+  ]);
+});

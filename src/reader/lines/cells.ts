@@ -55,6 +55,7 @@ export function isRuled({ text }: Line): boolean {
   return /[\t|]|;.*;/.test(text);
 }
 
+/** Spelled out, since this runs for most lines and a spread is slower. */
 function wholeCell({
   text,
   doubts,

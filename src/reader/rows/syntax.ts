@@ -43,7 +43,7 @@ function withCountsBracketed(terms: Term[]): Term[] {
     : terms;
 }
 
-/** "1 (bir) dilim" needs no second number. */
+/** Whether a mark or a small word adds nothing to its line. */
 function isSpare(terms: Term[], at: number): boolean {
   const term = terms[at];
   // The dot of "e.g." or "zy.", the slash of "w/", the "or" of "meat or substitute"
@@ -60,15 +60,7 @@ function isSpare(terms: Term[], at: number): boolean {
         /^degisim/.test(terms[at + 2]?.text ?? '')) &&
       is(terms[at - 2], 'comma', 'food')
     );
-  const open = at - (is(term, 'open') ? 0 : is(term, 'close') ? 2 : 1);
-  if (open < 1 || !is(terms[open], 'open')) return false;
-  const [outer, number] = [terms[open - 1], terms[open + 1]];
-  return (
-    is(terms[open + 2], 'close') &&
-    is(outer, 'number') &&
-    is(number, 'number') &&
-    outer.value === number.value
-  );
+  return false;
 }
 
 /** In "(2) Et ( ) Süt (3) Ekmek", each bracket goes with the food after it. */

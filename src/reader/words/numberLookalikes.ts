@@ -156,7 +156,6 @@ function rereadNumber(
     is(next, 'open') &&
     is(after, 'number') &&
     after.value === term.value &&
-    /^[a-z]/.test(after.text) &&
     is(third, 'close')
   )
     return as(term, 4);
